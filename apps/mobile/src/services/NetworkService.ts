@@ -1,0 +1,6 @@
+import type { Unsubscribe } from './Unsubscribe';
+
+export interface NetworkService {
+  isOnline(): boolean;
+  onChange(listener: (isOnline: boolean) => void): Unsubscribe;
+}

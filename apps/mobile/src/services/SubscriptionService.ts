@@ -1,0 +1,3 @@
+export interface SubscriptionService {
+  getStatus(orgId: string): Promise<{ active: boolean }>;
+}

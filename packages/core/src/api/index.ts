@@ -1,0 +1,5 @@
+export * from './callables';
+export * from './gateway';
+export * from './notifications';
+export * from './refusals';
+export * from './signIn';

@@ -1,0 +1,3 @@
+export * from './formatPhoneNumber';
+export * from './phoneNumbers';
+export * from './searchKey';

@@ -1,0 +1,3 @@
+export * from './clock';
+export * from './localDate';
+export * from './timeZone';

@@ -1,0 +1,13 @@
+export const MAX_NAME_LENGTH = 120;
+export const MAX_COMPANY_LENGTH = 120;
+export const MAX_EMAIL_LENGTH = 254;
+export const MAX_NOTES_LENGTH = 5000;
+export const MAX_PHONE_NUMBERS_PER_CONTACT = 10;
+export const MAX_ACTION_ITEM_LENGTH = 500;
+export const MAX_INSTRUCTIONS_LENGTH = 500;
+export const MAX_AVAILABILITY_LENGTH = 200;
+export const MAX_SUMMARY_TEXT_LENGTH = 2000;
+export const MAX_HOURS_PER_WEEK = 80;
+export const MAX_TRAVEL_TIME_MIN = 300;
+export const MAX_AI_CALL_DURATION_MS = 6 * 60 * 1000;
+export const MAX_RECORDING_DURATION_MS = 3 * 60 * 60 * 1000;

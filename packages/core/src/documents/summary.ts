@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { localDateSchema } from './fields';
+import { transcriptSpanSchema } from './transcript';
+
+/** What a candidate said about themselves. A field is null when it was not discussed. */
+export const candidateFactsSchema = z.object({
+  availability: z.string().nullable(),
+  availableFrom: localDateSchema.nullable(),
+  hoursPerWeek: z.number().nullable(),
+  travelTimeMin: z.number().nullable(),
+});
+export type CandidateFacts = z.infer<typeof candidateFactsSchema>;
+
+export const summarySchema = candidateFactsSchema.extend({
+  text: z.string(),
+  agreements: z.array(z.string()),
+  /** One span per entry of `agreements`, in the same order. */
+  agreementEvidence: z.array(transcriptSpanSchema),
+  openQuestions: z.array(z.object({ text: z.string(), evidence: transcriptSpanSchema })),
+  evidence: z.object({
+    availability: transcriptSpanSchema.optional(),
+    hoursPerWeek: transcriptSpanSchema.optional(),
+    travelTimeMin: transcriptSpanSchema.optional(),
+  }),
+});
+export type Summary = z.infer<typeof summarySchema>;
+
+/** An absent key leaves the extracted value in effect; null corrects it to "not discussed". */
+export const summaryCorrectionsSchema = summarySchema
+  .pick({ availability: true, hoursPerWeek: true, travelTimeMin: true, text: true })
+  .partial();
+export type SummaryCorrections = z.infer<typeof summaryCorrectionsSchema>;
