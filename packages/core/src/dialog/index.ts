@@ -1,0 +1,2 @@
+export type * from './DialogEnding';
+export type * from './DialogOptions';
