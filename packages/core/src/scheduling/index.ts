@@ -1,0 +1,4 @@
+export * from './callingWindow';
+export * from './dailyLimit';
+export * from './getNextAttempt';
+export * from './taskAttempts';
