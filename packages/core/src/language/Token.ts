@@ -1,0 +1,19 @@
+export interface Token {
+  /** The spelling in the source, for display. A contraction is spelled out. */
+  text: string;
+  /** The form that phrases match: lowercase, without accents, hyphens or apostrophes. */
+  word: string;
+  startOffset: number;
+  endOffset: number;
+  /** The punctuation after the token. "!" and ";" read as ".", and ":" and dashes as ",". */
+  punctuation: '' | ',' | '.' | '?';
+  /** The value of a number, whether it is written in digits or in words. */
+  value?: number;
+  isOrdinal?: boolean;
+}
+
+/** The tokens `tokens.slice(start, end)`. */
+export interface TokenRange {
+  start: number;
+  end: number;
+}

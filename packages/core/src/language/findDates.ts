@@ -1,0 +1,157 @@
+import {
+  addDays,
+  addMonths,
+  addWeeks,
+  addYears,
+  endOfMonth,
+  formatISO,
+  getISODay,
+  parseISO,
+  setDate,
+  setISODay,
+  setISOWeek,
+  startOfMonth,
+} from 'date-fns';
+
+import type { Language } from '../documents';
+import { compilePhrases, type PhraseSet } from './compilePhrases';
+import { DATE_PHRASES, type DateKind, MONTH_NAMES, WEEKDAY_NAMES } from './datePhrases';
+import { matchLongestRule, scanTokens } from './findPhrases';
+import type { Token, TokenRange } from './Token';
+
+export interface DateMention extends TokenRange {
+  kind: DateKind;
+  /** The first day, as YYYY-MM-DD; null when the words give no day. */
+  startDate: string | null;
+  /** The day as a deadline, as YYYY-MM-DD: a week gives its Friday, a month gives null. */
+  dueDate: string | null;
+}
+
+interface DateParts {
+  today: Date;
+  /** The number in the phrase; 1 when it has none, as in "in a week". */
+  number: number;
+  /** 1 is Monday. */
+  weekday: number;
+  monthIndex: number;
+}
+
+interface Period {
+  first?: Date;
+  last?: Date;
+}
+
+const MONDAY = 1;
+const FRIDAY = 5;
+/** A date up to this many months before today is in the past; an earlier one is next year's. */
+const RECENT_MONTH_COUNT = 3;
+
+/** Words after which an ordinal counts something else than days: "the first shift". */
+const COUNTED_NOUNS = new Set(
+  `time day days week weeks month months year shift one thing floor interview round question
+  person job option half few keer dag dagen weken maand maanden jaar dienst verdieping gesprek
+  ronde vraag werkdag helft optie paar plaats instantie`.split(/\s+/),
+);
+
+function getDayPeriod(day: Date): Period {
+  return { first: day, last: day };
+}
+
+function getWeekPeriod(day: Date): Period {
+  return { first: setISODay(day, MONDAY), last: setISODay(day, FRIDAY) };
+}
+
+function getNextWeekday(today: Date, weekday: number): Date {
+  return addDays(today, ((weekday - getISODay(today) + 6) % 7) + 1);
+}
+
+/** Returns an empty period when the month has no such day. */
+function getDayInMonth(month: Date, dayOfMonth: number): Period {
+  const day = setDate(month, dayOfMonth);
+  return day.getDate() === dayOfMonth ? getDayPeriod(day) : {};
+}
+
+function getCalendarDay({ today, monthIndex, number }: DateParts): Period {
+  const month = new Date(today.getFullYear(), monthIndex);
+  const day = setDate(month, number);
+  if (day >= today) return getDayInMonth(month, number);
+  const isRecent = day >= addMonths(today, -RECENT_MONTH_COUNT);
+  return isRecent ? {} : getDayInMonth(addYears(month, 1), number);
+}
+
+const RESOLVERS: Record<DateKind, (parts: DateParts) => Period> = {
+  past: () => ({}),
+  vague: () => ({}),
+  immediate: ({ today }) => getDayPeriod(today),
+  today: ({ today }) => getDayPeriod(today),
+  tomorrow: ({ today }) => getDayPeriod(addDays(today, 1)),
+  dayAfterTomorrow: ({ today }) => getDayPeriod(addDays(today, 2)),
+  calendarDay: getCalendarDay,
+  dayOfNextMonth: ({ today, number }) => getDayInMonth(addMonths(today, 1), number),
+  dayOfMonth: ({ today, number }) =>
+    getDayInMonth(addMonths(today, number < today.getDate() ? 1 : 0), number),
+  weekday: ({ today, weekday }) => getDayPeriod(getNextWeekday(today, weekday)),
+  weekdayNextWeek: ({ today, weekday }) => getDayPeriod(setISODay(addWeeks(today, 1), weekday)),
+  weekdayAfterNext: ({ today, weekday }) =>
+    getDayPeriod(addWeeks(getNextWeekday(today, weekday), 1)),
+  thisWeek: ({ today }) => ({ last: getNextWeekday(addDays(today, -1), FRIDAY) }),
+  nextWeek: ({ today }) => getWeekPeriod(addWeeks(today, 1)),
+  weekAfterNext: ({ today }) => getWeekPeriod(addWeeks(today, 2)),
+  afterWeekend: ({ today }) => getDayPeriod(getNextWeekday(today, MONDAY)),
+  weekNumber: ({ today, number }) => {
+    const day = setISOWeek(today, number);
+    return number <= 53 && day > today ? getWeekPeriod(day) : {};
+  },
+  daysAhead: ({ today, number }) => getDayPeriod(addDays(today, number)),
+  weeksAhead: ({ today, number }) => getDayPeriod(addWeeks(today, number)),
+  monthEnd: ({ today }) => ({ last: endOfMonth(today) }),
+  nextMonth: ({ today }) => ({ first: startOfMonth(addMonths(today, 1)) }),
+  month: (parts) => ({ first: getCalendarDay({ ...parts, number: 1 }).first }),
+};
+
+function compileRules(language: Language): { kind: DateKind; phrases: PhraseSet }[] {
+  const kinds = Object.keys(DATE_PHRASES[language]) as DateKind[];
+  return kinds.map((kind) => ({ kind, phrases: compilePhrases(DATE_PHRASES[language][kind]) }));
+}
+
+const RULES_BY_LANGUAGE = { en: compileRules('en'), nl: compileRules('nl') };
+
+function findNameIndex(tokens: Token[], names: string[]): number {
+  return names.findIndex((name) => tokens.some(({ word }) => word.startsWith(name)));
+}
+
+/** Returns true when the number that ends at token `end` names a day, as in "from the 15th". */
+function isDayOfMonth(tokens: readonly Token[], end: number): boolean {
+  const [number, next] = tokens.slice(end - 1, end + 1);
+  if (!number?.isOrdinal) return false;
+  if (!next || number.punctuation !== '') return true;
+  return !COUNTED_NOUNS.has(next.word) && next.value === undefined;
+}
+
+function formatDay(day: Date | undefined): string | null {
+  return day ? formatISO(day, { representation: 'date' }) : null;
+}
+
+/** Finds dates and resolves them against `today`, the local date of the call as YYYY-MM-DD. */
+export function findDates(
+  tokens: readonly Token[],
+  language: Language,
+  today: string,
+): DateMention[] {
+  return scanTokens(tokens, (start) => {
+    const match = matchLongestRule(tokens, RULES_BY_LANGUAGE[language], start);
+    if (!match) return null;
+    const { end, rule } = match;
+    if (rule.kind === 'dayOfMonth' && !isDayOfMonth(tokens, end)) return null;
+    const phrase = tokens.slice(start, end);
+    const number = phrase.find(({ value }) => value !== undefined)?.value ?? 1;
+    if (number > 366) return null;
+    const { first, last } = RESOLVERS[rule.kind]({
+      today: parseISO(today),
+      number,
+      weekday: findNameIndex(phrase, WEEKDAY_NAMES[language]) + 1,
+      monthIndex: findNameIndex(phrase, MONTH_NAMES[language]),
+    });
+    return { start, end, kind: rule.kind, startDate: formatDay(first), dueDate: formatDay(last) };
+  });
+}

@@ -1,0 +1,70 @@
+import type { Language } from '../documents';
+import { annotateNumbers } from './numbers';
+import type { Token } from './Token';
+import { expandContraction, normalizeWord } from './words';
+
+const LETTER = 'a-zà-öø-žșț';
+const LEXEME = new RegExp(
+  [
+    String.raw`[ap]\.m\b`,
+    String.raw`\d+(?:[.,:]\d+)?(?:(?:st|nd|rd|th|e|de|ste)\b)?`,
+    String.raw`[${LETTER}][${LETTER}\d]*(?:['’@.-][${LETTER}\d]+)*`,
+    '[€$£%]',
+  ].join('|'),
+  'gi',
+);
+
+/** A hyphen after one of these words separates two tokens: "thirty-two", "mid-March". */
+const SEPARATING_HYPHEN =
+  /\b(twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety|\w{3,5}teen|twelve|ten|one|two|three|four|five|six|seven|eight|nine|mid|half)-/gi;
+
+const SHARED_FILLERS = ['uh', 'uhh', 'uhm', 'um', 'umm', 'eh', 'ehh', 'ehm', 'hm', 'hmm', 'mm'];
+const FILLERS = {
+  en: new Set([...SHARED_FILLERS, 'er', 'erm']),
+  nl: new Set([...SHARED_FILLERS, 'euh', 'euhm', 'eeh']),
+};
+
+const ABBREVIATIONS = new Set(['mr', 'mrs', 'ms', 'dr', 'dhr', 'mevr', 'st', 'ca', 'approx']);
+
+function parsePunctuation(separator: string): Token['punctuation'] {
+  if (separator.includes('?')) return '?';
+  if (/\.\.|…/.test(separator)) return ',';
+  if (/[.!;\n]/.test(separator)) return '.';
+  return /[,:–—]| - /.test(separator) ? ',' : '';
+}
+
+/** Returns true when the period after `word` does not end a sentence. */
+function isAbbreviation(word: string, nextText: string): boolean {
+  if (word === 'a.m' || word === 'p.m') return nextText !== '' && !/^[A-Z]/.test(nextText);
+  return ABBREVIATIONS.has(word);
+}
+
+/**
+ * Splits `text` into tokens. Punctuated and raw recognizer text give the same words: fillers are
+ * dropped, contractions are spelled out, and each number is one token with a `value`.
+ */
+export function tokenize(text: string, language: Language): Token[] {
+  const matches = [...text.replace(SEPARATING_HYPHEN, '$1 ').matchAll(LEXEME)];
+  const tokens: Token[] = [];
+  matches.forEach((match, index) => {
+    const startOffset = match.index;
+    const endOffset = startOffset + match[0].length;
+    const lexeme = normalizeWord(match[0]);
+    if (!FILLERS[language].has(lexeme)) {
+      for (const part of expandContraction(match[0])) {
+        const word = normalizeWord(part).replace(/^([ap])\.m$/, '$1m');
+        tokens.push({ text: part, word, startOffset, endOffset, punctuation: '' });
+      }
+    }
+    const nextMatch = matches[index + 1];
+    const separator = text.slice(endOffset, nextMatch?.index);
+    const punctuation = parsePunctuation(
+      isAbbreviation(lexeme, nextMatch?.[0] ?? '') ? separator.replace('.', '') : separator,
+    );
+    const lastToken = tokens.at(-1);
+    if (lastToken && punctuation !== '' && ['', ','].includes(lastToken.punctuation)) {
+      lastToken.punctuation = punctuation;
+    }
+  });
+  return annotateNumbers(tokens, language);
+}

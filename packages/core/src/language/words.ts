@@ -1,0 +1,56 @@
+const IRREGULAR_CONTRACTIONS = new Map(
+  Object.entries({
+    "can't": 'can not',
+    cant: 'can not',
+    cannot: 'can not',
+    "won't": 'will not',
+    "shan't": 'shall not',
+    "ain't": 'is not',
+    dont: 'do not',
+    doesnt: 'does not',
+    didnt: 'did not',
+    im: 'I am',
+    thats: 'that is',
+    "let's": 'let us',
+    gonna: 'going to',
+    wanna: 'want to',
+    gotta: 'got to',
+    dunno: 'do not know',
+    "m'n": 'mijn',
+    "z'n": 'zijn',
+    "d'r": 'er',
+  }),
+);
+
+const CONTRACTION_SUFFIXES = Object.entries({
+  "n't": 'not',
+  "'ll": 'will',
+  "'ve": 'have',
+  "'re": 'are',
+  "'m": 'am',
+  "'d": 'would',
+});
+
+/** After any other word, "'s" is a possessive or a Dutch plural. */
+const CONTRACTED_IS = /^(it|that|there|here|he|she|what|who|where|when|how|\w+day)'s$/i;
+
+/** Spells out a contraction: "don't" gives ["do", "not"]. Any other word is returned unchanged. */
+export function expandContraction(source: string): string[] {
+  const text = source.replaceAll('’', "'");
+  const lowercaseText = text.toLowerCase();
+  const irregular = IRREGULAR_CONTRACTIONS.get(lowercaseText);
+  if (irregular) return irregular.split(' ');
+  if (!text.includes("'")) return [text];
+  if (CONTRACTED_IS.test(text)) return [text.slice(0, -2), 'is'];
+  for (const [suffix, expansion] of CONTRACTION_SUFFIXES) {
+    if (lowercaseText.endsWith(suffix)) return [text.slice(0, -suffix.length), expansion];
+  }
+  return [text];
+}
+
+export function normalizeWord(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’-]/g, '');
+}
