@@ -1,0 +1,13 @@
+/** A set of listeners for one kind of value. React Native has no `node:events`. */
+export class Emitter<Value> {
+  private readonly listeners = new Set<(value: Value) => void>();
+
+  subscribe(listener: (value: Value) => void): () => void {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  emit(value: Value): void {
+    for (const listener of [...this.listeners]) listener(value);
+  }
+}
