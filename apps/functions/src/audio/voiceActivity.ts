@@ -1,0 +1,74 @@
+import loadFvad, { type FvadModule } from '@echogarden/fvad-wasm';
+
+import { FULL_SCALE, getSampleCount } from './PcmAudio';
+
+export const FRAME_DURATION_MS = 20;
+
+/** libfvad's modes range from 0, which misses the least speech, to 3. */
+const FVAD_MODE = 1;
+const HIGH_PASS_CUTOFF_HZ = 300;
+const MIN_SPEECH_LEVEL_DB = -58;
+const MIN_SIGNAL_TO_NOISE_DB = 6;
+/** Even fluent speech drops to the noise level within this many frames. */
+const NOISE_WINDOW_FRAME_COUNT = 2000 / FRAME_DURATION_MS;
+
+export interface VoiceDetector {
+  /** Takes every consecutive 20 ms frame of one channel, because it tracks the noise level. */
+  isSpeech(frame: Int16Array): boolean;
+  dispose(): void;
+}
+
+let fvadModule: Promise<FvadModule> | undefined;
+
+/** Returns the RMS level in dBFS, after a high-pass filter that attenuates hum and rumble. */
+export function getLevelDb(frame: Int16Array, sampleRate: number): number {
+  const decay = Math.exp((-2 * Math.PI * HIGH_PASS_CUTOFF_HZ) / sampleRate);
+  let filtered = 0;
+  let energy = 0;
+  for (let index = 1; index < frame.length; index += 1) {
+    filtered = decay * (filtered + (frame[index] ?? 0) - (frame[index - 1] ?? 0));
+    energy += filtered * filtered;
+  }
+  return 10 * Math.log10(energy / frame.length / FULL_SCALE ** 2);
+}
+
+/**
+ * Combines WebRTC's detector with a noise gate, because that detector alone reports loud steady
+ * noise as speech. `sampleRate` is 8000, 16000, 32000 or 48000.
+ */
+export async function createVoiceDetector(sampleRate: number): Promise<VoiceDetector> {
+  fvadModule ??= loadFvad();
+  const fvad = await fvadModule;
+  const instance = fvad._fvad_new();
+  fvad._fvad_set_mode(instance, FVAD_MODE);
+  if (fvad._fvad_set_sample_rate(instance, sampleRate) !== 0) {
+    fvad._fvad_free(instance);
+    throw new RangeError(`sampleRate must be 8000, 16000, 32000 or 48000, received ${sampleRate}`);
+  }
+  const frameLength = getSampleCount(FRAME_DURATION_MS, sampleRate);
+  const frameAddress = fvad._malloc(frameLength * Int16Array.BYTES_PER_ELEMENT);
+  const recentLevelsDb: number[] = [];
+
+  function isSpeech(frame: Int16Array): boolean {
+    if (frame.length !== frameLength) {
+      throw new RangeError(`frame.length must be ${frameLength}, received ${frame.length}`);
+    }
+    const levelDb = getLevelDb(frame, sampleRate);
+    recentLevelsDb.push(levelDb);
+    if (recentLevelsDb.length > NOISE_WINDOW_FRAME_COUNT) recentLevelsDb.shift();
+
+    fvad.HEAP16.set(frame, frameAddress / Int16Array.BYTES_PER_ELEMENT);
+    return (
+      fvad._fvad_process(instance, frameAddress, frameLength) === 1 &&
+      levelDb >= MIN_SPEECH_LEVEL_DB &&
+      levelDb >= Math.min(...recentLevelsDb) + MIN_SIGNAL_TO_NOISE_DB
+    );
+  }
+
+  function dispose(): void {
+    fvad._free(frameAddress);
+    fvad._fvad_free(instance);
+  }
+
+  return { isSpeech, dispose };
+}
