@@ -1,0 +1,129 @@
+import type { TranscriptTurn } from '@callega/core/documents';
+
+import type { Unsubscribe } from '../services/Unsubscribe';
+import { createEdits } from './edits/createEdits';
+import type { Edits } from './edits/Edits';
+import { EditQueue } from './queue/EditQueue';
+import type { DocumentKey } from './queue/QueuedEdit';
+import { replayEdits } from './queue/replayEdits';
+import { CallHistory } from './server/CallHistory';
+import { clearPushTokens } from './server/clearPushTokens';
+import { hasErrorCode, isAuthenticated } from './server/firestoreAccess';
+import { followNetwork } from './server/followNetwork';
+import { loadTranscript } from './server/loadTranscript';
+import { syncCollection } from './server/syncCollection';
+import { syncMember } from './server/syncMember';
+import { syncReferencedCalls } from './server/syncReferencedCalls';
+import { SyncCache } from './storage/SyncCache';
+import { SYNCED_COLLECTION_NAMES } from './store/collections';
+import { SyncStore } from './store/SyncStore';
+import type { Connection, SyncContext, SyncOptions } from './SyncOptions';
+
+const RECONNECT_DELAY_MS = 5000;
+
+/** Owns the store, cache and queue of one user, and connects them to Firestore while online. */
+export class SyncEngine {
+  readonly store = new SyncStore();
+  readonly edits: Edits;
+  readonly callHistory: CallHistory;
+
+  private readonly context: SyncContext;
+  private readonly cache: SyncCache;
+  private readonly queue: EditQueue;
+  private readonly refusalListeners = new Set<(refusal: DocumentKey) => void>();
+  private cacheHydration: Promise<void> | undefined;
+  /** Defined while the engine is started. */
+  private unfollowNetwork: Unsubscribe | undefined;
+  private connectionController: AbortController | undefined;
+  private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(options: SyncOptions) {
+    this.context = { ...options, store: this.store };
+    this.cache = new SyncCache(this.context);
+    this.queue = new EditQueue(this.context);
+    this.edits = createEdits(options, this.queue);
+    this.callHistory = new CallHistory(this.context);
+  }
+
+  start(): void {
+    this.unfollowNetwork ??= followNetwork(this.context, () => this.reconnect());
+    this.reconnect();
+  }
+
+  stop(): void {
+    this.disconnect();
+    this.unfollowNetwork?.();
+    this.unfollowNetwork = undefined;
+  }
+
+  reconnect(): void {
+    if (this.unfollowNetwork === undefined) return;
+    this.disconnect();
+    this.connectionController = new AbortController();
+    const { signal } = this.connectionController;
+    const onError = (error: unknown): void => {
+      if (!signal.aborted) this.handleConnectionError(error);
+    };
+    this.runConnection({ ...this.context, signal, onError }).catch(onError);
+  }
+
+  loadTranscript(callId: string): Promise<TranscriptTurn[]> {
+    return loadTranscript(this.context, this.cache, callId);
+  }
+
+  onEditRefused(listener: (refusal: DocumentKey) => void): Unsubscribe {
+    this.refusalListeners.add(listener);
+    return () => void this.refusalListeners.delete(listener);
+  }
+
+  async prepareSignOut(): Promise<void> {
+    // Stopping first keeps a queued savePushTokens from restoring the tokens.
+    this.stop();
+    const hasAccess = this.store.getState().failure !== 'accessRevoked';
+    if (hasAccess && this.context.networkService.isOnline()) await clearPushTokens(this.context);
+    await Promise.all([this.cache.deleteAll(), this.queue.deleteAll()]);
+  }
+
+  private disconnect(): void {
+    clearTimeout(this.reconnectTimer);
+    this.connectionController?.abort();
+  }
+
+  private async runConnection(connection: Connection): Promise<void> {
+    // The queue loads first, so cached documents never appear without their queued edits.
+    const queueHydration = this.queue.hydrateStore();
+    this.cacheHydration ??= this.cache.hydrateStore();
+    await Promise.all([queueHydration, this.cacheHydration]);
+    if (connection.signal.aborted) return;
+
+    const isOnline = connection.networkService.isOnline();
+    this.store.setState({ failure: isOnline ? null : 'unreachable' });
+    if (!isOnline) return;
+
+    syncMember(connection, () => this.revokeAccess());
+    const loads = SYNCED_COLLECTION_NAMES.map((name) => syncCollection(connection, name));
+    await Promise.all([
+      Promise.all(loads).then(() => syncReferencedCalls(connection)),
+      replayEdits(connection, this.queue, (refusal) => {
+        for (const listener of this.refusalListeners) listener(refusal);
+      }),
+    ]);
+  }
+
+  private handleConnectionError(error: unknown): void {
+    if (hasErrorCode(error, 'permission-denied') && isAuthenticated(this.context)) {
+      this.revokeAccess();
+      return;
+    }
+    if (!hasErrorCode(error, 'unavailable')) console.warn('Sync connection failed', error);
+    this.disconnect();
+    this.store.setState({ failure: 'unreachable' });
+    this.reconnectTimer = setTimeout(() => this.reconnect(), RECONNECT_DELAY_MS);
+  }
+
+  private revokeAccess(): void {
+    this.stop();
+    this.cache.deleteAll().catch((error) => console.warn('Deleting the cache failed', error));
+    this.store.setState({ failure: 'accessRevoked' });
+  }
+}

@@ -1,0 +1,6 @@
+import type { Edits } from '../edits/Edits';
+import { useSyncEngine } from './SyncEngineContext';
+
+export function useEdits(): Edits {
+  return useSyncEngine().edits;
+}

@@ -1,0 +1,30 @@
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+
+import { useSyncEngine, useSyncState } from './SyncEngineContext';
+
+interface OlderCalls {
+  hasMore: boolean;
+  isLoading: boolean;
+  hasFailed: boolean;
+  loadMore(): void;
+}
+
+/** Pages older calls into the store: those of `contactId`, or all calls when it is null. */
+export function useOlderCalls(contactId: string | null): OlderCalls {
+  const { callHistory } = useSyncEngine();
+  const isTruncated = useSyncState(
+    ({ replicas }) => typeof replicas.calls?.truncatedAtMs === 'number',
+  );
+  const status = useStore(callHistory.paginations, (state) => state.get(contactId)?.status);
+  const loadMore = useCallback(
+    () => void callHistory.loadNextPage(contactId),
+    [callHistory, contactId],
+  );
+  return {
+    hasMore: isTruncated && status !== 'complete',
+    isLoading: status === 'loading',
+    hasFailed: status === 'failed',
+    loadMore,
+  };
+}

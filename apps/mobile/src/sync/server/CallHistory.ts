@@ -1,0 +1,55 @@
+import type { Call } from '@callega/core/documents';
+import { documentId, limit, orderBy, startAfter, startAt, where } from 'firebase/firestore';
+import { createStore } from 'zustand/vanilla';
+
+import type { SyncContext } from '../SyncOptions';
+import { fetchDocuments } from './firestoreAccess';
+
+export const CALL_PAGE_SIZE = 50;
+
+interface Pagination {
+  status: 'idle' | 'loading' | 'failed' | 'complete';
+  lastCall?: Call;
+}
+
+/** Fetches calls that are older than the cached ones into the store. */
+export class CallHistory {
+  /** By contact id; the key null is the history of the whole organization. */
+  readonly paginations = createStore<ReadonlyMap<string | null, Pagination>>(() => new Map());
+
+  constructor(private readonly context: SyncContext) {}
+
+  async loadCall(callId: string): Promise<void> {
+    const calls = await fetchDocuments(this.context, 'calls', where(documentId(), '==', callId));
+    this.context.store.mergeFetchedDocuments('calls', calls);
+  }
+
+  async loadNextPage(contactId: string | null): Promise<void> {
+    const { store } = this.context;
+    const truncatedAtMs = store.getState().replicas.calls?.truncatedAtMs ?? null;
+    const { status, lastCall } = this.paginations.getState().get(contactId) ?? {};
+    if (truncatedAtMs === null || status === 'loading' || status === 'complete') return;
+
+    this.setPagination(contactId, { status: 'loading', lastCall });
+    try {
+      const calls = await fetchDocuments(
+        this.context,
+        'calls',
+        ...(contactId === null ? [] : [where('contactId', '==', contactId)]),
+        orderBy('startedAt', 'desc'),
+        orderBy(documentId(), 'desc'),
+        lastCall ? startAfter(lastCall.startedAt, lastCall.id) : startAt(new Date(truncatedAtMs)),
+        limit(CALL_PAGE_SIZE),
+      );
+      store.mergeFetchedDocuments('calls', calls);
+      const nextStatus = calls.length < CALL_PAGE_SIZE ? 'complete' : 'idle';
+      this.setPagination(contactId, { status: nextStatus, lastCall: calls.at(-1) });
+    } catch {
+      this.setPagination(contactId, { status: 'failed', lastCall });
+    }
+  }
+
+  private setPagination(contactId: string | null, pagination: Pagination): void {
+    this.paginations.setState((state) => new Map(state).set(contactId, pagination), true);
+  }
+}
