@@ -1,0 +1,45 @@
+import type { AiTask } from '@callega/core/documents';
+import type { Query } from 'firebase-admin/firestore';
+
+import { getCollection, getCollectionGroup } from '../../platform/firestore';
+import type { Dependencies } from '../../services/Dependencies';
+import { runIsolatedJobs } from '../calls/runIsolatedJobs';
+import { claimTask, hasCallCapacity } from './claimTask';
+
+function filterDueTasks(tasks: Query<AiTask, AiTask>, now: Date): Query<AiTask, AiTask> {
+  return tasks
+    .where('status', '==', 'ready')
+    .where('nextAttemptAt', '<=', now)
+    .orderBy('nextAttemptAt');
+}
+
+async function claimDueTasks(dependencies: Dependencies, orgId: string): Promise<void> {
+  const { firestore, clock } = dependencies;
+  const dueTasks = filterDueTasks(getCollection(firestore, orgId, 'aiTasks'), clock.now());
+  while (await hasCallCapacity(firestore, orgId)) {
+    const [oldestTask] = (await dueTasks.limit(1).get()).docs;
+    if (oldestTask === undefined) return;
+    await claimTask(dependencies, { orgId, taskId: oldestTask.id });
+  }
+}
+
+/**
+ * Claims due tasks up to each organization's own capacity, so one backlog delays no other
+ * organization. Never rejects: a task that could not be claimed is still due at the next run.
+ */
+export async function dispatchOrganizations(
+  dependencies: Dependencies,
+  orgIds: Iterable<string>,
+): Promise<void> {
+  await runIsolatedJobs('claimDueTasks', orgIds, (orgId) => claimDueTasks(dependencies, orgId));
+}
+
+export async function dispatchDueTasks(dependencies: Dependencies): Promise<void> {
+  const { firestore, clock } = dependencies;
+  const snapshot = await filterDueTasks(
+    getCollectionGroup(firestore, 'aiTasks'),
+    clock.now(),
+  ).get();
+  const orgIds = new Set(snapshot.docs.map((document) => document.data().orgId));
+  await dispatchOrganizations(dependencies, orgIds);
+}

@@ -1,0 +1,64 @@
+import type { AiTask } from '@callega/core/documents';
+import { countOutgoingCallsToday, getNextAttempt } from '@callega/core/scheduling';
+import { addMinutes, addSeconds } from 'date-fns';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { loadRecentCalls } from '../calls/loadRecentCalls';
+import type { TaskContext } from './loadTaskContext';
+
+/** The longest timeout that a Firestore trigger can have. */
+export const AI_CALL_TIMEOUT_SEC = 540;
+const TASK_TIMEOUT_SEC = AI_CALL_TIMEOUT_SEC + 60;
+const BUSY_CONTACT_DELAY_MIN = 1;
+
+export type TaskSchedule = Pick<AiTask, 'status' | 'nextAttemptAt' | 'waitReason' | 'deadlineAt'>;
+
+export function getClosedSchedule(status: 'returned' | 'cancelled' | 'failed'): TaskSchedule {
+  return { status, nextAttemptAt: null, waitReason: null, deadlineAt: null };
+}
+
+export function getUnderwaySchedule(now: Date): TaskSchedule {
+  const deadlineAt = addSeconds(now, TASK_TIMEOUT_SEC);
+  return { status: 'underway', nextAttemptAt: null, waitReason: null, deadlineAt };
+}
+
+function getReadySchedule(
+  nextAttemptAt: Date | null,
+  waitReason: AiTask['waitReason'] = null,
+): TaskSchedule {
+  return { status: 'ready', nextAttemptAt, waitReason, deadlineAt: null };
+}
+
+export function isDue({ status, nextAttemptAt }: TaskSchedule, now: Date): boolean {
+  return status === 'ready' && nextAttemptAt !== null && nextAttemptAt <= now;
+}
+
+/** Applies every rule for dialing: contact, opt-out, subscription, limit, spacing and window. */
+export async function scheduleTask(
+  firestore: Firestore,
+  task: Pick<AiTask, 'id' | 'notBefore' | 'lastAttemptAt'>,
+  context: TaskContext,
+  now: Date,
+): Promise<TaskSchedule> {
+  if (!context.isCallable) return getClosedSchedule('cancelled');
+  const { id: orgId, subscriptionActive, timeZone, callingWindow } = context.organization;
+  if (!subscriptionActive) return getReadySchedule(null);
+
+  const { phones } = context.contact;
+  const recentCalls = await loadRecentCalls(firestore, orgId, phones, now);
+  // The call that this task is about to dial must not count against itself.
+  const calls = recentCalls.filter((call) => call.taskId !== task.id || call.endedAt !== null);
+  const { startsAt, waitReason } = getNextAttempt({
+    now,
+    timeZone,
+    callingWindow,
+    notBefore: task.notBefore,
+    lastAttemptAt: task.lastAttemptAt,
+    outgoingCallCountToday: countOutgoingCallsToday(calls, phones, now, timeZone),
+  });
+
+  if (waitReason === null && calls.some((call) => call.endedAt === null)) {
+    return getReadySchedule(addMinutes(now, BUSY_CONTACT_DELAY_MIN));
+  }
+  return getReadySchedule(startsAt, waitReason);
+}
