@@ -11,7 +11,7 @@ interface MailContent {
 }
 
 const TITLE = 'Your sign-in code';
-const VALIDITY = `Valid for ${SIGN_IN_CODE_LIFETIME_MIN} minutes. Works once.`;
+const VALIDITY = `Expires in ${SIGN_IN_CODE_LIFETIME_MIN} minutes`;
 const FOOTER =
   "Didn't ask for this code? You can ignore this e-mail: nobody can sign in without it. " +
   'Callega will never ask you to share it.';
