@@ -37,6 +37,10 @@ function createForm({ audio, language }: TranscriptionRequest): FormData {
   // whisper.cpp assumes English when the field is absent.
   form.set('language', language ?? 'auto');
   form.set('response_format', 'verbose_json');
+  // By default whisper.cpp splits segments at 60 characters, also inside a word.
+  form.set('max_len', '10000');
+  // By default whisper.cpp runs its encoder a second time, to report language probabilities.
+  form.set('no_language_probabilities', 'true');
   return form;
 }
 

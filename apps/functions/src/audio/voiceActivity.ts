@@ -1,12 +1,12 @@
 import loadFvad, { type FvadModule } from '@echogarden/fvad-wasm';
 
-import { FULL_SCALE, getSampleCount } from './PcmAudio';
+import { getSampleCount } from './PcmAudio';
+import { getLevelDb } from './signalFeatures';
 
 export const FRAME_DURATION_MS = 20;
 
 /** libfvad's modes range from 0, which misses the least speech, to 3. */
 const FVAD_MODE = 1;
-const HIGH_PASS_CUTOFF_HZ = 300;
 const MIN_SPEECH_LEVEL_DB = -58;
 const MIN_SIGNAL_TO_NOISE_DB = 6;
 /** Even fluent speech drops to the noise level within this many frames. */
@@ -19,18 +19,6 @@ export interface VoiceDetector {
 }
 
 let fvadModule: Promise<FvadModule> | undefined;
-
-/** Returns the RMS level in dBFS, after a high-pass filter that attenuates hum and rumble. */
-export function getLevelDb(frame: Int16Array, sampleRate: number): number {
-  const decay = Math.exp((-2 * Math.PI * HIGH_PASS_CUTOFF_HZ) / sampleRate);
-  let filtered = 0;
-  let energy = 0;
-  for (let index = 1; index < frame.length; index += 1) {
-    filtered = decay * (filtered + (frame[index] ?? 0) - (frame[index - 1] ?? 0));
-    energy += filtered * filtered;
-  }
-  return 10 * Math.log10(energy / frame.length / FULL_SCALE ** 2);
-}
 
 /**
  * Combines WebRTC's detector with a noise gate, because that detector alone reports loud steady
@@ -53,7 +41,7 @@ export async function createVoiceDetector(sampleRate: number): Promise<VoiceDete
     if (frame.length !== frameLength) {
       throw new RangeError(`frame.length must be ${frameLength}, received ${frame.length}`);
     }
-    const levelDb = getLevelDb(frame, sampleRate);
+    const levelDb = getLevelDb({ sampleRate, samples: frame });
     recentLevelsDb.push(levelDb);
     if (recentLevelsDb.length > NOISE_WINDOW_FRAME_COUNT) recentLevelsDb.shift();
 

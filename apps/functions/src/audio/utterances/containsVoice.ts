@@ -1,0 +1,38 @@
+import { getPeriodicity } from '../signalFeatures';
+import { type Frame, joinFrames } from './Frame';
+
+const MIN_LEVEL_SPREAD_DB = 1.5;
+/** The share of frames ignored at either end of the level range, such as a tone's edges. */
+const OUTLIER_SHARE = 0.15;
+const MIN_PERIODICITY = 0.55;
+const MIN_VOICED_FRAME_COUNT = 3;
+/** Bounds the cost of the autocorrelation. */
+const MAX_EXAMINED_FRAME_COUNT = 40;
+
+function getLevelSpreadDb(frames: Frame[]): number {
+  const outlierCount = Math.floor(frames.length * OUTLIER_SHARE);
+  const levelsDb = frames
+    .map((frame) => frame.levelDb)
+    .sort((left, right) => left - right)
+    .slice(outlierCount, frames.length - outlierCount);
+  return Math.max(...levelsDb) - Math.min(...levelsDb);
+}
+
+function hasPitch(frames: Frame[], sampleRate: number): boolean {
+  const step = Math.ceil(frames.length / MAX_EXAMINED_FRAME_COUNT);
+  let voicedFrameCount = 0;
+  for (let index = 0; index + 1 < frames.length; index += step) {
+    const framePair = joinFrames(frames.slice(index, index + 2), sampleRate);
+    if (getPeriodicity(framePair) >= MIN_PERIODICITY) voicedFrameCount += 1;
+    if (voicedFrameCount === MIN_VOICED_FRAME_COUNT) return true;
+  }
+  return false;
+}
+
+/** A voice varies in level, unlike a tone or hum, and has a pitch, unlike a burst of noise. */
+export function containsVoice(frames: Frame[], sampleRate: number): boolean {
+  const speechFrames = frames.filter((frame) => frame.isSpeech);
+  return (
+    getLevelSpreadDb(speechFrames) >= MIN_LEVEL_SPREAD_DB && hasPitch(speechFrames, sampleRate)
+  );
+}

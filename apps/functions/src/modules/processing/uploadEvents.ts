@@ -1,0 +1,74 @@
+import type { CallKey, GatewayEventOf, GatewayResponses } from '@callega/core/api';
+
+import type { Dependencies } from '../../services/Dependencies';
+import { purgeRecording } from './eraseRecording';
+import { createJob } from './jobs/jobDocuments';
+import { getSourceKey } from './objectKeys';
+import { getRecordingStates, getUploadDeadline, UPLOAD_TIMEOUT_MIN } from './recordingState';
+import { type GetChanges, updateRecording } from './updateRecording';
+
+/**
+ * Applies an upload event, unless it arrives after the upload was confirmed. For a deleted
+ * recording it removes whatever was uploaded. Returns true while an upload is still needed.
+ */
+async function applyUploadEvent(
+  dependencies: Dependencies,
+  callKey: CallKey,
+  getChanges: GetChanges,
+): Promise<boolean> {
+  const { call, state } = await updateRecording(dependencies, callKey, (recording, transaction) =>
+    recording.state.uploadStatus === 'uploaded' ? null : getChanges(recording, transaction),
+  );
+  if (call.recordingDeletedAt === null) return state.uploadStatus !== 'uploaded';
+  await purgeRecording(dependencies, callKey);
+  return false;
+}
+
+export async function handleUploadRequest(
+  dependencies: Dependencies,
+  event: GatewayEventOf<'requestUpload'>,
+): Promise<GatewayResponses['requestUpload']> {
+  const { clock, recordingStore } = dependencies;
+  const isUploadNeeded = await applyUploadEvent(dependencies, event, ({ state }) => {
+    // The uploader also retries unasked. That stays invisible, so a failure notifies only once.
+    if (state.uploadStatus === 'failed') return null;
+    return { state: { uploadStatus: 'expected', deadlineAt: getUploadDeadline(clock.now()) } };
+  });
+  if (!isUploadNeeded) return { uploadUrl: null };
+  const key = getSourceKey(event, event.format);
+  return { uploadUrl: await recordingStore.createUploadUrl(key, UPLOAD_TIMEOUT_MIN * 60) };
+}
+
+export async function handleRecordingUploaded(
+  dependencies: Dependencies,
+  { orgId, callId, format, audioStartsAtMs }: GatewayEventOf<'recordingUploaded'>,
+): Promise<void> {
+  const source = audioStartsAtMs === undefined ? { format } : { format, audioStartsAtMs };
+  await applyUploadEvent(dependencies, { orgId, callId }, ({ call }, transaction) => {
+    createJob(dependencies, transaction, { orgId, callId, type: 'playback', source });
+    if (call.agent === 'ai') {
+      // The dialog supplies the transcript; the deadline covers a dialog that crashed.
+      const deadlineAt = getUploadDeadline(dependencies.clock.now());
+      return { state: { uploadStatus: 'uploaded', source, deadlineAt } };
+    }
+    createJob(dependencies, transaction, { orgId, callId, type: 'transcript', source });
+    return { state: { uploadStatus: 'uploaded', source, stage: 'transcribing', deadlineAt: null } };
+  });
+}
+
+export async function handleUploadFailed(
+  dependencies: Dependencies,
+  event: GatewayEventOf<'uploadFailed'>,
+): Promise<void> {
+  await applyUploadEvent(dependencies, event, () => ({
+    state: { uploadStatus: 'failed', deadlineAt: null },
+  }));
+}
+
+export async function listUploadRetries({
+  firestore,
+}: Dependencies): Promise<GatewayResponses['listUploadRetries']> {
+  const query = getRecordingStates(firestore).where('uploadStatus', '==', 'retryRequested');
+  const states = (await query.get()).docs.map((document) => document.data());
+  return { calls: states.map(({ orgId, callId }) => ({ orgId, callId })) };
+}
