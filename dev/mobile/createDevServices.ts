@@ -9,9 +9,7 @@ import { FakePermissionService } from '../fakes/mobile/FakePermissionService';
 import { FakePushService } from '../fakes/mobile/FakePushService';
 import { FakeSubscriptionService } from '../fakes/mobile/FakeSubscriptionService';
 import { pollDevEvents } from '../fakes/mobile/pollDevEvents';
-import type { DevEvent } from '../shared/devApi';
 import { createDevClient, type DevClient } from '../shared/devClient';
-import { Emitter } from '../shared/Emitter';
 import { connectEmulators, type EmulatorConnectionOptions } from './connectEmulators';
 
 const DATASET_ID_KEY = 'dev/datasetId';
@@ -26,7 +24,6 @@ export interface DevServices extends Services {
   permissionService: FakePermissionService;
   deviceSettings: DeviceSettingsStore;
   devClient: DevClient;
-  devEvents: Emitter<DevEvent>;
   dispose(): Promise<void>;
 }
 
@@ -54,14 +51,12 @@ export async function createDevServices(options: DevServicesOptions): Promise<De
   const clock = new FakeClock(status.clockOffsetMs);
   const callService = new FakeCallService(devClient, networkService);
   const pushService = new FakePushService(deviceSettings);
-  const devEvents = new Emitter<DevEvent>();
   const stopPolling = pollDevEvents(devClient, status.cursor, (event) => {
     if (event.type === 'clock') clock.offsetMs = event.offsetMs;
     if (event.type === 'call') callService.receiveEvent(event.userIds, event.callEvent);
     if (event.type === 'notification') {
       pushService.receiveNotification(event.token, event.notification);
     }
-    devEvents.emit(event);
   });
 
   return {
@@ -76,7 +71,6 @@ export async function createDevServices(options: DevServicesOptions): Promise<De
     subscriptionService: new FakeSubscriptionService(devClient, deviceSettings),
     deviceSettings,
     devClient,
-    devEvents,
     dispose() {
       stopPolling();
       unsubscribeNetwork();

@@ -4,7 +4,7 @@ import { callScriptSchema } from './callScript';
 import { CANDIDATE_SCENARIO_NAMES, DEFAULT_CANDIDATE_SCENARIO } from './candidateScenarios';
 import { DEFAULT_SCRIPT } from './scriptPresets';
 
-/** `uploadFails` and `transcriptionFails` are outages: they last until the control changes. */
+/** `uploadFails` and `transcriptionFails` fail each call once, so "Retry processing" succeeds. */
 const remoteBehaviorSchema = z.enum([
   'answers',
   'noAnswer',

@@ -12,7 +12,7 @@ const memberCallRequestSchema = callRequestSchema.extend({ userId: idSchema });
 
 const memberSchema = z.object({ email: emailSchema, displayName: z.string() });
 
-const devOrganizationSchema = organizationRequestSchema.extend({
+const organizationFieldsSchema = organizationRequestSchema.extend({
   name: z.string(),
   businessNumber: phoneNumberSchema,
   timeZone: timeZoneSchema,
@@ -22,7 +22,12 @@ const devOrganizationSchema = organizationRequestSchema.extend({
   recruiters: z.array(memberSchema),
 });
 /** What the company website knows about an organization. */
-export type DevOrganization = z.infer<typeof devOrganizationSchema>;
+export type OrganizationFields = z.infer<typeof organizationFieldsSchema>;
+
+export interface DevOrganization extends OrganizationFields {
+  /** User ids by e-mail address. */
+  userIds: Record<string, string>;
+}
 
 const notificationSchema = z.object({
   title: z.string(),
@@ -39,9 +44,9 @@ export const devRequestSchemas = {
   pollEvents: z.object({ cursor: z.int() }),
 
   /** Provisions an organization. Each omitted field gets a unique or default value. */
-  createOrganization: devOrganizationSchema.partial(),
+  createOrganization: organizationFieldsSchema.partial(),
   /** Provisions the given changes, such as `subscriptionActive` or `recruiters`. */
-  updateOrganization: devOrganizationSchema.partial().required({ orgId: true }),
+  updateOrganization: organizationFieldsSchema.partial().required({ orgId: true }),
   getOrganization: organizationRequestSchema,
   /** Without `email`, the latest code for any address. */
   getLatestSignInCode: z.object({ email: emailSchema.optional() }),
@@ -66,7 +71,6 @@ export const devRequestSchemas = {
   /** Either party hangs up, or the caller gives up before an answer. */
   hangUpCall: callRequestSchema,
 
-  isTranscriptionFailing: callRequestSchema,
   relayNotification: z.object({ token: z.string(), notification: notificationSchema }),
 };
 
@@ -89,8 +93,7 @@ export interface SimulatedCallRecord {
 export type DevEvent =
   | { type: 'clock'; offsetMs: number }
   | { type: 'call'; userIds: string[]; callEvent: CallEvent }
-  | { type: 'notification'; token: string; notification: DevNotification }
-  | { type: 'signInCode'; signInCode: SignInCode };
+  | { type: 'notification'; token: string; notification: DevNotification };
 
 export interface DevResponses {
   /** `datasetId` changes when the data is reset. */
@@ -110,7 +113,6 @@ export interface DevResponses {
   answerCall: void;
   declineCall: void;
   hangUpCall: void;
-  isTranscriptionFailing: boolean;
   relayNotification: void;
 }
 

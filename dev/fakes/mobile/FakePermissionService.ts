@@ -3,6 +3,7 @@ import type {
   PermissionService,
   PermissionStatus,
 } from '@callega/mobile/src/services/PermissionService';
+import type { Unsubscribe } from '@callega/mobile/src/services/Unsubscribe';
 
 import { Emitter } from '../../shared/Emitter';
 import type { DeviceSettingsStore } from './deviceSettings';
@@ -23,6 +24,10 @@ export class FakePermissionService implements PermissionService {
       this.deviceSettings.setState({ [name]: 'granted' });
     }
     return this.getStatus(name);
+  }
+
+  onChange(listener: () => void): Unsubscribe {
+    return this.deviceSettings.subscribe(() => listener());
   }
 
   async openSystemSettings(): Promise<void> {

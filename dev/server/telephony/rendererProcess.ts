@@ -1,0 +1,6 @@
+import type { CallScript } from '../../shared/callScript';
+import { renderRecording } from './renderRecording';
+
+process.on('message', async (script: CallScript) => {
+  process.send?.(await renderRecording(script).catch((error: Error) => error));
+});

@@ -1,0 +1,66 @@
+import type { GatewayEvent } from '@callega/core/api';
+import { systemClock } from '@callega/core/dates';
+import { FakeCallService } from '@callega/dev/fakes/mobile/FakeCallService';
+import { TelephonySimulator } from '@callega/dev/server/telephony/TelephonySimulator';
+import { DEFAULT_CALL_CONTROLS, type RemoteBehavior } from '@callega/dev/shared/callControls';
+import type { DevClient } from '@callega/dev/shared/devClient';
+import type { GatewayClient } from '@callega/gateway/src/gatewayClient';
+import { vi } from 'vitest';
+
+export const BUSINESS_NUMBER = '+31201234567';
+
+function getGatewayResponse(event: GatewayEvent) {
+  if (event.type === 'authorizeCall') return { callerId: BUSINESS_NUMBER };
+  if (event.type === 'ringAllMembers') return { userIds: ['owner', 'colleague'] };
+  if (event.type === 'incomingCall')
+    return { orgId: 'org-1', callId: event.sipCallId, userIds: ['owner'] };
+}
+
+/** Connects FakeCallServices directly to a simulator whose gateway events are only logged. */
+export function createSimulatedTelephony(remoteBehavior: RemoteBehavior = 'answers') {
+  const callServices: FakeCallService[] = [];
+  const gatewayEvents: string[] = [];
+  const uploadRecording = vi.fn(async () => undefined);
+
+  async function sendEvent(event: GatewayEvent) {
+    gatewayEvents.push(event.type === 'ended' ? `ended:${event.endReason}` : event.type);
+    return getGatewayResponse(event);
+  }
+
+  const simulator = new TelephonySimulator(
+    {
+      gatewayClient: { sendEvent } as GatewayClient,
+      recorder: { prepareRecording: vi.fn().mockResolvedValue({}), uploadRecording, stop: vi.fn() },
+      clock: systemClock,
+      reportError: (error) => {
+        throw error;
+      },
+      publishEvent: (event) => {
+        if (event.type !== 'call') return;
+        for (const service of callServices) service.receiveEvent(event.userIds, event.callEvent);
+      },
+    },
+    () => ({ ...DEFAULT_CALL_CONTROLS, remoteBehavior }),
+  );
+
+  const devClient = {
+    startOutgoingCall: (request) => simulator.startOutgoingCall(request),
+    answerCall: ({ callId, userId }) => simulator.getIncomingCall(callId).answer(userId),
+    declineCall: ({ callId, userId }) => simulator.getIncomingCall(callId).decline(userId),
+    hangUpCall: ({ callId }) => simulator.getCall(callId).hangUp(),
+  } as DevClient;
+
+  function connectPhone(userId: 'owner' | 'colleague') {
+    const networkService = { isOnline: () => true, onChange: () => vi.fn() };
+    const callService = new FakeCallService(devClient, networkService);
+    const events: string[] = [];
+    callService.connect({ orgId: 'org-1', userId });
+    callService.onEvent((event) => {
+      events.push(event.type === 'ended' ? `ended:${event.reason}` : event.type);
+    });
+    callServices.push(callService);
+    return { callService, events };
+  }
+
+  return { simulator, connectPhone, gatewayEvents, uploadRecording };
+}
