@@ -5,8 +5,13 @@ import { callEndReasonSchema, idSchema, type Language } from '../documents';
 const callKeySchema = z.object({ orgId: idSchema, callId: idSchema });
 export type CallKey = z.infer<typeof callKeySchema>;
 
+/** The latest time that Firestore can store. */
+const MAX_TIMESTAMP_MS = Date.UTC(9999, 11, 31);
+
 /** `occurredAtMs` is Unix time at the gateway, so a late event still gives the right duration. */
-const callEventSchema = callKeySchema.extend({ occurredAtMs: z.coerce.number<number>().int() });
+const callEventSchema = callKeySchema.extend({
+  occurredAtMs: z.coerce.number<number>().int().positive().max(MAX_TIMESTAMP_MS),
+});
 
 const sipCallIdSchema = z.string().min(1).max(256);
 

@@ -15,9 +15,9 @@ function filterDueTasks(tasks: Query<AiTask, AiTask>, now: Date): Query<AiTask, 
 
 async function claimDueTasks(dependencies: Dependencies, orgId: string): Promise<void> {
   const { firestore, clock } = dependencies;
-  const dueTasks = filterDueTasks(getCollection(firestore, orgId, 'aiTasks'), clock.now());
+  const tasks = getCollection(firestore, orgId, 'aiTasks');
   while (await hasCallCapacity(firestore, orgId)) {
-    const [oldestTask] = (await dueTasks.limit(1).get()).docs;
+    const [oldestTask] = (await filterDueTasks(tasks, clock.now()).limit(1).get()).docs;
     if (oldestTask === undefined) return;
     await claimTask(dependencies, { orgId, taskId: oldestTask.id });
   }

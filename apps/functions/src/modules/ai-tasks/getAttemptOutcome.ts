@@ -37,7 +37,7 @@ export function getAttemptOutcome({ ending, hasConsent }: AiCallResult): Attempt
       return UNANSWERED;
     case 'hungUp':
     case 'timeLimit':
-    case 'recognitionFailed':
+    case 'speechFailed':
       return hasConsent ? REACHED : UNANSWERED;
     case 'dialFailed':
     case 'synthesisFailed':

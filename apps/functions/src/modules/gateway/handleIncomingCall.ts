@@ -22,14 +22,14 @@ function deriveCallId(sipCallId: string): string {
 async function getOrCreateCall(
   firestore: Firestore,
   fields: NewCallFields,
-): Promise<{ call: Call; isCreated: boolean }> {
+): Promise<{ call: Omit<Call, 'serverUpdatedAt'>; isCreated: boolean }> {
   const callReference = getCollection(firestore, fields.orgId, 'calls').doc(fields.id);
   return firestore.runTransaction(async (transaction) => {
     const existingCall = (await transaction.get(callReference)).data();
     if (existingCall !== undefined) return { call: existingCall, isCreated: false };
     const call = createRingingCall(fields);
     transaction.create(callReference, { ...call, ...SERVER_UPDATED_AT });
-    return { call: { ...call, serverUpdatedAt: fields.startedAt }, isCreated: true };
+    return { call, isCreated: true };
   });
 }
 
