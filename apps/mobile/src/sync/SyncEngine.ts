@@ -46,7 +46,7 @@ export class SyncEngine {
   }
 
   start(): void {
-    this.unfollowNetwork ??= followNetwork(this.context, () => this.reconnect());
+    this.unfollowNetwork ??= followNetwork(this.context, () => this.retry());
     this.reconnect();
   }
 
@@ -56,15 +56,11 @@ export class SyncEngine {
     this.unfollowNetwork = undefined;
   }
 
-  reconnect(): void {
+  /** Reconnects at once. Unlike the automatic reconnect, it shows as loading again. */
+  retry(): void {
     if (this.unfollowNetwork === undefined) return;
-    this.disconnect();
-    this.connectionController = new AbortController();
-    const { signal } = this.connectionController;
-    const onError = (error: unknown): void => {
-      if (!signal.aborted) this.handleConnectionError(error);
-    };
-    this.runConnection({ ...this.context, signal, onError }).catch(onError);
+    this.store.setState({ failure: null });
+    this.reconnect();
   }
 
   loadTranscript(callId: string): Promise<TranscriptTurn[]> {
@@ -84,6 +80,16 @@ export class SyncEngine {
     await Promise.all([this.cache.deleteAll(), this.queue.deleteAll()]);
   }
 
+  private reconnect(): void {
+    this.disconnect();
+    this.connectionController = new AbortController();
+    const { signal } = this.connectionController;
+    const onError = (error: unknown): void => {
+      if (!signal.aborted) this.handleConnectionError(error);
+    };
+    this.runConnection({ ...this.context, signal, onError }).catch(onError);
+  }
+
   private disconnect(): void {
     clearTimeout(this.reconnectTimer);
     this.connectionController?.abort();
@@ -95,10 +101,10 @@ export class SyncEngine {
     this.cacheHydration ??= this.cache.hydrateStore();
     await Promise.all([queueHydration, this.cacheHydration]);
     if (connection.signal.aborted) return;
-
-    const isOnline = connection.networkService.isOnline();
-    this.store.setState({ failure: isOnline ? null : 'unreachable' });
-    if (!isOnline) return;
+    if (!connection.networkService.isOnline()) {
+      this.store.setState({ failure: 'unreachable' });
+      return;
+    }
 
     syncMember(connection, () => this.revokeAccess());
     const loads = SYNCED_COLLECTION_NAMES.map((name) => syncCollection(connection, name));

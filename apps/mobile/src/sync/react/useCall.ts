@@ -2,13 +2,25 @@ import type { Call } from '@callega/core/documents';
 import { useMemo } from 'react';
 
 import { useDocument, useSyncStatus } from './stateHooks';
-import { useSyncEngine } from './SyncEngineContext';
+import { useSyncEngine, useSyncState } from './SyncEngineContext';
 import { type RequestStatus, useRequest } from './useRequest';
 
 interface CallState {
   status: RequestStatus | 'notFound';
   call?: Call;
   retry(): void;
+}
+
+/** Open action items are always in the store; the closed ones of an old call are fetched. */
+function useClosedActionItems(call: Call | undefined): void {
+  const { callHistory } = useSyncEngine();
+  const truncatedAtMs = useSyncState(({ replicas }) => replicas.actionItems?.truncatedAtMs ?? 0);
+  const oldCallId = call && call.startedAt.getTime() <= truncatedAtMs ? call.id : null;
+  const load = useMemo(
+    () => (oldCallId === null ? null : () => callHistory.loadActionItems(oldCallId)),
+    [callHistory, oldCallId],
+  );
+  useRequest(load);
 }
 
 /** Returns the call from the store, and fetches it if it is older than the cached calls. */
@@ -22,6 +34,7 @@ export function useCall(callId: string | null): CallState {
     [callHistory, missingCallId],
   );
   const { status, retry } = useRequest(load);
+  useClosedActionItems(call);
 
   if (call !== undefined) return { status: 'ready', call, retry };
   if (!isStoreReady) return { status: 'loading', retry };

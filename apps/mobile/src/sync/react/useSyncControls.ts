@@ -18,7 +18,7 @@ export function useSyncControls(): SyncControls {
   const engine = useSyncEngine();
   return useMemo<SyncControls>(
     () => ({
-      retry: () => engine.reconnect(),
+      retry: () => engine.retry(),
       getState: () => engine.store.getState().documents,
       onEditRefused: (listener) => engine.onEditRefused(listener),
       prepareSignOut: () => engine.prepareSignOut(),

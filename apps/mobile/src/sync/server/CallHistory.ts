@@ -1,4 +1,4 @@
-import type { Call } from '@callega/core/documents';
+import { type Call, idSchema } from '@callega/core/documents';
 import { documentId, limit, orderBy, startAfter, startAt, where } from 'firebase/firestore';
 import { createStore } from 'zustand/vanilla';
 
@@ -12,16 +12,23 @@ interface Pagination {
   lastCall?: Call;
 }
 
-/** Fetches calls that are older than the cached ones into the store. */
+/** Fetches calls and action items that are older than the cached ones into the store. */
 export class CallHistory {
   /** By contact id; the key null is the history of the whole organization. */
   readonly paginations = createStore<ReadonlyMap<string | null, Pagination>>(() => new Map());
 
   constructor(private readonly context: SyncContext) {}
 
+  /** `callId` may come from a link, so a malformed one is treated as an unknown call. */
   async loadCall(callId: string): Promise<void> {
+    if (!idSchema.safeParse(callId).success) return;
     const calls = await fetchDocuments(this.context, 'calls', where(documentId(), '==', callId));
     this.context.store.mergeFetchedDocuments('calls', calls);
+  }
+
+  async loadActionItems(callId: string): Promise<void> {
+    const items = await fetchDocuments(this.context, 'actionItems', where('callId', '==', callId));
+    this.context.store.mergeFetchedDocuments('actionItems', items);
   }
 
   async loadNextPage(contactId: string | null): Promise<void> {

@@ -1,14 +1,9 @@
 import { documentSchemas } from '@callega/core/documents';
 import { limit, onSnapshot, orderBy, query, where } from 'firebase/firestore';
 
-import { RECENT_CALL_LIMIT } from '../store/callRetention';
-import {
-  indexById,
-  type Replica,
-  type SyncedCollectionName,
-  type SyncedDocument,
-} from '../store/collections';
+import type { SyncedCollectionName, SyncedDocument } from '../store/collections';
 import type { Connection } from '../SyncOptions';
+import { fetchInitialDocuments } from './fetchInitialDocuments';
 import { fetchDocuments, getCollectionReference, parseSnapshots } from './firestoreAccess';
 
 /**
@@ -16,24 +11,6 @@ import { fetchDocuments, getCollectionReference, parseSnapshots } from './firest
  * trails the newest document by this margin until the listener has been in sync for as long.
  */
 const COMMIT_MARGIN_MS = 2000;
-
-async function fetchInitialDocuments(
-  connection: Connection,
-  name: SyncedCollectionName,
-): Promise<Omit<Replica, 'cursorMs'>> {
-  if (name !== 'calls') {
-    return { documents: indexById(await fetchDocuments(connection, name)), truncatedAtMs: null };
-  }
-  const isOwned = where('userId', '==', connection.userId);
-  const [recentCalls, attentionCalls] = await Promise.all([
-    fetchDocuments(connection, name, orderBy('startedAt', 'desc'), limit(RECENT_CALL_LIMIT)),
-    fetchDocuments(connection, name, isOwned, where('needsAttention', '==', true)),
-  ]);
-  return {
-    documents: indexById([...recentCalls, ...attentionCalls]),
-    truncatedAtMs: recentCalls[RECENT_CALL_LIMIT - 1]?.startedAt.getTime() ?? null,
-  };
-}
 
 /** Returns the cursor. It is read first, so the listener delivers writes made during the load. */
 async function loadReplica(connection: Connection, name: SyncedCollectionName): Promise<number> {

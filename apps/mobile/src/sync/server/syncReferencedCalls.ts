@@ -1,7 +1,7 @@
 import { documentId, type FieldPath, where } from 'firebase/firestore';
 
-import { getOpenActionItemCallIds, getUnreviewedTasks } from '../store/callRetention';
 import type { DocumentMaps } from '../store/collections';
+import { getOpenActionItemCallIds, getUnreviewedTasks } from '../store/retention';
 import { waitForState } from '../store/waitForState';
 import type { Connection } from '../SyncOptions';
 import { fetchDocuments } from './firestoreAccess';

@@ -22,6 +22,13 @@ interface Shard extends ShardContent {
   key: string;
 }
 
+function areDocumentsIdentical(left: DocumentMap, right: DocumentMap | undefined): boolean {
+  if (left === right) return true;
+  return (
+    left.size === right?.size && [...left].every(([id, document]) => right.get(id) === document)
+  );
+}
+
 /**
  * Stores one replica as immutable shards and a manifest. The manifest holds the cursor and is
  * written last, so an interrupted save never leaves the cursor ahead of the documents.
@@ -30,7 +37,7 @@ export class ReplicaCache {
   private readonly prefix: string;
   private readonly manifestKey: string;
   private shards: Shard[] = [];
-  private savedDocuments: DocumentMap | undefined;
+  private savedReplica: Replica | undefined;
 
   constructor(
     private readonly options: SyncOptions,
@@ -52,26 +59,29 @@ export class ReplicaCache {
       const documents = parseStoredValue(shardSchema, json);
       return documents && json ? [{ key, documents, jsonLength: json.length }] : [];
     });
-    this.savedDocuments = indexById(this.shards.flatMap((shard) => shard.documents));
-    return {
-      documents: this.savedDocuments,
+    this.savedReplica = {
+      documents: indexById(this.shards.flatMap((shard) => shard.documents)),
       cursorMs: this.shards.length === manifest.shardKeys.length ? manifest.cursorMs : null,
       truncatedAtMs: manifest.truncatedAtMs,
     };
+    return this.savedReplica;
   }
 
-  async saveReplica({ documents, cursorMs, truncatedAtMs }: Replica): Promise<void> {
+  async saveReplica(replica: Replica): Promise<void> {
     const { storage } = this.options;
+    const { documents, cursorMs, truncatedAtMs } = replica;
+    const hasSameDocuments = areDocumentsIdentical(documents, this.savedReplica?.documents);
+    if (hasSameDocuments && cursorMs === this.savedReplica?.cursorMs) return;
+
     try {
-      const shards =
-        documents === this.savedDocuments ? this.shards : await this.writeShards(documents);
+      const shards = hasSameDocuments ? this.shards : await this.writeShards(documents);
       const shardKeys = shards.map((shard) => shard.key);
       await storage.setItem(
         this.manifestKey,
         JSON.stringify({ cursorMs, truncatedAtMs, shardKeys }),
       );
       this.shards = shards;
-      this.savedDocuments = documents;
+      this.savedReplica = replica;
     } finally {
       const referencedKeys = new Set([this.manifestKey, ...this.shards.map((shard) => shard.key)]);
       await removeKeys(storage, this.prefix, (key) => referencedKeys.has(key));

@@ -1,8 +1,8 @@
 import { organizationSchema, type TranscriptTurn, userSchema } from '@callega/core/documents';
 import { z } from 'zod';
 
-import { truncateCalls } from '../store/callRetention';
 import { type Replicas, SYNCED_COLLECTION_NAMES } from '../store/collections';
+import { getRetainedReplicas } from '../store/retention';
 import type { SyncState } from '../store/SyncState';
 import type { SyncContext } from '../SyncOptions';
 import { parseStoredValue } from './parseStoredValue';
@@ -73,19 +73,16 @@ export class SyncCache {
 
   private async saveChanges({ member, replicas, documents }: SyncState): Promise<void> {
     const { storage, userId } = this.context;
-    const retainedReplicas = { ...replicas };
-    if (replicas.calls !== undefined && replicas.calls !== this.savedState.replicas.calls) {
-      retainedReplicas.calls = truncateCalls(replicas.calls, documents, userId);
+    if (replicas.calls?.documents !== this.savedState.replicas.calls?.documents) {
       await this.transcriptCache.removeObsoleteTurns();
     }
     if (member !== this.savedState.member) {
       await storage.setItem(this.memberKey, JSON.stringify(member));
     }
+    const retainedReplicas = getRetainedReplicas(replicas, documents, userId);
     for (const cache of this.replicaCaches) {
       const replica = retainedReplicas[cache.name];
-      if (replica !== undefined && replica !== this.savedState.replicas[cache.name]) {
-        await cache.saveReplica(replica);
-      }
+      if (replica !== undefined) await cache.saveReplica(replica);
     }
   }
 

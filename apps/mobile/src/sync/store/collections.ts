@@ -21,7 +21,7 @@ export interface Replica<Name extends SyncedCollectionName = SyncedCollectionNam
   documents: DocumentMap<Name>;
   /** `documents` reflects every write up to this serverUpdatedAt. Null requires an initial load. */
   cursorMs: number | null;
-  /** Calls that started at or before this time may be absent. Null when no document is absent. */
+  /** Documents from this time or earlier may be absent. Null when the replica is complete. */
   truncatedAtMs: number | null;
 }
 export type Replicas = { [Name in SyncedCollectionName]?: Replica<Name> };

@@ -1,0 +1,47 @@
+import { limit, orderBy, where } from 'firebase/firestore';
+
+import { indexById, type Replica, type SyncedCollectionName } from '../store/collections';
+import { RECENT_ACTION_ITEM_LIMIT, RECENT_CALL_LIMIT } from '../store/retention';
+import type { SyncOptions } from '../SyncOptions';
+import { fetchDocuments } from './firestoreAccess';
+
+type InitialDocuments = Omit<Replica, 'cursorMs'>;
+
+async function fetchInitialCalls(options: SyncOptions): Promise<InitialDocuments> {
+  const isOwned = where('userId', '==', options.userId);
+  const [recentCalls, attentionCalls] = await Promise.all([
+    fetchDocuments(options, 'calls', orderBy('startedAt', 'desc'), limit(RECENT_CALL_LIMIT)),
+    fetchDocuments(options, 'calls', isOwned, where('needsAttention', '==', true)),
+  ]);
+  return {
+    documents: indexById([...recentCalls, ...attentionCalls]),
+    truncatedAtMs: recentCalls[RECENT_CALL_LIMIT - 1]?.startedAt.getTime() ?? null,
+  };
+}
+
+async function fetchInitialActionItems(options: SyncOptions): Promise<InitialDocuments> {
+  const newestFirst = orderBy('serverUpdatedAt', 'desc');
+  const [recentItems, openItems] = await Promise.all([
+    fetchDocuments(options, 'actionItems', newestFirst, limit(RECENT_ACTION_ITEM_LIMIT)),
+    fetchDocuments(
+      options,
+      'actionItems',
+      where('done', '==', false),
+      where('deletedAt', '==', null),
+    ),
+  ]);
+  return {
+    documents: indexById([...recentItems, ...openItems]),
+    truncatedAtMs: recentItems[RECENT_ACTION_ITEM_LIMIT - 1]?.serverUpdatedAt.getTime() ?? null,
+  };
+}
+
+/** Calls and action items grow with every call, so only their recent and pinned part is loaded. */
+export async function fetchInitialDocuments(
+  options: SyncOptions,
+  name: SyncedCollectionName,
+): Promise<InitialDocuments> {
+  if (name === 'calls') return fetchInitialCalls(options);
+  if (name === 'actionItems') return fetchInitialActionItems(options);
+  return { documents: indexById(await fetchDocuments(options, name)), truncatedAtMs: null };
+}
