@@ -12,11 +12,14 @@ import { updateRecording } from './updateRecording';
 /** By this time every upload URL has expired and every running job has ended. */
 const FINAL_PURGE_DELAY_MIN = 30;
 
-/** Deletes the audio and the saved chunks. */
+/** Deletes the call's jobs, so that no chunk is saved afterwards, then its chunks and audio. */
 export async function purgeRecording(
   { firestore, recordingStore }: Dependencies,
   callKey: CallKey,
 ): Promise<void> {
+  const { orgId, callId } = callKey;
+  const jobQuery = getJobs(firestore).where('orgId', '==', orgId).where('callId', '==', callId);
+  for (const job of (await jobQuery.get()).docs) await job.ref.delete();
   await firestore.recursiveDelete(getSavedChunks(firestore, callKey));
   await Promise.all(listObjectKeys(callKey).map((key) => recordingStore.deleteObject(key)));
 }
@@ -28,9 +31,7 @@ export async function purgeRecording(
 export async function eraseRecording(dependencies: Dependencies, callKey: CallKey): Promise<void> {
   const { firestore, clock } = dependencies;
   const { orgId, callId } = callKey;
-  await updateRecording(dependencies, callKey, async ({ call }, transaction) => {
-    const jobQuery = getJobs(firestore).where('orgId', '==', orgId).where('callId', '==', callId);
-    for (const job of (await transaction.get(jobQuery)).docs) transaction.delete(job.ref);
+  await updateRecording(dependencies, callKey, ({ call }, transaction) => {
     transaction.delete(getCollection(firestore, orgId, 'transcripts').doc(callId));
 
     const deadlineAt = addMinutes(clock.now(), FINAL_PURGE_DELAY_MIN);

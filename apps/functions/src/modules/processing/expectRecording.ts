@@ -7,7 +7,9 @@ import { updateRecording } from './updateRecording';
 /** Starts the upload's timeout, unless an upload event has already arrived. */
 export async function expectRecording(dependencies: Dependencies, callKey: CallKey): Promise<void> {
   await updateRecording(dependencies, callKey, ({ state }) => {
-    if (state.uploadStatus !== 'expected' || state.deadlineAt !== null) return null;
-    return { state: { deadlineAt: getUploadDeadline(dependencies.clock.now()) } };
+    const shouldStartTimeout = state.uploadStatus === 'expected' && state.deadlineAt === null;
+    const deadlineAt = getUploadDeadline(dependencies.clock.now());
+    // An empty change still restores `processing`, which a late `answered` event resets.
+    return { state: shouldStartTimeout ? { deadlineAt } : {} };
   });
 }

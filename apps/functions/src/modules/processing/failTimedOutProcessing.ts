@@ -1,6 +1,7 @@
 import type { Query } from 'firebase-admin/firestore';
 
 import type { Dependencies } from '../../services/Dependencies';
+import { runIsolatedJobs } from '../calls/runIsolatedJobs';
 import { purgeRecording } from './eraseRecording';
 import { failJob } from './jobs/finishJob';
 import { getJobs } from './jobs/jobDocuments';
@@ -36,19 +37,13 @@ async function expireRecording(
   }
 }
 
-/**
- * Restarts or fails crashed jobs, fails uploads that never arrived, and completes deletions.
- * An error for one call does not skip the others.
- */
+/** Restarts or fails crashed jobs, fails uploads that never arrived, and completes deletions. */
 export async function failTimedOutProcessing(dependencies: Dependencies): Promise<void> {
-  const { firestore, clock } = dependencies;
-  const now = clock.now();
-  const errors: unknown[] = [];
-  for (const job of await listExpired(getJobs(firestore), now)) {
-    await failJob(dependencies, job, 'timeout').catch((error: unknown) => errors.push(error));
-  }
-  for (const state of await listExpired(getRecordingStates(firestore), now)) {
-    await expireRecording(dependencies, state, now).catch((error: unknown) => errors.push(error));
-  }
-  if (errors.length > 0) throw new AggregateError(errors, errors.join('; '));
+  const now = dependencies.clock.now();
+  const jobs = await listExpired(getJobs(dependencies.firestore), now);
+  await runIsolatedJobs('failJob', jobs, (job) => failJob(dependencies, job, 'timeout'));
+  const states = await listExpired(getRecordingStates(dependencies.firestore), now);
+  await runIsolatedJobs('expireRecording', states, (state) =>
+    expireRecording(dependencies, state, now),
+  );
 }

@@ -70,8 +70,10 @@ export async function writeCallSummary(
 ): Promise<RecordingChanges> {
   const { id, orgId } = call;
   const itemCollection = getCollection(firestore, orgId, 'actionItems');
-  const itemSnapshot = await transaction.get(itemCollection.where('callId', '==', id));
-  const existingItems = itemSnapshot.docs.map((document) => document.data());
+  // Only a call that already has a summary can have extracted items.
+  const itemSnapshot =
+    call.summary && (await transaction.get(itemCollection.where('callId', '==', id)));
+  const existingItems = itemSnapshot?.docs.map((document) => document.data()) ?? [];
   for (const item of reconcileActionItems(call, existingItems, actionItems, clock.now())) {
     transaction.set(itemCollection.doc(item.id), { ...item, ...SERVER_UPDATED_AT });
   }

@@ -3,6 +3,7 @@ import type { Language, TranscriptTurn } from '@callega/core/documents';
 import { assertRecordingDuration } from '../../../audio/RecordingTooLongError';
 import type { Dependencies } from '../../../services/Dependencies';
 import { type CallContext, loadCallContext } from '../loadCallContext';
+import { getSavedChunks } from '../recordingState';
 import { summarizeCall, writeCallSummary } from '../saveCallSummary';
 import { ResumableTranscriber } from '../transcription/ResumableTranscriber';
 import { transcribeRecording } from '../transcription/transcribeRecording';
@@ -24,6 +25,7 @@ async function finishWithSummary(
   await finishJob(dependencies, job, ({ call }, transaction) =>
     writeCallSummary(dependencies, transaction, call, callSummary),
   );
+  await dependencies.firestore.recursiveDelete(getSavedChunks(dependencies.firestore, job));
 }
 
 /** When `signal` aborts after some progress, a new job continues from the saved chunks. */
