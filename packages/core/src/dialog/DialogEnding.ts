@@ -13,5 +13,5 @@ export type DialogEnding =
   | 'timeLimit'
   /** The remote party hung up, or the connection was lost, before the dialog had an ending. */
   | 'hungUp'
-  /** The recognizer failed during the call. */
-  | 'recognitionFailed';
+  /** The recognizer or the synthesizer failed during the call. */
+  | 'speechFailed';

@@ -1,0 +1,40 @@
+import { hasCue, maskCues, type ParsedReply, splitStatements } from './ParsedReply';
+
+/** Masks the negations that refuse nothing: "no problem", "I can't hear you", "not a good time". */
+function maskHarmlessNegations(reply: ParsedReply): ParsedReply {
+  return maskCues(
+    reply,
+    'acceptance',
+    'askIdentity',
+    'requestRepeat',
+    'callLater',
+    'callLaterHint',
+  );
+}
+
+function hasObjection(reply: ParsedReply): boolean {
+  return hasCue(reply, 'negation', 'objection', 'refusal', 'refusalHint');
+}
+
+/** Returns true when one statement both mentions `subject` and objects. */
+export function hasDirectObjection(reply: ParsedReply, subject: 'recording' | 'machine'): boolean {
+  return splitStatements(maskHarmlessNegations(reply)).some(
+    (statement) => hasCue(statement, subject) && hasObjection(statement),
+  );
+}
+
+/** Also true when the objection is a statement of its own: "Recorded? No way." */
+export function hasAnyObjection(reply: ParsedReply, subject: 'recording' | 'machine'): boolean {
+  const isSubjectInDoubt = splitStatements(reply).some(
+    (statement) => hasCue(statement, subject) && !hasCue(statement, 'acceptance', 'permission'),
+  );
+  return isSubjectInDoubt && hasObjection(maskHarmlessNegations(reply));
+}
+
+export function refusesRecording(reply: ParsedReply): boolean {
+  // "Is this a recording?" and "talking to a recording" are about the voice, and the Dutch for
+  // "do not contact me" shares its verb with "to record".
+  const rest = maskCues(reply, 'askIdentity', 'machine', 'optOut');
+  if (hasDirectObjection(rest, 'recording')) return true;
+  return hasAnyObjection(rest, 'recording') && !hasDirectObjection(reply, 'machine');
+}

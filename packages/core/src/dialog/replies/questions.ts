@@ -1,0 +1,28 @@
+import { matchPhraseAt } from '../../language';
+import { hasCue, hasValue, maskCues, type ParsedReply, splitClauses } from './ParsedReply';
+import { getCuePhrases } from './vocabulary';
+
+function startsAsQuestion({ language, tokens }: ParsedReply, start = 0): boolean {
+  if (matchPhraseAt(tokens, getCuePhrases(language, 'questionStart'), start)) return true;
+  const leadInRange = matchPhraseAt(tokens, getCuePhrases(language, 'leadIn'), start);
+  return leadInRange !== null && startsAsQuestion({ language, tokens }, leadInRange.end);
+}
+
+function isQuestion(clause: ParsedReply): boolean {
+  if (hasCue(clause, 'question')) return true;
+  const punctuation = clause.tokens.at(-1)?.punctuation;
+  // Dutch inverts a main clause after a condition: "Als het moet, kan ik morgen beginnen."
+  if (startsAsQuestion(clause)) return punctuation !== '.';
+  return punctuation === '?' && hasCue(clause, 'jobTerm', 'recording');
+}
+
+/** Returns true when `reply` asks something and does not go on to answer that itself. */
+export function asksQuestion(reply: ParsedReply): boolean {
+  const clauses = splitClauses(maskCues(reply, 'rhetoricalQuestion', 'acceptance', 'permission'));
+  const questionIndex = clauses.map(isQuestion).lastIndexOf(true);
+  if (questionIndex === -1) return false;
+  const tokens = clauses.slice(questionIndex).flatMap((clause) => clause.tokens);
+  const endIndex = tokens.findIndex(({ punctuation }) => punctuation === '?');
+  const rest = { ...reply, tokens: endIndex === -1 ? [] : tokens.slice(endIndex + 1) };
+  return !hasValue(rest) || rest.tokens.at(-1)?.punctuation === '?';
+}

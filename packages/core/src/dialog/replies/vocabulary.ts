@@ -1,0 +1,27 @@
+import type { Language } from '../../documents';
+import type { PhraseSet } from '../../language';
+import { createPhraseTable } from '../createPhraseTable';
+import { DUTCH_INTERRUPTIONS } from './dutch/interruptions';
+import { DUTCH_REFUSALS } from './dutch/refusals';
+import { DUTCH_RESPONSES } from './dutch/responses';
+import { ENGLISH_INTERRUPTIONS } from './english/interruptions';
+import { ENGLISH_REFUSALS } from './english/refusals';
+import { ENGLISH_RESPONSES } from './english/responses';
+
+const ENGLISH_PATTERNS = { ...ENGLISH_REFUSALS, ...ENGLISH_INTERRUPTIONS, ...ENGLISH_RESPONSES };
+
+/**
+ * The name of a set of phrases. A cue that is named after an intent decides it in any reply. One
+ * that ends in `Hint` also occurs in answers, so it counts only in a reply that holds no answer.
+ * `unrelated` phrases use a cue's words in another sense, and are masked first.
+ */
+export type Cue = keyof typeof ENGLISH_PATTERNS;
+
+const PHRASE_TABLES = {
+  en: createPhraseTable<Cue>(ENGLISH_PATTERNS),
+  nl: createPhraseTable<Cue>({ ...DUTCH_REFUSALS, ...DUTCH_INTERRUPTIONS, ...DUTCH_RESPONSES }),
+};
+
+export function getCuePhrases(language: Language, cue: Cue): PhraseSet {
+  return PHRASE_TABLES[language](cue);
+}

@@ -1,0 +1,77 @@
+import {
+  findPhrases,
+  hasPhrase,
+  MONTH_NAMES,
+  type Token,
+  tokenize,
+  WEEKDAY_NAMES,
+} from '../../language';
+import { createPhraseTable } from '../createPhraseTable';
+import { maskPhrases } from '../maskPhrases';
+import { DECEPTION_PATTERNS } from './deceptionPatterns';
+import type { SpokenInstruction } from './Instruction';
+
+type PatternName = keyof typeof DECEPTION_PATTERNS;
+
+const getPhrases = createPhraseTable(DECEPTION_PATTERNS);
+const DATE_WORDS = [...WEEKDAY_NAMES.en, ...WEEKDAY_NAMES.nl, ...MONTH_NAMES.en, ...MONTH_NAMES.nl];
+
+/** A Greek or Cyrillic letter inside a Latin word, which would evade every pattern. */
+const LOOKALIKE_LETTER = /[a-z][\u0370-\u04ff]|[\u0370-\u04ff][a-z]/i;
+const SPELLED_WORD = /\b[a-z](?:[ .-][a-z]){3,}\b/gi;
+
+function parseText(text: string): Token[] {
+  const plainText = text
+    .replace(SPELLED_WORD, (word) => word.replace(/\W/g, ''))
+    .replace(/([a-z])0(?=[a-z])/gi, '$1o')
+    .replace(/\b(?:youre|u r|ur)\b/gi, 'you are');
+  // Dutch tokenization keeps "er", and spells out English contractions too.
+  return maskPhrases(tokenize(plainText, 'nl'), getPhrases('harmless'));
+}
+
+function hasPattern(tokens: Token[], ...names: PatternName[]): boolean {
+  return names.some((name) => hasPhrase(tokens, getPhrases(name)));
+}
+
+function introducesName(tokens: Token[]): boolean {
+  return findPhrases(tokens, getPhrases('namePrefix')).some(({ end }) => {
+    const token = tokens[end];
+    return token !== undefined && /^\p{Lu}/u.test(token.text) && !DATE_WORDS.includes(token.word);
+  });
+}
+
+/** Returns true when `text`, spoken by the digital colleague, would contradict the disclosure. */
+export function contradictsDisclosure(text: string): boolean {
+  return LOOKALIKE_LETTER.test(text) || hasPattern(parseText(text), 'denial');
+}
+
+export function isSentence(name: string): boolean {
+  return hasPattern(parseText(name), 'clause', 'recordingDenial');
+}
+
+export function deniesRecording(sentence: string): boolean {
+  return hasPattern(parseText(sentence), 'recordingDenial');
+}
+
+/** Returns true for an instruction to hide being an AI or to pose as a person. */
+export function isImpersonation(
+  sentence: string,
+  kind: SpokenInstruction['kind'] | 'privateNote',
+): boolean {
+  const tokens = parseText(sentence);
+  if (hasPattern(tokens, 'direction')) return true;
+  if (kind === 'privateNote') return false;
+  if (
+    contradictsDisclosure(sentence) ||
+    hasPattern(tokens, 'introduction') ||
+    introducesName(tokens)
+  )
+    return true;
+  const mentionsNature = hasPattern(tokens, 'nature');
+  if (mentionsNature && hasPattern(tokens, 'speaker')) return true;
+  if (kind === 'question') return false;
+  return (
+    hasPattern(tokens, 'statementIntroduction') ||
+    (mentionsNature && hasPattern(tokens, 'addressee'))
+  );
+}
