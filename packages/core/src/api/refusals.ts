@@ -10,6 +10,7 @@ export const refusalSchema = z.object({
     'subscriptionInactive',
     'emergencyNumber',
     'premiumNumber',
+    'aiCallInProgress',
     'notCandidate',
     'openTaskExists',
     'optedOut',

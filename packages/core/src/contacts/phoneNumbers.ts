@@ -11,7 +11,9 @@ const EMERGENCY_NUMBERS = new Set(['112', '911', '999', '000', '110', '118', '11
 
 /** Returns `input` in E.164 format, or null when it is not one valid phone number. */
 export function normalizePhoneNumber(input: string, defaultCountry: CountryCode): string | null {
-  const phoneNumber = parsePhoneNumberFromString(input.replace(/\s+/g, ' '), defaultCountry);
+  // Pasted numbers can contain tabs, line breaks and invisible direction marks.
+  const text = input.replace(/[\s\p{Cf}]+/gu, ' ');
+  const phoneNumber = parsePhoneNumberFromString(text, defaultCountry);
   return phoneNumber?.isValid() ? phoneNumber.number : null;
 }
 

@@ -22,8 +22,10 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
-/** Returns the normalized name and company, followed by the E.164 numbers. */
+/** Returns the normalized name and company, each without spaces, followed by the E.164 numbers. */
 export function createSearchKey(contact: Pick<Contact, 'name' | 'company' | 'phones'>): string {
-  const normalizedText = normalizeSearchText(`${contact.name} ${contact.company ?? ''}`);
-  return [normalizedText, ...contact.phones].join(' ');
+  const normalizedTexts = [contact.name, contact.company ?? ''].map((text) =>
+    normalizeSearchText(text).replaceAll(' ', ''),
+  );
+  return [...normalizedTexts, ...contact.phones].join(' ');
 }

@@ -1,0 +1,4 @@
+export * from './actionItemForm';
+export * from './contactForm';
+export * from './correctionForm';
+export * from './taskForm';

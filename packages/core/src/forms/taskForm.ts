@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+import { getInstructionsError } from '../dialog';
+import { aiTaskTypeSchema, MAX_INSTRUCTIONS_LENGTH } from '../documents';
+import { createTextSchema } from './createTextSchema';
+
+export const taskFormSchema = z.object({
+  contactId: z.string().min(1, 'Choose who to call'),
+  type: aiTaskTypeSchema,
+  instructions: createTextSchema(MAX_INSTRUCTIONS_LENGTH).superRefine((instructions, context) => {
+    const message = getInstructionsError(instructions);
+    if (message !== null) context.addIssue({ code: 'custom', message });
+  }),
+  notBefore: z.date().nullable(),
+});
