@@ -9,6 +9,8 @@ export const REFUSAL_MESSAGES: Record<RefusalReason, string> = {
   subscriptionInactive: 'The subscription has ended, so Callega is read-only.',
   emergencyNumber: "Use your phone's own dialer for emergency calls.",
   premiumNumber: 'Premium-rate numbers cannot be called from the business number.',
+  aiCallInProgress:
+    'Your digital colleague is calling this person now. Try again in a few minutes.',
   notCandidate: 'Your digital colleague only calls candidates.',
   openTaskExists: 'This candidate already has an open task.',
   optedOut: 'This candidate asked not to be called by the digital colleague.',

@@ -1,0 +1,64 @@
+import debounce from 'lodash.debounce';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { radii, spacing, useColors } from '../theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { inputStyles } from './inputStyles';
+
+const SEARCH_DEBOUNCE_MS = 80;
+
+interface SearchFieldProps {
+  /** The accessibility label. */
+  label: string;
+  placeholder: string;
+  /** Must keep its identity between renders. */
+  onSearch(query: string): void;
+}
+
+export function SearchField({ label, placeholder, onSearch }: SearchFieldProps): ReactElement {
+  const colors = useColors();
+  const [text, setText] = useState('');
+  const [isFocused, setIsFocused] = useState(false);
+  const scheduleSearch = useMemo(() => debounce(onSearch, SEARCH_DEBOUNCE_MS), [onSearch]);
+  useEffect(() => () => scheduleSearch.cancel(), [scheduleSearch]);
+
+  function changeText(newText: string): void {
+    setText(newText);
+    scheduleSearch(newText);
+  }
+
+  const borderColor = isFocused ? colors.accent : colors.border;
+  return (
+    <View
+      style={[inputStyles.frame, styles.frame, { backgroundColor: colors.surface, borderColor }]}
+    >
+      <Icon name="search" color="textMuted" size={18} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.accent}
+        value={text}
+        onChangeText={changeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxFontSizeMultiplier={2}
+        style={[inputStyles.text, styles.text, { color: colors.text }]}
+      />
+      {text !== '' && (
+        <IconButton label="Clear search" icon="close" onPress={() => changeText('')} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { minHeight: 48, paddingLeft: spacing.lg, borderRadius: radii.pill },
+  text: { paddingHorizontal: spacing.sm },
+});
