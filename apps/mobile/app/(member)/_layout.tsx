@@ -1,0 +1,3 @@
+export { MemberLayout as default } from '../../src/shell/MemberLayout';
+
+export const unstable_settings = { anchor: '(tabs)' };

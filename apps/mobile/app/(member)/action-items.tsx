@@ -1,0 +1,1 @@
+export { ActionItemsScreen as default } from '../../src/modules/action-items/ActionItemsScreen';

@@ -1,0 +1,1 @@
+export { DialPadScreen as default } from '../../src/modules/dialer/DialPadScreen';

@@ -1,0 +1,1 @@
+export { InCallScreen as default } from '../../src/modules/dialer/InCallScreen';

@@ -1,0 +1,1 @@
+export { SubscriptionRequiredScreen as default } from '../src/modules/auth/SubscriptionRequiredScreen';

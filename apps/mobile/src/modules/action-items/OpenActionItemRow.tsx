@@ -1,0 +1,37 @@
+import type { ActionItem } from '@callega/core/documents';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+
+import { Chevron, showToast } from '../../components';
+import { showSaveError } from '../../services/showErrors';
+import { useDocument, useEdits } from '../../sync';
+import { useCallParty } from '../calls/useCallParty';
+import { ActionItemRow } from './ActionItemRow';
+
+/** An item in a list across calls. Ticking it removes it from that list, so it offers an undo. */
+export const OpenActionItemRow = memo(function OpenActionItemRow({
+  item,
+}: {
+  item: ActionItem;
+}): ReactElement {
+  const { updateActionItem } = useEdits();
+  const remoteNumber = useDocument('calls', item.callId)?.remoteNumber ?? null;
+  const { name } = useCallParty({ contactId: item.contactId, remoteNumber });
+
+  function offerUndo(): void {
+    showToast('Marked as done', {
+      label: 'Undo',
+      onPress: () => updateActionItem(item.id, { done: false }).catch(showSaveError),
+    });
+  }
+
+  return (
+    <ActionItemRow
+      item={item}
+      personText={item.assignee === 'remote' ? `Waiting for ${name}` : name}
+      trailing={<Chevron />}
+      onPress={() => router.navigate(`/call/${item.callId}`)}
+      onCompleted={offerUndo}
+    />
+  );
+});

@@ -1,0 +1,79 @@
+import type { Contact } from '@callega/core/documents';
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { Divider, EmptyState, layout, ListRow, Pill, SearchField, Sheet } from '../../components';
+import { ContactAvatar } from '../contacts/ContactAvatar';
+import { getContactSubtitle } from '../contacts/contactDescriptions';
+import { useContactSearch } from '../contacts/useContactSearch';
+import { useLocale } from '../organization/LocaleContext';
+import { useOpenTask, useOptedOutNumbers } from './useTaskBlockers';
+
+function CandidateRow({ contact, onPress }: { contact: Contact; onPress(): void }): ReactElement {
+  const { defaultCountry } = useLocale();
+  const openTask = useOpenTask(contact.id);
+  const isOptedOut = useOptedOutNumbers(contact).length > 0;
+  return (
+    <ListRow
+      title={contact.name}
+      subtitle={getContactSubtitle(contact, defaultCountry)}
+      maxLineCount={1}
+      leading={<ContactAvatar contact={contact} />}
+      trailing={
+        isOptedOut ? (
+          <Pill text="Opted out" tone="warning" />
+        ) : (
+          openTask && <Pill text="Open task" tone="ai" />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+function CandidateList({ onSelect }: { onSelect(contactId: string): void }): ReactElement {
+  const [query, setQuery] = useState('');
+  const candidates = useContactSearch(query, 'candidate');
+  return (
+    <>
+      <View style={layout.gutter}>
+        <SearchField label="Search candidates" placeholder="Name or number" onSearch={setQuery} />
+      </View>
+      <FlashList
+        data={candidates}
+        keyExtractor={(contact) => contact.id}
+        renderItem={({ item }) => <CandidateRow contact={item} onPress={() => onSelect(item.id)} />}
+        ItemSeparatorComponent={Divider}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <EmptyState
+            illustration="search"
+            title="No candidates found"
+            message="Your digital colleague calls candidates from your contacts."
+            action={{
+              label: 'Add contact',
+              icon: 'addContact',
+              onPress: () => router.navigate('/contact/new'),
+            }}
+          />
+        }
+      />
+    </>
+  );
+}
+
+interface CandidatePickerProps {
+  onSelect(contactId: string): void;
+  onClose(): void;
+}
+
+export function CandidatePicker({ onSelect, onClose }: CandidatePickerProps): ReactElement {
+  return (
+    <Sheet title="Choose a candidate" hasList onClose={onClose}>
+      <CandidateList onSelect={onSelect} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,31 @@
+import type { AiTask } from '@callega/core/documents';
+
+export const WORK_LIST_SEGMENTS = ['ready', 'underway', 'returned'] as const;
+export type WorkListSegment = (typeof WORK_LIST_SEGMENTS)[number];
+export type WorkList = Record<WorkListSegment, AiTask[]>;
+
+/** Returns true while a task waits for its owner's decision. */
+export function isTaskReturned(task: AiTask): boolean {
+  return task.status === 'returned' || task.status === 'failed';
+}
+
+export function isTaskFinished(task: AiTask): boolean {
+  return isTaskReturned(task) || task.status === 'reviewed';
+}
+
+const getDueTimeMs = (task: AiTask): number => (task.nextAttemptAt ?? task.notBefore).getTime();
+const getAttemptTimeMs = (task: AiTask): number => (task.lastAttemptAt ?? task.createdAt).getTime();
+
+/** Ready tasks are in calling order and returned tasks newest first. */
+export function selectWorkList(tasks: readonly AiTask[], userId: string): WorkList {
+  const ownTasks = tasks.filter((task) => task.createdBy === userId);
+  return {
+    ready: ownTasks
+      .filter((task) => task.status === 'ready')
+      .sort((left, right) => getDueTimeMs(left) - getDueTimeMs(right)),
+    underway: ownTasks.filter((task) => task.status === 'underway'),
+    returned: ownTasks
+      .filter(isTaskReturned)
+      .sort((left, right) => getAttemptTimeMs(right) - getAttemptTimeMs(left)),
+  };
+}

@@ -1,0 +1,94 @@
+import type { AiTask, Call } from '@callega/core/documents';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BottomPanel, Screen, ScreenHeader, SegmentedControl } from '../../components';
+import { formatDayAndTime } from '../../formatting/dates';
+import { joinDetails } from '../../formatting/text';
+import { useDocument, useTranscript } from '../../sync';
+import { GUTTER, spacing } from '../../theme';
+import { DecisionPanel } from '../ai-tasks/DecisionPanel';
+import { getOutcomeDescription, TASK_TYPE_LABELS } from '../ai-tasks/taskDescriptions';
+import { isTaskFinished } from '../ai-tasks/taskSelectors';
+import { getCallDurationText, getCorrectedSummary } from '../calls/callDescriptions';
+import { useCallParty } from '../calls/useCallParty';
+import { type Locale, useLocale } from '../organization/LocaleContext';
+import { PendingSyncIcon } from '../organization/PendingSyncIcon';
+import { PlayerBar } from './player/PlayerBar';
+import { PlayerProvider } from './player/PlayerContext';
+import { ShareSummaryButton } from './ShareSummaryButton';
+import { SummaryTab } from './summary/SummaryTab';
+import { TranscriptTab } from './transcript/TranscriptTab';
+
+const TAB_OPTIONS = [
+  { value: 'summary', label: 'Summary' },
+  { value: 'transcript', label: 'Transcript' },
+] as const;
+type Tab = (typeof TAB_OPTIONS)[number]['value'];
+
+function getSubtitle(call: Call, task: AiTask | undefined, locale: Locale): string {
+  const time = formatDayAndTime(call.startedAt, locale);
+  if (!task)
+    return joinDetails(
+      call.direction === 'in' ? 'Incoming' : 'Outgoing',
+      time,
+      getCallDurationText(call),
+    );
+  const isTaskResult = task.lastCallId === call.id && isTaskFinished(task);
+  return joinDetails(
+    TASK_TYPE_LABELS[task.type],
+    isTaskResult && getOutcomeDescription(task).label,
+    time,
+  );
+}
+
+/** Serves as Call detail and, for a call by the digital colleague, as Task result. */
+export function CallDetail({ call }: { call: Call }): ReactElement {
+  const locale = useLocale();
+  const { name } = useCallParty(call);
+  const task = useDocument('aiTasks', call.taskId);
+  // Loaded with the screen, so that the transcript is cached for offline reading.
+  const transcript = useTranscript(call);
+  const [selectedTab, setSelectedTab] = useState<Tab>('summary');
+
+  const summary = getCorrectedSummary(call);
+  const hasTranscriptTab = call.status === 'completed' && call.recordingDeletedAt === null;
+  const hasPlayer = hasTranscriptTab && call.recordingUrl !== null;
+  const finishedTask = task && isTaskFinished(task) ? task : null;
+
+  return (
+    <Screen>
+      <ScreenHeader title={name} subtitle={getSubtitle(call, task, locale)}>
+        <PendingSyncIcon collectionName="calls" documentId={call.id} />
+        {summary && <ShareSummaryButton call={call} summary={summary} />}
+      </ScreenHeader>
+      {hasTranscriptTab && (
+        <View style={styles.tabs}>
+          <SegmentedControl
+            label="Call content"
+            options={TAB_OPTIONS}
+            value={selectedTab}
+            onChange={setSelectedTab}
+          />
+        </View>
+      )}
+      <PlayerProvider call={call}>
+        {hasTranscriptTab && selectedTab === 'transcript' ? (
+          <TranscriptTab call={call} transcript={transcript} />
+        ) : (
+          <SummaryTab call={call} task={task} />
+        )}
+        {(hasPlayer || finishedTask) && (
+          <BottomPanel>
+            {hasPlayer && <PlayerBar callDurationSec={call.durationSec} />}
+            {finishedTask && <DecisionPanel task={finishedTask} />}
+          </BottomPanel>
+        )}
+      </PlayerProvider>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: GUTTER, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+});

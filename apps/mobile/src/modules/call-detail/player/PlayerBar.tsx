@@ -1,0 +1,102 @@
+import { useAudioPlayerStatus } from 'expo-audio';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, PillButton, Text } from '../../../components';
+import { formatTimer } from '../../../formatting/durations';
+import { spacing } from '../../../theme';
+import { useRecordingPlayer } from './PlayerContext';
+import { Waveform } from './Waveform';
+
+const PLAYBACK_RATES = [1, 1.5, 2];
+const SKIP_DURATION_SEC = 10;
+/** Play restarts a recording that is paused this close to its end. */
+const END_TOLERANCE_MS = 300;
+const NO_PEAKS: number[] = [];
+
+/** `callDurationSec` is shown until the recording's own duration is known. */
+export function PlayerBar({ callDurationSec }: { callDurationSec: number }): ReactElement {
+  const { player, playback, playFrom } = useRecordingPlayer();
+  const { playing: isPlaying, currentTime } = useAudioPlayerStatus(player);
+  const [playbackRate, setPlaybackRate] = useState(1);
+  const [scrubProgress, setScrubProgress] = useState<number | null>(null);
+
+  const durationMs = playback?.durationMs ?? callDurationSec * 1000;
+  const positionMs =
+    scrubProgress === null ? Math.min(durationMs, currentTime * 1000) : scrubProgress * durationMs;
+
+  function togglePlayback(): void {
+    if (isPlaying) player.pause();
+    else void playFrom(durationMs - positionMs < END_TOLERANCE_MS ? 0 : positionMs);
+  }
+
+  function seekTo(targetMs: number): void {
+    if (playback) void player.seekTo(Math.min(durationMs, Math.max(0, targetMs)) / 1000);
+  }
+
+  function skipInterval(direction: 1 | -1): void {
+    seekTo(positionMs + direction * SKIP_DURATION_SEC * 1000);
+  }
+
+  function selectNextRate(): void {
+    const nextRate = PLAYBACK_RATES.find((rate) => rate > playbackRate) ?? 1;
+    player.setPlaybackRate(nextRate, 'high');
+    setPlaybackRate(nextRate);
+  }
+
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        label={isPlaying ? 'Pause recording' : 'Play recording'}
+        icon={isPlaying ? 'pause' : 'play'}
+        tone="primary"
+        weight="fill"
+        onPress={togglePlayback}
+      />
+      <View style={styles.timeline}>
+        <Waveform
+          peaks={playback?.waveformPeaks ?? NO_PEAKS}
+          progress={durationMs > 0 ? positionMs / durationMs : 0}
+          positionText={`${formatTimer(positionMs)} of ${formatTimer(durationMs)}`}
+          onScrub={setScrubProgress}
+          onSeek={(progress) => seekTo(progress * durationMs)}
+          onSkip={skipInterval}
+        />
+        <View aria-hidden style={styles.times}>
+          {[positionMs, durationMs].map((timeMs, index) => (
+            <Text
+              key={index}
+              variant="caption"
+              color="textMuted"
+              maxFontSizeMultiplier={1.2}
+              isTabular
+            >
+              {formatTimer(timeMs)}
+            </Text>
+          ))}
+        </View>
+      </View>
+      <IconButton
+        label={`Back ${SKIP_DURATION_SEC} seconds`}
+        icon="skipBack"
+        onPress={() => skipInterval(-1)}
+      />
+      <IconButton
+        label={`Forward ${SKIP_DURATION_SEC} seconds`}
+        icon="skipForward"
+        onPress={() => skipInterval(1)}
+      />
+      <PillButton
+        label={`Playback speed: ${playbackRate}×`}
+        text={`${playbackRate}×`}
+        onPress={selectNextRate}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center' },
+  timeline: { flex: 1, gap: 2, paddingLeft: spacing.md, paddingTop: spacing.xs },
+  times: { flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'none' },
+});

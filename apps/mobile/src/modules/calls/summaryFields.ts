@@ -1,0 +1,21 @@
+import type { CandidateFacts } from '@callega/core/documents';
+import type { CorrectionField } from '@callega/core/forms';
+
+export const FACT_FIELDS = ['availability', 'hoursPerWeek', 'travelTimeMin'] as const;
+export type FactField = (typeof FACT_FIELDS)[number];
+
+export const SUMMARY_FIELD_LABELS: Record<CorrectionField, string> = {
+  availability: 'Availability',
+  hoursPerWeek: 'Hours per week',
+  travelTimeMin: 'Travel time',
+  text: 'Summary',
+};
+
+export const NOT_DISCUSSED_TEXT = 'Not discussed';
+
+/** Returns null when the fact was not discussed. */
+export function formatFact(facts: CandidateFacts, field: FactField): string | null {
+  const value = facts[field];
+  if (value === null) return null;
+  return field === 'travelTimeMin' ? `${value} min` : String(value);
+}

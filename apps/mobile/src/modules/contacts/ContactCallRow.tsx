@@ -1,0 +1,27 @@
+import type { Call } from '@callega/core/documents';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+
+import { Chevron, IconTile, ListRow, Pill } from '../../components';
+import { formatDayAndTime } from '../../formatting/dates';
+import { joinDetails } from '../../formatting/text';
+import { useDocument } from '../../sync';
+import { DECISION_LABELS } from '../ai-tasks/taskDescriptions';
+import { getCallDurationText, getCallIcon, getCallResultText } from '../calls/callDescriptions';
+import { useLocale } from '../organization/LocaleContext';
+
+export const ContactCallRow = memo(function ContactCallRow({ call }: { call: Call }): ReactElement {
+  const locale = useLocale();
+  const task = useDocument('aiTasks', call.taskId);
+  const decision = task?.lastCallId === call.id ? task.decision : null;
+  return (
+    <ListRow
+      title={formatDayAndTime(call.startedAt, locale)}
+      subtitle={joinDetails(getCallDurationText(call), getCallResultText(call))}
+      maxLineCount={1}
+      leading={<IconTile {...getCallIcon(call)} />}
+      trailing={decision === null ? <Chevron /> : <Pill text={DECISION_LABELS[decision]} />}
+      onPress={() => router.navigate(`/call/${call.id}`)}
+    />
+  );
+});

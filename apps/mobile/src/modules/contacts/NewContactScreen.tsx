@@ -1,0 +1,27 @@
+import { formatPhoneNumber } from '@callega/core/contacts';
+import type { ReactElement } from 'react';
+
+import { useEdits } from '../../sync';
+import { useLocale } from '../organization/LocaleContext';
+import { ContactForm } from './ContactForm';
+
+export function NewContactScreen({ phoneNumber = '' }: { phoneNumber?: string }): ReactElement {
+  const { createContact } = useEdits();
+  const { defaultCountry } = useLocale();
+  return (
+    <ContactForm
+      title="New contact"
+      contactId={null}
+      defaultValues={{
+        name: '',
+        kind: 'candidate',
+        company: '',
+        phones: [{ input: formatPhoneNumber(phoneNumber, defaultCountry) }],
+        email: '',
+        notes: '',
+        language: null,
+      }}
+      onSave={createContact}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { type CountryCode, formatPhoneNumber } from '@callega/core/contacts';
+import type { Contact, ContactKind, Language } from '@callega/core/documents';
+
+import { joinDetails } from '../../formatting/text';
+
+export const CONTACT_KIND_LABELS: Record<ContactKind, string> = {
+  candidate: 'Candidate',
+  client: 'Client',
+};
+
+export const LANGUAGE_LABELS: Record<Language, string> = { en: 'English', nl: 'Dutch' };
+
+/** Returns the kind and then the known hours and travel time, else the company, else the number. */
+export function getContactSubtitle(contact: Contact, defaultCountry: CountryCode): string {
+  const { hoursPerWeek = null, travelTimeMin = null } = contact.latestFacts ?? {};
+  const facts = joinDetails(
+    hoursPerWeek !== null && `${hoursPerWeek} h`,
+    travelTimeMin !== null && `${travelTimeMin} min`,
+  );
+  const detail = facts || (contact.company ?? formatPhoneNumber(contact.phones[0], defaultCountry));
+  return joinDetails(CONTACT_KIND_LABELS[contact.kind], detail);
+}

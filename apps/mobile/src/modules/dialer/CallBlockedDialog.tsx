@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { ConfirmDialog } from '../../components';
+import { useServices } from '../../services/ServicesContext';
+import { useCallController, useCallState } from './CallProvider';
+
+export function CallBlockedDialog(): ReactElement | null {
+  const { permissionService } = useServices();
+  const { dismissMicrophoneDialog } = useCallController();
+  const isMicrophoneBlocked = useCallState((state) => state.isMicrophoneBlocked);
+
+  if (!isMicrophoneBlocked) return null;
+  return (
+    <ConfirmDialog
+      icon="microphoneOff"
+      title="Microphone is off"
+      message="You cannot make or take calls until you allow Callega to use the microphone."
+      confirmLabel="Open settings"
+      cancelLabel="Not now"
+      onConfirm={() => {
+        dismissMicrophoneDialog();
+        void permissionService.openSystemSettings();
+      }}
+      onCancel={dismissMicrophoneDialog}
+    />
+  );
+}

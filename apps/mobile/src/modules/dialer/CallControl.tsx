@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, type IconName, Text } from '../../components';
+import { spacing, type Tone } from '../../theme';
+import { useKeySize } from './Keypad';
+
+interface CallControlProps {
+  label: string;
+  icon: IconName;
+  tone?: Tone;
+  isChecked?: boolean;
+  isDisabled?: boolean;
+  onPress(): void;
+}
+
+export function CallControl({
+  tone = 'heroControl',
+  ...buttonProps
+}: CallControlProps): ReactElement {
+  const size = useKeySize();
+  return (
+    <View style={styles.control}>
+      <IconButton
+        size={size}
+        weight="fill"
+        tone={buttonProps.isChecked ? 'heroSelected' : tone}
+        {...buttonProps}
+      />
+      <Text
+        aria-hidden
+        variant="captionMedium"
+        color="heroText"
+        maxFontSizeMultiplier={1.3}
+        isCentered
+      >
+        {buttonProps.label}
+      </Text>
+    </View>
+  );
+}
+
+export function CallControlRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  control: { flex: 1, alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', paddingHorizontal: spacing.xxl, paddingTop: spacing.lg },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, Pulse, Text } from '../../components';
+import { radii, spacing, useColors } from '../../theme';
+import type { CallParty } from '../calls/useCallParty';
+import { useKeySize } from './Keypad';
+
+const AVATAR_TO_KEY_SIZE = 1.25;
+
+interface CallPartyHeadingProps {
+  party: CallParty;
+  isRinging: boolean;
+  children: ReactNode;
+}
+
+export function CallPartyHeading({
+  party,
+  isRinging,
+  children,
+}: CallPartyHeadingProps): ReactElement {
+  const colors = useColors();
+  const avatarSize = Math.round(useKeySize() * AVATAR_TO_KEY_SIZE);
+  const Ring = isRinging ? Pulse : View;
+  return (
+    <View style={styles.heading}>
+      <View style={styles.avatar}>
+        <Ring
+          style={[StyleSheet.absoluteFill, styles.ring, { backgroundColor: colors.heroTile }]}
+        />
+        <Avatar name={party.contact?.name ?? null} tone="heroPrimary" size={avatarSize} />
+      </View>
+      <Text role="heading" variant="title" color="heroText" numberOfLines={2} isCentered>
+        {party.name}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: spacing.xs },
+  avatar: { padding: 10, marginBottom: spacing.xs },
+  ring: { borderRadius: radii.pill },
+});

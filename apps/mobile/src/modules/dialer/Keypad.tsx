@@ -1,0 +1,98 @@
+import { selectionAsync } from 'expo-haptics';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ScalePressable, Text } from '../../components';
+import { radii, spacing, type Tone, tones, useColors } from '../../theme';
+
+const KEY_ROWS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+  ['*', '0', '#'],
+];
+
+const KEY_LETTERS: Record<string, string> = {
+  2: 'ABC',
+  3: 'DEF',
+  4: 'GHI',
+  5: 'JKL',
+  6: 'MNO',
+  7: 'PQRS',
+  8: 'TUV',
+  9: 'WXYZ',
+  0: '+',
+};
+
+const MAX_KEY_SIZE = 76;
+const KEY_SIZE_TO_WINDOW_HEIGHT = 0.098;
+
+/** Returns the diameter at which four rows of keys and a call button fit the screen. */
+export function useKeySize(): number {
+  return Math.min(
+    MAX_KEY_SIZE,
+    Math.round(useWindowDimensions().height * KEY_SIZE_TO_WINDOW_HEIGHT),
+  );
+}
+
+interface KeypadProps {
+  tone: Tone;
+  onKey(key: string): void;
+  onLongPressZero?(): void;
+}
+
+export function Keypad({ tone, onKey, onLongPressZero }: KeypadProps): ReactElement {
+  const colors = useColors();
+  const keySize = useKeySize();
+  const { background, foreground } = tones[tone];
+  const keyStyle = { width: keySize, height: keySize, backgroundColor: colors[background] };
+
+  function pressKey(key: string): void {
+    void selectionAsync();
+    onKey(key);
+  }
+
+  return (
+    <View style={{ gap: keySize === MAX_KEY_SIZE ? spacing.md : spacing.sm }}>
+      {KEY_ROWS.map((keys) => (
+        <View key={keys[0]} style={styles.row}>
+          {keys.map((key) => (
+            <ScalePressable
+              key={key}
+              aria-label={key}
+              onPress={() => pressKey(key)}
+              onLongPress={key === '0' ? onLongPressZero : undefined}
+              style={[styles.key, keyStyle]}
+            >
+              <Text
+                variant="title"
+                color={foreground}
+                allowFontScaling={false}
+                style={styles.digit}
+              >
+                {key}
+              </Text>
+              {/\d/.test(key) && (
+                <Text
+                  variant="caption"
+                  color={foreground}
+                  allowFontScaling={false}
+                  style={styles.letters}
+                >
+                  {KEY_LETTERS[key]}
+                </Text>
+              )}
+            </ScalePressable>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xl },
+  key: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  digit: { lineHeight: 32 },
+  letters: { height: 13, fontSize: 10, lineHeight: 13, letterSpacing: 1, opacity: 0.75 },
+});

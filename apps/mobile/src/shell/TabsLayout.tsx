@@ -1,0 +1,15 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { TabBar } from './TabBar';
+
+export function TabsLayout(): ReactElement {
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="index" />
+      <Tabs.Screen name="calls" />
+      <Tabs.Screen name="work-list" />
+      <Tabs.Screen name="contacts" />
+    </Tabs>
+  );
+}
