@@ -68,7 +68,11 @@ async function serveApp(expo: Expo, backend: Backend, signal: AbortSignal): Prom
   await provisionSeedOrganizations(backend);
   await expo.webBundleBuilt;
   printInstructions(expo, backend);
-  await Promise.all([backend.warmFunctions(WARMED_FUNCTIONS), seedAgency(backend, signal)]);
+  seedAgency(backend, signal).catch(() => {
+    if (!signal.aborted)
+      console.error('The sample data is incomplete; the next start continues it.');
+  });
+  await backend.warmFunctions(WARMED_FUNCTIONS);
   await backend.exited;
   throw new StartupError(`The emulators exited unexpectedly (see ${backend.logPath}).`);
 }

@@ -1,6 +1,7 @@
 import { createAiTask } from '@callega/functions/src/modules/ai-tasks/createAiTask';
 import { runAiCall } from '@callega/functions/src/modules/ai-tasks/runAiCall';
 import { getTaskReference } from '@callega/functions/src/modules/ai-tasks/taskReference';
+import { getCollection } from '@callega/functions/src/platform/firestore';
 
 import { processRecording } from './processRecording';
 import type { SampleTask } from './samples';
@@ -21,7 +22,8 @@ export async function runSampleTask(project: StagingProject, sample: SampleTask)
   const callId = (await taskReference.get()).data()?.lastCallId;
   if (!callId) return;
   await runAiCall(dependencies, { ...taskKey, callId });
-  if (sample.scenarioName !== 'noAnswer') await processRecording(dependencies);
+  const calls = getCollection(dependencies.firestore, taskKey.orgId, 'calls');
+  if ((await calls.doc(callId).get()).data()?.answeredAt) await processRecording(dependencies);
   if (sample.decision !== undefined) {
     await taskReference.update({ status: 'reviewed', decision: sample.decision, updatedAt: time });
   }

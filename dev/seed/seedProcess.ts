@@ -13,6 +13,7 @@ import { AGENCY } from './organizations';
 import { SAMPLE_CONTACTS, type SampleContact, type SampleContactId } from './sampleContacts';
 import { QUEUED_TASKS, SAMPLES } from './samples';
 import { seedSample } from './seedSample';
+import { warmProcessCall } from './warmProcessCall';
 
 // The app is already in use while the seed runs.
 setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
@@ -69,6 +70,8 @@ for (const contactId of Object.keys(SAMPLE_CONTACTS) as SampleContactId[]) {
     batch.set(reference, { ...createContact(contactId), ...SERVER_UPDATED_AT }),
   );
 }
+
+await warmProcessCall(firestore);
 
 for (const [sampleId, sample] of Object.entries(SAMPLES)) {
   await runStepOnce(sampleId, async (batch) => {

@@ -11,6 +11,7 @@ import { getFunctionUrl, getPorts, LOOPBACK_HOST } from '../shared/ports';
 import { REPOSITORY_DIRECTORY } from './paths';
 import { assertPortsFree } from './prerequisites';
 import { type Emulators, startEmulators } from './startEmulators';
+import { StartupError } from './StartupError';
 
 const DEV_FUNCTIONS_ENTRY = path.join(REPOSITORY_DIRECTORY, 'dev/functions/index.ts');
 
@@ -57,7 +58,9 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 
   await assertPortsFree([devServer, smtp]);
   await mkdir(dataDirectory, { recursive: true });
-  await rebuildFunctions();
+  await rebuildFunctions().catch((error: unknown) => {
+    throw new StartupError('The Functions did not compile.', { cause: error });
+  });
   const serverOptions = { basePort, dataDirectory, listenHost };
   const env = { ...options.env, ...stackEnv };
   const emulators = await startEmulators({ ...serverOptions, functionsDirectory, env });

@@ -44,7 +44,6 @@ export function startExpo(basePort: number, lanHost: string | undefined): Expo {
       ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_PUBLIC_BASE_PORT: String(basePort),
       REACT_NATIVE_PACKAGER_HOSTNAME: lanHost,
     },
