@@ -19,8 +19,15 @@ interface Lockfile {
 const LOCKFILE_URL = new URL('../../../package-lock.json', import.meta.url);
 const CHUNK_DIRECTORY_NAME = 'chunks';
 
-/** Core is not published. The others load faster tree-shaken than as hundreds of files. */
-const INLINED_PACKAGES = new Set(['@callega/core', '@date-fns/tz', 'date-fns', 'p-limit', 'zod']);
+/** Core is not published. The others are plain ES modules that load faster when bundled. */
+const INLINED_PACKAGES = new Set([
+  '@callega/core',
+  'date-fns',
+  'libphonenumber-js',
+  'p-limit',
+  'p-retry',
+  'zod',
+]);
 
 const RUNTIME_PACKAGES = Object.keys(manifest.dependencies).filter(
   (packageName) => !INLINED_PACKAGES.has(packageName),
