@@ -10,7 +10,10 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['{apps,packages,gateway,dev,benchmarks}/**/*.test.ts'],
+          include: [
+            '{apps,packages,gateway,dev,benchmarks}/**/*.test.ts',
+            'tests/{contract,native}/*.test.ts',
+          ],
           exclude: ['**/node_modules/**', ...EMULATOR_TESTS],
           testTimeout: 30_000,
         },
