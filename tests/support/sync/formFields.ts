@@ -1,4 +1,5 @@
-import type { ContactFields, NewActionItemFields } from '@callega/mobile/src/sync/edits/Edits';
+import type { ContactFields } from '@callega/core/forms';
+import type { NewActionItemFields } from '@callega/mobile/src/sync/edits/Edits';
 
 export const CONTACT_FIELDS: ContactFields = {
   kind: 'candidate',

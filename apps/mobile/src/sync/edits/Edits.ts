@@ -1,25 +1,13 @@
-import type {
-  ActionItem,
-  Contact,
-  SummaryCorrections,
-  TaskDecision,
-  User,
-} from '@callega/core/documents';
+import type { ActionItem, SummaryCorrections, TaskDecision, User } from '@callega/core/documents';
+import type { ActionItemFormValues, ContactFields } from '@callega/core/forms';
 
-export type ContactFields = Pick<
-  Contact,
-  'kind' | 'name' | 'company' | 'phones' | 'email' | 'notes' | 'language'
->;
-export type NewActionItemFields = Pick<
-  ActionItem,
-  'callId' | 'contactId' | 'text' | 'assignee' | 'dueDate'
->;
-type ActionItemFields = Pick<ActionItem, 'text' | 'assignee' | 'dueDate' | 'done'>;
+export type NewActionItemFields = ActionItemFormValues & Pick<ActionItem, 'callId' | 'contactId'>;
+type ActionItemFields = ActionItemFormValues & Pick<ActionItem, 'done'>;
 type PushTokens = Pick<User, 'deviceCallToken' | 'notificationToken' | 'platform'>;
 
 /**
  * Each function resolves once its edit is persisted in the queue, and rejects if it cannot be.
- * An edit that changes no field is not queued.
+ * An edit that changes no field writes nothing to the server.
  */
 export interface Edits {
   createContact(fields: ContactFields): Promise<string>;

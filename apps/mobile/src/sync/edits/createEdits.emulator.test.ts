@@ -5,6 +5,7 @@ import {
   buildAiTask,
   buildCall,
   buildContact,
+  buildUser,
 } from '../../../../../tests/support/documents';
 import { ACTION_ITEM_FIELDS, CONTACT_FIELDS } from '../../../../../tests/support/sync/formFields';
 import { setUpSync } from '../../../../../tests/support/sync/setUpSync';
@@ -178,14 +179,25 @@ describe('savePushTokens', () => {
     expect(await project.readDocument('users', 'user-1')).toMatchObject(TOKENS);
   });
 
-  test('queues unchanged tokens only once', async () => {
-    const { phone } = await setUpSync();
+  test('does not write unchanged tokens', async () => {
+    const { project, phone } = await setUpSync({ users: [buildUser(TOKENS)] });
+    const previousUser = await project.readDocument('users', 'user-1');
+
+    await phone.edits.savePushTokens(TOKENS);
+    await phone.drainQueue();
+
+    expect(await project.readDocument('users', 'user-1')).toEqual(previousUser);
+  });
+
+  test('restores a token that the cache has and the server no longer has', async () => {
+    const { project, phone } = await setUpSync({ users: [buildUser(TOKENS)] });
     phone.setOnline(false);
+    await project.writeDocument('users', 'user-1', { deviceCallToken: null });
 
     await phone.edits.savePushTokens(TOKENS);
-    await phone.edits.savePushTokens(TOKENS);
+    await phone.drainQueue();
 
-    expect(phone.state.queuedEdits).toHaveLength(1);
+    expect(await project.readDocument('users', 'user-1')).toMatchObject(TOKENS);
   });
 
   test('does not count as a pending edit', async () => {

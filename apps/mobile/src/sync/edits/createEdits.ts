@@ -1,8 +1,5 @@
 import type { EditQueue } from '../queue/EditQueue';
 import type { CreateWrite } from '../queue/QueuedEdit';
-import { applyWrites, getQueuedWrites } from '../store/applyQueuedEdits';
-import { indexById } from '../store/collections';
-import { getRequiredMember } from '../store/SyncState';
 import type { SyncOptions } from '../SyncOptions';
 import { buildDecisionWrites } from './buildDecisionWrites';
 import {
@@ -55,11 +52,12 @@ export function createEdits(options: SyncOptions, queue: EditQueue): Edits {
         buildDecisionWrites(options, state, { taskId, decision, now }),
       ),
 
-    savePushTokens: (tokens) =>
-      queue.enqueueEdit((state) => {
-        const { user } = getRequiredMember(state);
-        const users = applyWrites(indexById([user]), getQueuedWrites(state.queuedEdits, 'users'));
-        return [buildUpdate('users', users.get(user.id) ?? user, tokens)];
-      }),
+    // The cached User may be stale, so the commit compares the tokens with the server's instead.
+    savePushTokens: (tokens) => {
+      const changes = Object.entries(tokens).map(([path, value]) => ({ path, value }));
+      return queue.enqueueEdit(() => [
+        { type: 'update', collectionName: 'users', documentId: options.userId, changes },
+      ]);
+    },
   };
 }

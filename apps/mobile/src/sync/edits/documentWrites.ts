@@ -1,5 +1,6 @@
 import { createSearchKey } from '@callega/core/contacts';
 import type { Call, DocumentsByCollection } from '@callega/core/documents';
+import type { ContactFields } from '@callega/core/forms';
 
 import { applyCreate, applyUpdate } from '../queue/applyWrite';
 import { areValuesEqual, getFieldValue } from '../queue/fieldPaths';
@@ -11,7 +12,7 @@ import type {
 } from '../queue/QueuedEdit';
 import type { DocumentMaps, SyncedCollectionName } from '../store/collections';
 import type { SyncOptions } from '../SyncOptions';
-import type { ContactFields, NewActionItemFields } from './Edits';
+import type { NewActionItemFields } from './Edits';
 
 export function getRequiredDocument<Name extends SyncedCollectionName>(
   documents: DocumentMaps,

@@ -47,7 +47,7 @@ describe('an offline edit', () => {
     expect(await readServerNotes()).toBe('Has a car');
   });
 
-  test('survives a corrupt neighbour in the queue', async () => {
+  test('survives the corruption of another queue entry', async () => {
     const { phone, readServerNotes } = await setUpOfflineEdit();
     await phone.edits.updateActionItem('action-item-1', { done: true });
     phone.storage.values.set(phone.storage.findKeys('queue')[1], '{"sequenceNumber":');

@@ -28,16 +28,15 @@ export function getQueuedWrites(
     .filter((write) => write.collectionName === collectionName);
 }
 
-/** `writes` must target the collection of `documents`. */
-export function applyWrites<Document>(
-  documents: ReadonlyMap<string, Document>,
+function applyWrites(
+  documents: ReadonlyMap<string, unknown>,
   writes: DocumentWrite[],
-): ReadonlyMap<string, Document> {
+): ReadonlyMap<string, unknown> {
   if (writes.length === 0) return documents;
   const result = new Map(documents);
   for (const write of writes) {
     const document = applyWriteMemoized(result.get(write.documentId) as OptionalDocument, write);
-    if (document !== undefined) result.set(write.documentId, document as Document);
+    if (document !== undefined) result.set(write.documentId, document);
   }
   return result;
 }
@@ -56,7 +55,7 @@ export function applyQueuedEdits(
       writes.length === previousWrites.length &&
       writes.every((write, index) => write === previousWrites[index]);
     if (isUnchanged) return [name, previous.documents[name]];
-    return [name, applyWrites<unknown>(serverDocuments ?? new Map(), writes)];
+    return [name, applyWrites(serverDocuments ?? new Map(), writes)];
   });
   return Object.fromEntries(entries) as DocumentMaps;
 }
