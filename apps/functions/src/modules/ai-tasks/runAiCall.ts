@@ -58,8 +58,7 @@ async function saveConversation(
   if (result.isRecordingRefused) {
     await eraseRecording(dependencies, { orgId, callId });
   } else if (getCallEndReason(result) === 'hangUp') {
-    const { turns } = result;
-    const confirmedFacts = result.confirmedFacts ?? undefined;
+    const { turns, confirmedFacts } = result;
     await saveCallSummary(dependencies, { orgId, callId, language, turns, confirmedFacts });
   }
 }
