@@ -23,8 +23,8 @@ const EN_NEXT_WEEK = '(next week|[the|this] coming week)';
 const ENGLISH_PHRASES = {
   past: `yesterday [${EN_DAY_PART}], (last|this past) (week|month|year|night|time|${EN_WEEKDAY}|${EN_MONTH}),
     (#|a|a few) (day|days|week|weeks|month|months|year|years) ago, since (${EN_MONTH}|${EN_WEEKDAY})`,
-  immediate: `(right|straight) (away|now), straightaway, immediately, immediate, at once, asap,
-    as soon as (possible|you like|you want|you need [me]), any (time|day|moment), anytime`,
+  immediate: `(right|straight) (away|now), straightaway, immediately, immediate, at once`,
+  earliest: 'asap, as (soon|quickly|fast) as (possible|i can|you like|you want|you need [me])',
   today: `[later] today, tonight, [later] this (morning|afternoon|evening), end of [the] (day|afternoon|morning),
     close of (business|play), in (a|a few|a couple of|#) (minute|minutes|moment|second|sec|bit),
     (within|in) (the|an|half an|#) (hour|hours) $, within (the|an|half an) hour,
@@ -66,8 +66,8 @@ const NL_NEXT_WEEK = '(volgende|komende|aankomende|aanstaande) week';
 const DUTCH_PHRASES: Record<DateKind, string> = {
   past: `gister*, eergisteren, (vorige|vorig|afgelopen) (week [${NL_WEEKDAY}]|maand|jaar|keer|weekend|${NL_WEEKDAY}),
     (#|een|een paar) (dag|dagen|week|weken|maand|maanden|jaar) geleden, sinds (${NL_MONTH}|${NL_WEEKDAY})`,
-  immediate: `[per] (direct|meteen|onmiddellijk), nu (meteen|direct|gelijk), per (omgaande|gelijk|nu), vanaf nu,
-    zo (snel|spoedig|gauw) mogelijk, zsm`,
+  immediate: `[per] (direct|meteen|onmiddellijk), nu (meteen|direct|gelijk), per (omgaande|gelijk|nu), vanaf nu`,
+  earliest: 'zo (snel|spoedig|gauw) (mogelijk|als het kan|als kan), zsm',
   today: `[later] vandaag, vanmiddag, vanavond, vanochtend, vanmorgen, deze (middag|avond|ochtend), straks, strakjes,
     zo (meteen|direct|dadelijk), zometeen, dadelijk, zodadelijk, [het] (eind|einde) van de (dag|middag|ochtend),
     binnen (een|het) [half] (uur|uurtje|kwartier), over (een [half] (uur|uurtje|kwartier|kwartiertje)|# minuten),

@@ -46,11 +46,11 @@ const FRIDAY = 5;
 /** A date up to this many months before today is in the past; an earlier one is next year's. */
 const RECENT_MONTH_COUNT = 3;
 
-/** Words after which an ordinal counts something else than days: "the first shift". */
-const COUNTED_NOUNS = new Set(
-  `time day days week weeks month months year shift one thing floor interview round question
-  person job option half few keer dag dagen weken maand maanden jaar dienst verdieping gesprek
-  ronde vraag werkdag helft optie paar plaats instantie`.split(/\s+/),
+/** Up to this ordinal, "the first" usually counts something else than days: "the first shift". */
+const MAX_COUNTING_ORDINAL = 4;
+const WORDS_AFTER_DAY = new Set(
+  `at is would works suits i we you then or and but so onwards yes already if
+  om kan ben zou past lukt ik dan of en maar dus ja al pas beginnen starten`.split(/\s+/),
 );
 
 function getDayPeriod(day: Date): Period {
@@ -83,6 +83,7 @@ const RESOLVERS: Record<DateKind, (parts: DateParts) => Period> = {
   past: () => ({}),
   vague: () => ({}),
   immediate: ({ today }) => getDayPeriod(today),
+  earliest: ({ today }) => ({ first: today }),
   today: ({ today }) => getDayPeriod(today),
   tomorrow: ({ today }) => getDayPeriod(addDays(today, 1)),
   dayAfterTomorrow: ({ today }) => getDayPeriod(addDays(today, 2)),
@@ -125,7 +126,7 @@ function isDayOfMonth(tokens: readonly Token[], end: number): boolean {
   const [number, next] = tokens.slice(end - 1, end + 1);
   if (!number?.isOrdinal) return false;
   if (!next || number.punctuation !== '') return true;
-  return !COUNTED_NOUNS.has(next.word) && next.value === undefined;
+  return (number.value ?? 0) > MAX_COUNTING_ORDINAL || WORDS_AFTER_DAY.has(next.word);
 }
 
 function formatDay(day: Date | undefined): string | null {

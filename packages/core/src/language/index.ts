@@ -1,5 +1,6 @@
 export * from './compilePhrases';
-export { MONTH_NAMES, WEEKDAY_NAMES } from './datePhrases';
+export { type DateKind, MONTH_NAMES, WEEKDAY_NAMES } from './datePhrases';
+export * from './findClockTimes';
 export * from './findDates';
 export * from './findDurations';
 export * from './findPhrases';

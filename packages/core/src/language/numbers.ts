@@ -81,7 +81,6 @@ export function annotateNumbers(tokens: Token[], language: Language): Token[] {
   let nextIndex = 0;
   tokens.forEach((token, index) => {
     if (index < nextIndex) return;
-    // Without accents, Dutch "een" is the article.
     const number = parseNumber(token.word, language);
     const parts = number ? tokens.slice(index, index + compoundLength) : [];
     const compound = parseCompoundNumber(parts, language);
@@ -92,6 +91,7 @@ export function annotateNumbers(tokens: Token[], language: Language): Token[] {
       result.push({ ...token, text, word, endOffset, punctuation, ...compound });
       nextIndex = index + compoundLength;
     } else {
+      // Without accents, Dutch "een" is the article.
       result.push(number && token.text.toLowerCase() !== 'een' ? { ...token, ...number } : token);
     }
   });

@@ -1,1 +1,2 @@
+export { type ConfirmedFacts, extractCandidateFacts } from './facts/extractFacts';
 export * from './summarizeTranscript';

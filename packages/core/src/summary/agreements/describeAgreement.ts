@@ -1,0 +1,126 @@
+import type { Conversation, Side } from '../conversation/Conversation';
+import { isContentWord, sliceSegment } from '../conversation/segments';
+import type { OpenQuestion } from '../questions/findOpenQuestions';
+import { decapitalize, formatPhrase } from '../text/formatting';
+import { WORDING } from '../text/wording';
+import { SUBJECT_LEAD_IN } from '../vocabulary/actionWords';
+import { DETERMINER, EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
+import {
+  AT_OFFICE,
+  BY_PHONE,
+  MEETING_NAME,
+  MEETING_PARTNER_LEAD_IN,
+  ON_SITE,
+} from '../vocabulary/meetings';
+import { PARTY } from '../vocabulary/nouns';
+import type { Agreement } from './Agreement';
+import { describeAction, type DescriptionContext } from './describeAction';
+import type { SpeechAct } from './parseSpeechActs';
+import { findNounPhrase, listKeywords, listPrecedingClauses } from './references';
+import { mentionsMeeting } from './trackAppointments';
+import { trimComplement } from './trimComplement';
+
+export interface CallContext {
+  conversation: Conversation;
+  names: Record<Side, string>;
+  openQuestions: OpenQuestion[];
+}
+
+/** A promise to find out follows its question within this many utterances. */
+const MAX_QUESTION_DISTANCE = 3;
+
+/** Returns the kind of appointment, such as "interview with the planner", without its time. */
+export function describeAppointment({ clauses }: Agreement, conversation: Conversation): string {
+  const wording = WORDING[conversation.language];
+  const mentions = [...clauses, ...listPrecedingClauses(conversation.clauses, clauses[0])].filter(
+    mentionsMeeting,
+  );
+  const location = clauses.some(({ sentence }) => AT_OFFICE.occursIn(sentence))
+    ? ` ${wording.atOffice}`
+    : '';
+  for (const clause of mentions) {
+    const name = MEETING_NAME.findFirst(clause);
+    if (!name) continue;
+    const partnerStart = MEETING_PARTNER_LEAD_IN.matchAt(clause, name.end)?.end ?? name.end;
+    let end = partnerStart;
+    while (partnerStart > name.end && end - partnerStart < 2 && isContentWord(clause, end))
+      end += 1;
+    const hasPartner = end > partnerStart;
+    const title = formatPhrase(
+      sliceSegment(clause, DETERMINER.skipForward(clause, name.start), hasPartner ? end : name.end),
+    );
+    return decapitalize(title) + (hasPartner ? '' : location);
+  }
+  if (mentions.some((clause) => clause.side === 'user' && ON_SITE.occursIn(clause)))
+    return wording.visit;
+  return (
+    (mentions.some((clause) => BY_PHONE.occursIn(clause))
+      ? wording.phoneMeeting
+      : wording.meeting) + location
+  );
+}
+
+/** Picks the most informative way in which a task was put, and a second step if it has one. */
+function selectActs(acts: SpeechAct[], today: string): SpeechAct[] {
+  const hasKeywords = (act: SpeechAct): boolean =>
+    listKeywords(trimComplement(act.complement, today)).length > 0;
+  const isSpecific = ({ verbClass, kind }: SpeechAct): boolean =>
+    verbClass !== 'light' && kind !== 'need';
+  const main =
+    acts.find((act) => isSpecific(act) && hasKeywords(act)) ??
+    acts.find(hasKeywords) ??
+    acts.find(isSpecific) ??
+    acts[0];
+  if (!main) return [];
+  const step = acts.find((act) => {
+    if (act.verb === main.verb) return false;
+    const classes = [act.verbClass, main.verbClass];
+    return (
+      act.clause === main.clause || (classes.includes('inquiry') && classes.includes('contact'))
+    );
+  });
+  return acts.filter((act) => act === main || act === step);
+}
+
+/** Returns the open question that a task such as "I'll find out" is meant to answer. */
+function findAnsweredQuestion(
+  { acts, assignee }: Agreement,
+  openQuestions: OpenQuestion[],
+): OpenQuestion | undefined {
+  const inquiry = acts.find(
+    ({ verbClass, verb }) =>
+      verbClass === 'inquiry' || verbClass === 'contact' || verb === 'doorgeven',
+  );
+  if (!inquiry || assignee !== 'user') return undefined;
+  return openQuestions.findLast(({ clause }) => {
+    const distance = inquiry.clause.utterance.index - clause.utterance.index;
+    return distance >= 0 && distance <= MAX_QUESTION_DISTANCE;
+  });
+}
+
+/** Returns a task as a verb phrase in lowercase. */
+export function describeTask(
+  task: Agreement,
+  call: CallContext,
+  style: DescriptionContext['style'],
+): string {
+  const { conversation, names } = call;
+  const { today, language } = conversation;
+  const acts = selectActs(task.acts, today);
+  const question = findAnsweredQuestion(task, call.openQuestions);
+  const party = findNounPhrase(listPrecedingClauses(conversation.clauses, task.clauses[0]), PARTY);
+  const text = acts
+    .map((act, index) => {
+      const referent = index === 0 && !question ? task.referent : null;
+      return describeAction(act, { today, names, referent, party, style });
+    })
+    .join(` ${WORDING[language].and} `);
+  const namesSubject = acts.some(({ complement }) => {
+    const leadIn =
+      SUBJECT_LEAD_IN.findFirst(complement) ?? EMBEDDED_QUESTION_START.findFirst(complement);
+    return leadIn && listKeywords(sliceSegment(complement, leadIn.end)).length > 0;
+  });
+  return question && style === 'todo' && !namesSubject
+    ? `${text}: ${decapitalize(question.text)}`
+    : text;
+}

@@ -1,0 +1,145 @@
+import type { DateMention } from '../../language';
+import { getUtteranceDistance, sliceSegment } from '../conversation/segments';
+import { DELIVERABLE } from '../vocabulary/nouns';
+import { type Agreement, getLastClause } from './Agreement';
+import { hasPronounObject, takesThing } from './parseAction';
+import type { SpeechAct } from './parseSpeechActs';
+import { countSharedKeywords, listKeywords, type Referent } from './references';
+
+/** A speech act with its due date and what it is about. */
+export interface TaskMention {
+  act: SpeechAct;
+  date: DateMention | null;
+  keywords: string[];
+  referent: Referent | null;
+}
+
+/** "I'll do it" continues a task discussed at most this many utterances ago. */
+const MAX_PRONOUN_DISTANCE = 3;
+
+export function isPromised({ acts }: Agreement): boolean {
+  return acts.some(({ kind }) => kind === 'commitment');
+}
+
+function getDistance(task: Agreement, { act }: TaskMention): number {
+  return getUtteranceDistance(getLastClause(task), act.clause);
+}
+
+function isOtherDay(task: Agreement, { date }: TaskMention): boolean {
+  return date !== null && task.date !== null && task.date.dueDate !== date.dueDate;
+}
+
+/** Returns true when two verbs can describe one piece of work: "send" and "e-mail". */
+function isSameWork(task: Agreement, { act }: TaskMention): boolean {
+  return task.acts.some(
+    ({ verb, verbClass, kind }) =>
+      verb === act.verb ||
+      [verbClass, act.verbClass].includes('light') ||
+      [kind, act.kind].includes('need') ||
+      (verbClass === act.verbClass && verbClass !== 'task'),
+  );
+}
+
+function namesOtherDeliverable(task: Agreement, { act }: TaskMention): boolean {
+  const deliverables = DELIVERABLE.findAll(act.complement).flatMap(({ start, end }) =>
+    listKeywords(sliceSegment(act.complement, start, end)),
+  );
+  const isNamed = task.acts.some(
+    (earlier) => listKeywords(earlier.complement).length > 0 && !hasPronounObject(earlier),
+  );
+  return (
+    isNamed &&
+    deliverables.length > 0 &&
+    countSharedKeywords(deliverables.slice(0, 1), task.keywords) === 0
+  );
+}
+
+/** "Can you enrol me?" "Sure, I'll sign you up with the school tomorrow." */
+function answersRequest(task: Agreement, mention: TaskMention): boolean {
+  const { kind, clause } = mention.act;
+  if (
+    isPromised(task) ||
+    getDistance(task, mention) > 1 ||
+    (kind !== 'commitment' && kind !== 'offer')
+  )
+    return false;
+  if (
+    task.clauses[0].side === clause.side ||
+    ADDITION.occursIn(clause) ||
+    namesOtherDeliverable(task, mention)
+  )
+    return false;
+  return task.isAgreed || hasPronounObject(mention.act);
+}
+
+/** "I'll ask the client" and "I'll call you back" are one task, unless each has its own day. */
+function reportsOutcome(task: Agreement, mention: TaskMention): boolean {
+  const classes = [mention.act, ...task.acts].map(({ verbClass }) => verbClass);
+  if (getDistance(task, mention) > MAX_PRONOUN_DISTANCE) return false;
+  const isReport = mention.keywords.length === 0 && mention.act.verbClass === 'contact';
+  const followsReport =
+    task.keywords.length === 0 && task.acts.every(({ verbClass }) => verbClass === 'contact');
+  if (!isReport && !followsReport) return false;
+  if (isReport && followsReport) return true;
+  const isInquiry = classes.every(
+    (verbClass) => verbClass === 'contact' || verbClass === 'inquiry',
+  );
+  return (
+    (isInquiry || getLastClause(task).sentence === mention.act.clause.sentence) &&
+    !isOtherDay(task, mention)
+  );
+}
+
+function sharesSubject(task: Agreement, mention: TaskMention): boolean {
+  const { keywords, date } = mention;
+  const isAdjacent = getDistance(task, mention) <= 1;
+  if (task.keywords.length === 0)
+    return isAdjacent && isSameWork(task, mention) && !isOtherDay(task, mention);
+  const sharedCount = countSharedKeywords(keywords, task.keywords);
+  if (sharedCount === 0 || namesOtherDeliverable(task, mention)) return false;
+  if (isAdjacent && !isOtherDay(task, mention)) return true;
+  const isSameSubject =
+    sharedCount >= Math.min(keywords.length, task.keywords.length) ||
+    countSharedKeywords(keywords.slice(0, 1), task.keywords) > 0;
+  const isSameDay = date !== null && !isOtherDay(task, mention);
+  return isSameSubject
+    ? isSameWork(task, mention) || isSameDay
+    : isSameWork(task, mention) && isSameDay;
+}
+
+/** Returns true when "it" means something that came up after the task was last discussed. */
+function refersToNewerSubject(task: Agreement, { referent, act }: TaskMention): boolean {
+  if (!referent || countSharedKeywords(listKeywords(referent.phrase), task.keywords) > 0)
+    return false;
+  if (referent.clause.index <= getLastClause(task).index) return false;
+  const isOwnAside = referent.clause.utterance === act.clause.utterance && !isPromised(task);
+  return referent.clause.utterance !== getLastClause(task).utterance && !isOwnAside;
+}
+
+function isPronounTarget(task: Agreement, mention: TaskMention): boolean {
+  const { verbClass } = mention.act;
+  const distance = getDistance(task, mention);
+  if (verbClass === 'contact')
+    return isSameWork(task, mention) && !isOtherDay(task, mention) && !task.acts.every(takesThing);
+  if (distance > MAX_PRONOUN_DISTANCE)
+    return (
+      mention.date !== null &&
+      !isOtherDay(task, mention) &&
+      isSameWork(task, mention) &&
+      !refersToNewerSubject(task, mention)
+    );
+  if (verbClass === 'inquiry') return !task.acts.every(takesThing) || distance === 0;
+  return !refersToNewerSubject(task, mention);
+}
+
+/** Returns the task that a mention accepts, repeats or reschedules. `tasks` starts with the latest. */
+export function findContinuedTask(tasks: Agreement[], mention: TaskMention): Agreement | undefined {
+  const sameSubject = tasks.filter((task) =>
+    mention.keywords.length > 0 ? sharesSubject(task, mention) : isPronounTarget(task, mention),
+  );
+  return (
+    sameSubject.find((task) => isSameWork(task, mention)) ??
+    sameSubject[0] ??
+    tasks.find((task) => answersRequest(task, mention) || reportsOutcome(task, mention))
+  );
+}

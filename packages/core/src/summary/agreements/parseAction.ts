@@ -1,0 +1,122 @@
+import type { Segment } from '../conversation/Conversation';
+import { isContentWord, listContentWords, sliceSegment } from '../conversation/segments';
+import { NOUN_PHRASE_WORD, THING_PRONOUN, TIME_NOUN } from '../vocabulary/actionWords';
+import { DETERMINER, OBJECT_START, PREPOSITION } from '../vocabulary/grammar';
+import { PREVERB } from '../vocabulary/speechActs';
+import {
+  BASE_FORMS,
+  DUTCH_VERB_IDIOMS,
+  PHRASAL_VERBS,
+  VERB_CLASSES,
+  type VerbClass,
+} from '../vocabulary/verbs';
+
+/** Something to be done, without its subject or tense. */
+export interface Action {
+  /** The base form. */
+  verb: string;
+  verbClass: VerbClass;
+  /** The other words of the predicate, in their spoken order. */
+  complement: Segment;
+}
+
+function omitTokens({ tokens, language }: Segment, indexes: number[]): Segment {
+  return { tokens: tokens.filter((_, index) => !indexes.includes(index)), language };
+}
+
+function parseEnglishAction(predicate: Segment, verbIndex: number): Action | null {
+  const word = predicate.tokens[verbIndex]?.word;
+  if (word === undefined) return null;
+  const verb = VERB_CLASSES.en.has(word) ? word : (BASE_FORMS.en.get(word) ?? word);
+  const verbClass =
+    PHRASAL_VERBS.find(({ phrases }) => phrases.matchAt(predicate, verbIndex))?.verbClass ??
+    VERB_CLASSES.en.get(verb) ??
+    (isContentWord(predicate, verbIndex) && OBJECT_START.matchAt(predicate, verbIndex + 1)
+      ? 'light'
+      : null);
+  return verbClass && { verb, verbClass, complement: sliceSegment(predicate, verbIndex + 1) };
+}
+
+/** Tells the particle in "ik stuur het op" from the preposition in "ik stuur het op maandag". */
+function isParticle(predicate: Segment, index: number): boolean {
+  if (!PREPOSITION.matchAt(predicate, index)) return true;
+  const next = predicate.tokens[index + 1];
+  if (!next || BASE_FORMS.nl.get(next.word) === next.word) return true;
+  return (
+    !DETERMINER.matchAt(predicate, index + 1) &&
+    !isContentWord(predicate, index + 1) &&
+    !next.word.endsWith('dag')
+  );
+}
+
+function parseDutchAction(predicate: Segment, verbIndex: number): Action | null {
+  const { tokens } = predicate;
+  const base = BASE_FORMS.nl.get(tokens[verbIndex]?.word ?? '');
+  if (base === undefined) return null;
+  const getParticle = (word: string): string => word.replace(/^(er|daar)(?=achteraan)/, '');
+  const particleIndex = tokens.findLastIndex(
+    ({ word }, index) =>
+      VERB_CLASSES.nl.has(`${getParticle(word)}+${base}`) && isParticle(predicate, index),
+  );
+  const particle = tokens[particleIndex];
+  const key = particle ? `${getParticle(particle.word)}+${base}` : base;
+  const idiom = DUTCH_VERB_IDIOMS.find(
+    ({ verb, words }) => verb === key && tokens.some(({ word }) => words.includes(word)),
+  );
+  const verbClass = idiom?.verbClass ?? VERB_CLASSES.nl.get(key);
+  if (!verbClass) return null;
+  // "Laten" precedes the infinitive that it governs: "laten weten".
+  const governedIndex =
+    key === 'laten' ? tokens.findIndex(({ word }) => idiom?.words.includes(word)) : -1;
+  const verb = [key.replace('+', ''), tokens[governedIndex]?.word ?? []].flat().join(' ');
+  return {
+    verb,
+    verbClass,
+    complement: omitTokens(predicate, [verbIndex, particleIndex, governedIndex]),
+  };
+}
+
+/** Returns the index of the verb that follows an auxiliary ending at token `start`, or -1. */
+export function findFollowingVerb(predicate: Segment, start: number): number {
+  if (predicate.language === 'en') return PREVERB.skipForward(predicate, start);
+  const lastIndex = predicate.tokens.length - 1;
+  return predicate.tokens.findIndex(({ word }, index) => {
+    const base = BASE_FORMS.nl.get(word);
+    // A subordinate clause ends in a finite form: "als je het vandaag stuurt".
+    const isVerbForm = word.endsWith('n') || index === lastIndex;
+    return (
+      index >= start &&
+      base !== undefined &&
+      isVerbForm &&
+      parseDutchAction(predicate, index) !== null
+    );
+  });
+}
+
+/** Parses the predicate whose main verb is at `verbIndex`; returns null for an unknown verb. */
+export function parseAction(predicate: Segment, verbIndex: number): Action | null {
+  const parse = predicate.language === 'en' ? parseEnglishAction : parseDutchAction;
+  return parse(predicate, verbIndex);
+}
+
+/** Returns true when the verb's object is a thing rather than a person or a question. */
+export function takesThing({ verbClass }: Action): boolean {
+  return verbClass !== 'contact' && verbClass !== 'inquiry';
+}
+
+export function startsNounPhrase(segment: Segment, index: number): boolean {
+  if (PREPOSITION.matchAt(segment, index)) return false;
+  return isContentWord(segment, index) || NOUN_PHRASE_WORD.matchAt(segment, index) !== null;
+}
+
+/** Returns true for "send it to the client", and false for "send that form". */
+export function hasPronounObject({ complement }: Action): boolean {
+  const pronoun = THING_PRONOUN.findFirst(complement);
+  if (
+    !pronoun ||
+    startsNounPhrase(complement, pronoun.end) ||
+    TIME_NOUN.matchAt(complement, pronoun.end)
+  )
+    return false;
+  return listContentWords(sliceSegment(complement, 0, pronoun.start)).length === 0;
+}

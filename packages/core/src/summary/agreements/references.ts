@@ -1,0 +1,92 @@
+import type { TokenRange } from '../../language';
+import type { Clause, Conversation, Segment } from '../conversation/Conversation';
+import { isContentWord, sliceSegment } from '../conversation/segments';
+import { DETERMINER } from '../vocabulary/grammar';
+import { ACCESS_MEANS, CARRIER, DELIVERABLE, WORKED_HOURS } from '../vocabulary/nouns';
+import { BASE_FORMS } from '../vocabulary/verbs';
+import { Vocabulary } from '../vocabulary/Vocabulary';
+import type { Action } from './parseAction';
+
+/** A pronoun refers to something at most this many clauses back. */
+const MAX_REFERENCE_DISTANCE = 16;
+const MAX_MODIFIER_COUNT = 3;
+/** Shorter words occur inside unrelated words by chance. */
+const MIN_COMPOUND_PART_LENGTH = 4;
+
+/** Returns the words that identify the subject of a task: no verbs, and no "copy" or "e-mail". */
+export function listKeywords(segment: Segment): string[] {
+  return segment.tokens
+    .filter(({ word }, index) => {
+      if (CARRIER.matchAt(segment, index)) return false;
+      if (
+        DELIVERABLE.matchAt(segment, index)?.end === index + 1 ||
+        WORKED_HOURS.matchBefore(segment, index + 1)
+      )
+        return true;
+      return isContentWord(segment, index) && !BASE_FORMS[segment.language].has(word);
+    })
+    .map(({ word }) => word);
+}
+
+/** Treats a plural or a compound as the same word: "rooster" and "ploegenrooster". */
+function isSameKeyword(left: string, right: string): boolean {
+  const [shorter, longer] = left.length < right.length ? [left, right] : [right, left];
+  if (shorter.length < MIN_COMPOUND_PART_LENGTH) return [shorter, `${shorter}s`].includes(longer);
+  return longer.startsWith(shorter) || longer.endsWith(shorter);
+}
+
+export function countSharedKeywords(keywords: string[], otherKeywords: string[]): number {
+  return keywords.filter((word) => otherKeywords.some((other) => isSameKeyword(word, other)))
+    .length;
+}
+
+/** Returns the clauses before `clause`, the nearest first. */
+export function listPrecedingClauses(clauses: Clause[], { index }: Clause): Clause[] {
+  return clauses.slice(Math.max(0, index - MAX_REFERENCE_DISTANCE), index).reverse();
+}
+
+/** Extends a noun with its modifiers: "certificate" gives "valid welding certificate". */
+export function expandNounPhrase(clause: Segment, head: TokenRange): Segment {
+  let start = head.start;
+  while (head.start - start < MAX_MODIFIER_COUNT && isContentWord(clause, start - 1)) start -= 1;
+  // Without a determiner, the words before the noun can be a verb or a name.
+  if (!DETERMINER.matchAt(clause, start - 1)) start = head.start;
+  const end = DELIVERABLE.skipForward(clause, head.end);
+  return sliceSegment(clause, DETERMINER.skipForward(clause, start), end);
+}
+
+/** Returns the first phrase in `clauses` whose head is one of `nouns` and not one of `skipped`. */
+export function findNounPhrase(
+  clauses: Clause[],
+  nouns: Vocabulary,
+  skipped?: Vocabulary,
+): Segment | null {
+  for (const clause of clauses) {
+    const head = nouns
+      .findAll(clause)
+      .find(({ start }) => !CARRIER.matchAt(clause, start) && !skipped?.matchAt(clause, start));
+    if (head) return expandNounPhrase(clause, head);
+  }
+  return null;
+}
+
+/** The thing that a pronoun stands for, and where it was named. */
+export interface Referent {
+  phrase: Segment;
+  clause: Clause;
+}
+
+/** Returns the latest thing named before `act`, which is what "it" in the act means. */
+export function findReferent(
+  { clauses }: Conversation,
+  act: Action & { clause: Clause },
+): Referent | null {
+  const skipped =
+    act.verbClass === 'transfer' && act.clause.side === 'user' ? undefined : ACCESS_MEANS;
+  for (const clause of listPrecedingClauses(clauses, act.clause)) {
+    const phrase =
+      findNounPhrase([clause], DELIVERABLE, skipped) ?? findNounPhrase([clause], WORKED_HOURS);
+    if (phrase) return { phrase, clause };
+  }
+  return null;
+}

@@ -1,0 +1,84 @@
+import type { Clause } from '../conversation/Conversation';
+import { refineDate } from '../conversation/refineDate';
+import { getStance, isNegative, isPositive, precedesOtherQuestion } from '../conversation/stance';
+import { OCCUPIED } from '../vocabulary/meetings';
+import { FAREWELL, NEGATION } from '../vocabulary/replies';
+import { type Agreement, getLastClause, listRecentAgreements } from './Agreement';
+import { isSubjectDate, partitionDates } from './findDueDate';
+import { countSharedKeywords, listKeywords } from './references';
+
+/** A bare date belongs to an agreement discussed at most this many utterances ago. */
+export const MAX_FOLLOW_UP_DISTANCE = 3;
+
+/** Returns true when the date that `clause` puts forward stands after the reply to it. */
+function isDateAccepted(agreement: Agreement, clause: Clause): boolean {
+  const reply = clause.utterance.next;
+  const stance = getStance(reply);
+  if (agreement.assignee === clause.side && !clause.isQuestion) return true;
+  if (agreement.assignee !== 'both')
+    return isPositive(stance) || (agreement.isAgreed && !agreement.date);
+  const isAnswer = agreement.clauses[0].utterance !== clause.utterance;
+  if (!reply) return isAnswer && !clause.isQuestion;
+  return !isNegative(stance) || precedesOtherQuestion(clause);
+}
+
+/** Updates an agreement with the days and times that a clause about it proposes or rules out. */
+export function applyDates(agreement: Agreement, clause: Clause): void {
+  const { proposed, rejected } = partitionDates(clause);
+  const isOccupied = OCCUPIED.occursIn(clause);
+  const isCurrentDay = (mention: (typeof proposed)[number]): boolean =>
+    refineDate(agreement.date, mention).dueDate === agreement.date?.dueDate;
+  if ((isOccupied ? proposed : rejected).some(isCurrentDay)) {
+    if (agreement.assignee === 'both') agreement.isAgreed = false;
+    else agreement.date = null;
+  }
+  if (isOccupied) return;
+  const mention =
+    proposed.findLast(({ kind }) => kind !== 'immediate') ??
+    (agreement.date ? undefined : proposed[0]);
+  const time = clause.clockTimes.at(-1)?.time;
+  const isNewTime = time !== undefined && rejected.length === 0 && !NEGATION.occursIn(clause);
+  if (!mention && !(isNewTime && agreement.date)) return;
+  const isRepeated = agreement.isAgreed && (!mention || isCurrentDay(mention));
+  const isAccepted = isRepeated || isDateAccepted(agreement, clause);
+  if (!isAccepted && agreement.isAgreed) return;
+  if (mention) agreement.date = refineDate(agreement.date, mention);
+  agreement.time = time ?? agreement.time;
+  agreement.isAgreed = isAccepted;
+}
+
+function findDatedAgreement(agreements: Agreement[], clause: Clause): Agreement | undefined {
+  const keywords = listKeywords(clause);
+  const days = clause.dates.map(({ dueDate }) => dueDate);
+  const isRejection = NEGATION.occursIn(clause) || OCCUPIED.occursIn(clause);
+  if (keywords.length > 0 && !isRejection) {
+    // A recap such as "the CV on Friday" dates the task that it names.
+    const named = listRecentAgreements(agreements, clause).filter(
+      (agreement) => countSharedKeywords(keywords, agreement.keywords) === keywords.length,
+    );
+    if (named.length === 1 && days.length === 1 && named[0]?.isAgreed) return named[0];
+    if (clause.clockTimes.length === 0) return undefined;
+  }
+  const recent = listRecentAgreements(agreements, clause, MAX_FOLLOW_UP_DISTANCE).filter(
+    (agreement) =>
+      getLastClause(agreement).utterance === clause.utterance ||
+      !clause.utterance.prompt.topics.some((topic) => topic === 'start' || topic === 'schedule') ||
+      (agreement.assignee === 'both' && !agreement.isAgreed),
+  );
+  const appointment = recent.find(({ assignee }) => assignee === 'both');
+  if (keywords.length > 0 && !isRejection) return appointment?.isAgreed ? undefined : appointment;
+  const sameDay = recent.find(({ date }) => date && days.includes(date.dueDate));
+  if (keywords.length > 1) return sameDay;
+  return (clause.clockTimes.length > 0 ? appointment : undefined) ?? sameDay ?? recent[0];
+}
+
+/** Applies a clause such as "Tuesday is fine" or "no, not tomorrow" to the agreement that it is about. */
+export function trackDates(agreements: Agreement[], clause: Clause): void {
+  if (clause.dates.length + clause.clockTimes.length === 0 || FAREWELL.occursIn(clause)) return;
+  const agreement = findDatedAgreement(agreements, clause);
+  if (!agreement) return;
+  if (agreement.assignee !== 'both' && clause.dates.every((date) => isSubjectDate(clause, date)))
+    return;
+  applyDates(agreement, clause);
+  agreement.clauses.push(clause);
+}

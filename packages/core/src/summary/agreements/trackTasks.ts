@@ -1,0 +1,82 @@
+import type { Conversation } from '../conversation/Conversation';
+import { refineDate } from '../conversation/refineDate';
+import { getUtteranceDistance } from '../conversation/segments';
+import { getStance, isNegative, isPositive, precedesOtherQuestion } from '../conversation/stance';
+import { DELIVERABLE } from '../vocabulary/nouns';
+import { LACK } from '../vocabulary/speechActs';
+import { type Agreement, createAgreement, listRecentAgreements } from './Agreement';
+import { findContinuedTask, isPromised, type TaskMention } from './findContinuedTask';
+import { findDueDate } from './findDueDate';
+import { hasPronounObject, takesThing } from './parseAction';
+import { getAssignee, type SpeechAct } from './parseSpeechActs';
+import { findReferent, listKeywords, listPrecedingClauses } from './references';
+import { trimComplement } from './trimComplement';
+
+/** Later repetitions add nothing to the description of a task. */
+const MAX_ACT_COUNT = 6;
+/** "I'll do it" responds to a lack that was named at most this many utterances ago. */
+const MAX_LACK_DISTANCE = 2;
+
+function isAccepted({ kind, clause }: SpeechAct, isContinuation: boolean): boolean {
+  const reply = clause.utterance.next;
+  const stance = getStance(reply);
+  if (kind === 'commitment' || kind === 'mention') return kind === 'commitment';
+  if (kind === 'request')
+    return reply !== undefined && (!isNegative(stance) || precedesOtherQuestion(clause));
+  return isPositive(stance) || (kind === 'offer' && isContinuation && !isNegative(stance));
+}
+
+/** Returns true when "I'll do it" has something to refer to. */
+function isGrounded({ act, date, referent }: TaskMention, conversation: Conversation): boolean {
+  if (!referent) return false;
+  if (date !== null || act.verbClass === 'transfer') return true;
+  return listPrecedingClauses(conversation.clauses, act.clause).some(
+    (clause) =>
+      getUtteranceDistance(clause, act.clause) <= MAX_LACK_DISTANCE && LACK.occursIn(clause),
+  );
+}
+
+/** Starts a task, or returns null when the act has no subject of its own and refers to none. */
+function createTask(mention: TaskMention, conversation: Conversation): Agreement | null {
+  const { act, keywords, referent } = mention;
+  const isVague =
+    act.verbClass === 'light' || act.kind === 'need' || act.complement.tokens.length === 0;
+  const namesObject = DELIVERABLE.occursIn(act.complement);
+  if (takesThing(act) && isVague && !namesObject && !isGrounded(mention, conversation)) return null;
+  const usesReferent = takesThing(act) && (keywords.length === 0 || hasPronounObject(act));
+  return {
+    ...createAgreement(getAssignee(act), act.clause),
+    referent: referent?.phrase ?? null,
+    keywords: referent && usesReferent ? listKeywords(referent.phrase) : [],
+  };
+}
+
+/** Adds a task to `agreements`, or updates the one that `act` accepts, repeats or reschedules. */
+export function trackTask(
+  conversation: Conversation,
+  agreements: Agreement[],
+  act: SpeechAct,
+): void {
+  const date = findDueDate(act, conversation.today);
+  const keywords = listKeywords(trimComplement(act.complement, conversation.today));
+  const mention = { act, date, keywords, referent: findReferent(conversation, act) };
+  const tasks = listRecentAgreements(agreements, act.clause).filter(
+    ({ assignee }) => assignee === getAssignee(act),
+  );
+  const continuedTask = findContinuedTask(tasks, mention);
+  const task = continuedTask ?? createTask(mention, conversation);
+  if (!task) return;
+  if (continuedTask) task.clauses.push(act.clause);
+  else agreements.push(task);
+
+  const isAgreed = isAccepted(act, continuedTask !== undefined);
+  // "And I'll forward it right away" follows the promised step, and does not move its date.
+  const isFollowingStep = date?.kind === 'immediate' && isPromised(task);
+  const keepsDate = task.isAgreed && task.date !== null && (!isAgreed || isFollowingStep);
+  if (date && !keepsDate) task.date = refineDate(task.date, date);
+  task.isAgreed ||= isAgreed;
+  if (task.acts.length < MAX_ACT_COUNT) {
+    task.acts.push(act);
+    task.keywords.push(...keywords.filter((keyword) => !task.keywords.includes(keyword)));
+  }
+}

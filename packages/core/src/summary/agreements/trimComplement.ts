@@ -1,0 +1,50 @@
+import { type DateMention, findClockTimes, findDates, type TokenRange } from '../../language';
+import type { Segment } from '../conversation/Conversation';
+import {
+  isContentWord,
+  overlapsRanges,
+  removeRanges,
+  replaceRange,
+  sliceSegment,
+} from '../conversation/segments';
+import { formatDate } from '../text/formatting';
+import { WORDING } from '../text/wording';
+import { BENEFICIARY, DEADLINE_LEAD_IN, PADDING, TRAILER } from '../vocabulary/actionWords';
+import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
+import { isSubjectDate } from './findDueDate';
+
+function includeLeadIn(segment: Segment, { start, end }: TokenRange): TokenRange {
+  return { start: DEADLINE_LEAD_IN.skipBackward(segment, start), end };
+}
+
+/** Drops a deadline, and spells out any other date, because "tomorrow" is wrong a day later. */
+function rewriteDate(segment: Segment, date: DateMention): Segment {
+  const { language } = segment;
+  const isEmbedded = EMBEDDED_QUESTION_START.occursIn(
+    sliceSegment(segment, 0, Math.max(0, date.start - 1)),
+  );
+  if (!isEmbedded && !isSubjectDate(segment, date)) {
+    return date.kind === 'month' ? segment : removeRanges(segment, [includeLeadIn(segment, date)]);
+  }
+  if (!date.startDate || !date.dueDate) return segment;
+  const day = formatDate(date.startDate, language);
+  return replaceRange(
+    segment,
+    date,
+    date.startDate === date.dueDate ? day : WORDING[language].weekOf(day),
+  );
+}
+
+/** Reduces the words around a verb to those that belong in a to-do. */
+export function trimComplement(complement: Segment, today: string): Segment {
+  const { language } = complement;
+  const dates = findDates(complement.tokens, language, today);
+  const times = findClockTimes(complement.tokens, language).filter(
+    (time) => !overlapsRanges(time, dates),
+  );
+  const timeless = removeRanges(complement, times);
+  const undated = findDates(timeless.tokens, language, today).reduceRight(rewriteDate, timeless);
+  const core = sliceSegment(undated, 0, TRAILER.findFirst(undated)?.start);
+  const beneficiaries = BENEFICIARY.findAll(core).filter(({ end }) => !isContentWord(core, end));
+  return removeRanges(core, [...beneficiaries, ...PADDING.findAll(core)]);
+}

@@ -1,0 +1,36 @@
+import { formatISO, getDate, getISODay, parseISO, setDate, setISODay } from 'date-fns';
+
+import type { DateKind, DateMention } from '../../language';
+
+const WEEK_KINDS: DateKind[] = ['nextWeek', 'weekdayNextWeek', 'weekAfterNext', 'weekNumber'];
+const MONTH_KINDS: DateKind[] = ['calendarDay', 'month', 'nextMonth'];
+
+/**
+ * Reads a partial date in the light of the date under discussion: after "next week", "Thursday" is
+ * next week's, and after "1 April", "the 12th" is in April.
+ */
+export function refineDate(previous: DateMention | null, mention: DateMention): DateMention {
+  if (!previous?.startDate || !mention.startDate) return mention;
+  const previousDay = parseISO(previous.startDate);
+  const day = parseISO(mention.startDate);
+  const moveMention = (kind: DateKind, target: Date): DateMention => {
+    const date = formatISO(target, { representation: 'date' });
+    return { ...mention, kind, startDate: date, dueDate: date };
+  };
+  if (mention.kind === 'weekday' && WEEK_KINDS.includes(previous.kind)) {
+    return moveMention('weekdayNextWeek', setISODay(previousDay, getISODay(day)));
+  }
+  if (
+    mention.kind === 'weekday' &&
+    getISODay(day) === getISODay(previousDay) &&
+    previousDay > day
+  ) {
+    return moveMention(previous.kind, previousDay);
+  }
+  if (mention.kind === 'dayOfMonth' && MONTH_KINDS.includes(previous.kind)) {
+    const target = setDate(previousDay, getDate(day));
+    if (target >= day && getDate(target) === getDate(day))
+      return moveMention('calendarDay', target);
+  }
+  return mention;
+}

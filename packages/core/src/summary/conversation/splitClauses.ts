@@ -1,0 +1,139 @@
+import { scanTokens, type TokenRange } from '../../language';
+import {
+  CERTAIN_SUBJECT_VERB,
+  CONJUNCTION,
+  CONNECTIVE,
+  DISCOURSE_MARKER,
+  EMBEDDED_QUESTION_START,
+  EMBEDDING_VERB,
+  FRONTED_ADVERB,
+  FRONTED_OBJECT,
+  FRONTED_PHRASE,
+  INCOMPLETE_ENDING,
+  NON_BOUNDARY,
+  OPENING_ADVERB,
+  PERSONAL_SUBJECT,
+  PHRASE_WITH_COMMA,
+  PREDICATE,
+  QUESTION_WORD,
+  RAW_CLAUSE_START,
+  STATEMENT_INVERSION,
+  SUBJECT_PRONOUN,
+  SUBJECT_VERB,
+  VERB_SUBJECT,
+} from '../vocabulary/grammar';
+import type { Segment } from './Conversation';
+import { sliceSegment } from './segments';
+
+/** Bounds the work per clause, which keeps the summarizer linear on any input. */
+const MAX_CLAUSE_LENGTH = 48;
+/** The longest question phrase before its verb: "how many hours a week". */
+const MAX_QUESTION_PHRASE_LENGTH = 7;
+
+/** A subject with its finite verb. Each clause has at most one. */
+interface ClauseCore extends TokenRange {
+  isInverted: boolean;
+}
+
+function matchCoreAt(utterance: Segment, start: number): ClauseCore | null {
+  const inverted = VERB_SUBJECT.matchAt(utterance, start);
+  if (inverted) {
+    return CERTAIN_SUBJECT_VERB.matchAt(utterance, start + 1)
+      ? null
+      : { ...inverted, isInverted: true };
+  }
+  const value = FRONTED_PHRASE.matchAt(utterance, start);
+  const end = (
+    SUBJECT_VERB.matchAt(utterance, start) ??
+    (value && PREDICATE.matchAt(utterance, value.end))
+  )?.end;
+  if (end === undefined) return null;
+  // In "thank you can you come", the verb belongs to the subject after it.
+  const isVerbTaken =
+    !SUBJECT_PRONOUN.matchAt(utterance, start) &&
+    VERB_SUBJECT.matchAt(utterance, end - 1) &&
+    (end - start > 2 || value || PERSONAL_SUBJECT.matchAt(utterance, end));
+  return isVerbTaken ? null : { start, end, isInverted: false };
+}
+
+/** Returns where the clause of `core` starts in `gap`, the tokens since the previous core. */
+function findClauseStart(
+  gap: Segment,
+  core: ClauseCore,
+  isFirstPerson: boolean,
+  isFirst: boolean,
+): number {
+  const gapLength = gap.tokens.length;
+  const searchStart = Math.max(0, gapLength - (core.isInverted ? MAX_QUESTION_PHRASE_LENGTH : 3));
+  const questionWord = QUESTION_WORD.findFirst(gap, searchStart);
+  const adverb = core.isInverted ? FRONTED_ADVERB.matchBefore(gap) : null;
+  let start = adverb?.start ?? questionWord?.start ?? gapLength;
+  if (start === gapLength) {
+    const isDutchInversion = core.isInverted && gap.language === 'nl';
+    const phrase =
+      FRONTED_PHRASE.matchBefore(gap) ??
+      (isDutchInversion ? FRONTED_OBJECT.matchBefore(gap) : null);
+    if (phrase && core.isInverted === (gap.language === 'nl')) {
+      const opensClause =
+        (isFirst && DISCOURSE_MARKER.skipForward(gap, 0) >= phrase.start) ||
+        CONNECTIVE.matchBefore(gap, phrase.start);
+      if (opensClause || (isDutchInversion && isFirstPerson)) start = phrase.start;
+    }
+  }
+  return CONNECTIVE.skipBackward(gap, OPENING_ADVERB.skipBackward(gap, start));
+}
+
+function listCoreBoundaries(utterance: Segment): number[] {
+  const cores = scanTokens(utterance.tokens, (start) => matchCoreAt(utterance, start));
+  return cores.map((core, index) => {
+    const gapStart = cores[index - 1]?.end ?? 0;
+    const gap = sliceSegment(utterance, gapStart, core.start);
+    const isFirstPerson = STATEMENT_INVERSION.matchAt(utterance, core.start) !== null;
+    return gapStart + findClauseStart(gap, core, isFirstPerson, index === 0);
+  });
+}
+
+/** Returns the token indexes at which the grammar suggests that a clause starts. */
+function findBoundaries(utterance: Segment, isPunctuated: boolean): Set<number> {
+  const coreBoundaries = listCoreBoundaries(utterance).filter(
+    (index) => !isPunctuated || CONNECTIVE.matchAt(utterance, index),
+  );
+  const markers = CONJUNCTION.findAll(utterance).concat(
+    isPunctuated ? [] : RAW_CLAUSE_START.findAll(utterance),
+  );
+  const markerBoundaries = markers
+    .map(({ start }) => start)
+    .filter((index) => !NON_BOUNDARY.matchAt(utterance, index));
+  return new Set([...coreBoundaries, ...markerBoundaries]);
+}
+
+/** Returns true when the words from `index` are the object of `clause`: "ask | if they pay". */
+function isContinuation(clause: Segment, utterance: Segment, index: number): boolean {
+  if (CONNECTIVE.skipForward(clause, 0) === clause.tokens.length) return true;
+  if (INCOMPLETE_ENDING.matchBefore(clause)) return true;
+  if (INCOMPLETE_ENDING.matchBefore(utterance, index + 1)?.start === index - 1) return true;
+  return (
+    EMBEDDED_QUESTION_START.matchAt(utterance, index) !== null && EMBEDDING_VERB.occursIn(clause)
+  );
+}
+
+/** Splits an utterance at its punctuation and wherever a new subject and verb begin. */
+export function splitClauses(utterance: Segment, isPunctuated: boolean): Segment[] {
+  const boundaries = findBoundaries(utterance, isPunctuated);
+  const clauses: Segment[] = [];
+  let start = 0;
+  utterance.tokens.forEach(({ punctuation }, index) => {
+    const end = index + 1;
+    const isPunctuationBoundary =
+      punctuation === ',' ? !PHRASE_WITH_COMMA.matchAt(utterance, index) : punctuation !== '';
+    const isBoundary =
+      isPunctuationBoundary ||
+      end === utterance.tokens.length ||
+      end - start === MAX_CLAUSE_LENGTH ||
+      (boundaries.has(end) && !isContinuation(sliceSegment(utterance, start, end), utterance, end));
+    if (!isBoundary) return;
+    clauses.push(sliceSegment(utterance, start, end));
+    start = end;
+  });
+  return clauses;
+}

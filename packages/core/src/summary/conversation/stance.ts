@@ -1,0 +1,81 @@
+import {
+  ACKNOWLEDGEMENT,
+  AFFIRMATION,
+  APPROVAL,
+  DENIAL,
+  FALSE_NEGATION,
+  HESITATION,
+  NEGATION,
+  REFUSAL,
+} from '../vocabulary/replies';
+import type { Clause, Segment, Utterance } from './Conversation';
+import { removeRanges, sliceSegment } from './segments';
+
+/** How a reply receives what was said: "fine", "yes", "okay", "maybe", "no", or none of these. */
+export type Stance = 'approved' | 'affirmed' | 'acknowledged' | 'undecided' | 'refused' | 'none';
+
+/** A reply states its stance in its opening clauses. */
+const OPENING_CLAUSE_COUNT = 4;
+/** "Yes" and "no" count within this many tokens from the start of a clause. */
+const OPENING_TOKEN_COUNT = 2;
+/** A clause with more content words is about something else than the proposal. */
+const MAX_CONTENT_WORD_COUNT = 2;
+
+/** From the strongest signal to the weakest: "yes, but that is too far" refuses. */
+const STANCE_PRIORITY: Stance[] = ['refused', 'undecided', 'approved', 'affirmed', 'acknowledged'];
+
+function removeFalseNegations(segment: Segment): Segment {
+  return removeRanges(segment, FALSE_NEGATION.findAll(segment));
+}
+
+export function isNegated(segment: Segment): boolean {
+  return NEGATION.occursIn(removeFalseNegations(segment));
+}
+
+function getClauseStance(clause: Clause): Stance | 'denied' {
+  const literal = removeFalseNegations(clause);
+  const opening = sliceSegment(literal, 0, OPENING_TOKEN_COUNT);
+  if (clause.isQuestion && !AFFIRMATION.occursIn(opening)) return 'none';
+  if (HESITATION.occursIn(clause)) return 'undecided';
+  if (REFUSAL.occursIn(literal)) return 'refused';
+  if (APPROVAL.occursIn(clause) && !isNegated(clause)) return 'approved';
+  if (DENIAL.occursIn(opening)) return 'denied';
+  if (AFFIRMATION.occursIn(clause) && !isNegated(clause)) return 'affirmed';
+  return ACKNOWLEDGEMENT.occursIn(clause) ? 'acknowledged' : 'none';
+}
+
+/** Returns the stances of the opening clauses, up to where the reply turns to another subject. */
+function listOpeningStances(reply: Utterance): (Stance | 'denied')[] {
+  const stances: (Stance | 'denied')[] = [];
+  for (const clause of reply.clauses.slice(0, OPENING_CLAUSE_COUNT)) {
+    const isDecided = stances.includes('approved') || stances.includes('affirmed');
+    if (isDecided && clause.contentWords.length > MAX_CONTENT_WORD_COUNT) break;
+    const stance = getClauseStance(clause);
+    // After a yes, "but not today" and "maybe tomorrow" only concern the date.
+    const isReservation = clause.dates.length > 0 || clause.contentWords.length > 0;
+    if (!isDecided || !isReservation || stance === 'approved') stances.push(stance);
+  }
+  return stances;
+}
+
+export function getStance(reply: Utterance | undefined): Stance {
+  const stances = reply ? listOpeningStances(reply) : [];
+  const firstStance = stances.find((stance) => stance !== 'none' && stance !== 'acknowledged');
+  if (firstStance === 'denied') return 'refused';
+  return STANCE_PRIORITY.find((stance) => stances.includes(stance)) ?? 'none';
+}
+
+export function isPositive(stance: Stance): boolean {
+  return stance === 'approved' || stance === 'affirmed' || stance === 'acknowledged';
+}
+
+export function isNegative(stance: Stance): boolean {
+  return stance === 'refused' || stance === 'undecided';
+}
+
+/** Returns true when the reply to `clause` answers a later question about something else. */
+export function precedesOtherQuestion({ utterance, sentence }: Clause): boolean {
+  const last = utterance.clauses.at(-1);
+  if (!last?.isQuestion || last.sentence === sentence) return false;
+  return last.sentence.clauses.some(({ contentWords }) => contentWords.length > 0);
+}

@@ -1,0 +1,19 @@
+/** How firmly the words tie a value to the candidate. */
+export const STRENGTH = {
+  /** Mentioned without being asked, or a description such as "it is 20 minutes from here". */
+  mentioned: 1,
+  /** Part of an answer, or a bound that the candidate would put up with. */
+  implied: 2,
+  /** Asked for, given as the answer, corrected to or agreed to. */
+  stated: 3,
+} as const;
+
+export type Strength = (typeof STRENGTH)[keyof typeof STRENGTH];
+
+/** Returns the last of the strongest claims, so that a correction wins. */
+export function selectClaim<Claim extends { strength: Strength }>(claims: Claim[]): Claim | null {
+  return claims.reduce<Claim | null>(
+    (best, claim) => (best && best.strength > claim.strength ? best : claim),
+    null,
+  );
+}

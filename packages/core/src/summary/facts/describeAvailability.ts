@@ -1,0 +1,121 @@
+import { MAX_AVAILABILITY_LENGTH, type TranscriptSpan } from '../../documents';
+import type { Clause, Conversation } from '../conversation/Conversation';
+import { getSentenceSpan, sliceSegment } from '../conversation/segments';
+import { isNegated } from '../conversation/stance';
+import { capitalize, formatDate, formatPhrase, joinList, truncateText } from '../text/formatting';
+import { WORDING } from '../text/wording';
+import {
+  DIRECT_NEGATION,
+  NOTICE_PERIOD,
+  PERIOD_LENGTH,
+  UNAVAILABILITY,
+  UNAVAILABLE_PERIOD,
+} from '../vocabulary/availability';
+import { PREPOSITION } from '../vocabulary/grammar';
+import { extractSchedule, type ScheduleRule } from './extractSchedule';
+import { extractStart, type StartClaim } from './extractStart';
+
+export interface Availability {
+  /** A short display phrase, such as "From 1 February, no weekends". */
+  text: string;
+  startDate: string | null;
+  evidence: TranscriptSpan;
+}
+
+interface AvailabilityPart {
+  text: string;
+  clause: Clause;
+}
+
+function describeStart({ clause, date, relation }: StartClaim, today: string): AvailabilityPart {
+  const { language } = clause;
+  const wording = WORDING[language];
+  if (relation === 'from' && date.startDate === today) return { clause, text: wording.rightAway };
+  const day = relation === 'from' ? date.startDate : date.dueDate;
+  const phrase = sliceSegment(clause, date.start, date.end);
+  if (day) return { clause, text: `${wording[relation]} ${formatDate(day, language)}` };
+  const hasPreposition =
+    PREPOSITION.occursIn(sliceSegment(phrase, 0, 1)) || phrase.tokens[1]?.word === 'in';
+  const text = formatPhrase(phrase);
+  return { clause, text: hasPreposition ? text : `${wording[relation]} ${text}` };
+}
+
+function describeNotice(clause: Clause): AvailabilityPart | null {
+  const isMentioned = NOTICE_PERIOD.occursIn(clause);
+  if (!isMentioned && !NOTICE_PERIOD.occursIn(clause.utterance.prompt.question)) return null;
+  const length = PERIOD_LENGTH.findFirst(clause);
+  const wording = WORDING[clause.language];
+  if (length)
+    return {
+      clause,
+      text: wording.afterNotice(formatPhrase(sliceSegment(clause, length.start, length.end))),
+    };
+  const hasNotice =
+    isMentioned &&
+    clause.utterance.prompt.topics.includes('start') &&
+    !isNegated(clause) &&
+    !DIRECT_NEGATION.occursIn(clause);
+  return hasNotice ? { clause, text: wording.afterNotice(null) } : null;
+}
+
+function describeUnavailability(clause: Clause): AvailabilityPart | null {
+  if (!UNAVAILABILITY.occursIn(clause)) return null;
+  const wording = WORDING[clause.language];
+  const [date] = clause.dates;
+  if (date?.kind === 'immediate') return { clause, text: wording.notRightAway };
+  if (date?.dueDate && date.dueDate === date.startDate) {
+    const days = clause.dates.flatMap(({ dueDate }) =>
+      dueDate ? formatDate(dueDate, clause.language) : [],
+    );
+    const period = days.length === 1 ? `${wording.on} ${days.join()}` : days.join(' – ');
+    return { clause, text: wording.unavailable(period) };
+  }
+  const period = date ?? UNAVAILABLE_PERIOD.findFirst(clause);
+  if (period)
+    return {
+      clause,
+      text: wording.unavailable(formatPhrase(sliceSegment(clause, period.start, period.end))),
+    };
+  // "I can't work 40 hours" and "I can't work with computers" are not about when.
+  const isUnqualified =
+    clause.tokens.every(({ value }) => value === undefined) && clause.contentWords.length <= 1;
+  return isUnqualified ? { clause, text: wording.unavailable('').trim() } : null;
+}
+
+function describeRule({ clause, periods, polarity }: ScheduleRule): AvailabilityPart {
+  const wording = WORDING[clause.language];
+  if (polarity === 'cannot')
+    return { clause, text: wording.exclude(joinList(periods, wording.or)) };
+  const list = joinList(periods, wording.and);
+  return { clause, text: polarity === 'only' ? wording.only(list) : list };
+}
+
+/** Describes a start that has no date: a notice period, or not being available. */
+function describeUndatedStart(
+  { clauses }: Conversation,
+  rules: ScheduleRule[],
+): AvailabilityPart | undefined {
+  const ruleClauses = new Set(rules.map(({ clause }) => clause));
+  const statements = clauses.filter(
+    (clause) => clause.side === 'remote' && !clause.isQuestion && !ruleClauses.has(clause),
+  );
+  const notices = statements.flatMap((clause) => describeNotice(clause) ?? []);
+  return notices[0] ?? statements.flatMap((clause) => describeUnavailability(clause) ?? [])[0];
+}
+
+/** Returns when the candidate can or cannot work, or null when the call does not say. */
+export function describeAvailability(conversation: Conversation): Availability | null {
+  const start = extractStart(conversation);
+  const rules = extractSchedule(conversation);
+  const startPart = start
+    ? describeStart(start, conversation.today)
+    : describeUndatedStart(conversation, rules);
+  const parts = [startPart ?? [], rules.map(describeRule)].flat();
+  if (!parts[0]) return null;
+  const text = capitalize(parts.map((part) => part.text).join(', '));
+  return {
+    text: truncateText(text, MAX_AVAILABILITY_LENGTH),
+    startDate: start?.relation === 'from' ? start.date.startDate : null,
+    evidence: getSentenceSpan(parts[0].clause, start?.date.start),
+  };
+}

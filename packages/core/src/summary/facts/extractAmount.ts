@@ -1,0 +1,159 @@
+import type { Utterance } from '../conversation/Conversation';
+import { getSiblingClause, listContentWords } from '../conversation/segments';
+import { getStance, isNegated, precedesOtherQuestion } from '../conversation/stance';
+import { describesCurrentJob, isPastTense } from '../conversation/topics';
+import {
+  COMPARATIVE_CHOICE,
+  DESCRIPTION,
+  DISMISSAL,
+  ONE_WAY,
+  OTHER_HOURS_SUBJECT,
+  OTHER_MINUTES_SUBJECT,
+  SAME_AMOUNT,
+} from '../vocabulary/amounts';
+import {
+  CONCESSION,
+  EXCEEDING,
+  LOWER_LIMIT,
+  OWN_PROPOSAL,
+  PREFERENCE,
+  THIRD_PARTY,
+  UPPER_LIMIT,
+  WISH,
+} from '../vocabulary/modality';
+import { CORRECTION } from '../vocabulary/replies';
+import { TRAVEL_TOPIC } from '../vocabulary/topics';
+import { selectClaim, type Strength, STRENGTH } from './claims';
+import type { Amount, AmountTopic } from './findAmounts';
+
+export interface AmountClaim {
+  amount: Amount;
+  strength: Strength;
+}
+
+const OTHER_SUBJECTS = { hours: OTHER_HOURS_SUBJECT, travel: OTHER_MINUTES_SUBJECT };
+/** "The same again" refers to an amount at most this many utterances back. */
+const SAME_AMOUNT_DISTANCE = 2;
+
+/** "No more than 30" and "over an hour is too far" state a limit; "not 40" rules a value out. */
+function isRuledOut({ scope, before, clause }: Amount): boolean {
+  if (EXCEEDING.occursIn(before) || LOWER_LIMIT.occursIn(before)) return false;
+  const next = getSiblingClause(clause, 1);
+  const isDismissed =
+    next && DISMISSAL.matchAt(next, 0) && !WISH.occursIn(scope) && !UPPER_LIMIT.occursIn(scope);
+  return isNegated(scope) || Boolean(isDismissed);
+}
+
+function isAsked({ clause, topic }: Amount): boolean {
+  return clause.utterance.prompt.topics.includes(topic);
+}
+
+function isOnTopic(amount: Amount): boolean {
+  if (
+    OTHER_SUBJECTS[amount.topic].occursIn(amount.scope) &&
+    !(isAsked(amount) && amount.before.tokens.length === 0)
+  )
+    return false;
+  return (
+    amount.topic === 'hours' || isAsked(amount) || TRAVEL_TOPIC.occursIn(amount.clause.sentence)
+  );
+}
+
+function isCorrection({ clause, before, scope }: Amount): boolean {
+  const previous = getSiblingClause(clause, -1);
+  const isBare = listContentWords(scope).length === 0;
+  return isBare && [before, previous].some((segment) => segment && CORRECTION.occursIn(segment));
+}
+
+/** Returns true when the candidate goes on to say that they want to keep a current amount. */
+function isKept({ clause }: Amount): boolean {
+  let utterance: Utterance | undefined = clause.utterance;
+  for (let distance = 0; utterance && distance <= SAME_AMOUNT_DISTANCE; distance += 1) {
+    const mention = utterance.clauses
+      .slice(-4)
+      .find((candidate) => SAME_AMOUNT.occursIn(candidate));
+    if (mention?.side === 'remote') return !isNegated(mention) && !mention.isQuestion;
+    if (mention) return ['approved', 'affirmed'].includes(getStance(utterance.next));
+    utterance = utterance.next;
+  }
+  return false;
+}
+
+function rateOwnAmount(amount: Amount, previous: AmountClaim | undefined): Strength | null {
+  const { clause, scope, topic } = amount;
+  const followsClaim =
+    previous !== undefined && clause.utterance.index - previous.amount.clause.utterance.index <= 2;
+  if (isRuledOut(amount) || THIRD_PARTY.occursIn(scope)) return null;
+  if (previous && isCorrection(amount) && !describesCurrentJob(scope)) return STRENGTH.stated;
+  const isWish = WISH.occursIn(scope) && !isPastTense(scope);
+  const isLimit =
+    UPPER_LIMIT.occursIn(scope) || (EXCEEDING.occursIn(amount.before) && isNegated(scope));
+  if (!isOnTopic(amount) && !(followsClaim && isLimit)) return null;
+  if (clause.isQuestion && !OWN_PROPOSAL.occursIn(clause)) return null;
+  const isCurrent =
+    describesCurrentJob(scope) || (isAsked(amount) && clause.utterance.prompt.isAboutCurrentJob);
+  if (isCurrent && !isWish) return isKept(amount) ? STRENGTH.stated : null;
+  const isConcession =
+    topic === 'hours' && (LOWER_LIMIT.occursIn(scope) || CONCESSION.occursIn(scope));
+  if (isConcession) return isAsked(amount) || isWish ? STRENGTH.implied : null;
+  if (isLimit || (isWish && !DESCRIPTION.occursIn(scope))) return STRENGTH.stated;
+  const isBare = listContentWords(scope).length === 0;
+  if (isAsked(amount))
+    return isBare && !DESCRIPTION.occursIn(scope) ? STRENGTH.stated : STRENGTH.implied;
+  return amount.hasUnit && (isBare || topic === 'travel') ? STRENGTH.mentioned : null;
+}
+
+/** Returns the option that a reply such as "the bigger one" picks. */
+function findChosenOption(options: Amount[], reply: Utterance): Amount | undefined {
+  const ascending = [...options].sort((left, right) => left.value - right.value);
+  if (COMPARATIVE_CHOICE.larger.occursIn(reply)) return ascending.at(-1);
+  if (COMPARATIVE_CHOICE.smaller.occursIn(reply)) return ascending[0];
+  if (COMPARATIVE_CHOICE.first.occursIn(reply)) return options[0];
+  return COMPARATIVE_CHOICE.last.occursIn(reply) ? options.at(-1) : undefined;
+}
+
+/** An amount that the user names counts only when the candidate takes it over. */
+function rateProposedAmount(amount: Amount, neighbors: Amount[]): Strength | null {
+  const { clause, scope } = amount;
+  const { utterance } = clause;
+  if (!utterance.next || !isOnTopic(amount) || isRuledOut(amount)) return null;
+  if (describesCurrentJob(scope) && !WISH.occursIn(scope))
+    return isKept(amount) ? STRENGTH.stated : null;
+  const options = neighbors.filter((option) => option.clause.utterance === utterance);
+  const chosen = options.length > 1 ? findChosenOption(options, utterance.next) : undefined;
+  if (chosen) return chosen === amount ? STRENGTH.stated : null;
+  const stance = getStance(utterance.next);
+  const lastClause = utterance.clauses.at(-1);
+  if (precedesOtherQuestion(clause) && !isAsked(amount)) return null;
+  const isQuestion = lastClause?.isQuestion || !utterance.isPunctuated || WISH.occursIn(scope);
+  if (stance !== 'approved' && !(stance === 'affirmed' && isQuestion)) return null;
+  if (amount.topic === 'travel' && DESCRIPTION.occursIn(scope) && !lastClause?.isQuestion)
+    return STRENGTH.mentioned;
+  return lastClause?.isQuestion ? STRENGTH.stated : STRENGTH.implied;
+}
+
+/** Of two travel times that both stand, the longer is the maximum. */
+function lowersAcceptedTravelTime(amount: Amount, previous: AmountClaim | undefined): boolean {
+  if (amount.topic !== 'travel' || previous?.strength !== STRENGTH.stated) return false;
+  if (amount.value >= previous.amount.value) return false;
+  if (amount.clause.side === 'user')
+    return !UPPER_LIMIT.occursIn(amount.scope) && !ONE_WAY.occursIn(amount.scope);
+  return PREFERENCE.occursIn(amount.scope) && !isCorrection(amount);
+}
+
+/** Returns the candidate's weekly hours or travel time, or null when the call gives none. */
+export function extractAmount(allAmounts: Amount[], topic: AmountTopic): AmountClaim | null {
+  const amounts = allAmounts.filter((amount) => amount.topic === topic);
+  const claims: AmountClaim[] = [];
+  amounts.forEach((amount, index) => {
+    const previous = claims.at(-1);
+    const isEcho = amount.clause.side === 'user' && amount.value === previous?.amount.value;
+    if (isEcho || lowersAcceptedTravelTime(amount, previous)) return;
+    const strength =
+      amount.clause.side === 'remote'
+        ? rateOwnAmount(amount, previous)
+        : rateProposedAmount(amount, amounts.slice(Math.max(0, index - 1), index + 2));
+    if (strength) claims.push({ amount, strength });
+  });
+  return selectClaim(claims);
+}

@@ -1,0 +1,48 @@
+import type { CandidateFacts, Summary } from '../../documents';
+import type { CallInput, Conversation } from '../conversation/Conversation';
+import { parseConversation } from '../conversation/parseConversation';
+import { getSentenceSpan } from '../conversation/segments';
+import { describeAvailability } from './describeAvailability';
+import { extractAmount } from './extractAmount';
+import { findAmounts } from './findAmounts';
+
+export type ConfirmedFacts = CandidateFacts & { evidence: Summary['evidence'] };
+
+export function extractFacts(conversation: Conversation): ConfirmedFacts {
+  const amounts = findAmounts(conversation.utterances);
+  const hours = extractAmount(amounts, 'hours')?.amount;
+  const travel = extractAmount(amounts, 'travel')?.amount;
+  const availability = describeAvailability(conversation);
+  return {
+    availability: availability?.text ?? null,
+    availableFrom: availability?.startDate ?? null,
+    hoursPerWeek: hours?.value ?? null,
+    travelTimeMin: travel?.value ?? null,
+    // Firestore refuses undefined, so a field without evidence has no key.
+    evidence: {
+      ...(availability && { availability: availability.evidence }),
+      ...(hours && { hoursPerWeek: getSentenceSpan(hours.clause, hours.start) }),
+      ...(travel && { travelTimeMin: getSentenceSpan(travel.clause, travel.start) }),
+    },
+  };
+}
+
+/** Returns what the remote party, a candidate, says about their start, hours and travel time. */
+export function extractCandidateFacts(input: CallInput): ConfirmedFacts {
+  return extractFacts(parseConversation(input));
+}
+
+/** Returns `extracted`, with each non-null field of `confirmed` and its evidence in place. */
+export function overrideFacts(
+  extracted: ConfirmedFacts,
+  confirmed: ConfirmedFacts,
+): ConfirmedFacts {
+  const { availability, availableFrom } = confirmed.availability === null ? extracted : confirmed;
+  return {
+    availability,
+    availableFrom,
+    hoursPerWeek: confirmed.hoursPerWeek ?? extracted.hoursPerWeek,
+    travelTimeMin: confirmed.travelTimeMin ?? extracted.travelTimeMin,
+    evidence: { ...extracted.evidence, ...confirmed.evidence },
+  };
+}

@@ -1,0 +1,192 @@
+import { type DateMention, scanTokens, type TokenRange } from '../../language';
+import type { Clause, Conversation } from '../conversation/Conversation';
+import {
+  joinTokens,
+  listContentWords,
+  overlapsRanges,
+  sliceSegment,
+} from '../conversation/segments';
+import { getStance, isNegated } from '../conversation/stance';
+import { describesCurrentJob } from '../conversation/topics';
+import { addValueContexts, type ValueContext } from '../conversation/valueContexts';
+import { capitalize } from '../text/formatting';
+import { WORDING } from '../text/wording';
+import {
+  ANY_TIME,
+  DIRECT_NEGATION,
+  INABILITY_QUESTION,
+  LIST_CONNECTOR,
+  NAMED_DAY,
+  OBJECTION_QUESTION,
+  ONLY,
+  OTHER_COMMITMENT,
+  RANGE_CONNECTOR,
+  START_PREPOSITION,
+  START_STATEMENT,
+  TIME_LIMIT,
+  WORK_PERIODS,
+  WORK_STATEMENT,
+  WORK_WORD,
+} from '../vocabulary/availability';
+import { MEETING } from '../vocabulary/meetings';
+import { THIRD_PARTY } from '../vocabulary/modality';
+import { FAREWELL } from '../vocabulary/replies';
+import { HOURS_TOPIC } from '../vocabulary/topics';
+
+/** Days or shifts that the candidate can, can only, or cannot work. */
+export interface ScheduleRule {
+  clause: Clause;
+  /** Display names, such as "weekends" or "Monday to Thursday". */
+  periods: string[];
+  polarity: 'can' | 'only' | 'cannot';
+}
+
+interface PeriodList extends TokenRange {
+  periods: string[];
+}
+
+function isAsked({ utterance }: Clause): boolean {
+  return utterance.prompt.topics.includes('schedule') && !utterance.prompt.isAboutCurrentJob;
+}
+
+/** Returns true when a weekday means every such day ("Monday to Friday") and not the next one. */
+export function isRecurringDay(clause: Clause, date: DateMention): boolean {
+  if (date.kind !== 'weekday' || !NAMED_DAY.matchAt(clause, date.start)) return false;
+  if (
+    findPeriodLists(clause).some(
+      (list) => overlapsRanges(date, [list]) && list.end - list.start > date.end - date.start,
+    )
+  )
+    return true;
+  if (START_PREPOSITION.matchBefore(clause, date.start)) return false;
+  if (ONLY.occursIn(clause) && !START_STATEMENT.occursIn(clause)) return true;
+  const isAboutStart =
+    clause.utterance.prompt.topics.includes('start') || START_STATEMENT.occursIn(clause);
+  return !isAboutStart || (isAsked(clause) && isNegated(clause));
+}
+
+function matchPeriodAt(clause: Clause, start: number): PeriodList | null {
+  const { language } = clause;
+  const day = NAMED_DAY.matchAt(clause, start);
+  if (day) {
+    const name = joinTokens(sliceSegment(clause, start, day.end)).toLowerCase();
+    return { ...day, periods: [language === 'en' ? capitalize(name) : name] };
+  }
+  for (const { name, words } of WORK_PERIODS) {
+    const match = words.matchAt(clause, start);
+    if (match) return { ...match, periods: [name[language]] };
+  }
+  return null;
+}
+
+/** Finds the periods in a clause, and joins those that form a list or a range. */
+function findPeriodLists(clause: Clause): PeriodList[] {
+  const lists: PeriodList[] = [];
+  for (const match of scanTokens(clause.tokens, (start) => matchPeriodAt(clause, start))) {
+    const list = lists.at(-1);
+    const gap = sliceSegment(clause, list?.end ?? 0, match.start);
+    if (list && RANGE_CONNECTOR.occursIn(gap)) {
+      list.periods.push(
+        [list.periods.pop(), ...match.periods].join(WORDING[clause.language].rangeSeparator),
+      );
+      list.end = match.end;
+    } else if (list && LIST_CONNECTOR.skipForward(gap, 0) === gap.tokens.length) {
+      list.periods.push(...match.periods);
+      list.end = match.end;
+    } else {
+      lists.push(match);
+    }
+  }
+  return lists;
+}
+
+function findRecurringPeriods(clause: Clause): (PeriodList & ValueContext)[] {
+  const singleDates = clause.dates.filter((date) => !isRecurringDay(clause, date));
+  const lists = findPeriodLists(clause).filter((list) => !overlapsRanges(list, singleDates));
+  return addValueContexts(clause, lists);
+}
+
+function readOwnPolarity(
+  clause: Clause,
+  { before, after, scope }: ValueContext,
+): ScheduleRule['polarity'] | null {
+  const { topics, question } = clause.utterance.prompt;
+  const isBare = listContentWords(before).length + listContentWords(after).length === 0;
+  const isAnswer = isAsked(clause) || topics.includes('start') || topics.includes('hours');
+  // Outside an answer about work, "Friday I can't" is about an appointment or a deadline.
+  const isStatement =
+    WORK_STATEMENT.occursIn(clause) &&
+    (isAnswer || clause.dates.length === 0 || WORK_WORD.occursIn(clause));
+  if (!isStatement && !(isAnswer && isBare)) {
+    if (!isAsked(clause)) return null;
+    if (ONLY.occursIn(before) && !isNegated(scope)) return 'only';
+    return OTHER_COMMITMENT.occursIn(scope) || isNegated(scope) ? 'cannot' : null;
+  }
+  if (isNegated(scope) || DIRECT_NEGATION.matchBefore(before)) return 'cannot';
+  if (ONLY.occursIn(scope)) return 'only';
+  const isFragment = before.tokens.length + after.tokens.length <= 1;
+  return isFragment && INABILITY_QUESTION.occursIn(question) ? 'cannot' : 'can';
+}
+
+function readProposedPolarity(
+  clause: Clause,
+  { before, scope }: ValueContext,
+): ScheduleRule['polarity'] | null {
+  if (!clause.isQuestion || !isAsked(clause)) return null;
+  const stance = getStance(clause.utterance.next);
+  const isNegative =
+    isNegated(scope) ||
+    DIRECT_NEGATION.matchBefore(before) !== null ||
+    OBJECTION_QUESTION.occursIn(clause);
+  if (stance === 'approved') return 'can';
+  if (stance === 'affirmed') return isNegative ? 'cannot' : 'can';
+  return stance === 'refused' && !isNegative ? 'cannot' : null;
+}
+
+/** Reads a schedule that names no day or shift: "any day", "only after three o'clock". */
+function readUnnamedRule(clause: Clause): ScheduleRule[] {
+  const isStatement = WORK_STATEMENT.occursIn(clause) && WORK_WORD.occursIn(clause);
+  if (clause.side === 'user' || clause.isQuestion || (!isAsked(clause) && !isStatement)) return [];
+  const polarity = isNegated(clause) ? 'cannot' : 'can';
+  if (ANY_TIME.occursIn(clause) && polarity === 'can') {
+    return [{ clause, periods: [WORDING[clause.language].anyTime], polarity }];
+  }
+  const limit = TIME_LIMIT.findFirst(clause);
+  if (!limit || overlapsRanges(limit, clause.dates) || HOURS_TOPIC.matchAt(clause, limit.end))
+    return [];
+  const phrase = sliceSegment(clause, limit.start, limit.end);
+  const isClockTime =
+    phrase.tokens.every(({ value = 0 }) => value <= 12) &&
+    !clause.utterance.prompt.topics.includes('hours');
+  return isClockTime ? [{ clause, periods: [joinTokens(phrase).toLowerCase()], polarity }] : [];
+}
+
+function readRules(clause: Clause): ScheduleRule[] {
+  const lists = findRecurringPeriods(clause);
+  if (lists.length === 0) return readUnnamedRule(clause);
+  const isOffTopic = [MEETING, FAREWELL, THIRD_PARTY].some((subject) => subject.occursIn(clause));
+  if (isOffTopic || describesCurrentJob(clause) || (clause.side === 'remote' && clause.isQuestion))
+    return [];
+  return lists.flatMap((list) => {
+    const polarity =
+      clause.side === 'remote' ? readOwnPolarity(clause, list) : readProposedPolarity(clause, list);
+    return polarity ? [{ clause, periods: list.periods, polarity }] : [];
+  });
+}
+
+/** Returns the candidate's working days and shifts. The last statement about a period wins. */
+export function extractSchedule({ clauses }: Conversation): ScheduleRule[] {
+  const rules = clauses.flatMap(readRules);
+  const getKey = (period: string): string => period.replace(/(s|en)$/, '');
+  const latestRules = new Map(
+    rules.flatMap((rule) => rule.periods.map((period) => [getKey(period), rule] as const)),
+  );
+  return rules
+    .map((rule) => ({
+      ...rule,
+      periods: [...new Set(rule.periods)].filter(
+        (period) => latestRules.get(getKey(period)) === rule,
+      ),
+    }))
+    .filter(({ periods }) => periods.length > 0);
+}

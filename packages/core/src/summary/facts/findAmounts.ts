@@ -1,0 +1,136 @@
+import { MAX_HOURS_PER_WEEK } from '../../documents';
+import { type Duration, findDurations, type TokenRange } from '../../language';
+import type { Clause, Utterance } from '../conversation/Conversation';
+import { isContentWord, isInRanges, overlapsRanges, sliceSegment } from '../conversation/segments';
+import { addValueContexts, type ValueContext } from '../conversation/valueContexts';
+import {
+  CLOCK_LEAD_IN,
+  DAY_COUNT,
+  DAY_LENGTH_LEAD_IN,
+  HOUR_UNIT,
+  NON_AMOUNT_LEAD_IN,
+  ONE_WAY,
+  OTHER_UNIT,
+  PER_DAY,
+  PER_WEEK,
+  ROUND_TRIP,
+} from '../vocabulary/amounts';
+import { UPPER_LIMIT, WISH } from '../vocabulary/modality';
+import { HOURS_TOPIC, TRAVEL_TOPIC } from '../vocabulary/topics';
+
+export type AmountTopic = 'hours' | 'travel';
+
+/** A number that can be weekly hours or a travel time in minutes. */
+export interface Amount extends TokenRange, ValueContext {
+  topic: AmountTopic;
+  value: number;
+  hasUnit: boolean;
+  clause: Clause;
+}
+
+type Reading = Pick<Amount, 'topic' | 'value'>;
+
+const PLAUSIBLE_RANGES: Record<AmountTopic, { min: number; max: number }> = {
+  hours: { min: 3, max: MAX_HOURS_PER_WEEK },
+  travel: { min: 3, max: 180 },
+};
+const MAX_SPOKEN_CLOCK_HOUR = 12;
+const MAX_HOURS_PER_DAY = 13;
+
+function isPlausible({ topic, value }: Reading): boolean {
+  return value >= PLAUSIBLE_RANGES[topic].min && value <= PLAUSIBLE_RANGES[topic].max;
+}
+
+/** Finds the numbers that no unit, noun or date claims. */
+function findBareNumbers(clause: Clause, claimedRanges: TokenRange[]): TokenRange[] {
+  return clause.tokens.flatMap(({ value, isOrdinal }, index) => {
+    if (value === undefined || isOrdinal || isInRanges(index, claimedRanges)) return [];
+    const isLabel =
+      isContentWord(clause, index - 1) &&
+      ![WISH, UPPER_LIMIT, HOURS_TOPIC, TRAVEL_TOPIC].some((cue) => cue.matchBefore(clause, index));
+    const isCount = isContentWord(clause, index + 1) || OTHER_UNIT.matchAt(clause, index + 1);
+    const isClaimed = isLabel || isCount || NON_AMOUNT_LEAD_IN.matchBefore(clause, index);
+    return isClaimed ? [] : [{ start: index, end: index + 1 }];
+  });
+}
+
+/** "Four days of eight hours" gives 32; a day's length alone gives nothing. */
+function multiplyByDayCount({ sentence }: Clause, hoursPerDay: number): Reading | null {
+  const dayCount = sentence.tokens[DAY_COUNT.findFirst(sentence)?.start ?? -1]?.value;
+  return dayCount ? { topic: 'hours', value: dayCount * hoursPerDay } : null;
+}
+
+function readDuration(clause: Clause, duration: Duration & ValueContext): Reading | null {
+  const { start, end, minutes, scope } = duration;
+  const hours = minutes / 60;
+  const isInHours = HOUR_UNIT.occursIn(sliceSegment(clause, start, end));
+  if (isInHours && PER_WEEK.matchAt(clause, end)) return { topic: 'hours', value: hours };
+  const isClockHour =
+    isInHours && Number.isInteger(hours) && hours > 1 && hours <= MAX_SPOKEN_CLOCK_HOUR;
+  if (isClockHour && CLOCK_LEAD_IN.matchBefore(clause, start)) return null;
+  if (minutes <= PLAUSIBLE_RANGES.travel.max) {
+    const isRoundTrip = ROUND_TRIP.occursIn(scope) && !ONE_WAY.occursIn(scope);
+    return { topic: 'travel', value: Math.round(isRoundTrip ? minutes / 2 : minutes) };
+  }
+  const isDayLength = PER_DAY.matchAt(clause, end) ?? DAY_LENGTH_LEAD_IN.matchBefore(clause, start);
+  if (isDayLength && hours <= MAX_HOURS_PER_DAY) return multiplyByDayCount(clause, hours);
+  return isInHours ? { topic: 'hours', value: hours } : null;
+}
+
+function inferTopic(
+  clause: Clause,
+  number: ValueContext,
+  value: number,
+  earlier: Amount[],
+): AmountTopic | null {
+  if (HOURS_TOPIC.occursIn(number.scope)) return 'hours';
+  const latest = earlier.at(-1);
+  if (latest?.clause.utterance === clause.utterance) return latest.topic;
+  const asked = clause.utterance.prompt.topics.filter(
+    (topic) => topic === 'hours' || topic === 'travel',
+  );
+  // After a read-back of both amounts, "no, 36" corrects the one that it is closest to.
+  const [closest] = earlier
+    .filter((amount) => amount.clause.utterance === clause.utterance.previous)
+    .sort((left, right) => Math.abs(left.value - value) - Math.abs(right.value - value));
+  if (asked.length === 1 || !closest) return asked[0] ?? null;
+  return asked.length > 0 || clause.contentWords.length === 0 ? closest.topic : null;
+}
+
+function findClauseAmounts(clause: Clause, earlier: Amount[]): Amount[] {
+  const durations = findDurations(clause.tokens, clause.language).filter(
+    (duration) => !overlapsRanges(duration, clause.clockTimes),
+  );
+  const numbers = findBareNumbers(clause, [...durations, ...clause.dates, ...clause.clockTimes]);
+  const ranges = [...durations, ...numbers].sort((left, right) => left.start - right.start);
+  const amounts: Amount[] = [];
+  for (const range of addValueContexts(clause, ranges)) {
+    const duration = durations.find(({ start }) => start === range.start);
+    let reading: Reading | null;
+    if (duration) {
+      const isOtherUnit =
+        OTHER_UNIT.matchAt(clause, range.end) && !PER_DAY.matchAt(clause, range.end);
+      reading = isOtherUnit ? null : readDuration(clause, { ...range, ...duration });
+    } else {
+      const value = clause.tokens[range.start]?.value ?? 0;
+      const topic = inferTopic(clause, range, value, [...earlier, ...amounts]);
+      reading = topic && { topic, value };
+    }
+    if (reading && isPlausible(reading)) {
+      amounts.push({ ...range, ...reading, clause, hasUnit: duration !== undefined });
+    }
+  }
+  return amounts;
+}
+
+/** How many earlier amounts can lend their unit to a bare number. */
+const CONTEXT_AMOUNT_COUNT = 4;
+
+/** Finds every amount that either side mentions, in order. */
+export function findAmounts(utterances: Utterance[]): Amount[] {
+  const amounts: Amount[] = [];
+  for (const clause of utterances.flatMap(({ clauses }) => clauses)) {
+    amounts.push(...findClauseAmounts(clause, amounts.slice(-CONTEXT_AMOUNT_COUNT)));
+  }
+  return amounts;
+}

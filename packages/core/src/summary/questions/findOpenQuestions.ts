@@ -1,0 +1,121 @@
+import { parseSpeechActs } from '../agreements/parseSpeechActs';
+import { countSharedKeywords } from '../agreements/references';
+import type { Clause, Conversation, Utterance } from '../conversation/Conversation';
+import { removeRanges, sliceSegment } from '../conversation/segments';
+import { capitalize, formatPhrase, truncateText } from '../text/formatting';
+import { isSensitive } from '../text/sensitiveData';
+import { WORDING } from '../text/wording';
+import { DISCOURSE_MARKER } from '../vocabulary/grammar';
+import {
+  DEFERRAL,
+  DISCOVERY,
+  IGNORANCE,
+  QUESTION_PADDING,
+  QUESTION_PREAMBLE,
+  SOCIAL_QUESTION,
+} from '../vocabulary/questions';
+import { AFFIRMATION, APPROVAL, DENIAL } from '../vocabulary/replies';
+
+export interface OpenQuestion {
+  text: string;
+  clause: Clause;
+}
+
+const MAX_QUESTION_LENGTH = 200;
+
+function isSubstantive(clause: Clause): boolean {
+  if (SOCIAL_QUESTION.occursIn(clause) || clause.sentence.tokens.length < 3) return false;
+  return !parseSpeechActs(clause).some(
+    ({ kind, verbClass }) => kind === 'request' && verbClass !== 'light',
+  );
+}
+
+/** Returns the first clause of each question that is worth an answer. */
+function listQuestions({ clauses }: Utterance): Clause[] {
+  const questions = clauses.filter(
+    (clause) =>
+      clause === clause.sentence.clauses.find(({ isQuestion }) => isQuestion) &&
+      isSubstantive(clause),
+  );
+  const withSubject = questions.filter(({ sentence }) =>
+    sentence.clauses.some(({ contentWords }) => contentWords.length > 0),
+  );
+  return withSubject.length > 0 ? withSubject : questions;
+}
+
+/** Without punctuation, a question in the word order of a statement shows only in its reply. */
+function listUnmarkedQuestions(utterance: Utterance, reply: Utterance): Clause[] {
+  if (
+    utterance.isPunctuated ||
+    !reply.clauses.slice(0, 2).some((clause) => IGNORANCE.occursIn(clause))
+  )
+    return [];
+  return utterance.clauses
+    .filter((clause) => clause.contentWords.length > 0 && isSubstantive(clause))
+    .slice(-1);
+}
+
+function isDeferred(reply: Utterance): boolean {
+  const deferral = IGNORANCE.findFirst(reply) ?? DEFERRAL.findFirst(reply);
+  if (!deferral || DISCOVERY.findFirst(reply, deferral.end)) return false;
+  const followUp = reply.next?.next;
+  return !followUp || !DISCOVERY.occursIn(followUp);
+}
+
+/** Returns true when the reply goes straight on to the next screening question. */
+function isIgnored(question: Clause, reply: Utterance): boolean {
+  const statements = reply.clauses.filter(({ isQuestion }) => !isQuestion);
+  const isAnswered = statements.some(
+    (clause) =>
+      clause.contentWords.length > 0 ||
+      clause.dates.length + clause.clockTimes.length > 0 ||
+      clause.tokens.some(({ value }) => value !== undefined) ||
+      DISCOURSE_MARKER.skipForward(clause, 0) < clause.tokens.length ||
+      [AFFIRMATION, APPROVAL, DENIAL].some((answer) => answer.occursIn(clause)),
+  );
+  const isCounterQuestion =
+    countSharedKeywords(
+      question.contentWords,
+      reply.clauses.flatMap(({ contentWords }) => contentWords),
+    ) > 0;
+  return (
+    !isAnswered &&
+    !isCounterQuestion &&
+    question.contentWords.length > 0 &&
+    reply.prompt.topics.length > 0 &&
+    statements.length < reply.clauses.length
+  );
+}
+
+function describeQuestion(clause: Clause): string {
+  const { sentence, language } = clause;
+  const clauses = sentence.clauses.slice(sentence.clauses.indexOf(clause));
+  if (isSensitive(clause)) return WORDING[language].personalQuestion;
+  const parts = clauses
+    .filter((part) => (part === clause || part.isQuestion) && !isSensitive(part))
+    .map((part, index) => {
+      const start =
+        index > 0 ? 0 : QUESTION_PREAMBLE.skipForward(part, DISCOURSE_MARKER.skipForward(part, 0));
+      const words = sliceSegment(part, start);
+      return formatPhrase(removeRanges(words, QUESTION_PADDING.findAll(words)));
+    });
+  return `${truncateText(capitalize(parts.filter(Boolean).join(', ')), MAX_QUESTION_LENGTH)}?`;
+}
+
+function listOpenQuestions(utterance: Utterance): Clause[] {
+  const reply = utterance.next;
+  if (utterance.side !== 'remote') return [];
+  const questions = listQuestions(utterance);
+  if (!reply) return questions.filter(({ contentWords }) => contentWords.length > 0);
+  if (isDeferred(reply))
+    return questions.length > 0 ? questions : listUnmarkedQuestions(utterance, reply);
+  return questions.slice(-1).filter((question) => isIgnored(question, reply));
+}
+
+/** Returns the remote party's substantive questions that got no answer in the call. */
+export function findOpenQuestions({ utterances }: Conversation): OpenQuestion[] {
+  const questions = utterances
+    .flatMap(listOpenQuestions)
+    .map((clause) => ({ clause, text: describeQuestion(clause) }));
+  return [...new Map(questions.map((question) => [question.text, question])).values()];
+}

@@ -1,0 +1,89 @@
+import { Vocabulary } from './Vocabulary';
+
+/** Starts the part of a clause that a to-do leaves out: reasons, conditions and courtesies. */
+export const TRAILER = new Vocabulary({
+  en: `so, because, and then, (when|once|after|before|as soon as|if|what|that|which|whatever) (i|we), (when|once|after|before|as soon as) (you|it|they), if (possible|that|you (like|want)), after (my|work|lunch|dinner|school|the (shift|break)),
+    thanks, thank you, okay $, ok $, alright $, all right $, yeah, yes, no problem, just (in case|to be), to be (sure|safe), is (no problem|okay|good|fine) $, i promise, bye`,
+  nl: `zodat, want, omdat, dus, en dan, (als|zodra|wanneer|nadat|voordat) _, (wat|die|dat|of) (ik|we), na (mijn|het (werk|eten)|de (lunch|pauze)|school|werktijd), dank, bedankt, oke, ja, geen probleem,
+    is (goed|geen|dat), voor de zekerheid, beloofd, doei`,
+});
+
+/** Words that add nothing to a to-do. */
+export const PADDING = new Vocabulary({
+  en: `just, please, also, too, as well, then, now, quickly, real quick, maybe, perhaps, definitely, actually, really, anyway, still, already, first $, first thing, later [on], shortly, soon, sometime, at some point,
+    at the [very] latest, for sure, of course, myself, yourself, personally, straight, directly, instead, though, by then, in the (morning|afternoon|evening|meantime), (for|from) (you|me|us), [over|across|through] to (you|me|us), over $, across $, through $, along $, with (you|me) $`,
+  nl: `even, effe, eventjes, eens, dan, wel, nog, ook, maar, hoor, he, alvast, gewoon, graag, zeker, sowieso, natuurlijk, uiteraard, misschien, anders, toch, echt, eerst, alleen, zelf, persoonlijk, nu, zo, gelijk, snel, later, daarna, meteen, direct,
+    alsjeblieft, alstublieft, uiterlijk, binnenkort, een (keer|keertje), in (ieder|elk) geval, trouwens, weer, netjes, te, kunnen, willen, moeten, proberen, komen, gaan, krijgen, ontvangen, nodig, er, daar, s (ochtends|middags|avonds), in de (ochtend|middag|avond),
+    (ik heb|heb ik|we hebben|hebben we), ik, we, wij, jij`,
+});
+
+/** "For you" and "to me" in Dutch, where "je" is also a possessive and so needs a check of the next word. */
+export const BENEFICIARY = new Vocabulary({
+  en: '',
+  nl: '(voor|van|naar|aan) (je|jou|u|jullie|me|mij|ons) [toe]',
+});
+
+export const DEADLINE_LEAD_IN = new Vocabulary({
+  en: 'by, on, before, no later than, at the, at, until, for, during',
+  nl: 'voor, op, uiterlijk, aan, tegen, in de loop van',
+});
+
+export const LISTENER_PRONOUN = new Vocabulary({ en: 'you', nl: 'je, jou, u, jullie' });
+export const SPEAKER_PRONOUN = new Vocabulary({ en: 'me, us', nl: 'me, mij, ons' });
+export const POSSESSIVE = new Vocabulary({
+  en: 'my, your, our',
+  nl: 'mijn, je, jouw, uw, onze, ons, jullie',
+});
+export const DEMONSTRATIVE = new Vocabulary({
+  en: 'that, those, this, these',
+  nl: 'die, dat, deze, dit',
+});
+export const THING_PRONOUN = new Vocabulary({
+  en: 'it, that, this, them, those, these, one, both, everything, him, her',
+  nl: 'het, t, dat, dit, die, deze, m, hem, ze, allebei, alles, eentje',
+});
+export const PERSON_PRONOUN = new Vocabulary({
+  en: 'them, him, her',
+  nl: 'ze, hem, haar, hen, hun',
+});
+
+/** A Dutch pronoun fused with its preposition: "ervan", "daarnaar". */
+export const FUSED_PRONOUN = /^(?:er|daar|hier)(van|naar|over|voor|op|in|achteraan)$/;
+
+/** In a Dutch to-do, these phrases read better after the verb: "Profiel bespreken met de klant". */
+export const POSTVERBAL_START = new Vocabulary({
+  en: '',
+  nl: 'met, over, bij, naar, voor, aan, om, via, of, wat, wanneer, hoe, hoeveel, welke, waar, waarom, wie, dat (je|jij|u|hij|ze|het|de|er)',
+});
+
+export const COORDINATOR = new Vocabulary({ en: 'and [then|also]', nl: 'en [dan|daarna]' });
+
+export const SUBORDINATOR = new Vocabulary({
+  en: 'that (you|he|she|they|it|the|there), (you|he|she) (are|is|will|can|have|has)',
+  nl: 'dat (je|jij|u|hij|ze|zij|het|de|er)',
+});
+
+/** Function words that can follow a determiner: "your hours", "my latest CV". */
+export const NOUN_PHRASE_WORD = new Vocabulary({
+  en: '#, hours, work, day, days, time, latest, other, right, correct, available, best, next, weekly, night, weekend, week',
+  nl: '#, uren, werk, dag, dagen, tijd, andere, beste, volgende, week, weekend, voorkeur, pas',
+});
+
+export const QUANTIFIER = new Vocabulary({ en: '', nl: 'paar, aantal' });
+
+export const PARTY_LEAD_IN = new Vocabulary({
+  en: 'to, with, for, from',
+  nl: 'aan, met, bij, naar, voor',
+});
+
+export const SUBJECT_LEAD_IN = new Vocabulary({ en: 'about, regarding', nl: 'over, naar' });
+
+export const TIME_NOUN = new Vocabulary({
+  en: `morning, afternoon, evening, month`,
+  nl: `middag, avond, maand`,
+});
+
+export const BACK_REFERENCE = new Vocabulary({
+  en: ``,
+  nl: `er, daar, erop, daarop, erover, ernaar`,
+});

@@ -1,0 +1,104 @@
+import { NL } from './fragments';
+import { Vocabulary } from './Vocabulary';
+
+export const PER_WEEK = new Vocabulary({
+  en: '(a|per|each|every|in the|in a|in) week, weekly, week',
+  nl: '(per|in de|elke|in) week, wekelijks, werkweek',
+});
+
+export const PER_DAY = new Vocabulary({
+  en: '(a|per|each|every) (day|shift|night), daily, each, (day|days|shift|shifts)',
+  nl: '(per|op een|elke) (dag|dienst|nacht|keer), (dag|dagen|dienst|diensten)',
+});
+
+export const DAY_LENGTH_LEAD_IN = new Vocabulary({
+  en: '(days|shifts|nights|mornings) of, # times',
+  nl: '(dagen|diensten|nachten|ochtenden) van, # (keer|maal)',
+});
+
+export const DAY_COUNT = new Vocabulary({
+  en: '# (days|shifts|nights|mornings|times)',
+  nl: '# (dagen|diensten|nachten|ochtenden|keer|maal)',
+});
+
+export const HOUR_UNIT = new Vocabulary({
+  en: 'hour, hours, hr, hrs, h',
+  nl: 'uur*, uren, urig*, u',
+});
+
+/** Directly after an amount, shows that it is not weekly hours or a travel time. */
+export const OTHER_UNIT = new Vocabulary({
+  en: `(a|per) (month|year), days, day, weeks, months, month, oclock, am, pm, an hour, per hour, ago, late, later, earlier, early, of (them|us|those|the|my),
+    more $, extra, less $, short, thing, things, time $, way $`,
+  nl: `(per|in de) (maand|jaar), dagen, dag, weken, maand, maanden, keer, per uur, geleden, te (laat|vroeg|weinig uitbetaald), later, eerder, extra, erbij, minder $,
+    s (ochtends|morgens|middags|avonds|nachts)`,
+});
+
+/** Directly before a number, shows that it is an age, a label or a time of day. */
+export const NON_AMOUNT_LEAD_IN = new Vocabulary({
+  en: 'i (am|was) [now|already|almost], week, this, which, other, good, nice',
+  nl: 'ik (ben|was|word) [nu|al|bijna], ben ik, week, om',
+});
+
+/** Makes Dutch "tien uur" a time of day. */
+export const CLOCK_LEAD_IN = new Vocabulary({
+  en: '',
+  nl: `om, van, vanaf, tot, na, voor, rond, tegen, tussen, ${NL.day}, s (ochtends|morgens|middags|avonds)`,
+});
+
+/** Subjects other than the working week in which hours are counted. */
+export const OTHER_HOURS_SUBJECT = new Vocabulary({
+  en: `overtime, payslip, timesheet, paid, invoice*, billed, missing, holiday hours, leave, course, training, study*, school, lessons, class*, slept, sleep, flight, waited,
+    open, deliver*, (within|in) # hours, notice, in advance, in the car, volunteer*`,
+  nl: `overuren, overwerk*, loonstrook*, urenbrief*, weekstaat, uitbetaald, betaald, factuur, mis, missen, ontbre*, vakantieuren, verlof*, cursus, opleiding, studie, school, les, stage,
+    geslapen, vlucht, gewacht, open, geopend, bezorg*, geleverd, binnen # uur, van tevoren, in de auto, vrijwillig*`,
+});
+
+/** Subjects other than the commute in which minutes are counted. */
+export const OTHER_MINUTES_SUBJECT = new Vocabulary({
+  en: `break, breaks, lunch, late, delay*, wait*, interview, meeting, test, assessment, call, chat, talk, form, video, deliver*, order, in advance, beforehand, to spare,
+    (i|you) [only] (have|got|have got) [only|about] (#|half|a quarter), (have|got) you [got] #, questions, [at] the station $`,
+  nl: `pauze*, lunch, te laat, vertraging, wacht*, gewacht, gesprek, intake, vergadering, test, toets, bel, bellen, formulier, filmpje, bezorg*, bestelling, van tevoren,
+    (ik heb|heb ik|heb je|heeft u) [maar|nog|even|wel] (#|een) [_] [de] [tijd] $, minuten [de] tijd, vragen`,
+});
+
+export const ROUND_TRIP = new Vocabulary({
+  en: 'there and back, round trip, both ways, return trip, (a|per) day',
+  nl: 'heen en (terug|weer), retour, per dag',
+});
+
+export const ONE_WAY = new Vocabulary({
+  en: '(one|each|per) (way|direction), oneway, single',
+  nl: 'enkele (reis|rit), enkel, per (rit|keer|richting), heen $',
+});
+
+export const COMPARATIVE_CHOICE = {
+  larger: new Vocabulary({
+    en: 'the (bigger|larger|longer|biggest|higher|most|fulltime)',
+    nl: '(de|die|het) (grootste|grotere|grote|meeste|langste|hoogste)',
+  }),
+  smaller: new Vocabulary({
+    en: 'the (smaller|shorter|smallest|lower|parttime)',
+    nl: '(de|die|het) (kleinste|kleinere|kleine|minste|kortste|laagste)',
+  }),
+  first: new Vocabulary({ en: 'the (first|former)', nl: '(de|die|het|dat) eerste' }),
+  last: new Vocabulary({ en: 'the (second|latter|last)', nl: '(de|die|het|dat) (tweede|laatste)' }),
+};
+
+/** Wants to keep the amount that was just called the current one. */
+export const SAME_AMOUNT = new Vocabulary({
+  en: 'the same, same again, keep (it|that|those), stay (at|on|with) that, stay (that way|like that), (want|like) that again',
+  nl: 'hetzelfde, zo (houden|blijven|laten), aanhouden, (wil|zoek) ik [ook] weer, blijven (doen|werken), evenveel',
+});
+
+/** Describes how long a journey is, rather than how long it may be. */
+export const DESCRIPTION = new Vocabulary({
+  en: '(it|that|this) (is|takes|would be|will be|would take) [me|you] [only|just|about|around|like|roughly] [about] (#|half|an|a), i live, (minutes|hour) (away|from)',
+  nl: '((het|dat|dit) is|is (het|dat)) [voor (mij|jou|u)] [maar|ongeveer|zon] (#|een|anderhalf), ik woon, (doe ik|ik doe) er, vandaan',
+});
+
+/** Rejects the amount in the clause before it. */
+export const DISMISSAL = new Vocabulary({
+  en: '[and|but|no] (that|which|it) (is|was|would be) [really|just|way|far|a bit] too',
+  nl: '[en|maar|nee] dat (is|was|wordt|vind ik) [me|mij] [echt|gewoon|veel|wel] te',
+});

@@ -1,0 +1,94 @@
+import { Vocabulary } from './Vocabulary';
+
+/** Things that are sent, filled in or arranged in staffing work. */
+export const DELIVERABLE = new Vocabulary({
+  en: `cv, cvs, resume*, diploma*, certificate*, certification*, cert, certs, degree, transcript*, licence*, license*, passport*, id, permit*, visa,
+    vog, vca, code 95, card, cards, pass, passes, badge*, key, keys, tag, reference, references, referee*, portfolio, letter*, motivation,
+    contract*, agreement*, extension, addendum, offer, quote*, quotation*, proposal*, estimate, invoice*, note, terms, conditions, rates, rate, price*,
+    purchase order, po, payslip*, slip, timesheet*, sheet*, statement*, declaration*, claim, expenses, receipt*, payment, advance, refund, correction, calculation, breakdown,
+    form, forms, questionnaire*, survey, application, registration, paperwork, papers, document*, file, copy, copies, scan, photo*, picture*, screenshot*, proof, video, pdf,
+    test, tests, assessment*, module*, elearning, course, training, screening, check, instructions, manual, handbook, brochure, leaflet, pack, rules, policy,
+    profile*, description*, vacancy, vacancies, advert, shortlist, list, overview, summary, report, requirements, spec, specs, drawing*, menu, options, feedback, results,
+    schedule*, roster*, rota, planning, dates, availability, invitation, invite, confirmation, reminder, link, login, password, code, account, access,
+    address, directions, route, location, details, information, info, number, numbers, names, iban, email, mail, message, text,
+    shoes, boots, clothing, workwear, uniform*, jacket, vest, helmet, gloves, size, sizes, laptop, room, housing, accommodation, transport, replacement, candidates, leave request, signature`,
+  nl: `cv, cvs, *diploma*, *certifica*, getuigschrift*, *bewijs, *bewijzen, paspoort*, id, legitimatie, *vergunning*, visum,
+    vog*, vca*, code 95, *kaart, *kaartje, (de|je|mijn|die|een|nieuwe) pas, *spas, *pasje, tankpas, bankpas, badge, *sleutel*, druppel, referentie*, referent*, portfolio, *brief, *briefje*, motivatie,
+    *contract*, *overeenkomst*, *verlenging, aanbod, aanbieding, offerte*, *voorstel, *factuur, facturen, *nota, *voorwaarden, *tarief, *tarieven, prijsopgave,
+    *order, *strook, *stroken, *strookje*, *weekstaat, urenstaat, *verklaring*, *opgave, *opgaaf, *declaratie*, bon, bonnetje*, *betaling, voorschot, correctie, *berekening, specificatie,
+    *formulier*, enquete, *aanvraag, inschrijving, aanmelding, *registratie, papieren, *document*, stukken, dossier, *bestand, kopie*, scan, *foto*, screenshot*, filmpje, video, pdf, uittreksel,
+    *test, *toets, assessment, *module*, elearning, *cursus, *training, screening, *instructie*, handleiding, *handboek, brochure, folder, *pakket, *regels, reglement,
+    *profiel*, *omschrijving*, *beschrijving, vacature*, *lijst, *lijstje, *overzicht*, samenvatting, verslag, *rapport, *eisen, tekening*, *menu, opties, terugkoppeling, uitslag,
+    *rooster*, *planning, data, beschikbaarheid, *uitnodiging, *bevestiging, herinnering, *link, linkje, inlog, wachtwoord, *code, account, toegang,
+    *adres, route, locatie, details, *informatie, info, *gegevens, *nummer, *nummers, namen, iban, mail, mailtje, appje, bericht, berichtje, sms,
+    *schoenen, laarzen, *kleding, uniform, jas, hesje, helm, *maat, maten, laptop, kamer, huisvesting, vervanger, vervanging, kandidaten, handtekening`,
+});
+
+/** Deliverables that only carry or stand for another one: "a photo of it". */
+export const CARRIER = new Vocabulary({
+  en: 'copy, copies, scan, photo*, picture*, screenshot*, pdf, file, email, mail, message, text, whatsapp, version, document*, portal, app, post, inbox, online, new, home',
+  nl: 'kopie*, scan, foto*, screenshot*, pdf, bestand, mail, email, mailtje, appje, bericht, berichtje, whatsapp, app, versie, document*, portaal, post, mailbox, online, nieuwe, thuis',
+});
+
+/** People and organizations that "them" or "him" can refer to. */
+export const PARTY = new Vocabulary({
+  en: `client, customer, company, employer, manager, planner, supervisor, foreman, team (leader|lead), director, owner, chef, boss, landlord,
+    payroll, hr, accounts, finance, (head|back) office, referee*`,
+  nl: `klant, opdrachtgever, bedrijf, *werkgever, *manager, planner, leidinggevende, voorman, *leider, uitvoerder, directeur, eigenaar, chef, baas, verhuurder,
+    *administratie, hr, hoofdkantoor, backoffice, referent*`,
+});
+
+/** Dutch nouns that take "het". */
+export const NEUTER_NOUN = new Vocabulary({
+  en: '',
+  nl: `cv, *diploma, *certificaat, getuigschrift, *bewijs, paspoort, id, visum, portfolio, *contract, aanbod, *voorstel, *tarief, voorschot, *formulier, *document,
+    dossier, *bestand, uittreksel, assessment, *boek, *pakket, *profiel, *overzicht, verslag, *rapport, *menu, *rooster, wachtwoord, account, *adres, *nummer,
+    bericht, uniform, salaris, *loon, *verlof, *geld, *verzoek, antwoord, *werk, vervoer, *tje, *pje, *sje, *fje, *kje`,
+});
+
+export const JOB_TITLE = new Vocabulary({
+  en: `[order] picker*, packer*, [forklift|reach truck|truck|lorry|van|bus|delivery|parcel|taxi|ce] (driver|drivers), [machine|cnc|process|crane|forklift] operator*,
+    (warehouse|production|factory|construction|care|support) (worker*|employee*|operative*|staff), welder*, electrician*, plumber*, carpenter*, painter*, bricklayer*, fitter*,
+    [maintenance|assembly|service|car] (mechanic|mechanics|technician*|engineer|engineers), cleaner*, housekeeper*, dishwasher*, waiter*, waitress*, bartender*, barista*, cooks,
+    (care|kitchen|management|sales|shop|teaching|office) assistant*, nurse, nurses, carer*, receptionist*, secretary, bookkeeper*, accountant*, security guard*, courier*, gardener*`,
+  nl: `orderpicker*, inpakker*, *chauffeur*, *operator*, *medewerker*, *medewerkster, lasser*, elektricien*, loodgieter*, timmerman, schilder, schilders, metselaar*, *monteur*, *draaier,
+    schoonmaker*, afwasser*, kok, koks, barista, *assistent*, verpleegkundige*, verzorgende*, helpende, begeleider*, receptionist*, secretaresse, boekhouder, *administrateur,
+    beveiliger*, koerier*, *bezorger*, hovenier*, *portier, uitzendkrachten`,
+});
+
+export const JOB_WORD = new Vocabulary({
+  en: 'job, vacancy, position, role, opening',
+  nl: 'vacature, functie, baan, plek, klus, sollicitatie, gesolliciteerd, gereageerd, ingeschreven',
+});
+
+export const APPLICATION = new Vocabulary({
+  en: 'applied, application, responded, registered',
+  nl: '',
+});
+
+export const STAFFING_NEED = new Vocabulary({
+  en: 'need, looking for, short, want, could use',
+  nl: 'nodig, zoek, zoeken, tekort, gebruiken',
+});
+
+/** Hours as something to approve or correct, rather than as a unit. */
+export const WORKED_HOURS = new Vocabulary({
+  en: '(the|my|your|his|her|those|weeks|missing) hours',
+  nl: '(de|mijn|je|uw|zijn|haar|die) uren',
+});
+
+/** A means of reaching a deliverable, which "it" skips: "the test, the link is in your mail". */
+export const ACCESS_MEANS = new Vocabulary({
+  en: 'link, login, code, address',
+  nl: '*link, linkje, inlog, code, *adres',
+});
+
+export const VACANCY_LEAD_IN = new Vocabulary({
+  en: '(about|for|to|regarding) (the|our|your) _ [_] [_] (job|vacancy|position|role|opening), applied',
+  nl: '(over|voor|op) (de|die|jullie) vacature, gesolliciteerd, gereageerd',
+});
+
+export const HEAD_COUNT = new Vocabulary({
+  en: '(#|a|an) [extra|more|new|experienced]',
+  nl: '(#|een) [extra|nieuwe|ervaren]',
+});

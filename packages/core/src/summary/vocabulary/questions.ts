@@ -1,0 +1,48 @@
+import { EN, NL } from './fragments';
+import { Vocabulary } from './Vocabulary';
+
+/** The speaker does not have the answer. */
+export const IGNORANCE = new Vocabulary({
+  en: `(do|would) not [actually|really|honestly|even|yet|exactly] know, no (idea|clue), not [entirely|completely|totally|quite|too|a hundred percent|# percent|exactly] (sure|certain), not (a|the faintest) (clue|idea),
+    (can|could) not [really|honestly|actually|yet] (tell|say|answer|confirm|promise|guarantee|see|help you with|comment|advise|give you|access|look), (not able|unable|not allowed|not in a position) to (tell|say|answer|confirm|help|give|see|discuss),
+    (do not have|have not got|have no) [any|that|those|the|this|an|exact] [exact|kind of] (information|info|details|answer|figure*|number*|access|insight), (do not have|have not got) ... (to hand|in front of me|here|yet),
+    not (been told|heard|asked|my (area|department|call|decision)), (have|has) not (told|said|decided|confirmed|been decided|been confirmed), (did|does) not (say|mention|tell), (is|be) up to (the|them|my|our), beats me, (you have|you) got me,
+    top of my head, (would|only) be guessing, (not want|rather not|hate) [to] (guess|give you the wrong|tell you (something|the) wrong), (question|one) for (the|a|my|our|payroll), not (known|clear|decided|confirmed|settled|fixed) yet, still (unclear|being)`,
+  nl: `(weet|wist) ik ... niet, ik weet ... niet, (zou|durf) ... niet (weten|[te] zeggen|durven), geen [flauw] (idee|benul), (kan|mag) ... (niet|niks|niets|geen) ... (zeggen|vertellen|beantwoorden|beloven|toezeggen|garanderen|zien|inzien|helpen|geven|doen),
+    geen (informatie|info|antwoord|zicht|inzicht|gegevens|toegang|verstand), niet (paraat|bij de hand|voor me|scherp|zeker|helemaal zeker|in beeld), uit (mijn|het) hoofd, schuldig blijven, blijf ... schuldig, ga ik niet over,
+    niet ... (besproken|gehoord|doorgekregen|doorgegeven|gevraagd|verteld), nog niet (bekend|duidelijk|besloten|vast|rond|definitief), staat [er|hier] niet (bij|in), vraag (je|u) me (wat|iets), (beslist|bepaalt) (de|het), is aan de`,
+});
+
+/** The speaker leaves the answer to a later time or to somebody else. */
+export const DEFERRAL = new Vocabulary({
+  en: `(find|figure) [it|that|this] out, (will|to|must|can) [just|first] (ask|check|doublecheck|verify|look (into|it up|that up)|enquire), let me (ask|check with|look into), (get|come) back to you, pass ... (on|along|to),
+    (note|noted|forward) (down|your|the|that) question, ${EN.colleague} (can|will [be able to]) (tell|answer|explain|discuss|go over|go through|help), run (it|that) (by|past), (have|need) to (discuss|talk|speak|calculate)`,
+  nl: `navragen, uitzoeken, nakijken, nagaan, opzoeken, narekenen, navraag, (vraag|kijk|ga|check) ... na, zoek ... (uit|op $), (moet|ga|zal) ... (vragen|checken|overleggen|informeren|bespreken|voorleggen), (ik (check|overleg)|(check|overleg) ik), ik vraag (het|dat),
+    (kom|komt|komen) ... (op|erop|daarop) terug, terugkomen, (geef|speel|stuur) ... (vraag|dat|het) ... door, (vraag|dat|die) geef ik ... door, doorgeven, (leg|noteer) ... vraag, leg ... (voor|neer), achteraan, erachteraan,
+    (${NL.colleague} kan|kan ${NL.colleague}) ... (vertellen|beantwoorden|uitleggen|zeggen|helpen)`,
+});
+
+/** The speaker has looked the answer up during the call. */
+export const DISCOVERY = new Vocabulary({
+  en: `here (it is|we (are|go)), found it, (it|this) says, says here, i (see|have) it (here|now), i [can] see here, now i (see|remember), i remember now, (colleague|she|he) (says|is nodding|tells me|confirms), just (checked|asked|heard)`,
+  nl: `hier (staat|heb ik|is) (het|t|ie|hem), (het|dat|er) staat hier, hier staat, gevonden, ik (zie|heb|lees) (het|t) (al|hier|nu), ik (zie|lees) (hier|nu|net), (weet|zie) [ik] het (weer|alweer), (collega|ze|hij) (zegt|knikt|roept), hoor [ik] net`,
+});
+
+/** Questions that manage the call or are only polite. */
+export const SOCIAL_QUESTION = new Vocabulary({
+  en: `how (are|about) you, how (is it going|have you been|was your), and you $, who (is (this|calling|speaking)|am i|are you), what (is (this|it) about|did you say|was (that|your name)|do you mean), (can|do) you (hear|repeat|say),
+    are you (still there|a (robot|computer|real|human|person|machine)|an ai|real|human), (can|may|could) i ask [you] (something|a question|one), pardon, is (this|that) (okay|ok|all|it|alright) $, (have|got) a (second|minute|moment), you know $`,
+  nl: `hoe (gaat|is) het $, hoe (gaat|is) het (met|daar), en met (jou|u), met wie, wie (is dit|ben je|bent u), wat (zeg|zei|zegt|bedoel|bedoelt) (je|u), waar gaat (het|dit) over, (hoor|hoort|versta|verstaat) (je|u) (me|mij), herhalen,
+    (ben je|ben jij|bent u) (er nog|een (robot|computer|mens|echt|ai)|echt), mag ik [nog] [even] (iets|wat) vragen, is dat (goed|oke|alles) $, (heb je|heeft u) even, stoor ik, weet je $`,
+});
+
+/** Words that lead up to a question without being part of it. */
+export const QUESTION_PREAMBLE = new Vocabulary({
+  en: '[just] (one|a|another) [more|quick|last] (question|thing), quick question',
+  nl: '[nog] (een|1) (vraag|vraagje|ding), vraagje',
+});
+
+export const QUESTION_PADDING = new Vocabulary({
+  en: 'actually, by the way, or (no|not) $, then $',
+  nl: 'eigenlijk, trouwens, of niet $',
+});

@@ -1,0 +1,59 @@
+import { EN, NL } from './fragments';
+import { Vocabulary } from './Vocabulary';
+
+export const HOURS_TOPIC = new Vocabulary({
+  en: `hours, hourswise, fulltime, parttime, (full|part) time, (size|sort|kind|type) of (contract|week), contract size, working week,
+    how (much|many days) ... work*, how big ... (contract|week|job), (a|per|each) week`,
+  nl: `(hoeveel|aantal|#) uur, uren, urenaantal, fulltime, parttime, voltijd*, deeltijd, werkweek, contractomvang, omvang,
+    hoeveel ... (werken|draaien), hoe groot ... (contract|baan), wat voor contract, (per|in de) week`,
+});
+
+export const TRAVEL_TOPIC = new Vocabulary({
+  en: `travel, travelling, traveling, commut*, journey, trip, distance, how far, too far, on the road, (one|each) way, door to door, get (there|here|to work|to _ $),
+    (the|a|minute|minutes|hour|hours|you|i|can|would|(willing|prepared|happy|want|like) to) (drive|ride|cycle|walk|bike), (minutes|hour|mind|spend) (driving|cycling|walking), (minutes|hour) (away|from),
+    (by|with|on|in) [the|my|a] (car|bus|train|tram|metro|bike|bicycle|ebike|scooter|moped|public transport|foot),
+    how long ... (for you|take you|from (you|your|home)), in minutes, how many minutes, from (my|your) (house|home|place|door)`,
+  nl: `*reistijd, reis, reizen, reisafstand, reisbereidheid, afstand, hoe ver, hoever, te ver, onderweg, rijden, fietsen, lopen, rit, ritje, woonwerk*, pendelen, forenzen,
+    (rij|rijd|fiets|rijdt|fietst) (je|u|ik), ik (rij|rijd|fiets), van deur tot deur, vandaan, van huis,
+    (met|op|in) [de|het|mijn] (auto|bus|trein|tram|metro|fiets|ebike|scooter|brommer|ov|openbaar vervoer),
+    (hoe lang|hoelang) ... (voor (jou|u|je)|erover|over $), in minuten, hoeveel minuten`,
+});
+
+export const START_TOPIC = new Vocabulary({
+  en: `(when|soon|quickly|fast|date|earliest|day) ... you ... (start|begin|available|free|join|ready|commence), you ... (start|begin) (on|from|in|by|right|straight|immediately|${EN.day}),
+    (can|could|would) you [be able to] (start|begin), (start|starting) (date|when|day), (and|about) (starting|start) $, from when, (as of|since) when, how (soon|quickly) (could|can) you (be|move|get going),
+    notice, availability, (are|be) you ... available, you (are|be) [still] available, first [working] day, when (can|could) you [come] [back to] work, when (can|could) you $,
+    when (does|do|are|is|will) (you|your) ... (end|finish*|done|run out|back), ready to (start|work|go), still looking, you (can|could) (start|begin), available (from|on|as of),
+    (someone|somebody) (from|to start), (job|it|project|assignment) starts, starting (on|from|the|${EN.day}|#)`,
+  nl: `(wanneer|snel|datum|vroegst|dag) ... (beginnen|starten|beschikbaar|aan de slag|aan het werk|inzetbaar|vrij), (vanaf|per) wanneer, (vanaf|per) welke, startdatum, ingangsdatum, begindatum,
+    (kun|kan|kunt|zou|wil|wilt) ${NL.you} ... (beginnen|starten|aan de slag), opzegtermijn, beschikbaarheid, beschikbaar, eerste werkdag,
+    wanneer (kun|kan|kunt|zou) ${NL.you} [weer] [kunnen] [werken] $, wanneer (loopt|eindigt|stopt) ... contract, wanneer (ben|bent) ${NL.you} ... (klaar|terug),
+    nog (op zoek|werkzoekend), zoek je nog, ${NL.you} (kunt|kan) ... (beginnen|starten), iemand (vanaf|per)`,
+});
+
+export const SCHEDULE_TOPIC = new Vocabulary({
+  en: `(which|what|any) [particular|specific|other] (days|day|shifts|times), (days|times|shifts) (that|when|you), when (can|could) you work, availability,
+    when are you available, weekends, nights, evenings, mornings, shifts, weekend work, (night|evening|early|late) shift, (saturdays|sundays), irregular,
+    work ... (weekend|${EN.weekday})`,
+  nl: `(welke|bepaalde|vaste) (dagen|diensten|tijden|dagdelen|momenten), (dagen|tijden|diensten|momenten) (dat|waarop|die), wanneer ... werken, beschikbaarheid,
+    wanneer (ben|bent) ${NL.you} beschikbaar, weekenden, nachten, avonden, ochtenden, *diensten, nachtdienst, *ploegen*, onregelmatig*, in het weekend, s (nachts|avonds),
+    ${NL.weekday} ... werken`,
+});
+
+/** Asks for a better answer to the previous question. */
+export const FOLLOW_UP_QUESTION = new Vocabulary({
+  en: `repeat, (did|could) not (catch|hear|understand|get), say (that|it) again, (a|any|rough) (number|figure|date|idea|estimate), ballpark, more (precise|specific),
+    (new|next) (job|role|position), with us, going forward, what (do|would) you (want|like|prefer), what would suit, (should|can|do) i (change|correct|note|write|put), # minutes, half an hour`,
+  nl: `herhalen, niet [goed] (verstaan|begrepen|gehoord), verstond, nog (een keer|eens), een (getal|aantal|datum|idee|schatting|indicatie), (nieuwe|volgende) (baan|functie), bij ons,
+    wat (wil|wilt|zou|zoek|zoekt) ${NL.you} [zelf|dan|nu|straks|graag|het liefst] [willen] $, (moet|mag|zal|kan) ik ... (aanpassen|noteren|opschrijven|veranderen|invullen), # minuten, half uur`,
+});
+
+/** The remote party hires staff or sells something, so they are not a candidate. */
+export const NON_CANDIDATE_SPEECH = new Vocabulary({
+  en: `we [urgently|also|still] (need|are looking for|are short) (#|a|an|some|someone|somebody|extra|more|people|staff), i need (#|some|extra|more) [_] [_] (people|staff|temps|*ers|*ors),
+    i need (someone|somebody), we (are [only] (open|closed)|open|close|deliver), (our|the) opening (hours|times), your (order|parcel|package|delivery|reservation|booking|car is),
+    delivery (time|takes|is), in stock, how (can|may) i help`,
+  nl: `(we|wij) (zoeken|hebben ... nodig), ik (heb|zoek) ... (mensen|iemand|man|*krachten|*ers|*eurs|*eur) ... nodig, ik zoek [nog] iemand,
+    (we|wij) (zijn ... (open|geopend|gesloten|dicht)|sluiten|bezorgen|leveren), openingstijden, (uw|je) (bestelling|pakket|pakketje|levering|reservering),
+    levertijd, bezorgtijd, op voorraad, waarmee kan ik`,
+});

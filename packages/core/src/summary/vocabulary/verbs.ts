@@ -1,0 +1,202 @@
+import type { Language } from '../../documents';
+import { Vocabulary } from './Vocabulary';
+
+/**
+ * - transfer: hands something over
+ * - contact: gets in touch with a person
+ * - inquiry: obtains an answer
+ * - task: any other piece of work
+ * - light: takes its meaning from its object, as in "do the test"
+ */
+export type VerbClass = 'transfer' | 'contact' | 'inquiry' | 'task' | 'light';
+
+/** Base forms. In Dutch, "+" separates the particle of a separable verb. */
+const VERBS: Record<Language, Record<VerbClass, string>> = {
+  en: {
+    transfer: `send resend email mail forward upload reupload whatsapp app text message post bring
+      drop deliver return share submit scan attach provide supply hand pass transfer ping sms`,
+    contact: `call phone ring contact inform notify remind chase tell report reply respond reach
+      brief warn approach`,
+    inquiry: `ask check doublecheck verify investigate discuss enquire inquire consult raise speak
+      talk query`,
+    task: `prepare draft draw write rewrite sign countersign fill complete finish finalise finalize
+      update correct fix adjust amend change revise edit add remove delete register enrol enroll
+      book reserve schedule reschedule plan arrange organise organize order request apply renew extend
+      approve confirm cancel pay refund reimburse credit invoice process enter introduce present
+      propose recommend nominate invite review read print copy photograph collect pick sort calculate
+      recalculate translate activate reset create issue file flag escalate follow unsubscribe
+      deregister block mark record select shortlist screen search advertise publish compile gather
+      install download log resign decide negotiate swap move replace pitch line close settle
+      authorise authorize rebook roster quote list suggest offer amend redo retake collate`,
+    light: `do make get have put take give set go look find let keep pop shoot fire work run try see
+      start think leave dig pull stick throw hold handle snap`,
+  },
+  nl: {
+    transfer: `sturen op+sturen door+sturen toe+sturen terug+sturen na+sturen mee+sturen in+sturen
+      rond+sturen versturen zenden verzenden toe+zenden mailen emailen door+mailen terug+mailen appen
+      whatsappen door+appen smsen uploaden brengen langs+brengen terug+brengen mee+brengen mee+nemen
+      leveren aan+leveren in+leveren af+leveren af+geven door+geven delen scannen in+scannen posten
+      bezorgen in+dienen over+maken`,
+    contact: `bellen terug+bellen op+bellen na+bellen informeren benaderen herinneren terug+koppelen
+      terug+komen op+nemen in+lichten reageren berichten aan+spreken contacteren`,
+    inquiry: `vragen na+vragen uit+zoeken op+zoeken na+zoeken na+kijken na+gaan checken na+checken
+      controleren overleggen bespreken verifieren onderzoeken voor+leggen aan+kaarten na+trekken
+      neer+leggen achteraan+gaan praten af+stemmen polsen achterhalen`,
+    task: `regelen tekenen ondertekenen in+vullen aan+vullen aan+passen bij+werken updaten
+      corrigeren herstellen wijzigen veranderen verbeteren recht+zetten schrijven op+stellen
+      op+maken klaar+maken klaar+zetten klaar+leggen af+maken af+ronden aan+maken aan+melden af+melden
+      melden in+schrijven uit+schrijven op+geven registreren boeken reserveren plannen in+plannen
+      in+roosteren verzetten verplaatsen bestellen aan+vragen op+vragen verlengen vernieuwen
+      goed+keuren accorderen bevestigen annuleren af+zeggen op+zeggen betalen uit+betalen na+betalen
+      terug+betalen storten crediteren factureren verrekenen declareren verwerken in+voeren door+voeren
+      voor+stellen voor+dragen aan+bieden aan+bevelen introduceren uit+nodigen lezen door+lezen
+      door+nemen bekijken printen uit+printen kopieren fotograferen op+halen af+halen berekenen
+      uit+rekenen door+rekenen na+rekenen uit+werken vertalen activeren resetten toe+voegen verwijderen
+      selecteren zoeken plaatsen publiceren uit+zetten door+zetten om+zetten stop+zetten open+zetten
+      vast+leggen verzamelen voor+bereiden installeren downloaden in+loggen op+lossen op+pakken
+      organiseren vervangen ruilen om+ruilen solliciteren op+starten`,
+    light: `doen maken zetten geven nemen leggen gooien halen kijken laten houden stoppen zorgen
+      pakken starten spreken na+denken`,
+  },
+};
+
+/** Dutch first-person forms that the spelling rules in `getDutchStem` do not give. */
+const IRREGULAR_STEMS = new Map(
+  Object.entries({
+    doen: 'doe',
+    gaan: 'ga',
+    komen: 'kom',
+    houden: 'hou',
+    appen: 'app',
+    whatsappen: 'whatsapp',
+    updaten: 'update',
+    regelen: 'regel',
+    koppelen: 'koppel',
+    verzamelen: 'verzamel',
+    leveren: 'lever',
+    benaderen: 'benader',
+    herinneren: 'herinner',
+    veranderen: 'verander',
+    verbeteren: 'verbeter',
+    kopieren: 'kopieer',
+    verifieren: 'verifieer',
+  }),
+);
+
+function getDutchStem(infinitive: string): string {
+  const base = infinitive.slice(0, -2);
+  if (base.endsWith('eken') && base.length > 4) return base;
+  return (
+    IRREGULAR_STEMS.get(infinitive) ??
+    base
+      .replace(/([^aeiou])([aeou])([^aeiouw])$/, '$1$2$2$3')
+      .replace(/([^aeiou])\1$/, '$1')
+      .replace(/v$/, 'f')
+      .replace(/z$/, 's')
+  );
+}
+
+function createVerbTable(language: Language): Map<string, VerbClass> {
+  const verbClasses = Object.keys(VERBS[language]) as VerbClass[];
+  return new Map(
+    verbClasses.flatMap((verbClass) =>
+      VERBS[language][verbClass].split(/\s+/).map((verb) => [verb, verbClass] as const),
+    ),
+  );
+}
+
+export const VERB_CLASSES = { en: createVerbTable('en'), nl: createVerbTable('nl') };
+
+function listEnglishForms(verb: string): string[] {
+  const stem = verb.replace(/e$/, '');
+  const doubled = verb + verb.slice(-1);
+  return [verb, `${stem}ing`, `${doubled}ing`, `${stem}ed`, `${doubled}ed`];
+}
+
+const ENGLISH_VERBS = [...VERB_CLASSES.en.keys()];
+const DUTCH_VERBS = [...VERB_CLASSES.nl.keys()];
+const DUTCH_SIMPLE_VERBS = [...new Set(DUTCH_VERBS.map((verb) => verb.replace(/.*\+/, '')))];
+
+/** Maps each inflected form to its key in VERB_CLASSES, or to the base of a separable verb. */
+export const BASE_FORMS: Record<Language, Map<string, string>> = {
+  en: new Map([
+    ...ENGLISH_VERBS.flatMap((verb) => listEnglishForms(verb).map((form) => [form, verb] as const)),
+    ...Object.entries({ sent: 'send', done: 'do', paid: 'pay', made: 'make', brought: 'bring' }),
+  ]),
+  nl: new Map([
+    ...DUTCH_VERBS.map((verb) => [verb.replace('+', ''), verb] as const),
+    ...DUTCH_SIMPLE_VERBS.flatMap((verb) =>
+      [verb, getDutchStem(verb), `${getDutchStem(verb)}t`].map((form) => [form, verb] as const),
+    ),
+    ['houd', 'houden'],
+  ]),
+};
+
+function joinAlternatives(words: string[]): string {
+  return `(${words.join('|')})`;
+}
+
+/** Pattern fragments that match one form of any verb. */
+export const VERB_PATTERNS = {
+  enBase: joinAlternatives(ENGLISH_VERBS),
+  enGerund: joinAlternatives([...BASE_FORMS.en.keys()].filter((form) => form.endsWith('ing'))),
+  enParticiple: joinAlternatives(
+    [...BASE_FORMS.en.keys()].filter((form) => !VERB_CLASSES.en.has(form) && !form.endsWith('ing')),
+  ),
+  nlStem: joinAlternatives(['houd', ...DUTCH_SIMPLE_VERBS.map(getDutchStem)]),
+  nlThirdPerson: joinAlternatives(
+    DUTCH_SIMPLE_VERBS.map((verb) => getDutchStem(verb).replace(/t?$/, 't')),
+  ),
+  nlPlural: joinAlternatives(DUTCH_SIMPLE_VERBS),
+};
+
+/** English verbs whose class comes from the words after them. */
+export const PHRASAL_VERBS: { verbClass: VerbClass; phrases: Vocabulary }[] = [
+  {
+    verbClass: 'contact',
+    phrases: new Vocabulary({
+      en: `(get|come|circle) back, let _ [_] know, get (in touch|hold of), touch base, give _ [_] a [quick] (call|ring|bell|buzz|shout|heads), give _ an (answer|update), follow up with, check (in|back), update you,
+        have (someone|somebody|a recruiter|a colleague|my colleague|him|her) (call|ring|phone|contact)`,
+      nl: '',
+    }),
+  },
+  {
+    verbClass: 'inquiry',
+    phrases: new Vocabulary({
+      en: `(find|figure) [it|that|this] out, look [it|that|this] (into|up), have a word, run ... (by|past), take (it|that|this) up, see (if|whether|what), get (you|an) [an] answer, put (it|that|this|the question|your question) to,
+        pass (it|that|this|(the|your|that|this) question) (on|along|to), pass on (the|your|that) question`,
+      nl: '',
+    }),
+  },
+  {
+    verbClass: 'task',
+    phrases: new Vocabulary({
+      en: `put ... forward, put (you|me|him|her) (on|in for), take (you|me|him|her) (off|out), set ... up, (get|have) ... (ready|sorted|fixed|signed|corrected|done|sent|changed|paid|approved|over|to you), go (through|over),
+        (have|take) a look at, think (about it|it over), find (someone|somebody|cover)`,
+      nl: '',
+    }),
+  },
+];
+
+/** Dutch light verbs whose class comes from a word anywhere in the clause. */
+export const DUTCH_VERB_IDIOMS: { verb: string; words: string[]; verbClass: VerbClass }[] = [
+  { verb: 'laten', words: ['weten', 'horen', 'bellen', 'terugbellen'], verbClass: 'contact' },
+  {
+    verb: 'geven',
+    words: ['seintje', 'belletje', 'antwoord', 'uitsluitsel'],
+    verbClass: 'contact',
+  },
+  {
+    verb: 'kijken',
+    words: ['naar', 'ernaar', 'daarnaar', 'of', 'wat', 'wie'],
+    verbClass: 'inquiry',
+  },
+  {
+    verb: 'zetten',
+    words: ['mail', 'papier', 'lijst', 'systeem', 'online', 'gang'],
+    verbClass: 'task',
+  },
+  { verb: 'doen', words: ['post', 'bus', 'brievenbus', 'mail', 'navraag'], verbClass: 'task' },
+  { verb: 'maken', words: ['orde', 'werk'], verbClass: 'task' },
+  { verb: 'zorgen', words: ['dat', 'ervoor'], verbClass: 'task' },
+];
