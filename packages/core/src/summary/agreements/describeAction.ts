@@ -173,10 +173,13 @@ function describeOmittedObject(
   isRedacted: boolean,
   context: DescriptionContext,
 ): string {
+  const isPerson = (index: number): boolean =>
+    [LISTENER_PRONOUN, SPEAKER_PRONOUN].some((pronoun) => pronoun.matchAt(words, index));
+  const isPassive = act.kind === 'need' && PREPOSITION.matchAt(words, 0) !== null;
   const hasObject = words.tokens.some(
-    (_, index) => !LISTENER_PRONOUN.matchAt(words, index) && !SPEAKER_PRONOUN.matchAt(words, index),
+    (_, index) => act.verbClass !== 'transfer' || !isPerson(index),
   );
-  if (hasObject || (words.tokens.length > 0 && act.verbClass !== 'transfer')) return '';
+  if (hasObject && !isPassive) return '';
   if (act.verbClass === 'contact') return context.names[getOtherSide(getAssignee(act))];
   if (isRedacted) return WORDING[words.language].personalDocument;
   return context.referent && takesThing(act)

@@ -1,6 +1,7 @@
 import type { DateMention } from '../../language';
 import { getUtteranceDistance, sliceSegment } from '../conversation/segments';
 import { DELIVERABLE } from '../vocabulary/nouns';
+import { ADDITION } from '../vocabulary/speechActs';
 import { type Agreement, getLastClause } from './Agreement';
 import { hasPronounObject, takesThing } from './parseAction';
 import type { SpeechAct } from './parseSpeechActs';

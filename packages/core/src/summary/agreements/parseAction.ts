@@ -1,7 +1,7 @@
 import type { Segment } from '../conversation/Conversation';
 import { isContentWord, listContentWords, sliceSegment } from '../conversation/segments';
 import { NOUN_PHRASE_WORD, THING_PRONOUN, TIME_NOUN } from '../vocabulary/actionWords';
-import { DETERMINER, OBJECT_START, PREPOSITION } from '../vocabulary/grammar';
+import { DETERMINER, OBJECT_START, PREPOSITION, PURPOSE_START } from '../vocabulary/grammar';
 import { PREVERB } from '../vocabulary/speechActs';
 import {
   BASE_FORMS,
@@ -54,10 +54,12 @@ function parseDutchAction(predicate: Segment, verbIndex: number): Action | null 
   const base = BASE_FORMS.nl.get(tokens[verbIndex]?.word ?? '');
   if (base === undefined) return null;
   const getParticle = (word: string): string => word.replace(/^(er|daar)(?=achteraan)/, '');
-  const particleIndex = tokens.findLastIndex(
-    ({ word }, index) =>
-      VERB_CLASSES.nl.has(`${getParticle(word)}+${base}`) && isParticle(predicate, index),
-  );
+  const particleIndex = tokens
+    .slice(0, PURPOSE_START.findFirst(predicate, verbIndex)?.start)
+    .findLastIndex(
+      ({ word }, index) =>
+        VERB_CLASSES.nl.has(`${getParticle(word)}+${base}`) && isParticle(predicate, index),
+    );
   const particle = tokens[particleIndex];
   const key = particle ? `${getParticle(particle.word)}+${base}` : base;
   const idiom = DUTCH_VERB_IDIOMS.find(
@@ -69,10 +71,11 @@ function parseDutchAction(predicate: Segment, verbIndex: number): Action | null 
   const governedIndex =
     key === 'laten' ? tokens.findIndex(({ word }) => idiom?.words.includes(word)) : -1;
   const verb = [key.replace('+', ''), tokens[governedIndex]?.word ?? []].flat().join(' ');
+  const markerIndex = tokens[verbIndex - 1]?.word === 'te' ? verbIndex - 1 : -1;
   return {
     verb,
     verbClass,
-    complement: omitTokens(predicate, [verbIndex, particleIndex, governedIndex]),
+    complement: omitTokens(predicate, [markerIndex, verbIndex, particleIndex, governedIndex]),
   };
 }
 

@@ -48,7 +48,9 @@ function describeNotice(clause: Clause): AvailabilityPart | null {
   if (length)
     return {
       clause,
-      text: wording.afterNotice(formatPhrase(sliceSegment(clause, length.start, length.end))),
+      text: wording.afterNotice(
+        formatPhrase(sliceSegment(clause, length.start, length.end)).replace(/['’]s$/, ''),
+      ),
     };
   const hasNotice =
     isMentioned &&

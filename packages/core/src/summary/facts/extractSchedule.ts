@@ -124,7 +124,15 @@ function readOwnPolarity(
   }
   if (isNegated(scope) || DIRECT_NEGATION.matchBefore(before)) return 'cannot';
   if (ONLY.occursIn(scope)) return 'only';
-  const isFragment = before.tokens.length + after.tokens.length <= 1;
+  // "Weekends I can't. Monday to Friday, any shift." has already answered which days do not work.
+  const isFirstSentence = clause.utterance.clauses
+    .slice(0, 3)
+    .every(
+      (other) =>
+        other.sentence === clause.sentence || other.index > clause.index || !isNegated(other),
+    );
+  const isFragment =
+    isFirstSentence && after.tokens.length === 0 && !WORK_STATEMENT.occursIn(clause);
   return isFragment && INABILITY_QUESTION.occursIn(question) ? 'cannot' : 'can';
 }
 

@@ -2,6 +2,7 @@ import { parseSpeechActs } from '../agreements/parseSpeechActs';
 import { countSharedKeywords } from '../agreements/references';
 import type { Clause, Conversation, Utterance } from '../conversation/Conversation';
 import { removeRanges, sliceSegment } from '../conversation/segments';
+import { isCondition } from '../conversation/sentences';
 import { capitalize, formatPhrase, truncateText } from '../text/formatting';
 import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
@@ -92,7 +93,7 @@ function describeQuestion(clause: Clause): string {
   const clauses = sentence.clauses.slice(sentence.clauses.indexOf(clause));
   if (isSensitive(clause)) return WORDING[language].personalQuestion;
   const parts = clauses
-    .filter((part) => (part === clause || part.isQuestion) && !isSensitive(part))
+    .filter((part) => (part.isQuestion || isCondition(part)) && !isSensitive(part))
     .map((part, index) => {
       const start =
         index > 0 ? 0 : QUESTION_PREAMBLE.skipForward(part, DISCOURSE_MARKER.skipForward(part, 0));

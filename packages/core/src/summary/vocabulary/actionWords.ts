@@ -13,7 +13,7 @@ export const PADDING = new Vocabulary({
   en: `just, please, also, too, as well, then, now, quickly, real quick, maybe, perhaps, definitely, actually, really, anyway, still, already, first $, first thing, later [on], shortly, soon, sometime, at some point,
     at the [very] latest, for sure, of course, myself, yourself, personally, straight, directly, instead, though, by then, in the (morning|afternoon|evening|meantime), (for|from) (you|me|us), [over|across|through] to (you|me|us), over $, across $, through $, along $, with (you|me) $`,
   nl: `even, effe, eventjes, eens, dan, wel, nog, ook, maar, hoor, he, alvast, gewoon, graag, zeker, sowieso, natuurlijk, uiteraard, misschien, anders, toch, echt, eerst, alleen, zelf, persoonlijk, nu, zo, gelijk, snel, later, daarna, meteen, direct,
-    alsjeblieft, alstublieft, uiterlijk, binnenkort, een (keer|keertje), in (ieder|elk) geval, trouwens, weer, netjes, te, kunnen, willen, moeten, proberen, komen, gaan, krijgen, ontvangen, nodig, er, daar, s (ochtends|middags|avonds), in de (ochtend|middag|avond),
+    alsjeblieft, alstublieft, uiterlijk, binnenkort, een (keer|keertje), in (ieder|elk) geval, trouwens, weer, netjes, kunnen, willen, moeten, proberen, komen, gaan, krijgen, ontvangen, nodig, er, daar, s (ochtends|middags|avonds), in de (ochtend|middag|avond),
     (ik heb|heb ik|we hebben|hebben we), ik, we, wij, jij`,
 });
 
@@ -53,14 +53,14 @@ export const FUSED_PRONOUN = /^(?:er|daar|hier)(van|naar|over|voor|op|in|achtera
 /** In a Dutch to-do, these phrases read better after the verb: "Profiel bespreken met de klant". */
 export const POSTVERBAL_START = new Vocabulary({
   en: '',
-  nl: 'met, over, bij, naar, voor, aan, om, via, of, wat, wanneer, hoe, hoeveel, welke, waar, waarom, wie, dat (je|jij|u|hij|ze|het|de|er)',
+  nl: 'met, over, bij, naar, voor, aan, om, via, of, wat, wanneer, hoe, hoeveel, welke, waar, waarom, wie, dat (je|jij|u|hij|ze|het|de|er) _ _',
 });
 
 export const COORDINATOR = new Vocabulary({ en: 'and [then|also]', nl: 'en [dan|daarna]' });
 
 export const SUBORDINATOR = new Vocabulary({
   en: 'that (you|he|she|they|it|the|there), (you|he|she) (are|is|will|can|have|has)',
-  nl: 'dat (je|jij|u|hij|ze|zij|het|de|er)',
+  nl: 'dat (je|jij|u|hij|ze|zij|het|de|er) _ _',
 });
 
 /** Function words that can follow a determiner: "your hours", "my latest CV". */

@@ -41,7 +41,7 @@ export const VERB_SUBJECT = new Vocabulary({
 /** A subject that cannot belong to the word before it: "will do | I will send it". */
 export const CERTAIN_SUBJECT_VERB = new Vocabulary({
   en: `(i|we|they|you|it|that) (${EN_MODAL}|am|is|are|was)`,
-  nl: `ik ${NL_FIRST_PERSON}, (dat|het|die|er) (is|was|wordt|kan|lukt|lijkt|klinkt), (dat|die) ${NL_FIRST_PERSON} ik`,
+  nl: `ik ${NL_FIRST_PERSON}, (dat|het|die|er) (is|was|wordt|kan|lukt|lijkt|klinkt), (dat|die) ${NL_FIRST_PERSON} ik, je (bent|hebt|kunt|wilt|hoeft|moet|mag|krijgt|hoort|staat)`,
 });
 
 /** Dutch inversion that is far more often a statement after a fronted phrase than a question. */
@@ -206,4 +206,10 @@ export const DETERMINER = new Vocabulary({ en: EN.determiner, nl: NL.determiner 
 export const OBJECT_START = new Vocabulary({
   en: `the, a, an, your, my, our, some, it, them, (up|out|off|over|down) (the|a|an|your)`,
   nl: ``,
+});
+
+/** Starts a Dutch infinitive clause, which has particles of its own. */
+export const PURPOSE_START = new Vocabulary({
+  en: ``,
+  nl: `om ... te`,
 });

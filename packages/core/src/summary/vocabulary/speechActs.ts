@@ -142,7 +142,7 @@ export const FRAMES: Frame[] = [
     nl: '',
   }),
   defineFrame('need', SEND, {
-    en: '(i|we) [will|do|would|just|only|still|also|really] [just|only|still|also] (need|require), (i am|we are) [still|only|just] (missing|waiting for), (i|we) would (like|love) [to (see|have|receive)]',
+    en: '(i|we) [will|do|would|just|only|still|also|really] [just|only|still|also] (need|require) [[from you] [now] is], (i am|we are) [still|only|just] (missing|waiting for) [[now] is], (i|we) would (like|love) [to (see|have|receive)]',
     nl: '(ik mis|mis ik|we missen|missen we), (ik ontvang|ontvang ik) graag, nodig',
   }),
 ];
@@ -209,7 +209,7 @@ export const SHORTLY = new Vocabulary({
 
 /** Makes the next date the subject of a task rather than its deadline: "the roster for Monday". */
 export const SUBJECT_DATE_LEAD_IN = new Vocabulary({
-  en: '(for|of|from|about|until|starting|to) [the], (interview|meeting|appointment|shift|start|off|work|available|free|come) [on]',
+  en: '(for|of|from|about|until|starting|to) [the], (interview|meeting|appointment|shift|start|available|free|come|(can|to) work|(day|be|are) off) [on]',
   nl: 'van, vanaf, per, over, tot, naar, (*gesprek|afspraak|dienst) op, (*rooster|planning|*dienst|*diensten|vervanger|vervanging|iemand|mensen|in|af|vrij) voor',
 });
 
@@ -217,4 +217,10 @@ export const SUBJECT_DATE_LEAD_IN = new Vocabulary({
 export const DELIVERY_CUE = new Vocabulary({
   en: `from (me|us|you), email*, mail, text, whatsapp, message, post, link, invit*, confirmation, (can|could|may) (i|we), shortly, soon, later`,
   nl: `van (me|mij|ons|jou|jullie), *mail*, app, appje, whatsapp, sms, bericht*, post, *link*, uitnodiging, *bevestiging, toegestuurd, thuisgestuurd, opgestuurd, zo, nog, binnenkort, ontvangen, krijgen $, hebben $`,
+});
+
+/** Marks a promise as separate from the request before it. */
+export const ADDITION = new Vocabulary({
+  en: `^ [oh|yes|okay] and, also, as well, too $`,
+  nl: `^ [o|ja|oke] en, ook`,
 });
