@@ -1,9 +1,8 @@
-import { openAsBlob } from 'node:fs';
-
 import pLimit from 'p-limit';
 import pRetry from 'p-retry';
 
 import type { GatewayClient } from './gatewayClient';
+import { sendRecording } from './sendRecording';
 import {
   addSpoolEntry,
   getAudioPath,
@@ -49,25 +48,17 @@ export function createUploader(options: UploaderOptions): Uploader {
   const restartTimesMs = new Map<string, number>();
   let pollTimer: NodeJS.Timeout | undefined;
 
-  async function sendRecording(entry: SpoolEntry, signal: AbortSignal): Promise<void> {
-    signal.throwIfAborted();
-    const { orgId, callId, format } = entry;
-    const { uploadUrl } = await client.sendEvent({ type: 'requestUpload', orgId, callId, format });
-    if (uploadUrl === null) return;
-    const body = await openAsBlob(getAudioPath(spoolDirectory, entry));
-    const response = await fetch(uploadUrl, { method: 'PUT', body, signal });
-    await response.body?.cancel();
-    if (!response.ok) throw new Error(`PUT to uploadUrl failed with status ${response.status}`);
-    await client.sendEvent({ type: 'recordingUploaded', ...entry });
-  }
-
   async function uploadEntry(entryId: string): Promise<void> {
     // A signal per upload keeps the listener count of the shared signal below Node's limit.
     const signal = AbortSignal.any([stopController.signal]);
     const entry = await readSpoolEntry(spoolDirectory, entryId);
+    const filePath = getAudioPath(spoolDirectory, entry);
     try {
       const retryOptions = { retries: RETRY_COUNT, minTimeout: timings.retryDelayMs, signal };
-      await pRetry(() => limitConcurrency(sendRecording, entry, signal), retryOptions);
+      await pRetry(
+        () => limitConcurrency(sendRecording, client, entry, filePath, signal),
+        retryOptions,
+      );
     } catch (error) {
       if (signal.aborted) return;
       await client.sendEvent({ type: 'uploadFailed', orgId: entry.orgId, callId: entry.callId });

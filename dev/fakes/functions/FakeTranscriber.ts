@@ -34,7 +34,7 @@ export class FakeTranscriber implements Transcriber {
 
   async transcribeAudio({ callId, excerpts = [] }: TranscriptionRequest): Promise<Transcription> {
     const { dataDirectory } = this.options;
-    const transcript = await loadCannedTranscript(dataDirectory, callId);
+    const transcript = loadCannedTranscript(dataDirectory, callId);
     if (transcript === null) return { language: null, segments: [] };
 
     const { language, turns, failureCount = 0 } = transcript;

@@ -1,8 +1,9 @@
-import { existsSync } from 'node:fs';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 import type { Language, TranscriptTurn } from '@callega/core/documents';
+
+import { readJsonFile, writeJsonFile } from './jsonFile';
 
 /** `startMs` and `endMs` enclose the turn's audio in the recording. */
 export type CannedTurn = TranscriptTurn & { endMs: number };
@@ -25,14 +26,12 @@ export async function saveCannedTranscript(
 ): Promise<void> {
   const path = getTranscriptPath(dataDirectory, callId);
   await mkdir(dirname(path), { recursive: true });
-  await writeFile(path, JSON.stringify(transcript));
+  writeJsonFile(path, transcript);
 }
 
-export async function loadCannedTranscript(
+export function loadCannedTranscript(
   dataDirectory: string,
   callId: string,
-): Promise<CannedTranscript | null> {
-  const path = getTranscriptPath(dataDirectory, callId);
-  if (!existsSync(path)) return null;
-  return JSON.parse(await readFile(path, 'utf8')) as CannedTranscript;
+): CannedTranscript | null {
+  return readJsonFile(getTranscriptPath(dataDirectory, callId));
 }

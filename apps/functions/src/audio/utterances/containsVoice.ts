@@ -1,21 +1,24 @@
 import { getPeriodicity } from '../signalFeatures';
 import { type Frame, joinFrames } from './Frame';
 
-const MIN_LEVEL_SPREAD_DB = 1.5;
+/** A shorter sound of constant level can be the vowel of a word such as "eight". */
+const MIN_TONE_FRAME_COUNT = 15;
+const MAX_TONE_LEVEL_SPREAD_DB = 1.5;
 /** The share of frames ignored at either end of the level range, such as a tone's edges. */
 const OUTLIER_SHARE = 0.15;
-const MIN_PERIODICITY = 0.55;
+const MIN_PERIODICITY = 0.45;
 const MIN_VOICED_FRAME_COUNT = 3;
 /** Bounds the cost of the autocorrelation. */
 const MAX_EXAMINED_FRAME_COUNT = 40;
 
-function getLevelSpreadDb(frames: Frame[]): number {
+function isSteadyTone(frames: Frame[]): boolean {
+  if (frames.length < MIN_TONE_FRAME_COUNT) return false;
   const outlierCount = Math.floor(frames.length * OUTLIER_SHARE);
   const levelsDb = frames
     .map((frame) => frame.levelDb)
     .sort((left, right) => left - right)
     .slice(outlierCount, frames.length - outlierCount);
-  return Math.max(...levelsDb) - Math.min(...levelsDb);
+  return Math.max(...levelsDb) - Math.min(...levelsDb) < MAX_TONE_LEVEL_SPREAD_DB;
 }
 
 function hasPitch(frames: Frame[], sampleRate: number): boolean {
@@ -32,7 +35,5 @@ function hasPitch(frames: Frame[], sampleRate: number): boolean {
 /** A voice varies in level, unlike a tone or hum, and has a pitch, unlike a burst of noise. */
 export function containsVoice(frames: Frame[], sampleRate: number): boolean {
   const speechFrames = frames.filter((frame) => frame.isSpeech);
-  return (
-    getLevelSpreadDb(speechFrames) >= MIN_LEVEL_SPREAD_DB && hasPitch(speechFrames, sampleRate)
-  );
+  return !isSteadyTone(speechFrames) && hasPitch(speechFrames, sampleRate);
 }
