@@ -27,7 +27,7 @@ const RULES: (Record<Language, string> & Pick<DurationRule, 'getMinutes'>)[] = [
     getMinutes: () => 30,
   },
   {
-    en: '[a|#] (quarter|quarters) [of] [an] hour',
+    en: '[a|#] (quarter|quarters) [of] [an] hour, three quarters',
     nl: '[een|#] (kwartier|kwartiertje|kwartiertjes)',
     getMinutes: ([quarterCount = 1]) => quarterCount * 15,
   },

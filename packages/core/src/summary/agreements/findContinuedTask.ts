@@ -85,6 +85,7 @@ function reportsOutcome(task: Agreement, mention: TaskMention): boolean {
   const isInquiry = classes.every(
     (verbClass) => verbClass === 'contact' || verbClass === 'inquiry',
   );
+  if (isInquiry && task.assignee === 'remote') return true;
   return (
     (isInquiry || getLastClause(task).sentence === mention.act.clause.sentence) &&
     !isOtherDay(task, mention)

@@ -43,6 +43,7 @@ export function findDueDate(act: SpeechAct, today: string): DateMention | null {
     getBareDate(getSiblingClause(clause, -1)) ??
     dates[0];
   if (date || clause.dates.some(({ kind }) => kind === 'earliest')) return date ?? null;
-  const adverb = SHORTLY.findFirst(clause, 1);
-  return adverb && { ...adverb, kind: 'immediate', startDate: today, dueDate: today };
+  const adverb =
+    SHORTLY.findFirst(clause, 1) ?? (clause.dates.length === 0 ? clause.clockTimes[0] : null);
+  return adverb ? { ...adverb, kind: 'immediate', startDate: today, dueDate: today } : null;
 }

@@ -2,6 +2,7 @@ import type { TokenRange } from '../../language';
 import type { Clause, Segment, Side } from '../conversation/Conversation';
 import {
   getOtherSide,
+  getSiblingClause,
   listContentWords,
   overlapsRanges,
   removeRanges,
@@ -15,7 +16,12 @@ import {
   SPEAKER_PRONOUN,
   THING_PRONOUN,
 } from '../vocabulary/actionWords';
-import { CONNECTIVE, DISCOURSE_MARKER, EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
+import {
+  CONNECTIVE,
+  DISCOURSE_MARKER,
+  EMBEDDED_QUESTION_START,
+  VERB_SUBJECT,
+} from '../vocabulary/grammar';
 import { HABIT, HARMLESS_CONDITION, UNCERTAINTY } from '../vocabulary/modality';
 import { DELIVERABLE, PARTY, WORKED_HOURS } from '../vocabulary/nouns';
 import { FALSE_NEGATION } from '../vocabulary/replies';
@@ -24,6 +30,7 @@ import {
   type Frame,
   FRAMES,
   FUTURE_CUE,
+  LOOKUP,
   NON_TASK,
   type SpeechActKind,
   VERB_NEGATION,
@@ -70,6 +77,8 @@ function parseFramedAction(
     return parseAction(predicate, findFollowingVerb(predicate, fronted.tokens.length));
   }
   if (frame.verb === 'inside') {
+    // "We move" is no promise in "can we move it".
+    if (VERB_SUBJECT.matchAt(clause, marker.start - 1)) return null;
     const verbs = clause.tokens
       .slice(marker.start, marker.end)
       .filter(({ word }) => BASE_FORMS[clause.language].has(word));
@@ -119,27 +128,47 @@ function parseFrame(clause: Clause, frame: Frame, marker: TokenRange): SpeechAct
   return action ? [{ ...action, start: 0, end: length, kind, clause }] : [];
 }
 
+export function isAboutWork(action: Action): boolean {
+  const cues = [
+    DELIVERABLE,
+    WORKED_HOURS,
+    PARTY,
+    LISTENER_PRONOUN,
+    SPEAKER_PRONOUN,
+    BACK_REFERENCE,
+  ];
+  return (
+    action.verbClass === 'transfer' ||
+    hasPronounObject(action) ||
+    cues.some((cue) => cue.occursIn(action.complement))
+  );
+}
+
 /** Returns true when a present-tense clause is about work that is still to be done. */
 function pointsToFuture(act: SpeechAct, frame: Frame): boolean {
-  const { clause, complement, verbClass } = act;
+  const { clause, verbClass } = act;
   if (clause.dates.some(({ kind }) => kind !== 'past')) return true;
   if (frame.verb === 'following') return verbClass === 'inquiry' || verbClass === 'transfer';
   if (frame.verb !== 'inside') return DELIVERY_CUE.occursIn(clause);
-  const isAboutWork =
-    verbClass === 'transfer' ||
-    hasPronounObject(act) ||
-    [DELIVERABLE, WORKED_HOURS, PARTY, LISTENER_PRONOUN, SPEAKER_PRONOUN, BACK_REFERENCE].some(
-      (cue) => cue.occursIn(complement),
-    );
-  return (
-    FUTURE_CUE.occursIn(clause) &&
-    (isAboutWork || (clause.side === 'user' && act.kind === 'commitment'))
-  );
+  // A recruiter seldom describes their routine, and a candidate often does.
+  if (clause.side === 'user' && act.kind === 'commitment')
+    return FUTURE_CUE.occursIn(clause) || isAboutWork(act);
+  return FUTURE_CUE.occursIn(clause) && isAboutWork(act);
+}
+
+/** Returns true when the speaker looks something up while the other party waits. */
+function isLookup({ clause, verbClass, complement }: SpeechAct): boolean {
+  if (verbClass !== 'inquiry' || clause.dates.length > 0 || PARTY.occursIn(complement))
+    return false;
+  return [-1, 0, 1].some((offset) => {
+    const sibling = getSiblingClause(clause, offset);
+    return sibling && LOOKUP.occursIn(sibling);
+  });
 }
 
 /** Returns true when the words describe a piece of work, or refer to one with a pronoun. */
 function isTask(act: SpeechAct, frame: Frame): boolean {
-  if (frame.isAmbiguous && !pointsToFuture(act, frame)) return false;
+  if ((frame.isAmbiguous && !pointsToFuture(act, frame)) || isLookup(act)) return false;
   const isImpliedTransfer = typeof frame.verb !== 'string' && act.verbClass === 'transfer';
   if (act.verbClass !== 'light' && !isImpliedTransfer) return true;
   if (DELIVERABLE.occursIn(act.complement)) return true;

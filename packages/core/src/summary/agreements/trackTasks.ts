@@ -3,12 +3,12 @@ import { refineDate } from '../conversation/refineDate';
 import { getUtteranceDistance } from '../conversation/segments';
 import { getStance, isNegative, isPositive, precedesOtherQuestion } from '../conversation/stance';
 import { DELIVERABLE } from '../vocabulary/nouns';
-import { LACK } from '../vocabulary/speechActs';
+import { LACK, NEGATIVE_REQUEST } from '../vocabulary/speechActs';
 import { type Agreement, createAgreement, listRecentAgreements } from './Agreement';
 import { findContinuedTask, isPromised, type TaskMention } from './findContinuedTask';
 import { findDueDate } from './findDueDate';
 import { hasPronounObject, takesThing } from './parseAction';
-import { getAssignee, type SpeechAct } from './parseSpeechActs';
+import { getAssignee, isAboutWork, type SpeechAct } from './parseSpeechActs';
 import { findReferent, listKeywords, listPrecedingClauses } from './references';
 import { trimComplement } from './trimComplement';
 
@@ -21,6 +21,7 @@ function isAccepted({ kind, clause }: SpeechAct, isContinuation: boolean): boole
   const reply = clause.utterance.next;
   const stance = getStance(reply);
   if (kind === 'commitment' || kind === 'mention') return kind === 'commitment';
+  if (NEGATIVE_REQUEST.occursIn(clause)) return reply !== undefined;
   if (kind === 'request')
     return reply !== undefined && (!isNegative(stance) || precedesOtherQuestion(clause));
   return isPositive(stance) || (kind === 'offer' && isContinuation && !isNegative(stance));
@@ -43,6 +44,8 @@ function createTask(mention: TaskMention, conversation: Conversation): Agreement
     act.verbClass === 'light' || act.kind === 'need' || act.complement.tokens.length === 0;
   const namesObject = DELIVERABLE.occursIn(act.complement);
   if (takesThing(act) && isVague && !namesObject && !isGrounded(mention, conversation)) return null;
+  const isOwnPlan = act.clause.side === 'remote' && getAssignee(act) === 'remote';
+  if (isOwnPlan && mention.date === null && !isAboutWork(act)) return null;
   const usesReferent = takesThing(act) && (keywords.length === 0 || hasPronounObject(act));
   return {
     ...createAgreement(getAssignee(act), act.clause),
@@ -71,7 +74,8 @@ export function trackTask(
 
   const isAgreed = isAccepted(act, continuedTask !== undefined);
   // "And I'll forward it right away" follows the promised step, and does not move its date.
-  const isFollowingStep = date?.kind === 'immediate' && isPromised(task);
+  const isFollowingStep =
+    date?.kind === 'immediate' && (isPromised(task) || act.clause.clockTimes.length > 0);
   const keepsDate = task.isAgreed && task.date !== null && (!isAgreed || isFollowingStep);
   if (date && !keepsDate) task.date = refineDate(task.date, date);
   task.isAgreed ||= isAgreed;

@@ -20,10 +20,11 @@ import {
   STATEMENT_INVERSION,
   SUBJECT_PRONOUN,
   SUBJECT_VERB,
+  SUBORDINATING_WORD,
   VERB_SUBJECT,
 } from '../vocabulary/grammar';
 import type { Segment } from './Conversation';
-import { sliceSegment } from './segments';
+import { isContentWord, sliceSegment } from './segments';
 
 /** Bounds the work per clause, which keeps the summarizer linear on any input. */
 const MAX_CLAUSE_LENGTH = 48;
@@ -42,6 +43,11 @@ function matchCoreAt(utterance: Segment, start: number): ClauseCore | null {
       ? null
       : { ...inverted, isInverted: true };
   }
+  const hasUnlistedVerb =
+    SUBJECT_PRONOUN.matchAt(utterance, start) &&
+    isContentWord(utterance, start + 1) &&
+    !SUBORDINATING_WORD.matchAt(utterance, start - 1);
+  if (hasUnlistedVerb) return { start, end: start + 2, isInverted: false };
   const value = FRONTED_PHRASE.matchAt(utterance, start);
   const end = (
     SUBJECT_VERB.matchAt(utterance, start) ??

@@ -3,6 +3,7 @@ import { CURRENT_SITUATION, PAST_TENSE, POLITE_PAST, WISH } from '../vocabulary/
 import {
   FOLLOW_UP_QUESTION,
   HOURS_TOPIC,
+  OTHER_TOPIC,
   SCHEDULE_TOPIC,
   START_TOPIC,
   TRAVEL_TOPIC,
@@ -28,7 +29,9 @@ export function describesCurrentJob(segment: Segment): boolean {
 function listTopics(clauses: Segment[]): Topic[] {
   const topics = Object.keys(TOPIC_VOCABULARIES) as Topic[];
   // "When are you available for an interview?" does not ask when the candidate can work.
-  const workClauses = clauses.filter((clause) => !MEETING.occursIn(clause));
+  const workClauses = clauses.filter(
+    (clause) => !MEETING.occursIn(clause) && !OTHER_TOPIC.occursIn(clause),
+  );
   return topics.filter((topic) =>
     workClauses.some((clause) => TOPIC_VOCABULARIES[topic].occursIn(clause)),
   );

@@ -1,5 +1,5 @@
 import type { TokenRange } from '../../language';
-import { CONTRAST, VALUE_LEAD_IN } from '../vocabulary/replies';
+import { CONTRAST, NEGATION, RESTART, VALUE_LEAD_IN } from '../vocabulary/replies';
 import type { Segment } from './Conversation';
 import { sliceSegment } from './segments';
 
@@ -25,6 +25,11 @@ export function addValueContexts<Value extends TokenRange>(
   return values.map((value, index) => {
     const next = values[index + 1];
     const scopeEnd = next ? findSplitIndex(clause, value, next) : clause.tokens.length;
+    // Without punctuation, "that is too much ideally 28" is one clause.
+    const restart = RESTART.matchBefore(clause, value.start);
+    const isRestarted =
+      restart && NEGATION.occursIn(sliceSegment(clause, scopeStart, restart.start));
+    if (isRestarted) scopeStart = restart.start;
     const context = {
       before: sliceSegment(clause, scopeStart, value.start),
       after: sliceSegment(clause, value.end, scopeEnd),

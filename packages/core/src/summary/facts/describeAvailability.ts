@@ -3,15 +3,20 @@ import type { Clause, Conversation } from '../conversation/Conversation';
 import { getSentenceSpan, sliceSegment } from '../conversation/segments';
 import { isNegated } from '../conversation/stance';
 import { capitalize, formatDate, formatPhrase, joinList, truncateText } from '../text/formatting';
+import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
 import {
+  AWAITED_EVENT,
   DIRECT_NEGATION,
+  EVENT_LEAD_IN,
   NOTICE_PERIOD,
   PERIOD_LENGTH,
+  START_STATEMENT,
   UNAVAILABILITY,
   UNAVAILABLE_PERIOD,
 } from '../vocabulary/availability';
 import { PREPOSITION } from '../vocabulary/grammar';
+import { DELIVERABLE } from '../vocabulary/nouns';
 import { extractSchedule, type ScheduleRule } from './extractSchedule';
 import { extractStart, type StartClaim } from './extractStart';
 
@@ -60,6 +65,25 @@ function describeNotice(clause: Clause): AvailabilityPart | null {
   return hasNotice ? { clause, text: wording.afterNotice(null) } : null;
 }
 
+/** Describes a start that waits for something: "after my exams", "once my permit arrives". */
+function describeEvent(clause: Clause): AvailabilityPart | null {
+  const leadIn = EVENT_LEAD_IN.findFirst(clause);
+  const isAboutStart =
+    clause.utterance.prompt.topics.includes('start') || START_STATEMENT.occursIn(clause.sentence);
+  if (!leadIn || !isAboutStart || (!AWAITED_EVENT.occursIn(clause) && !isSensitive(clause)))
+    return null;
+  const wording = WORDING[clause.language];
+  const event = AWAITED_EVENT.findFirst(clause, leadIn.end);
+  if (!event || isSensitive(clause)) return { clause, text: wording.later };
+  const name = formatPhrase(sliceSegment(clause, event.start, event.end));
+  return {
+    clause,
+    text: DELIVERABLE.matchBefore(clause, event.end)
+      ? wording.afterReceiving(name)
+      : `${wording.after} ${name}`,
+  };
+}
+
 function describeUnavailability(clause: Clause): AvailabilityPart | null {
   if (!UNAVAILABILITY.occursIn(clause)) return null;
   const wording = WORDING[clause.language];
@@ -101,8 +125,9 @@ function describeUndatedStart(
   const statements = clauses.filter(
     (clause) => clause.side === 'remote' && !clause.isQuestion && !ruleClauses.has(clause),
   );
-  const notices = statements.flatMap((clause) => describeNotice(clause) ?? []);
-  return notices[0] ?? statements.flatMap((clause) => describeUnavailability(clause) ?? [])[0];
+  return [describeNotice, describeEvent, describeUnavailability].flatMap((describe) =>
+    statements.flatMap((clause) => describe(clause) ?? []),
+  )[0];
 }
 
 /** Returns when the candidate can or cannot work, or null when the call does not say. */

@@ -49,14 +49,14 @@ function isAsked({ clause, topic }: Amount): boolean {
 }
 
 function isOnTopic(amount: Amount): boolean {
-  if (
-    OTHER_SUBJECTS[amount.topic].occursIn(amount.scope) &&
-    !(isAsked(amount) && amount.before.tokens.length === 0)
-  )
-    return false;
-  return (
-    amount.topic === 'hours' || isAsked(amount) || TRAVEL_TOPIC.occursIn(amount.clause.sentence)
-  );
+  const { topic, clause, scope, before } = amount;
+  const otherSubject = OTHER_SUBJECTS[topic];
+  const opensAnswer = isAsked(amount) && listContentWords(before).length === 0;
+  if (otherSubject.occursIn(scope) && !opensAnswer && !WISH.occursIn(before)) return false;
+  if (isAsked(amount)) return true;
+  const { question } = clause.utterance.prompt;
+  if (otherSubject.occursIn(question) && !WISH.occursIn(before)) return false;
+  return topic === 'hours' || TRAVEL_TOPIC.occursIn(clause.sentence);
 }
 
 function isCorrection({ clause, before, scope }: Amount): boolean {
@@ -138,7 +138,14 @@ function lowersAcceptedTravelTime(amount: Amount, previous: AmountClaim | undefi
   if (amount.value >= previous.amount.value) return false;
   if (amount.clause.side === 'user')
     return !UPPER_LIMIT.occursIn(amount.scope) && !ONE_WAY.occursIn(amount.scope);
-  return PREFERENCE.occursIn(amount.scope) && !isCorrection(amount);
+  const isAlternative =
+    amount.clause.utterance === previous.amount.clause.utterance &&
+    listContentWords(amount.scope).length > 0 &&
+    !UPPER_LIMIT.occursIn(amount.scope);
+  return (
+    (isAlternative || PREFERENCE.occursIn(amount.scope)) &&
+    !CORRECTION.occursIn(amount.clause.sentence)
+  );
 }
 
 /** Returns the candidate's weekly hours or travel time, or null when the call gives none. */

@@ -46,8 +46,16 @@ function isStartStatement(clause: Clause): boolean {
 }
 
 function continuesClaim(clause: Clause, previous: StartClaim | undefined): boolean {
-  if (previous?.clause.utterance !== clause.utterance || clause.contentWords.length > 0)
-    return false;
+  if (!previous || clause.contentWords.length > 0) return false;
+  const isRevisited = [-2, -1, 0].some((offset) => {
+    const sibling = getSiblingClause(clause, offset);
+    return (
+      sibling &&
+      (START_TOPIC.occursIn(sibling) ||
+        sibling.dates.some(({ startDate }) => startDate === previous.date.startDate))
+    );
+  });
+  if (previous.clause.utterance !== clause.utterance && !isRevisited) return false;
   const previousClause = getSiblingClause(clause, -1);
   return [clause, previousClause].some((segment) => segment && CORRECTION.occursIn(segment));
 }

@@ -1,13 +1,20 @@
 import { MAX_HOURS_PER_WEEK } from '../../documents';
 import { type Duration, findDurations, type TokenRange } from '../../language';
 import type { Clause, Utterance } from '../conversation/Conversation';
-import { isContentWord, isInRanges, overlapsRanges, sliceSegment } from '../conversation/segments';
+import {
+  getSiblingClause,
+  isContentWord,
+  isInRanges,
+  overlapsRanges,
+  sliceSegment,
+} from '../conversation/segments';
 import { addValueContexts, type ValueContext } from '../conversation/valueContexts';
 import {
   CLOCK_LEAD_IN,
   DAY_COUNT,
   DAY_LENGTH_LEAD_IN,
   HOUR_UNIT,
+  MONEY,
   NON_AMOUNT_LEAD_IN,
   ONE_WAY,
   OTHER_UNIT,
@@ -67,12 +74,12 @@ function readDuration(clause: Clause, duration: Duration & ValueContext): Readin
   if (isInHours && PER_WEEK.matchAt(clause, end)) return { topic: 'hours', value: hours };
   const isClockHour =
     isInHours && Number.isInteger(hours) && hours > 1 && hours <= MAX_SPOKEN_CLOCK_HOUR;
-  if (isClockHour && CLOCK_LEAD_IN.matchBefore(clause, start)) return null;
+  const isDayLength = PER_DAY.matchAt(clause, end) ?? DAY_LENGTH_LEAD_IN.matchBefore(clause, start);
+  if (isClockHour && !isDayLength && CLOCK_LEAD_IN.matchBefore(clause, start)) return null;
   if (minutes <= PLAUSIBLE_RANGES.travel.max) {
     const isRoundTrip = ROUND_TRIP.occursIn(scope) && !ONE_WAY.occursIn(scope);
     return { topic: 'travel', value: Math.round(isRoundTrip ? minutes / 2 : minutes) };
   }
-  const isDayLength = PER_DAY.matchAt(clause, end) ?? DAY_LENGTH_LEAD_IN.matchBefore(clause, start);
   if (isDayLength && hours <= MAX_HOURS_PER_DAY) return multiplyByDayCount(clause, hours);
   return isInHours ? { topic: 'hours', value: hours } : null;
 }
@@ -84,6 +91,9 @@ function inferTopic(
   earlier: Amount[],
 ): AmountTopic | null {
   if (HOURS_TOPIC.occursIn(number.scope)) return 'hours';
+  if (TRAVEL_TOPIC.occursIn(number.before)) return 'travel';
+  if ([getSiblingClause(clause, -1), number.before].some((words) => words && MONEY.occursIn(words)))
+    return null;
   const latest = earlier.at(-1);
   if (latest?.clause.utterance === clause.utterance) return latest.topic;
   const asked = clause.utterance.prompt.topics.filter(

@@ -14,6 +14,7 @@ import {
   QUESTION_PADDING,
   QUESTION_PREAMBLE,
   SOCIAL_QUESTION,
+  TERMS_OF_WORK,
 } from '../vocabulary/questions';
 import { AFFIRMATION, APPROVAL, DENIAL } from '../vocabulary/replies';
 
@@ -65,7 +66,12 @@ function isDeferred(reply: Utterance): boolean {
 
 /** Returns true when the reply goes straight on to the next screening question. */
 function isIgnored(question: Clause, reply: Utterance): boolean {
-  const statements = reply.clauses.filter(({ isQuestion }) => !isQuestion);
+  const isFinal = question.sentence === question.utterance.clauses.at(-1)?.sentence;
+  if (!isFinal || !(question.utterance.isPunctuated || TERMS_OF_WORK.occursIn(question)))
+    return false;
+  const statements = reply.clauses.filter(
+    ({ isQuestion, dates }) => !isQuestion || dates.length > 0,
+  );
   const isAnswered = statements.some(
     (clause) =>
       clause.contentWords.length > 0 ||

@@ -6,7 +6,7 @@ import {
   describeTask,
 } from '../agreements/describeAgreement';
 import type { Side } from '../conversation/Conversation';
-import { findJob, findStaffingRequest } from './findSubject';
+import { findJob, findOutcome, findStaffingRequest } from './findSubject';
 import { capitalize, decapitalize, formatDate, joinList, truncateText } from './formatting';
 import { WORDING } from './wording';
 
@@ -96,10 +96,11 @@ export function composeSummaryText(content: SummaryContent): string {
   if (conversation.clauses.length === 0) return '';
   const wording = WORDING[conversation.language];
   const job = isCandidate ? findJob(conversation) : null;
-  const opening = [
-    wording.spokeWith(names.remote, job, conversation.isAiCall),
-    describeWishes(content),
-  ].filter(isPresent);
+  const outcome = findOutcome(conversation);
+  const subject = outcome
+    ? wording[outcome](names.remote)
+    : wording.spokeWith(names.remote, job, conversation.isAiCall);
+  const opening = [subject, describeWishes(content)].filter(isPresent);
   const closing = [describeOpenQuestions(content)].filter(isPresent);
   const steps = [
     describeAppointments(content),

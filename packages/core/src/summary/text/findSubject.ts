@@ -11,6 +11,7 @@ import {
   STAFFING_NEED,
   VACANCY_LEAD_IN,
 } from '../vocabulary/nouns';
+import { CALL_OUTCOMES } from '../vocabulary/outcomes';
 import { formatDate, formatPhrase, joinList } from './formatting';
 import { isSensitive } from './sensitiveData';
 import { WORDING } from './wording';
@@ -59,4 +60,19 @@ export function findStaffingRequest({ clauses, language }: Conversation): string
     return joinList(staff, and) + (date ? ` ${from} ${formatDate(date, language)}` : '');
   }
   return null;
+}
+
+type CallOutcome = keyof typeof CALL_OUTCOMES;
+
+/** Returns why a call gave no facts, when the remote party says so. */
+export function findOutcome({ clauses, isAiCall }: Conversation): CallOutcome | undefined {
+  const outcomes = (Object.keys(CALL_OUTCOMES) as CallOutcome[]).filter(
+    (outcome) => isAiCall || outcome !== 'declinedAi',
+  );
+  const remoteClauses = clauses
+    .slice(0, OPENING_CLAUSE_COUNT)
+    .filter(({ side }) => side === 'remote');
+  return outcomes.find((outcome) =>
+    remoteClauses.some((clause) => CALL_OUTCOMES[outcome].occursIn(clause)),
+  );
 }

@@ -13,6 +13,8 @@ const ENGLISH = {
   rightAway: 'right away',
   notRightAway: 'not right away',
   anyTime: 'any day',
+  later: 'at a later date',
+  afterReceiving: (document: string): string => `after receiving the ${document}`,
   only: (periods: string): string => `${periods} only`,
   exclude: (periods: string): string =>
     /^[a-z]+s\b/.test(periods) ? `no ${periods}` : `not ${periods.replace(/^[A-Z]/, 'on $&')}`,
@@ -50,6 +52,10 @@ const ENGLISH = {
   more: (count: number): string => `(and ${count} more)`,
   stillOpen: 'Still to be answered:',
   noFollowUp: 'No follow-up was agreed',
+  voicemail: (name: string): string => `The call to ${name} went to voicemail`,
+  wrongNumber: (name: string): string => `The number did not reach ${name}`,
+  declinedAi: (name: string): string => `${name} preferred not to talk to the digital colleague`,
+  foundWork: (name: string): string => `${name} is no longer looking for work`,
 };
 
 const DUTCH: typeof ENGLISH = {
@@ -65,6 +71,8 @@ const DUTCH: typeof ENGLISH = {
   rightAway: 'per direct',
   notRightAway: 'niet per direct',
   anyTime: 'alle dagen',
+  later: 'op een later moment',
+  afterReceiving: (document) => `na ontvangst van ${document}`,
   only: (periods) => `alleen ${periods}`,
   exclude: (periods) =>
     /^(?!tussen)\w+en\b/.test(periods)
@@ -90,7 +98,7 @@ const DUTCH: typeof ENGLISH = {
   isAvailable: (availability) => {
     if (availability.includes('niet beschikbaar')) return `is ${availability}`;
     const [first = '', ...rest] = availability.split(', ');
-    if (!/^(vanaf|na|per|over|in|ergens|niet per) /.test(first))
+    if (!/^(vanaf|na|per|over|in|ergens|niet per|op een) /.test(first))
       return `is beschikbaar (${availability})`;
     return `is ${first} beschikbaar${rest.length > 0 ? ` (${rest.join(', ')})` : ''}`;
   },
@@ -102,6 +110,10 @@ const DUTCH: typeof ENGLISH = {
   more: (count) => `(en nog ${count})`,
   stillOpen: 'Nog te beantwoorden:',
   noFollowUp: 'Er zijn geen vervolgafspraken gemaakt',
+  voicemail: (name) => `De oproep naar ${name} ging naar de voicemail`,
+  wrongNumber: (name) => `${name} is op dit nummer niet bereikt`,
+  declinedAi: (name) => `${name} wilde liever niet met de digitale collega praten`,
+  foundWork: (name) => `${name} zoekt geen werk meer`,
 };
 
 /** The fixed words of summaries and action items. */

@@ -29,9 +29,8 @@ export const HOUR_UNIT = new Vocabulary({
 /** Directly after an amount, shows that it is not weekly hours or a travel time. */
 export const OTHER_UNIT = new Vocabulary({
   en: `(a|per) (month|year), days, day, weeks, months, month, oclock, am, pm, an hour, per hour, ago, late, later, earlier, early, of (them|us|those|the|my),
-    more $, extra, less $, short, thing, things, time $, way $`,
-  nl: `(per|in de) (maand|jaar), dagen, dag, weken, maand, maanden, keer, per uur, geleden, te (laat|vroeg|weinig uitbetaald), later, eerder, extra, erbij, minder $,
-    s (ochtends|morgens|middags|avonds|nachts)`,
+    more $, extra, less $, short, thing, things, time $, way $, quarters, (from|to) the (station|bus stop|motorway|highway)`,
+  nl: `(per|in de) (maand|jaar), dagen, dag, weken, maand, maanden, keer, per uur, geleden, te (laat|vroeg|weinig uitbetaald), later, eerder, extra, erbij, minder $, [lopen|fietsen] (van|naar) (het station|de (bushalte|snelweg))`,
 });
 
 /** Directly before a number, shows that it is an age, a label or a time of day. */
@@ -101,4 +100,10 @@ export const DESCRIPTION = new Vocabulary({
 export const DISMISSAL = new Vocabulary({
   en: '[and|but|no] (that|which|it) (is|was|would be) [really|just|way|far|a bit] too',
   nl: '[en|maar|nee] dat (is|was|wordt|vind ik) [me|mij] [echt|gewoon|veel|wel] te',
+});
+
+/** After talk of money, a bare number is money too. */
+export const MONEY = new Vocabulary({
+  en: `euro, euros, earn, wage, salary, rate`,
+  nl: `euro, verdien, verdienen, uurloon, salaris, tarief`,
 });

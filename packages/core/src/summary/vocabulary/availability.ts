@@ -188,3 +188,13 @@ export const OBJECTION_QUESTION = new Vocabulary({
   en: 'you mind, problem, objection*',
   nl: 'erg, probleem, bezwaar, moeite',
 });
+
+export const EVENT_LEAD_IN = new Vocabulary({
+  en: `after, once, as soon as, when, until, first, (wait|waiting) for`,
+  nl: `na, zodra, als, nadat, wanneer, tot, eerst, wacht`,
+});
+
+export const AWAITED_EVENT = new Vocabulary({
+  en: `exam, exams, holiday, holidays, vacation, graduation, studies, thesis, internship, wedding, move, moving, season, project, trip, [work|residence] permit, visa, [driving] licence, vog, childcare, daycare`,
+  nl: `examen, examens, tentamens, vakantie, afstuderen, studie, scriptie, stage, bruiloft, verhuizing, seizoen, project, klus, reis, *vergunning, visum, rijbewijs, vog, *opvang`,
+});

@@ -10,9 +10,10 @@ const NL_FIRST_PERSON = `(${VERB_PATTERNS.nlStem}|ben|heb|kan|kun|wil|zal|zul|zo
   |wilde|wou|kon|moest|dacht|zei|deed|werkte|zat|zag|word|weet|vind|zie|hoor|zit|sta|woon|rij|rijd
   |fiets|reis|loop|begin|krijg|snap|begrijp|bedoel|hoop|ken|blijf|mis|draai|wacht|noteer|red|durf
   |lig|verdien|verwacht|wens|geloof|ontvang|vergis|hoorde|belde|vroeg|kreeg|studeer|volg|beloof)`;
-const NL_THIRD_PERSON = `(${VERB_PATTERNS.nlThirdPerson}|is|was|heeft|had|kan|wil|zal|zou|moet|mag
+const NL_STATIVE = `(komt|past|werkt|betaalt|maakt|is|was|heeft|had|kan|wil|zal|zou|moet|mag
   |hoeft|wordt|gaat|staat|zit|ligt|lukt|lijkt|klinkt|klopt|duurt|loopt|begint|eindigt|blijft|hangt
   |kost|valt|scheelt|schikt|weet|vindt|rijdt|krijgt|geldt|telt|zei|stond)`;
+const NL_THIRD_PERSON = `(${VERB_PATTERNS.nlThirdPerson}|${NL_STATIVE})`;
 const NL_SECOND_PERSON = `(${VERB_PATTERNS.nlThirdPerson}|bent|hebt|heeft|kunt|kan|wilt|wil|zult|zou
   |moet|mag|hoeft|was|had|wilde|zei|wordt|gaat|staat|zit|krijgt|hoort|ontvangt|weet|woont|begint|zocht)`;
 const NL_PLURAL = `(${VERB_PATTERNS.nlPlural}|zijn|hebben|kunnen|willen|zullen|zouden|moeten|mogen
@@ -22,8 +23,8 @@ const NL_PLURAL = `(${VERB_PATTERNS.nlPlural}|zijn|hebben|kunnen|willen|zullen|z
 export const SUBJECT_VERB = new Vocabulary({
   en: `(i|we|he|she|they) _, (it|that|this|there) [all|really|just|only|also|still] ${EN_THIRD_PERSON},
     there (are|were), ${EN.colleague} (will|is going to),
-    you [just|only|still|also|really] (${EN_MODAL}|are|were|have|had|do|did|need|want|get|said|applied|mentioned|start|told|asked),
-    (my|the|your|our) _ [_] ${EN_THIRD_PERSON}, let (me|us)`,
+    you [just|only|still|also|really|already] (${EN_MODAL}|are|were|have|had|do|did|need|want|get|said|applied|mentioned|start|told|asked),
+    (my|the|your|our) _ [_] (${EN_MODAL}|is|was|has|does|ends|starts|finishes|says|said|wants|needs|runs (out|until)), let (me|us)`,
   nl: `ik ${NL_FIRST_PERSON}, (je|jij|u) ${NL_SECOND_PERSON}, (we|wij|ze|zij|jullie|er|dat) ${NL_PLURAL},
     (hij|ze|zij|het|t|dat|dit|die|er|daar) ${NL_THIRD_PERSON},
     (${NL.colleague}|(mijn|de|het|onze) [huidige|oude|laatste|nieuwe] _) ${NL_THIRD_PERSON}`,
@@ -35,7 +36,7 @@ export const VERB_SUBJECT = new Vocabulary({
     (is|does|was|would|will|could|can|has) [not] (it|that|this|there|he|she|someone|somebody),
     (does|would) (${EN.determiner}|${EN.day}|#)`,
   nl: `${NL_FIRST_PERSON} (ik|je|jij), ${NL_SECOND_PERSON} u, ${NL_PLURAL} (we|wij|jullie|ze),
-    zijn er, ${NL_THIRD_PERSON} (hij|ie|ze|het|t|dat|dit|die|er|iemand)`,
+    zijn er, ${NL_THIRD_PERSON} (hij|ie), ${NL_STATIVE} (ze|het|t|dat|dit|die|er|iemand)`,
 });
 
 /** A subject that cannot belong to the word before it: "will do | I will send it". */
@@ -98,7 +99,7 @@ export const FRONTED_OBJECT = new Vocabulary({ en: '', nl: `${NL.determiner} _, 
 /** What follows a date or an amount that is the subject of its clause. */
 export const PREDICATE = new Vocabulary({
   en: 'is, are, was, would, works, suits, sounds, does not, will (be|do|work|not), should be',
-  nl: 'is, zijn, was, zou, lukt, kan, past, gaat, lijkt, klinkt, wordt, komt, schikt, mag, wel $',
+  nl: 'is, zijn _, was, zou, lukt, kan, past, gaat, lijkt, klinkt, wordt, komt, schikt, mag, wel $',
 });
 
 /** Words that join a clause to the one before it. */
@@ -127,27 +128,27 @@ export const RAW_CLAUSE_START = new Vocabulary({
     [actually] make (that|it) (#|${EN.day}), scratch that, thanks, thank you, bye, no (need|problem|rush|hurry|idea), never mind,
     forget (it|that), [and] please ${VERB_PATTERNS.enBase}, [and] do not forget, [(i|we) will] see you, so (#|from|no|not|only|${EN.day}|the #|right|straight),
     [and] just (send|email|bring|call|text|upload|let|give), and bring, (how|what) about, good question,
-    and (${EN.determiner} [maximum] (travel*|hours|commute|start*)|travel*|hours), [and] (is|are|do) (the|my) _ (paid|included|free|provided)`,
+    and (${EN.determiner} [maximum] (travel*|hours|commute|start*)|travel*|hours), [and] (is|are|do) (the|my) _ (paid|included|free|provided), actually no, [and|so] the day after (that|$), i mean, (any|anything) (other|else|more), any questions, in that case, [and] one more thing, by the way, [and] tell me`,
   nl: `[o|oh|of|ach] nee, [o|oh] wacht, [of] eigenlijk (nee|niet), dank (je|u), dankjewel, bedankt, doei, laat maar,
     (doe|zeg|maak er) [dan|toch] maar (#|${NL.day}), geen (probleem|idee|haast), [en] vergeet, (goeie|goede) vraag,
     dus (#|vanaf|per|geen|niet|alleen|${NL.day}), tot (dan|ziens), tot ${NL.day} [dan|he|hoor|_] $,
     maar (niet|geen|wel|alleen|liever|liefst|vanaf|pas|maximaal|meer|langer|op|in|${NL.day}),
     [en] (stuur|mail|app|bel|neem|zet|geef) (me|mij|maar|dan|even|ook|wel|gerust|(het|dat|die|m) (maar|dan|even)),
-    en [de|je|uw|qua] [maximale] (reistijd|reizen|uren), en (wordt|worden|is|zijn) (de|mijn)`,
+    en [de|je|uw|qua] [maximale] (reistijd|reizen|uren), en (wordt|worden|is|zijn) (de|mijn), alleen (geen|niet), ik bedoel, [en] nog (iets|een vraag|een ding), trouwens (nog|ik), oke (dan|en), (prima|top|mooi) (dan|en)`,
 });
 
 /** Contexts in which a conjunction or an interjection does not start a clause. */
 export const NON_BOUNDARY = new Vocabulary({
   en: 'but $, thanks to, see you (in person|again|here|at the)',
-  nl: 'als _ $, als (een|eerste|laatste|bijlage|pdf|vorige|altijd|nu|*ker|*der|*ser|*ger|*ter|*eur|*ist|*ent|*ende|*kracht|kok)',
+  nl: `als _ $, als (een|eerste|laatste|bijlage|pdf|vorige|altijd|nu|*ker|*der|*ser|*ger|*ter|*eur|*ist|*ent|*ende|*kracht|kok), als (vorig|zelfstandig|ervaren|allround)`,
 });
 
 /** A clause that ends in one of these words is incomplete, so the next words continue it. */
 export const INCOMPLETE_ENDING = new Vocabulary({
   en: `make sure [that], (see to it|ensure) [that], whether, to, i, we,
     (the longest|the most|the earliest|the soonest|the maximum|the furthest|all|anything|something|everything|days|times|shifts) [that],
-    (any chance|do you think|is it possible) [that], (okay|ok|alright|all right|mind|great|good|helpful|help|wondering) if`,
-  nl: '(zorg|zorgen|zorgt) [ik|je|jij|u|we] [er] [even|wel|dan] [voor|ervoor] [dat], (ik|we|wij)',
+    (any chance|do you think|is it possible) [that], (okay|ok|alright|all right|mind|great|good|helpful|help|wondering) if, (tell|inform|know|say) ... that, (at|the|a|an|of|my|your)`,
+  nl: `(zorg|zorgen|zorgt) [ik|je|jij|u|we] [er] [even|wel|dan] [voor|ervoor] [dat], (ik|we|wij), de, mijn, jouw, uw`,
 });
 
 /** Verbs that take a question as their object: "ask whether", "weet niet of". */
@@ -191,7 +192,7 @@ export const QUESTION_START = new Vocabulary({
 export const FALSE_QUESTION_START = new Vocabulary({
   en: `what (a|an|i), when (i|we|it|that|they), how (nice|lovely|annoying|funny|kind), which (is|means), when (my|the|he|she|you|there)`,
   nl: `${VERB_PATTERNS.nlStem} ik, (snap|begrijp|weet|zie|vind|dacht|was|had|red|hoop) ik, (heb|kan|ben|zal|wil) ik [wel|niet|al|ook|zeker] [doen] $,
-    wat (fijn|leuk|vervelend|goed|jammer|naar|een|mooi|lief|attent|mij betreft|minder|meer), doen we`,
+    wat (fijn|leuk|vervelend|goed|jammer|naar|een|mooi|lief|attent|mij betreft|minder|meer), doen we, (waar|wat|wanneer|hoe) (ik|we|je|ze)`,
 });
 
 export const PREPOSITION = new Vocabulary({
@@ -212,4 +213,10 @@ export const OBJECT_START = new Vocabulary({
 export const PURPOSE_START = new Vocabulary({
   en: ``,
   nl: `om ... te`,
+});
+
+/** Puts the verb of a Dutch clause last, so the word after the subject is not that verb. */
+export const SUBORDINATING_WORD = new Vocabulary({
+  en: ``,
+  nl: `dat, of, als, omdat, toen, waar, wat, die, wanneer, hoe, zodra, voordat, voor, nadat, zodat, hoeveel, dan`,
 });

@@ -79,9 +79,9 @@ export const CONCESSION = new Vocabulary({
 export const CURRENT_SITUATION = new Vocabulary({
   en: `currently, current, at (the moment|present), these days, (i|you) (do|work|have|am on|are on|am doing|are doing|am working|are working|get|travel|drive|commute) ... now,
     now (i|you) [only] (do|work|have|am on|am doing|am working|get|travel|drive|commute), now it (is|takes), i am (on|doing|working|contracted), (my|your) contract (is|says|there|now),
-    do you (work|do|have) (now|there), are you (working|doing|on), i only (get|have)`,
+    do you (work|do|have) (now|there), are you (working|doing|on), i only (get|have), i [only] work [only|about|around] #`,
   nl: `momenteel, huidige, op (dit|het) moment, tegenwoordig, (werk|werkt|doe|draai|draait|zit|heb|hebt|maak|sta|reis|rij|rijd|krijg|ben) [je|u|ik] [er] nu,
-    nu (werk|doe|draai|zit|heb|maak|sta|reis|rij|rijd|krijg|ben) (ik|je), nu (is|zijn) (het|dat), mijn contract is, ^ nu [nog] #, (werk|doe|draai) ... nu $`,
+    nu (werk|doe|draai|zit|heb|maak|sta|reis|rij|rijd|krijg|ben) (ik|je), nu (is|zijn) (het|dat), mijn contract is, ^ nu [nog] #, (werk|doe|draai) ... nu $, ik (werk|draai) [maar|ongeveer|zon] #`,
 });
 
 /** The clause is about somebody else, or about the vacancy. */

@@ -46,3 +46,9 @@ export const QUESTION_PADDING = new Vocabulary({
   en: 'actually, by the way, or (no|not) $, then $',
   nl: 'eigenlijk, trouwens, of niet $',
 });
+
+/** What candidates and clients ask about. */
+export const TERMS_OF_WORK = new Vocabulary({
+  en: `pay, paid, wage*, salary, rate*, cost*, allowance*, expenses, bonus, pension, contract, holiday*, parking, housing, shift*, training, overtime, tax*, insurance`,
+  nl: `*betaal*, betalen, *loon, salaris, verdien*, *tarief, kost, *kosten*, *vergoed*, *toeslag*, pensioen*, *contract, vakantie*, parke*, huisvesting, *dienst*, opleiding, overuren, belasting, verzeker*`,
+});

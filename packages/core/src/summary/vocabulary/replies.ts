@@ -31,10 +31,10 @@ export const REFUSAL = new Vocabulary({
   en: `(can|could|will) not, (rather|prefer|afraid|better) not, (do|would) not (want|like|think so|do|feel|give|share),
     (does|would) not (work|suit|fit), not (possible|going to|interested|for me|really|an option|comfortable|allowed|able|good|okay|yet|now),
     no (way|chance|thanks|thank you|good), impossible, out of the question, too (much|many|far|long|little|few|early|late|soon|short|tight),
-    i (will pass|refuse), not enough, (absolutely|definitely|certainly) not, (is|be) [a bit|very] (difficult|tricky|hard|a problem)`,
+    i (will pass|refuse), not enough, (absolutely|definitely|certainly) not, (is|be) [a bit|very] (difficult|tricky|hard|a problem), i (do not have|have no|have not got) (one|any|a|an|cv), i [have] already (sent|did|done|gave|given|signed|uploaded|emailed|mailed|filled), i [have] (sent|did|signed|uploaded|emailed) (it|that|them) [to you] (already|yesterday|last|this morning)`,
   nl: `(kan|kunnen|lukt|gaat|past|schikt|wil|doe|doen|red|haal|mag|ga|geef|hoef|begin) ... (niet|nooit), liever (niet|geen), helaas, onmogelijk,
     geen (interesse|zin|tijd|optie|sprake|behoefte), te (veel|ver|lang|weinig|vroeg|laat|kort|krap|snel|zwaar), (niks|niets) voor mij,
-    niet (genoeg|mogelijk|haalbaar|handig|goed|echt), (absoluut|zeker|echt|denk het) niet, (is|wordt) [wel|een beetje] (lastig|moeilijk|niks)`,
+    niet (genoeg|mogelijk|haalbaar|handig|goed|echt), (absoluut|zeker|echt|denk het) niet, (is|wordt) [wel|een beetje] (lastig|moeilijk|niks), (ik heb|heb ik) [helemaal] (geen|niet $), (ik heb|heb ik) ... al (gedaan|gestuurd|opgestuurd|gemaild|getekend|ingevuld|geupload|ingeleverd|doorgegeven|geappt|ondertekend|verstuurd)`,
 });
 
 export const HESITATION = new Vocabulary({
@@ -94,4 +94,26 @@ export const FAREWELL = new Vocabulary({
 export const APOLOGY = new Vocabulary({
   en: `sorry, apolog*, nervous, worried, so kind, thank you so much, grateful`,
   nl: `sorry, excuses, zenuwachtig, bezorgd, heel erg bedankt, dankbaar`,
+});
+
+/** Opens a new statement about the value that follows it. */
+export const RESTART = new Vocabulary({
+  en: `(so|ideally|preferably|max|maximum|at most|say|maybe|more like|now|only|just) [about|around|from|on]`,
+  nl: `(dus|[het] liefst|liever|maximaal|max|hooguit|hoogstens|zeg|misschien|eerder|pas|wel) [zon|ongeveer|vanaf|per|op]`,
+});
+
+/** Only shows that the listener is still there. */
+export const BACK_CHANNEL = new Vocabulary({
+  en: `yes, yeah, yep, okay, ok, right, sure, mmhmm, mhm, uhhuh, huh`,
+  nl: `ja, jaja, oke, ok, okay, mmhmm, hmhm, mhm`,
+});
+
+export const UNFINISHED_TURN = new Vocabulary({
+  en: `the, a, an, my, your, our, to, of, by, from, with, about, and, or, but, because, if, will, i, we, is, (can|could|would) you, (send|email) (you|me)`,
+  nl: `de, het, een, mijn, jouw, uw, van, vanaf, met, om, naar, en, of, maar, want, omdat, als, dat, ik, (kun|kan|wil|zou|ik) je`,
+});
+
+export const RESUMED_TURN = new Vocabulary({
+  en: `to, of, by, for, with, from, on, at, in, before, about, your, my, a, an, whether, tomorrow $, today $`,
+  nl: `te, van, voor, naar, met, om, op, over, aan, in, mijn, een, sturen, mailen, morgen $, vandaag $`,
 });

@@ -56,8 +56,10 @@ export const FRAMES: Frame[] = [
     'commitment',
     SEND,
     {
-      en: `you (will|should) [also|then] (get|have|receive|be getting|find), you [can] expect, (will|should) (be ${EN_INBOX}|go out), (goes|is going) out, is (on its|coming your) way`,
-      nl: `(je|jij|u) (krijgt|ontvangt), (krijg|ontvang) (je|jij), (krijgt|ontvangt) u, jullie krijgen, krijgen jullie`,
+      en: `you (will|should) [also|then] (get|have|receive|be getting|find), you [can] expect, (will|should) (be ${EN_INBOX}|go out|be (sent|emailed|mailed|posted|forwarded) [out]|come your way|follow $), (goes|is going) out, is (on its|coming your) way`,
+      nl: `(je|jij|u) (krijgt|ontvangt), (krijg|ontvang) (je|jij), (krijgt|ontvangt) u, jullie krijgen, krijgen jullie,
+      (komt|komen) ... ((jouw|je|uw|jullie) kant op|naar (je|u) toe|per (mail|post)), (gaat|gaan) ... (de deur uit|op de (post|mail)|eruit),
+      (wordt|worden) ... (verstuurd|opgestuurd|toegestuurd|gemaild|verzonden), (zit|staat|ligt) (${NL.day}|zo|straks) ... (mail|mailbox|inbox|klaar|mat)`,
     },
     { isAmbiguous: true },
   ),
@@ -102,7 +104,7 @@ export const FRAMES: Frame[] = [
     'inside',
     {
       en: `(i|we) [just|also|then] ${enBase}, (i am|we are) ${enGerund}`,
-      nl: `ik ${nlStem}, ${nlStem} ik, (we|wij) ${nlPlural}, ${nlPlural} (we|wij), ${NL.colleague} ${nlThirdPerson}, ${nlThirdPerson} ${NL.colleague}`,
+      nl: `ik ${nlStem}, ${nlStem} ik, ik [${NL.day}] ${nlPlural}, (we|wij) ${nlPlural}, ${nlPlural} (we|wij), ${NL.colleague} ${nlThirdPerson}, ${nlThirdPerson} ${NL.colleague}`,
     },
     { isAmbiguous: true },
   ),
@@ -168,7 +170,7 @@ export const NON_TASK = new Vocabulary({
     (speak|talk|speaking|talking) $, (speaking|talking) (to|with), (can|could|may|to) [i] (speak|talk) (to|with) (a|someone|somebody), let you (go|get|finish), keep (it|this) (short|brief|quick), keep (you|that|it) in mind, keep (my|an) (eye*|fingers), keep you (posted|updated|informed|on file),
     (i am|we are) (calling|ringing|phoning|looking|checking|following|returning|working), i [just] (call|ring|phone) [you] (about|for|because|to), (call|ring|contact|reach) (me|us) (any|anytime|whenever|on this|if), always, feel free, let me know if,
     (pass on|give|send|tell) ... (regards|love|best|hello|hi), (make a|take) note, (write|put|note|mark) (that|it|this|you|me) down, (just|i) write, record (this|the) call, (check|confirm|read) (that|it|this) back, confirm (your (name|date)|that (you|i)), read (drawings|technical),
-    (pick|picking|drop|bring|collect) ... (kids|children|son|daughter|dog), (tell|ask|call) my (wife|husband|mum|mom|mother|father|dad|girlfriend|boyfriend|family), call it, (wrap|finish) up, hang up, end (the|this) call, get (going|started|back to (work|it|my)), ^ [_] [_] do (you|i|we|they), i [just] (see|think|have|get|got|find|keep|take|work|start|try|look|go|warn|tell|suggest|propose|read|record) (it|that|you|them|we|so) $, i (see|think|suggest), i (have|get|find|keep|take) (it|that|them), (move|moving) (house|to), coffee, dinner, groceries, shopping, birthday, talk it $`,
+    (pick|picking|drop|bring|collect) ... (kids|children|son|daughter|dog), (tell|ask|call) my (wife|husband|mum|mom|mother|father|dad|girlfriend|boyfriend|family), call it, (wrap|finish) up, hang up, end (the|this) call, get (going|started|back to (work|it|my)), ^ [_] [_] do (you|i|we|they), i [just] (see|think|have|get|got|find|keep|take|work|start|try|look|go|warn|tell|suggest|propose|read|record) (it|that|you|them|we|so) $, i (see|think|suggest), i (have|get|find|keep|take) (it|that|them), (move|moving) (house|to), coffee, dinner, groceries, shopping, birthday, talk it $, ^ [_] [_] [_] (i|we) [also|just] (have|get|work|think|see|keep|find|start|go|look|hold|run|handle|leave)`,
   nl: `(vraag|vragen|vraagje) stellen, stel ... (vraag|vragen), (iets|wat|anders) vragen, mag ik [even] (vragen|checken), vraag (maar|me af|me ... af), ik vraag het (maar|omdat), wil ... vragen $,
     (ik bel|bel ik) [je|u|jullie] [even|eigenlijk|alleen|nog|ook] [even] (over|voor|namens|om|omdat|naar aanleiding|in verband|vanwege|met de vraag|gelegen|ongelegen|uit), (ik bel|daarom bel ik|daarvoor bel ik) [je|u] [even|eigenlijk|ook] $,
     (spreek|spreekt|spreken) [ik|je|u|we] (met|elkaar|nederlands|engels), spreek (je|u), (iemand|mens|persoon|medewerker) (spreken|praten), (harder|langzamer|vrijuit|rustig) praten, met rust, laat [ik] (je|u) [weer|maar] (gaan|verder),
@@ -223,4 +225,15 @@ export const DELIVERY_CUE = new Vocabulary({
 export const ADDITION = new Vocabulary({
   en: `^ [oh|yes|okay] and, also, as well, too $`,
   nl: `^ [o|ja|oke] en, ook`,
+});
+
+/** A request that "no" accepts. */
+export const NEGATIVE_REQUEST = new Vocabulary({
+  en: `you mind, do not forget`,
+  nl: `vergeet, vergeten, (je|u) het erg`,
+});
+
+export const LOOKUP = new Vocabulary({
+  en: `(one|a) (moment|second|sec|minute), hold on, hang on, bear with me, let me [just|quickly] (check|see|look) [that|it] [up] [for you] ($|yes|no|the system|your file|my), (in|on) (the|my) (system|screen|calendar|diary)`,
+  nl: `momentje, (een|1) (moment|seconde|ogenblik*), ogenblikje, wacht [even], blijf even, in (het systeem|mijn agenda|je dossier), kijk [meteen|gelijk] even (of|wat)`,
 });

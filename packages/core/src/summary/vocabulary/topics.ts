@@ -4,7 +4,7 @@ import { Vocabulary } from './Vocabulary';
 export const HOURS_TOPIC = new Vocabulary({
   en: `hours, hourswise, fulltime, parttime, (full|part) time, (size|sort|kind|type) of (contract|week), contract size, working week,
     how (much|many days) ... work*, how big ... (contract|week|job), (a|per|each) week`,
-  nl: `(hoeveel|aantal|#) uur, uren, urenaantal, fulltime, parttime, voltijd*, deeltijd, werkweek, contractomvang, omvang,
+  nl: `(hoeveel|aantal|^ #|(voor|is|je|u|van|naar|dus|ook|en|heb|zou|met|of|dan|het|dat|wel|oke|excuses) #) uur, uren, urenaantal, fulltime, parttime, voltijd*, deeltijd, werkweek, contractomvang, omvang,
     hoeveel ... (werken|draaien), hoe groot ... (contract|baan), wat voor contract, (per|in de) week`,
 });
 
@@ -56,4 +56,10 @@ export const NON_CANDIDATE_SPEECH = new Vocabulary({
   nl: `(we|wij) (zoeken|hebben ... nodig), ik (heb|zoek) ... (mensen|iemand|man|*krachten|*ers|*eurs|*eur) ... nodig, ik zoek [nog] iemand,
     (we|wij) (zijn ... (open|geopend|gesloten|dicht)|sluiten|bezorgen|leveren), openingstijden, (uw|je) (bestelling|pakket|pakketje|levering|reservering),
     levertijd, bezorgtijd, op voorraad, waarmee kan ik`,
+});
+
+/** Hours and dates of something other than the job that the candidate wants. */
+export const OTHER_TOPIC = new Vocabulary({
+  en: `(shop|store|office|you|it|they) [be] (open|closed) $, (are|is) ... open (on|at|until|a|per|in), opening (hours|times), delivery (time|take), (the|my|your) (order|parcel|package|delivery) (take|be|is|arrive), payslip*, timesheet*, overtime, invoice*, (missing|holiday|unpaid) hours, hours (are|were) (missing|paid|approved), (submit|enter|approve|log|fill in|correct) ... hours, travel (expenses|costs|allowance)`,
+  nl: `(winkel|zaak|kantoor|jullie|u) ... (open|geopend), openingstijden, openingsuren, levertijd, bezorgtijd, bestelling, loonstrook*, urenbrief*, weekstaat, overuren, factuur, vakantieuren, uren ... (invullen|vullen|doorgeven|indienen|goedkeuren|ontbreken|uitbetaald|mis), (mis|mist) ... uren`,
 });

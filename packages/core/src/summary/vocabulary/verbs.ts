@@ -171,7 +171,7 @@ export const PHRASAL_VERBS: { verbClass: VerbClass; phrases: Vocabulary }[] = [
   {
     verbClass: 'task',
     phrases: new Vocabulary({
-      en: `put ... forward, put (you|me|him|her) (on|in for), take (you|me|him|her) (off|out), set ... up, (get|have) ... (ready|sorted|fixed|signed|corrected|done|sent|changed|paid|approved|over|to you), go (through|over),
+      en: `make sure, ensure, put ... forward, put (you|me|him|her) (on|in for), take (you|me|him|her) (off|out), set ... up, (get|have) ... (ready|sorted|fixed|signed|corrected|done|sent|changed|paid|approved|over|to you), go (through|over),
         (have|take) a look at, think (about it|it over), find (someone|somebody|cover)`,
       nl: '',
     }),
