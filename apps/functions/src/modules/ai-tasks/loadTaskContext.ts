@@ -27,11 +27,9 @@ export async function loadTaskContext(
   transaction: Transaction,
   { orgId, contactId }: Pick<AiTask, 'orgId' | 'contactId'>,
 ): Promise<TaskContext> {
-  const [organization, contactSnapshot] = await Promise.all([
-    loadOrganization(firestore, transaction, orgId),
-    transaction.get(getCollection(firestore, orgId, 'contacts').doc(contactId)),
-  ]);
-  const contact = contactSnapshot.data();
+  const organization = await loadOrganization(firestore, transaction, orgId);
+  const contactReference = getCollection(firestore, orgId, 'contacts').doc(contactId);
+  const contact = (await transaction.get(contactReference)).data();
   if (contact?.deletedAt !== null) return { isCallable: false, refusalReason: 'notFound' };
   if (contact.kind !== 'candidate') return { isCallable: false, refusalReason: 'notCandidate' };
 

@@ -47,11 +47,9 @@ export async function loadCallState(
   transaction: Transaction,
   callKey: CallKey,
 ): Promise<CallState> {
-  const [callSnapshot, sessionSnapshot] = await Promise.all([
-    transaction.get(getCollection(firestore, callKey.orgId, 'calls').doc(callKey.callId)),
-    transaction.get(getSessionReference(firestore, callKey)),
-  ]);
-  const call = callSnapshot.data();
+  const callReference = getCollection(firestore, callKey.orgId, 'calls').doc(callKey.callId);
+  const call = (await transaction.get(callReference)).data();
   if (call === undefined) throw createRefusal('notFound', `No call has callId ${callKey.callId}`);
+  const sessionSnapshot = await transaction.get(getSessionReference(firestore, callKey));
   return { call, session: sessionSnapshot.data() ?? INITIAL_CALL_SESSION };
 }
