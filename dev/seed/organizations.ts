@@ -1,7 +1,7 @@
 import type { OrganizationFields } from '../shared/devApi';
 import { DEV_TIME_ZONE } from '../shared/settings';
 
-export const SANNE = { email: 'sanne@noordtalent.example', displayName: 'Sanne Verhoeven' };
+const SANNE = { email: 'sanne@noordtalent.example', displayName: 'Sanne Verhoeven' };
 export const THOMAS = { email: 'thomas@noordtalent.example', displayName: 'Thomas de Wit' };
 
 export const AGENCY: OrganizationFields = {

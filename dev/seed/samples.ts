@@ -42,40 +42,20 @@ export interface QueuedTask {
 
 export type Sample = SampleCall | SampleTask;
 
-/** The agency's last few days, by sample id, in the order in which they are added. */
+/** The agency's last few days, by sample id, starting with those that Today shows. */
 export const SAMPLES: Record<string, Sample> = {
   'unknown-missed': { type: 'incomingCall', getTime: onThisMorning(8, 51), contactId: null },
-  'joost-profiles': {
-    type: 'incomingCall',
-    getTime: onEarlierWorkday(1, 11, 20),
-    contactId: 'joost',
-    script: SAMPLE_SCRIPTS.joost,
-  },
-  'mila-missed': {
-    type: 'incomingCall',
-    getTime: onEarlierWorkday(4, 12, 35),
-    contactId: 'mila',
-    isHandled: true,
-  },
-  'mila-intake': {
-    type: 'aiTask',
-    taskType: 'intake',
-    getTime: onEarlierWorkday(3, 10, 5),
-    contactId: 'mila',
-    decision: 'proceed',
-  },
   'mila-interview': {
     type: 'outgoingCall',
     getTime: onThisMorning(9, 14),
     contactId: 'mila',
     script: SAMPLE_SCRIPTS.mila,
   },
-  'youssef-registration': {
+  'joost-profiles': {
     type: 'incomingCall',
-    getTime: onEarlierWorkday(3, 14, 42),
-    contactId: 'youssef',
-    script: SAMPLE_SCRIPTS.youssef,
-    isHandled: true,
+    getTime: onEarlierWorkday(1, 11, 20),
+    contactId: 'joost',
+    script: SAMPLE_SCRIPTS.joost,
   },
   'youssef-availability': {
     type: 'aiTask',
@@ -96,6 +76,26 @@ export const SAMPLES: Record<string, Sample> = {
     getTime: inLatestWorkingHour(16),
     contactId: 'piotr',
     scenarioName: 'noAnswer',
+  },
+  'mila-missed': {
+    type: 'incomingCall',
+    getTime: onEarlierWorkday(4, 12, 35),
+    contactId: 'mila',
+    isHandled: true,
+  },
+  'mila-intake': {
+    type: 'aiTask',
+    taskType: 'intake',
+    getTime: onEarlierWorkday(3, 10, 5),
+    contactId: 'mila',
+    decision: 'proceed',
+  },
+  'youssef-registration': {
+    type: 'incomingCall',
+    getTime: onEarlierWorkday(3, 14, 42),
+    contactId: 'youssef',
+    script: SAMPLE_SCRIPTS.youssef,
+    isHandled: true,
   },
   'zoe-first-attempt': { type: 'outgoingCall', getTime: onThisMorning(8, 40), contactId: 'zoe' },
   'zoe-second-attempt': { type: 'outgoingCall', getTime: onThisMorning(9, 36), contactId: 'zoe' },

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 
@@ -7,6 +8,7 @@ import { getPorts } from '../shared/ports';
 import { REPOSITORY_DIRECTORY } from './paths';
 
 const CONNECT_RETRY_DELAY_MS = 250;
+const MAX_WORKER_COUNT = 8;
 
 export interface Expo {
   webUrl: string;
@@ -37,7 +39,14 @@ export function startExpo(basePort: number, lanHost: string | undefined): Expo {
   const port = getPorts(basePort).expo;
   const webUrl = `http://localhost:${port}`;
   const isLan = lanHost !== undefined;
-  const expo = spawn('expo', ['start', '--go', isLan ? '--lan' : '--localhost', `--port=${port}`], {
+  const options = [
+    '--go',
+    isLan ? '--lan' : '--localhost',
+    `--port=${port}`,
+    // Metro's default leaves one of two cores idle during the first bundle.
+    `--max-workers=${Math.min(availableParallelism(), MAX_WORKER_COUNT)}`,
+  ];
+  const expo = spawn('expo', ['start', ...options], {
     cwd: path.join(REPOSITORY_DIRECTORY, 'dev'),
     stdio: isLan ? 'inherit' : ['ignore', 'ignore', 'inherit'],
     env: {

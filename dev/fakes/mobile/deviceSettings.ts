@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 const STORAGE_KEY = 'dev/deviceSettings';
 
 /** The state of the simulated phone. Change it with `setState`. */
-export interface DeviceSettings {
+interface DeviceSettings {
   isOnline: boolean;
   microphone: PermissionStatus;
   notifications: PermissionStatus;

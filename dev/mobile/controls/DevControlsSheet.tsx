@@ -57,8 +57,8 @@ export function DevControlsSheet({
           <>
             <SignInCodeNotice services={services} />
             <ClockControl services={services} />
-            <DeviceControls deviceSettings={services.deviceSettings} />
             {orgId && <SubscriptionControl services={services} orgId={orgId} />}
+            <DeviceControls deviceSettings={services.deviceSettings} />
           </>
         )}
       </ScrollView>

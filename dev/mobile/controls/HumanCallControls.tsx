@@ -27,15 +27,16 @@ export function HumanCallControls({
   if (controls === undefined) return null;
   return (
     <>
+      {/* First, so that the keyboard does not cover the script. */}
+      <ScriptEditor
+        initialScript={controls.script}
+        onChange={(script) => changeControls({ script })}
+      />
       <ChipsField
         label="The other side"
         options={BEHAVIOR_OPTIONS}
         value={controls.remoteBehavior}
         onChange={(remoteBehavior) => changeControls({ remoteBehavior })}
-      />
-      <ScriptEditor
-        initialScript={controls.script}
-        onChange={(script) => changeControls({ script })}
       />
     </>
   );
