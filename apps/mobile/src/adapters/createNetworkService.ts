@@ -1,0 +1,41 @@
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+
+import type { NetworkService } from '../services/NetworkService';
+import type { Unsubscribe } from '../services/Unsubscribe';
+import { Emitter } from './Emitter';
+
+export interface DeviceNetworkService extends NetworkService {
+  /** `listener` runs when the phone comes online or moves between Wi-Fi and cellular. */
+  onNetworkJoin(listener: () => void): Unsubscribe;
+}
+
+export function createNetworkService(): DeviceNetworkService {
+  const onlineChanges = new Emitter<boolean>();
+  const networkJoins = new Emitter();
+  let state: NetworkState | null = null;
+
+  /** Assumes a connection until the platform reports, so that no offline banner flashes at launch. */
+  function isOnline(): boolean {
+    return state?.isConnected ?? true;
+  }
+
+  /** Android also reports each change in signal strength, so most updates change nothing. */
+  function updateState(nextState: NetworkState): void {
+    const wasOnline = isOnline();
+    const hasNewType = state !== null && state.type !== nextState.type;
+    state = nextState;
+    if (isOnline() !== wasOnline) onlineChanges.emit(isOnline());
+    if (isOnline() && hasNewType) networkJoins.emit();
+  }
+
+  addNetworkStateListener(updateState);
+  void getNetworkStateAsync().then((initialState) => {
+    if (state === null) updateState(initialState);
+  });
+
+  return {
+    isOnline,
+    onChange: (listener) => onlineChanges.subscribe(listener),
+    onNetworkJoin: (listener) => networkJoins.subscribe(listener),
+  };
+}
