@@ -71,6 +71,7 @@ describe.each([
   'recordings/id',
   'recordings/id/chunks/id',
   'processingJobs/id',
+  `${ORGANIZATION_PATH}/locks/id`,
   `${ORGANIZATION_PATH}/memberRemovals/id`,
   `${ORGANIZATION_PATH}/calls/call-1/anyCollection/id`,
 ])('the server-only path %s', (path) => {

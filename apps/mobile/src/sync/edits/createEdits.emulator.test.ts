@@ -1,3 +1,4 @@
+import { createSearchKey } from '@callega/core/contacts';
 import { describe, expect, test } from 'vitest';
 
 import {
@@ -30,7 +31,7 @@ test('createContact stores the fields with their owner and searchKey', async () 
   expect(await project.readDocument('contacts', id)).toMatchObject({
     ...CONTACT_FIELDS,
     ownerId: 'user-1',
-    searchKey: 'zoe ozdemir +31687654321',
+    searchKey: createSearchKey(CONTACT_FIELDS),
   });
 });
 

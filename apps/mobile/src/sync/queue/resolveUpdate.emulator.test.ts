@@ -1,3 +1,4 @@
+import { createSearchKey } from '@callega/core/contacts';
 import { describe, expect, test } from 'vitest';
 
 import { buildCall, buildContact } from '../../../../../tests/support/documents';
@@ -51,7 +52,7 @@ describe.each([
     expect(await readContact()).toMatchObject({
       name: 'Zoë',
       company: 'Haven',
-      searchKey: 'zoe haven +31612345678',
+      searchKey: createSearchKey({ name: 'Zoë', company: 'Haven', phones: ['+31612345678'] }),
     });
   });
 
