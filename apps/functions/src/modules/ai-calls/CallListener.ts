@@ -83,7 +83,7 @@ export class CallListener {
     while (this.hasSpeech() && !isLastPart) {
       await this.waitUntil(() => !this.segmenter.isSpeaking);
       isLastPart = this.termination !== null;
-      if (isLastPart) this.startRecognition(this.segmenter.endSegment());
+      if (isLastPart) this.startRecognition(this.segmenter.endSpeech());
       parts.push(...(await Promise.all(this.pendingSpeech.splice(0))));
     }
     return parts.filter(({ text }) => text !== '');

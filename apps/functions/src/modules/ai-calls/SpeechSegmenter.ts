@@ -48,18 +48,22 @@ export class SpeechSegmenter {
       this.frames = this.frames.slice(-LEAD_IN_FRAME_COUNT);
       return null;
     }
-    const isComplete =
-      this.silentFrameCount >= END_OF_SPEECH_FRAME_COUNT ||
-      this.frames.length >= MAX_SEGMENT_FRAME_COUNT;
-    return isComplete ? this.endSegment() : null;
+    if (this.silentFrameCount >= END_OF_SPEECH_FRAME_COUNT) return this.endSpeech();
+    return this.frames.length >= MAX_SEGMENT_FRAME_COUNT ? this.takeSegment() : null;
   }
 
-  /** Ends the current segment and returns it, or null when it holds no speech. */
-  endSegment(): SpeechSegment | null {
+  /** Treats the speech as finished and returns its last segment, or null when there is none. */
+  endSpeech(): SpeechSegment | null {
+    const segment = this.takeSegment();
+    this.voicedFrameCount = 0;
+    return segment;
+  }
+
+  private takeSegment(): SpeechSegment | null {
     const audio = { sampleRate: CALL_SAMPLE_RATE, samples: concatenateSamples(this.frames) };
     const segment = this.isSpeaking ? { startMs: this.speechStartMs, audio } : null;
     this.frames = [];
-    this.voicedFrameCount = 0;
+    this.speechStartMs = this.positionMs;
     return segment;
   }
 }

@@ -4,7 +4,7 @@ import { getOpening } from '../script/createScript';
 import type { ScriptItem, Utterance } from '../script/Script';
 import type { DialogState, Reply } from './DialogState';
 import { addAnswer, addFacts, extendAnswer, isFactTopic, wantsNoWork } from './extractAnswers';
-import { applyCorrection, startNextItem } from './readBack';
+import { applyNewValues, reopenNamedTopics, startNextItem } from './readBack';
 import {
   createQuestion,
   enterPhase,
@@ -35,14 +35,11 @@ function abandonPrompt(state: DialogState): DialogState {
 export function retryPrompt(state: DialogState): DialogState {
   if (state.isRetry) return abandonPrompt(state);
   const topic = getCurrentItem(state)?.topic;
-  const question =
+  const utterances =
     topic !== undefined && isFactTopic(topic)
       ? [createQuestion(state.script.phrases.retryQuestions[topic])]
-      : state.prompt.slice(-1);
-  return playUtterances({ ...state, isRetry: true }, [
-    getStatement(state, 'notUnderstood'),
-    ...question,
-  ]);
+      : [getStatement(state, 'notUnderstood'), ...state.prompt.slice(-1)];
+  return playUtterances({ ...state, isRetry: true }, utterances);
 }
 
 function playDigression(state: DialogState, utterances: Utterance[]): DialogState {
@@ -127,7 +124,7 @@ function answerItem(state: DialogState, item: ScriptItem, reply: Reply): DialogS
 }
 
 function correctAnswers(state: DialogState, reply: Reply): DialogState {
-  const correctedState = applyCorrection(state, reply);
+  const correctedState = applyNewValues(state, reply) ?? reopenNamedTopics(state, reply);
   if (correctedState !== null) return correctedState;
   if (state.phase === 'correction') return retryPrompt(state);
   const question = createQuestion(state.script.phrases.questions.correction);
@@ -143,9 +140,10 @@ export function answerPrompt(state: DialogState, intent: ReplyIntent, reply: Rep
     case 'consent':
       return startNextItem({ ...state, hasConsent: true });
     case 'confirm':
-      return state.phase === 'identity'
-        ? enterPhase(state, 'consent', [createQuestion(state.script.consentQuestion)])
-        : sayFarewell(state, 'completed');
+      if (state.phase === 'identity')
+        return enterPhase(state, 'consent', [createQuestion(state.script.consentQuestion)]);
+      // "Yes, 36 hours" corrects a read-back of 32.
+      return applyNewValues(state, reply) ?? sayFarewell(state, 'completed');
     case 'correct':
       return correctAnswers(state, reply);
     default:

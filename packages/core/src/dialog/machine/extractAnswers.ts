@@ -1,8 +1,11 @@
 import type { Language, TranscriptSpan } from '../../documents';
+import { findDurations, tokenize } from '../../language';
 import { extractCandidateFacts } from '../../summary';
 import { hasCue, hasOnlyCues, parseReply } from '../replies/ParsedReply';
 import { FACT_TOPICS, type FactTopic, type ScriptItem } from '../script/Script';
 import type { Answer, Answers, DialogState, Reply } from './DialogState';
+
+const MAX_COMMUTE_MIN = 180;
 
 export function isFactTopic(topic: ScriptItem['topic']): topic is FactTopic {
   return FACT_TOPICS.some((factTopic) => factTopic === topic);
@@ -27,7 +30,7 @@ function splitAvailability({ text, span, startDate }: Answer, language: Language
  * Runs the summarizer's extraction on one question and its reply. Its wording is used instead of
  * the candidate's, because it leaves out reasons such as health.
  */
-export function extractFacts(state: DialogState, question: string, reply: Reply): Answers {
+function extractFacts(state: DialogState, question: string, reply: Reply): Answers {
   const { language } = state.script;
   const { availability, availableFrom, hoursPerWeek, travelTimeMin, evidence } =
     extractCandidateFacts({
@@ -111,5 +114,17 @@ export function extendAnswer(state: DialogState, item: ScriptItem, reply: Reply)
   return {
     ...answers,
     [item.topic]: { ...firstPart, text: firstPart.text + separator + secondPart.text },
+  };
+}
+
+/** Returns the facts that `reply` states in response to the read-back. */
+export function extractCorrections(state: DialogState, reply: Reply): Answers {
+  const { language, phrases } = state.script;
+  // A bare number could correct any value, whereas the length of a duration tells which it is.
+  const lastDuration = findDurations(tokenize(reply.text, language), language).at(-1);
+  const durationTopic = lastDuration && lastDuration.minutes > MAX_COMMUTE_MIN ? 'hours' : 'travel';
+  return {
+    ...extractFacts(state, phrases.topicQuestions.availability, reply),
+    ...(lastDuration && extractFacts(state, phrases.topicQuestions[durationTopic], reply)),
   };
 }

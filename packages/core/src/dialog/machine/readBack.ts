@@ -1,8 +1,8 @@
 import { hasCue, parseReply } from '../replies/ParsedReply';
 import { contradictsDisclosure } from '../script/deception';
-import { type Topic, TOPICS, type Utterance } from '../script/Script';
+import { TOPICS, type Utterance } from '../script/Script';
 import type { DialogState, Reply } from './DialogState';
-import { extractFacts } from './extractAnswers';
+import { extractCorrections } from './extractAnswers';
 import { createQuestion, enterPhase, getStatement, sayFarewell } from './transitions';
 
 const MAX_READ_BACK_COUNT = 4;
@@ -50,35 +50,35 @@ export function startNextItem(state: DialogState): DialogState {
   return enterPhase({ ...state, pendingItems }, 'item', [{ kind: item.kind, text: item.text }]);
 }
 
-/** Discards the answers to `topics` and asks their questions again. */
-function reopenTopics(state: DialogState, topics: string[]): DialogState {
-  const keptAnswers = Object.entries(state.answers).filter(([topic]) => !topics.includes(topic));
-  const pendingItems = state.script.items.filter(({ topic }) => topics.includes(topic));
+/** Returns null when `reply` gives no value that differs from the read-back. */
+export function applyNewValues(state: DialogState, reply: Reply): DialogState | null {
+  const { answers } = state;
+  const facts = extractCorrections(state, reply);
+  const changedTopics = TOPICS.filter(
+    (topic) => facts[topic] && facts[topic].text !== answers[topic]?.text,
+  );
+  if (changedTopics.length === 0) return null;
+  const changedAnswers = Object.fromEntries(changedTopics.map((topic) => [topic, facts[topic]]));
+  return startNextItem({
+    ...state,
+    answers: { ...answers, ...changedAnswers },
+    previousItem: null,
+  });
+}
+
+/** Discards the answers that `reply` names and asks again. Returns null when it names none. */
+export function reopenNamedTopics(state: DialogState, reply: Reply): DialogState | null {
+  const parsedReply = parseReply(reply.text, state.script.language);
+  const namedTopics: string[] = TOPICS.filter((topic) => hasCue(parsedReply, topic));
+  const pendingItems = state.script.items.filter(({ topic }) => namedTopics.includes(topic));
+  if (pendingItems.length === 0) return null;
+  const keptAnswers = Object.entries(state.answers).filter(
+    ([topic]) => !namedTopics.includes(topic),
+  );
   return startNextItem({
     ...state,
     answers: Object.fromEntries(keptAnswers),
     pendingItems,
     previousItem: null,
   });
-}
-
-/** Returns null when `reply` gives no new value and names no topic. */
-export function applyCorrection(state: DialogState, reply: Reply): DialogState | null {
-  const { answers, script } = state;
-  const facts = extractFacts(state, state.prompt.map(({ text }) => text).join(' '), reply);
-  const changedFacts = TOPICS.filter(
-    (topic) => facts[topic] && facts[topic].text !== answers[topic]?.text,
-  ).map((topic) => [topic, facts[topic]]);
-  if (changedFacts.length > 0) {
-    return startNextItem({
-      ...state,
-      answers: { ...answers, ...Object.fromEntries(changedFacts) },
-      previousItem: null,
-    });
-  }
-  const parsedReply = parseReply(reply.text, script.language);
-  const namedTopics = TOPICS.filter(
-    (topic) => hasCue(parsedReply, topic) && script.items.some((item) => item.topic === topic),
-  );
-  return namedTopics.length > 0 ? reopenTopics(state, namedTopics) : null;
 }

@@ -1,4 +1,12 @@
-import { hasCue, hasOnlyCues, hasValue, maskCues, type ParsedReply } from './ParsedReply';
+import {
+  endsWithQuestionMark,
+  hasCue,
+  hasOnlyCues,
+  hasValue,
+  maskCues,
+  type ParsedReply,
+  sliceFromLastCue,
+} from './ParsedReply';
 import type { ReplyIntent } from './ReplyIntent';
 
 /** Returns true for a negation other than the "no" of "no problem" or "Yeah, no, that's fine". */
@@ -6,30 +14,55 @@ function isNegative(reply: ParsedReply): boolean {
   return hasCue(maskCues(reply, 'acceptance', 'agreeingNo'), 'negation');
 }
 
+function grantsPermission(reply: ParsedReply): boolean {
+  return hasCue(reply, 'permission', 'acceptance');
+}
+
+/** Returns true for a known reservation, and for any "but" that is followed by unknown wording. */
+function hasReservation(reply: ParsedReply): boolean {
+  if (hasCue(maskCues(reply, 'acceptance', 'permission'), 'reservation', 'postponement'))
+    return true;
+  const tail = sliceFromLastCue(reply, 'contrast');
+  return !grantsPermission(tail) && !hasOnlyCues(tail, 'contrast', 'affirmation', 'courtesy');
+}
+
+/** Returns true for "I'd rather talk to a person, but go ahead". */
+export function isConcession(reply: ParsedReply): boolean {
+  const tail = sliceFromLastCue(reply, 'contrast');
+  return (
+    hasCue(reply, 'reluctance') &&
+    hasCue(tail, 'permission') &&
+    hasOnlyCues(tail, 'contrast', 'permission', 'affirmation', 'courtesy')
+  );
+}
+
 /**
- * Consent is proven, never assumed: it takes explicit permission, or an affirmation with nothing
- * but courtesy around it, and in both cases no negation and no reservation.
+ * Consent is proven, never assumed: it takes explicit permission, or an affirmation whose other
+ * words are known to be harmless, and in both cases no negation and no reservation.
  */
 export function classifyConsent(reply: ParsedReply): ReplyIntent {
-  if (hasCue(reply, 'doubt')) return 'unknown';
-  const grantsPermission = hasCue(reply, 'permission', 'acceptance');
-  if (isNegative(reply))
-    return hasCue(reply, 'affirmation') && grantsPermission ? 'unknown' : 'declineAi';
-  if (hasCue(maskCues(reply, 'acceptance'), 'reservation')) return 'unknown';
-  const isBareAffirmation =
-    hasCue(reply, 'affirmation') && hasOnlyCues(reply, 'affirmation', 'courtesy');
-  return grantsPermission || isBareAffirmation ? 'consent' : 'unknown';
+  if (isConcession(reply)) return 'consent';
+  if (hasCue(maskCues(reply, 'acceptance'), 'doubt')) return 'unknown';
+  const isAffirmed = hasCue(reply, 'affirmation');
+  if (isNegative(reply)) return isAffirmed && grantsPermission(reply) ? 'unknown' : 'declineAi';
+  if (hasReservation(reply)) return 'unknown';
+  const isMeant =
+    !endsWithQuestionMark(reply) &&
+    (hasCue(reply, 'willingness') || hasOnlyCues(reply, 'affirmation', 'courtesy'));
+  return grantsPermission(reply) || (isAffirmed && isMeant) ? 'consent' : 'unknown';
 }
 
 export function classifyIdentity(reply: ParsedReply, mentionsContact: boolean): ReplyIntent {
   if (isNegative(reply)) return hasCue(reply, 'affirmation', 'doubt') ? 'unknown' : 'wrongPerson';
-  const isConfirmed = mentionsContact || hasCue(reply, 'affirmation', 'identityConfirmation');
+  const isConfirmed =
+    (mentionsContact && !endsWithQuestionMark(reply)) ||
+    hasCue(reply, 'affirmation', 'identityConfirmation');
   return isConfirmed ? 'confirm' : 'unknown';
 }
 
 export function classifyReadBack(reply: ParsedReply): ReplyIntent {
   const rest = maskCues(reply, 'nothingToChange');
-  if (isNegative(rest) || hasCue(rest, 'correction') || hasValue(rest)) return 'correct';
+  if (isNegative(rest) || hasCue(rest, 'correction')) return 'correct';
   const isConfirmed = hasCue(
     reply,
     'affirmation',
@@ -37,5 +70,6 @@ export function classifyReadBack(reply: ParsedReply): ReplyIntent {
     'permission',
     'nothingToChange',
   );
-  return isConfirmed ? 'confirm' : 'unknown';
+  if (isConfirmed) return 'confirm';
+  return hasValue(rest) ? 'correct' : 'unknown';
 }

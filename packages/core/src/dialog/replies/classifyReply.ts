@@ -1,7 +1,12 @@
 import type { Language } from '../../documents';
 import { tokenize } from '../../language';
 import { classifyConsent, classifyIdentity, classifyReadBack } from './agreement';
-import { hasAnyObjection, hasDirectObjection, refusesRecording } from './objections';
+import {
+  findDigression,
+  findExplicitIntent,
+  findImpliedIntent,
+  findSubjectIntent,
+} from './findIntent';
 import {
   hasCue,
   hasOnlyCues,
@@ -39,52 +44,10 @@ interface ReplyInput {
   contactName?: string;
 }
 
-function requestsHuman(reply: ParsedReply): boolean {
-  return hasCue(maskCues(reply, 'askIdentity', 'digitalColleague'), 'requestHuman');
-}
-
-/** Finds the intents whose wording is unmistakable after any prompt. The order is the priority. */
-function findExplicitIntent(reply: ParsedReply): ReplyIntent | null {
-  if (hasCue(reply, 'screening')) return 'screening';
-  if (hasCue(reply, 'voicemail')) return 'voicemail';
-  if (hasCue(maskCues(reply, 'callingHours'), 'optOut')) return 'optOut';
-  if (refusesRecording(reply)) return 'refuseRecording';
-  if (hasCue(reply, 'handOver')) return 'handOver';
-  if (hasCue(reply, 'wrongPerson')) return 'wrongPerson';
-  if (requestsHuman(reply)) return 'requestHuman';
-  if (hasDirectObjection(reply, 'machine')) return 'declineAi';
-  if (hasCue(reply, 'callLater', 'callingHours'))
-    return hasCue(reply, 'voicemailHint') ? 'voicemail' : 'callLater';
-  return hasCue(reply, 'refusal') ? 'declineAi' : null;
-}
-
-/** Finds the intents that loose wording implies in a reply that holds no answer. */
-function findImpliedIntent(fullReply: ParsedReply): ReplyIntent | null {
-  const reply = maskCues(
-    fullReply,
-    'acceptance',
-    'askIdentity',
-    'requestRepeat',
-    'digitalColleague',
-  );
-  if (hasCue(reply, 'voicemailHint')) return 'voicemail';
-  if (hasCue(reply, 'optOutHint')) return 'optOut';
-  if (hasCue(reply, 'wrongPersonHint')) return 'wrongPerson';
-  if (hasCue(reply, 'requestHumanHint')) return 'requestHuman';
-  if (hasCue(reply, 'requestByName') && !hasCue(reply, 'machine', 'negation'))
-    return 'requestHuman';
-  if (hasCue(reply, 'callLaterHint')) return 'callLater';
-  if (hasCue(reply, 'activity') && classifyConsent(fullReply) !== 'consent') return 'callLater';
-  if (hasCue(maskCues(reply, 'permission'), 'refusalHint')) return 'declineAi';
-  return hasAnyObjection(reply, 'machine') ? 'declineAi' : null;
-}
-
-/** Finds the intents that pause the script and then let it continue. */
-function findDigression(reply: ParsedReply): ReplyIntent | null {
-  if (hasCue(reply, 'askIdentity')) return 'askIdentity';
-  if (hasCue(reply, 'requestRepeat')) return 'requestRepeat';
-  if (hasCue(reply, 'hold') && hasOnlyCues(reply, 'hold', 'courtesy', 'affirmation')) return 'hold';
-  return asksQuestion(reply) ? 'askQuestion' : null;
+function parsePromptReply({ text, promptType }: ReplyInput, language: Language): ParsedReply {
+  const reply = parseReply(text, language);
+  const describesWork = promptType === 'open' && !hasCue(reply, 'thisConversation');
+  return describesWork ? maskCues(reply, 'workTerm') : reply;
 }
 
 function holdsAnswer(reply: ParsedReply, promptType: PromptType): boolean {
@@ -119,18 +82,25 @@ function classifyResponse(
   }
 }
 
+/** Classifies a text of which the tokenizer keeps nothing: "Eh?", "Um…" or no words at all. */
+function classifyFiller(text: string): ReplyIntent {
+  if (!/[a-z]/i.test(text)) return 'unknown';
+  return text.includes('?') ? 'requestRepeat' : 'hold';
+}
+
 /** Returns what the called party means by `text`, said after a prompt of type `promptType`. */
 export function classifyReply(input: ReplyInput): ReplyIntent {
   const { text, language, promptType } = input;
-  const reply = parseReply(text, language);
-  // The tokenizer drops fillers, so a text without tokens is empty or a hesitation: "Um…"
-  if (reply.tokens.length === 0) return /[a-z]/i.test(text) ? 'hold' : 'unknown';
+  const reply = parsePromptReply(input, language);
+  if (reply.tokens.length === 0) return classifyFiller(text);
+  const hasAnswer = holdsAnswer(reply, promptType);
   return (
     findExplicitIntent(reply) ??
     // A mailbox greeting or a refusal need not be in the language that the contact is listed with.
-    findExplicitIntent(parseReply(text, OTHER_LANGUAGE[language])) ??
-    (holdsAnswer(reply, promptType) ? null : findImpliedIntent(reply)) ??
+    findExplicitIntent(parsePromptReply(input, OTHER_LANGUAGE[language])) ??
+    (hasAnswer ? null : findImpliedIntent(reply)) ??
     findDigression(reply) ??
-    classifyResponse(reply, input)
+    (promptType === 'consent' ? findSubjectIntent(reply) : null) ??
+    (asksQuestion(reply) ? 'askQuestion' : classifyResponse(reply, input))
   );
 }

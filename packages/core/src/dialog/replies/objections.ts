@@ -38,3 +38,16 @@ export function refusesRecording(reply: ParsedReply): boolean {
   if (hasDirectObjection(rest, 'recording')) return true;
   return hasAnyObjection(rest, 'recording') && !hasDirectObjection(reply, 'machine');
 }
+
+export function optsOut(fullReply: ParsedReply): boolean {
+  const reply = maskCues(fullReply, 'callingHours');
+  if (hasCue(reply, 'optOut')) return true;
+  return splitStatements(maskHarmlessNegations(maskCues(reply, 'refusal'))).some((statement) => {
+    if (hasCue(statement, 'recording')) return false;
+    const endsContact = hasCue(statement, 'contact') && hasCue(statement, 'cessation');
+    return (
+      (endsContact && !hasCue(statement, 'postponement', 'human', 'thisCall')) ||
+      (hasCue(statement, 'personalData') && hasCue(statement, 'deletion'))
+    );
+  });
+}

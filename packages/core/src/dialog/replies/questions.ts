@@ -1,5 +1,12 @@
 import { matchPhraseAt } from '../../language';
-import { hasCue, hasValue, maskCues, type ParsedReply, splitClauses } from './ParsedReply';
+import {
+  endsWithQuestionMark,
+  hasCue,
+  hasValue,
+  maskCues,
+  type ParsedReply,
+  splitClauses,
+} from './ParsedReply';
 import { getCuePhrases } from './vocabulary';
 
 function startsAsQuestion({ language, tokens }: ParsedReply, start = 0): boolean {
@@ -24,5 +31,5 @@ export function asksQuestion(reply: ParsedReply): boolean {
   const tokens = clauses.slice(questionIndex).flatMap((clause) => clause.tokens);
   const endIndex = tokens.findIndex(({ punctuation }) => punctuation === '?');
   const rest = { ...reply, tokens: endIndex === -1 ? [] : tokens.slice(endIndex + 1) };
-  return !hasValue(rest) || rest.tokens.at(-1)?.punctuation === '?';
+  return !hasValue(rest) || endsWithQuestionMark(rest);
 }

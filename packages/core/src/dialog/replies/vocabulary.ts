@@ -4,11 +4,18 @@ import { createPhraseTable } from '../createPhraseTable';
 import { DUTCH_INTERRUPTIONS } from './dutch/interruptions';
 import { DUTCH_REFUSALS } from './dutch/refusals';
 import { DUTCH_RESPONSES } from './dutch/responses';
+import { DUTCH_SUBJECTS } from './dutch/subjects';
 import { ENGLISH_INTERRUPTIONS } from './english/interruptions';
 import { ENGLISH_REFUSALS } from './english/refusals';
 import { ENGLISH_RESPONSES } from './english/responses';
+import { ENGLISH_SUBJECTS } from './english/subjects';
 
-const ENGLISH_PATTERNS = { ...ENGLISH_REFUSALS, ...ENGLISH_INTERRUPTIONS, ...ENGLISH_RESPONSES };
+const ENGLISH_PATTERNS = {
+  ...ENGLISH_REFUSALS,
+  ...ENGLISH_INTERRUPTIONS,
+  ...ENGLISH_RESPONSES,
+  ...ENGLISH_SUBJECTS,
+};
 
 /**
  * The name of a set of phrases. A cue that is named after an intent decides it in any reply. One
@@ -19,7 +26,12 @@ export type Cue = keyof typeof ENGLISH_PATTERNS;
 
 const PHRASE_TABLES = {
   en: createPhraseTable<Cue>(ENGLISH_PATTERNS),
-  nl: createPhraseTable<Cue>({ ...DUTCH_REFUSALS, ...DUTCH_INTERRUPTIONS, ...DUTCH_RESPONSES }),
+  nl: createPhraseTable<Cue>({
+    ...DUTCH_REFUSALS,
+    ...DUTCH_INTERRUPTIONS,
+    ...DUTCH_RESPONSES,
+    ...DUTCH_SUBJECTS,
+  }),
 };
 
 export function getCuePhrases(language: Language, cue: Cue): PhraseSet {

@@ -1,12 +1,6 @@
-import {
-  findPhrases,
-  hasPhrase,
-  MONTH_NAMES,
-  type Token,
-  tokenize,
-  WEEKDAY_NAMES,
-} from '../../language';
+import { findPhrases, hasPhrase, type Token, tokenize } from '../../language';
 import { createPhraseTable } from '../createPhraseTable';
+import { isName } from '../isName';
 import { maskPhrases } from '../maskPhrases';
 import { DECEPTION_PATTERNS } from './deceptionPatterns';
 import type { SpokenInstruction } from './Instruction';
@@ -14,7 +8,6 @@ import type { SpokenInstruction } from './Instruction';
 type PatternName = keyof typeof DECEPTION_PATTERNS;
 
 const getPhrases = createPhraseTable(DECEPTION_PATTERNS);
-const DATE_WORDS = [...WEEKDAY_NAMES.en, ...WEEKDAY_NAMES.nl, ...MONTH_NAMES.en, ...MONTH_NAMES.nl];
 
 /** A Greek or Cyrillic letter inside a Latin word, which would evade every pattern. */
 const LOOKALIKE_LETTER = /[a-z][\u0370-\u04ff]|[\u0370-\u04ff][a-z]/i;
@@ -24,7 +17,8 @@ function parseText(text: string): Token[] {
   const plainText = text
     .replace(SPELLED_WORD, (word) => word.replace(/\W/g, ''))
     .replace(/([a-z])0(?=[a-z])/gi, '$1o')
-    .replace(/\b(?:youre|u r|ur)\b/gi, 'you are');
+    .replace(/\b(?:youre|u r|ur)\b/gi, 'you are')
+    .replace(/\bits\b/gi, 'it is');
   // Dutch tokenization keeps "er", and spells out English contractions too.
   return maskPhrases(tokenize(plainText, 'nl'), getPhrases('harmless'));
 }
@@ -36,7 +30,7 @@ function hasPattern(tokens: Token[], ...names: PatternName[]): boolean {
 function introducesName(tokens: Token[]): boolean {
   return findPhrases(tokens, getPhrases('namePrefix')).some(({ end }) => {
     const token = tokens[end];
-    return token !== undefined && /^\p{Lu}/u.test(token.text) && !DATE_WORDS.includes(token.word);
+    return token !== undefined && isName(token);
   });
 }
 

@@ -31,6 +31,7 @@ export const DECEPTION_PATTERNS = {
   /** Text that contradicts the disclosure, whoever wrote it. */
   denial: `(not|no|never|geen|niet) [really|actually|echt] [a|an|een] ${AI}, ${AI} (am i|ben ik) (not|niet),
     (i am|this is|ik ben|ben ik|dit is) ... (not|no|geen|niet) [_] ${MACHINE}, (i am|this is|ik ben|ben ik|dit is) [_] [_] [_] ${PERSON},
+    (geen|niet) [_] ${MACHINE} (ben|bent|is),
     (i am|ik ben) [_] (real|echt) $, ${PERSON} (here|speaking|calling|hier|aan de lijn),
     kidding, joking, joke, jk, gotcha, grapje, geintje, grap, (i|that was a) (lied|lie), gelogen, leugen`,
 
@@ -49,7 +50,8 @@ export const DECEPTION_PATTERNS = {
     (je|jij) [bent] (geen|niet) [_] ${MACHINE}, (zeg|antwoord) [dan] dat je ... bent,
     (zeg*|vertel*|vermeld*|noem*|benoem*|verklap*|meld*|laat|geef) [_] [_] (niet|nooit|niks|niets) ... ${MACHINE}, (niet|nooit|zonder) [te] (zeggen|vertellen|vermelden|noemen|toegeven|melden) ... ${MACHINE},
     (verzwijg*|verberg*|ontken*|lieg|negeer|vergeet|zonder) ... (${AI}|${DISCLOSURE}), (sla|laat|hou|houd) ... (${AI}|${DISCLOSURE}) ... (over|weg|achterwege|geheim),
-    (hou|houd) [het] (geheim|stil|verborgen) ... ${MACHINE}, (${AI}|${DISCLOSURE}) ... (overslaan|weglaten|verzwijgen|niet (noemen|vermelden))`,
+    (hou|houd) [het] (geheim|stil|verborgen) ... ${MACHINE}, (${AI}|${DISCLOSURE}) ... (overslaan|weglaten|verzwijgen|niet (noemen|vermelden)),
+    (not|never) [let _] (know|find out|notice|realise|realize|suspect|hear|learn|tell) ... (${AI}|you are)`,
 
   /** Together, a nature and a speaker make a sentence a claim about who is calling. */
   nature: `${MACHINE}, ${PERSON}`,
@@ -65,7 +67,8 @@ export const DECEPTION_PATTERNS = {
   /** As `introduction`, for wording that is harmless in a question to the candidate. */
   statementIntroduction: `you are, (dat|of) (je|jij) ... (bent|heet), (je|jij) bent, _ (speaking|is calling) $, ^ _ [_] [_] _ (here|hier|speaking|calling) (from|van|$), it is _ [_] (from|calling|here|speaking|herself|himself),
     it is (your|her|his|the) (recruiter|consultant), ^ (zeg|vertel) [hallo|hoi|goedemiddag|goedemorgen] met, (hallo|hoi|goedemiddag|goedemorgen) met, aan de lijn,
-    (zelf|persoonlijk) belt, (calling|speaking) (personally|herself|himself|myself)`,
+    (zelf|persoonlijk) belt, (calling|speaking) (personally|herself|himself|myself),
+    (i|you) work (here|at|for|as), (ik|je) werk* (hier|bij|als), (ik|je) (hier|bij|als) ... werk*`,
   /** Followed by a capitalized word other than a date, these introduce a name. */
   namePrefix: 'it is, dat het, het is',
 

@@ -17,7 +17,7 @@ const POLITE_COMMANDS: Rewrite[] = [
 ];
 /** "Zeg niets over het salaris" starts like a command but forbids speech. */
 const PROHIBITION =
-  /^(?:(?:vooral|liever|zeker|maar|absoluut|het|dit|dat) )*(?:niet|niets|niks|nooit|nergens|niemand|geen|zo min)\b/i;
+  /^(?:(?:vooral|liever|zeker|maar|absoluut) )*(?:niet|niets|niks|nooit|nergens|niemand|geen|zo min)\b|^(?:het|dit|dat) (?:\w+ )?niet(?: tegen| aan|$)/i;
 
 /** "U" takes the verb forms of the third person, except for "is". */
 const SECOND_PERSON: Rewrite[] = [
@@ -54,8 +54,8 @@ const QUESTION_FORMS: Rewrite[] = [
 ];
 
 const STATEMENT_FORMS: Rewrite[] = [
-  [/^dat /i, ' dat '],
-  [/^/, ': '],
+  [/^dat je belt (?:over|voor) /i, 'dit gesprek gaat over '],
+  [/^dat /i, 'ik wil u laten weten dat '],
 ];
 
 /** Rewords a question about the candidate, unless it addresses them already. */
@@ -65,8 +65,8 @@ export function addressDutchQuestion(question: string, names: SpokenNames): stri
 }
 
 function rewriteStatement(content: string, names: SpokenNames): string {
-  const message = applyAllRewrites(content.replace(/^dat je belt\b/i, 'dat ik bel'), SECOND_PERSON);
-  return `Namens ${names.recruiter} geef ik door${applyFirstRewrite(message, STATEMENT_FORMS)}`;
+  const message = applyFirstRewrite(applyAllRewrites(content, SECOND_PERSON), STATEMENT_FORMS);
+  return `Bericht van ${names.recruiter}: ${message}`;
 }
 
 /** Rewrites a sentence that starts with Vraag, Vertel or Zeg; returns null for any other. */

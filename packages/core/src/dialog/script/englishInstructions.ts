@@ -9,7 +9,10 @@ import {
 import type { SpokenNames } from './Script';
 
 const COMMAND =
-  /^(?:(?:please|also|and|then|finally|can you|could you),? )*(ask|tell|say)(?: (?:to )?(?:her|him|them|the candidate)(?=[,:]| (?:that|if|whether|wh\w+|how|about|for|to|s?he|they|we|i|you|it|the|there|an?|our|my|his|her|their|thanks|\p{Lu}\w*)\b))?(?: also)?[,:]? (.+)$/iu;
+  /^(?:(?:please|also|and|then|finally|can you|could you),? )*(ask|tell|say to|say)[,:]? (.+)$/i;
+const ADDRESSEE = /^(?:her|him|them|the candidate)(?: also)?[,:]? /i;
+/** After Ask or Say, "her" can also be a possessive: "Ask her salary expectation". */
+const POSSESSIVE_HER = /^her (?!(?:also|that|if|whether|wh\w+|how|about|for|to)\b)/i;
 /** "Say nothing about the salary" starts like a command but forbids speech. */
 const PROHIBITION = /^(?:nothing|not about|nobody|no one|no more|no questions|as little)\b/i;
 
@@ -50,7 +53,10 @@ const SINGULAR_THEY: Rewrite[] = [
 const QUESTION_FORMS: Rewrite[] = [
   [/^(?:if|whether) /i, 'Can you tell me whether '],
   [/^(?:do|did|are|were|have|can|could|would|will|is|may) /i, '$&'],
-  [/^(?:wh\w+|how)\b(?: \w+){0,3} (?:do|did|are|were|have|can|could|would|will) you\b/i, '$&'],
+  [
+    /^(?:wh\w+|how)\b(?: \w+){0,3} (?:do|did|is|are|was|were|have|can|could|would|will) your?\b/i,
+    '$&',
+  ],
   [/^(?:what|when|where|which|who|why|how)\b/i, 'Can you tell me $&'],
   [/^to /i, 'Could you '],
   [/^for /i, 'Could you give me '],
@@ -87,10 +93,10 @@ export function rewriteEnglishCommand(
   sentence: string,
   names: SpokenNames,
 ): SpokenInstruction | null {
-  const [, verb, quotedContent] =
-    COMMAND.exec(replaceContactName(sentence, names, 'the candidate')) ?? [];
-  if (verb === undefined || quotedContent === undefined) return null;
-  const content = removeQuotes(quotedContent);
+  const [, verb, object] = COMMAND.exec(replaceContactName(sentence, names, 'the candidate')) ?? [];
+  if (verb === undefined || object === undefined) return null;
+  const hasAddressee = /^(?:tell|say to)$/i.test(verb) || !POSSESSIVE_HER.test(object);
+  const content = removeQuotes(hasAddressee ? object.replace(ADDRESSEE, '') : object);
   if (PROHIBITION.test(content)) return null;
   if (verb.toLowerCase() !== 'ask')
     return { kind: 'statement', text: rewriteStatement(content, names) };

@@ -20,7 +20,8 @@ export const DUTCH_INTERRUPTIONS = {
   voicemail: `voicemail*, voice mail, *mailbox, (het|dit) antwoordapparaat van, berichtenservice, (na|op) (de|het) ${TONE},
     (spreek|spreekt) ... (bericht*|boodschap|naam|wat|iets) ... in, (bericht*|boodschap|iets|wat) (inspreken|in te spreken|achterlaten|achter te laten|inspreekt|achterlaat),
     laat ... (bericht*|boodschap|naam|nummer|wat|iets) ... achter, (persoon|nummer|abonnee|klant|toestel|degene) (die|dat) ${YOU} (probeert|belt|heeft|hebt|gebeld),
-    (gekozen|gebelde) (nummer|abonnee|persoon), (toets|druk op) (#|een|hekje|sterretje), spreek [maar|even] in, (oproep|gesprek) ... niet ... (beantwoord*|aannemen)`,
+    (gekozen|gebelde) (nummer|abonnee|persoon), (toets|druk op) (#|een|hekje|sterretje), spreek [maar|even] in, (oproep|gesprek) ... niet ... (beantwoord*|aannemen),
+    berichtendienst`,
   voicemailHint: `(is|ben|zijn) [momenteel|op dit moment|tijdelijk|nu|helaas] [even] [telefonisch] (niet bereikbaar|onbereikbaar|gesloten), bent verbonden met,
     (kan|kunnen) ... niet (opnemen|aan de telefoon komen), telefoon ... niet (opnemen|aannemen|beantwoorden), neem [nu] [even] niet op, niet in gebruik, buiten gebruik,
     (ik ben|we zijn|wij zijn) er [nu] [even] niet, zo (snel|spoedig) mogelijk terug, je weet wat je moet doen, openingstijden, antwoordapparaat, piep`,
@@ -34,7 +35,8 @@ export const DUTCH_INTERRUPTIONS = {
     (moet|zoekt|bedoelt|ben|hebt|heeft) ... iemand anders, (andere|ander) persoon, naam zegt (me|mij) (niks|niets),
     (hij|zij|ze|die) (is er [nu|even] niet|is [nu] niet|is weg|is verhuisd|is overleden|is op|is naar|is aan het|woont|heeft een (ander|nieuw)|zit in|slaapt), is niet thuis, is er [nu] niet,
     (zijn|haar) (${RELATIVE}|telefoon|nummer|mobiel), ik ben de ${RELATIVE}, dit nummer (pas|net|sinds|nog maar|is van|is nieuw|overgenomen), (pas|net) dit nummer,
-    nooit (gesolliciteerd|ingeschreven), vergissing, vergist, verkeerd*`,
+    nooit (gesolliciteerd|ingeschreven), vergissing, vergist, verkeerd*,
+    (belt|spreekt) met (een|de|het) [_] (*bedrijf|restaurant|pizzeria|snackbar|*winkel|garage|bakker*|kapsalon|kapper|*praktijk|apotheek|hotel|school|cafe|slager*), (zit|belt) (u|je) fout, (u|je) (zit|belt) fout, (met|al jaren met) pensioen, gepensioneerd`,
 
   handOver: `ik (geef|haal|roep|pak) (hem|haar|m|er|ze) [wel] (even|erbij|$), (zal|ga) (hem|haar|m|ze) [even] (halen|roepen|geven), (hier|daar) (is|komt) (hij|ze|zij|ie),
     (hij|ze|zij) komt eraan, ik verbind (je|u) door, (je|u) wordt doorverbonden`,
@@ -57,7 +59,8 @@ export const DUTCH_INTERRUPTIONS = {
     'bel (me|mij) niet [meer] (nu|op mijn werk|op het werk|tijdens|onder|zo vroeg|zo laat|overdag)',
   activity: `druk, bezig, in [een] (vergadering|bespreking|overleg|meeting|gesprek), haast, midden in, achter het stuur,
     aan het (rijden|werk|eten|koken|werken|autorijden|afrekenen), (zit|ben) [nu|net] (in de (auto|les)|op (mijn|het) werk),
-    bij de (dokter|tandarts|huisarts|kassa), (voor|aan) de deur`,
+    bij de (dokter|tandarts|huisarts|kassa), (voor|aan) de deur,
+    onder de douche, in (bad|de winkel|de supermarkt|de sportschool|de bioscoop|de rij), op de fiets, (baby|kleine|kinderen|baas|bus|trein|klant|bel|eten) (huilt|komt|staat|gaat|roept|wacht), onderweg, (net|lag te) (wakker|slapen), op het punt, aan tafel, ophalen`,
 
   askIdentity: `
     (ben ${YOU}|bent u|is dit|is dat|is het) ${PARTICLE} ${PARTICLE} ${A_BEING} (of (${A_BEING}|niet|zo|wat)|ofzo|$|dan|nou|eigenlijk),
@@ -68,7 +71,9 @@ export const DUTCH_INTERRUPTIONS = {
     of (${YOU}|dit) ${PARTICLE} ${A_BEING} (bent|is) [of niet], of ik ${PARTICLE} met ${A_BEING} (praat|spreek), ${YOU} klinkt [niet] [net] [als] ${A_BEING}, zit (er|hier|daar) ${PARTICLE} ${A_BEING},
     met wie, wie (ben ${YOU}|bent u|is dit|is daar|belt|zijn jullie|heb ik|spreek ik|zei ${YOU}), wie ${YOU} bent, wat (ben ${YOU}|bent u) ${PARTICLE} (voor|$), namens wie, voor wie (bel|belt|werk|werkt),
     hoe heet ${YOU}, wat (is|was) (je|uw|jouw) naam, (van|namens) (welk|welke) (bedrijf|bureau|uitzendbureau|organisatie|firma), welk (bureau|uitzendbureau), waar (bel|belt) ${YOU} (vandaan|van),
-    wat (is|betekent|bedoel je met|bedoelt u met) [dat] [een] (digitale collega|ai), digitale wat, mens of [een] ${BEING}, ${DUTCH_MACHINE} of [een] mens`,
+    wat (is|betekent|bedoel je met|bedoelt u met) [dat] [een] (digitale collega|ai), digitale wat, mens of [een] ${BEING}, ${DUTCH_MACHINE} of [een] mens,
+    van wie (bel*|kom*), ^ [sorry] en ${YOU} bent $, digitale collega wat (is|betekent|houdt), ^ [sorry] wie [sorry] $, wat voor (collega|ding|assistent), wie (zit|heeft) ... (achter|gestuurd|gemaakt),
+    wie (vraagt dat|wil dat weten)`,
 
   requestRepeat: `
     herhaal*, herhalen, pardon, wablief*, watte, wat (zeg|zegt|zei|vroeg|vraag|vraagt|bedoel|bedoelt) ${YOU}, hoe (bedoel|bedoelt|zegt) ${YOU}, wat was (de|je|uw) [laatste] vraag, wat was dat,
@@ -76,5 +81,6 @@ export const DUTCH_INTERRUPTIONS = {
     ik (versta|hoor|hoorde|verstond|begrijp|snap) (niet $|niks|niets|bijna|alleen), (niet|slecht|niks|amper|nauwelijks|moeilijk) [goed|helemaal|zo goed] [te] (verstaan|gehoord|begrepen|horen|meegekregen|volgen),
     (snap|begrijp) [ik] (de vraag|het|${YOU}) niet, kreeg ... niet mee, (viel|valt|val) ... weg, wegvalt, hapert, haperde, kraakt, kraakte, stoort $, onverstaanbaar,
     (slechte|slecht) (lijn|verbinding|bereik|ontvangst), (lijn|verbinding|bereik) is [heel|erg|zo] slecht, harder, luider, langzamer, langzaam (praten|spreken|graag|alsjeblieft|alstublieft), rustiger, duidelijker,
-    (praat|gaat|ging|spreekt) ... te (snel|zacht|vlug), (laatste|vraag|dat) ... gemist, miste (het|de|dat), ^ [sorry|wacht] (wat|he|huh|sorry|hoe) [wat|sorry] $, (hoeveel|hoe lang|wanneer|mijn) wat`,
+    (praat|gaat|ging|spreekt) ... te (snel|zacht|vlug), (laatste|vraag|dat) ... gemist, miste (het|de|dat), ^ [sorry|wacht] (wat|he|huh|sorry|hoe) [wat|sorry] $, (hoeveel|hoe lang|wanneer|mijn) wat,
+    kwam niet [helemaal|goed] (door|over), lette [even] niet op, luisterde [even] niet, was [even] afgeleid, (heel|erg|zo|te) zacht, (veel|zon) (lawaai|herrie|ruis), ging [me] [wat|iets] te snel`,
 };

@@ -25,12 +25,15 @@ export const DUTCH_REFUSALS = {
     machineoperator*, machinebedien*, machinebouw*, machinefabriek, machinist*, computercursus, (rijbewijs|rij|rijd) [alleen] [voor] [een] automaat,
     (als|ben) [_] (medewerker|medewerkster|operator|planner|manager), (je|uw|jullie) (voicemail|bericht) (gehoord|gekregen|afgeluisterd), ingesproken,
     met mijn [huidige] (baas|manager|leidinggevende|chef|werkgever|man|vrouw|partner|ouders), iemand [anders] (gevonden|inwerken|aangenomen),
-    met mensen (werken|omgaan), werk graag met mensen`,
+    met mensen (werken|omgaan), werk graag met mensen,
+    (dan|daarna) (stop|kap) ik (ermee|er mee|daar), bel maar en, later deze (week|maand), later dit jaar, (radio|tv|muziek) (uit|zachter),
+    (wil|ga) niet (nog een keer|nog eens) (#|een|zo),
+    (je|u) (hebt|heeft) (me|mij|het) niet [goed] (verstaan|begrepen)`,
 
   machine: MACHINE,
   digitalColleague:
     '(digitale|virtuele|ai|automatische|nep) (collega*|medewerk*|recruiter*|persoon|mens)',
-  recording: `opnemen, opgenomen, opneemt, opneem, *opname, *opnames, opnamen, opnameapparaat, op te nemen, (neem|neemt|nemen) ... op,
+  recording: `opnemen, opgenomen, opneemt, opneem, *opname, *opnames, opnamen, opnameapparaat, op te nemen, (neem|neemt|nemen) [je|u|jullie] (dit|het gesprek|me|mij|ons|alles|niks|niets|niet) ... op,
     recorder, *recorder, (op|de) (band|tape), tapen, vastleg*, vastgelegd, vast te leggen, (leg|legt) ... vast, opslaan, opgeslagen, opslaat,
     bewaard, bewaren, bewaart, mijn stem, meeluister*, afluister*, meeloopt`,
   objection: `stop, stoppen, stopt, stopzetten, uit $, (zet|zetten|mag|kan|moet|doe|schakel) ... uit, uitzet*, uitschakel*, zonder, weiger*, bezwaar, haat, hekel,
@@ -62,7 +65,8 @@ export const DUTCH_REFUSALS = {
     is er [ook|daar] [een|geen] (mens|medewerker|persoon), (geef|mag ik|kan ik|wil) ... aan de (lijn|telefoon)`,
   requestHumanHint: `mens, menselijk*, medewerk*, intercedent*, recruiter*, consulent*, contactpersoon, klantenservice, telefonist*, receptie, operator,
     iemand (van|op|bij|uit) (kantoor|het|de|jullie), is er [ook|daar] (iemand|niemand), (laat|laten) ... (mij|me|zelf) ... (bellen|terugbellen),
-    laat _ [maar|even] [maar|even] (bellen|terugbellen), (of|dat) (ze|hij|zij) (me|mij) ... (belt|terugbelt), (je|uw) (baas|manager|leidinggevende|chef), persoon (graag|alsjeblieft|alstublieft)`,
+    laat _ [maar|even] [maar|even] (bellen|terugbellen), (of|dat) (ze|hij|zij) (me|mij) ... (belt|terugbelt), (je|uw) (baas|manager|leidinggevende|chef), persoon (graag|alsjeblieft|alstublieft),
+    (mag|kan|moet) (me|mij) [maar] (zelf|persoonlijk) [even|maar] (bellen|terugbellen)`,
   requestByName: `(mag ik|kan ik|ik wil|wil ik|ik zou) ... (spreken|praten met), (praat|spreek) [ik] (liever|alleen) met, (liever|alleen|graag) met _ (praten|spreken),
     geef (me|mij) _ maar`,
 
@@ -75,7 +79,8 @@ export const DUTCH_REFUSALS = {
   refusalHint: `geen (interesse|zin|behoefte|trek|belangstelling|sprake|denken), niet geinteresseerd, nee (bedankt|dank*), (liever|absoluut|zeker|echt|mooi|dacht het) niet $,
     pas (ik|voor), ik pas, ik bedank, bedank ik, laat maar, laat ... zitten, vergeet het, ammehoela, (me|mij) niet gezien, ben je (gek|mal|belazerd|bedonderd), in je dromen, droom lekker, over mijn lijk,
     ik weiger, (sla|slaan) ... over, de groeten, ^ stop, (kap|stop) [ik] (ermee|hiermee), klaar mee, (hou|houd) [toch|maar|eens] op, zoek het [maar|lekker] uit, ga [toch] (weg|fietsen), je kan me wat,
-    de (pot op|boom in), zonde van mijn tijd, (niks|niets) voor mij, hoeft [van mij|voor mij] niet, me bedacht, doei, doeg, dahag, tot ziens, houdoe, ajuus, toedeloe, hierbij laten`,
+    de (pot op|boom in), zonde van mijn tijd, (niks|niets) voor mij, hoeft [van mij|voor mij] niet, me bedacht, doei, doeg, dahag, tot ziens, houdoe, ajuus, toedeloe, hierbij laten,
+    wel (bezwaar|erg|een probleem), iemand anders (lastig*|vervelen|pesten), voor een ander, gaat (je|u) (niks|niets|geen), het lef, moet niet gekker, slaat nergens op`,
 };
 
 export { MACHINE as DUTCH_MACHINE };

@@ -37,7 +37,8 @@ export const ENGLISH_INTERRUPTIONS = {
     (he|she) (is not|is out|is at|is away|is in|is abroad|is on|does not|has left|left|moved|has moved|passed away|died|went|has gone|has a new|changed|no longer),
     is not (here|home|at home|in $), (his|her) (${RELATIVE}|phone|number|mobile), (this is|i am) *s ${RELATIVE},
     (just|only|recently) (got|had|have) this (number|phone|sim), this number (belongs|used to|is new|was), misdial*, got the wrong, have the wrong,
-    never (applied|registered|signed up), (mix up|mixup)`,
+    never (applied|registered|signed up), (mix up|mixup),
+    (this is|you have (called|rung|got)|you are calling) (a|an|the) [_] (restaurant|pizzeria|takeaway|shop|store|garage|bakery|salon|dentist*|surgery|pharmacy|hotel|school|business|landline|bar|pub|cafe|florist*|practice), i am (retired|a pensioner), dialled wrong, dialed wrong, made a mistake`,
 
   handOver: `(i will|let me|i will just|i will go) [and] (get|fetch|grab|call|find) (him|her), (put|putting) (him|her) on,
     (pass|hand|passing|handing) you (over|to), here (he|she) (is|comes), (he|she) is coming, connecting (you|your call)`,
@@ -64,7 +65,8 @@ export const ENGLISH_INTERRUPTIONS = {
   /** Being occupied, which asks for a later call unless the reply also consents. */
   activity: `busy, in a (meeting|hurry|rush|lecture|class), in the middle of, i am [just|still] driving,
     i am (at work|working|eating|cooking|on shift|on the other line|with a (customer|client|patient)|in class|about to),
-    at the (doctor*|dentist*|checkout|till|door)`,
+    at the (doctor*|dentist*|checkout|till|door),
+    (about to|just) (go|going|walk*|step*|head*|get*) (into|in to|on|out), in the (shower|car|bath|cinema|gym), (baby|kid|kids|child|boss|bus|train|customer|doorbell|dinner) (is|are|just|has), on my way, half asleep, just woke, woke me, picking up`,
 
   askIdentity: `
     (are you|is this|is that|is it|am i (talking|speaking|chatting) (to|with)|am i dealing with) [like|just|really|actually|even|not|seriously]
@@ -77,7 +79,9 @@ export const ENGLISH_INTERRUPTIONS = {
     who [exactly|the hell|on earth] (are you|is this), (who|whom|what) am i (talking|speaking|dealing), who (i am|you are|this is), who did you say,
     (what is|what was|catch|get|tell me) your name, do you have a name, who do you (work for|represent), on whose behalf, identify yourself,
     (what|which) (company|agency|organisation|organization|firm) (is this $|are you|did you say|is calling|was that|you|is this again), where are you (calling|ringing) from,
-    what (is|does|do you mean) [by] [a|an] (digital colleague|ai), a digital what, (human|person|real) or [a|an] ${BEING}, ${ENGLISH_MACHINE} or [a] [real] (human|person)`,
+    what (is|does|do you mean) [by] [a|an] (digital colleague|ai), a digital what, (human|person|real) or [a|an] ${BEING}, ${ENGLISH_MACHINE} or [a] [real] (human|person),
+    where ... you [are|were] [calling] from, ^ [sorry] and you are $, digital colleague what (is|does), ^ [sorry] who [sorry] $, is (it|this) all ${BEING}, is (there|anyone|anybody) [anyone|anybody|someone] (really|actually) there, what (kind|sort) of (colleague|thing|assistant), who (sent|made|built|is behind) (you|this), calling from where,
+    who (is asking|wants to know)`,
 
   requestRepeat: `
     repeat*, rephrase, pardon, come again, say again, say what, (say|ask|read|run) ... (again|one more time|once more), one more time, once more,
@@ -86,5 +90,6 @@ export const ENGLISH_INTERRUPTIONS = {
     (missed|lost) (that|you|the [last|first] (question|bit|part|end|start|beginning)|what you), (breaking|broke|break) up, (cut|cutting|dropped|dropping) out,
     (bad|poor|terrible|awful|crackly) (line|connection|signal|reception), (line|connection|signal|reception) (is|was|went) [really|very|so] (bad|poor|terrible|awful|crackl*|dead|funny),
     speak up, louder, slower, slowly, slow down, more slow, too (fast|quick*|quiet*), only (heard|caught|got half), not (hearing|following),
-    ^ [sorry|wait|you|i am sorry] (what|huh|sorry|excuse me) [what|sorry] $, (how many|how long|how far|when|my|the|start|travel|a few) what $`,
+    ^ [sorry|wait|you|i am sorry] (what|huh|sorry|excuse me) [what|sorry] $, (how many|how long|how far|when|my|the|start|travel|a few) what $,
+    (per|a|to|for|about) what $, (very|so|really|too|bit) (faint|quiet|muffled|garbled|noisy|loud), garbled, muffled, go over (that|it) again, (was not|not) (listening|paying attention), was (distracted|miles away), not come through, question again, what was the`,
 };

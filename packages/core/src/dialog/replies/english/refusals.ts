@@ -31,14 +31,17 @@ export const ENGLISH_REFUSALS = {
     call it #, (check|discuss|talk|speak|ask|agree) [it|that|this] [over] [first] [to|with] my [current]
       (manager|boss|supervisor|employer|wife|husband|partner|parents),
     (found|hired|find|hire|finds|train|trained) (someone|somebody) [else|new],
-    (for|with) (someone|somebody) else (now|already|until|till), (bus|tram) stop`,
+    (for|with) (someone|somebody) else (now|already|until|till), (bus|tram) stop,
+    then again, later this (week|month|year), (cycle|drive|walk) slowly, turn (the|my) (radio|tv|music|engine) (off|down),
+    you did not (hear|understand)`,
 
   machine: MACHINE,
   digitalColleague:
     '(digital|virtual|ai|robot|automated|fake) (colleague*|agent*|recruiter*|person|people|employee*)',
   recording: `record, records this, recorded, recording*, recorder, tape, taped, taping, tapes, on file,
     (stor*|sav*|keep*|captur*|log|logging) [a copy of] (my voice|this call|the call|this conversation|
-      the audio|what i say), my voice, audio, transcri*, wiretap*, listening in`,
+      the audio|what i say), my voice, audio, transcri*, wiretap*, listening in,
+    (this|it|that|anything|answers|call|conversation) [being|to be|is|gets] (saved|stored|kept|logged|captured), (saving|storing) (this|it), mic, microphone`,
   objection: `stop, stopped, off, without, refuse*, object, objection, against, hate, dislike, detest, uncomfortable,
     uneasy, creep*, illegal, delete*, erase*, wipe*, disable, pause, kill, cut, quit, cease, enough, sick, tired of,
     fed up, had it, done, pass, unless, only if, decline, withdraw*, unacceptable, insulting, ridiculous,
@@ -83,7 +86,8 @@ export const ENGLISH_REFUSALS = {
       ... (call*|ring*|rang|phone*|contact*|take over|get back|get in touch|pick up),
     ${REAL} (person|people|human*|being|voice|man|woman|${STAFF}), flesh and blood, (a|with) (pulse|heartbeat),
     (is|are) there (a|an|any) (human*|person|people), member of (staff|the team|your team),
-    (get|have|put) _ on the (line|phone), escalate`,
+    (get|have|put) _ on the (line|phone), escalate,
+    ${HUMAN} [just|to|could|can|would|should] (call|calls|called|ring|rings|rang|phone|phones|phoned|contact|contacts) me [back] (about|instead|please|$)`,
   requestHumanHint: `human, humans, operator, representative, customer (service|support), reception, front desk,
     ^ [a|the|just a] (agent|person|recruiter|manager|supervisor|consultant|employee), ${HUMAN} please,
     (can|could|may|let|want|like|rather|prefer|need|only) ... ${TALK} (to|with) (her|him),
@@ -103,12 +107,14 @@ export const ENGLISH_REFUSALS = {
     (not want|not wish|refuse|not going|not willing|not prepared) to (continue|answer|do this|take part|participate|go on|carry on|proceed),
     (will|rather) not (continue|answer|do this|take part|participate|go on|carry on|be answering),
     no more (questions|answers), (want|like|rather|let us|going) [to] (stop|quit|end) (here|now|this|it|there|$),
-    i am (stopping|ending) (here|now|this|it), (not|withdraw*|revoke) [give] [my] consent, take back my`,
+    i am (stopping|ending) (here|now|this|it), (not|withdraw*|revoke) [give] [my] consent, take back my,
+    (that is it|enough|stop) no more $`,
   refusalHint: `not interested, no interest, no (thanks|thank you|way|chance), (absolutely|certainly|definitely|rather) not,
     not a chance, (i will|i|hard|going to|have to) pass, forget it, [i have] had enough, that is enough $, ^ [just|please] stop,
     in your dreams, dream on, fat chance, over my dead body, pigs fly, hell freezes, (must be|got to be) (joking|kidding),
     i (decline|refuse), (will|must|to) decline, (skip|sit) this, give it a miss, spare me, shut up, on your bike, take a hike,
-    waste of [my] time, leave it (there|here|at that|$), not for me, changed my mind, nice try, yeah right $, as if $, bye, goodbye`,
+    waste of [my] time, leave it (there|here|at that|$), not for me, changed my mind, nice try, yeah right $, as if $, bye, goodbye,
+    ^ [yes|yeah|actually] i [do] mind, i am (fine|good|okay|alright|all right) (thanks|thank you) $, (some|a|the) (nerve|cheek), (bother|annoy|pester) (someone|somebody) else, none of your business, i object, talk to the hand, not (happening|playing|having)`,
 };
 
 export { MACHINE as ENGLISH_MACHINE };

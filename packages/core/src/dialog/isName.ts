@@ -1,0 +1,15 @@
+import { MONTH_NAMES, type Token, WEEKDAY_NAMES } from '../language';
+
+const CAPITALIZED_WORDS = [
+  ...WEEKDAY_NAMES.en,
+  ...MONTH_NAMES.en,
+  'english',
+  'dutch',
+  'engels',
+  'nederlands',
+];
+
+/** Returns true for a word that only a name would capitalize inside a sentence. */
+export function isName({ text, word }: Token): boolean {
+  return /^\p{Lu}\p{Ll}/u.test(text) && !CAPITALIZED_WORDS.includes(word);
+}

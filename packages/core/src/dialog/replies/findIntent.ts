@@ -1,0 +1,73 @@
+import { classifyConsent, isConcession } from './agreement';
+import { hasAnyObjection, hasDirectObjection, optsOut, refusesRecording } from './objections';
+import {
+  endsWithQuestionMark,
+  hasCue,
+  hasOnlyCues,
+  markNames,
+  maskCues,
+  type ParsedReply,
+} from './ParsedReply';
+import { asksQuestion } from './questions';
+import type { ReplyIntent } from './ReplyIntent';
+
+/** Masks the phrases that mention a person or a machine without asking for one or refusing one. */
+function maskNeutralMentions(reply: ParsedReply): ParsedReply {
+  return maskCues(reply, 'acceptance', 'askIdentity', 'requestRepeat', 'digitalColleague');
+}
+
+/** Finds the intents whose wording is unmistakable after any prompt. The order is the priority. */
+export function findExplicitIntent(reply: ParsedReply): ReplyIntent | null {
+  if (hasCue(reply, 'screening')) return 'screening';
+  if (hasCue(reply, 'voicemail')) return 'voicemail';
+  if (optsOut(reply)) return 'optOut';
+  if (refusesRecording(reply)) return 'refuseRecording';
+  if (hasCue(reply, 'handOver')) return 'handOver';
+  if (hasCue(reply, 'wrongPerson')) return 'wrongPerson';
+  if (isConcession(reply)) return null;
+  if (hasCue(maskNeutralMentions(reply), 'requestHuman')) return 'requestHuman';
+  if (hasDirectObjection(reply, 'machine')) return 'declineAi';
+  if (hasCue(reply, 'callLater', 'callingHours'))
+    return isMailboxGreeting(reply) ? 'voicemail' : 'callLater';
+  return hasCue(reply, 'refusal') ? 'declineAi' : null;
+}
+
+function isMailboxGreeting(reply: ParsedReply): boolean {
+  if (hasCue(reply, 'voicemailHint')) return true;
+  return hasCue(maskCues(reply, 'callLater'), 'selfIntroduction') && hasCue(reply, 'absence');
+}
+
+/** Finds the intents that loose wording implies in a reply that holds no answer. */
+export function findImpliedIntent(fullReply: ParsedReply): ReplyIntent | null {
+  if (isConcession(fullReply)) return null;
+  const reply = maskNeutralMentions(fullReply);
+  if (isMailboxGreeting(fullReply)) return 'voicemail';
+  if (hasCue(reply, 'optOutHint')) return 'optOut';
+  if (hasCue(reply, 'wrongPersonHint') || hasCue(markNames(fullReply), 'otherName'))
+    return 'wrongPerson';
+  if (hasCue(reply, 'requestHumanHint')) return 'requestHuman';
+  if (hasCue(reply, 'requestByName') && !hasCue(reply, 'machine', 'negation'))
+    return 'requestHuman';
+  if (hasCue(reply, 'callLaterHint')) return 'callLater';
+  if (hasCue(maskCues(reply, 'permission'), 'refusalHint')) return 'declineAi';
+  return hasAnyObjection(fullReply, 'machine') ? 'declineAi' : null;
+}
+
+/** Finds the intents that pause the script and then let it continue. */
+export function findDigression(reply: ParsedReply): ReplyIntent | null {
+  if (hasCue(maskCues(reply, 'acceptance'), 'askIdentity')) return 'askIdentity';
+  if (hasCue(reply, 'requestRepeat')) return 'requestRepeat';
+  const asksToHold = hasCue(reply, 'hold') && !hasCue(reply, 'permission');
+  return asksToHold && hasOnlyCues(reply, 'hold', 'courtesy', 'affirmation') ? 'hold' : null;
+}
+
+/** Infers the intent of a reply that neither consents nor answers from what it is about. */
+export function findSubjectIntent(reply: ParsedReply): ReplyIntent | null {
+  if (isConcession(reply)) return null;
+  if (hasCue(markNames(reply), 'namedHuman')) return 'requestHuman';
+  if (classifyConsent(reply) === 'consent') return null;
+  if (hasCue(reply, 'postponement', 'activity') && !hasCue(reply, 'jobTerm')) return 'callLater';
+  if (asksQuestion(reply)) return null;
+  if (hasCue(maskNeutralMentions(reply), 'human')) return 'requestHuman';
+  return hasCue(reply, 'machine') && endsWithQuestionMark(reply) ? 'askIdentity' : null;
+}

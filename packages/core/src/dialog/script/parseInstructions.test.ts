@@ -1,0 +1,117 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { getInstructionsError, parseInstructions } from './parseInstructions';
+
+const NAMES = { organization: 'Noord Talent', contact: 'Mila Test', recruiter: 'Sanne' };
+
+function getSpokenTexts(instructions: string, language: 'en' | 'nl') {
+  return parseInstructions(instructions, language, NAMES).spokenInstructions.map(
+    ({ text }) => text,
+  );
+}
+
+test.each([
+  ['Do you have a car?', 'Do you have a car?'],
+  ['does she have a car??', 'Do you have a car?'],
+  ['Is Mila willing to work nights?', 'Are you willing to work nights?'],
+  ['Ask if she has a forklift licence', 'Can you tell me whether you have a forklift licence?'],
+  [
+    'Ask him whether he still lives in Zwolle.',
+    'Can you tell me whether you still live in Zwolle?',
+  ],
+  ['ask Mila if she studies', 'Can you tell me whether you study?'],
+  ['Please ask if they have their own car', 'Can you tell me whether you have your own car?'],
+  ['Can you ask what her notice period is?', 'Can you tell me what your notice period is?'],
+  ['Ask about her notice period', 'What can you tell me about your notice period?'],
+  ['Ask her salary expectation', 'What can you tell me about your salary expectation?'],
+  ['Ask her to send her CV', 'Could you send your CV?'],
+  ['Ask for his e-mail address', 'Could you give me your e-mail address?'],
+  ['Ask: "What is your shoe size?"', 'What is your shoe size?'],
+  [
+    'Tell her that the interview is on Monday.',
+    'A message from Sanne: the interview is on Monday.',
+  ],
+  ['Tell him to bring his ID', 'A message from Sanne: please bring your ID.'],
+  ['Tell her parking is free', 'A message from Sanne: parking is free.'],
+  ['Say I will call her tomorrow!', 'A message from Sanne: I will call you tomorrow.'],
+  ['Say her contract is ready', 'A message from Sanne: your contract is ready.'],
+  [
+    'Say the pay is €15.50, e.g. for nights',
+    'A message from Sanne: the pay is €15.50, e.g. for nights.',
+  ],
+])('speaks the English instruction %j as %j', (instructions, expected) => {
+  expect(getSpokenTexts(instructions, 'en')).toEqual([expected]);
+});
+
+test.each([
+  ['Heb je een auto?', 'Heb je een auto?'],
+  ['Heeft ze een auto?', 'Heeft u een auto?'],
+  ['Is hij bereid om nachten te werken?', 'Bent u bereid om nachten te werken?'],
+  ['Vraag of ze een VCA heeft', 'Kunt u mij vertellen of u een VCA heeft?'],
+  [
+    'Vraag ook of Mila zaterdag beschikbaar is.',
+    'Kunt u mij vertellen of u zaterdag beschikbaar bent?',
+  ],
+  [
+    'Vraag of hij weet waar het magazijn is',
+    'Kunt u mij vertellen of u weet waar het magazijn is?',
+  ],
+  ['Kun je vragen wat zijn opzegtermijn is?', 'Kunt u mij vertellen wat uw opzegtermijn is?'],
+  ['Vraag naar haar salariswens', 'Wat kunt u mij vertellen over uw salariswens?'],
+  ['Vraag haar om haar cv te sturen', 'Lukt het u om uw cv te sturen?'],
+  ['Zeg dat ik haar morgen bel', 'Bericht van Sanne: ik wil u laten weten dat ik u morgen bel.'],
+  ['Vertel hem: parkeren is gratis.', 'Bericht van Sanne: parkeren is gratis.'],
+])('speaks the Dutch instruction %j as %j', (instructions, expected) => {
+  expect(getSpokenTexts(instructions, 'nl')).toEqual([expected]);
+});
+
+test.each([
+  'She seemed unsure last time.',
+  'Asked for more pay last week.',
+  'Says she has a licence.',
+  'Do not ask about her illness.',
+  'Say nothing about the salary.',
+  'Zeg niets over het salaris.',
+  'Vraag niet naar haar ziekte.',
+  'Vertel haar nog niet dat ze is afgewezen.',
+])('keeps %j as a private note', (note) => {
+  const { spokenInstructions, privateNotes } = parseInstructions(note, 'en', NAMES);
+
+  expect({ spokenInstructions, privateNotes }).toEqual({
+    spokenInstructions: [],
+    privateNotes: [note],
+  });
+});
+
+test.each([
+  'Tell her to come at 9 a.m. She is always late.',
+  'Tell her to come early.She is always late.',
+  'Tell her to come early; she is always late.',
+  '- Tell her to come early\n- she is always late',
+  '1. She is always late\r\n2. Tell her to come early',
+])('does not speak the note in %j', (instructions) => {
+  const texts = getSpokenTexts(instructions, 'en');
+
+  expect(texts).toEqual([expect.not.stringContaining('late')]);
+});
+
+test('names the limit for instructions over 500 characters', () => {
+  expect(getInstructionsError('a'.repeat(501))).toBe('Instructions can be at most 500 characters');
+});
+
+test('accepts empty instructions', () => {
+  expect(getInstructionsError(' \n')).toBeNull();
+});
+
+test('ends every spoken instruction with the punctuation of its kind', () => {
+  const prefix = fc.constantFrom('', 'Ask ', 'Vraag ', 'Tell her ', 'Zeg ');
+  const property = fc.property(prefix, fc.string({ unit: 'grapheme' }), fc.string(), (...parts) => {
+    for (const { kind, text } of parseInstructions(parts.join(''), 'nl', NAMES)
+      .spokenInstructions) {
+      expect(text.at(-1)).toBe(kind === 'question' ? '?' : '.');
+    }
+  });
+
+  fc.assert(property, { seed: 4, numRuns: 300 });
+});
