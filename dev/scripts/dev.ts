@@ -56,7 +56,7 @@ Ctrl-C stops everything and keeps the data.
 `);
 }
 
-/** The listeners stay, so that a repeated signal cannot end the process before the data is saved. */
+/** The listeners stay, so that a second signal cannot end the process during the export. */
 function waitForStopSignal(): Promise<void> {
   return new Promise((resolve) => {
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve());

@@ -15,7 +15,7 @@ interface DeviceSettings {
 
 export type DeviceSettingsStore = StoreApi<DeviceSettings>;
 
-/** The settings are kept in `storage`, so airplane mode outlasts a restart as it does on a phone. */
+/** The settings are kept in `storage`, so airplane mode outlasts a restart of the app. */
 export async function loadDeviceSettings(storage: KeyValueStorage): Promise<DeviceSettingsStore> {
   const savedJson = await storage.getItem(STORAGE_KEY);
   const store = createStore<DeviceSettings>(() => ({

@@ -10,7 +10,7 @@ import type { CallControls } from '../../shared/callControls';
 import type { Recording } from './renderRecording';
 import { startRenderer } from './startRenderer';
 
-/** Shorter than the gateway's own, so that a simulated failure and its retry show within seconds. */
+/** Shorter than the gateway's, so that a simulated failure and its retry take seconds. */
 const UPLOADER_TIMINGS = { retryDelayMs: 250, pollIntervalMs: 1000 };
 
 type RecordingControls = Pick<CallControls, 'script' | 'remoteBehavior'>;
