@@ -4,10 +4,17 @@ import { expandContraction, normalizeWord } from './words';
 const MAX_GAP_LENGTH = 6;
 const SYMBOL = /[()[\]|,]|[^\s()[\]|,]+/g;
 
+interface PredicateTransition {
+  isMatch(token: Token): boolean;
+  next: PhraseSet;
+}
+
 /** A state of the automaton that recognizes a set of phrases; the set is its start state. */
 export interface PhraseSet {
   wordTransitions: Map<string, PhraseSet[]>;
-  predicateTransitions: { isMatch(token: Token): boolean; next: PhraseSet }[];
+  /** Transitions on `stem*`, by the first letter of the stem. */
+  prefixTransitions: Map<string, PredicateTransition[]>;
+  predicateTransitions: PredicateTransition[];
   /** Transitions that consume no token, allowed only at the first or past the last token. */
   anchorTransitions: { anchor: '^' | '$'; next: PhraseSet }[];
   isFinal: boolean;
@@ -19,21 +26,22 @@ type StateBuilder = (next: PhraseSet) => PhraseSet;
 function createState(fields: Partial<PhraseSet> = {}): PhraseSet {
   return {
     wordTransitions: fields.wordTransitions ?? new Map(),
+    prefixTransitions: fields.prefixTransitions ?? new Map(),
     predicateTransitions: fields.predicateTransitions ?? [],
     anchorTransitions: fields.anchorTransitions ?? [],
     isFinal: fields.isFinal ?? false,
   };
 }
 
+function mergeTransitions<Value>(target: Map<string, Value[]>, source: Map<string, Value[]>): void {
+  for (const [key, values] of source) target.set(key, target.get(key)?.concat(values) ?? values);
+}
+
 function mergeStates(states: PhraseSet[]): PhraseSet {
   const merged = createState({ isFinal: states.some((state) => state.isFinal) });
   for (const state of states) {
-    for (const [word, targets] of state.wordTransitions) {
-      merged.wordTransitions.set(
-        word,
-        merged.wordTransitions.get(word)?.concat(targets) ?? targets,
-      );
-    }
+    mergeTransitions(merged.wordTransitions, state.wordTransitions);
+    mergeTransitions(merged.prefixTransitions, state.prefixTransitions);
     merged.predicateTransitions.push(...state.predicateTransitions);
     merged.anchorTransitions.push(...state.anchorTransitions);
   }
@@ -56,7 +64,11 @@ function buildGap(next: PhraseSet): PhraseSet {
 
 function parseWildcard(symbol: string): StateBuilder {
   const stem = normalizeWord(symbol.replaceAll('*', ''));
-  if (!symbol.startsWith('*')) return createPredicateBuilder(({ word }) => word.startsWith(stem));
+  if (!symbol.startsWith('*')) {
+    const isMatch = ({ word }: Token): boolean => word.startsWith(stem);
+    return (next) =>
+      createState({ prefixTransitions: new Map([[stem.charAt(0), [{ isMatch, next }]]]) });
+  }
   if (!symbol.endsWith('*')) return createPredicateBuilder(({ word }) => word.endsWith(stem));
   return createPredicateBuilder(({ word }) => word.includes(stem));
 }

@@ -10,8 +10,16 @@ function getMatchEnd(tokens: readonly Token[], state: PhraseSet, index: number):
   }
   const token = tokens[index];
   if (!token) return end;
-  for (const next of state.wordTransitions.get(token.word) ?? []) {
-    end = Math.max(end, getMatchEnd(tokens, next, index + 1));
+  const targets = state.wordTransitions.get(token.word);
+  if (targets) {
+    for (const next of targets) end = Math.max(end, getMatchEnd(tokens, next, index + 1));
+  }
+  const prefixed =
+    state.prefixTransitions.size > 0 && state.prefixTransitions.get(token.word.charAt(0));
+  if (prefixed) {
+    for (const { isMatch, next } of prefixed) {
+      if (isMatch(token)) end = Math.max(end, getMatchEnd(tokens, next, index + 1));
+    }
   }
   for (const { isMatch, next } of state.predicateTransitions) {
     if (isMatch(token)) end = Math.max(end, getMatchEnd(tokens, next, index + 1));

@@ -49,6 +49,7 @@ export function expandContraction(source: string): string[] {
 }
 
 export function normalizeWord(text: string): string {
+  if (/^[a-z]*$/.test(text)) return text;
   return text
     .toLowerCase()
     .normalize('NFD')

@@ -10,6 +10,7 @@ import { findSensitiveIndex, isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
 import {
   DEMONSTRATIVE,
+  FINAL_PARTICLE,
   FUSED_PRONOUN,
   LISTENER_PRONOUN,
   PARTY_LEAD_IN,
@@ -23,7 +24,7 @@ import {
 } from '../vocabulary/actionWords';
 import { DETERMINER, EMBEDDED_QUESTION_START, PREPOSITION } from '../vocabulary/grammar';
 import { NEUTER_NOUN } from '../vocabulary/nouns';
-import { startsNounPhrase, takesThing } from './parseAction';
+import { hasPronounObject, startsNounPhrase, takesThing } from './parseAction';
 import { getAssignee, type SpeechAct } from './parseSpeechActs';
 import { trimComplement } from './trimComplement';
 
@@ -85,7 +86,7 @@ function removeSensitivePhrase(complement: Segment): Segment {
   const head = sliceSegment(complement, 0, index);
   const boundary =
     EMBEDDED_QUESTION_START.findFirst(head) ??
-    SUBORDINATOR.findFirst(head, 1) ??
+    SUBORDINATOR.findAll(complement).find(({ start }) => start < index) ??
     PREPOSITION.findAll(head).at(-1);
   return sliceSegment(complement, 0, boundary?.start ?? 0);
 }
@@ -129,7 +130,9 @@ function describeWord(
     SUBORDINATOR.occursIn(sliceSegment(words, 1, index + 2));
   const isEmbeddedSubject =
     isEmbedded && !PREPOSITION.matchBefore(words, index) && LISTENER_PRONOUN.matchAt(words, index);
-  if (startsNounPhrase(words, index + 1) && !isEmbeddedSubject) {
+  const isRecipient =
+    LISTENER_PRONOUN.matchAt(words, index) && words.tokens[index + 1]?.value !== undefined;
+  if (startsNounPhrase(words, index + 1) && !isEmbeddedSubject && !isRecipient) {
     if (POSSESSIVE.matchAt(words, index) ?? (DEMONSTRATIVE.matchAt(words, index) && !isEmbedded)) {
       return hasArticle ? getDefiniteArticle(words, index + 1) : '';
     }
@@ -156,10 +159,8 @@ function describeWord(
     (isFirstNoun || PREPOSITION.matchBefore(words, index))
   ) {
     if (referent) return describeNoun(referent, hasArticle);
-    return words.language === 'nl' ||
-      (act.verbClass === 'inquiry' && isFirstNoun && DROPS_OBJECT.has(act.verb))
-      ? ''
-      : spelling;
+    if (words.language === 'nl') return style === 'sentence' ? 'dit' : '';
+    return act.verbClass === 'inquiry' && isFirstNoun && DROPS_OBJECT.has(act.verb) ? '' : spelling;
   }
   const [, preposition] = FUSED_PRONOUN.exec(spelling) ?? [];
   if (preposition) return referent ? `${preposition} ${describeNoun(referent, true)}` : '';
@@ -194,7 +195,14 @@ export function describeAction(act: SpeechAct, context: DescriptionContext): str
   const parts = words.tokens.map((_, index) => describeWord(act, words, index, context));
   const object = describeOmittedObject(act, words, words !== trimmed, context);
   const verb = VERB_SPELLINGS.get(act.verb) ?? act.verb;
-  if (words.language === 'en') return [verb, object, ...parts].filter(Boolean).join(' ');
+  if (words.language === 'en') {
+    // "Fill it in" becomes "fill in the form".
+    const particle =
+      FINAL_PARTICLE.matchBefore(words) && context.referent && (object || hasPronounObject(act))
+        ? parts.pop()
+        : '';
+    return [verb, particle, object, ...parts].filter(Boolean).join(' ');
+  }
 
   // "Daar ... van" leaves its preposition at the end.
   if (PREPOSITION.matchBefore(words)) {

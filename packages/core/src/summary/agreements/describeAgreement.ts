@@ -9,10 +9,11 @@ import {
   AT_OFFICE,
   BY_PHONE,
   MEETING_NAME,
+  MEETING_NOUNS,
   MEETING_PARTNER_LEAD_IN,
   ON_SITE,
 } from '../vocabulary/meetings';
-import { PARTY } from '../vocabulary/nouns';
+import { DELIVERABLE, PARTY } from '../vocabulary/nouns';
 import type { Agreement } from './Agreement';
 import { describeAction, type DescriptionContext } from './describeAction';
 import type { SpeechAct } from './parseSpeechActs';
@@ -49,7 +50,10 @@ export function describeAppointment({ clauses }: Agreement, conversation: Conver
     const title = formatPhrase(
       sliceSegment(clause, DETERMINER.skipForward(clause, name.start), hasPartner ? end : name.end),
     );
-    return decapitalize(title) + (hasPartner ? '' : location);
+    return (
+      decapitalize(title).replace(/^\w+/, (word) => MEETING_NOUNS.get(word) ?? word) +
+      (hasPartner ? '' : location)
+    );
   }
   if (mentions.some((clause) => clause.side === 'user' && ON_SITE.occursIn(clause)))
     return wording.visit;
@@ -68,7 +72,7 @@ function selectActs(acts: SpeechAct[], today: string): SpeechAct[] {
     verbClass !== 'light' && kind !== 'need';
   const main =
     acts.find((act) => isSpecific(act) && hasKeywords(act)) ??
-    acts.find(hasKeywords) ??
+    acts.find(({ complement }) => DELIVERABLE.occursIn(complement)) ??
     acts.find(isSpecific) ??
     acts[0];
   if (!main) return [];

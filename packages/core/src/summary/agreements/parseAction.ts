@@ -1,6 +1,11 @@
 import type { Segment } from '../conversation/Conversation';
 import { isContentWord, listContentWords, sliceSegment } from '../conversation/segments';
-import { NOUN_PHRASE_WORD, THING_PRONOUN, TIME_NOUN } from '../vocabulary/actionWords';
+import {
+  NOUN_PHRASE_WORD,
+  SUBORDINATOR,
+  THING_PRONOUN,
+  TIME_NOUN,
+} from '../vocabulary/actionWords';
 import { DETERMINER, OBJECT_START, PREPOSITION, PURPOSE_START } from '../vocabulary/grammar';
 import { PREVERB } from '../vocabulary/speechActs';
 import {
@@ -41,7 +46,12 @@ function parseEnglishAction(predicate: Segment, verbIndex: number): Action | nul
 function isParticle(predicate: Segment, index: number): boolean {
   if (!PREPOSITION.matchAt(predicate, index)) return true;
   const next = predicate.tokens[index + 1];
-  if (!next || BASE_FORMS.nl.get(next.word) === next.word) return true;
+  if (
+    !next ||
+    BASE_FORMS.nl.get(next.word) === next.word ||
+    SUBORDINATOR.matchAt(predicate, index + 1)
+  )
+    return true;
   return (
     !DETERMINER.matchAt(predicate, index + 1) &&
     !isContentWord(predicate, index + 1) &&
@@ -98,8 +108,17 @@ export function findFollowingVerb(predicate: Segment, start: number): number {
 
 /** Parses the predicate whose main verb is at `verbIndex`; returns null for an unknown verb. */
 export function parseAction(predicate: Segment, verbIndex: number): Action | null {
-  const parse = predicate.language === 'en' ? parseEnglishAction : parseDutchAction;
-  return parse(predicate, verbIndex);
+  if (predicate.language === 'en') return parseEnglishAction(predicate, verbIndex);
+  // An infinitive after its object closes a Dutch clause, so a noun phrase after it starts the next.
+  const isClosed =
+    listContentWords(sliceSegment(predicate, 0, verbIndex)).length > 0 &&
+    DETERMINER.matchAt(predicate, verbIndex + 1) &&
+    !SUBORDINATOR.matchAt(predicate, verbIndex + 1) &&
+    predicate.tokens[verbIndex]?.word.endsWith('en');
+  return parseDutchAction(
+    isClosed ? sliceSegment(predicate, 0, verbIndex + 1) : predicate,
+    verbIndex,
+  );
 }
 
 /** Returns true when the verb's object is a thing rather than a person or a question. */

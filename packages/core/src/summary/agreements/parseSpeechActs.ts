@@ -139,6 +139,7 @@ export function isAboutWork(action: Action): boolean {
   ];
   return (
     action.verbClass === 'transfer' ||
+    action.complement.tokens.length === 0 ||
     hasPronounObject(action) ||
     cues.some((cue) => cue.occursIn(action.complement))
   );
@@ -151,8 +152,12 @@ function pointsToFuture(act: SpeechAct, frame: Frame): boolean {
   if (frame.verb === 'following') return verbClass === 'inquiry' || verbClass === 'transfer';
   if (frame.verb !== 'inside') return DELIVERY_CUE.occursIn(clause);
   // A recruiter seldom describes their routine, and a candidate often does.
-  if (clause.side === 'user' && act.kind === 'commitment')
-    return FUTURE_CUE.occursIn(clause) || isAboutWork(act);
+  if (clause.side === 'user' && act.kind === 'commitment') {
+    return (
+      FUTURE_CUE.occursIn(clause) ||
+      (clause.language === 'nl' && verbClass !== 'light' && isAboutWork(act))
+    );
+  }
   return FUTURE_CUE.occursIn(clause) && isAboutWork(act);
 }
 
@@ -171,7 +176,8 @@ function isTask(act: SpeechAct, frame: Frame): boolean {
   if ((frame.isAmbiguous && !pointsToFuture(act, frame)) || isLookup(act)) return false;
   const isImpliedTransfer = typeof frame.verb !== 'string' && act.verbClass === 'transfer';
   if (act.verbClass !== 'light' && !isImpliedTransfer) return true;
-  if (DELIVERABLE.occursIn(act.complement)) return true;
+  const isPassive = frame.kind === 'need' && frame.verb === 'inside';
+  if (isPassive || DELIVERABLE.occursIn(act.complement)) return true;
   return hasPronounObject(act) && (!isImpliedTransfer || listKeywords(act.complement).length === 0);
 }
 

@@ -36,13 +36,14 @@ export function parseConversation(input: CallInput): Conversation {
       const sentence: Sentence = { tokens, language, clauses: [] };
       const questionFlags = listQuestionFlags(segments);
       sentence.clauses = segments.map((segment, offset) => ({
-        ...segment,
-        ...annotateClause(segment, today),
+        tokens: segment.tokens,
+        language,
         index: clauses.length + offset,
         side,
         sentence,
         utterance,
         isQuestion: questionFlags[offset] ?? false,
+        ...annotateClause(segment, today),
       }));
       utterance.clauses.push(...sentence.clauses);
       clauses.push(...sentence.clauses);

@@ -137,7 +137,10 @@ export function describeAvailability(conversation: Conversation): Availability |
   const startPart = start
     ? describeStart(start, conversation.today)
     : describeUndatedStart(conversation, rules);
-  const parts = [startPart ?? [], rules.map(describeRule)].flat();
+  // Exclusions come last, so that their "no" does not seem to cover the rest.
+  const exclusions = rules.filter(({ polarity }) => polarity === 'cannot');
+  const orderedRules = [...rules.filter((rule) => !exclusions.includes(rule)), ...exclusions];
+  const parts = [startPart ?? [], orderedRules.map(describeRule)].flat();
   if (!parts[0]) return null;
   const text = capitalize(parts.map((part) => part.text).join(', '));
   return {

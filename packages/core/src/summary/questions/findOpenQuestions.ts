@@ -67,7 +67,10 @@ function isDeferred(reply: Utterance): boolean {
 /** Returns true when the reply goes straight on to the next screening question. */
 function isIgnored(question: Clause, reply: Utterance): boolean {
   const isFinal = question.sentence === question.utterance.clauses.at(-1)?.sentence;
-  if (!isFinal || !(question.utterance.isPunctuated || TERMS_OF_WORK.occursIn(question)))
+  if (
+    !isFinal ||
+    !(question.sentence.tokens.at(-1)?.punctuation === '?' || TERMS_OF_WORK.occursIn(question))
+  )
     return false;
   const statements = reply.clauses.filter(
     ({ isQuestion, dates }) => !isQuestion || dates.length > 0,
@@ -99,14 +102,18 @@ function describeQuestion(clause: Clause): string {
   const clauses = sentence.clauses.slice(sentence.clauses.indexOf(clause));
   if (isSensitive(clause)) return WORDING[language].personalQuestion;
   const parts = clauses
-    .filter((part) => (part.isQuestion || isCondition(part)) && !isSensitive(part))
+    .filter(
+      (part) => (part === clause || part.isQuestion || isCondition(part)) && !isSensitive(part),
+    )
     .map((part, index) => {
       const start =
         index > 0 ? 0 : QUESTION_PREAMBLE.skipForward(part, DISCOURSE_MARKER.skipForward(part, 0));
       const words = sliceSegment(part, start);
-      return formatPhrase(removeRanges(words, QUESTION_PADDING.findAll(words)));
+      const comma = part.tokens.at(-1)?.punctuation === ',' ? ',' : '';
+      const text = formatPhrase(removeRanges(words, QUESTION_PADDING.findAll(words)));
+      return text && text + comma;
     });
-  return `${truncateText(capitalize(parts.filter(Boolean).join(', ')), MAX_QUESTION_LENGTH)}?`;
+  return `${truncateText(capitalize(parts.filter(Boolean).join(' ').replace(/,$/, '')), MAX_QUESTION_LENGTH)}?`;
 }
 
 function listOpenQuestions(utterance: Utterance): Clause[] {

@@ -90,29 +90,34 @@ function punctuateSentence(sentence: string): string {
   return capitalize(sentence.endsWith('?”') ? sentence : `${sentence}.`);
 }
 
-/** Writes two to four sentences: who and why, what they want, what was agreed and what is open. */
+/** Returns null when the only thing to say is that the call took place. */
+function describeSubject({ conversation, names, isCandidate }: SummaryContent): string | null {
+  const wording = WORDING[conversation.language];
+  const outcome = findOutcome(conversation);
+  if (outcome) return wording[outcome](names.remote);
+  const job = isCandidate ? findJob(conversation) : null;
+  const { isAiCall } = conversation;
+  return job !== null || isAiCall ? wording.spokeWith(names.remote, job, isAiCall) : null;
+}
+
+/** Writes two to four sentences: who and why, what they want, what is open and what was agreed. */
 export function composeSummaryText(content: SummaryContent): string {
-  const { conversation, names, isCandidate } = content;
+  const { conversation, names } = content;
   if (conversation.clauses.length === 0) return '';
   const wording = WORDING[conversation.language];
-  const job = isCandidate ? findJob(conversation) : null;
-  const outcome = findOutcome(conversation);
-  const subject = outcome
-    ? wording[outcome](names.remote)
-    : wording.spokeWith(names.remote, job, conversation.isAiCall);
-  const opening = [subject, describeWishes(content)].filter(isPresent);
-  const closing = [describeOpenQuestions(content)].filter(isPresent);
+  const sentences = [
+    describeSubject(content),
+    describeWishes(content),
+    describeOpenQuestions(content),
+  ].filter(isPresent);
   const steps = [
-    describeAppointments(content),
-    describeTasks('remote', content),
     describeTasks('user', content),
+    describeTasks('remote', content),
+    describeAppointments(content),
   ].filter(isPresent);
   if (steps.length === 0) steps.push(wording.noFollowUp);
-  const lastStepIndex = MAX_SENTENCE_COUNT - opening.length - closing.length - 1;
-  const stepSentences = [
-    ...steps.slice(0, lastStepIndex),
-    steps.slice(lastStepIndex).join('; '),
-  ].filter(Boolean);
-  const text = [...opening, ...stepSentences, ...closing].map(punctuateSentence).join(' ');
-  return truncateText(text, MAX_SUMMARY_TEXT_LENGTH);
+  const joinedStepCount = Math.max(1, sentences.length + steps.length - MAX_SENTENCE_COUNT + 1);
+  sentences.push(steps.slice(0, joinedStepCount).join('; '), ...steps.slice(joinedStepCount));
+  if (sentences.length === 1) sentences.unshift(wording.spokeWith(names.remote, null, false));
+  return truncateText(sentences.map(punctuateSentence).join(' '), MAX_SUMMARY_TEXT_LENGTH);
 }

@@ -50,7 +50,7 @@ const ENGLISH = {
   addDeadline: (task: string, day: string): string => `${task} by ${day}`,
   isPlanned: (appointment: string, when: string): string => `the ${appointment} is ${when}`,
   more: (count: number): string => `(and ${count} more)`,
-  stillOpen: 'Still to be answered:',
+  stillOpen: 'Still open:',
   noFollowUp: 'No follow-up was agreed',
   voicemail: (name: string): string => `The call to ${name} went to voicemail`,
   wrongNumber: (name: string): string => `The number did not reach ${name}`,
@@ -97,6 +97,8 @@ const DUTCH: typeof ENGLISH = {
   needsStaff: (staff) => `zoekt ${staff}`,
   isAvailable: (availability) => {
     if (availability.includes('niet beschikbaar')) return `is ${availability}`;
+    if (/^(geen|niet (?!per))/.test(availability))
+      return `is beperkt beschikbaar (${availability})`;
     const [first = '', ...rest] = availability.split(', ');
     if (!/^(vanaf|na|per|over|in|ergens|niet per|op een) /.test(first))
       return `is beschikbaar (${availability})`;
@@ -106,9 +108,9 @@ const DUTCH: typeof ENGLISH = {
   travels: (minutes) => `kan ${minutes} minuten reizen (enkele reis)`,
   willDo: (name, tasks) => `${name} zal ${tasks}`,
   addDeadline: (task, day) => `uiterlijk ${day} ${task}`,
-  isPlanned: (appointment, when) => `${appointment} staat gepland ${when}`,
+  isPlanned: (appointment, when) => `er staat een ${appointment} gepland ${when}`,
   more: (count) => `(en nog ${count})`,
-  stillOpen: 'Nog te beantwoorden:',
+  stillOpen: 'Nog open:',
   noFollowUp: 'Er zijn geen vervolgafspraken gemaakt',
   voicemail: (name) => `De oproep naar ${name} ging naar de voicemail`,
   wrongNumber: (name) => `${name} is op dit nummer niet bereikt`,

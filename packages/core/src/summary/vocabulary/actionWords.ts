@@ -87,3 +87,8 @@ export const BACK_REFERENCE = new Vocabulary({
   en: ``,
   nl: `er, daar, erop, daarop, erover, ernaar`,
 });
+
+export const FINAL_PARTICLE = new Vocabulary({
+  en: `in, out, up, off`,
+  nl: ``,
+});

@@ -88,3 +88,15 @@ export const MEETING_PARTNER_LEAD_IN = new Vocabulary({
   en: '(with|at|of) [the|our|their]',
   nl: '(met|bij) [de|het|onze|hun]',
 });
+
+/** The noun for a meeting that Dutch names with a verb. */
+export const MEETING_NOUNS = new Map(
+  Object.entries({
+    kennismaken: 'kennismaking',
+    proefdraaien: 'proefdag',
+    meelopen: 'meeloopdag',
+    meedraaien: 'meedraaidag',
+    videobellen: 'videogesprek',
+    gesprekken: 'gesprek',
+  }),
+);

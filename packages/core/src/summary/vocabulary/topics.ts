@@ -9,7 +9,7 @@ export const HOURS_TOPIC = new Vocabulary({
 });
 
 export const TRAVEL_TOPIC = new Vocabulary({
-  en: `travel, travelling, traveling, commut*, journey, trip, distance, how far, too far, on the road, (one|each) way, door to door, get (there|here|to work|to _ $),
+  en: `travel [time], travelling, traveling, commut*, journey, trip, distance, how far, too far, on the road, (one|each) way, door to door, get (there|here|to work|to _ $),
     (the|a|minute|minutes|hour|hours|you|i|can|would|(willing|prepared|happy|want|like) to) (drive|ride|cycle|walk|bike), (minutes|hour|mind|spend) (driving|cycling|walking), (minutes|hour) (away|from),
     (by|with|on|in) [the|my|a] (car|bus|train|tram|metro|bike|bicycle|ebike|scooter|moped|public transport|foot),
     how long ... (for you|take you|from (you|your|home)), in minutes, how many minutes, from (my|your) (house|home|place|door)`,
