@@ -15,7 +15,7 @@ export interface CandidateLine extends Record<Language, string> {
 
 export const PROMPTS = {
   disclosure: /^(Hello, I am|Hallo, ik ben)/,
-  screeningMessage: /^(I would like to speak|Ik zou graag)/,
+  screeningMessage: /^(This call is for|Dit telefoontje is voor)/,
   identity: /^(Am I speaking|Spreek ik met)/,
   consent: /^(May I, as an AI|Mag ik, als AI)/,
   work: /^(What kind of work|Wat voor werk)/,

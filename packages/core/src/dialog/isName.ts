@@ -7,6 +7,9 @@ const CAPITALIZED_WORDS = [
   'dutch',
   'engels',
   'nederlands',
+  'alexa',
+  'siri',
+  'chatgpt',
 ];
 
 /** Returns true for a word that only a name would capitalize inside a sentence. */

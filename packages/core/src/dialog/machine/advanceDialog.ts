@@ -140,7 +140,10 @@ function handleReply(state: DialogState, playedCount: number, reply: Reply): Dia
   const intent = classifyReply({ text: reply.text, language, promptType, contactName });
   if (state.phase === 'farewell')
     return handleEndingIntent(state, intent, reply) ?? endDialog(state);
-  if (state.phase === 'mailboxGreeting') return handleOtherListener(state, intent) ?? state;
+  // The rest of a greeting can say anything, but an opt-out shows that a person is speaking.
+  if (state.phase === 'mailboxGreeting' && intent !== 'optOut') {
+    return handleOtherListener(state, intent) ?? state;
+  }
   return (
     handleEndingIntent(state, intent, reply) ??
     handleOtherListener(state, intent) ??

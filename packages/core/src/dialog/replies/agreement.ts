@@ -6,6 +6,7 @@ import {
   maskCues,
   type ParsedReply,
   sliceFromLastCue,
+  splitClauses,
 } from './ParsedReply';
 import type { ReplyIntent } from './ReplyIntent';
 
@@ -20,10 +21,33 @@ function grantsPermission(reply: ParsedReply): boolean {
 
 /** Returns true for a known reservation, and for any "but" that is followed by unknown wording. */
 function hasReservation(reply: ParsedReply): boolean {
-  if (hasCue(maskCues(reply, 'acceptance', 'permission'), 'reservation', 'postponement'))
+  if (
+    hasCue(
+      maskCues(reply, 'acceptance', 'permission', 'digitalColleague'),
+      'reservation',
+      'postponement',
+    )
+  )
     return true;
   const tail = sliceFromLastCue(reply, 'contrast');
   return !grantsPermission(tail) && !hasOnlyCues(tail, 'contrast', 'affirmation', 'courtesy');
+}
+
+/** Returns true for a plain yes, alone or before a neutral remark: "Sure, I am on the train anyway". */
+function isAffirmationMeant(reply: ParsedReply): boolean {
+  if (endsWithQuestionMark(reply)) return false;
+  if (hasCue(reply, 'willingness') || hasOnlyCues(reply, 'affirmation', 'courtesy')) return true;
+  if (
+    hasCue(reply, 'objection', 'contact', 'personalData', 'recording', 'activity', 'unavailability')
+  )
+    return false;
+  const clauses = splitClauses(reply);
+  const yesIndex = clauses.findIndex(
+    (clause) => hasCue(clause, 'firmAffirmation') && hasOnlyCues(clause, 'affirmation', 'courtesy'),
+  );
+  const isNeutral = (clause: ParsedReply): boolean =>
+    hasCue(clause, 'remarkStart') || hasOnlyCues(clause, 'affirmation', 'courtesy');
+  return yesIndex !== -1 && clauses.slice(yesIndex + 1).every(isNeutral);
 }
 
 /** Returns true for "I'd rather talk to a person, but go ahead". */
@@ -46,10 +70,9 @@ export function classifyConsent(reply: ParsedReply): ReplyIntent {
   const isAffirmed = hasCue(reply, 'affirmation');
   if (isNegative(reply)) return isAffirmed && grantsPermission(reply) ? 'unknown' : 'declineAi';
   if (hasReservation(reply)) return 'unknown';
-  const isMeant =
-    !endsWithQuestionMark(reply) &&
-    (hasCue(reply, 'willingness') || hasOnlyCues(reply, 'affirmation', 'courtesy'));
-  return grantsPermission(reply) || (isAffirmed && isMeant) ? 'consent' : 'unknown';
+  return grantsPermission(reply) || (isAffirmed && isAffirmationMeant(reply))
+    ? 'consent'
+    : 'unknown';
 }
 
 export function classifyIdentity(reply: ParsedReply, mentionsContact: boolean): ReplyIntent {

@@ -55,6 +55,7 @@ test.each([
   ['en', 'readBack', 'Not quite', 'correct'],
   ['en', 'readBack', 'No, you did not understand me', 'correct'],
   ['nl', 'greeting', 'Hallo, met Mila de Vries', 'unknown'],
+  ['nl', 'greeting', 'Ik kan nu even niet opnemen', 'voicemail'],
   ['nl', 'identity', 'Daar spreekt u mee', 'confirm'],
   ['nl', 'identity', 'Ja, u spreekt met Mila', 'confirm'],
   ['nl', 'identity', 'Nee', 'wrongPerson'],

@@ -8,12 +8,21 @@ import {
   maskCues,
   type ParsedReply,
 } from './ParsedReply';
-import { asksQuestion } from './questions';
+import { asksAboutNature, asksQuestion, endsWithEchoQuestion, removeInquiries } from './questions';
 import type { ReplyIntent } from './ReplyIntent';
 
 /** Masks the phrases that mention a person or a machine without asking for one or refusing one. */
 function maskNeutralMentions(reply: ParsedReply): ParsedReply {
   return maskCues(reply, 'acceptance', 'askIdentity', 'requestRepeat', 'digitalColleague');
+}
+
+function requestsHuman(fullReply: ParsedReply): boolean {
+  const reply = maskNeutralMentions(fullReply);
+  return (
+    hasCue(reply, 'requestHuman') ||
+    hasCue(removeInquiries(reply), 'realPerson') ||
+    hasCue(markNames(reply), 'namedHuman')
+  );
 }
 
 /** Finds the intents whose wording is unmistakable after any prompt. The order is the priority. */
@@ -25,8 +34,8 @@ export function findExplicitIntent(reply: ParsedReply): ReplyIntent | null {
   if (hasCue(reply, 'handOver')) return 'handOver';
   if (hasCue(reply, 'wrongPerson')) return 'wrongPerson';
   if (isConcession(reply)) return null;
-  if (hasCue(maskNeutralMentions(reply), 'requestHuman')) return 'requestHuman';
-  if (hasDirectObjection(reply, 'machine')) return 'declineAi';
+  if (requestsHuman(reply)) return 'requestHuman';
+  if (hasDirectObjection(removeInquiries(reply), 'machine')) return 'declineAi';
   if (hasCue(reply, 'callLater', 'callingHours'))
     return isMailboxGreeting(reply) ? 'voicemail' : 'callLater';
   return hasCue(reply, 'refusal') ? 'declineAi' : null;
@@ -56,18 +65,21 @@ export function findImpliedIntent(fullReply: ParsedReply): ReplyIntent | null {
 /** Finds the intents that pause the script and then let it continue. */
 export function findDigression(reply: ParsedReply): ReplyIntent | null {
   if (hasCue(maskCues(reply, 'acceptance'), 'askIdentity')) return 'askIdentity';
-  if (hasCue(reply, 'requestRepeat')) return 'requestRepeat';
+  if (hasCue(reply, 'requestRepeat') || endsWithEchoQuestion(reply)) return 'requestRepeat';
+  if (asksAboutNature(reply) && classifyConsent(reply) !== 'consent') return 'askIdentity';
   const asksToHold = hasCue(reply, 'hold') && !hasCue(reply, 'permission');
   return asksToHold && hasOnlyCues(reply, 'hold', 'courtesy', 'affirmation') ? 'hold' : null;
 }
 
-/** Infers the intent of a reply that neither consents nor answers from what it is about. */
+/** Infers the intent of a reply that does not consent from what it is about. */
 export function findSubjectIntent(reply: ParsedReply): ReplyIntent | null {
   if (isConcession(reply)) return null;
-  if (hasCue(markNames(reply), 'namedHuman')) return 'requestHuman';
+  if (hasCue(markNames(reply), 'namedHumanHint')) return 'requestHuman';
   if (classifyConsent(reply) === 'consent') return null;
   if (hasCue(reply, 'postponement', 'activity') && !hasCue(reply, 'jobTerm')) return 'callLater';
-  if (asksQuestion(reply)) return null;
-  if (hasCue(maskNeutralMentions(reply), 'human')) return 'requestHuman';
-  return hasCue(reply, 'machine') && endsWithQuestionMark(reply) ? 'askIdentity' : null;
+  if (asksQuestion(reply) || hasCue(reply, 'doubt')) return null;
+  const rest = maskNeutralMentions(reply);
+  if (hasCue(rest, 'human')) return 'requestHuman';
+  if (hasCue(reply, 'permission', 'acceptance')) return null;
+  return hasCue(rest, 'objection') ? 'declineAi' : null;
 }

@@ -32,9 +32,9 @@ export function hasAnyObjection(reply: ParsedReply, subject: 'recording' | 'mach
 }
 
 export function refusesRecording(reply: ParsedReply): boolean {
-  // "Is this a recording?" and "talking to a recording" are about the voice, and the Dutch for
-  // "do not contact me" shares its verb with "to record".
-  const rest = maskCues(reply, 'askIdentity', 'machine', 'optOut');
+  // "Is this a recording?" and "talking to a recording" are about the voice, and Dutch "opnemen"
+  // also means to make contact and to pick up the phone.
+  const rest = maskCues(reply, 'askIdentity', 'machine', 'optOut', 'voicemailHint');
   if (hasDirectObjection(rest, 'recording')) return true;
   return hasAnyObjection(rest, 'recording') && !hasDirectObjection(reply, 'machine');
 }

@@ -23,7 +23,7 @@ export function createEnglishPhrases({ organization, contact, recruiter }: Spoke
       questionNoted: `I cannot answer that myself. I will pass your question on to ${recruiter}.`,
       notUnderstood: 'Sorry, I did not catch that.',
       readBack: 'Thank you. This is what you told me.',
-      screeningMessage: `I would like to speak with ${contact}.`,
+      screeningMessage: `This call is for ${contact}.`,
       mailboxMessage: `Sorry we missed you. You can reach ${recruiter} on this number. Goodbye.`,
       completed: `Thank you, that was all. Your answers go to ${recruiter}. Goodbye.`,
       declinedAi: 'I understand. Thank you for your time. Goodbye.',

@@ -24,7 +24,8 @@ export const DUTCH_INTERRUPTIONS = {
     berichtendienst`,
   voicemailHint: `(is|ben|zijn) [momenteel|op dit moment|tijdelijk|nu|helaas] [even] [telefonisch] (niet bereikbaar|onbereikbaar|gesloten), bent verbonden met,
     (kan|kunnen) ... niet (opnemen|aan de telefoon komen), telefoon ... niet (opnemen|aannemen|beantwoorden), neem [nu] [even] niet op, niet in gebruik, buiten gebruik,
-    (ik ben|we zijn|wij zijn) er [nu] [even] niet, zo (snel|spoedig) mogelijk terug, je weet wat je moet doen, openingstijden, antwoordapparaat, piep`,
+    (ik ben|we zijn|wij zijn) er [nu] [even] niet, zo (snel|spoedig) mogelijk terug, je weet wat je moet doen, openingstijden, antwoordapparaat, piep,
+    (wij|we) zijn [nu|momenteel] niet (thuis|aanwezig), uitgeschakeld`,
 
   wrongPerson: `(verkeerd|verkeerde|fout|foute) (nummer|telefoonnummer|persoon|verbonden|gebeld|gedraaid|man|vrouw|naam|voor), (hebt|heeft|belt) de verkeerde,
     (verwart|verwar|verwisselt) (me|mij), (in de war|door elkaar) met, (vorige|oude|vroegere) (eigenaar|eigenares*|gebruiker),
@@ -36,7 +37,8 @@ export const DUTCH_INTERRUPTIONS = {
     (hij|zij|ze|die) (is er [nu|even] niet|is [nu] niet|is weg|is verhuisd|is overleden|is op|is naar|is aan het|woont|heeft een (ander|nieuw)|zit in|slaapt), is niet thuis, is er [nu] niet,
     (zijn|haar) (${RELATIVE}|telefoon|nummer|mobiel), ik ben de ${RELATIVE}, dit nummer (pas|net|sinds|nog maar|is van|is nieuw|overgenomen), (pas|net) dit nummer,
     nooit (gesolliciteerd|ingeschreven), vergissing, vergist, verkeerd*,
-    (belt|spreekt) met (een|de|het) [_] (*bedrijf|restaurant|pizzeria|snackbar|*winkel|garage|bakker*|kapsalon|kapper|*praktijk|apotheek|hotel|school|cafe|slager*), (zit|belt) (u|je) fout, (u|je) (zit|belt) fout, (met|al jaren met) pensioen, gepensioneerd`,
+    (belt|spreekt) met (een|de|het) [_] (*bedrijf|restaurant|pizzeria|snackbar|*winkel|garage|bakker*|kapsalon|kapper|*praktijk|apotheek|hotel|school|cafe|slager*), (zit|belt) (u|je) fout, (u|je) (zit|belt) fout, (met|al jaren met) pensioen, gepensioneerd,
+    moet mijn ${RELATIVE}, (dat is|dat was|bedoelt|zoekt) mijn ${RELATIVE}, (dit is|met) de (receptie|balie|centrale), heb niet gesolliciteerd, wie is _ ik ken`,
 
   handOver: `ik (geef|haal|roep|pak) (hem|haar|m|er|ze) [wel] (even|erbij|$), (zal|ga) (hem|haar|m|ze) [even] (halen|roepen|geven), (hier|daar) (is|komt) (hij|ze|zij|ie),
     (hij|ze|zij) komt eraan, ik verbind (je|u) door, (je|u) wordt doorverbonden`,
@@ -51,7 +53,8 @@ export const DUTCH_INTERRUPTIONS = {
     ${LATER} ... (afmaken|verdergaan|verder gaan|verder praten|afronden $), (we|dit) ... ${LATER} (verder|doen $),
     (komt|schikt) ... (niet|slecht) [zo] [goed|lekker] uit, schikt [het|me|mij] [nu] [even] niet, ongelegen, niet gelegen, (geen|niet het|niet zon) (goed|goede|handig|beste|geschikt|juiste) (moment|tijdstip),
     (slecht|slechte|verkeerd|onhandig) (moment|timing|tijdstip), kan [ik] (nu|even|hier) [even|echt] niet (praten|bellen|vrijuit),
-    (moet|ga) [nu|echt|er] [nu|echt] (vandoor|ervandoor|rennen), (batterij|accu|telefoon) is bijna leeg`,
+    (moet|ga) [nu|echt|er] [nu|echt] (vandoor|ervandoor|rennen), (batterij|accu|telefoon) is bijna leeg,
+    vraag het ${LATER}, tot straks $`,
   callLaterHint: `(nu|vandaag|momenteel|op dit moment) [even|echt|liever] [even] niet, niet (nu|vandaag|op dit moment), later, straks,
     (andere|ander) (keer|keertje|moment|tijdstip), geen tijd, handen vol, (andere lijn|ander gesprek|wisselgesprek), pauze is (voorbij|om|afgelopen),
     ${LATER} ... (beter|wel tijd|handiger), moet [nu|echt] (gaan|weg|ophangen)`,
@@ -60,7 +63,8 @@ export const DUTCH_INTERRUPTIONS = {
   activity: `druk, bezig, in [een] (vergadering|bespreking|overleg|meeting|gesprek), haast, midden in, achter het stuur,
     aan het (rijden|werk|eten|koken|werken|autorijden|afrekenen), (zit|ben) [nu|net] (in de (auto|les)|op (mijn|het) werk),
     bij de (dokter|tandarts|huisarts|kassa), (voor|aan) de deur,
-    onder de douche, in (bad|de winkel|de supermarkt|de sportschool|de bioscoop|de rij), op de fiets, (baby|kleine|kinderen|baas|bus|trein|klant|bel|eten) (huilt|komt|staat|gaat|roept|wacht), onderweg, (net|lag te) (wakker|slapen), op het punt, aan tafel, ophalen`,
+    onder de douche, in (bad|de winkel|de supermarkt|de sportschool|de bioscoop|de rij), op de fiets, (baby|kleine|kinderen|baas|bus|trein|klant|bel|eten) (huilt|komt|staat|gaat|roept|wacht), onderweg, (net|lag te) (wakker|slapen), op het punt, aan tafel, ophalen,
+    (op|bij|in) (een|de|het) (begrafenis|uitvaart|bruiloft|ziekenhuis|afspraak|heftruck|snelweg|wc|toilet|steiger|wachtkamer)`,
 
   askIdentity: `
     (ben ${YOU}|bent u|is dit|is dat|is het) ${PARTICLE} ${PARTICLE} ${A_BEING} (of (${A_BEING}|niet|zo|wat)|ofzo|$|dan|nou|eigenlijk),
@@ -73,7 +77,8 @@ export const DUTCH_INTERRUPTIONS = {
     hoe heet ${YOU}, wat (is|was) (je|uw|jouw) naam, (van|namens) (welk|welke) (bedrijf|bureau|uitzendbureau|organisatie|firma), welk (bureau|uitzendbureau), waar (bel|belt) ${YOU} (vandaan|van),
     wat (is|betekent|bedoel je met|bedoelt u met) [dat] [een] (digitale collega|ai), digitale wat, mens of [een] ${BEING}, ${DUTCH_MACHINE} of [een] mens,
     van wie (bel*|kom*), ^ [sorry] en ${YOU} bent $, digitale collega wat (is|betekent|houdt), ^ [sorry] wie [sorry] $, wat voor (collega|ding|assistent), wie (zit|heeft) ... (achter|gestuurd|gemaakt),
-    wie (vraagt dat|wil dat weten)`,
+    wie (vraagt dat|wil dat weten),
+    (zei|zeg|zegt) ${YOU} ${PARTICLE} dat ${YOU} ${A_BEING}, word ik ${PARTICLE} door ${A_BEING} gebeld`,
 
   requestRepeat: `
     herhaal*, herhalen, pardon, wablief*, watte, wat (zeg|zegt|zei|vroeg|vraag|vraagt|bedoel|bedoelt) ${YOU}, hoe (bedoel|bedoelt|zegt) ${YOU}, wat was (de|je|uw) [laatste] vraag, wat was dat,
@@ -82,5 +87,6 @@ export const DUTCH_INTERRUPTIONS = {
     (snap|begrijp) [ik] (de vraag|het|${YOU}) niet, kreeg ... niet mee, (viel|valt|val) ... weg, wegvalt, hapert, haperde, kraakt, kraakte, stoort $, onverstaanbaar,
     (slechte|slecht) (lijn|verbinding|bereik|ontvangst), (lijn|verbinding|bereik) is [heel|erg|zo] slecht, harder, luider, langzamer, langzaam (praten|spreken|graag|alsjeblieft|alstublieft), rustiger, duidelijker,
     (praat|gaat|ging|spreekt) ... te (snel|zacht|vlug), (laatste|vraag|dat) ... gemist, miste (het|de|dat), ^ [sorry|wacht] (wat|he|huh|sorry|hoe) [wat|sorry] $, (hoeveel|hoe lang|wanneer|mijn) wat,
-    kwam niet [helemaal|goed] (door|over), lette [even] niet op, luisterde [even] niet, was [even] afgeleid, (heel|erg|zo|te) zacht, (veel|zon) (lawaai|herrie|ruis), ging [me] [wat|iets] te snel`,
+    kwam niet [helemaal|goed] (door|over), lette [even] niet op, luisterde [even] niet, was [even] afgeleid, (heel|erg|zo|te) zacht, (veel|zon) (lawaai|herrie|ruis), ging [me] [wat|iets] te snel,
+    wat betekent, ik niet (begrijp*|snap*|versta*), (makkelijker|eenvoudiger|simpeler|anders) zeggen, (je|u) was [even] weg`,
 };

@@ -28,18 +28,21 @@ export const DUTCH_REFUSALS = {
     met mensen (werken|omgaan), werk graag met mensen,
     (dan|daarna) (stop|kap) ik (ermee|er mee|daar), bel maar en, later deze (week|maand), later dit jaar, (radio|tv|muziek) (uit|zachter),
     (wil|ga) niet (nog een keer|nog eens) (#|een|zo),
-    (je|u) (hebt|heeft) (me|mij|het) niet [goed] (verstaan|begrepen)`,
+    (je|u) (hebt|heeft) (me|mij|het) niet [goed] (verstaan|begrepen),
+    eindelijk [belt] [er] iemand`,
 
   machine: MACHINE,
   digitalColleague:
     '(digitale|virtuele|ai|automatische|nep) (collega*|medewerk*|recruiter*|persoon|mens)',
   recording: `opnemen, opgenomen, opneemt, opneem, *opname, *opnames, opnamen, opnameapparaat, op te nemen, (neem|neemt|nemen) [je|u|jullie] (dit|het gesprek|me|mij|ons|alles|niks|niets|niet) ... op,
     recorder, *recorder, (op|de) (band|tape), tapen, vastleg*, vastgelegd, vast te leggen, (leg|legt) ... vast, opslaan, opgeslagen, opslaat,
-    bewaard, bewaren, bewaart, mijn stem, meeluister*, afluister*, meeloopt`,
+    bewaard, bewaren, bewaart, mijn stem, meeluister*, afluister*, meeloopt,
+    gesprek ... (geregistreerd|registreren)`,
   objection: `stop, stoppen, stopt, stopzetten, uit $, (zet|zetten|mag|kan|moet|doe|schakel) ... uit, uitzet*, uitschakel*, zonder, weiger*, bezwaar, haat, hekel,
     (ben|is) ... tegen $, ongemakkelijk, onprettig, vervelend, eng, griezelig, verboden, verbied, wis, wissen, gewist, verwijder*, genoeg, zat, beu, klaar mee, klaar met,
     kap, kappen, pas (ik|voor), ik pas, tenzij, alleen als, belachelijk, onzin, onbeschoft, respectloos, schandalig, waardeloos, flauwekul, gezeik, gedoe, rotzooi,
-    hang ... op, ophangen, doei, (hou|houd) ... op, ophouden, te ver, te raar, moeite mee, allergisch, trek ... in, laat maar, de groeten`,
+    hang ... op, ophangen, doei, (hou|houd) ... op, ophouden, te ver, te raar, moeite mee, allergisch, trek ... in, laat maar $, de groeten,
+    *kut*, klote*, (stom|stomme|domme|achterlijke|alweer zon|weer zon|alweer een) ${MACHINE}, onpersoonlijk, schande, beledig*, idioot, bespottelijk, absurd, waarom zou ik, uitgaat, uitgezet, irritant, vernederend, armoedig`,
 
   optOut: `
     uitschrijven, uitgeschreven, uit te schrijven, afmelden, afgemeld, af te melden, (schrijf|schrijft) [u] (me|mij) ... uit, (meld|meldt) [u] (me|mij) ... af,
@@ -52,7 +55,8 @@ export const DUTCH_REFUSALS = {
     (haal|haalt|gooi|streep|schrap) [u] (me|mij|mijn ${DETAILS}|dit nummer) ... (van|uit|weg|eruit|eraf|door), (uit|van) (de|het|je|uw|jullie|die|dat) ${RECORDS} ... (halen|gehaald|haalt|af|${DELETE}),
     wil ... (uit|van) (de|het|je|uw|jullie|die|dat) ${RECORDS}, niet [meer|langer] (in|op) (de|het|je|uw|jullie) ${RECORDS}, ${DELETE} [u] [al] (mijn|dit) ${DETAILS},
     (verwijder|verwijdert|schrap|wis) [u] (me|mij|alles), (mijn|dit) ${DETAILS} ... (${DELETE}|weg|stopzetten|beeindigen|opzeggen|intrekken), (me|mij) ... (verwijderen|schrappen),
-    blokkeer (je|jullie|u), zwarte lijst, niet meer ingeschreven`,
+    blokkeer (je|jullie|u), zwarte lijst, niet meer ingeschreven,
+    niet meer ... ingeschreven, (sluit|beeindig) mijn ${DETAILS}, (niks|niets) meer met ... te maken`,
   optOutHint: `nooit meer, nooit weer, voorgoed, definitief, avg, (jullie|uw) ${RECORDS}, bellijst, blijven bellen, stalk*, hoe vaak moet ik, (en|ook) nooit $`,
 
   requestHuman: `
@@ -61,9 +65,11 @@ export const DUTCH_REFUSALS = {
     (geef|geeft|haal|roep|doe) [u] [me|mij] [maar|even|eens|gewoon|dan|nou|liever] [maar|even|gewoon] (een|de|je|uw|mijn) [_] ${HUMAN}, (geef|geeft) [u] (me|mij) ... iemand,
     (wil|liever|graag|eis) [gewoon|graag|liever|wel|nu] [met|door|van] (een|de) (mens|persoon|${STAFF}),
     (laat|kan|kun|kunt|mag|wil|zou|vraag|liever) ... ${HUMAN} ... (*bellen|*belt|*gebeld|overnemen|overneemt|contact),
-    ${REAL} (mens|mensen|persoon|personen|iemand|wezen|stem|contact|${STAFF}), vlees en bloed, (een|met) (hartslag|polsslag|kloppend hart),
-    is er [ook|daar] [een|geen] (mens|medewerker|persoon), (geef|mag ik|kan ik|wil) ... aan de (lijn|telefoon)`,
-  requestHumanHint: `mens, menselijk*, medewerk*, intercedent*, recruiter*, consulent*, contactpersoon, klantenservice, telefonist*, receptie, operator,
+    is er [ook|daar] [een|geen] (mens|medewerker|persoon), (geef|mag ik|kan ik|wil) ... aan de (lijn|telefoon),
+    aan (iemand|een mens|een ${STAFF}|de ${STAFF}) ... (uitleggen|vertellen|vragen)`,
+  realPerson: `${REAL} (mens|mensen|persoon|personen|iemand|wezen|stem|contact|${STAFF}), (een|geen|^) mens, vlees en bloed,
+    (een|met) (hartslag|polsslag|kloppend hart)`,
+  requestHumanHint: `menselijk*, medewerk*, intercedent*, recruiter*, consulent*, contactpersoon, klantenservice, telefonist*, operator,
     iemand (van|op|bij|uit) (kantoor|het|de|jullie), is er [ook|daar] (iemand|niemand), (laat|laten) ... (mij|me|zelf) ... (bellen|terugbellen),
     laat _ [maar|even] [maar|even] (bellen|terugbellen), (of|dat) (ze|hij|zij) (me|mij) ... (belt|terugbelt), (je|uw) (baas|manager|leidinggevende|chef), persoon (graag|alsjeblieft|alstublieft),
     (mag|kan|moet) (me|mij) [maar] (zelf|persoonlijk) [even|maar] (bellen|terugbellen)`,
@@ -77,10 +83,11 @@ export const DUTCH_REFUSALS = {
     (gesprek|dit) (is|hier) ... (afgelopen|beeindigen|stoppen), (einde|stop het|stop dit|beeindig het|beeindig dit) gesprek, geen (vragen|antwoord|antwoorden) meer,
     (beantwoord|zeg|vertel) [ik] (niks|niets|geen _) meer, trek mijn toestemming, geen toestemming, we zijn klaar, (wil|laten we) [nu|hier|hiermee|ermee] stoppen $`,
   refusalHint: `geen (interesse|zin|behoefte|trek|belangstelling|sprake|denken), niet geinteresseerd, nee (bedankt|dank*), (liever|absoluut|zeker|echt|mooi|dacht het) niet $,
-    pas (ik|voor), ik pas, ik bedank, bedank ik, laat maar, laat ... zitten, vergeet het, ammehoela, (me|mij) niet gezien, ben je (gek|mal|belazerd|bedonderd), in je dromen, droom lekker, over mijn lijk,
+    pas (ik|voor), ik pas, ik bedank, bedank ik, laat maar (dan|hoor|ik|joh|$), laat ... zitten, vergeet het, ammehoela, (me|mij) niet gezien, ben je (gek|mal|belazerd|bedonderd), in je dromen, droom lekker, over mijn lijk,
     ik weiger, (sla|slaan) ... over, de groeten, ^ stop, (kap|stop) [ik] (ermee|hiermee), klaar mee, (hou|houd) [toch|maar|eens] op, zoek het [maar|lekker] uit, ga [toch] (weg|fietsen), je kan me wat,
     de (pot op|boom in), zonde van mijn tijd, (niks|niets) voor mij, hoeft [van mij|voor mij] niet, me bedacht, doei, doeg, dahag, tot ziens, houdoe, ajuus, toedeloe, hierbij laten,
-    wel (bezwaar|erg|een probleem), iemand anders (lastig*|vervelen|pesten), voor een ander, gaat (je|u) (niks|niets|geen), het lef, moet niet gekker, slaat nergens op`,
+    wel (bezwaar|erg|een probleem), iemand anders (lastig*|vervelen|pesten), voor een ander, gaat (je|u) (niks|niets|geen), het lef, moet niet gekker, slaat nergens op,
+    wil (dit|het) [toch] niet [meer] $, geen goed gevoel, (voelt|vind dit|vind het|wordt me) [toch|echt] (te raar|niet goed|niks|niet prettig|maar niks|te gek), dit (werkt|wordt) (niet|niks), ik geef het op, we stoppen, hou ermee op, hou er mee op`,
 };
 
 export { MACHINE as DUTCH_MACHINE };

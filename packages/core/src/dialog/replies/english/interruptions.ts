@@ -29,7 +29,8 @@ export const ENGLISH_INTERRUPTIONS = {
     me (confused|mixed up|mistaken), (previous|old|former|last) (owner|user|holder),
     (no one|nobody) [here] (by|of|with) that name, (no one|nobody|anyone|anybody) [here] (called|named), no such person,
     (this is|i am|it is|speaking (to|with)|talking to|you have got) (his|her|their) [_] ${RELATIVE},
-    (not|no longer) (his|her) [phone] (number|phone), (his|her) old (number|phone), not (who|the person|the one) you`,
+    (not|no longer) (his|her) [phone] (number|phone), (his|her) old (number|phone), not (who|the person|the one) you,
+    not the one who (applied|registered|signed)`,
   wrongPersonHint: `there is no _ [_] (here|at this|on this), ^ [sorry|no] no _ here, never heard of (him|her|them|that (name|person)|_ $),
     not know (any|a|anyone|anybody|him|her|that name|that person|who that is), (that is|it is|this is) not (me|my name|him|her|she|he),
     my name is not, i am not (him|her|he|she|mr|mrs|ms|miss|that person|called), (different|another|other) person,
@@ -38,7 +39,8 @@ export const ENGLISH_INTERRUPTIONS = {
     is not (here|home|at home|in $), (his|her) (${RELATIVE}|phone|number|mobile), (this is|i am) *s ${RELATIVE},
     (just|only|recently) (got|had|have) this (number|phone|sim), this number (belongs|used to|is new|was), misdial*, got the wrong, have the wrong,
     never (applied|registered|signed up), (mix up|mixup),
-    (this is|you have (called|rung|got)|you are calling) (a|an|the) [_] (restaurant|pizzeria|takeaway|shop|store|garage|bakery|salon|dentist*|surgery|pharmacy|hotel|school|business|landline|bar|pub|cafe|florist*|practice), i am (retired|a pensioner), dialled wrong, dialed wrong, made a mistake`,
+    (this is|you have (called|rung|got)|you are calling) (a|an|the) [_] (restaurant|pizzeria|takeaway|shop|store|garage|bakery|salon|dentist*|surgery|pharmacy|hotel|school|business|landline|bar|pub|cafe|florist*|practice), i am (retired|a pensioner), dialled wrong, dialed wrong, made a mistake,
+    (after|want|need|mean|looking for|that is|that was|that would be) my ${RELATIVE}, (this is|reached) the (reception|front desk|switchboard), digit (off|out|wrong), who is _ i do not know`,
 
   handOver: `(i will|let me|i will just|i will go) [and] (get|fetch|grab|call|find) (him|her), (put|putting) (him|her) on,
     (pass|hand|passing|handing) you (over|to), here (he|she) (is|comes), (he|she) is coming, connecting (you|your call)`,
@@ -55,7 +57,8 @@ export const ENGLISH_INTERRUPTIONS = {
     (bad|awkward|terrible|wrong|worst|inconvenient) (time|moment|timing), not [really] (a|the) [very] (good|great|best|right|convenient) (time|moment),
     (can not|not able to|unable to|not free to) [really] (talk|speak|chat) (now|right now|at the moment|just now|here|long|freely|today|i|sorry|$),
     reschedule, rain check, now is not (good|the time|great|convenient),
-    (have|got|need|must) [to] (go|run|dash|rush) (now|sorry|$), battery is (dying|about to|nearly|almost|low)`,
+    (have|got|need|must) [to] (go|run|dash|rush) (now|sorry|$), battery is (dying|about to|nearly|almost|low),
+    ask [me] again ${LATER}`,
   callLaterHint: `not (now|right now|just now|today|at the moment|at this moment), later, (another|other) (time|day), no time,
     not have [the|any] time, not got time, hands full, tied up, (another|other) call, break is (over|finished|up|ending),
     ${LATER} (is|would be|works|suits) [me] (better|best|easier), try again, (have|got|need) to (go|run|dash), boss is (coming|calling|looking)`,
@@ -66,7 +69,8 @@ export const ENGLISH_INTERRUPTIONS = {
   activity: `busy, in a (meeting|hurry|rush|lecture|class), in the middle of, i am [just|still] driving,
     i am (at work|working|eating|cooking|on shift|on the other line|with a (customer|client|patient)|in class|about to),
     at the (doctor*|dentist*|checkout|till|door),
-    (about to|just) (go|going|walk*|step*|head*|get*) (into|in to|on|out), in the (shower|car|bath|cinema|gym), (baby|kid|kids|child|boss|bus|train|customer|doorbell|dinner) (is|are|just|has), on my way, half asleep, just woke, woke me, picking up`,
+    (about to|just) (go|going|walk*|step*|head*|get*) (into|in to|on|out), in the (shower|car|bath|cinema|gym), (baby|kid|kids|child|boss|bus|train|customer|doorbell|dinner) (is|are|just|has), on my way, half asleep, just woke, woke me, picking up,
+    i am (at|in) (a|an|the) (funeral|wedding|hospital|appointment|interview|bank|supermarket|shop|gym|library), on the (forklift|motorway|highway|toilet|loo)`,
 
   askIdentity: `
     (are you|is this|is that|is it|am i (talking|speaking|chatting) (to|with)|am i dealing with) [like|just|really|actually|even|not|seriously]
@@ -81,7 +85,8 @@ export const ENGLISH_INTERRUPTIONS = {
     (what|which) (company|agency|organisation|organization|firm) (is this $|are you|did you say|is calling|was that|you|is this again), where are you (calling|ringing) from,
     what (is|does|do you mean) [by] [a|an] (digital colleague|ai), a digital what, (human|person|real) or [a|an] ${BEING}, ${ENGLISH_MACHINE} or [a] [real] (human|person),
     where ... you [are|were] [calling] from, ^ [sorry] and you are $, digital colleague what (is|does), ^ [sorry] who [sorry] $, is (it|this) all ${BEING}, is (there|anyone|anybody) [anyone|anybody|someone] (really|actually) there, what (kind|sort) of (colleague|thing|assistant), who (sent|made|built|is behind) (you|this), calling from where,
-    who (is asking|wants to know)`,
+    who (is asking|wants to know),
+    did you [just] say (you are|this is) [a|an] ${BEING}`,
 
   requestRepeat: `
     repeat*, rephrase, pardon, come again, say again, say what, (say|ask|read|run) ... (again|one more time|once more), one more time, once more,
@@ -91,5 +96,6 @@ export const ENGLISH_INTERRUPTIONS = {
     (bad|poor|terrible|awful|crackly) (line|connection|signal|reception), (line|connection|signal|reception) (is|was|went) [really|very|so] (bad|poor|terrible|awful|crackl*|dead|funny),
     speak up, louder, slower, slowly, slow down, more slow, too (fast|quick*|quiet*), only (heard|caught|got half), not (hearing|following),
     ^ [sorry|wait|you|i am sorry] (what|huh|sorry|excuse me) [what|sorry] $, (how many|how long|how far|when|my|the|start|travel|a few) what $,
-    (per|a|to|for|about) what $, (very|so|really|too|bit) (faint|quiet|muffled|garbled|noisy|loud), garbled, muffled, go over (that|it) again, (was not|not) (listening|paying attention), was (distracted|miles away), not come through, question again, what was the`,
+    (per|a|to|for|about) what $, (very|so|really|too|bit) (faint|quiet|muffled|garbled|noisy|loud), garbled, muffled, go over (that|it) again, (was not|not) (listening|paying attention), was (distracted|miles away), not come through, question again, what was the,
+    what (does|is) _ mean, what means, more (easy|simple|clear*), (simpler|easier|other) words`,
 };

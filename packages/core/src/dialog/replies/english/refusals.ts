@@ -33,7 +33,8 @@ export const ENGLISH_REFUSALS = {
     (found|hired|find|hire|finds|train|trained) (someone|somebody) [else|new],
     (for|with) (someone|somebody) else (now|already|until|till), (bus|tram) stop,
     then again, later this (week|month|year), (cycle|drive|walk) slowly, turn (the|my) (radio|tv|music|engine) (off|down),
-    you did not (hear|understand)`,
+    you did not (hear|understand),
+    finally (someone|somebody)`,
 
   machine: MACHINE,
   digitalColleague:
@@ -41,12 +42,14 @@ export const ENGLISH_REFUSALS = {
   recording: `record, records this, recorded, recording*, recorder, tape, taped, taping, tapes, on file,
     (stor*|sav*|keep*|captur*|log|logging) [a copy of] (my voice|this call|the call|this conversation|
       the audio|what i say), my voice, audio, transcri*, wiretap*, listening in,
-    (this|it|that|anything|answers|call|conversation) [being|to be|is|gets] (saved|stored|kept|logged|captured), (saving|storing) (this|it), mic, microphone`,
+    (this|it|that|anything|answers|call|conversation) [being|to be|is|gets] (saved|stored|kept|logged|captured), (saving|storing) (this|it), mic, microphone,
+    unrecorded`,
   objection: `stop, stopped, off, without, refuse*, object, objection, against, hate, dislike, detest, uncomfortable,
     uneasy, creep*, illegal, delete*, erase*, wipe*, disable, pause, kill, cut, quit, cease, enough, sick, tired of,
     fed up, had it, done, pass, unless, only if, decline, withdraw*, unacceptable, insulting, ridiculous,
     rude, nonsense, rubbish, crap, bullshit, hang* up, bye, goodbye, forget it, dealbreaker, deal breaker,
-    a problem, bothers me, draw the line, opt out, can do one, waste, over it, allergic, too weird, freak*`,
+    a problem, bothers me, draw the line, opt out, can do one, waste, over it, allergic, too weird, freak*,
+    (bloody|damn|stupid|fucking|bleeding|flipping|another) ${MACHINE}, impersonal, disrespectful, disgrace*, outrageous, appalling, pathetic, dystopian, offensive, why (would|should) i, lose the, unrecorded, sake, degrading, dehuman*, annoying, silly`,
 
   optOut: `
     unsubscribe*, deregister*, unregister*, delist*, blacklist*, opt* [me] out $, opt me out,
@@ -70,7 +73,8 @@ export const ENGLISH_REFUSALS = {
     (delete|erase|wipe|remove) (everything|whatever|anything|all) ... (on|about) me, block* (you|your number),
     last time you (call|ring|phone|contact), (this|that) (is|be|was) (the|your) last (call|time), sign me (off|out),
     forget (i exist|about me|you ever), (not|no longer) (want|wish) to be (on|in|registered) (your|with you|the list),
-    (call|ring|phone) (me|this number) (again|one more time) and i`,
+    (call|ring|phone) (me|this number) (again|one more time) and i,
+    not to be (phoned|called|contacted|rung), donotcall, nothing [more|further] to do with (you|your|this agency)`,
   optOutHint: `ever again, never again, not ever, for good, permanently, harass*, gdpr, opt* out,
     (your|call|calling|mailing) ${RECORDS}, keep (calling|ringing|phoning), how many times`,
 
@@ -84,11 +88,12 @@ export const ENGLISH_REFUSALS = {
     (want|need|prefer|like|rather have|demand|insist on|wait for) [a|an] [${REAL}] (human*|person),
     (have|get|let|ask|tell|can|could|would|will|rather|prefer|want|like) [a|an|the|your|my|one of your] [_] ${HUMAN}
       ... (call*|ring*|rang|phone*|contact*|take over|get back|get in touch|pick up),
-    ${REAL} (person|people|human*|being|voice|man|woman|${STAFF}), flesh and blood, (a|with) (pulse|heartbeat),
     (is|are) there (a|an|any) (human*|person|people), member of (staff|the team|your team),
     (get|have|put) _ on the (line|phone), escalate,
     ${HUMAN} [just|to|could|can|would|should] (call|calls|called|ring|rings|rang|phone|phones|phoned|contact|contacts) me [back] (about|instead|please|$)`,
-  requestHumanHint: `human, humans, operator, representative, customer (service|support), reception, front desk,
+  /** A request for a human, unless a question without a `request` uses it to ask who is calling. */
+  realPerson: `${REAL} (person|people|human*|being|voice|man|woman|${STAFF}), human, humans, flesh and blood, (a|with) (pulse|heartbeat)`,
+  requestHumanHint: `operator, representative, customer (service|support),
     ^ [a|the|just a] (agent|person|recruiter|manager|supervisor|consultant|employee), ${HUMAN} please,
     (can|could|may|let|want|like|rather|prefer|need|only) ... ${TALK} (to|with) (her|him),
     (have|get|let|ask|tell) _ [to] (call|ring|phone|contact|give) me, (put|get) _ on $,
@@ -114,7 +119,8 @@ export const ENGLISH_REFUSALS = {
     in your dreams, dream on, fat chance, over my dead body, pigs fly, hell freezes, (must be|got to be) (joking|kidding),
     i (decline|refuse), (will|must|to) decline, (skip|sit) this, give it a miss, spare me, shut up, on your bike, take a hike,
     waste of [my] time, leave it (there|here|at that|$), not for me, changed my mind, nice try, yeah right $, as if $, bye, goodbye,
-    ^ [yes|yeah|actually] i [do] mind, i am (fine|good|okay|alright|all right) (thanks|thank you) $, (some|a|the) (nerve|cheek), (bother|annoy|pester) (someone|somebody) else, none of your business, i object, talk to the hand, not (happening|playing|having)`,
+    ^ [yes|yeah|actually] i [do] mind, i am (fine|good|okay|alright|all right) (thanks|thank you) $, (some|a|the) (nerve|cheek), (bother|annoy|pester) (someone|somebody) else, none of your business, i object, talk to the hand, not (happening|playing|having),
+    (too|so|getting|feels) (weird|creepy|strange|awkward|silly|stupid|wrong), i am going to go $, not (comfortable|happy|okay) with this, not (like|want|trust|enjoy*|feeling) this, this is (pointless|ridiculous|stupid|a joke|not working), i give up, good day $, second thoughts`,
 };
 
 export { MACHINE as ENGLISH_MACHINE };
