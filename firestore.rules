@@ -21,8 +21,13 @@ service cloud.firestore {
         && hasServerTimestamp();
     }
 
+    // size() counts UTF-16 code units, but the forms count code points: an emoji is one character.
+    function countCodePoints(text) {
+      return text.replace('(?s).', 'x').size();
+    }
+
     function isString(value, minLength, maxLength) {
-      return value is string && value.size() >= minLength && value.size() <= maxLength;
+      return value is string && value.size() >= minLength && countCodePoints(value) <= maxLength;
     }
 
     function isNullableString(value, maxLength) {

@@ -68,8 +68,8 @@ test.each([
   ['email', MAX_EMAIL_LENGTH],
   ['notes', MAX_NOTES_LENGTH],
 ])('limits %s to %i characters', async (field, maxLength) => {
-  await assertSucceeds(editContact({ [field]: 'é'.repeat(maxLength) }));
-  await assertFails(editContact({ [field]: 'é'.repeat(maxLength + 1) }));
+  await assertSucceeds(editContact({ [field]: '😀'.repeat(maxLength) }));
+  await assertFails(editContact({ [field]: '😀'.repeat(maxLength + 1) }));
 });
 
 test('limits the number of phone numbers', async () => {

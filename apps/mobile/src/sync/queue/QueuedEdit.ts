@@ -9,7 +9,6 @@ const fieldChangeSchema = z.object({
   baseValue: z.unknown().optional(),
   value: z.unknown().optional(),
 });
-export type FieldChange = z.infer<typeof fieldChangeSchema>;
 
 const documentKeySchema = z.object({
   collectionName: z.enum(['users', 'contacts', 'calls', 'actionItems', 'aiTasks']),
