@@ -10,39 +10,40 @@ export class GatewaySocket implements Socket {
   onconnect: Socket['onconnect'] = () => undefined;
   ondisconnect: Socket['ondisconnect'] = () => undefined;
   ondata: Socket['ondata'] = () => undefined;
-  private readonly socket: Socket;
+  // JsSIP would mistake an object with a property named `socket` for a weighted socket entry.
+  private readonly webSocket: Socket;
   private readonly dataArrivals = new Emitter();
 
   constructor(readonly url: string) {
-    this.socket = new WebSocketInterface(url);
-    this.sip_uri = this.socket.sip_uri;
-    this.via_transport = this.socket.via_transport;
-    this.socket.onconnect = () => this.onconnect();
-    this.socket.ondisconnect = (...details) => this.ondisconnect(...details);
-    this.socket.ondata = (data) => {
+    this.webSocket = new WebSocketInterface(url);
+    this.sip_uri = this.webSocket.sip_uri;
+    this.via_transport = this.webSocket.via_transport;
+    this.webSocket.onconnect = () => this.onconnect();
+    this.webSocket.ondisconnect = (...details) => this.ondisconnect(...details);
+    this.webSocket.ondata = (data) => {
       this.ondata(data);
       this.dataArrivals.emit();
     };
   }
 
   connect(): void {
-    this.socket.connect();
+    this.webSocket.connect();
   }
 
   disconnect(): void {
-    this.socket.disconnect();
+    this.webSocket.disconnect();
   }
 
   send(message: string): boolean {
-    return this.socket.send(message);
+    return this.webSocket.send(message);
   }
 
   isConnected(): boolean {
-    return this.socket.isConnected();
+    return this.webSocket.isConnected();
   }
 
   isConnecting(): boolean {
-    return this.socket.isConnecting();
+    return this.webSocket.isConnecting();
   }
 
   /** Opens a new connection at once, without JsSIP's recovery delay. */
