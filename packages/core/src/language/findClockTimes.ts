@@ -23,7 +23,7 @@ const NL_AT = '[om|rond|tegen|voor]';
 
 const RULES: (Record<Language, string> & Pick<ClockRule, 'getMinutes'>)[] = [
   {
-    en: `at [about|around] # [#] [oclock] [am|pm], ${EN_AT} (# [#] (oclock|am|pm)|*:* [am|pm]),
+    en: `at [about|around] # [#] [oclock] [am|pm], (by|before) # $, ${EN_AT} (# [#] (oclock|am|pm)|*:* [am|pm]),
       ${EN_AT} # (thirty|fifteen|fortyfive), ${EN_AT} # in the (morning|afternoon|evening)`,
     nl: `om (#|een) [uur [#]], (om|rond|tegen) een (uur|uurtje) of #, (rond|tegen) # uur,
       ${NL_AT} *:* [uur], ${NL_AT} # uur s (ochtends|morgens|middags|avonds)`,

@@ -1,6 +1,6 @@
 import type { DateMention } from '../../language';
 import { getUtteranceDistance, sliceSegment } from '../conversation/segments';
-import { DELIVERABLE } from '../vocabulary/nouns';
+import { DELIVERABLE, GENERIC_DELIVERABLE } from '../vocabulary/nouns';
 import { ADDITION } from '../vocabulary/speechActs';
 import { type Agreement, getLastClause } from './Agreement';
 import { hasPronounObject, takesThing } from './parseAction';
@@ -42,9 +42,9 @@ function isSameWork(task: Agreement, { act }: TaskMention): boolean {
 }
 
 function namesOtherDeliverable(task: Agreement, { act }: TaskMention): boolean {
-  const deliverables = DELIVERABLE.findAll(act.complement).flatMap(({ start, end }) =>
-    listKeywords(sliceSegment(act.complement, start, end)),
-  );
+  const deliverables = DELIVERABLE.findAll(act.complement)
+    .filter(({ start }) => !GENERIC_DELIVERABLE.matchAt(act.complement, start))
+    .flatMap(({ start, end }) => listKeywords(sliceSegment(act.complement, start, end)));
   const isNamed = task.acts.some(
     (earlier) => listKeywords(earlier.complement).length > 0 && !hasPronounObject(earlier),
   );

@@ -17,6 +17,7 @@ import {
   THING_PRONOUN,
 } from '../vocabulary/actionWords';
 import {
+  COLLECTIVE_SUBJECT,
   CONNECTIVE,
   DISCOURSE_MARKER,
   EMBEDDED_QUESTION_START,
@@ -44,6 +45,8 @@ export interface SpeechAct extends Action, TokenRange {
   kind: SpeechActKind;
   clause: Clause;
 }
+
+const DO_VERBS = ['do', 'doen'];
 
 export function getAssignee({ kind, clause }: SpeechAct): Side {
   return kind === 'request' || kind === 'need' ? getOtherSide(clause.side) : clause.side;
@@ -177,7 +180,14 @@ function isTask(act: SpeechAct, frame: Frame): boolean {
   const isImpliedTransfer = typeof frame.verb !== 'string' && act.verbClass === 'transfer';
   if (act.verbClass !== 'light' && !isImpliedTransfer) return true;
   const isPassive = frame.kind === 'need' && frame.verb === 'inside';
-  if (isPassive || DELIVERABLE.occursIn(act.complement)) return true;
+  // Dutch drops the pronoun: "doe ik meteen".
+  const isElliptical =
+    frame.kind === 'commitment' &&
+    DO_VERBS.includes(act.verb) &&
+    act.clause.contentWords.length === 0 &&
+    act.complement.tokens.every(({ value }) => value === undefined) &&
+    !COLLECTIVE_SUBJECT.occursIn(act.clause);
+  if (isPassive || isElliptical || DELIVERABLE.occursIn(act.complement)) return true;
   return hasPronounObject(act) && (!isImpliedTransfer || listKeywords(act.complement).length === 0);
 }
 

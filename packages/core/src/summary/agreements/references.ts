@@ -1,7 +1,7 @@
 import type { TokenRange } from '../../language';
 import type { Clause, Conversation, Segment } from '../conversation/Conversation';
-import { isContentWord, sliceSegment } from '../conversation/segments';
-import { DETERMINER } from '../vocabulary/grammar';
+import { getSiblingClause, isContentWord, sliceSegment } from '../conversation/segments';
+import { DETERMINER, SUBJECT_VERB } from '../vocabulary/grammar';
 import { ACCESS_MEANS, CARRIER, DELIVERABLE, WORKED_HOURS } from '../vocabulary/nouns';
 import { BASE_FORMS } from '../vocabulary/verbs';
 import { Vocabulary } from '../vocabulary/Vocabulary';
@@ -83,7 +83,17 @@ export function findReferent(
 ): Referent | null {
   const skipped =
     act.verbClass === 'transfer' && act.clause.side === 'user' ? undefined : ACCESS_MEANS;
-  for (const clause of listPrecedingClauses(clauses, act.clause)) {
+  // The noun can also come as an afterthought: "I'll send it on Monday, the contract".
+  const next = getSiblingClause(act.clause, 1);
+  const isAfterthought =
+    next?.sentence === act.clause.sentence &&
+    DETERMINER.matchAt(next, 0) &&
+    next.contentWords.length <= 2 &&
+    !SUBJECT_VERB.matchAt(next, 0);
+  for (const clause of [
+    ...(isAfterthought ? [next] : []),
+    ...listPrecedingClauses(clauses, act.clause),
+  ]) {
     const phrase =
       findNounPhrase([clause], DELIVERABLE, skipped) ?? findNounPhrase([clause], WORKED_HOURS);
     if (phrase) return { phrase, clause };

@@ -3,7 +3,7 @@ import { refineDate } from '../conversation/refineDate';
 import { getUtteranceDistance } from '../conversation/segments';
 import { getStance, isNegative, isPositive, precedesOtherQuestion } from '../conversation/stance';
 import { DELIVERABLE } from '../vocabulary/nouns';
-import { LACK, NEGATIVE_REQUEST } from '../vocabulary/speechActs';
+import { LACK } from '../vocabulary/speechActs';
 import { type Agreement, createAgreement, listRecentAgreements } from './Agreement';
 import { findContinuedTask, isPromised, type TaskMention } from './findContinuedTask';
 import { findDueDate } from './findDueDate';
@@ -21,7 +21,6 @@ function isAccepted({ kind, clause }: SpeechAct, isContinuation: boolean): boole
   const reply = clause.utterance.next;
   const stance = getStance(reply);
   if (kind === 'commitment' || kind === 'mention') return kind === 'commitment';
-  if (NEGATIVE_REQUEST.occursIn(clause)) return reply !== undefined;
   if (kind === 'request')
     return reply !== undefined && (!isNegative(stance) || precedesOtherQuestion(clause));
   return isPositive(stance) || (kind === 'offer' && isContinuation && !isNegative(stance));

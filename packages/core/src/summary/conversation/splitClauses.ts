@@ -10,6 +10,7 @@ import {
   FRONTED_OBJECT,
   FRONTED_PHRASE,
   INCOMPLETE_ENDING,
+  LIST_ITEM,
   NON_BOUNDARY,
   OPENING_ADVERB,
   PERSONAL_SUBJECT,
@@ -23,6 +24,7 @@ import {
   SUBORDINATING_WORD,
   VERB_SUBJECT,
 } from '../vocabulary/grammar';
+import { DELIVERABLE } from '../vocabulary/nouns';
 import type { Segment } from './Conversation';
 import { isContentWord, sliceSegment } from './segments';
 
@@ -123,6 +125,14 @@ function isContinuation(clause: Segment, utterance: Segment, index: number): boo
   );
 }
 
+/** Returns true for the comma in "Monday, 15 March" and in "the contract, the rules and the address". */
+function isInsidePhrase(utterance: Segment, index: number): boolean {
+  if (PHRASE_WITH_COMMA.matchAt(utterance, index)) return true;
+  const followsNoun =
+    LIST_ITEM.matchAt(utterance, index + 1) && DELIVERABLE.matchAt(utterance, index);
+  return Boolean(followsNoun) && !SUBJECT_VERB.matchAt(utterance, index + 1);
+}
+
 /** Splits an utterance at its punctuation and wherever a new subject and verb begin. */
 export function splitClauses(utterance: Segment, isPunctuated: boolean): Segment[] {
   const boundaries = findBoundaries(utterance, isPunctuated);
@@ -131,7 +141,7 @@ export function splitClauses(utterance: Segment, isPunctuated: boolean): Segment
   utterance.tokens.forEach(({ punctuation }, index) => {
     const end = index + 1;
     const isPunctuationBoundary =
-      punctuation === ',' ? !PHRASE_WITH_COMMA.matchAt(utterance, index) : punctuation !== '';
+      punctuation === ',' ? !isInsidePhrase(utterance, index) : punctuation !== '';
     const isBoundary =
       isPunctuationBoundary ||
       end === utterance.tokens.length ||

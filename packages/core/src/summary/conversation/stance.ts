@@ -6,8 +6,11 @@ import {
   FALSE_NEGATION,
   HESITATION,
   NEGATION,
+  OBJECTION_QUESTION,
   REFUSAL,
+  REMINDER,
 } from '../vocabulary/replies';
+import { FOLLOW_UP_QUESTION } from '../vocabulary/topics';
 import type { Clause, Segment, Utterance } from './Conversation';
 import { removeRanges, sliceSegment } from './segments';
 
@@ -58,15 +61,31 @@ function listOpeningStances(reply: Utterance): (Stance | 'denied')[] {
   return stances;
 }
 
+/** Returns true for a question or request that "no" agrees to: "would you mind?". */
+function isNegativeQuestion(clause: Clause): boolean {
+  if (REMINDER.occursIn(clause)) return true;
+  return clause.isQuestion && OBJECTION_QUESTION.occursIn(removeFalseNegations(clause));
+}
+
 export function getStance(reply: Utterance | undefined): Stance {
   const stances = reply ? listOpeningStances(reply) : [];
   const firstStance = stances.find((stance) => stance !== 'none' && stance !== 'acknowledged');
+  const question = reply?.previous?.clauses.at(-1);
+  if (question && isNegativeQuestion(question)) {
+    if (firstStance === 'denied') return 'approved';
+    if (firstStance === 'affirmed' && question.isQuestion && !stances.includes('approved'))
+      return 'refused';
+  }
   if (firstStance === 'denied') return 'refused';
   return STANCE_PRIORITY.find((stance) => stances.includes(stance)) ?? 'none';
 }
 
+export function isAgreement(stance: Stance): boolean {
+  return stance === 'approved' || stance === 'affirmed';
+}
+
 export function isPositive(stance: Stance): boolean {
-  return stance === 'approved' || stance === 'affirmed' || stance === 'acknowledged';
+  return isAgreement(stance) || stance === 'acknowledged';
 }
 
 export function isNegative(stance: Stance): boolean {
@@ -77,5 +96,8 @@ export function isNegative(stance: Stance): boolean {
 export function precedesOtherQuestion({ utterance, sentence }: Clause): boolean {
   const last = utterance.clauses.at(-1);
   if (!last?.isQuestion || last.sentence === sentence) return false;
-  return last.sentence.clauses.some(({ contentWords }) => contentWords.length > 0);
+  return (
+    last.sentence.clauses.some(({ contentWords }) => contentWords.length > 0) &&
+    !FOLLOW_UP_QUESTION.occursIn(last)
+  );
 }

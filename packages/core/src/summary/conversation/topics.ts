@@ -60,7 +60,9 @@ export function readPrompt(utterance: Utterance): Prompt {
   if (statedTopics.length > 0 || changesSubject) {
     return { topics: statedTopics, isAboutCurrentJob, question };
   }
-  const raisedTopics = listTopics(utterance.previous?.clauses ?? []);
+  const raisedTopics = listTopics(utterance.previous?.clauses ?? []).filter(
+    (topic) => topic !== 'schedule',
+  );
   return {
     topics: previous.topics.length > 0 ? previous.topics : raisedTopics,
     isAboutCurrentJob:

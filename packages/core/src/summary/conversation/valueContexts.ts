@@ -1,5 +1,11 @@
 import type { TokenRange } from '../../language';
-import { CONTRAST, NEGATION, RESTART, VALUE_LEAD_IN } from '../vocabulary/replies';
+import {
+  COMPLETE_REJECTION,
+  CONTRAST,
+  NEGATION,
+  RESTART,
+  VALUE_LEAD_IN,
+} from '../vocabulary/replies';
 import type { Segment } from './Conversation';
 import { sliceSegment } from './segments';
 
@@ -16,6 +22,12 @@ function findSplitIndex(clause: Segment, left: TokenRange, right: TokenRange): n
   return VALUE_LEAD_IN.skipBackward(clause, right.start, left.end);
 }
 
+/** Skips a negation that is about something earlier: "that is too much | ideally 28". */
+function findRestartIndex(before: Segment): number {
+  if (!NEGATION.occursIn(before)) return 0;
+  return RESTART.matchBefore(before)?.start ?? COMPLETE_REJECTION.findAll(before).at(-1)?.end ?? 0;
+}
+
 /** Divides a clause among its values: "Monday does not work | but Tuesday does". */
 export function addValueContexts<Value extends TokenRange>(
   clause: Segment,
@@ -25,11 +37,7 @@ export function addValueContexts<Value extends TokenRange>(
   return values.map((value, index) => {
     const next = values[index + 1];
     const scopeEnd = next ? findSplitIndex(clause, value, next) : clause.tokens.length;
-    // Without punctuation, "that is too much ideally 28" is one clause.
-    const restart = RESTART.matchBefore(clause, value.start);
-    const isRestarted =
-      restart && NEGATION.occursIn(sliceSegment(clause, scopeStart, restart.start));
-    if (isRestarted) scopeStart = restart.start;
+    scopeStart += findRestartIndex(sliceSegment(clause, scopeStart, value.start));
     const context = {
       before: sliceSegment(clause, scopeStart, value.start),
       after: sliceSegment(clause, value.end, scopeEnd),

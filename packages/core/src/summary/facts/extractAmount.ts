@@ -1,6 +1,7 @@
-import type { Utterance } from '../conversation/Conversation';
-import { getSiblingClause, listContentWords } from '../conversation/segments';
-import { getStance, isNegated, precedesOtherQuestion } from '../conversation/stance';
+import type { Clause, Utterance } from '../conversation/Conversation';
+import { getSiblingClause, listContentWords, removeRanges } from '../conversation/segments';
+import { isCondition } from '../conversation/sentences';
+import { getStance, isAgreement, isNegated, precedesOtherQuestion } from '../conversation/stance';
 import { describesCurrentJob, isPastTense } from '../conversation/topics';
 import {
   COMPARATIVE_CHOICE,
@@ -9,6 +10,7 @@ import {
   ONE_WAY,
   OTHER_HOURS_SUBJECT,
   OTHER_MINUTES_SUBJECT,
+  RANGE_END_LEAD_IN,
   SAME_AMOUNT,
 } from '../vocabulary/amounts';
 import {
@@ -21,8 +23,8 @@ import {
   UPPER_LIMIT,
   WISH,
 } from '../vocabulary/modality';
-import { CORRECTION } from '../vocabulary/replies';
-import { TRAVEL_TOPIC } from '../vocabulary/topics';
+import { CORRECTION, MERE_INTEREST } from '../vocabulary/replies';
+import { LOCATION, TRAVEL_TOPIC } from '../vocabulary/topics';
 import { selectClaim, type Strength, STRENGTH } from './claims';
 import type { Amount, AmountTopic } from './findAmounts';
 
@@ -56,12 +58,16 @@ function isOnTopic(amount: Amount): boolean {
   if (isAsked(amount)) return true;
   const { question } = clause.utterance.prompt;
   if (otherSubject.occursIn(question) && !WISH.occursIn(before)) return false;
-  return topic === 'hours' || TRAVEL_TOPIC.occursIn(clause.sentence);
+  return (
+    topic === 'hours' ||
+    TRAVEL_TOPIC.occursIn(clause.sentence) ||
+    [question, clause.sentence].some((words) => LOCATION.occursIn(words))
+  );
 }
 
 function isCorrection({ clause, before, scope }: Amount): boolean {
   const previous = getSiblingClause(clause, -1);
-  const isBare = listContentWords(scope).length === 0;
+  const isBare = listContentWords(removeRanges(scope, TRAVEL_TOPIC.findAll(scope))).length === 0;
   return isBare && [before, previous].some((segment) => segment && CORRECTION.occursIn(segment));
 }
 
@@ -73,10 +79,15 @@ function isKept({ clause }: Amount): boolean {
       .slice(-4)
       .find((candidate) => SAME_AMOUNT.occursIn(candidate));
     if (mention?.side === 'remote') return !isNegated(mention) && !mention.isQuestion;
-    if (mention) return ['approved', 'affirmed'].includes(getStance(utterance.next));
+    if (mention) return isAgreement(getStance(utterance.next));
     utterance = utterance.next;
   }
   return false;
+}
+
+function followsConcession(clause: Clause): boolean {
+  const previous = getSiblingClause(clause, -1);
+  return previous !== undefined && isCondition(previous) && CONCESSION.occursIn(previous);
 }
 
 function rateOwnAmount(amount: Amount, previous: AmountClaim | undefined): Strength | null {
@@ -85,6 +96,13 @@ function rateOwnAmount(amount: Amount, previous: AmountClaim | undefined): Stren
     previous !== undefined && clause.utterance.index - previous.amount.clause.utterance.index <= 2;
   if (isRuledOut(amount) || THIRD_PARTY.occursIn(scope)) return null;
   if (previous && isCorrection(amount) && !describesCurrentJob(scope)) return STRENGTH.stated;
+  // "From 40 to 32" and "between 24 and 32" end on the value that counts.
+  if (
+    previous?.amount.clause === clause &&
+    RANGE_END_LEAD_IN.occursIn(amount.before) &&
+    listContentWords(scope).length === 0
+  )
+    return previous.strength;
   const isWish = WISH.occursIn(scope) && !isPastTense(scope);
   const isLimit =
     UPPER_LIMIT.occursIn(scope) || (EXCEEDING.occursIn(amount.before) && isNegated(scope));
@@ -94,7 +112,8 @@ function rateOwnAmount(amount: Amount, previous: AmountClaim | undefined): Stren
     describesCurrentJob(scope) || (isAsked(amount) && clause.utterance.prompt.isAboutCurrentJob);
   if (isCurrent && !isWish) return isKept(amount) ? STRENGTH.stated : null;
   const isConcession =
-    topic === 'hours' && (LOWER_LIMIT.occursIn(scope) || CONCESSION.occursIn(scope));
+    topic === 'hours' &&
+    (LOWER_LIMIT.occursIn(scope) || CONCESSION.occursIn(scope) || followsConcession(clause));
   if (isConcession) return isAsked(amount) || isWish ? STRENGTH.implied : null;
   if (isLimit || (isWish && !DESCRIPTION.occursIn(scope))) return STRENGTH.stated;
   const isBare = listContentWords(scope).length === 0;
@@ -126,6 +145,7 @@ function rateProposedAmount(amount: Amount, neighbors: Amount[]): Strength | nul
   const lastClause = utterance.clauses.at(-1);
   if (precedesOtherQuestion(clause) && !isAsked(amount)) return null;
   const isQuestion = lastClause?.isQuestion || !utterance.isPunctuated || WISH.occursIn(scope);
+  if (!lastClause?.isQuestion && MERE_INTEREST.matchAt(utterance.next, 0)) return null;
   if (stance !== 'approved' && !(stance === 'affirmed' && isQuestion)) return null;
   if (amount.topic === 'travel' && DESCRIPTION.occursIn(scope) && !lastClause?.isQuestion)
     return STRENGTH.mentioned;
@@ -134,7 +154,8 @@ function rateProposedAmount(amount: Amount, neighbors: Amount[]): Strength | nul
 
 /** Of two travel times that both stand, the longer is the maximum. */
 function lowersAcceptedTravelTime(amount: Amount, previous: AmountClaim | undefined): boolean {
-  if (amount.topic !== 'travel' || previous?.strength !== STRENGTH.stated) return false;
+  if (amount.topic !== 'travel' || !previous || previous.strength === STRENGTH.mentioned)
+    return false;
   if (amount.value >= previous.amount.value) return false;
   if (amount.clause.side === 'user')
     return !UPPER_LIMIT.occursIn(amount.scope) && !ONE_WAY.occursIn(amount.scope);

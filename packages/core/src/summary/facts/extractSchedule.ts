@@ -17,7 +17,6 @@ import {
   INABILITY_QUESTION,
   LIST_CONNECTOR,
   NAMED_DAY,
-  OBJECTION_QUESTION,
   ONLY,
   OTHER_COMMITMENT,
   RANGE_CONNECTOR,
@@ -142,10 +141,7 @@ function readProposedPolarity(
 ): ScheduleRule['polarity'] | null {
   if (!clause.isQuestion || !isAsked(clause)) return null;
   const stance = getStance(clause.utterance.next);
-  const isNegative =
-    isNegated(scope) ||
-    DIRECT_NEGATION.matchBefore(before) !== null ||
-    OBJECTION_QUESTION.occursIn(clause);
+  const isNegative = isNegated(scope) || DIRECT_NEGATION.matchBefore(before) !== null;
   if (stance === 'approved') return 'can';
   if (stance === 'affirmed') return isNegative ? 'cannot' : 'can';
   return stance === 'refused' && !isNegative ? 'cannot' : null;

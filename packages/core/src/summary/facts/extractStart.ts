@@ -4,17 +4,19 @@ import type { DateMention } from '../../language';
 import type { Clause, Conversation } from '../conversation/Conversation';
 import { refineDate } from '../conversation/refineDate';
 import { getSiblingClause } from '../conversation/segments';
-import { getStance, isNegated, precedesOtherQuestion } from '../conversation/stance';
+import { getStance, isAgreement, isNegated, precedesOtherQuestion } from '../conversation/stance';
 import { isPastTense } from '../conversation/topics';
 import { addValueContexts, type ValueContext } from '../conversation/valueContexts';
 import {
   AFTER_PREPOSITION,
   AFTERWARDS,
+  AVAILABLE_NOW_QUESTION,
   DAY_AFTER,
   END_PREPOSITION,
   ENDING,
   NOW,
   OTHER_START,
+  PREPOSITION_ON,
   START_PREPOSITION,
   START_STATEMENT,
 } from '../vocabulary/availability';
@@ -81,7 +83,11 @@ function rateOwnDate(clause: Clause, date: ContextualDate, previous?: StartClaim
   const isEnding = ENDING.occursIn(scope) || ENDING.occursIn(clause.utterance.prompt.question);
   if (isEnding) return { relation: 'after', strength: STRENGTH.mentioned };
   if (isBare) return STATED_START;
-  return before.tokens.length <= 1 || date.kind === 'vague'
+  return before.tokens.length <= 1 ||
+    (!clause.utterance.isPunctuated &&
+      date.after.tokens.length === 0 &&
+      !PREPOSITION_ON.matchBefore(before)) ||
+    date.kind === 'vague'
     ? { relation: 'from', strength: STRENGTH.mentioned }
     : null;
 }
@@ -95,8 +101,7 @@ function rateProposedDate(clause: Clause, date: ContextualDate): Rating | null {
     (isAsked(clause) && (isBare || hasStartPreposition || START_TOPIC.occursIn(clause)));
   if (!isProposal || isNegated(date.scope) || END_PREPOSITION.matchBefore(date.before)) return null;
   if (precedesOtherQuestion(clause) && !isAsked(clause)) return null;
-  const stance = getStance(clause.utterance.next);
-  return stance === 'approved' || stance === 'affirmed' ? STATED_START : null;
+  return isAgreement(getStance(clause.utterance.next)) ? STATED_START : null;
 }
 
 function createDayMention(kind: DateMention['kind'], day: string): DateMention {
@@ -105,7 +110,21 @@ function createDayMention(kind: DateMention['kind'], day: string): DateMention {
 
 /** Reads a start that is given without a date: "I am free now", "the day after". */
 function readUndatedStart(clause: Clause, today: string, previous?: StartClaim): StartClaim | null {
-  if (clause.side === 'user' || isNegated(clause)) return null;
+  if (isNegated(clause)) return null;
+  if (clause.side === 'user') {
+    const isConfirmed =
+      clause.isQuestion &&
+      AVAILABLE_NOW_QUESTION.occursIn(clause) &&
+      isAgreement(getStance(clause.utterance.next));
+    return isConfirmed
+      ? {
+          clause,
+          date: createDayMention('immediate', today),
+          relation: 'from',
+          strength: STRENGTH.mentioned,
+        }
+      : null;
+  }
   const endDate = previous?.relation === 'after' ? previous.date.dueDate : null;
   const isNearby = previous && clause.utterance.index - previous.clause.utterance.index <= 2;
   if (endDate && isNearby && DAY_AFTER.occursIn(clause)) {

@@ -5,12 +5,14 @@ import {
   getSiblingClause,
   isContentWord,
   isInRanges,
+  listContentWords,
   overlapsRanges,
   sliceSegment,
 } from '../conversation/segments';
 import { addValueContexts, type ValueContext } from '../conversation/valueContexts';
 import {
   CLOCK_LEAD_IN,
+  COUNTED_NOUN,
   DAY_COUNT,
   DAY_LENGTH_LEAD_IN,
   HOUR_UNIT,
@@ -48,16 +50,29 @@ function isPlausible({ topic, value }: Reading): boolean {
   return value >= PLAUSIBLE_RANGES[topic].min && value <= PLAUSIBLE_RANGES[topic].max;
 }
 
+/** Returns true when a neighbouring word gives a number its meaning: "bus 22", "30 kilometres". */
+function isQualified(clause: Clause, index: number): boolean {
+  if (OTHER_UNIT.matchAt(clause, index + 1) || NON_AMOUNT_LEAD_IN.matchBefore(clause, index))
+    return true;
+  const precedesContent = isContentWord(clause, index + 1);
+  const followsContent =
+    isContentWord(clause, index - 1) &&
+    ![WISH, UPPER_LIMIT, HOURS_TOPIC, TRAVEL_TOPIC].some((cue) => cue.matchBefore(clause, index));
+  // Without punctuation, anything can follow the number that opens an answer.
+  const opensAnswer =
+    clause === clause.utterance.clauses[0] &&
+    listContentWords(sliceSegment(clause, 0, index)).length === 0;
+  return (
+    followsContent ||
+    (precedesContent && (!opensAnswer || COUNTED_NOUN.matchAt(clause, index + 1) !== null))
+  );
+}
+
 /** Finds the numbers that no unit, noun or date claims. */
 function findBareNumbers(clause: Clause, claimedRanges: TokenRange[]): TokenRange[] {
   return clause.tokens.flatMap(({ value, isOrdinal }, index) => {
     if (value === undefined || isOrdinal || isInRanges(index, claimedRanges)) return [];
-    const isLabel =
-      isContentWord(clause, index - 1) &&
-      ![WISH, UPPER_LIMIT, HOURS_TOPIC, TRAVEL_TOPIC].some((cue) => cue.matchBefore(clause, index));
-    const isCount = isContentWord(clause, index + 1) || OTHER_UNIT.matchAt(clause, index + 1);
-    const isClaimed = isLabel || isCount || NON_AMOUNT_LEAD_IN.matchBefore(clause, index);
-    return isClaimed ? [] : [{ start: index, end: index + 1 }];
+    return isQualified(clause, index) ? [] : [{ start: index, end: index + 1 }];
   });
 }
 

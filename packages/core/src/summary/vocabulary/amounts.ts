@@ -107,3 +107,13 @@ export const MONEY = new Vocabulary({
   en: `euro, euros, earn, wage, salary, rate`,
   nl: `euro, verdien, verdienen, uurloon, salaris, tarief`,
 });
+
+export const COUNTED_NOUN = new Vocabulary({
+  en: `*s, euro, km, k, percent, year, people, children, thousand, hundred, gross, net, _ *ers`,
+  nl: `*s, *en, euro, km, kilometer, procent, jaar, man, duizend, bruto, netto`,
+});
+
+export const RANGE_END_LEAD_IN = new Vocabulary({
+  en: `^ (to|and) $`,
+  nl: `^ (tot|naar|en) [de] $`,
+});

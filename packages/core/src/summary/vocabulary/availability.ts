@@ -5,9 +5,9 @@ import { Vocabulary } from './Vocabulary';
 export const START_STATEMENT = new Vocabulary({
   en: `(i|you) ... (start|starting|begin|join|commence), (can|could) [only] (start|begin), (i|you) (am|are|will be|would be|can be|become) [_] (available|free from|free as of|ready to|ready from),
     ^ [so|and|but] (available|starting|free from), (i|you) (can|could) [_] (work|come back|be back) (from|again|as of|after), back (to|at) work, start date,
-    earliest [for me|i can do] (is|would be), first [working] day`,
+    earliest [for me|i can do] (is|would be), first [working] day, first shift`,
   nl: `(kan|kun|kunt|zou|wil|mag|ga) ... (beginnen|starten|aan de slag|aan het werk), (begin|start) ik, ik (begin|start), (ben|bent|kom) ... (beschikbaar|inzetbaar),
-    ^ [dus|en|maar] beschikbaar, (vanaf|per) ... (beschikbaar|vrij|werken|kan ik), ik kan [pas|al|weer] (vanaf|per), startdatum, eerste werkdag, op zijn vroegst`,
+    ^ [dus|en|maar] beschikbaar, (vanaf|per) ... (beschikbaar|vrij|werken|kan ik), ik kan [pas|al|weer] (vanaf|per), startdatum, eerste werkdag, op zijn vroegst, eerste dienst`,
 });
 
 /** Starting something other than the job under discussion. */
@@ -183,12 +183,6 @@ export const WORK_WORD = new Vocabulary({
 /** English "no" denies a noun that follows it directly, though not a number or a date. */
 export const DIRECT_NEGATION = new Vocabulary({ en: '(no|without) [more]', nl: 'zonder' });
 
-/** A question to which "yes" means that the candidate objects. */
-export const OBJECTION_QUESTION = new Vocabulary({
-  en: 'you mind, problem, objection*',
-  nl: 'erg, probleem, bezwaar, moeite',
-});
-
 export const EVENT_LEAD_IN = new Vocabulary({
   en: `after, once, as soon as, when, until, first, (wait|waiting) for`,
   nl: `na, zodra, als, nadat, wanneer, tot, eerst, wacht`,
@@ -197,4 +191,15 @@ export const EVENT_LEAD_IN = new Vocabulary({
 export const AWAITED_EVENT = new Vocabulary({
   en: `exam, exams, holiday, holidays, vacation, graduation, studies, thesis, internship, wedding, move, moving, season, project, trip, [work|residence] permit, visa, [driving] licence, vog, childcare, daycare`,
   nl: `examen, examens, tentamens, vakantie, afstuderen, studie, scriptie, stage, bruiloft, verhuizing, seizoen, project, klus, reis, *vergunning, visum, rijbewijs, vog, *opvang`,
+});
+
+/** Ties a date to the event before it: "an exam on 3 March". */
+export const PREPOSITION_ON = new Vocabulary({
+  en: `on, for`,
+  nl: `op`,
+});
+
+export const AVAILABLE_NOW_QUESTION = new Vocabulary({
+  en: `available [for work] (now|at the moment), currently available`,
+  nl: `(nu|momenteel|op dit moment) [al] beschikbaar`,
 });

@@ -220,3 +220,14 @@ export const SUBORDINATING_WORD = new Vocabulary({
   en: ``,
   nl: `dat, of, als, omdat, toen, waar, wat, die, wanneer, hoe, zodra, voordat, voor, nadat, zodat, hoeveel, dan`,
 });
+
+/** The middle item of a list. */
+export const LIST_ITEM = new Vocabulary({
+  en: `[${EN.determiner}] [_] _ and`,
+  nl: `[${NL.determiner}] [_] _ en`,
+});
+
+export const COLLECTIVE_SUBJECT = new Vocabulary({
+  en: `we`,
+  nl: `we, wij`,
+});

@@ -5,7 +5,7 @@ const MEETING_NAMES = {
   en: `[first|second|final|job|phone|video|online|teams|zoom|intake|introductory|followup|evaluation|review|registration] (interview|interviews|meeting|appointment),
     intake, (video|teams|zoom|followup|intake|conference) (call|chat), videocall, [site|company|office] visit, tour, walkthrough, walk around, viewing, evaluation, (a|the|annual|yearly|quarterly|performance) review,
     trial [day|shift|run|morning|afternoon|evening], taster (day|shift), test (drive|weld|day), (practical|welding|driving|cooking|skills) (test|assessment|exam),
-    [safety] (induction|briefing), orientation, onboarding, introduction [day], (info|information|training) (session|day), open day, catchup, sitdown`,
+    [safety] (induction|briefing), orientation, onboarding, introduction [day], (info|information|training) (session|day), open day, safety (training|instruction), catchup, sitdown`,
   nl: `[eerste|tweede|online|telefonisch|telefonische] (*gesprek|*gesprekje|*afspraak), gesprekken, intake, kennismaking, meeting, *overleg, videocall, teamscall, call, *bezoek, *bezoekje,
     rondleiding, evaluatie, proefdag, proefdienst, proefrit, proefochtend, proeflas, lasproef, lastest, rijtest, praktijktest, praktijktoets, meeloopdag, meeloopochtend, meeloopdienst, meedraaidag,
     inwerkdag, introductie*, veiligheidsinstructie, *bijeenkomst, open dag, kennismaken, proefdraaien, meelopen, meedraaien, videobellen, proefkoken`,

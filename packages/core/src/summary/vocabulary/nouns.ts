@@ -92,3 +92,9 @@ export const HEAD_COUNT = new Vocabulary({
   en: '(#|a|an) [extra|more|new|experienced]',
   nl: '(#|een) [extra|nieuwe|ervaren]',
 });
+
+/** Can be another word for whatever was just asked for. */
+export const GENERIC_DELIVERABLE = new Vocabulary({
+  en: `names, details, info, information, number, numbers, papers, paperwork, message`,
+  nl: `namen, gegevens, info, informatie, nummer, nummers, papieren, stukken`,
+});

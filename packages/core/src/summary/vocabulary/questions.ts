@@ -7,10 +7,10 @@ export const IGNORANCE = new Vocabulary({
     (can|could) not [really|honestly|actually|yet] (tell|say|answer|confirm|promise|guarantee|see|help you with|comment|advise|give you|access|look), (not able|unable|not allowed|not in a position) to (tell|say|answer|confirm|help|give|see|discuss),
     (do not have|have not got|have no) [any|that|those|the|this|an|exact] [exact|kind of] (information|info|details|answer|figure*|number*|access|insight), (do not have|have not got) ... (to hand|in front of me|here|yet),
     not (been told|heard|asked|my (area|department|call|decision)), (have|has) not (told|said|decided|confirmed|been decided|been confirmed), (did|does) not (say|mention|tell), (is|be) up to (the|them|my|our), beats me, (you have|you) got me,
-    top of my head, (would|only) be guessing, (not want|rather not|hate) [to] (guess|give you the wrong|tell you (something|the) wrong), (question|one) for (the|a|my|our|payroll), not (known|clear|decided|confirmed|settled|fixed) yet, still (unclear|being)`,
+    top of my head, (would|only) be guessing, (not want|rather not|hate) [to] (guess|give you the wrong|tell you (something|the) wrong), (question|one) for (the|a|my|our|payroll), not (known|clear|decided|confirmed|settled|fixed) yet, still (unclear|being), know (too little|nothing) about, not (an expert|the right person), hard to say, (depends on|up to) (the client|them|the company), i wish i knew, not familiar with, no (information|details) (on|about)`,
   nl: `(weet|wist) ik ... niet, ik weet ... niet, (zou|durf) ... niet (weten|[te] zeggen|durven), geen [flauw] (idee|benul), (kan|mag) ... (niet|niks|niets|geen) ... (zeggen|vertellen|beantwoorden|beloven|toezeggen|garanderen|zien|inzien|helpen|geven|doen),
     geen (informatie|info|antwoord|zicht|inzicht|gegevens|toegang|verstand), niet (paraat|bij de hand|voor me|scherp|zeker|helemaal zeker|in beeld), uit (mijn|het) hoofd, schuldig blijven, blijf ... schuldig, ga ik niet over,
-    niet ... (besproken|gehoord|doorgekregen|doorgegeven|gevraagd|verteld), nog niet (bekend|duidelijk|besloten|vast|rond|definitief), staat [er|hier] niet (bij|in), vraag (je|u) me (wat|iets), (beslist|bepaalt) (de|het), is aan de`,
+    niet ... (besproken|gehoord|doorgekregen|doorgegeven|gevraagd|verteld), nog niet (bekend|duidelijk|besloten|vast|rond|definitief), staat [er|hier] niet (bij|in), vraag (je|u) me (wat|iets), (beslist|bepaalt) (de|het), is aan de, weet ik (te weinig|niks|niets|weinig) (van|over), (iets|vraag) voor de, hangt (van de (klant|opdrachtgever) af|af van de (klant|opdrachtgever)), niet (bekend|van op de hoogte), (lastig|moeilijk) te zeggen, zou ... moeten (vragen|kijken|checken)`,
 });
 
 /** The speaker leaves the answer to a later time or to somebody else. */
@@ -24,8 +24,8 @@ export const DEFERRAL = new Vocabulary({
 
 /** The speaker has looked the answer up during the call. */
 export const DISCOVERY = new Vocabulary({
-  en: `here (it is|we (are|go)), found it, (it|this) says, says here, i (see|have) it (here|now), i [can] see here, now i (see|remember), i remember now, (colleague|she|he) (says|is nodding|tells me|confirms), just (checked|asked|heard)`,
-  nl: `hier (staat|heb ik|is) (het|t|ie|hem), (het|dat|er) staat hier, hier staat, gevonden, ik (zie|heb|lees) (het|t) (al|hier|nu), ik (zie|lees) (hier|nu|net), (weet|zie) [ik] het (weer|alweer), (collega|ze|hij) (zegt|knikt|roept), hoor [ik] net`,
+  en: `here (it is|we (are|go)), found it, (it|this) says, says here, i (see|have) it (here|now), i [can] see here, now i (see|remember), i remember now, (colleague|she|he) (says|is nodding|tells me|confirms), just (checked|asked|heard), but (yes|no) (it|you|they|there)`,
+  nl: `hier (staat|heb ik|is) (het|t|ie|hem), (het|dat|er) staat hier, hier staat, gevonden, ik (zie|heb|lees) (het|t) (al|hier|nu), ik (zie|lees) (hier|nu|net), (weet|zie) [ik] het (weer|alweer), (collega|ze|hij) (zegt|knikt|roept), hoor [ik] net, maar (ja|nee) (dat|het|je) (is|kan|wordt|krijgt)`,
 });
 
 /** Questions that manage the call or are only polite. */

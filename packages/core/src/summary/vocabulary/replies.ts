@@ -79,9 +79,9 @@ export const CONTRAST = new Vocabulary({
 
 export const CORRECTION = new Vocabulary({
   en: `^ no, sorry, actually, wait, i (mean|meant), make (it|that), let us (say|make|do), ^ say, rather, instead, on second thought*,
-    correction, scratch that, change (it|that), should be, put [me] down`,
+    correction, scratch that, change (it|that), should be, put [me] down, make (the|my)`,
   nl: `^ nee, sorry, wacht, bedoel, bedoelde, maak (er|daar), (doe|zeg|zet) [dan|toch] maar, toch, bij nader inzien, herstel, correctie,
-    moet ... zijn, (het|dat) wordt, wordt het, laten we zeggen`,
+    moet ... zijn, (het|dat) wordt, wordt het, laten we zeggen, maak van`,
 });
 
 export const FAREWELL = new Vocabulary({
@@ -116,4 +116,27 @@ export const UNFINISHED_TURN = new Vocabulary({
 export const RESUMED_TURN = new Vocabulary({
   en: `to, of, by, for, with, from, on, at, in, before, about, your, my, a, an, whether, tomorrow $, today $`,
   nl: `te, van, voor, naar, met, om, op, over, aan, in, mijn, een, sturen, mailen, morgen $, vandaag $`,
+});
+
+/** A negative remark that needs no value after it. */
+export const COMPLETE_REJECTION = new Vocabulary({
+  en: `too (much|many|far|long|little|few|early|late|soon), not (far|much|long|fulltime|full time|sure|yet|anymore|exactly), (that|it) (does|will) not work, not (know|mind|care|matter)`,
+  nl: `te (veel|ver|lang|weinig|vroeg|laat|snel), niet (ver|zo ver|veel|zoveel|lang|zo lang|precies|zeker), (niet|geen) (fulltime|auto|rijbewijs|idee|opzegtermijn|werk), dat (lukt|gaat|kan|red ik|wil ik) niet`,
+});
+
+export const REMINDER = new Vocabulary({
+  en: `do not forget`,
+  nl: `vergeet ... niet, niet vergeten`,
+});
+
+/** A question to which "yes" means that the listener objects. */
+export const OBJECTION_QUESTION = new Vocabulary({
+  en: `you mind, (a|an|any) (problem|issue|objection*), too (far|long|much|many|soon|early), bother you`,
+  nl: `(het|dat) erg, probleem, bezwaar, moeite, te (ver|lang|veel|snel|vroeg)`,
+});
+
+/** Greets a vacancy without accepting its terms. */
+export const MERE_INTEREST = new Vocabulary({
+  en: `[oh|ah|okay] (nice|lovely|cool|interesting|[that] sounds (nice|interesting))`,
+  nl: `[o|oh|ah|oke] (leuk|interessant|[dat] klinkt (leuk|interessant))`,
 });

@@ -49,8 +49,8 @@ function defineFrame(
 /** In order of precedence. */
 export const FRAMES: Frame[] = [
   defineFrame('commitment', INFORM, {
-    en: 'you [will] (hear|be hearing) [back|more|something] [from _], (will|shall) (be|get) in (touch|contact) [with you], you will (get|have|receive) (a call|an answer|my answer) [back]',
-    nl: '((je|u) hoort|hoor je|hoort u) [het|meer|iets|nog]',
+    en: 'you [will] (hear|be hearing) [back|more|something] [from _], (will|shall) (be|get) in (touch|contact) [with you], you will (get|have|receive) (a [phone] call|an answer|my answer) [back], expect (a [phone] call|to hear), you will be (called|contacted|phoned)',
+    nl: '((je|u) hoort|hoor je|hoort u) [het|meer|iets|nog], ((je|u) wordt|word je|wordt u) ... (gebeld|teruggebeld|benaderd), ((je|u) krijgt|krijg je) ... (belletje|telefoontje|antwoord|uitsluitsel)',
   }),
   defineFrame(
     'commitment',
@@ -92,7 +92,7 @@ export const FRAMES: Frame[] = [
   defineFrame('offer', 'following', {
     en: `(shall|should|can|could|may) i, (want|like|need) me to, (i|we) (can|could), (okay|ok|alright|all right|mind|help) if i, how about i, why do not i, do i (need|have) to, i must,
       i would (like|love|be happy) to, i want to`,
-    nl: '(zal|kan|mag|moet|zou) ik, ik (kan|zou|wil), (wil|wilt) (je|u) dat ik, het (goed|oke|akkoord|handig) (als|dat) ik, dan wil ik',
+    nl: '(zal|kan|mag|moet|zou) ik, ik (kan|wil), ik zou [je|u] [graag|eventueel] graag, (wil|wilt) (je|u) dat ik, het (goed|oke|akkoord|handig) (als|dat) ik, dan wil ik',
   }),
   defineFrame('request', 'following', {
     en: `(can|could|would|will) you, (are|be) you able to, you (can|could) [just|also], (need|want|like|ask|asking) you to, you [will|do|just|only|still|also|really] [just|only|still] (need to|have to|must|should),
@@ -125,7 +125,7 @@ export const FRAMES: Frame[] = [
     'request',
     'inside',
     {
-      en: `${EN_OPENING} ${enBase}, please ${enBase}`,
+      en: `${EN_OPENING} ${enBase}, please ${enBase}, ${EN_OPENING} you [will|just] (send|email|upload|sign|bring|fill|call)`,
       nl: `${NL_OPENING} ${nlStem}, ${NL_OPENING} (${nlThirdPerson} u|${nlPlural} jullie), (dan|die|dat) (${nlStem} (je|jij)|${nlThirdPerson} u), jij ${nlThirdPerson}`,
     },
     { isAmbiguous: true },
@@ -170,12 +170,12 @@ export const NON_TASK = new Vocabulary({
     (speak|talk|speaking|talking) $, (speaking|talking) (to|with), (can|could|may|to) [i] (speak|talk) (to|with) (a|someone|somebody), let you (go|get|finish), keep (it|this) (short|brief|quick), keep (you|that|it) in mind, keep (my|an) (eye*|fingers), keep you (posted|updated|informed|on file),
     (i am|we are) (calling|ringing|phoning|looking|checking|following|returning|working), i [just] (call|ring|phone) [you] (about|for|because|to), (call|ring|contact|reach) (me|us) (any|anytime|whenever|on this|if), always, feel free, let me know if,
     (pass on|give|send|tell) ... (regards|love|best|hello|hi), (make a|take) note, (write|put|note|mark) (that|it|this|you|me) down, (just|i) write, record (this|the) call, (check|confirm|read) (that|it|this) back, confirm (your (name|date)|that (you|i)), read (drawings|technical),
-    (pick|picking|drop|bring|collect) ... (kids|children|son|daughter|dog), (tell|ask|call) my (wife|husband|mum|mom|mother|father|dad|girlfriend|boyfriend|family), call it, (wrap|finish) up, hang up, end (the|this) call, get (going|started|back to (work|it|my)), ^ [_] [_] do (you|i|we|they), i [just] (see|think|have|get|got|find|keep|take|work|start|try|look|go|warn|tell|suggest|propose|read|record) (it|that|you|them|we|so) $, i (see|think|suggest), i (have|get|find|keep|take) (it|that|them), (move|moving) (house|to), coffee, dinner, groceries, shopping, birthday, talk it $, ^ [_] [_] [_] (i|we) [also|just] (have|get|work|think|see|keep|find|start|go|look|hold|run|handle|leave)`,
+    (pick|picking|drop|bring|collect) ... (kids|children|son|daughter|dog), (tell|ask|call) my (wife|husband|mum|mom|mother|father|dad|girlfriend|boyfriend|family), call it, (wrap|finish) up, hang up, end (the|this) call, get (going|started|back to (work|it|my)), ^ [_] [_] do (you|i|we|they), i [just] (see|think|have|get|got|find|keep|take|work|start|try|look|go|warn|tell|suggest|propose|read|record) (it|that|you|them|we|so) $, i (see|think|suggest), i (have|get|find|keep|take) (it|that|them), (move|moving) (house|to), coffee, dinner, groceries, shopping, birthday, talk it $, ^ [_] [_] [_] (i|we) [also|just] (have|get|work|think|see|keep|find|start|go|look|hold|run|handle|leave), (finish|finishing|end|leave|leaving) (my|the|this) [current] (job|contract|shift|studies|school|work), finish (on|at|there|here|work)`,
   nl: `(vraag|vragen|vraagje) stellen, stel ... (vraag|vragen), (iets|wat|anders) vragen, mag ik [even] (vragen|checken), vraag (maar|me af|me ... af), ik vraag het (maar|omdat), wil ... vragen $,
     (ik bel|bel ik) [je|u|jullie] [even|eigenlijk|alleen|nog|ook] [even] (over|voor|namens|om|omdat|naar aanleiding|in verband|vanwege|met de vraag|gelegen|ongelegen|uit), (ik bel|daarom bel ik|daarvoor bel ik) [je|u] [even|eigenlijk|ook] $,
     (spreek|spreekt|spreken) [ik|je|u|we] (met|elkaar|nederlands|engels), spreek (je|u), (iemand|mens|persoon|medewerker) (spreken|praten), (harder|langzamer|vrijuit|rustig) praten, met rust, laat [ik] (je|u) [weer|maar] (gaan|verder),
     (hou|houd|houden) ... (kort|gedachten|achterhoofd|hoogte|gaten|ogen|bestand), altijd, gerust, groeten, groetjes, (schrijf|zet) [ik] (het|dat) [even] (op|erbij) $, (schrijf|zet) [dan] maar, stel [ik] voor $, (me|mij) [wel|goed|iets bij] voorstellen $,
-    (neem|nemen) ... gesprek op, neem [ik] aan, tekening* lezen, (kinderen|zoon|dochter|hond|boodschappen), kijk (eens|maar|aan), kijk ... uit $, ik zoek [nog|wel|ook|nu|eigenlijk] (werk|een baan|iets|#), zoek (je|jij), zoekt u, maak (je|u) geen, teken ik voor, bedanken, (rond|sluit) ... af $, koffie, koken, verjaardag, verhuis*, verhuizen`,
+    (neem|nemen) ... gesprek op, neem [ik] aan, tekening* lezen, (kinderen|zoon|dochter|hond|boodschappen), kijk (eens|maar|aan), kijk ... uit $, ik zoek [nog|wel|ook|nu|eigenlijk] (werk|een baan|iets|#), zoek (je|jij), zoekt u, maak (je|u) geen, teken ik voor, bedanken, (rond|sluit) ... af $, koffie, koken, verjaardag, verhuis*, verhuizen, klaar met, (maak|draai) ... # uur`,
 });
 
 /** Withdraws a promise or a request, or says that it is not needed. */
@@ -225,12 +225,6 @@ export const DELIVERY_CUE = new Vocabulary({
 export const ADDITION = new Vocabulary({
   en: `^ [oh|yes|okay] and, also, as well, too $`,
   nl: `^ [o|ja|oke] en, ook`,
-});
-
-/** A request that "no" accepts. */
-export const NEGATIVE_REQUEST = new Vocabulary({
-  en: `you mind, do not forget`,
-  nl: `vergeet, vergeten, (je|u) het erg`,
 });
 
 export const LOOKUP = new Vocabulary({

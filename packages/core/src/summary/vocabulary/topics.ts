@@ -24,28 +24,28 @@ export const START_TOPIC = new Vocabulary({
     (can|could|would) you [be able to] (start|begin), (start|starting) (date|when|day), (and|about) (starting|start) $, from when, (as of|since) when, how (soon|quickly) (could|can) you (be|move|get going),
     notice, availability, (are|be) you ... available, you (are|be) [still] available, first [working] day, when (can|could) you [come] [back to] work, when (can|could) you $,
     when (does|do|are|is|will) (you|your) ... (end|finish*|done|run out|back), ready to (start|work|go), still looking, you (can|could) (start|begin), available (from|on|as of),
-    (someone|somebody) (from|to start), (job|it|project|assignment) starts, starting (on|from|the|${EN.day}|#)`,
+    (someone|somebody) (from|to start), (job|it|project|assignment) starts, starting (on|from|the|${EN.day}|#), first shift, (want|need) you [there] (on|from) ... first`,
   nl: `(wanneer|snel|datum|vroegst|dag) ... (beginnen|starten|beschikbaar|aan de slag|aan het werk|inzetbaar|vrij), (vanaf|per) wanneer, (vanaf|per) welke, startdatum, ingangsdatum, begindatum,
     (kun|kan|kunt|zou|wil|wilt) ${NL.you} ... (beginnen|starten|aan de slag), opzegtermijn, beschikbaarheid, beschikbaar, eerste werkdag,
     wanneer (kun|kan|kunt|zou) ${NL.you} [weer] [kunnen] [werken] $, wanneer (loopt|eindigt|stopt) ... contract, wanneer (ben|bent) ${NL.you} ... (klaar|terug),
-    nog (op zoek|werkzoekend), zoek je nog, ${NL.you} (kunt|kan) ... (beginnen|starten), iemand (vanaf|per)`,
+    nog (op zoek|werkzoekend), zoek je nog, ${NL.you} (kunt|kan) ... (beginnen|starten), iemand (vanaf|per), eerste dienst`,
 });
 
 export const SCHEDULE_TOPIC = new Vocabulary({
   en: `(which|what|any) [particular|specific|other] (days|day|shifts|times), (days|times|shifts) (that|when|you), when (can|could) you work, availability,
     when are you available, weekends, nights, evenings, mornings, shifts, weekend work, (night|evening|early|late) shift, (saturdays|sundays), irregular,
-    work ... (weekend|${EN.weekday})`,
+    work ... (weekend|${EN.weekday}), (take|cover|do|work|pick up) (a|an|the) [extra] shift, you (work|cover|fill in) [on|this] ${EN.day}`,
   nl: `(welke|bepaalde|vaste) (dagen|diensten|tijden|dagdelen|momenten), (dagen|tijden|diensten|momenten) (dat|waarop|die), wanneer ... werken, beschikbaarheid,
     wanneer (ben|bent) ${NL.you} beschikbaar, weekenden, nachten, avonden, ochtenden, *diensten, nachtdienst, *ploegen*, onregelmatig*, in het weekend, s (nachts|avonds),
-    ${NL.weekday} ... werken`,
+    ${NL.weekday} ... werken, dienst ... (draaien|doen|overnemen|werken), invallen, (kun|kan|kunt) (je|u) ${NL.day} [extra|komen] werken`,
 });
 
 /** Asks for a better answer to the previous question. */
 export const FOLLOW_UP_QUESTION = new Vocabulary({
   en: `repeat, (did|could) not (catch|hear|understand|get), say (that|it) again, (a|any|rough) (number|figure|date|idea|estimate), ballpark, more (precise|specific),
-    (new|next) (job|role|position), with us, going forward, what (do|would) you (want|like|prefer), what would suit, (should|can|do) i (change|correct|note|write|put), # minutes, half an hour`,
+    (new|next) (job|role|position), with us, going forward, what (do|would) you (want|like|prefer), what would suit, (should|can|do) i (change|correct|note|write|put), # minutes, half an hour, (how|what) (does that sound|do you (think|say|reckon)), (something|anything) for you, interested, up for`,
   nl: `herhalen, niet [goed] (verstaan|begrepen|gehoord), verstond, nog (een keer|eens), een (getal|aantal|datum|idee|schatting|indicatie), (nieuwe|volgende) (baan|functie), bij ons,
-    wat (wil|wilt|zou|zoek|zoekt) ${NL.you} [zelf|dan|nu|straks|graag|het liefst] [willen] $, (moet|mag|zal|kan) ik ... (aanpassen|noteren|opschrijven|veranderen|invullen), # minuten, half uur`,
+    wat (wil|wilt|zou|zoek|zoekt) ${NL.you} [zelf|dan|nu|straks|graag|het liefst] [willen] $, (moet|mag|zal|kan) ik ... (aanpassen|noteren|opschrijven|veranderen|invullen), # minuten, half uur, (zie|ziet) (je|u) dat zitten, (iets|wat) voor (jou|u|je), interesse, hoe klinkt, wat (vind|denk|zeg) je`,
 });
 
 /** The remote party hires staff or sells something, so they are not a candidate. */
@@ -62,4 +62,10 @@ export const NON_CANDIDATE_SPEECH = new Vocabulary({
 export const OTHER_TOPIC = new Vocabulary({
   en: `(shop|store|office|you|it|they) [be] (open|closed) $, (are|is) ... open (on|at|until|a|per|in), opening (hours|times), delivery (time|take), (the|my|your) (order|parcel|package|delivery) (take|be|is|arrive), payslip*, timesheet*, overtime, invoice*, (missing|holiday|unpaid) hours, hours (are|were) (missing|paid|approved), (submit|enter|approve|log|fill in|correct) ... hours, travel (expenses|costs|allowance)`,
   nl: `(winkel|zaak|kantoor|jullie|u) ... (open|geopend), openingstijden, openingsuren, levertijd, bezorgtijd, bestelling, loonstrook*, urenbrief*, weekstaat, overuren, factuur, vakantieuren, uren ... (invullen|vullen|doorgeven|indienen|goedkeuren|ontbreken|uitbetaald|mis), (mis|mist) ... uren`,
+});
+
+/** Talk of where something is, which makes a number of minutes a travel time. */
+export const LOCATION = new Vocabulary({
+  en: `doable, reach*, close, near, nearby, far, (you|i) live, (is|are) [based|located] in, (round|around) the corner, [be|am] there in, know (it|where)`,
+  nl: `te doen, bereikba*, haalbaar, dichtbij, vlakbij, in de buurt, ver, woon, woont, (is|zit|zitten|ligt|staat) in, om de hoek, (daar ben ik|ben ik er|ik ben er) (in|binnen)`,
 });

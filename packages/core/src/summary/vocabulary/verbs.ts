@@ -56,7 +56,7 @@ const VERBS: Record<Language, Record<VerbClass, string>> = {
       vast+leggen verzamelen voor+bereiden installeren downloaden in+loggen op+lossen op+pakken
       organiseren vervangen ruilen om+ruilen solliciteren op+starten`,
     light: `doen maken zetten geven nemen leggen gooien halen kijken laten houden stoppen zorgen
-      pakken starten spreken na+denken`,
+      pakken starten spreken trekken na+denken`,
   },
 };
 
@@ -197,6 +197,7 @@ export const DUTCH_VERB_IDIOMS: { verb: string; words: string[]; verbClass: Verb
     verbClass: 'task',
   },
   { verb: 'doen', words: ['post', 'bus', 'brievenbus', 'mail', 'navraag'], verbClass: 'task' },
+  { verb: 'trekken', words: ['bel'], verbClass: 'inquiry' },
   { verb: 'maken', words: ['orde', 'werk'], verbClass: 'task' },
   { verb: 'zorgen', words: ['dat', 'ervoor'], verbClass: 'task' },
 ];
