@@ -6,7 +6,7 @@ import { notifyTaskOwner } from './notifyTaskOwner';
 import { getClosedSchedule } from './scheduleTask';
 import { type AttemptKey, getTaskReference, isCurrentAttempt } from './taskReference';
 
-/** Fails a task whose call has an unknown result. It may have been refused, so it is not redialed. */
+/** Fails a task whose result is unknown. The person may have refused, so it is not redialed. */
 export async function failAttempt(
   dependencies: Dependencies,
   attemptKey: AttemptKey,

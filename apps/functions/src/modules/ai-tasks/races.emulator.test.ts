@@ -1,4 +1,7 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import { addDays, addMinutes } from 'date-fns';
+import type { Firestore } from 'firebase-admin/firestore';
 import { expect, test, vi } from 'vitest';
 
 import { buildAiTask, buildContact, TEST_TIME } from '../../../../../tests/support/documents';
@@ -9,6 +12,14 @@ import { dispatchDueTasks } from './dispatchDueTasks';
 import { failTimedOutTasks } from './failTimedOutTasks';
 
 const TASK_KEY = { orgId: 'org-1', taskId: 'task-1' };
+
+/** Delays every commit, so that transactions of different lengths overlap. */
+function delayCommits(firestore: Firestore) {
+  const runTransaction = firestore.runTransaction.bind(firestore);
+  vi.spyOn(firestore, 'runTransaction').mockImplementation((updateFunction) =>
+    runTransaction((transaction) => updateFunction(transaction).finally(() => delay(300))),
+  );
+}
 
 /** Starts an invocation that dials and never finishes, which is what a crash leaves behind. */
 async function createBackendWithCrashedCall() {
@@ -51,6 +62,7 @@ test("two claims at once do not exceed the organization's capacity", async () =>
 test('a human and the dispatcher dialing at once create one call', async () => {
   const backend = await createTaskBackend();
   await backend.writeDocuments('aiTasks', buildAiTask());
+  delayCommits(backend.dependencies.firestore);
 
   await Promise.allSettled([backend.startHumanCall(), claimTask(backend.dependencies, TASK_KEY)]);
 

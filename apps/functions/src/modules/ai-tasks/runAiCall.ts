@@ -37,7 +37,7 @@ async function recordDisclosure(
   await callReference.update({ disclosedAt: clock.now(), ...SERVER_UPDATED_AT });
 }
 
-/** The next attempt is scheduled from the ended call, so this cannot wait for the gateway's event. */
+/** The next attempt is scheduled from the ended call, so this cannot wait for the gateway. */
 async function recordCallEnd(
   dependencies: Dependencies,
   callKey: CallKey,
