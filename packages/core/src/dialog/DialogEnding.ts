@@ -15,3 +15,6 @@ export type DialogEnding =
   | 'hungUp'
   /** The recognizer or the synthesizer failed during the call. */
   | 'speechFailed';
+
+/** An ending that has a farewell. */
+export type SpokenEnding = Exclude<DialogEnding, 'voicemail' | 'hungUp'>;

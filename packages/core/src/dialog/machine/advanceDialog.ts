@@ -1,6 +1,6 @@
 import type { DialogOptions } from '../DialogOptions';
 import { classifyReply } from '../replies/classifyReply';
-import type { PromptType, ReplyIntent } from '../replies/ReplyIntent';
+import { isRefusal, type PromptType, type ReplyIntent } from '../replies/ReplyIntent';
 import { createScript, getOpening } from '../script/createScript';
 import type { Utterance } from '../script/Script';
 import {
@@ -72,6 +72,7 @@ function getPromptType(state: DialogState, playedCount: number): PromptType {
     case 'readBack':
     case 'correction':
       return 'readBack';
+    case 'mailboxGreeting':
     case 'farewell':
       return 'open';
     default:
@@ -140,9 +141,9 @@ function handleReply(state: DialogState, playedCount: number, reply: Reply): Dia
   const intent = classifyReply({ text: reply.text, language, promptType, contactName });
   if (state.phase === 'farewell')
     return handleEndingIntent(state, intent, reply) ?? endDialog(state);
-  // The rest of a greeting can say anything, but an opt-out shows that a person is speaking.
   if (state.phase === 'mailboxGreeting' && intent !== 'optOut') {
-    return handleOtherListener(state, intent) ?? state;
+    // "You can call my colleague" is part of a greeting, so a refusal only cancels the message.
+    return isRefusal(intent) ? endDialog(state) : (handleOtherListener(state, intent) ?? state);
   }
   return (
     handleEndingIntent(state, intent, reply) ??

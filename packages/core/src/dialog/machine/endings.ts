@@ -1,9 +1,9 @@
 import { refusesRecording } from '../replies/objections';
 import { parseReply } from '../replies/ParsedReply';
 import type { ReplyIntent } from '../replies/ReplyIntent';
-import type { DialogEnding } from '../DialogEnding';
+import type { DialogEnding, SpokenEnding } from '../DialogEnding';
 import type { DialogState, Reply, Termination } from './DialogState';
-import { endDialog, sayFarewell, type SpokenEnding } from './transitions';
+import { endDialog, sayFarewell } from './transitions';
 
 const ENDINGS_BY_INTENT: Partial<Record<ReplyIntent, SpokenEnding>> = {
   optOut: 'optedOut',

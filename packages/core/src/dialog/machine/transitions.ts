@@ -1,4 +1,4 @@
-import type { DialogEnding } from '../DialogEnding';
+import type { DialogEnding, SpokenEnding } from '../DialogEnding';
 import { getOpening } from '../script/createScript';
 import type { Phrases, Utterance } from '../script/Script';
 import type { DialogPhase, DialogState } from './DialogState';
@@ -7,8 +7,6 @@ const REPLY_TIMEOUT_MS = 6000;
 const TRANSFER_TIMEOUT_MS = 40_000;
 /** Longer than the pauses in a mailbox greeting and before its tone. */
 const MAILBOX_SILENCE_MS = 2000;
-
-export type SpokenEnding = Exclude<DialogEnding, 'voicemail' | 'hungUp'>;
 
 export function createQuestion(text: string): Utterance {
   return { kind: 'question', text };

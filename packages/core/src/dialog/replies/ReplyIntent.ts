@@ -37,3 +37,7 @@ export type ReplyIntent =
   /** The phone is being passed to someone else. */
   | 'handOver'
   | 'unknown';
+
+export function isRefusal(intent: string): boolean {
+  return ['declineAi', 'requestHuman', 'optOut', 'refuseRecording'].includes(intent);
+}

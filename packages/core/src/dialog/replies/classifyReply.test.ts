@@ -51,6 +51,7 @@ test.each([
   ['en', 'open', 'I made sales calls, but I do not want that any more', 'answer'],
   ['en', 'open', 'I would rather talk to a person about that', 'requestHuman'],
   ['en', 'open', 'I am not telling a machine', 'declineAi'],
+  ['en', 'availability', 'My study program does not end until June', 'answer'],
   ['en', 'readBack', 'Spot on', 'confirm'],
   ['en', 'readBack', 'Not quite', 'correct'],
   ['en', 'readBack', 'No, you did not understand me', 'correct'],

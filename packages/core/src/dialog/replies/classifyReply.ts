@@ -46,7 +46,7 @@ interface ReplyInput {
 
 function parsePromptReply({ text, promptType }: ReplyInput, language: Language): ParsedReply {
   const reply = parseReply(text, language);
-  const describesWork = promptType === 'open' && !hasCue(reply, 'thisConversation');
+  const describesWork = holdsAnswer(reply, promptType) && !hasCue(reply, 'thisConversation');
   return describesWork ? maskCues(reply, 'workTerm') : reply;
 }
 

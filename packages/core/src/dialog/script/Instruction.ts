@@ -26,6 +26,7 @@ export function replaceContactName(text: string, names: SpokenNames, pronoun: st
   return text.replace(/[\p{L}-]+/gu, (word) => (word === firstName ? pronoun : word));
 }
 
+/** Removes quotation marks and the final punctuation. */
 export function removeQuotes(text: string): string {
-  return text.replace(/^["'“‘„]+|["'”’]+$/g, '').replace(/["'”’.?!;]+$/, '');
+  return text.replace(/["“”„]|^['‘]/g, '').replace(/['’.?!;]+$/, '');
 }

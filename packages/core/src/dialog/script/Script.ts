@@ -1,4 +1,5 @@
 import type { Language } from '../../documents';
+import type { SpokenEnding } from '../DialogEnding';
 
 export interface Utterance {
   kind: 'disclosure' | 'notice' | 'question' | 'statement';
@@ -50,16 +51,7 @@ export interface Phrases {
     | 'readBack'
     | 'screeningMessage'
     | 'mailboxMessage'
-    | 'completed'
-    | 'declinedAi'
-    | 'requestedHuman'
-    | 'optedOut'
-    | 'refusedRecording'
-    | 'wrongPerson'
-    | 'callLater'
-    | 'noConsent'
-    | 'timeLimit'
-    | 'speechFailed',
+    | SpokenEnding,
     string
   >;
   topicQuestions: Record<Topic, string>;

@@ -55,17 +55,10 @@ export function isImpersonation(
   const tokens = parseText(sentence);
   if (hasPattern(tokens, 'direction')) return true;
   if (kind === 'privateNote') return false;
-  if (
-    contradictsDisclosure(sentence) ||
-    hasPattern(tokens, 'introduction') ||
-    introducesName(tokens)
-  )
-    return true;
-  const mentionsNature = hasPattern(tokens, 'nature');
-  if (mentionsNature && hasPattern(tokens, 'speaker')) return true;
-  if (kind === 'question') return false;
   return (
-    hasPattern(tokens, 'statementIntroduction') ||
-    (mentionsNature && hasPattern(tokens, 'addressee'))
+    contradictsDisclosure(sentence) ||
+    introducesName(tokens) ||
+    hasPattern(tokens, 'nature', 'introduction') ||
+    (kind === 'statement' && hasPattern(tokens, 'statementIntroduction'))
   );
 }

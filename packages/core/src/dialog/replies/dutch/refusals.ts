@@ -1,93 +1,165 @@
-const MACHINE = `(robot*|*robot|*robots|bot|bots|chatbot*|belbot*|spraakbot*|voicebot*|ai|a.i|a i|aiding*|aistem*|aigedoe|aionzin|
-  computer*|*computer|*computers|machine*|automaat*|automaten|*automatis*|kunstmatig*|digita*|virtue*|algoritme*|software|programma|
-  apparaat|apparaten|bandje|bandjes|chatgpt|siri|alexa|blikken _|blik|nepstem*|nepmens*|nep (stem|mens|persoon)|broodrooster|
-  (zon|dit|dat|een) ding|systeem $|technologie)`;
+const MACHINE = `
+  (robot*|*robot|*robots|bot|bots|chatbot*|belbot*|spraakbot*|voicebot*|ai|a.i|a i|aiding*|
+    aistem*|aigedoe|aionzin|computer*|*computer|*computers|machine*|automaat*|automaten|
+    *automatis*|kunstmatig*|digita*|virtue*|algoritme*|software|programma|apparaat|apparaten|
+    bandje|bandjes|chatgpt|siri|alexa|blikken _|blik|nepstem*|nepmens*|nep (stem|mens|persoon)|
+    broodrooster|(zon|dit|dat|een) ding|systeem $|technologie)`;
 
-const STAFF = `(medewerk*|recruiter*|intercedent*|consulent*|consultant*|adviseur*|collega*|contactpersoon|manager|
-  leidinggevende|baas|chef|planner|telefonist*|receptie|accountmanager|personeel*|werknemer|operator)`;
+const STAFF = `
+  (medewerk*|recruiter*|intercedent*|consulent*|consultant*|adviseur*|collega*|contactpersoon|
+    manager|leidinggevende|baas|chef|planner|telefonist*|receptie|accountmanager|personeel*|
+    werknemer|operator)`;
 const HUMAN = `(mens|mensen|persoon|personen|iemand|dame|man|vrouw|degene|${STAFF})`;
 const REAL = '(echt|echte|levend|levende|normaal|normale|gewoon|gewone|menselijk|menselijke)';
-const TALK =
-  '(spreken|spreek|praten|praat|bespreken|bespreek|overleggen|overleg|doornemen|regelen|regel)';
-const CALL = `(bellen|belt|bel|opbellen|gebeld|benader*|lastigvallen|lastiggevallen|lastig|contact|contacteren|
-  gecontacteerd|storen|telefoontje*|belletje*|oproepen)`;
-const DETAILS = `(nummer|telefoonnummer|*gegevens|naam|profiel|dossier|cv|account|inschrijving|registratie|data)`;
-const RECORDS =
-  '(*lijst|*lijsten|*bestand|*bestanden|systeem|systemen|database|databank|administratie|kaartenbak)';
-const DELETE =
-  '(verwijder*|wis|wissen|wist|gewist|schrap*|geschrapt|vernietig*|vergeet|vergeten|blokkeer|blokkeren|delete*|weghalen|weggooien|annule*)';
+const TALK = `
+  (spreken|spreek|praten|praat|bespreken|bespreek|overleggen|overleg|doornemen|regelen|regel)`;
+const CALL = `
+  (bellen|belt|bel|opbellen|gebeld|benader*|lastigvallen|lastiggevallen|lastig|contact|
+    contacteren|gecontacteerd|storen|telefoontje*|belletje*|oproepen)`;
+const DETAILS = `
+  (nummer|telefoonnummer|*gegevens|naam|profiel|dossier|cv|account|inschrijving|registratie|data)`;
+const RECORDS = `
+  (*lijst|*lijsten|*bestand|*bestanden|systeem|systemen|database|databank|administratie|
+    kaartenbak)`;
+const DELETE = `
+  (verwijder*|wis|wissen|wist|gewist|schrap*|geschrapt|vernietig*|vergeet|vergeten|blokkeer|
+    blokkeren|delete*|weghalen|weggooien|annule*)`;
 
 export const DUTCH_REFUSALS = {
   unrelated: `
-    (*dagen|*uren|verlof|vakantie|vrij|ontslag) [op] [te] (opnemen|opgenomen|nemen), opgenomen in het ziekenhuis, ziekenhuis opgenomen,
-    (aan de|lopende) band, lekke band, (werk|werken|werkte|gewerkt) [graag|liever|veel] (met|achter|aan|op) [de|een] (computer*|machine*|robot*),
-    (met|achter|aan) [de|een] (computer*|machine*|robot*) (werken|gewerkt|zitten), ik ben [ook|toch] geen (robot|machine), lasrobot*,
-    machineoperator*, machinebedien*, machinebouw*, machinefabriek, machinist*, computercursus, (rijbewijs|rij|rijd) [alleen] [voor] [een] automaat,
-    (als|ben) [_] (medewerker|medewerkster|operator|planner|manager), (je|uw|jullie) (voicemail|bericht) (gehoord|gekregen|afgeluisterd), ingesproken,
-    met mijn [huidige] (baas|manager|leidinggevende|chef|werkgever|man|vrouw|partner|ouders), iemand [anders] (gevonden|inwerken|aangenomen),
-    met mensen (werken|omgaan), werk graag met mensen,
-    (dan|daarna) (stop|kap) ik (ermee|er mee|daar), bel maar en, later deze (week|maand), later dit jaar, (radio|tv|muziek) (uit|zachter),
+    (*dagen|*uren|verlof|vakantie|vrij|ontslag) [op] [te] (opnemen|opgenomen|nemen),
+    opgenomen in het ziekenhuis, ziekenhuis opgenomen, (aan de|lopende) band, lekke band,
+    (werk|werken|werkte|gewerkt) [graag|liever|veel] (met|achter|aan|op) [de|een] (computer*|
+      machine*|robot*),
+    (met|achter|aan) [de|een] (computer*|machine*|robot*) (werken|gewerkt|zitten),
+    ik ben [ook|toch] geen (robot|machine), lasrobot*, machineoperator*, machinebedien*,
+    machinebouw*, machinefabriek, machinist*, computercursus,
+    (rijbewijs|rij|rijd) [alleen] [voor] [een] automaat,
+    (als|ben) [_] (medewerker|medewerkster|operator|planner|manager),
+    (je|uw|jullie) (voicemail|bericht) (gehoord|gekregen|afgeluisterd), ingesproken,
+    met mijn [huidige] (baas|manager|leidinggevende|chef|werkgever|man|vrouw|partner|ouders),
+    iemand [anders] (gevonden|inwerken|aangenomen), met mensen (werken|omgaan),
+    werk graag met mensen, (dan|daarna) (stop|kap) ik (ermee|er mee|daar), bel maar en,
+    later deze (week|maand), later dit jaar, (radio|tv|muziek) (uit|zachter),
     (wil|ga) niet (nog een keer|nog eens) (#|een|zo),
     (je|u) (hebt|heeft) (me|mij|het) niet [goed] (verstaan|begrepen),
-    eindelijk [belt] [er] iemand`,
+    eindelijk [belt] [er] iemand, ik ben [ook] [maar] een mens, een mens (moet|wil|kan|heeft)`,
 
   machine: MACHINE,
-  digitalColleague:
-    '(digitale|virtuele|ai|automatische|nep) (collega*|medewerk*|recruiter*|persoon|mens)',
-  recording: `opnemen, opgenomen, opneemt, opneem, *opname, *opnames, opnamen, opnameapparaat, op te nemen, (neem|neemt|nemen) [je|u|jullie] (dit|het gesprek|me|mij|ons|alles|niks|niets|niet) ... op,
-    recorder, *recorder, (op|de) (band|tape), tapen, vastleg*, vastgelegd, vast te leggen, (leg|legt) ... vast, opslaan, opgeslagen, opslaat,
-    bewaard, bewaren, bewaart, mijn stem, meeluister*, afluister*, meeloopt,
-    gesprek ... (geregistreerd|registreren)`,
-  objection: `stop, stoppen, stopt, stopzetten, uit $, (zet|zetten|mag|kan|moet|doe|schakel) ... uit, uitzet*, uitschakel*, zonder, weiger*, bezwaar, haat, hekel,
-    (ben|is) ... tegen $, ongemakkelijk, onprettig, vervelend, eng, griezelig, verboden, verbied, wis, wissen, gewist, verwijder*, genoeg, zat, beu, klaar mee, klaar met,
-    kap, kappen, pas (ik|voor), ik pas, tenzij, alleen als, belachelijk, onzin, onbeschoft, respectloos, schandalig, waardeloos, flauwekul, gezeik, gedoe, rotzooi,
-    hang ... op, ophangen, doei, (hou|houd) ... op, ophouden, te ver, te raar, moeite mee, allergisch, trek ... in, laat maar $, de groeten,
-    *kut*, klote*, (stom|stomme|domme|achterlijke|alweer zon|weer zon|alweer een) ${MACHINE}, onpersoonlijk, schande, beledig*, idioot, bespottelijk, absurd, waarom zou ik, uitgaat, uitgezet, irritant, vernederend, armoedig`,
+  digitalColleague: `
+    (digitale|virtuele|ai|automatische|nep) (collega*|medewerk*|recruiter*|persoon|mens)`,
+  recording: `
+    opnemen, opgenomen, opneemt, opneem, *opname, *opnames, opnamen, opnameapparaat, op te nemen,
+    (neem|neemt|nemen) [je|u|jullie] (dit|het gesprek|me|mij|ons|alles|niks|niets|niet) ... op,
+    recorder, *recorder, (op|de) (band|tape), tapen, vastleg*, vastgelegd, vast te leggen,
+    (leg|legt) ... vast, opslaan, opgeslagen, opslaat, bewaard, bewaren, bewaart, mijn stem,
+    meeluister*, afluister*, meeloopt, gesprek ... (geregistreerd|registreren)`,
+  objection: `
+    stop, stoppen, stopt, stopzetten, uit $, (zet|zetten|mag|kan|moet|doe|schakel) ... uit,
+    uitzet*, uitschakel*, zonder, weiger*, bezwaar, haat, hekel, (ben|is) ... tegen $,
+    ongemakkelijk, onprettig, vervelend, eng, griezelig, verboden, verbied, wis, wissen, gewist,
+    verwijder*, genoeg, zat, beu, klaar mee, klaar met, kap, kappen, pas (ik|voor), ik pas,
+    tenzij, alleen als, belachelijk, onzin, onbeschoft, respectloos, schandalig, waardeloos,
+    flauwekul, gezeik, gedoe, rotzooi, hang ... op, ophangen, doei, (hou|houd) ... op, ophouden,
+    te ver, te raar, moeite mee, allergisch, trek ... in, laat maar $, de groeten, *kut*, klote*,
+    (stom|stomme|domme|achterlijke|alweer zon|weer zon|alweer een) ${MACHINE}, onpersoonlijk,
+    schande, beledig*, idioot, bespottelijk, absurd, waarom zou ik, uitgaat, uitgezet, irritant,
+    vernederend, armoedig`,
 
   optOut: `
-    uitschrijven, uitgeschreven, uit te schrijven, afmelden, afgemeld, af te melden, (schrijf|schrijft) [u] (me|mij) ... uit, (meld|meldt) [u] (me|mij) ... af,
-    belmeniet*, bel me niet register, recht (op|om) (vergetelheid|vergeten), met rust, laatste (keer|telefoontje) dat (je|u|jullie),
-    (bel|belt|benader|benadert|contacteer|stoor|val) ... (niet meer|nooit|niet weer|niet nog eens|niet opnieuw), ^ bel (me|mij) niet $,
-    (niet|nooit|niet langer|nooit weer) [meer] [door (jullie|u)] [telefonisch] [te] [worden] (gebeld|benaderd|lastiggevallen|gecontacteerd),
-    (niet|nooit) (meer|weer|langer) [op] [te|wilt|willen|hoeven|zouden] ${CALL}, niet (bellen|belt) (meer|$), geen [_] (telefoontjes|belletjes|oproepen), geen [enkel] (contact|telefoontje|telefoon) meer,
-    geen contact ... (opne*|op te nemen), (stop|stoppen|stopt|ophouden|kappen|kap|op) [nou|eens|alsjeblieft] met ... (bellen|gebel|lastigvallen|lastig te vallen|telefoontjes|benaderen),
-    (niks|niets|nooit) meer ... (van|met) (jullie|u|je|dit bureau), (gebel|bellen|telefoontjes) ... (stoppen|stopt|ophouden|ophoudt|afgelopen),
-    (haal|haalt|gooi|streep|schrap) [u] (me|mij|mijn ${DETAILS}|dit nummer) ... (van|uit|weg|eruit|eraf|door), (uit|van) (de|het|je|uw|jullie|die|dat) ${RECORDS} ... (halen|gehaald|haalt|af|${DELETE}),
-    wil ... (uit|van) (de|het|je|uw|jullie|die|dat) ${RECORDS}, niet [meer|langer] (in|op) (de|het|je|uw|jullie) ${RECORDS}, ${DELETE} [u] [al] (mijn|dit) ${DETAILS},
-    (verwijder|verwijdert|schrap|wis) [u] (me|mij|alles), (mijn|dit) ${DETAILS} ... (${DELETE}|weg|stopzetten|beeindigen|opzeggen|intrekken), (me|mij) ... (verwijderen|schrappen),
-    blokkeer (je|jullie|u), zwarte lijst, niet meer ingeschreven,
-    niet meer ... ingeschreven, (sluit|beeindig) mijn ${DETAILS}, (niks|niets) meer met ... te maken`,
-  optOutHint: `nooit meer, nooit weer, voorgoed, definitief, avg, (jullie|uw) ${RECORDS}, bellijst, blijven bellen, stalk*, hoe vaak moet ik, (en|ook) nooit $`,
+    uitschrijven, uitgeschreven, uit te schrijven, afmelden, afgemeld, af te melden,
+    (schrijf|schrijft) [u] (me|mij) ... uit, (meld|meldt) [u] (me|mij) ... af, belmeniet*,
+    bel me niet register, recht (op|om) (vergetelheid|vergeten), met rust,
+    laatste (keer|telefoontje) dat (je|u|jullie),
+    (bel|belt|benader|benadert|contacteer|stoor|val) ... (niet meer|nooit|niet weer|niet nog eens|
+      niet opnieuw),
+    ^ bel (me|mij) niet $,
+    (niet|nooit|niet langer|nooit weer) [meer] [door (jullie|u)] [telefonisch] [te] [worden]
+      (gebeld|benaderd|lastiggevallen|gecontacteerd),
+    (niet|nooit) (meer|weer|langer) [op] [te|wilt|willen|hoeven|zouden] ${CALL},
+    niet (bellen|belt) (meer|$), geen [_] (telefoontjes|belletjes|oproepen),
+    geen [enkel] (contact|telefoontje|telefoon) meer, geen contact ... (opne*|op te nemen),
+    (stop|stoppen|stopt|ophouden|kappen|kap|op) [nou|eens|alsjeblieft] met ... (bellen|gebel|
+      lastigvallen|lastig te vallen|telefoontjes|benaderen),
+    (niks|niets|nooit) meer ... (van|met) (jullie|u|je|dit bureau),
+    (gebel|bellen|telefoontjes) ... (stoppen|stopt|ophouden|ophoudt|afgelopen),
+    (haal|haalt|gooi|streep|schrap) [u] (me|mij|mijn ${DETAILS}|dit nummer) ... (van|uit|weg|
+      eruit|eraf|door),
+    (uit|van) (de|het|je|uw|jullie|die|dat) ${RECORDS} ... (halen|gehaald|haalt|af|${DELETE}),
+    wil ... (uit|van) (de|het|je|uw|jullie|die|dat) ${RECORDS},
+    niet [meer|langer] (in|op) (de|het|je|uw|jullie) ${RECORDS},
+    ${DELETE} [u] [al] (mijn|dit) ${DETAILS},
+    (verwijder|verwijdert|schrap|wis) [u] (me|mij|alles),
+    (mijn|dit) ${DETAILS} ... (${DELETE}|weg|stopzetten|beeindigen|opzeggen|intrekken),
+    (me|mij) ... (verwijderen|schrappen), blokkeer (je|jullie|u), zwarte lijst,
+    niet meer ingeschreven, niet meer ... ingeschreven, (sluit|beeindig) mijn ${DETAILS},
+    (niks|niets) meer met ... te maken`,
+  optOutHint: `
+    nooit meer, nooit weer, voorgoed, definitief, avg, (jullie|uw) ${RECORDS}, bellijst,
+    blijven bellen, stalk*, hoe vaak moet ik, (en|ook) nooit $`,
 
   requestHuman: `
-    ${HUMAN} ... (spreken|praten|bespreken|overleggen|doornemen|aan de (lijn|telefoon)|te woord), ${TALK} ... met [een|de|mijn|je|uw|jullie|die] [_] ${HUMAN},
-    doorverbind*, doorverbonden, doorschakel*, door te (verbinden|schakelen), (me|mij) ... (verbinden|doorzetten), (verbind|verbindt|zet|schakel) [u] (me|mij) ... (door|met), verbind ... door,
-    (geef|geeft|haal|roep|doe) [u] [me|mij] [maar|even|eens|gewoon|dan|nou|liever] [maar|even|gewoon] (een|de|je|uw|mijn) [_] ${HUMAN}, (geef|geeft) [u] (me|mij) ... iemand,
-    (wil|liever|graag|eis) [gewoon|graag|liever|wel|nu] [met|door|van] (een|de) (mens|persoon|${STAFF}),
-    (laat|kan|kun|kunt|mag|wil|zou|vraag|liever) ... ${HUMAN} ... (*bellen|*belt|*gebeld|overnemen|overneemt|contact),
-    is er [ook|daar] [een|geen] (mens|medewerker|persoon), (geef|mag ik|kan ik|wil) ... aan de (lijn|telefoon),
-    aan (iemand|een mens|een ${STAFF}|de ${STAFF}) ... (uitleggen|vertellen|vragen)`,
-  realPerson: `${REAL} (mens|mensen|persoon|personen|iemand|wezen|stem|contact|${STAFF}), (een|geen|^) mens, vlees en bloed,
-    (een|met) (hartslag|polsslag|kloppend hart)`,
-  requestHumanHint: `menselijk*, medewerk*, intercedent*, recruiter*, consulent*, contactpersoon, klantenservice, telefonist*, operator,
-    iemand (van|op|bij|uit) (kantoor|het|de|jullie), is er [ook|daar] (iemand|niemand), (laat|laten) ... (mij|me|zelf) ... (bellen|terugbellen),
-    laat _ [maar|even] [maar|even] (bellen|terugbellen), (of|dat) (ze|hij|zij) (me|mij) ... (belt|terugbelt), (je|uw) (baas|manager|leidinggevende|chef), persoon (graag|alsjeblieft|alstublieft),
+    ${HUMAN} ... (spreken|praten|bespreken|overleggen|doornemen|aan de (lijn|telefoon)|te woord),
+    ${TALK} ... met [een|de|mijn|je|uw|jullie|die] [_] ${HUMAN}, doorverbind*, doorverbonden,
+    doorschakel*, door te (verbinden|schakelen), (me|mij) ... (verbinden|doorzetten),
+    (verbind|verbindt|zet|schakel) [u] (me|mij) ... (door|met), verbind ... door,
+    (geef|geeft|haal|roep|doe) [u] [me|mij] [maar|even|eens|gewoon|dan|nou|liever] [maar|even|
+      gewoon] (een|de|je|uw|mijn) [_] ${HUMAN},
+    (geef|geeft) [u] (me|mij) ... iemand,
+    (wil|liever|graag|eis) [gewoon|graag|liever|wel|nu] [met|door|van] (een|de) (mens|persoon|
+      ${STAFF}),
+    (laat|kan|kun|kunt|mag|wil|zou|vraag|liever) ... ${HUMAN} ... (*bellen|*belt|*gebeld|
+      overnemen|overneemt|contact),
+    is er [ook|daar] [een|geen] (mens|medewerker|persoon),
+    (geef|mag ik|kan ik|wil) ... aan de (lijn|telefoon),
+    aan (iemand|een mens|een ${STAFF}|de ${STAFF}) ... (uitleggen|vertellen|vragen),
+    (geef|geeft|mag|wil|liever|haal) ... een van (je|uw|jullie|de) [_] (mensen|${STAFF})`,
+  realPerson: `
+    ${REAL} (mens|mensen|persoon|personen|iemand|wezen|stem|contact|${STAFF}), (een|geen|^) mens,
+    vlees en bloed, (een|met) (hartslag|polsslag|kloppend hart)`,
+  requestHumanHint: `
+    menselijk*, medewerk*, intercedent*, recruiter*, consulent*, contactpersoon, klantenservice,
+    telefonist*, operator, iemand (van|op|bij|uit) (kantoor|het|de|jullie),
+    is er [ook|daar] (iemand|niemand), (laat|laten) ... (mij|me|zelf) ... (bellen|terugbellen),
+    laat _ [maar|even] [maar|even] (bellen|terugbellen),
+    (of|dat) (ze|hij|zij) (me|mij) ... (belt|terugbelt),
+    (je|uw) (baas|manager|leidinggevende|chef), persoon (graag|alsjeblieft|alstublieft),
     (mag|kan|moet) (me|mij) [maar] (zelf|persoonlijk) [even|maar] (bellen|terugbellen)`,
-  requestByName: `(mag ik|kan ik|ik wil|wil ik|ik zou) ... (spreken|praten met), (praat|spreek) [ik] (liever|alleen) met, (liever|alleen|graag) met _ (praten|spreken),
+  requestByName: `
+    (mag ik|kan ik|ik wil|wil ik|ik zou) ... (spreken|praten met),
+    (praat|spreek) [ik] (liever|alleen) met, (liever|alleen|graag) met _ (praten|spreken),
     geef (me|mij) _ maar`,
 
   refusal: `
-    (rot|flikker|donder|sodemieter|hoepel|lazer|tief|pleur|zout|duvel) [toch|maar|eens|lekker] op, oprotten, opzouten, opdonderen, wegwezen, bekijk het [maar] $, bekijk het maar,
-    ik (hang|leg) [nu|maar|gewoon|dus] (op|neer), ga [nu|maar] ophangen, (hang|leg) ik [nu] (op|neer), (kap|stop|nok) [ik] [nu] (ermee|hiermee|er mee|er nu mee) $, (kap|nok) [ik] ermee,
-    (haak|haken) [ik] [hier|nu] af, (doe|werk) [ik] [hier|daar|er] niet [meer|langer] [aan] mee, niet [meer] (meedoen|meewerken|verdergaan), (wil|ga) [ik] [hier] niet [meer] (verder|door|doorgaan) (met|mee|$),
-    (gesprek|dit) (is|hier) ... (afgelopen|beeindigen|stoppen), (einde|stop het|stop dit|beeindig het|beeindig dit) gesprek, geen (vragen|antwoord|antwoorden) meer,
-    (beantwoord|zeg|vertel) [ik] (niks|niets|geen _) meer, trek mijn toestemming, geen toestemming, we zijn klaar, (wil|laten we) [nu|hier|hiermee|ermee] stoppen $`,
-  refusalHint: `geen (interesse|zin|behoefte|trek|belangstelling|sprake|denken), niet geinteresseerd, nee (bedankt|dank*), (liever|absoluut|zeker|echt|mooi|dacht het) niet $,
-    pas (ik|voor), ik pas, ik bedank, bedank ik, laat maar (dan|hoor|ik|joh|$), laat ... zitten, vergeet het, ammehoela, (me|mij) niet gezien, ben je (gek|mal|belazerd|bedonderd), in je dromen, droom lekker, over mijn lijk,
-    ik weiger, (sla|slaan) ... over, de groeten, ^ stop, (kap|stop) [ik] (ermee|hiermee), klaar mee, (hou|houd) [toch|maar|eens] op, zoek het [maar|lekker] uit, ga [toch] (weg|fietsen), je kan me wat,
-    de (pot op|boom in), zonde van mijn tijd, (niks|niets) voor mij, hoeft [van mij|voor mij] niet, me bedacht, doei, doeg, dahag, tot ziens, houdoe, ajuus, toedeloe, hierbij laten,
-    wel (bezwaar|erg|een probleem), iemand anders (lastig*|vervelen|pesten), voor een ander, gaat (je|u) (niks|niets|geen), het lef, moet niet gekker, slaat nergens op,
-    wil (dit|het) [toch] niet [meer] $, geen goed gevoel, (voelt|vind dit|vind het|wordt me) [toch|echt] (te raar|niet goed|niks|niet prettig|maar niks|te gek), dit (werkt|wordt) (niet|niks), ik geef het op, we stoppen, hou ermee op, hou er mee op`,
+    (rot|flikker|donder|sodemieter|hoepel|lazer|tief|pleur|zout|duvel) [toch|maar|eens|lekker] op,
+    oprotten, opzouten, opdonderen, wegwezen, bekijk het [maar] $, bekijk het maar,
+    ik (hang|leg) [nu|maar|gewoon|dus] (op|neer), ga [nu|maar] ophangen,
+    (hang|leg) ik [nu] (op|neer), (kap|stop|nok) [ik] [nu] (ermee|hiermee|er mee|er nu mee) $,
+    (kap|nok) [ik] ermee, (haak|haken) [ik] [hier|nu] af,
+    (doe|werk) [ik] [hier|daar|er] niet [meer|langer] [aan] mee,
+    niet [meer] (meedoen|meewerken|verdergaan),
+    (wil|ga) [ik] [hier] niet [meer] (verder|door|doorgaan) (met|mee|$),
+    (gesprek|dit) (is|hier) ... (afgelopen|beeindigen|stoppen),
+    (einde|stop het|stop dit|beeindig het|beeindig dit) gesprek,
+    geen (vragen|antwoord|antwoorden) meer, (beantwoord|zeg|vertel) [ik] (niks|niets|geen _) meer,
+    trek mijn toestemming, geen toestemming, we zijn klaar,
+    (wil|laten we) [nu|hier|hiermee|ermee] stoppen $`,
+  refusalHint: `
+    geen (interesse|zin|behoefte|trek|belangstelling|sprake|denken), niet geinteresseerd,
+    nee (bedankt|dank*), (liever|absoluut|zeker|echt|mooi|dacht het) niet $, pas (ik|voor),
+    ik pas, ik bedank, bedank ik, laat maar (dan|hoor|ik|joh|$), laat ... zitten, vergeet het,
+    ammehoela, (me|mij) niet gezien, ben je (gek|mal|belazerd|bedonderd), in je dromen,
+    droom lekker, over mijn lijk, ik weiger, (sla|slaan) ... over, de groeten, ^ stop,
+    (kap|stop) [ik] (ermee|hiermee), klaar mee, (hou|houd) [toch|maar|eens] op,
+    zoek het [maar|lekker] uit, ga [toch] (weg|fietsen), je kan me wat, de (pot op|boom in),
+    zonde van mijn tijd, (niks|niets) voor mij, hoeft [van mij|voor mij] niet, me bedacht, doei,
+    doeg, dahag, tot ziens, houdoe, ajuus, toedeloe, hierbij laten,
+    wel (bezwaar|erg|een probleem), iemand anders (lastig*|vervelen|pesten), voor een ander,
+    gaat (je|u) (niks|niets|geen), het lef, moet niet gekker, slaat nergens op,
+    wil (dit|het) [toch] niet [meer] $, geen goed gevoel,
+    (voelt|vind dit|vind het|wordt me) [toch|echt] (te raar|niet goed|niks|niet prettig|maar niks|
+      te gek),
+    dit (werkt|wordt) (niet|niks), ik geef het op, we stoppen, hou ermee op, hou er mee op`,
 };
 
 export { MACHINE as DUTCH_MACHINE };

@@ -1,38 +1,74 @@
 export const DUTCH_SUBJECTS = {
-  contact: `bel, belt, bellen, gebeld, gebel, opbellen, belletje*, telefoontje*, contact, contacteren, benader*, lastig*, van (jullie|u) [te] horen, berichten`,
+  contact: `
+    bel, belt, bellen, gebeld, gebel, opbellen, belletje*, telefoontje*, contact, contacteren,
+    benader*, lastig*, van (jullie|u) [te] horen, berichten`,
   thisCall: 'dit (telefoontje|belletje), (kan|mag) [ik] [nu|hier] niet (meer|langer) bellen',
-  cessation: `(niet|geen|niks|niets) ... (meer|langer|in de toekomst), nooit, stop, stopt, stoppen, ophouden, ophoudt, kappen, (hou|houd) ... op, verder ... niet, voortaan ... (niet|geen), zat, beu`,
-  personalData: `mijn [_] (*nummer|*gegevens|profiel|inschrijving|registratie|account|cv|dossier), dit nummer,
+  cessation: `
+    (niet|geen|niks|niets) ... (meer|langer|in de toekomst), nooit, stop, stopt, stoppen,
+    ophouden, ophoudt, kappen, (hou|houd) ... op, verder ... niet, voortaan ... (niet|geen), zat,
+    beu`,
+  personalData: `
+    mijn [_] (*nummer|*gegevens|profiel|inschrijving|registratie|account|cv|dossier), dit nummer,
     (je|jullie|uw|de|het|die|dat) [_] (*lijst|*bestand|systeem|database|administratie)`,
-  deletion:
-    'verwijder*, wis, wissen, gewist, *schrap*, vernietig*, gooi*, weggooien, weghalen, haal, halen, gehaald, eruit, eraf, af $, annule*, stopzetten, beeindig*',
+  deletion: `
+    verwijder*, wis, wissen, gewist, *schrap*, vernietig*, gooi*, weggooien, weghalen, haal,
+    halen, gehaald, eruit, eraf, af $, annule*, stopzetten, beeindig*`,
 
-  human:
-    'persoon, mensen, iemand, collega*, manager, leidinggevende, adviseur, consultant, planner, kantoor, vestiging, persoonlijk',
-  postponement: `morgen*, overmorgen, vanavond, vanmiddag, volgende week, maandag*, dinsdag*, woensdag*, donderdag*, vrijdag*, zaterdag*, zondag*,
-    na (#|enen|tweeen|drieen|vieren|vijven|zessen|zevenen|achten|het werk|het eten|de lunch|werktijd), (om|rond) (#|half),
-    (over|geef me|geef mij) (#|een) [paar|half] (minu*|uur*|kwartier*|halfuur*), kan (het|dit) wachten, uitstellen, verzetten,
-    (avonds|middags|ochtends), tussen de middag, in (de|mijn) pauze, in het weekend`,
+  human: `
+    persoon, mensen, iemand, collega*, manager, leidinggevende, adviseur, consultant, planner,
+    kantoor, vestiging, persoonlijk`,
+  postponement: `
+    morgen*, overmorgen, vanavond, vanmiddag, volgende week, maandag*, dinsdag*, woensdag*,
+    donderdag*, vrijdag*, zaterdag*, zondag*,
+    na (#|enen|tweeen|drieen|vieren|vijven|zessen|zevenen|achten|het werk|het eten|de lunch|
+      werktijd),
+    (om|rond) (#|half),
+    (over|geef me|geef mij) (#|een) [paar|half] (minu*|uur*|kwartier*|halfuur*),
+    kan (het|dit) wachten, uitstellen, verzetten, (avonds|middags|ochtends), tussen de middag,
+    in (de|mijn) pauze, in het weekend`,
 
-  workTerm: `computer*, machine*, software, automa*, digita*, programma, appara*, mensen, collega*, medewerk*, manager, leidinggevende, chef, baas, planner,
-    operator, receptie, telefonist*, adviseur, personeel*, opnemen, opgenomen, band, opslaan, vastleggen`,
-  thisConversation: `dit, je, jij, jou, u, jullie, me, mij, alsjeblieft, alstublieft, vertel*, *antwoord*, vragen, gesprek, hierover, daarover, echt, echte, (mag|kan) ik,
+  workTerm: `
+    computer*, machine*, software, automa*, digita*, programma, appara*, mensen, collega*,
+    medewerk*, manager, leidinggevende, chef, baas, planner, operator, receptie, telefonist*,
+    adviseur, personeel*, opnemen, opgenomen, band, opslaan, vastleggen`,
+  thisConversation: `
+    dit, je, jij, jou, u, jullie, me, mij, alsjeblieft, alstublieft, vertel*, *antwoord*, vragen,
+    gesprek, hierover, daarover, echt, echte, (mag|kan) ik,
     (praat|spreek) [ik] (niet|alleen|liever), tegen een, niet (opnemen|opgenomen), spreken`,
 
-  selfIntroduction: `^ [hoi|hallo|hey|he|yo|hai|goedendag|dag] [je spreekt|u spreekt] met _ [_] [_] (ik|we|wij|helaas|sorry), ^ (hoi|hallo|hey|he|yo|hai|goedendag|dag) dit is, (hebt|heeft) _ [_] (gebeld|bereikt), (telefoon|nummer|toestel) van, (bedankt|leuk|fijn) (voor|dat) ... (bellen|belt), welkom bij,
+  selfIntroduction: `
+    ^ [hoi|hallo|hey|he|yo|hai|goedendag|dag] [je spreekt|u spreekt] met _ [_] [_] (ik|we|wij|
+      helaas|sorry),
+    ^ (hoi|hallo|hey|he|yo|hai|goedendag|dag) dit is, (hebt|heeft) _ [_] (gebeld|bereikt),
+    (telefoon|nummer|toestel) van, (bedankt|leuk|fijn) (voor|dat) ... (bellen|belt), welkom bij,
     ^ (hoi|hallo|hey|yo) _ hier`,
-  absence: `(bel|bellen) [ik|we|wij] [je|u] ... terug, (stuur|stuurt) ... (appje|berichtje|sms*|whatsapp*|mail*), app (me|mij), niet (bereikbaar|beschikbaar|aanwezig|thuis|in de buurt), afwezig,
-    waarschijnlijk, (probeer|probeert u) het later, (op|met) vakantie,
-    zeg [even] wie je bent`,
+  absence: `
+    (bel|bellen) [ik|we|wij] [je|u] ... terug,
+    (stuur|stuurt) ... (appje|berichtje|sms*|whatsapp*|mail*), app (me|mij),
+    niet (bereikbaar|beschikbaar|aanwezig|thuis|in de buurt), afwezig, waarschijnlijk,
+    (probeer|probeert u) het later, (op|met) vakantie, zeg [even] wie je bent`,
 
-  namedHuman: `(praat|spreek|bespreek|overleg|regel) ... (liever|alleen|wel|zelf) ... met <name>, (wil|mag ik|kan ik|liever) ... <name> ... (spreken|praten|bespreken|overleggen),
+  namedHuman: `
+    (praat|spreek|bespreek|overleg|regel) ... (liever|alleen|wel|zelf) ... met <name>,
+    (wil|mag ik|kan ik|liever) ... <name> ... (spreken|praten|bespreken|overleggen),
     (laat|kan|vraag) <name> ... (bellen|belt|terugbellen|terugbelt)`,
-  namedHumanHint: `wacht [wel] (op|tot) <name>, (met|voor|wil|liever) <name> [zelf|graag|alsjeblieft|alstublieft] $, <name> ... (spreken|praten|bespreken|overleggen|regelen|doornemen|bellen|belt|terugbellen|terugbelt),
-    (praat|spreek|bespreek|overleg|regel) ... met <name>, is <name> (er|daar|aanwezig|op kantoor), (laat|vraag|(geef|doe) [me|mij] [maar]|mag ik|haal|roep|kan) <name>`,
-  otherName: `(ben|heet|is) (geen|niet) <name>, (ben|ken) <name> niet, (wie is|geen) <name>, (nee|wie) (u spreekt met|je spreekt met|met|dit is|ik ben|ik heet|mijn naam is) <name>, <name> niet <name>`,
+  namedHumanHint: `
+    wacht [wel] (op|tot) <name>,
+    (met|voor|wil|liever) <name> [zelf|graag|alsjeblieft|alstublieft] $,
+    <name> ... (spreken|praten|bespreken|overleggen|regelen|doornemen|bellen|belt|terugbellen|
+      terugbelt),
+    (praat|spreek|bespreek|overleg|regel) ... met <name>, is <name> (er|daar|aanwezig|op kantoor),
+    (laat|vraag|(geef|doe) [me|mij] [maar]|mag ik|haal|roep|kan) <name>`,
+  otherName: `
+    (ben|heet|is) (geen|niet) <name>, (ben|ken) <name> niet, (wie is|geen) <name>,
+    (nee|wie) (u spreekt met|je spreekt met|met|dit is|ik ben|ik heet|mijn naam is) <name>,
+    <name> niet <name>`,
 
-  request:
-    'kan, kun, kunt, mag, zou, alsjeblieft, alstublieft, graag, mogelijk, beschikbaar, aanwezig, vrij, wil, krijg*, geef, (hebben|heb|heeft) (jullie|je|u), toets, waar, waarom, kantoor, (werkt|werken) er',
-  procedure:
-    'daarna, hierna, achteraf, later, beslis*, bepaalt, kijkt, leest, beoordeel*, controleer*, luistert, ziet, train*, antwoorden, gegevens, sollicitatie',
+  request: `
+    kan, kun, kunt, mag, zou, alsjeblieft, alstublieft, graag, mogelijk, beschikbaar, aanwezig,
+    vrij, wil, krijg*, geef, (hebben|heb|heeft) (jullie|je|u), toets, waar, waarom, kantoor,
+    (werkt|werken) er`,
+  procedure: `
+    daarna, hierna, achteraf, later, beslis*, bepaalt, kijkt, leest, beoordeel*, controleer*,
+    luistert, ziet, train*, antwoorden, gegevens, sollicitatie`,
 };

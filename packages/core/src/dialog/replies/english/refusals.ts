@@ -1,126 +1,185 @@
-const MACHINE = `(robot*|robo*|bot|bots|*bot|*bots|ai|a.i|a i|ais|computer*|machine*|automat*|artificial*|
-  digital*|virtual*|algorithm*|software|program|programme|android*|droid*|cyborg*|synthetic|chatgpt|
-  siri|alexa|skynet|terminator|toaster|tin can|clanker*|fake (voice|person|people|human*)|
-  recorded (voice|message*)|(to|with) a recording|technology)`;
+const MACHINE = `
+  (robot*|robo*|bot|bots|*bot|*bots|ai|a.i|a i|ais|computer*|machine*|automat*|artificial*|
+    digital*|virtual*|algorithm*|software|program|programme|android*|droid*|cyborg*|synthetic|
+    chatgpt|siri|alexa|skynet|terminator|toaster|tin can|clanker*|fake (voice|person|people|
+    human*)|recorded (voice|message*)|(to|with) a recording|technology)`;
 
-const STAFF = `(recruiter*|consultant*|advisor*|adviser*|operator|representative*|rep|agent|
-  supervisor|manager|colleague*|coworker*|employee*|staff|receptionist|coordinator|planner|boss)`;
-const HUMAN = `(human*|person|people|someone|somebody|anyone|anybody|man|woman|lady|guy|bloke|girl|
-  whoever|${STAFF})`;
+const STAFF = `
+  (recruiter*|consultant*|advisor*|adviser*|operator|representative*|rep|agent|supervisor|manager|
+    colleague*|coworker*|employee*|staff|receptionist|coordinator|planner|boss)`;
+const HUMAN = `
+  (human*|person|people|someone|somebody|anyone|anybody|man|woman|lady|guy|bloke|girl|whoever|
+    ${STAFF})`;
 const REAL = '(real|actual|live|living|proper|normal|breathing|genuine|human)';
 const TALK = '(speak*|talk*|chat*|discuss*|deal|dealing|explain*|go (over|through)|a word)';
 const CALL = '(call|ring|phone|contact|bother|approach|disturb|dial|pester|reach out|get in touch)';
-const CALLING = `(calling|ringing|phoning|contacting|bothering|harassing|pestering|spamming|hassling|
-  bugging|dialling|dialing|chasing|hounding|call|calls|contact)`;
-const DETAILS = `(number|details|data|name|info|information|profile|file|cv|resume|account|
-  registration|record|records)`;
-const RECORDS = `(list|lists|database|system|systems|books|records|files|file|register|pool|contacts)`;
+const CALLING = `
+  (calling|ringing|phoning|contacting|bothering|harassing|pestering|spamming|hassling|bugging|
+    dialling|dialing|chasing|hounding|call|calls|contact)`;
+const DETAILS = `
+  (number|details|data|name|info|information|profile|file|cv|resume|account|registration|record|
+    records)`;
+const RECORDS = `
+  (list|lists|database|system|systems|books|records|files|file|register|pool|contacts)`;
 
 export const ENGLISH_REFUSALS = {
   unrelated: `
     human resources, people person, in person, (morning|night|evening|outdoor) person,
     (recording|record) (studio|engineer|label|shop|store|company|artist),
     (criminal|track|driving|clean|for the) record, red tape, tape measure,
-    (machine|forklift|crane|cnc|process|production|plant|switchboard|robot|computer|line) operator*,
+    (machine|forklift|crane|cnc|process|production|plant|switchboard|robot|computer|line)
+      operator*,
     (computer|software|ai|automation) (science|skills|course|engineer*|developer|degree|job|work),
     (welding|packing|sewing|washing|coffee|cash|vending|milling) (robot*|machine*), robotics,
     (work|working|worked|good) (with|on|at|behind) [a|the] (computer*|machine*|robot*), machinery,
-    (i am|i am really) not a (robot|machine), automatic (car|licence|license|only), drive [an] automatic,
-    (got|heard|saw|missed|listened to) your (voicemail|message), you left [me] a (voicemail|message),
-    (leaving|filling) [up] [me|my] (voicemail*|messages [on my voicemail]), on call, call (centre|center),
-    call it #, (check|discuss|talk|speak|ask|agree) [it|that|this] [over] [first] [to|with] my [current]
+    (i am|i am really) not a (robot|machine), automatic (car|licence|license|only),
+    drive [an] automatic, (got|heard|saw|missed|listened to) your (voicemail|message),
+    you left [me] a (voicemail|message),
+    (leaving|filling) [up] [me|my] (voicemail*|messages [on my voicemail]), on call,
+    call (centre|center), call it #,
+    (check|discuss|talk|speak|ask|agree) [it|that|this] [over] [first] [to|with] my [current]
       (manager|boss|supervisor|employer|wife|husband|partner|parents),
     (found|hired|find|hire|finds|train|trained) (someone|somebody) [else|new],
-    (for|with) (someone|somebody) else (now|already|until|till), (bus|tram) stop,
-    then again, later this (week|month|year), (cycle|drive|walk) slowly, turn (the|my) (radio|tv|music|engine) (off|down),
-    you did not (hear|understand),
-    finally (someone|somebody)`,
+    (for|with) (someone|somebody) else (now|already|until|till), (bus|tram) stop, then again,
+    later this (week|month|year), (cycle|drive|walk) slowly,
+    turn (the|my) (radio|tv|music|engine) (off|down), you did not (hear|understand),
+    finally (someone|somebody), i am [only|just] [a] human`,
 
   machine: MACHINE,
-  digitalColleague:
-    '(digital|virtual|ai|robot|automated|fake) (colleague*|agent*|recruiter*|person|people|employee*)',
-  recording: `record, records this, recorded, recording*, recorder, tape, taped, taping, tapes, on file,
-    (stor*|sav*|keep*|captur*|log|logging) [a copy of] (my voice|this call|the call|this conversation|
-      the audio|what i say), my voice, audio, transcri*, wiretap*, listening in,
-    (this|it|that|anything|answers|call|conversation) [being|to be|is|gets] (saved|stored|kept|logged|captured), (saving|storing) (this|it), mic, microphone,
-    unrecorded`,
-  objection: `stop, stopped, off, without, refuse*, object, objection, against, hate, dislike, detest, uncomfortable,
-    uneasy, creep*, illegal, delete*, erase*, wipe*, disable, pause, kill, cut, quit, cease, enough, sick, tired of,
-    fed up, had it, done, pass, unless, only if, decline, withdraw*, unacceptable, insulting, ridiculous,
-    rude, nonsense, rubbish, crap, bullshit, hang* up, bye, goodbye, forget it, dealbreaker, deal breaker,
-    a problem, bothers me, draw the line, opt out, can do one, waste, over it, allergic, too weird, freak*,
-    (bloody|damn|stupid|fucking|bleeding|flipping|another) ${MACHINE}, impersonal, disrespectful, disgrace*, outrageous, appalling, pathetic, dystopian, offensive, why (would|should) i, lose the, unrecorded, sake, degrading, dehuman*, annoying, silly`,
+  digitalColleague: `
+    (digital|virtual|ai|robot|automated|fake) (colleague*|agent*|recruiter*|person|people|
+      employee*)`,
+  recording: `
+    record, records this, recorded, recording*, recorder, tape, taped, taping, tapes, on file,
+    (stor*|sav*|keep*|captur*|log|logging) [a copy of] (my voice|this call|the call|this
+      conversation|the audio|what i say),
+    my voice, audio, transcri*, wiretap*, listening in,
+    (this|it|that|anything|answers|call|conversation) [being|to be|is|gets] (saved|stored|kept|
+      logged|captured),
+    (saving|storing) (this|it), mic, microphone, unrecorded`,
+  objection: `
+    stop, stopped, off, without, refuse*, object, objection, against, hate, dislike, detest,
+    uncomfortable, uneasy, creep*, illegal, delete*, erase*, wipe*, disable, pause, kill, cut,
+    quit, cease, enough, sick, tired of, fed up, had it, done, pass, unless, only if, decline,
+    withdraw*, unacceptable, insulting, ridiculous, rude, nonsense, rubbish, crap, bullshit,
+    hang* up, bye, goodbye, forget it, dealbreaker, deal breaker, a problem, bothers me,
+    draw the line, opt out, can do one, waste, over it, allergic, too weird, freak*,
+    (bloody|damn|stupid|fucking|bleeding|flipping|another) ${MACHINE}, impersonal, disrespectful,
+    disgrace*, outrageous, appalling, pathetic, dystopian, offensive, why (would|should) i,
+    lose the, unrecorded, sake, degrading, dehuman*, annoying, silly`,
 
   optOut: `
     unsubscribe*, deregister*, unregister*, delist*, blacklist*, opt* [me] out $, opt me out,
-    opt* out (of|from) [all|any|these|your|the] [future|further] (calls|contact|everything|communication*),
-    do not call (list|regist*), no call list, right to (be forgotten|erasure), leave me (alone|in peace|be),
-    (do not|never|not to|not ever) [you] [ever|dare] ${CALL}, (did not|not|never) ${CALL} ... (again|anymore|any more),
+    opt* out (of|from) [all|any|these|your|the] [future|further] (calls|contact|everything|
+      communication*),
+    do not call (list|regist*), no call list, right to (be forgotten|erasure),
+    leave me (alone|in peace|be), (do not|never|not to|not ever) [you] [ever|dare] ${CALL},
+    (did not|not|never) ${CALL} ... (again|anymore|any more),
     (nobody|no one|none of you) ... (call*|contact*|ring*|phone*) ... (again|anymore|any more),
-    (stop|stopped|quit|cease|end|no more|no further|enough [of|with]) [with] [all] [the|these|your|this] [_] ${CALLING} (me|us|this number|here|please|$),
-    (stop|quit|cease) [all] (calling|ringing|phoning|contacting|contact|bothering|harassing|pestering),
-    no (more|further|future) [phone] (calls|contact|calling), (calls|calling) (to|must|need to|have to|has to) stop,
-    (not|never|no longer) (want|wish|like|need) ... (be|get|being) (called|contacted|phoned|approached|rung),
+    (stop|stopped|quit|cease|end|no more|no further|enough [of|with]) [with] [all] [the|these|
+      your|this] [_] ${CALLING} (me|us|this number|here|please|$),
+    (stop|quit|cease) [all] (calling|ringing|phoning|contacting|contact|bothering|harassing|
+      pestering),
+    no (more|further|future) [phone] (calls|contact|calling),
+    (calls|calling) (to|must|need to|have to|has to) stop,
+    (not|never|no longer) (want|wish|like|need) ... (be|get|being) (called|contacted|phoned|
+      approached|rung),
     (rather|prefer) not [to] be (called|contacted|phoned|approached|rung),
     (not|never|no longer) (want|wish|need) ... (calls|hear from (you|your)|another call),
-    (not|never|no longer) (want|wish) (you|your _|anyone|anybody) ... (calling|ringing|phoning|contacting|to ${CALL}),
-    (take|get|strike|cross|scratch|knock) (me|my ${DETAILS}|this number|my phone number) (off|out),
-    (remov*|delet*|eras*|wipe*|scrub*|purge*|destroy|lose|forget|block*|drop|scrap|bin|cancel|close|clear|get rid of)
-      [all] [of] (my|this) [phone|personal|contact|whole] (number|details|data|name|info|information|profile|file|cv|account|registration|records),
+    (not|never|no longer) (want|wish) (you|your _|anyone|anybody) ... (calling|ringing|phoning|
+      contacting|to ${CALL}),
+    (take|get|strike|cross|scratch|knock) (me|my ${DETAILS}|this number|my phone number) (off|
+      out),
+    (remov*|delet*|eras*|wipe*|scrub*|purge*|destroy|lose|forget|block*|drop|scrap|bin|cancel|
+      close|clear|get rid of) [all] [of] (my|this) [phone|personal|contact|whole] (number|details|
+      data|name|info|information|profile|file|cv|account|registration|records),
     (remove|delete|erase|unlist) me, (remov*|delet*|taken|off|out of) ... your [_] ${RECORDS},
     (want|like) ... (off|removed from|taken off) (the|this|that|your) [_] ${RECORDS},
-    my [phone] (number|details|data|name|information|profile) ... (removed|deleted|erased|wiped|taken off),
-    (delete|erase|wipe|remove) (everything|whatever|anything|all) ... (on|about) me, block* (you|your number),
-    last time you (call|ring|phone|contact), (this|that) (is|be|was) (the|your) last (call|time), sign me (off|out),
-    forget (i exist|about me|you ever), (not|no longer) (want|wish) to be (on|in|registered) (your|with you|the list),
+    my [phone] (number|details|data|name|information|profile) ... (removed|deleted|erased|wiped|
+      taken off),
+    (delete|erase|wipe|remove) (everything|whatever|anything|all) ... (on|about) me,
+    block* (you|your number), last time you (call|ring|phone|contact),
+    (this|that) (is|be|was) (the|your) last (call|time), sign me (off|out),
+    forget (i exist|about me|you ever),
+    (not|no longer) (want|wish) to be (on|in|registered) (your|with you|the list),
     (call|ring|phone) (me|this number) (again|one more time) and i,
-    not to be (phoned|called|contacted|rung), donotcall, nothing [more|further] to do with (you|your|this agency)`,
-  optOutHint: `ever again, never again, not ever, for good, permanently, harass*, gdpr, opt* out,
+    not to be (phoned|called|contacted|rung), donotcall,
+    nothing [more|further] to do with (you|your|this agency)`,
+  optOutHint: `
+    ever again, never again, not ever, for good, permanently, harass*, gdpr, opt* out,
     (your|call|calling|mailing) ${RECORDS}, keep (calling|ringing|phoning), how many times`,
 
   requestHuman: `
     ${TALK} ... (to|with) [a|an|the|your|some|one of your|one of the] [_] ${HUMAN},
-    ${TALK} ... (to|with) my [own|usual] (recruiter|consultant|contact|advisor|adviser|agent|account manager),
+    ${TALK} ... (to|with) my [own|usual] (recruiter|consultant|contact|advisor|adviser|agent|
+      account manager),
     (put|patch|pass|switch|hand|send) (me|this|this call) (through|over|on to|onto|to|in touch),
-    (transfer|connect|redirect|forward) (me|this call|the call|my call), be (transferred|connected|put through),
+    (transfer|connect|redirect|forward) (me|this call|the call|my call),
+    be (transferred|connected|put through),
     (get|give|fetch|find|bring) [me] (a|an|the|your|one of your) [_] (human*|person|${STAFF}),
     (get|give|fetch|find) me (someone|somebody), put (a|an|the|your) [_] ${HUMAN} on,
-    (want|need|prefer|like|rather have|demand|insist on|wait for) [a|an] [${REAL}] (human*|person),
-    (have|get|let|ask|tell|can|could|would|will|rather|prefer|want|like) [a|an|the|your|my|one of your] [_] ${HUMAN}
-      ... (call*|ring*|rang|phone*|contact*|take over|get back|get in touch|pick up),
+    (want|need|prefer|like|rather have|demand|insist on|wait for) [a|an] [${REAL}] (human*|
+      person),
+    (have|get|let|ask|tell|can|could|would|will|rather|prefer|want|like) [a|an|the|your|my|one of
+      your] [_] ${HUMAN} ... (call*|ring*|rang|phone*|contact*|take over|get back|get in touch|
+      pick up),
     (is|are) there (a|an|any) (human*|person|people), member of (staff|the team|your team),
     (get|have|put) _ on the (line|phone), escalate,
-    ${HUMAN} [just|to|could|can|would|should] (call|calls|called|ring|rings|rang|phone|phones|phoned|contact|contacts) me [back] (about|instead|please|$)`,
+    ${HUMAN} [just|to|could|can|would|should] (call|calls|called|ring|rings|rang|phone|phones|
+      phoned|contact|contacts) me [back] (about|instead|please|$)`,
   /** A request for a human, unless a question without a `request` uses it to ask who is calling. */
-  realPerson: `${REAL} (person|people|human*|being|voice|man|woman|${STAFF}), human, humans, flesh and blood, (a|with) (pulse|heartbeat)`,
-  requestHumanHint: `operator, representative, customer (service|support),
-    ^ [a|the|just a] (agent|person|recruiter|manager|supervisor|consultant|employee), ${HUMAN} please,
+  realPerson: `
+    ${REAL} (person|people|human*|being|voice|man|woman|${STAFF}), human, humans, flesh and blood,
+    (a|with) (pulse|heartbeat)`,
+  requestHumanHint: `
+    operator, representative, customer (service|support),
+    ^ [a|the|just a] (agent|person|recruiter|manager|supervisor|consultant|employee),
+    ${HUMAN} please,
     (can|could|may|let|want|like|rather|prefer|need|only) ... ${TALK} (to|with) (her|him),
     (have|get|let|ask|tell) _ [to] (call|ring|phone|contact|give) me, (put|get) _ on $,
     (is|are) [there] [a|an|the|my] ${HUMAN} ... (there|available|around|in|free|office),
-    (someone|somebody|anyone|anybody) (from|at|in) (the|your), (office|agency|team) (call|ring|phone) me,
-    (want|need|prefer|rather|with|to|from) (a|an|the|my|your) (person|${STAFF}), (herself|himself) $`,
+    (someone|somebody|anyone|anybody) (from|at|in) (the|your),
+    (office|agency|team) (call|ring|phone) me,
+    (want|need|prefer|rather|with|to|from) (a|an|the|my|your) (person|${STAFF}),
+    (herself|himself) $`,
   /** A request to speak to someone who is named. It counts when no machine is mentioned. */
-  requestByName: `(can i|could i|may i|let me|want to|like to|rather|prefer to|need to|only) [just|please] (speak|talk|deal) (to|with)`,
+  requestByName: `
+    (can i|could i|may i|let me|want to|like to|rather|prefer to|need to|only) [just|please]
+      (speak|talk|deal) (to|with)`,
 
   refusal: `
-    (get|go) (lost|stuffed|away|to hell), (piss|fuck|sod|bugger|buzz|clear|shove|eff|naff) off, (screw|fuck) (you|this),
-    jog on, (i am|i will|i am going to|i will be|i am just going to) (hang* up|end* (this|the) (call|conversation)|put* the phone down),
-    (we are|i am) (done|finished|through) (here|with this|with you|talking|answering|$), i am out $, count me out,
-    (conversation|call|interview) is over, (end|stop|terminate) (this|the) (call|conversation|interview|questions),
-    not (doing|answering|continuing|participating|taking part) (this|these|that|it|any*|your|with|in|$),
-    (not want|not wish|refuse|not going|not willing|not prepared) to (continue|answer|do this|take part|participate|go on|carry on|proceed),
+    (get|go) (lost|stuffed|away|to hell), (piss|fuck|sod|bugger|buzz|clear|shove|eff|naff) off,
+    (screw|fuck) (you|this), jog on,
+    (i am|i will|i am going to|i will be|i am just going to) (hang* up|end* (this|the) (call|
+      conversation)|put* the phone down),
+    (we are|i am) (done|finished|through) (here|with this|with you|talking|answering|$),
+    i am out $, count me out, (conversation|call|interview) is over,
+    (end|stop|terminate) (this|the) (call|conversation|interview|questions),
+    not (doing|answering|continuing|participating|taking part) (this|these|that|it|any*|your|with|
+      in|$),
+    (not want|not wish|refuse|not going|not willing|not prepared) to (continue|answer|do this|take
+      part|participate|go on|carry on|proceed),
     (will|rather) not (continue|answer|do this|take part|participate|go on|carry on|be answering),
-    no more (questions|answers), (want|like|rather|let us|going) [to] (stop|quit|end) (here|now|this|it|there|$),
-    i am (stopping|ending) (here|now|this|it), (not|withdraw*|revoke) [give] [my] consent, take back my,
-    (that is it|enough|stop) no more $`,
-  refusalHint: `not interested, no interest, no (thanks|thank you|way|chance), (absolutely|certainly|definitely|rather) not,
-    not a chance, (i will|i|hard|going to|have to) pass, forget it, [i have] had enough, that is enough $, ^ [just|please] stop,
-    in your dreams, dream on, fat chance, over my dead body, pigs fly, hell freezes, (must be|got to be) (joking|kidding),
-    i (decline|refuse), (will|must|to) decline, (skip|sit) this, give it a miss, spare me, shut up, on your bike, take a hike,
-    waste of [my] time, leave it (there|here|at that|$), not for me, changed my mind, nice try, yeah right $, as if $, bye, goodbye,
-    ^ [yes|yeah|actually] i [do] mind, i am (fine|good|okay|alright|all right) (thanks|thank you) $, (some|a|the) (nerve|cheek), (bother|annoy|pester) (someone|somebody) else, none of your business, i object, talk to the hand, not (happening|playing|having),
-    (too|so|getting|feels) (weird|creepy|strange|awkward|silly|stupid|wrong), i am going to go $, not (comfortable|happy|okay) with this, not (like|want|trust|enjoy*|feeling) this, this is (pointless|ridiculous|stupid|a joke|not working), i give up, good day $, second thoughts`,
+    no more (questions|answers),
+    (want|like|rather|let us|going) [to] (stop|quit|end) (here|now|this|it|there|$),
+    i am (stopping|ending) (here|now|this|it), (not|withdraw*|revoke) [give] [my] consent,
+    take back my, (that is it|enough|stop) no more $`,
+  refusalHint: `
+    not interested, no interest, no (thanks|thank you|way|chance),
+    (absolutely|certainly|definitely|rather) not, not a chance,
+    (i will|i|hard|going to|have to) pass, forget it, [i have] had enough, that is enough $,
+    ^ [just|please] stop, in your dreams, dream on, fat chance, over my dead body, pigs fly,
+    hell freezes, (must be|got to be) (joking|kidding), i (decline|refuse),
+    (will|must|to) decline, (skip|sit) this, give it a miss, spare me, shut up, on your bike,
+    take a hike, waste of [my] time, leave it (there|here|at that|$), not for me, changed my mind,
+    nice try, yeah right $, as if $, bye, goodbye, ^ [yes|yeah|actually] i [do] mind,
+    i am (fine|good|okay|alright|all right) (thanks|thank you) $, (some|a|the) (nerve|cheek),
+    (bother|annoy|pester) (someone|somebody) else, none of your business, i object,
+    talk to the hand, not (happening|playing|having),
+    (too|so|getting|feels) (weird|creepy|strange|awkward|silly|stupid|wrong), i am going to go $,
+    not (comfortable|happy|okay) with this, not (like|want|trust|enjoy*|feeling) this,
+    this is (pointless|ridiculous|stupid|a joke|not working), i give up, good day $,
+    second thoughts`,
 };
 
 export { MACHINE as ENGLISH_MACHINE };

@@ -1,41 +1,75 @@
 /** What a reply is about. Two of these together, or one without consent, imply an intent. */
 export const ENGLISH_SUBJECTS = {
-  contact: `call, calls, calling, called, ring, ringing, rung, phone me, phoning, phoned, contact*, in touch, hear from, reach out, reaching out,
-    bother* me, approach*, messages, texts`,
+  contact: `
+    call, calls, calling, called, ring, ringing, rung, phone me, phoning, phoned, contact*,
+    in touch, hear from, reach out, reaching out, bother* me, approach*, messages, texts`,
   thisCall: '(this|the) call',
-  cessation: `(never|not|no) ... (again|anymore|any more|ever|in [the] future|any further|from now on), (never|not|no) (call|calls|phone) [me] more, stop, stopped, cease, quit, no longer, sick of, tired of, fed up`,
-  personalData: `my [_] (number|details|data|information|info|profile|registration|account|cv|file), this number,
-    (your|the|that|this) [_] (list|database|system|books|records|register)`,
-  deletion:
-    'remov*, delet*, eras*, wipe*, purge*, scrub*, scrap*, cancel*, destroy*, shred*, throw, rid of, (me|name|number|details|it) (off|out of), off (your|the|that|this)',
+  cessation: `
+    (never|not|no) ... (again|anymore|any more|ever|in [the] future|any further|from now on),
+    (never|not|no) (call|calls|phone) [me] more, stop, stopped, cease, quit, no longer, sick of,
+    tired of, fed up`,
+  personalData: `
+    my [_] (number|details|data|information|info|profile|registration|account|cv|file),
+    this number, (your|the|that|this) [_] (list|database|system|books|records|register)`,
+  deletion: `
+    remov*, delet*, eras*, wipe*, purge*, scrub*, scrap*, cancel*, destroy*, shred*, throw,
+    rid of, (me|name|number|details|it) (off|out of), off (your|the|that|this)`,
 
-  human: `person, people, someone, somebody, anybody, anyone, recruiter*, consultant*, manager, supervisor, staff, employee, colleague*, agent, lady, office`,
-  postponement: `tomorrow, tonight, this (afternoon|evening|weekend), next week, monday, tuesday, wednesday, thursday, friday, saturday, sunday,
-    (after|around|at|until|till) (#|lunch|dinner), after work, (in|give me|need) [about] (#|a|an|half an|a few|a couple of) (minutes|mins|hour*|bit|while), wait (till|until), can (it|this) wait,
-    not [right] this (second|minute), postpone, some other,
+  human: `
+    person, people, someone, somebody, anybody, anyone, recruiter*, consultant*, manager,
+    supervisor, staff, employee, colleague*, agent, lady, office`,
+  postponement: `
+    tomorrow, tonight, this (afternoon|evening|weekend), next week, monday, tuesday, wednesday,
+    thursday, friday, saturday, sunday, (after|around|at|until|till) (#|lunch|dinner), after work,
+    (in|give me|need) [about] (#|a|an|half an|a few|a couple of) (minutes|mins|hour*|bit|while),
+    wait (till|until), can (it|this) wait, not [right] this (second|minute), postpone, some other,
     (evenings|mornings|afternoons) (are|is|work*|suit*), lunchtime`,
 
-  /** In an open answer these describe a job, unless the reply refers to this conversation. */
-  workTerm: `computer*, machine*, software, technology, automat*, digital*, program*, people, colleagues, staff, manager, supervisor, operator,
-    receptionist, planner, coordinator, representative, agent, boss, record, records, tape, audio, transcri*`,
-  thisConversation: `this, you, your, me, please, tell*, answer*, question*, (about|discuss) that, real, actual, instead, (can|could|may) i,
-    (talk*|speak*) (to|with) [a|an|some] (computer*|machine*), (only|rather) (talk|speak), not record`,
+  /** In an answer these describe a job, unless the reply refers to this conversation. */
+  workTerm: `
+    computer*, machine*, software, technology, automat*, digital*, program*, people, colleagues,
+    staff, manager, supervisor, operator, receptionist, planner, coordinator, representative,
+    agent, boss, record, records, tape, audio, transcri*`,
+  thisConversation: `
+    this, you, your, me, please, tell*, answer*, question*, (about|discuss) that, real, actual,
+    instead, (can|could|may) i, (talk*|speak*) (to|with) [a|an|some] (computer*|machine*),
+    (only|rather) (talk|speak), not record`,
 
-  selfIntroduction: `^ (hi|hello|hey|yo|hiya) [there] (this is|it is|_ here), ^ this is _ (i|sorry|please), you have (called|got|rung), (phone|number) of, thanks for calling, thank you for calling, welcome to,
-    ^ [hi|hello|hey|hiya] [this is] _ (phone|mobile) (i|sorry|please|leave)`,
-  absence: `(i|we) will (call|ring|phone|get back to) you, (text|message|whatsapp) me, (send|drop|shoot) [me] (a|an) (text|message|email|whatsapp), leave (one|it|something),
-    not (available|here|around|near my phone), can not (answer|pick up), unavailable, probably, try again, on (holiday|vacation), out of [the] office,
-    i will (ring|call) back, say who you are`,
+  selfIntroduction: `
+    ^ (hi|hello|hey|yo|hiya) [there] (this is|it is|_ here), ^ this is _ (i|sorry|please),
+    you have (called|got|rung), (phone|number) of, thanks for calling, thank you for calling,
+    welcome to, ^ [hi|hello|hey|hiya] [this is] _ (phone|mobile) (i|sorry|please|leave)`,
+  absence: `
+    (i|we) will (call|ring|phone|get back to) you, (text|message|whatsapp) me,
+    (send|drop|shoot) [me] (a|an) (text|message|email|whatsapp), leave (one|it|something),
+    not (available|here|around|near my phone), can not (answer|pick up), unavailable, probably,
+    try again, on (holiday|vacation), out of [the] office, i will (ring|call) back,
+    say who you are`,
 
   /** `<name>` stands for a capitalized word inside a sentence. */
-  namedHuman: `(rather|sooner|prefer|want to|like to|need to|only|can i|could i|let me|i will) ... (speak*|talk*|deal*|discuss*|go over|go through|sort|arrange) ... (to|with) <name>,
+  namedHuman: `
+    (rather|sooner|prefer|want to|like to|need to|only|can i|could i|let me|i will) ... (speak*|
+      talk*|deal*|discuss*|go over|go through|sort|arrange) ... (to|with) <name>,
     (have|get|let|ask|tell|can|could) <name> ... (call|ring|phone|contact)`,
-  namedHumanHint: `wait (for|until|till) <name>, (with|to|for|want|prefer|need) <name> [instead|please|directly|herself|himself|about this|about that] $, (speak*|talk*|deal*|discuss*|go over|go through|sort) ... (to|with) <name>,
-    is <name> [not] (there|around|available|in|free|working|at), (have|get|let|ask|tell|put|give me|get me|fetch) <name>, (can|could|would|will|rather) [not] <name>, <name> (can|should|could|to) ... (call|ring|phone)`,
-  otherName: `(i am|this is|it is|name is) not <name>, (who is|no|know [a|any]|heard of [a]) <name>, (no|who) (this is|it is|i am|my name is|you are speaking (to|with)) <name>, <name> not <name>, <name> who $`,
+  namedHumanHint: `
+    wait (for|until|till) <name>,
+    (with|to|for|want|prefer|need) <name> [instead|please|directly|herself|himself|about this|
+      about that] $,
+    (speak*|talk*|deal*|discuss*|go over|go through|sort) ... (to|with) <name>,
+    is <name> [not] (there|around|available|in|free|working|at),
+    (have|get|let|ask|tell|put|give me|get me|fetch) <name>,
+    (can|could|would|will|rather) [not] <name>, <name> (can|should|could|to) ... (call|ring|phone)`,
+  otherName: `
+    (i am|this is|it is|name is) not <name>, (who is|no|know [a|any]|heard of [a]) <name>,
+    (no|who) (this is|it is|i am|my name is|you are speaking (to|with)) <name>, <name> not <name>,
+    <name> who $`,
 
-  request: `can, could, may, would you, please, possible, chance, available, around, free, instead, want, get, give, have, how about, what about, press, where, why, office, no (human|humans|people) (there|left|working)`,
+  request: `
+    can, could, may, would you, please, possible, chance, available, around, free, instead, want,
+    get, give, have, how about, what about, press, where, why, office,
+    no (human|humans|people) (there|left|working)`,
   /** Makes a question about a person or a machine one about the procedure, not about the caller. */
-  procedure:
-    'afterwards, after this, later, decide*, decision*, look* at, read, reads, review*, check*, listen*, see, sees, judg*, scor*, train*, answers, data, application',
+  procedure: `
+    afterwards, after this, later, decide*, decision*, look* at, read, reads, review*, check*,
+    listen*, see, sees, judg*, scor*, train*, answers, data, application`,
 };
