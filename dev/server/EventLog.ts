@@ -1,5 +1,6 @@
+import { Emitter } from '@callega/mobile/src/adapters/Emitter';
+
 import type { DevEvent, DevResponses } from '../shared/devApi';
-import { Emitter } from '../shared/Emitter';
 
 const POLL_TIMEOUT_MS = 20_000;
 

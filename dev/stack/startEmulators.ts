@@ -61,6 +61,16 @@ async function writeFirebaseConfig(directory: string, options: EmulatorOptions):
   await writeFile(path.join(directory, 'firebase.json'), JSON.stringify(config, null, 2));
 }
 
+/**
+ * Gives the CLI settings of its own: no login, no usage reporting, and a message of the day that
+ * counts as fetched, so that it does not request one from Firebase.
+ */
+async function writeCliSettings(configHome: string): Promise<void> {
+  const settingsPath = path.join(configHome, 'configstore', 'firebase-tools.json');
+  await mkdir(path.dirname(settingsPath));
+  await writeFile(settingsPath, JSON.stringify({ motd: { fetched: Date.now() } }));
+}
+
 async function waitUntilReady(firebase: ChildProcess, logPath: string): Promise<void> {
   for (;;) {
     const hasExited = firebase.exitCode !== null || firebase.signalCode !== null;
@@ -85,6 +95,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'callega-'));
   const workingDirectory = path.resolve(options.dataDirectory ?? temporaryDirectory, 'emulators');
   await writeFirebaseConfig(workingDirectory, options);
+  await writeCliSettings(temporaryDirectory);
 
   const logPath = path.join(workingDirectory, 'emulators.log');
   const logFile = await open(logPath, 'w');
@@ -97,6 +108,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
       ...process.env,
       ...options.env,
       TMPDIR: temporaryDirectory,
+      XDG_CONFIG_HOME: temporaryDirectory,
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',

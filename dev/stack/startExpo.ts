@@ -53,6 +53,9 @@ export function startExpo(basePort: number, lanHost: string | undefined): Expo {
       ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      // Stops the download of the standalone debugger at startup. It would also hide the QR code.
+      EXPO_UNSTABLE_HEADLESS: '1',
+      EXPO_NO_QR_CODE: '0',
       EXPO_PUBLIC_BASE_PORT: String(basePort),
       REACT_NATIVE_PACKAGER_HOSTNAME: lanHost,
     },

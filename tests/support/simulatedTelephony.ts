@@ -5,6 +5,7 @@ import { TelephonySimulator } from '@callega/dev/server/telephony/TelephonySimul
 import { DEFAULT_CALL_CONTROLS, type RemoteBehavior } from '@callega/dev/shared/callControls';
 import type { DevClient } from '@callega/dev/shared/devClient';
 import type { GatewayClient } from '@callega/gateway/src/gatewayClient';
+import { Emitter } from '@callega/mobile/src/adapters/Emitter';
 import { vi } from 'vitest';
 
 export const BUSINESS_NUMBER = '+31201234567';
@@ -18,6 +19,7 @@ function getGatewayResponse(event: GatewayEvent) {
 
 /** Connects FakeCallServices directly to a simulator whose gateway events are only logged. */
 export function createSimulatedTelephony(remoteBehavior: RemoteBehavior = 'answers') {
+  const controls = { ...DEFAULT_CALL_CONTROLS, remoteBehavior };
   const callServices: FakeCallService[] = [];
   const gatewayEvents: string[] = [];
   const uploadRecording = vi.fn(async () => undefined);
@@ -40,7 +42,7 @@ export function createSimulatedTelephony(remoteBehavior: RemoteBehavior = 'answe
         for (const service of callServices) service.receiveEvent(event.userIds, event.callEvent);
       },
     },
-    () => ({ ...DEFAULT_CALL_CONTROLS, remoteBehavior }),
+    () => ({ ...controls }),
   );
 
   const devClient = {
@@ -51,16 +53,19 @@ export function createSimulatedTelephony(remoteBehavior: RemoteBehavior = 'answe
   } as DevClient;
 
   function connectPhone(userId: 'owner' | 'colleague') {
-    const networkService = { isOnline: () => true, onChange: () => vi.fn() };
-    const callService = new FakeCallService(devClient, networkService);
+    const onlineChanges = new Emitter<boolean>();
+    const callService = new FakeCallService(devClient, {
+      isOnline: () => true,
+      onChange: (listener) => onlineChanges.subscribe(listener),
+    });
     const events: string[] = [];
     callService.connect({ orgId: 'org-1', userId });
     callService.onEvent((event) => {
       events.push(event.type === 'ended' ? `ended:${event.reason}` : event.type);
     });
     callServices.push(callService);
-    return { callService, events };
+    return { callService, events, onlineChanges };
   }
 
-  return { simulator, connectPhone, gatewayEvents, uploadRecording };
+  return { simulator, controls, connectPhone, gatewayEvents, uploadRecording };
 }

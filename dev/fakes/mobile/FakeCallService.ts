@@ -1,9 +1,9 @@
+import { Emitter } from '@callega/mobile/src/adapters/Emitter';
 import type { CallEvent, CallService, DialRequest } from '@callega/mobile/src/services/CallService';
 import type { NetworkService } from '@callega/mobile/src/services/NetworkService';
 import type { Unsubscribe } from '@callega/mobile/src/services/Unsubscribe';
 
 import type { DevClient } from '../../shared/devClient';
-import { Emitter } from '../../shared/Emitter';
 
 type Member = Parameters<CallService['connect']>[0];
 

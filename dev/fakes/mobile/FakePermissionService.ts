@@ -1,3 +1,4 @@
+import { Emitter } from '@callega/mobile/src/adapters/Emitter';
 import type {
   PermissionName,
   PermissionService,
@@ -5,7 +6,6 @@ import type {
 } from '@callega/mobile/src/services/PermissionService';
 import type { Unsubscribe } from '@callega/mobile/src/services/Unsubscribe';
 
-import { Emitter } from '../../shared/Emitter';
 import type { DeviceSettingsStore } from './deviceSettings';
 
 export class FakePermissionService implements PermissionService {

@@ -1,9 +1,9 @@
 import type { NotificationData } from '@callega/core/api';
+import { Emitter } from '@callega/mobile/src/adapters/Emitter';
 import type { PushService } from '@callega/mobile/src/services/PushService';
 import type { Unsubscribe } from '@callega/mobile/src/services/Unsubscribe';
 
 import type { DevNotification } from '../../shared/devApi';
-import { Emitter } from '../../shared/Emitter';
 import type { DeviceSettingsStore } from './deviceSettings';
 
 export class FakePushService implements PushService {
