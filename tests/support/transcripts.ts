@@ -56,3 +56,10 @@ export function addRawVariants<Rest extends unknown[]>(
     [language, convertToRawScript(script), ...rest],
   ]);
 }
+
+/** Formats each item as "assignee MM-DD text". */
+export function listActionItems(script: string, language: Language) {
+  return summarizeScript(script, language).actionItems.map(({ assignee, dueDate, text }) =>
+    [assignee, dueDate?.slice(5) ?? [], text].flat().join(' '),
+  );
+}

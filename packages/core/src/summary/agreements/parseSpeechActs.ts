@@ -21,6 +21,7 @@ import {
   CONNECTIVE,
   DISCOURSE_MARKER,
   EMBEDDED_QUESTION_START,
+  SUBJECT_PRONOUN,
   VERB_SUBJECT,
 } from '../vocabulary/grammar';
 import { HABIT, HARMLESS_CONDITION, UNCERTAINTY } from '../vocabulary/modality';
@@ -73,6 +74,8 @@ function parseFramedAction(
   marker: TokenRange,
   end: number,
 ): Action | null {
+  // "Kan je" is no request in "ik kan je bellen".
+  if (frame.kind === 'request' && SUBJECT_PRONOUN.matchAt(clause, marker.start - 1)) return null;
   const fronted = getFrontedPhrase(clause, marker);
   const rest = sliceSegment(clause, marker.end, end);
   if (frame.verb === 'following') {

@@ -97,7 +97,7 @@ export const FRAMES: Frame[] = [
   defineFrame('request', 'following', {
     en: `(can|could|would|will) you, (are|be) you able to, you (can|could) [just|also], (need|want|like|ask|asking) you to, you [will|do|just|only|still|also|really] [just|only|still] (need to|have to|must|should),
       (do not forget|remember|be sure) to, make sure (you|to), if you [could|can|would], (is it|would it be) possible [for you] to, all you (need|have) to do is`,
-    nl: `(kun|kan|kunt|kunnen|wil|wilt|willen|zou|zouden|moet|mag) ${NL.you}, (je|jij|u) (moet|kunt|kan|mag|hoeft alleen), lukt het, vergeet, (vraag|vragen) ... om, is het mogelijk om, als ${NL.you}, ^ graag`,
+    nl: `(kun|kan|kunt|kunnen|wil|wilt|willen|zou|zouden|moet|mag) ${NL.you}, (je|jij|u) (moet|kunt|kan|mag|hoeft alleen), lukt het [je|jou|u] [om], vergeet [niet] [om], (vraag|vragen) ... om, is het mogelijk om, als ${NL.you}, ^ graag`,
   }),
   defineFrame(
     'commitment',
@@ -139,6 +139,10 @@ export const FRAMES: Frame[] = [
     },
     { isAmbiguous: true },
   ),
+  defineFrame('request', INFORM, {
+    en: 'when (will|do|can|would) (i|we) (hear|expect to hear|know)',
+    nl: 'wanneer (hoor|weet) ik',
+  }),
   defineFrame('need', 'inside', {
     en: `(needs|need|has|have) to be ${enParticiple}, (must|should) be ${enParticiple}, needs ${enGerund}, need (it|that|them) ${enParticiple}, (can|could) (it|that|they) be ${enParticiple}`,
     nl: '',
@@ -170,7 +174,7 @@ export const NON_TASK = new Vocabulary({
     (speak|talk|speaking|talking) $, (speaking|talking) (to|with), (can|could|may|to) [i] (speak|talk) (to|with) (a|someone|somebody), let you (go|get|finish), keep (it|this) (short|brief|quick), keep (you|that|it) in mind, keep (my|an) (eye*|fingers), keep you (posted|updated|informed|on file),
     (i am|we are) (calling|ringing|phoning|looking|checking|following|returning|working), i [just] (call|ring|phone) [you] (about|for|because|to), (call|ring|contact|reach) (me|us) (any|anytime|whenever|on this|if), always, feel free, let me know if,
     (pass on|give|send|tell) ... (regards|love|best|hello|hi), (make a|take) note, (write|put|note|mark) (that|it|this|you|me) down, (just|i) write, record (this|the) call, (check|confirm|read) (that|it|this) back, confirm (your (name|date)|that (you|i)), read (drawings|technical),
-    (pick|picking|drop|bring|collect) ... (kids|children|son|daughter|dog), (tell|ask|call) my (wife|husband|mum|mom|mother|father|dad|girlfriend|boyfriend|family), call it, (wrap|finish) up, hang up, end (the|this) call, get (going|started|back to (work|it|my)), ^ [_] [_] do (you|i|we|they), i [just] (see|think|have|get|got|find|keep|take|work|start|try|look|go|warn|tell|suggest|propose|read|record) (it|that|you|them|we|so) $, i (see|think|suggest), i (have|get|find|keep|take) (it|that|them), (move|moving) (house|to), coffee, dinner, groceries, shopping, birthday, talk it $, ^ [_] [_] [_] (i|we) [also|just] (have|get|work|think|see|keep|find|start|go|look|hold|run|handle|leave), (finish|finishing|end|leave|leaving) (my|the|this) [current] (job|contract|shift|studies|school|work), finish (on|at|there|here|work)`,
+    (pick|picking|drop|bring|collect) ... (kids|children|son|daughter|dog), (tell|ask|call) my (wife|husband|mum|mom|mother|father|dad|girlfriend|boyfriend|family), call it, (wrap|finish) up, hang up, end (the|this) call, get (going|started|back to (work|it|my)), ^ [_] [_] (do|have) (you|i|we|they), i [just] (see|think|have|get|got|find|keep|take|work|start|try|look|go|warn|tell|suggest|propose|read|record) (it|that|you|them|we|so) $, i (see|think|suggest), i (have|get|find|keep|take) (it|that|them), (move|moving) (house|to), coffee, dinner, groceries, shopping, birthday, talk it $, ^ [_] [_] [_] (i|we) [also|just] (have|get|work|think|see|keep|find|start|go|look|hold|run|handle|leave), (finish|finishing|end|leave|leaving) (my|the|this) [current] (job|contract|shift|studies|school|work), finish (on|at|there|here|work)`,
   nl: `(vraag|vragen|vraagje) stellen, stel ... (vraag|vragen), (iets|wat|anders) vragen, mag ik [even] (vragen|checken), vraag (maar|me af|me ... af), ik vraag het (maar|omdat), wil ... vragen $,
     (ik bel|bel ik) [je|u|jullie] [even|eigenlijk|alleen|nog|ook] [even] (over|voor|namens|om|omdat|naar aanleiding|in verband|vanwege|met de vraag|gelegen|ongelegen|uit), (ik bel|daarom bel ik|daarvoor bel ik) [je|u] [even|eigenlijk|ook] $,
     (spreek|spreekt|spreken) [ik|je|u|we] (met|elkaar|nederlands|engels), spreek (je|u), (iemand|mens|persoon|medewerker) (spreken|praten), (harder|langzamer|vrijuit|rustig) praten, met rust, laat [ik] (je|u) [weer|maar] (gaan|verder),

@@ -45,7 +45,7 @@ export const FOLLOW_UP_QUESTION = new Vocabulary({
   en: `repeat, (did|could) not (catch|hear|understand|get), say (that|it) again, (a|any|rough) (number|figure|date|idea|estimate), ballpark, more (precise|specific),
     (new|next) (job|role|position), with us, going forward, what (do|would) you (want|like|prefer), what would suit, (should|can|do) i (change|correct|note|write|put), # minutes, half an hour, (how|what) (does that sound|do you (think|say|reckon)), (something|anything) for you, interested, up for`,
   nl: `herhalen, niet [goed] (verstaan|begrepen|gehoord), verstond, nog (een keer|eens), een (getal|aantal|datum|idee|schatting|indicatie), (nieuwe|volgende) (baan|functie), bij ons,
-    wat (wil|wilt|zou|zoek|zoekt) ${NL.you} [zelf|dan|nu|straks|graag|het liefst] [willen] $, (moet|mag|zal|kan) ik ... (aanpassen|noteren|opschrijven|veranderen|invullen), # minuten, half uur, (zie|ziet) (je|u) dat zitten, (iets|wat) voor (jou|u|je), interesse, hoe klinkt, wat (vind|denk|zeg) je`,
+    wat (wil|wilt|zou|zoek|zoekt) ${NL.you} [zelf|dan|nu|straks|graag|het liefst] [willen] $, (moet|mag|zal|kan) ik ... (aanpassen|noteren|opschrijven|veranderen|invullen), # minuten, half uur, (zie|ziet) (je|u) dat zitten, (iets|wat) voor (jou|u|je), interesse, hoe klinkt, wat (vind|denk|zeg) je, bezwaar`,
 });
 
 /** The remote party hires staff or sells something, so they are not a candidate. */

@@ -1,0 +1,68 @@
+import { expect, test } from 'vitest';
+
+import { addRawVariants, listActionItems } from '../../../../../tests/support/transcripts';
+
+test.each([
+  ...addRawVariants('en', [
+    ['U: Could you do an interview on Tuesday at ten? R: Yes.', ['both 01-19 Interview at 10:00']],
+  ]),
+  ...addRawVariants('nl', [
+    ['U: Kun je vrijdag om half elf op gesprek komen? R: Ja.', ['both 01-15 Gesprek om 10:30']],
+  ]),
+])('books an accepted appointment (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual(expected);
+});
+
+test.each([
+  ...addRawVariants('en', [
+    [
+      "R: I can't make the interview tomorrow. U: How about Monday at two? R: That works.",
+      ['both 01-18 Interview at 14:00'],
+    ],
+  ]),
+  ...addRawVariants('nl', [
+    [
+      'U: Zullen we maandag om negen uur kennismaken? R: Maandag lukt niet, dinsdag wel. U: Prima.',
+      ['both 01-19 Kennismaking om 09:00'],
+    ],
+  ]),
+])('keeps only the new day of a moved appointment (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual(expected);
+});
+
+test.each([
+  ...addRawVariants('en', [
+    [
+      "U: Let's meet next week. R: Sure. U: Thursday at three? R: Fine.",
+      ['both 01-21 Meeting at 15:00'],
+    ],
+  ]),
+  ...addRawVariants('nl', [
+    [
+      'U: Laten we volgende week afspreken. R: Prima. U: Donderdag om drie uur? R: Goed.',
+      ['both 01-21 Afspraak om 15:00'],
+    ],
+  ]),
+])('reads a weekday within the week under discussion (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual(expected);
+});
+
+test.each([
+  ...addRawVariants('en', [
+    ["U: Can you come in on Friday? R: No, I can't."],
+    ['R: I have to cancel the interview on Friday. U: Pity.'],
+  ]),
+  ...addRawVariants('nl', [['U: Kun je vanmiddag langskomen? R: Nee, vanmiddag red ik niet.']]),
+])('ignores a refused or cancelled appointment (%s): %s', (language, script) => {
+  expect(listActionItems(script, language)).toEqual([]);
+});
+
+test.each([
+  ...addRawVariants('en', [
+    ['U: How did the interview go on Monday? R: Very well.'],
+    ['R: I have an interview with another agency on Friday. U: Okay.'],
+  ]),
+  ...addRawVariants('nl', [['R: Ik heb vrijdag een afspraak bij de gemeente. U: Oké.']]),
+])('ignores past and unrelated appointments (%s): %s', (language, script) => {
+  expect(listActionItems(script, language)).toEqual([]);
+});

@@ -1,0 +1,62 @@
+import { expect, test } from 'vitest';
+
+import { addRawVariants, summarizeScript } from '../../../../../tests/support/transcripts';
+
+const START_QUESTION = { en: 'U: When could you start?', nl: 'U: Wanneer kun je beginnen?' };
+
+test.each([
+  ...addRawVariants('en', [
+    [`${START_QUESTION.en} R: I'm free now.`, '2027-01-13'],
+    [`${START_QUESTION.en} R: Not before the first of March.`, '2027-03-01'],
+    [`${START_QUESTION.en} R: My contract ends on 31 January, so the day after.`, '2027-02-01'],
+    [`${START_QUESTION.en} R: The first of April. No, sorry, the eighth.`, '2027-04-08'],
+    ["U: Could you start on Monday? R: Yes, that's fine.", '2027-01-18'],
+  ]),
+  ...addRawVariants('nl', [
+    [`${START_QUESTION.nl} R: Deze week niet, maar vanaf maandag wel.`, '2027-01-18'],
+    ['U: Kun je maandag beginnen? R: Nee, maandag lukt niet. Woensdag wel.', '2027-01-20'],
+  ]),
+])('reads the start date (%s): %s', (language, script, expected) => {
+  expect(summarizeScript(script, language).summary.availableFrom).toBe(expected);
+});
+
+test.each([
+  ...addRawVariants('en', [
+    [`${START_QUESTION.en} R: From the 1st of February.`, 'From 1 February'],
+    [`${START_QUESTION.en} R: Right away, but I can't work weekends.`, 'Right away, no weekends'],
+    [`${START_QUESTION.en} R: I have two months' notice.`, 'After a notice period of two months'],
+    [`${START_QUESTION.en} R: After my exams.`, 'After exams'],
+    ['U: Which days can you work? R: Monday to Thursday.', 'Monday to Thursday'],
+    ["U: Are there days when you can't work? R: Fridays.", 'Not on Fridays'],
+  ]),
+  ...addRawVariants('nl', [
+    [`${START_QUESTION.nl} R: Per direct.`, 'Per direct'],
+    [`${START_QUESTION.nl} R: Half februari.`, 'Vanaf half februari'],
+    [
+      `${START_QUESTION.nl} R: Vanaf 1 maart, alleen geen nachtdiensten.`,
+      'Vanaf 1 maart, geen nachten',
+    ],
+  ]),
+])('describes the availability (%s): %s', (language, script, expected) => {
+  expect(summarizeScript(script, language).summary.availability).toBe(expected);
+});
+
+test.each([
+  ...addRawVariants('en', [
+    [`${START_QUESTION.en} R: Mid February.`],
+    [`${START_QUESTION.en} R: Some time after the 20th.`],
+  ]),
+  ...addRawVariants('nl', [[`${START_QUESTION.nl} R: Na de zomer.`]]),
+])('gives no start date for words that name no day (%s): %s', (language, script) => {
+  expect(summarizeScript(script, language).summary.availableFrom).toBeNull();
+});
+
+test.each([
+  ...addRawVariants('en', [
+    [`${START_QUESTION.en} R: I don't know yet.`],
+    ['U: When are you available for an interview? R: Friday at ten.'],
+  ]),
+  ...addRawVariants('nl', [['U: Kun je vrijdag op gesprek komen? R: Nee, vrijdag kan ik niet.']]),
+])('gives no availability (%s): %s', (language, script) => {
+  expect(summarizeScript(script, language).summary.availability).toBeNull();
+});

@@ -1,0 +1,49 @@
+import { expect, test } from 'vitest';
+
+import { summarizeScript } from '../../../../../tests/support/transcripts';
+
+test('writes the job, the wishes and the next steps in English', () => {
+  const { summary } = summarizeScript(`
+    U: I'm calling about the order picker job. When could you start?
+    R: From 1 February. I'd like 32 hours. I'll send my CV tomorrow.
+    U: Can you come for an interview on Monday at ten?
+    R: Yes.`);
+
+  expect(summary.text).toBe(
+    'Spoke with Mila about the order picker job. ' +
+      'Mila is available from 1 February and wants to work 32 hours a week. ' +
+      'Mila will send the CV by 14 January. The interview is on 18 January at 10:00.',
+  );
+});
+
+test('writes a Dutch call in Dutch', () => {
+  const script =
+    'U: Wanneer kun je beginnen? R: Per direct. Ik wil 24 uur. Ik stuur morgen mijn cv.';
+
+  expect(summarizeScript(script, 'nl').summary.text).toBe(
+    'Mila is per direct beschikbaar en wil 24 uur per week werken. ' +
+      'Mila zal uiterlijk 14 januari het cv sturen.',
+  );
+});
+
+test("states a client's request", () => {
+  const script = 'R: I need six forklift drivers from the first of March.';
+
+  const { summary } = summarizeScript(script, 'en', { contactKind: 'client', contactName: null });
+
+  expect(summary.text).toContain('The client is looking for six forklift drivers from 1 March.');
+});
+
+test('says that the candidate declined the digital colleague', () => {
+  const { summary } = summarizeScript(
+    "A: May I ask a few questions? R: I don't want to talk to a robot.",
+  );
+
+  expect(summary.text).toContain('Mila preferred not to talk to the digital colleague.');
+});
+
+test('says so when nothing was agreed', () => {
+  const { summary } = summarizeScript('R: Thank you for the flowers! U: Enjoy them.');
+
+  expect(summary.text).toBe('Spoke with Mila. No follow-up was agreed.');
+});
