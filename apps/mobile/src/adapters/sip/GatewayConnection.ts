@@ -72,7 +72,11 @@ export class GatewayConnection {
       const { userAgent, socket } = this.client;
       userAgent.set('authorization_user', credentials.username);
       userAgent.set('password', credentials.password);
-      if (userAgent.isRegistered() && (await probeSocket(this.client))) return userAgent;
+      if (userAgent.isRegistered() && (await probeSocket(this.client))) {
+        // JsSIP emits no event for a renewed registration.
+        this.handleRegistration();
+        return userAgent;
+      }
       this.assertOpen();
       socket.reconnect();
     }
