@@ -36,7 +36,8 @@ function hasReservation(reply: ParsedReply): boolean {
 /** Returns true for a plain yes, alone or before a neutral remark: "Sure, I am on the train anyway". */
 function isAffirmationMeant(reply: ParsedReply): boolean {
   if (endsWithQuestionMark(reply)) return false;
-  if (hasCue(reply, 'willingness') || hasOnlyCues(reply, 'affirmation', 'courtesy')) return true;
+  if (hasCue(reply, 'willingness', 'agreeingNo') || hasOnlyCues(reply, 'affirmation', 'courtesy'))
+    return true;
   if (
     hasCue(reply, 'objection', 'contact', 'personalData', 'recording', 'activity', 'unavailability')
   )

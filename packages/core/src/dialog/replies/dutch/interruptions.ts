@@ -33,7 +33,8 @@ export const DUTCH_INTERRUPTIONS = {
     (persoon|nummer|abonnee|klant|toestel|degene) (die|dat) ${YOU} (probeert|belt|heeft|hebt|
       gebeld),
     (gekozen|gebelde) (nummer|abonnee|persoon), (toets|druk op) (#|een|hekje|sterretje),
-    spreek [maar|even] in, (oproep|gesprek) ... niet ... (beantwoord*|aannemen), berichtendienst`,
+    spreek [maar|even] in, (oproep|gesprek) ... niet ... (beantwoord*|aannemen), berichtendienst,
+    niemand ... (oproep|telefoon) ... (beantwoord*|aannemen|opnemen)`,
   voicemailHint: `
     (is|ben|zijn) [momenteel|op dit moment|tijdelijk|nu|helaas] [even] [telefonisch] (niet
       bereikbaar|onbereikbaar|gesloten),
@@ -95,7 +96,10 @@ export const DUTCH_INTERRUPTIONS = {
     (slecht|slechte|verkeerd|onhandig) (moment|timing|tijdstip),
     kan [ik] (nu|even|hier) [even|echt] niet (praten|bellen|vrijuit),
     (moet|ga) [nu|echt|er] [nu|echt] (vandoor|ervandoor|rennen),
-    (batterij|accu|telefoon) is bijna leeg, vraag het ${LATER}, tot straks $`,
+    (batterij|accu|telefoon) is bijna leeg, vraag het ${LATER}, tot straks $,
+    (bel|belt|probeer) ... (opnieuw|nog (eens|een keer)|weer) $,
+    (staat|is) iemand (voor|aan) de deur,
+    (krijg|heb) een (ander gesprek|wisselgesprek|andere lijn)`,
   callLaterHint: `
     (nu|vandaag|momenteel|op dit moment) [even|echt|liever] [even] niet,
     niet (nu|vandaag|op dit moment), later, straks, (andere|ander) (keer|keertje|moment|tijdstip),
@@ -140,7 +144,7 @@ export const DUTCH_INTERRUPTIONS = {
     ^ [sorry] en ${YOU} bent $, digitale collega wat (is|betekent|houdt), ^ [sorry] wie [sorry] $,
     wat voor (collega|ding|assistent), wie (zit|heeft) ... (achter|gestuurd|gemaakt),
     wie (vraagt dat|wil dat weten), (zei|zeg|zegt) ${YOU} ${PARTICLE} dat ${YOU} ${A_BEING},
-    word ik ${PARTICLE} door ${A_BEING} gebeld`,
+    word ik ${PARTICLE} door ${A_BEING} gebeld, of (zit|is) (er|dit) ${PARTICLE} ${A_BEING}`,
 
   requestRepeat: `
     herhaal*, herhalen, pardon, wablief*, watte,
@@ -163,5 +167,6 @@ export const DUTCH_INTERRUPTIONS = {
     lette [even] niet op, luisterde [even] niet, was [even] afgeleid, (heel|erg|zo|te) zacht,
     (veel|zon) (lawaai|herrie|ruis), ging [me] [wat|iets] te snel, wat betekent,
     ik niet (begrijp*|snap*|versta*), (makkelijker|eenvoudiger|simpeler|anders) zeggen,
-    (je|u) was [even] weg`,
+    (je|u) was [even] weg, (hoeveel|hoe lang|hoe ver|wanneer|of) ik wat,
+    (per|een|kan|wil|over|voor) wat $`,
 };

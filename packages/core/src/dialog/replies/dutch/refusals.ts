@@ -9,7 +9,9 @@ const STAFF = `
   (medewerk*|recruiter*|intercedent*|consulent*|consultant*|adviseur*|collega*|contactpersoon|
     manager|leidinggevende|baas|chef|planner|telefonist*|receptie|accountmanager|personeel*|
     werknemer|operator)`;
-const HUMAN = `(mens|mensen|persoon|personen|iemand|dame|man|vrouw|degene|${STAFF})`;
+const HUMAN = `
+  (mens|mensen|persoon|personen|iemand|dame|man|vrouw|(een|die|de|met) (mevrouw|meneer)|degene|
+    ${STAFF})`;
 const REAL = '(echt|echte|levend|levende|normaal|normale|gewoon|gewone|menselijk|menselijke)';
 const TALK = `
   (spreken|spreek|praten|praat|bespreken|bespreek|overleggen|overleg|doornemen|regelen|regel)`;
@@ -43,7 +45,9 @@ export const DUTCH_REFUSALS = {
     later deze (week|maand), later dit jaar, (radio|tv|muziek) (uit|zachter),
     (wil|ga) niet (nog een keer|nog eens) (#|een|zo),
     (je|u) (hebt|heeft) (me|mij|het) niet [goed] (verstaan|begrepen),
-    eindelijk [belt] [er] iemand, ik ben [ook] [maar] een mens, een mens (moet|wil|kan|heeft)`,
+    eindelijk [belt] [er] iemand, ik ben [ook] [maar] een mens, een mens (moet|wil|kan|heeft),
+    maar [wel] [graag] [praat|spreek] [wel] [een beetje|wat] (langzaam|rustig|langzamer) [praten|
+      spreken]`,
 
   machine: MACHINE,
   digitalColleague: `
@@ -115,8 +119,9 @@ export const DUTCH_REFUSALS = {
     aan (iemand|een mens|een ${STAFF}|de ${STAFF}) ... (uitleggen|vertellen|vragen),
     (geef|geeft|mag|wil|liever|haal) ... een van (je|uw|jullie|de) [_] (mensen|${STAFF})`,
   realPerson: `
-    ${REAL} (mens|mensen|persoon|personen|iemand|wezen|stem|contact|${STAFF}), (een|geen|^) mens,
-    vlees en bloed, (een|met) (hartslag|polsslag|kloppend hart)`,
+    ${REAL} (mens|mensen|persoon|personen|iemand|man|vrouw|meneer|mevrouw|wezen|stem|contact|
+      ${STAFF}),
+    (een|geen|^) mens, vlees en bloed, (een|met) (hartslag|polsslag|kloppend hart)`,
   requestHumanHint: `
     menselijk*, medewerk*, intercedent*, recruiter*, consulent*, contactpersoon, klantenservice,
     telefonist*, operator, iemand (van|op|bij|uit) (kantoor|het|de|jullie),

@@ -82,7 +82,7 @@ export const DUTCH_RESPONSES = {
   reluctance: `
     liever, liefst, voorkeur, geen [grote] fan,
     niet [zo] (dol|gek|leuk|fijn|prettig|ideaal|gewend|van), raar, vreemd, gek, apart, wennen,
-    (niet|weinig) ... (lang|tijd)`,
+    (niet|weinig) ... (lang|tijd), had ... (verwacht|gehoopt), verwachtte`,
   reservation: `
     liever, liefst, voorkeur, in plaats, tenzij, mits, alleen (als|met|wanneer), misschien,
     hangt ... af, ligt eraan, twijfel*, stop, stoppen, verwijder*, ophangen, persoon, mensen,
@@ -122,8 +122,8 @@ export const DUTCH_RESPONSES = {
     weet (je|u) [ook|al|misschien] (of|waar|wanneer|hoe|hoeveel|wat (het|de|ik)),
     (hebben|betalen|vergoeden|bieden|regelen) jullie,
     wil ... weten (wat|waar|wanneer|of|hoe|hoeveel|welke|om), (vroeg|vraag) me af,
-    benieuwd (wat|waar|of|hoe|hoeveel|naar het), mag ik [iets|wat|even] vragen,
-    ik heb [nog|eerst] een (vraag|vraagje),
+    benieuwd (wat (het|ik)|waar|of ik|hoeveel|naar het (salaris|*loon)),
+    mag ik [iets|wat|even] vragen, ik heb [nog|eerst] een (vraag|vraagje),
     (bedrijf|jullie|ze) (geeft|betaalt|heeft|geven|betalen) ... of (niet|nee) $, wanneer hoor ik`,
   rhetoricalQuestion: `
     (is|kan|mag|lukt) (dat|dit) [ook|wel] [goed|oke|genoeg|mogelijk|een probleem|te _] $,

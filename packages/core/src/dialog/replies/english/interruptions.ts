@@ -21,7 +21,7 @@ export const ENGLISH_INTERRUPTIONS = {
     see if (this person|they|he|she) (is|are) available`,
 
   voicemail: `
-    voicemail*, voice mail*, mailbox, mail box, answerphone,
+    *voicemail*, voice mail*, mailbox, mail box, answerphone,
     (messaging|message|answering) (service|system),
     (after|at|following|for|hear|comes) the ${TONE}, (leave|record) [me|us] [a|your] [_] message,
     leave [me|us] your (name|number|details),
@@ -99,7 +99,9 @@ export const ENGLISH_INTERRUPTIONS = {
       moment|just now|here|long|freely|today|i|sorry|$),
     reschedule, rain check, now is not (good|the time|great|convenient),
     (have|got|need|must) [to] (go|run|dash|rush) (now|sorry|$),
-    battery is (dying|about to|nearly|almost|low), ask [me] again ${LATER}`,
+    battery is (dying|about to|nearly|almost|low), ask [me] again ${LATER},
+    (and|then|please|just) (call|ring|phone|try) [me] (again|back),
+    (someone|somebody) is at the door, someones at the door, (another|other) call (coming|waiting)`,
   callLaterHint: `
     not (now|right now|just now|today|at the moment|at this moment), later,
     (another|other) (time|day), no time, not have [the|any] time, not got time, hands full,
@@ -139,9 +141,9 @@ export const ENGLISH_INTERRUPTIONS = {
     who (is|was) (this|that|it|calling|speaking|there|ringing|on the),
     (who|what) [exactly|the hell|on earth] are you [exactly|then|again] $,
     who [exactly|the hell|on earth] (are you|is this),
-    (who|whom|what) am i (talking|speaking|dealing), who (i am|you are|this is), who did you say,
-    (what is|what was|catch|get|tell me) your name, do you have a name,
-    who do you (work for|represent), on whose behalf, identify yourself,
+    (who|whom|what) [exactly|the hell|on earth] am i (talking|speaking|dealing),
+    who (i am|you are|this is), who did you say, (what is|what was|catch|get|tell me) your name,
+    do you have a name, who do you (work for|represent), on whose behalf, identify yourself,
     (what|which) (company|agency|organisation|organization|firm) (is this $|are you|did you say|is
       calling|was that|you|is this again),
     where are you (calling|ringing) from,
@@ -149,10 +151,11 @@ export const ENGLISH_INTERRUPTIONS = {
     (human|person|real) or [a|an] ${BEING}, ${ENGLISH_MACHINE} or [a] [real] (human|person),
     where ... you [are|were] [calling] from, ^ [sorry] and you are $,
     digital colleague what (is|does), ^ [sorry] who [sorry] $, is (it|this) all ${BEING},
-    is (there|anyone|anybody) [anyone|anybody|someone] (really|actually) there,
+    is [there] (anyone|anybody|someone|somebody) (really|actually) there,
     what (kind|sort) of (colleague|thing|assistant), who (sent|made|built|is behind) (you|this),
     calling from where, who (is asking|wants to know),
-    did you [just] say (you are|this is) [a|an] ${BEING}`,
+    did you [just] say (you are|this is) [a|an] ${BEING},
+    or is (there|this) [a|an] [real|actual] (someone|somebody|person|human) [there]`,
 
   requestRepeat: `
     repeat*, rephrase, pardon, come again, say again, say what,
@@ -171,7 +174,7 @@ export const ENGLISH_INTERRUPTIONS = {
     only (heard|caught|got half), not (hearing|following),
     ^ [sorry|wait|you|i am sorry] (what|huh|sorry|excuse me) [what|sorry] $,
     (how many|how long|how far|when|my|the|start|travel|a few) what $,
-    (per|a|to|for|about) what $,
+    (per|a|to|for|about|i|you|do|can|much|many|which|some) what $,
     (very|so|really|too|bit) (faint|quiet|muffled|garbled|noisy|loud), garbled, muffled,
     go over (that|it) again, (was not|not) (listening|paying attention),
     was (distracted|miles away), not come through, question again, what was the,

@@ -2,7 +2,7 @@ const MACHINE = `
   (robot*|robo*|bot|bots|*bot|*bots|ai|a.i|a i|ais|computer*|machine*|automat*|artificial*|
     digital*|virtual*|algorithm*|software|program|programme|android*|droid*|cyborg*|synthetic|
     chatgpt|siri|alexa|skynet|terminator|toaster|tin can|clanker*|fake (voice|person|people|
-    human*)|recorded (voice|message*)|(to|with) a recording|technology)`;
+    human*)|recorded (voice|message*)|(to|with|not|are|just|than|of) a recording|technology)`;
 
 const STAFF = `
   (recruiter*|consultant*|advisor*|adviser*|operator|representative*|rep|agent|supervisor|manager|
@@ -43,7 +43,8 @@ export const ENGLISH_REFUSALS = {
     (for|with) (someone|somebody) else (now|already|until|till), (bus|tram) stop, then again,
     later this (week|month|year), (cycle|drive|walk) slowly,
     turn (the|my) (radio|tv|music|engine) (off|down), you did not (hear|understand),
-    finally (someone|somebody), i am [only|just] [a] human`,
+    finally (someone|somebody), i am [only|just] [a] human,
+    but [please] [speak|talk|go] [a (bit|little)] (slow|slowly|slower)`,
 
   machine: MACHINE,
   digitalColleague: `

@@ -88,7 +88,7 @@ export const ENGLISH_RESPONSES = {
   reluctance: `
     rather, prefer*, not [_] (like|love|keen|thrilled|crazy|wild|ideal|used to),
     not [a|the] [_] fan, not my (favourite|favorite|thing), weird, strange, odd,
-    (not|no) ... (long|much time)`,
+    (not|no) ... (long|much time), was (expecting|hoping for), expected`,
   /** Wording that makes an affirmation conditional or doubtful. */
   reservation: `
     rather, prefer*, instead, unless, only (if|with|to|when), maybe, perhaps, depends, unsure,
@@ -130,7 +130,7 @@ export const ENGLISH_RESPONSES = {
     do you know (if|whether|what|where|when|how),
     (do|does) (you|they|it) (pay|offer|provide|cover|have any),
     (like|want|need) to know (what|where|when|if|whether|how|which|about|the|more),
-    (wondering|wonder|curious) (what|where|if|whether|how|about), (can|may) i ask,
+    (wondering|wonder) (what|where|if|whether|how|about), curious about the, (can|may) i ask,
     i have a question,
     (how many|how much|what|which) _ (is|are) (on offer|available|there|needed|required|possible|
       going|open),
@@ -141,7 +141,7 @@ export const ENGLISH_RESPONSES = {
       good|suit|do|help|a problem|too _) [for you|with you] $,
     what (can|shall|should) i say, how (should|would|do) i (know|put),
     what (is it|day is it) [today|now] (#|$), who knows, you know $, is it not, is not it,
-    shall we say, can we say, (could|can) i (do|say|have) #`,
+    shall we say, can we say, (could|can) i (do|say|have) #, _ which (is|was|would)`,
   questionWord: 'what, where, which, who, whose, why, how',
   echo: '^ [sorry|you] (what|huh|sorry) [love|mate|dear|sorry] $',
   jobTerm: `
