@@ -20,14 +20,18 @@ interface CardSegmentProps {
 export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
   return (
     <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
-      <Card style={[styles.card, isFirst && styles.firstCard, isLast && styles.lastCard]} />
+      <View style={styles.clip}>
+        <Card style={[styles.card, isFirst && styles.firstCard, isLast && styles.lastCard]} />
+      </View>
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { overflow: 'hidden', paddingHorizontal: GUTTER },
+  cell: { paddingHorizontal: GUTTER },
+  // The overlap with the next cell closes the gap that fractional pixel densities leave.
+  clip: { position: 'absolute', top: 0, left: 0, right: 0, bottom: -0.5, overflow: 'hidden' },
   firstCell: { paddingTop: TOP_SHADOW_MARGIN },
   lastCell: { paddingBottom: BOTTOM_SHADOW_MARGIN },
   card: {

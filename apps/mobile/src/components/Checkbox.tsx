@@ -34,14 +34,17 @@ export function Checkbox({ label, isChecked, isDisabled, onChange }: CheckboxPro
       onPress={toggleValue}
       style={[styles.target, isDisabled && styles.disabled]}
     >
-      <View aria-hidden>
-        <ExpoCheckbox
-          value={isChecked}
-          color={isChecked ? colors.positive : colors.controlBorder}
-          style={styles.box}
-        />
+      <View
+        aria-hidden
+        style={[
+          styles.box,
+          isChecked
+            ? { backgroundColor: colors.positive, borderColor: colors.positive }
+            : { borderColor: colors.controlBorder },
+        ]}
+      >
+        {isChecked && <ExpoCheckbox value color={colors.positive} style={styles.checkmark} />}
       </View>
-      <View style={StyleSheet.absoluteFill} collapsable={false} />
     </ScalePressable>
   );
 }
@@ -53,13 +56,17 @@ const styles = StyleSheet.create({
     margin: (BOX_SIZE - MIN_TARGET_SIZE) / 2,
     alignItems: 'center',
     justifyContent: 'center',
+    pointerEvents: 'box-only',
   },
   box: {
     width: BOX_SIZE,
     height: BOX_SIZE,
     borderWidth: 1.5,
     borderRadius: spacing.sm,
-    backgroundColor: 'transparent',
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
   },
+  checkmark: { width: 18, height: 18 },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { type ColorToken, useColors } from '../theme';
 import { type IconName, icons } from './icons';
 
-export type IconWeight = 'regular' | 'bold' | 'fill';
+export type IconWeight = 'light' | 'bold' | 'fill';
 
 interface IconProps {
   name: IconName;

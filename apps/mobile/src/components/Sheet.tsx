@@ -33,7 +33,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const paddingBottom = Math.max(insets.bottom, spacing.lg);
+  const paddingBottom = Math.max(insets.bottom, hasList ? 0 : spacing.lg);
   return (
     <Overlay onDismiss={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>

@@ -13,7 +13,6 @@ import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
-import { DotsNineIcon } from 'phosphor-react-native/src/icons/DotsNine';
 import { DotsThreeVerticalIcon } from 'phosphor-react-native/src/icons/DotsThreeVertical';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
@@ -47,6 +46,8 @@ import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 
+import { KeypadIcon } from './KeypadIcon';
+
 export const icons = {
   add: PlusIcon,
   addContact: UserPlusIcon,
@@ -70,7 +71,7 @@ export const icons = {
   hangUp: PhoneDisconnectIcon,
   hourglass: HourglassSimpleIcon,
   incomingCall: PhoneIncomingIcon,
-  keypad: DotsNineIcon,
+  keypad: KeypadIcon,
   lock: LockSimpleIcon,
   microphoneOff: MicrophoneSlashIcon,
   missedCall: PhoneXIcon,

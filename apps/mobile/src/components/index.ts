@@ -37,6 +37,7 @@ export * from './SegmentedControl';
 export * from './SelectButton';
 export * from './Sheet';
 export * from './Skeleton';
+export * from './Switch';
 export * from './Text';
 export * from './TextButton';
 export * from './TextCard';

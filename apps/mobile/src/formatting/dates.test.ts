@@ -33,7 +33,8 @@ test.each([
 test.each([
   ['2027-01-12T10:25:00Z', 'at 11:25'],
   ['2027-01-13T08:00:00Z', 'tomorrow at 9:00'],
-  ['2027-01-18T08:00:00Z', 'Mon 18 Jan at 9:00'],
+  ['2027-01-18T08:00:00Z', 'Monday at 9:00'],
+  ['2027-01-25T08:00:00Z', 'Mon 25 Jan at 9:00'],
 ])('formatUpcomingTime formats %s as %s', (instant, expectedText) => {
   expect(formatUpcomingTime(new Date(instant), dateContext)).toBe(expectedText);
 });

@@ -17,8 +17,12 @@ export interface DateContext {
 
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
+function getDayOffset(localDate: string, today: string): number {
+  return differenceInCalendarDays(parseISO(localDate), parseISO(today));
+}
+
 function getRelativeDayName(localDate: string, today: string): string | undefined {
-  return RELATIVE_DAY_NAMES[differenceInCalendarDays(parseISO(localDate), parseISO(today))];
+  return RELATIVE_DAY_NAMES[getDayOffset(localDate, today)];
 }
 
 /** Formats `localDate` with a date-fns `pattern`, adding the year when it is not the current one. */
@@ -58,14 +62,15 @@ export function formatRecentTime(instant: Date, { timeZone, today }: DateContext
   return getRelativeDayName(localDate, today) ?? formatLocalDate(localDate, 'd MMM', today);
 }
 
-/** Returns the end of a sentence: "at 11:25", "tomorrow at 9:00" or "Mon 18 Jan at 9:00". */
+/** Returns the end of a sentence: "at 11:25", "Monday at 9:00" or "Mon 25 Jan at 9:00". */
 export function formatUpcomingTime(instant: Date, { timeZone, today }: DateContext): string {
   const localDate = getLocalDate(instant, timeZone);
   const time = `at ${formatTime(instant, timeZone)}`;
-  if (localDate === today) return time;
-  const day =
-    getRelativeDayName(localDate, today)?.toLowerCase() ?? formatDueDate(localDate, today);
-  return `${day} ${time}`;
+  const dayOffset = getDayOffset(localDate, today);
+  if (dayOffset === 0) return time;
+  if (dayOffset === 1) return `tomorrow ${time}`;
+  const isWithinWeek = dayOffset > 0 && dayOffset < 7;
+  return `${format(parseISO(localDate), isWithinWeek ? 'EEEE' : 'EEE d MMM')} ${time}`;
 }
 
 /** Returns the instant at which clocks in `timeZone` show `localDate` and `time` (HH:mm). */

@@ -25,6 +25,7 @@ export const lightColors = {
   /** `positive` and `negative` are fills under white glyphs in both themes. */
   positive: '#12805C',
   negative: '#D5352B',
+  recording: '#FF6B5C',
   white: '#FFFFFF',
   backdrop: '#0A110E99',
 };

@@ -22,19 +22,16 @@ export const typography = {
     fontFamily: 'PlusJakartaSans_700Bold',
     fontSize: 32,
     lineHeight: 40,
-    letterSpacing: -0.5,
   },
   title: {
     fontFamily: 'PlusJakartaSans_700Bold',
     fontSize: 28,
     lineHeight: 36,
-    letterSpacing: -0.4,
   },
   heading: {
     fontFamily: 'PlusJakartaSans_700Bold',
     fontSize: 20,
     lineHeight: 26,
-    letterSpacing: -0.2,
   },
   button: { fontFamily: 'PlusJakartaSans_700Bold', fontSize: 16, lineHeight: 22 },
   body: { fontFamily: 'Inter_400Regular', fontSize: 16, lineHeight: 23, letterSpacing: -0.2 },
@@ -48,6 +45,8 @@ export const typography = {
   caption: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 18 },
   captionMedium: { fontFamily: 'Inter_500Medium', fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: 'Inter_600SemiBold', fontSize: 13, lineHeight: 18 },
+  /** Only inside glyphs: keypad letters and the skip duration. */
+  micro: { fontFamily: 'Inter_600SemiBold', fontSize: 10, lineHeight: 13 },
 } satisfies Record<string, TypeStyle>;
 
 export type TextVariant = keyof typeof typography;

@@ -1,5 +1,5 @@
 import type { ActionItem, Call } from '@callega/core/documents';
-import { actionItemFormSchema } from '@callega/core/forms';
+import { actionItemFormSchema, pickChangedFields } from '@callega/core/forms';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -45,7 +45,7 @@ export function ActionItemSheet({ call, item, onClose }: ActionItemSheetProps): 
 
   const saveItem = useAsyncAction(
     handleSubmit(async (values) => {
-      if (item) await edits.updateActionItem(item.id, values);
+      if (item) await edits.updateActionItem(item.id, pickChangedFields(values, item));
       else await edits.createActionItem({ ...values, callId: call.id, contactId: call.contactId });
       onClose();
     }),

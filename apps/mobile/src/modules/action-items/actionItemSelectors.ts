@@ -20,7 +20,7 @@ function compareByCreation(left: ActionItem, right: ActionItem): number {
   );
 }
 
-function compareByDueDate(left: ActionItem, right: ActionItem): number {
+export function compareByDueDate(left: ActionItem, right: ActionItem): number {
   if (left.dueDate === right.dueDate) return compareByCreation(left, right);
   if (left.dueDate === null) return 1;
   if (right.dueDate === null) return -1;

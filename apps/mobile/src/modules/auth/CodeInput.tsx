@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
   },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
-  input: { opacity: 0.02, color: 'transparent' },
+  input: { opacity: 0.02, color: 'transparent', outlineStyle: 'solid', outlineWidth: 0 },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -67,7 +67,7 @@ export function EmailScreen(): ReactElement {
       <FormContent footer={footer}>
         <View style={styles.heading}>
           <SignInHeading title="You talk. We take notes.">
-            Call from your business number and get the summary and action items when you hang up.
+            Call from your business number. The summary is ready when you hang up.
           </SignInHeading>
         </View>
         <FormTextField

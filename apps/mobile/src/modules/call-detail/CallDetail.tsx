@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomPanel, Screen, ScreenHeader, SegmentedControl } from '../../components';
-import { formatDayAndTime } from '../../formatting/dates';
+import { formatDayAndTime, formatRecentTime } from '../../formatting/dates';
 import { joinDetails } from '../../formatting/text';
 import { useDocument, useTranscript } from '../../sync';
 import { GUTTER, spacing } from '../../theme';
@@ -27,18 +27,19 @@ const TAB_OPTIONS = [
 type Tab = (typeof TAB_OPTIONS)[number]['value'];
 
 function getSubtitle(call: Call, task: AiTask | undefined, locale: Locale): string {
-  const time = formatDayAndTime(call.startedAt, locale);
-  if (!task)
+  if (!task) {
+    const direction = call.direction === 'in' ? 'Incoming' : 'Outgoing';
     return joinDetails(
-      call.direction === 'in' ? 'Incoming' : 'Outgoing',
-      time,
+      direction,
+      formatDayAndTime(call.startedAt, locale),
       getCallDurationText(call),
     );
+  }
   const isTaskResult = task.lastCallId === call.id && isTaskFinished(task);
   return joinDetails(
     TASK_TYPE_LABELS[task.type],
     isTaskResult && getOutcomeDescription(task).label,
-    time,
+    formatRecentTime(call.startedAt, locale),
   );
 }
 

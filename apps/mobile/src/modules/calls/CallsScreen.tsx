@@ -71,7 +71,7 @@ export function CallsScreen(): ReactElement {
           label="Dial a number"
           icon="keypad"
           tone="primary"
-          weight="bold"
+
           onPress={openDialPad}
         />
       </TabHeader>

@@ -34,5 +34,5 @@ export function ContactActions({ contact }: { contact: Contact }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '42%' },
+  button: { flexGrow: 1, minWidth: '48%' },
 });

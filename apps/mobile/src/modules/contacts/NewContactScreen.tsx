@@ -1,6 +1,7 @@
 import { formatPhoneNumber } from '@callega/core/contacts';
 import type { ReactElement } from 'react';
 
+import { showToast } from '../../components';
 import { useEdits } from '../../sync';
 import { useLocale } from '../organization/LocaleContext';
 import { ContactForm } from './ContactForm';
@@ -21,7 +22,7 @@ export function NewContactScreen({ phoneNumber = '' }: { phoneNumber?: string })
         notes: '',
         language: null,
       }}
-      onSave={createContact}
+      onSave={(fields) => createContact(fields).then(() => showToast('Contact added'))}
     />
   );
 }

@@ -16,7 +16,7 @@ export function InCallHeader({ isRecording, onMinimize }: InCallHeaderProps): Re
       <IconButton label="Minimize call" icon="down" tone="heroControl" onPress={onMinimize} />
       {isRecording && (
         <View style={[layout.row, styles.indicator, { backgroundColor: colors.heroTile }]}>
-          <Pulse style={[styles.dot, { backgroundColor: colors.heroWarning }]} />
+          <Pulse style={[styles.dot, { backgroundColor: colors.recording }]} />
           <Text variant="captionMedium" color="heroText">
             Recording
           </Text>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ScalePressable, Text } from '../../components';
-import { radii, spacing, type Tone, tones, useColors } from '../../theme';
+import { radii, spacing, type Tone, tones, typography, useColors } from '../../theme';
 
 const KEY_ROWS = [
   ['1', '2', '3'],
@@ -74,7 +74,7 @@ export function Keypad({ tone, onKey, onLongPressZero }: KeypadProps): ReactElem
               </Text>
               {/\d/.test(key) && (
                 <Text
-                  variant="caption"
+                  variant="micro"
                   color={foreground}
                   allowFontScaling={false}
                   style={styles.letters}
@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xl },
   key: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   digit: { lineHeight: 32 },
-  letters: { height: 13, fontSize: 10, lineHeight: 13, letterSpacing: 1, opacity: 0.75 },
+  letters: { height: typography.micro.lineHeight, letterSpacing: 1, opacity: 0.75 },
 });

@@ -6,12 +6,12 @@ import { layout, Text } from '../../components';
 import { formatDay } from '../../formatting/dates';
 import { useDocuments } from '../../sync';
 import { radii, spacing, useColors } from '../../theme';
-import { isActionItemOpen } from '../action-items/actionItemSelectors';
+import { compareByDueDate, isActionItemOpen } from '../action-items/actionItemSelectors';
 import { getCorrectedSummary } from '../calls/callDescriptions';
 import { useSortedCalls } from '../calls/useSortedCalls';
 import { useLocale } from '../organization/LocaleContext';
 
-const MAX_ACTION_ITEM_COUNT = 3;
+const MAX_ACTION_ITEM_COUNT = 2;
 
 /** The newest summary and the open action items of a contact. */
 export function LastCallCard({ contactId }: { contactId: string }): ReactElement | null {
@@ -20,9 +20,9 @@ export function LastCallCard({ contactId }: { contactId: string }): ReactElement
   const lastCall = useSortedCalls().find(
     (call) => call.contactId === contactId && call.summary !== null,
   );
-  const openItems = useDocuments('actionItems').filter(
-    (item) => item.contactId === contactId && isActionItemOpen(item),
-  );
+  const openItems = useDocuments('actionItems')
+    .filter((item) => item.contactId === contactId && isActionItemOpen(item))
+    .sort(compareByDueDate);
   if (!lastCall) return null;
 
   const hiddenItemCount = openItems.length - MAX_ACTION_ITEM_COUNT;
@@ -31,7 +31,9 @@ export function LastCallCard({ contactId }: { contactId: string }): ReactElement
       <Text variant="caption" color="heroAccent">
         Last call · {formatDay(getLocalDate(lastCall.startedAt, timeZone), today)}
       </Text>
-      <Text color="heroText">{getCorrectedSummary(lastCall)?.text}</Text>
+      <Text color="heroText" numberOfLines={3}>
+        {getCorrectedSummary(lastCall)?.text}
+      </Text>
       {openItems.slice(0, MAX_ACTION_ITEM_COUNT).map((item) => (
         <View key={item.id} style={layout.row}>
           <View style={[styles.bullet, { borderColor: colors.heroAccent }]} />

@@ -1,11 +1,11 @@
 import type { CallingWindowDay } from '@callega/core/documents';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ErrorText, layout, PillButton, Text } from '../../components';
+import { ErrorText, layout, PillButton, Switch, Text } from '../../components';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useServices } from '../../services/ServicesContext';
-import { spacing, useColors } from '../../theme';
+import { spacing } from '../../theme';
 
 const MIN_ROW_HEIGHT = 56;
 const DEFAULT_HOURS = { start: '09:00', end: '17:00' };
@@ -68,7 +68,6 @@ export function CallingWindowRow({
   isEditable,
   onChange,
 }: CallingWindowRowProps): ReactElement {
-  const colors = useColors();
   const isCompact = useIsCompact();
   return (
     <View style={styles.row}>
@@ -85,11 +84,9 @@ export function CallingWindowRow({
         )}
         {isEditable && (
           <Switch
-            aria-label={`AI calls on ${dayName}`}
-            value={hours !== undefined}
-            onValueChange={(isOn) => onChange(isOn ? DEFAULT_HOURS : undefined)}
-            trackColor={{ false: colors.track, true: colors.positive }}
-            thumbColor={colors.white}
+            label={`AI calls on ${dayName}`}
+            isOn={hours !== undefined}
+            onChange={(isOn) => onChange(isOn ? DEFAULT_HOURS : undefined)}
           />
         )}
       </View>

@@ -6,10 +6,10 @@ import { IconButton, PillButton, Text } from '../../../components';
 import { formatTimer } from '../../../formatting/durations';
 import { spacing } from '../../../theme';
 import { useRecordingPlayer } from './PlayerContext';
+import { SKIP_DURATION_SEC, SkipButton } from './SkipButton';
 import { Waveform } from './Waveform';
 
 const PLAYBACK_RATES = [1, 1.5, 2];
-const SKIP_DURATION_SEC = 10;
 /** Play restarts a recording that is paused this close to its end. */
 const END_TOLERANCE_MS = 300;
 const NO_PEAKS: number[] = [];
@@ -76,16 +76,8 @@ export function PlayerBar({ callDurationSec }: { callDurationSec: number }): Rea
           ))}
         </View>
       </View>
-      <IconButton
-        label={`Back ${SKIP_DURATION_SEC} seconds`}
-        icon="skipBack"
-        onPress={() => skipInterval(-1)}
-      />
-      <IconButton
-        label={`Forward ${SKIP_DURATION_SEC} seconds`}
-        icon="skipForward"
-        onPress={() => skipInterval(1)}
-      />
+      <SkipButton direction={-1} onSkip={skipInterval} />
+      <SkipButton direction={1} onSkip={skipInterval} />
       <PillButton
         label={`Playback speed: ${playbackRate}×`}
         text={`${playbackRate}×`}

@@ -15,6 +15,7 @@ import { Agreements } from './Agreements';
 import { AttentionNotices } from './AttentionNotices';
 import { CallActionItems } from './CallActionItems';
 import { CallStateCard } from './CallStateCard';
+import { DisclosureBadge } from './DisclosureBadge';
 import { SummaryOverview } from './SummaryOverview';
 
 interface SummaryTabProps {
@@ -42,6 +43,7 @@ export function SummaryTab({ call, task }: SummaryTabProps): ReactElement {
       <ColleagueNotice ownerId={call.userId} subject="call" />
       <CallOverview call={call} task={task} />
       {call.summary && call.processing === 'failed' && <CallStateCard call={call} />}
+      {call.disclosedAt !== null && <DisclosureBadge />}
       <AttentionNotices call={call} />
       {task?.lastCallId === call.id && <TaskAnswers answers={task.answers} />}
       {isCallProcessing(call) && !call.summary ? (

@@ -52,7 +52,7 @@ export const TurnRow = memo(function TurnRow({
         {splitIntoSegments(turn.text, evidence, matches).map((segment, index) => (
           <Text
             key={index}
-            variant={segment.isEvidence ? 'bodyStrong' : 'body'}
+            variant={segment.isEvidence ? 'bodyMedium' : 'body'}
             color={segment.isMatch ? 'onAccent' : 'text'}
             style={[
               segment.isEvidence && {
