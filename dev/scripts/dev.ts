@@ -45,8 +45,9 @@ function printInstructions(expo: Expo, backend: Backend): void {
       return `  ${member.email.padEnd(28)}${role} at ${name}, ${content}`;
     });
   });
+  const expoGoHint = expo.expoGoUrl === null ? '' : `, and in Expo Go at ${expo.expoGoUrl}`;
   console.log(`
-Callega is running at ${expo.webUrl}
+Callega is running at ${expo.webUrl}${expoGoHint}
 
 Test logins (each sign-in code is printed here):
 ${logins.join('\n')}

@@ -12,6 +12,7 @@ const MAX_WORKER_COUNT = 8;
 
 export interface Expo {
   webUrl: string;
+  expoGoUrl: string | null;
   /** Resolves when Metro has built the web bundle, so that the first page load is fast. */
   webBundleBuilt: Promise<void>;
   /** Resolves when Expo has exited, for any reason. */
@@ -53,9 +54,8 @@ export function startExpo(basePort: number, lanHost: string | undefined): Expo {
       ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      // Stops the download of the standalone debugger at startup. It would also hide the QR code.
-      EXPO_UNSTABLE_HEADLESS: '1',
-      EXPO_NO_QR_CODE: '0',
+      // Headless, Expo downloads no debugger at startup, but it also shows no QR code.
+      EXPO_UNSTABLE_HEADLESS: isLan ? '0' : '1',
       EXPO_PUBLIC_BASE_PORT: String(basePort),
       REACT_NATIVE_PACKAGER_HOSTNAME: lanHost,
     },
@@ -64,6 +64,7 @@ export function startExpo(basePort: number, lanHost: string | undefined): Expo {
 
   return {
     webUrl,
+    expoGoUrl: isLan ? `exp://${lanHost}:${port}` : null,
     exited,
     // Expo prints a build error itself, and the next edit may fix it.
     webBundleBuilt: buildWebBundle(webUrl).catch(() => undefined),
