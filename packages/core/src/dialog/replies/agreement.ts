@@ -39,7 +39,16 @@ function isAffirmationMeant(reply: ParsedReply): boolean {
   if (hasCue(reply, 'willingness', 'agreeingNo') || hasOnlyCues(reply, 'affirmation', 'courtesy'))
     return true;
   if (
-    hasCue(reply, 'objection', 'contact', 'personalData', 'recording', 'activity', 'unavailability')
+    hasCue(
+      reply,
+      'objection',
+      'displeasure',
+      'contact',
+      'personalData',
+      'recording',
+      'activity',
+      'unavailability',
+    )
   )
     return false;
   const clauses = splitClauses(reply);

@@ -15,7 +15,7 @@ import {
   type ParsedReply,
   parseReply,
 } from './ParsedReply';
-import { asksQuestion } from './questions';
+import { asksQuestion, removeInquiries } from './questions';
 import type { PromptType, ReplyIntent } from './ReplyIntent';
 
 const OPENING_PROMPT_TYPES: PromptType[] = ['greeting', 'identity', 'consent'];
@@ -53,7 +53,12 @@ function parsePromptReply({ text, promptType }: ReplyInput, language: Language):
 function holdsAnswer(reply: ParsedReply, promptType: PromptType): boolean {
   if (OPENING_PROMPT_TYPES.includes(promptType)) return false;
   if (promptType === 'readBack' && classifyReadBack(reply) === 'confirm') return true;
-  return promptType === 'open' || hasValue(reply) || hasCue(reply, 'answerTerm');
+  if (promptType === 'open') return true;
+  // An echo of the question is no answer, and neither is "tomorrow" to a question for a number.
+  const statements = removeInquiries(reply);
+  const asksNumber = promptType === 'hours' || promptType === 'travel';
+  const content = asksNumber ? maskCues(statements, 'postponement') : statements;
+  return hasValue(content) || hasCue(content, 'answerTerm');
 }
 
 function mentionsName({ language, tokens }: ParsedReply, name: string): boolean {

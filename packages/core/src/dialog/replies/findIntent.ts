@@ -35,7 +35,9 @@ export function findExplicitIntent(reply: ParsedReply): ReplyIntent | null {
   if (hasCue(reply, 'wrongPerson')) return 'wrongPerson';
   if (isConcession(reply)) return null;
   if (requestsHuman(reply)) return 'requestHuman';
-  if (hasDirectObjection(removeInquiries(reply), 'machine')) return 'declineAi';
+  if (hasDirectObjection(removeInquiries(reply), 'machine')) {
+    return hasCue(maskNeutralMentions(reply), 'humanInstead') ? 'requestHuman' : 'declineAi';
+  }
   if (hasCue(reply, 'callLater', 'callingHours'))
     return isMailboxGreeting(reply) ? 'voicemail' : 'callLater';
   return hasCue(reply, 'refusal') ? 'declineAi' : null;
@@ -81,5 +83,5 @@ export function findSubjectIntent(reply: ParsedReply): ReplyIntent | null {
   const rest = maskNeutralMentions(reply);
   if (hasCue(rest, 'human')) return 'requestHuman';
   if (hasCue(reply, 'permission', 'acceptance')) return null;
-  return hasCue(rest, 'objection') ? 'declineAi' : null;
+  return hasCue(rest, 'displeasure') ? 'declineAi' : null;
 }

@@ -1,10 +1,12 @@
 import { hasCue, maskCues, type ParsedReply, splitStatements } from './ParsedReply';
+import { removeInquiries } from './questions';
 
 /** Masks the negations that refuse nothing: "no problem", "I can't hear you", "not a good time". */
 function maskHarmlessNegations(reply: ParsedReply): ParsedReply {
   return maskCues(
     reply,
     'acceptance',
+    'permission',
     'askIdentity',
     'requestRepeat',
     'callLater',
@@ -13,7 +15,7 @@ function maskHarmlessNegations(reply: ParsedReply): ParsedReply {
 }
 
 function hasObjection(reply: ParsedReply): boolean {
-  return hasCue(reply, 'negation', 'objection', 'refusal', 'refusalHint');
+  return hasCue(reply, 'negation', 'objection', 'displeasure', 'refusal', 'refusalHint');
 }
 
 /** Returns true when one statement both mentions `subject` and objects. */
@@ -28,7 +30,7 @@ export function hasAnyObjection(reply: ParsedReply, subject: 'recording' | 'mach
   const isSubjectInDoubt = splitStatements(reply).some(
     (statement) => hasCue(statement, subject) && !hasCue(statement, 'acceptance', 'permission'),
   );
-  return isSubjectInDoubt && hasObjection(maskHarmlessNegations(reply));
+  return isSubjectInDoubt && hasObjection(maskHarmlessNegations(removeInquiries(reply)));
 }
 
 export function refusesRecording(reply: ParsedReply): boolean {

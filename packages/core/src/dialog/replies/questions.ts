@@ -41,7 +41,10 @@ export function asksQuestion(reply: ParsedReply): boolean {
 
 /** Returns true for a question that asks for information, not for something to be done. */
 function isInquiry(statement: ParsedReply): boolean {
-  return endsWithQuestionMark(statement) && !hasCue(statement, 'request');
+  const isUnpunctuated = statement.tokens.at(-1)?.punctuation === '';
+  const isAsked =
+    endsWithQuestionMark(statement) || (isUnpunctuated && startsAsQuestion(statement));
+  return isAsked && !hasCue(statement, 'request');
 }
 
 export function removeInquiries(reply: ParsedReply): ParsedReply {

@@ -25,7 +25,7 @@ export const DUTCH_INTERRUPTIONS = {
     of (deze persoon|hij|zij|ze) beschikbaar is`,
 
   voicemail: `
-    voicemail*, voice mail, *mailbox, (het|dit) antwoordapparaat van, berichtenservice,
+    *voicemail*, voice mail, *mailbox, (het|dit) antwoordapparaat van, berichtenservice,
     (na|op) (de|het) ${TONE}, (spreek|spreekt) ... (bericht*|boodschap|naam|wat|iets) ... in,
     (bericht*|boodschap|iets|wat) (inspreken|in te spreken|achterlaten|achter te laten|inspreekt|
       achterlaat),
@@ -41,8 +41,10 @@ export const DUTCH_INTERRUPTIONS = {
     bent verbonden met, (kan|kunnen) ... niet (opnemen|aan de telefoon komen),
     telefoon ... niet (opnemen|aannemen|beantwoorden), neem [nu] [even] niet op, niet in gebruik,
     buiten gebruik, (ik ben|we zijn|wij zijn) er [nu] [even] niet,
-    zo (snel|spoedig) mogelijk terug, je weet wat je moet doen, openingstijden, antwoordapparaat,
-    piep, (wij|we) zijn [nu|momenteel] niet (thuis|aanwezig), uitgeschakeld`,
+    zo (snel|spoedig) mogelijk terug, je weet wat je moet doen, openingstijden,
+    (is|met) (het|mijn|ons) antwoordapparaat, piep,
+    (wij|we) zijn [nu|momenteel] niet (thuis|aanwezig), uitgeschakeld,
+    (lijnen|medewerkers) zijn (bezet|in gesprek), berichten (worden|kunnen)`,
 
   wrongPerson: `
     (verkeerd|verkeerde|fout|foute) (nummer|telefoonnummer|persoon|verbonden|gebeld|gedraaid|man|
@@ -52,7 +54,9 @@ export const DUTCH_INTERRUPTIONS = {
     niemand [hier] (met die naam|die zo heet),
     (u spreekt met|je spreekt met|ik ben|dit is|^ [nee] met) (zijn|haar|er) [_] ${RELATIVE},
     niet [meer] (van hem|van haar|zijn nummer|haar nummer), (zijn|haar) (oude nummer|nummer niet),
-    niet (degene|de persoon) die, zo heet ik niet, ik heet [helemaal] (geen|niet)`,
+    niet (degene|de persoon) die, zo heet ik niet, ik heet [helemaal] (geen|niet),
+    (nummer|gegevens) (klopt|kloppen) niet, (een ander|iemand anders) (nodig|hebben $),
+    mis verbonden, (bent|zijt|zit) (mis|abuis)`,
   wrongPersonHint: `
     (woont|werkt|is) hier (geen|niet|niemand), hier (woont|werkt|is) (geen|niemand),
     hier [al _] niet meer, nooit van gehoord, ken [ik] [helemaal] (geen|niemand),
@@ -69,7 +73,10 @@ export const DUTCH_INTERRUPTIONS = {
       bakker*|kapsalon|kapper|*praktijk|apotheek|hotel|school|cafe|slager*),
     (zit|belt) (u|je) fout, (u|je) (zit|belt) fout, (met|al jaren met) pensioen, gepensioneerd,
     moet mijn ${RELATIVE}, (dat is|dat was|bedoelt|zoekt) mijn ${RELATIVE},
-    (dit is|met) de (receptie|balie|centrale), heb niet gesolliciteerd, wie is _ ik ken`,
+    (dit is|met) de (receptie|balie|centrale), heb niet gesolliciteerd, wie is _ ik ken,
+    (ken|kennen) (deze|die) (man|vrouw|meneer|mevrouw|persoon|naam) niet, ^ wie nee,
+    geen idee wie (dat|hij|zij|u bedoelt|je bedoelt), ik ben (*tachtig|*negentig),
+    (andere|ander) (man|vrouw|naam|nummer), ik niet ken*, ben niet _ $, wie (denkt u|denk je) dat`,
 
   handOver: `
     ik (geef|haal|roep|pak) (hem|haar|m|er|ze) [wel] (even|erbij|$),
@@ -99,7 +106,9 @@ export const DUTCH_INTERRUPTIONS = {
     (batterij|accu|telefoon) is bijna leeg, vraag het ${LATER}, tot straks $,
     (bel|belt|probeer) ... (opnieuw|nog (eens|een keer)|weer) $,
     (staat|is) iemand (voor|aan) de deur,
-    (krijg|heb) een (ander gesprek|wisselgesprek|andere lijn)`,
+    (krijg|heb) een (ander gesprek|wisselgesprek|andere lijn),
+    (doe|doen we|vraag|mag|kan) de rest ... ${LATER}, word ... (*geroepen|gebeld op),
+    (rij|ga) ... (tunnel|vergadering) in, ${LATER} (nog eens|nog een keer|opnieuw|terug) $`,
   callLaterHint: `
     (nu|vandaag|momenteel|op dit moment) [even|echt|liever] [even] niet,
     niet (nu|vandaag|op dit moment), later, straks, (andere|ander) (keer|keertje|moment|tijdstip),
@@ -117,7 +126,8 @@ export const DUTCH_INTERRUPTIONS = {
     (baby|kleine|kinderen|baas|bus|trein|klant|bel|eten) (huilt|komt|staat|gaat|roept|wacht),
     onderweg, (net|lag te) (wakker|slapen), op het punt, aan tafel, ophalen,
     (op|bij|in) (een|de|het) (begrafenis|uitvaart|bruiloft|ziekenhuis|afspraak|heftruck|snelweg|
-      wc|toilet|steiger|wachtkamer)`,
+      wc|toilet|steiger|wachtkamer),
+    slapen, sliep, in bed, nachtdienst`,
 
   askIdentity: `
     ((ben|zijt) ${YOU}|bent u|is dit|is dat|is het) ${PARTICLE} ${PARTICLE} ${A_BEING} (of
@@ -144,7 +154,9 @@ export const DUTCH_INTERRUPTIONS = {
     ^ [sorry] en ${YOU} bent $, digitale collega wat (is|betekent|houdt), ^ [sorry] wie [sorry] $,
     wat voor (collega|ding|assistent), wie (zit|heeft) ... (achter|gestuurd|gemaakt),
     wie (vraagt dat|wil dat weten), (zei|zeg|zegt) ${YOU} ${PARTICLE} dat ${YOU} ${A_BEING},
-    word ik ${PARTICLE} door ${A_BEING} gebeld, of (zit|is) (er|dit) ${PARTICLE} ${A_BEING}`,
+    word ik ${PARTICLE} door ${A_BEING} gebeld, of (zit|is) (er|dit) ${PARTICLE} ${A_BEING},
+    betekent dat dat ${YOU} ${A_BEING} bent, is (dit|dat) een echte stem,
+    voor (welk|welke) (bedrijf|bureau|organisatie) (bel|belt|belde|werk|werkt) ${YOU}`,
 
   requestRepeat: `
     herhaal*, herhalen, pardon, wablief*, watte,
@@ -168,5 +180,6 @@ export const DUTCH_INTERRUPTIONS = {
     (veel|zon) (lawaai|herrie|ruis), ging [me] [wat|iets] te snel, wat betekent,
     ik niet (begrijp*|snap*|versta*), (makkelijker|eenvoudiger|simpeler|anders) zeggen,
     (je|u) was [even] weg, (hoeveel|hoe lang|hoe ver|wanneer|of) ik wat,
-    (per|een|kan|wil|over|voor) wat $`,
+    (per|een|kan|wil|over|voor) wat $, geruis, gekraak, gehoorapparaat, slechthorend, hardhorend,
+    beetje doof`,
 };

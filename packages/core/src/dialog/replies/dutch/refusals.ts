@@ -57,18 +57,21 @@ export const DUTCH_REFUSALS = {
     (neem|neemt|nemen) [je|u|jullie] (dit|het gesprek|me|mij|ons|alles|niks|niets|niet) ... op,
     recorder, *recorder, (op|de) (band|tape), tapen, vastleg*, vastgelegd, vast te leggen,
     (leg|legt) ... vast, opslaan, opgeslagen, opslaat, bewaard, bewaren, bewaart, mijn stem,
-    meeluister*, afluister*, meeloopt, gesprek ... (geregistreerd|registreren)`,
+    meeluister*, afluister*, meeloopt, gesprek ... (geregistreerd|registreren),
+    (loopt|draait) (die|de|er een) (band|recorder)`,
   objection: `
     stop, stoppen, stopt, stopzetten, uit $, (zet|zetten|mag|kan|moet|doe|schakel) ... uit,
-    uitzet*, uitschakel*, zonder, weiger*, bezwaar, haat, hekel, (ben|is) ... tegen $,
-    ongemakkelijk, onprettig, vervelend, eng, griezelig, verboden, verbied, wis, wissen, gewist,
-    verwijder*, genoeg, zat, beu, klaar mee, klaar met, kap, kappen, pas (ik|voor), ik pas,
-    tenzij, alleen als, belachelijk, onzin, onbeschoft, respectloos, schandalig, waardeloos,
-    flauwekul, gezeik, gedoe, rotzooi, hang ... op, ophangen, doei, (hou|houd) ... op, ophouden,
-    te ver, te raar, moeite mee, allergisch, trek ... in, laat maar $, de groeten, *kut*, klote*,
+    uitzet*, uitschakel*, zonder, verboden, wis, wissen, gewist, verwijder*, genoeg, tenzij,
+    alleen als, te ver, allergisch, uitgaat, uitgezet`,
+  displeasure: `
+    weiger*, bezwaar, haat, hekel, (ben|is) ... tegen $, ongemakkelijk, onprettig, vervelend, eng,
+    griezelig, verbied, zat, beu, klaar mee, klaar met, kap, kappen, pas (ik|voor), ik pas,
+    belachelijk, onzin, onbeschoft, respectloos, schandalig, waardeloos, flauwekul, gezeik, gedoe,
+    rotzooi, hang ... op, ophangen, doei, (hou|houd) ... op, ophouden, te raar, moeite mee,
+    trek ... in, laat maar $, de groeten, *kut*, klote*,
     (stom|stomme|domme|achterlijke|alweer zon|weer zon|alweer een) ${MACHINE}, onpersoonlijk,
-    schande, beledig*, idioot, bespottelijk, absurd, waarom zou ik, uitgaat, uitgezet, irritant,
-    vernederend, armoedig`,
+    schande, beledig*, idioot, bespottelijk, absurd, waarom zou ik, irritant, vernederend,
+    armoedig`,
 
   optOut: `
     uitschrijven, uitgeschreven, uit te schrijven, afmelden, afgemeld, af te melden,
@@ -97,7 +100,8 @@ export const DUTCH_REFUSALS = {
     (mijn|dit) ${DETAILS} ... (${DELETE}|weg|stopzetten|beeindigen|opzeggen|intrekken),
     (me|mij) ... (verwijderen|schrappen), blokkeer (je|jullie|u), zwarte lijst,
     niet meer ingeschreven, niet meer ... ingeschreven, (sluit|beeindig) mijn ${DETAILS},
-    (niks|niets) meer met ... te maken`,
+    (niks|niets) meer met ... te maken, laat (me|mij) ... gerust, (uw|jullie) telefoons,
+    van (die|jullie|dat) (telefoontjes|gebel|belletjes) af`,
   optOutHint: `
     nooit meer, nooit weer, voorgoed, definitief, avg, (jullie|uw) ${RECORDS}, bellijst,
     blijven bellen, stalk*, hoe vaak moet ik, (en|ook) nooit $`,
@@ -117,11 +121,12 @@ export const DUTCH_REFUSALS = {
     is er [ook|daar] [een|geen] (mens|medewerker|persoon),
     (geef|mag ik|kan ik|wil) ... aan de (lijn|telefoon),
     aan (iemand|een mens|een ${STAFF}|de ${STAFF}) ... (uitleggen|vertellen|vragen),
-    (geef|geeft|mag|wil|liever|haal) ... een van (je|uw|jullie|de) [_] (mensen|${STAFF})`,
+    (geef|geeft|mag|wil|liever|haal) ... een van (je|uw|jullie|de) [_] (mensen|${STAFF}),
+    (roep|haal|zoek) ... ${HUMAN} ... (bij|erbij), iemand die (daar|er|bij jullie) werkt`,
   realPerson: `
     ${REAL} (mens|mensen|persoon|personen|iemand|man|vrouw|meneer|mevrouw|wezen|stem|contact|
       ${STAFF}),
-    (een|geen|^) mens, vlees en bloed, (een|met) (hartslag|polsslag|kloppend hart)`,
+    mens, vlees en bloed, (een|met) (hartslag|polsslag|kloppend hart)`,
   requestHumanHint: `
     menselijk*, medewerk*, intercedent*, recruiter*, consulent*, contactpersoon, klantenservice,
     telefonist*, operator, iemand (van|op|bij|uit) (kantoor|het|de|jullie),
@@ -129,7 +134,8 @@ export const DUTCH_REFUSALS = {
     laat _ [maar|even] [maar|even] (bellen|terugbellen),
     (of|dat) (ze|hij|zij) (me|mij) ... (belt|terugbelt),
     (je|uw) (baas|manager|leidinggevende|chef), persoon (graag|alsjeblieft|alstublieft),
-    (mag|kan|moet) (me|mij) [maar] (zelf|persoonlijk) [even|maar] (bellen|terugbellen)`,
+    (mag|kan|moet) (me|mij) [maar] (zelf|persoonlijk) [even|maar] (bellen|terugbellen),
+    (met|voor) een van (de|je|uw) ${STAFF}`,
   requestByName: `
     (mag ik|kan ik|ik wil|wil ik|ik zou) ... (spreken|praten met),
     (praat|spreek) [ik] (liever|alleen) met, (liever|alleen|graag) met _ (praten|spreken),
@@ -164,7 +170,9 @@ export const DUTCH_REFUSALS = {
     wil (dit|het) [toch] niet [meer] $, geen goed gevoel,
     (voelt|vind dit|vind het|wordt me) [toch|echt] (te raar|niet goed|niks|niet prettig|maar niks|
       te gek),
-    dit (werkt|wordt) (niet|niks), ik geef het op, we stoppen, hou ermee op, hou er mee op`,
+    dit (werkt|wordt) (niet|niks), ik geef het op, we stoppen, hou ermee op, hou er mee op,
+    wel (wat|iets) beters, mooi geweest, stop [ik] liever, ^ klaar, (vind|is) niet leuk,
+    (zo|nu) is het genoeg, genoeg (zo|geweest), meer (krijg je|zeg ik) niet`,
 };
 
 export { MACHINE as DUTCH_MACHINE };

@@ -21,7 +21,8 @@ export const DUTCH_RESPONSES = {
     ga nergens heen,
     (mens|robot|computer|ai|machine) of (mens|robot|computer|ai|machine) [dat|het] (maakt|is mij|
       boeit),
-    (maakt|boeit) [me|mij] niet [uit] (dat|of) (je|u|het|dit) [een] _ (bent|is)`,
+    (maakt|boeit) [me|mij] niet [uit] (dat|of) (je|u|het|dit) [een] _ (bent|is),
+    ook niet (tegen|met) (de opname|het opnemen|ai), geen probleem mee, kan niet slechter`,
   agreeingNo: `
     ^ ja nee [dat] [is] [helemaal] (${FINE}|tuurlijk $|natuurlijk $),
     ^ [ja] nee [hoor] [dat] klopt,
@@ -56,11 +57,14 @@ export const DUTCH_RESPONSES = {
     ga ervoor, kom maar door, barst los, vuur maar, waarmee kan ik, ik doe mee, ik werk mee,
     neem gerust op, kan (wel|hoor|prima), schikt [wel|prima] $, kan ik mee leven,
     vraag [maar] wat (je|u), vraag nou maar, zal wel (kunnen|mogen|lukken), laat maar zien,
-    komt [nu] [wel] uit, heb maar # minu*, ik kan [wel] even`,
+    komt [nu] [wel] uit, heb maar # minu*, ik kan [wel] even,
+    (zolang|als) het (er maar een paar|bij een paar|snel gaat), ben ik (oke|ok|akkoord) mee,
+    als (je|u) opschiet, wat mij betreft wel, hebben we het maar gehad,
+    liever met een (bot|robot|ai|computer)`,
   affirmation: `
     ja, jawel, jazeker, jahoor, jaja, jep, jup, yes, joa, oke, ok, okay, okee, okido, prima, goed,
     best, zeker, natuurlijk, tuurlijk, uiteraard, absoluut, graag, top, vanzelfsprekend, mhm,
-    uhhuh, zekers, sure, in orde, uitstekend, welja`,
+    uhhuh, zekers, sure, in orde, uitstekend, welja, sowieso, jawohl, vooruit, okidoki, jazekers`,
   firmAffirmation: `
     ja hoor, ja $, jazeker, jawel, natuurlijk, tuurlijk, uiteraard, prima, zeker, goed, absoluut`,
   remarkStart: '^ (ik|het|dat|nu|we)',
@@ -78,7 +82,7 @@ export const DUTCH_RESPONSES = {
     (ben|zit) [toch|gewoon|nu] thuis, (zit|sta|lig|ben) toch, verwachtte, hoopte, te wachten,
     benieuwd, nieuwsgierig, blij, (zoek|wil|aan) [graag] [een] (werk|baan), helpt, makkelijk*,
     handig, sneller, (lijkt me|wat|wel) (leuk|grappig|interessant|modern), spannend,
-    ik (begrijp|snap) het`,
+    ik (begrijp|snap) het, wilde ... bellen`,
   reluctance: `
     liever, liefst, voorkeur, geen [grote] fan,
     niet [zo] (dol|gek|leuk|fijn|prettig|ideaal|gewend|van), raar, vreemd, gek, apart, wennen,
@@ -113,7 +117,8 @@ export const DUTCH_RESPONSES = {
     (is|zijn|wordt|worden) _ [_] (vergoed|betaald|verplicht|nodig|mogelijk|geregeld|inbegrepen),
     [om|over|voor|bij] (welke|welk|wat voor) (vacature|baan|functie|werk|bedrijf|soort|
       sollicitatie|locatie|diensten),
-    waarom, hoezo, (rijdt|stopt|bestaat|valt|klopt|telt|vergoedt|maakt|scheelt) (daar|er|dat|de)`,
+    waarom, hoezo, (rijdt|stopt|bestaat|valt|klopt|telt|vergoedt|maakt|scheelt) (daar|er|dat|de),
+    kost (dit|dat|het)`,
   question: `
     (wat|waar|wanneer|waarom|waarover|waarvoor|hoe|hoeveel|hoelang|wie) [precies|lang|ver|snel|
       vaak|laat] ${VERB} ${SUBJECT},
@@ -128,9 +133,9 @@ export const DUTCH_RESPONSES = {
   rhetoricalQuestion: `
     (is|kan|mag|lukt) (dat|dit) [ook|wel] [goed|oke|genoeg|mogelijk|een probleem|te _] $,
     wat (zal|moet|kan) ik zeggen, hoe (moet|zal) ik, wat is het [vandaag] (#|$), weet je $,
-    (kan|moet|heb|zou) ik [nog|nu|zo|echt] (niet|even|eerst|geen|nog),
+    (kan|moet|heb|zou) ik [nog|nu|zo|echt] (niet (zeggen|weten|$)|even),
     (is|gaat) (het|dat) (niet|wel) $, zullen we zeggen,
-    moet ik ... (overleggen|navragen|nakijken|uitzoeken|nadenken)`,
+    moet ik ... (overleggen|kijken|bespreken|opzeggen|navragen|nakijken|uitzoeken|nadenken)`,
   questionWord: 'wat, waar, waarheen, waarnaartoe, welke, welk, wie, waarom, hoe, hoeveel',
   echo: '^ [sorry] (wat|he|huh|sorry) [sorry] $',
   jobTerm: `

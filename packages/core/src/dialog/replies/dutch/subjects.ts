@@ -1,7 +1,7 @@
 export const DUTCH_SUBJECTS = {
   contact: `
     bel, belt, bellen, gebeld, gebel, opbellen, belletje*, telefoontje*, contact, contacteren,
-    benader*, lastig*, van (jullie|u) [te] horen, berichten`,
+    benader*, lastig*, van (jullie|u) [te] horen, berichten, telefoons, telefoneren, opbelt`,
   thisCall: 'dit (telefoontje|belletje), (kan|mag) [ik] [nu|hier] niet (meer|langer) bellen',
   cessation: `
     (niet|geen|niks|niets) ... (meer|langer|in de toekomst), nooit, stop, stopt, stoppen,
@@ -9,7 +9,7 @@ export const DUTCH_SUBJECTS = {
     beu`,
   personalData: `
     mijn [_] (*nummer|*gegevens|profiel|inschrijving|registratie|account|cv|dossier), dit nummer,
-    (je|jullie|uw|de|het|die|dat) [_] (*lijst|*bestand|systeem|database|administratie)`,
+    (je|jullie|uw|de|het|die|dat) [_] (*lijst|*bestand|systeem|database|administratie), mijn naam`,
   deletion: `
     verwijder*, wis, wissen, gewist, *schrap*, vernietig*, gooi*, weggooien, weghalen, haal,
     halen, gehaald, eruit, eraf, af $, annule*, stopzetten, beeindig*`,
@@ -17,6 +17,10 @@ export const DUTCH_SUBJECTS = {
   human: `
     persoon, mensen, iemand, collega*, manager, leidinggevende, adviseur, consultant, planner,
     kantoor, vestiging, persoonlijk`,
+  humanInstead: `
+    (geef|stuur|wil|alleen|liever|maar|wel) [me|mij] [alstublieft|alsjeblieft|maar] [met] [een|de]
+      (mens|mensen|persoon|collega|iemand|medewerk*|recruiter),
+    (mens|persoon|medewerker) (graag|alsjeblieft|alstublieft)`,
   postponement: `
     morgen*, overmorgen, vanavond, vanmiddag, volgende week, maandag*, dinsdag*, woensdag*,
     donderdag*, vrijdag*, zaterdag*, zondag*,
@@ -58,7 +62,7 @@ export const DUTCH_SUBJECTS = {
     <name> ... (spreken|praten|bespreken|overleggen|regelen|doornemen|bellen|belt|terugbellen|
       terugbelt),
     (praat|spreek|bespreek|overleg|regel) ... met <name>, is <name> (er|daar|aanwezig|op kantoor),
-    (laat|vraag|(geef|doe) [me|mij] [maar]|mag ik|haal|roep|kan) <name>`,
+    (laat|vraag|(geef|doe) [me|mij] [maar]|mag ik|haal|roep|kan) <name>, waar is <name>`,
   otherName: `
     (ben|heet|is) (geen|niet) <name>, (ben|ken) <name> niet, (wie is|geen) <name>,
     (nee|wie) (u spreekt met|je spreekt met|met|dit is|ik ben|ik heet|mijn naam is) <name>,

@@ -39,7 +39,8 @@ export const ENGLISH_INTERRUPTIONS = {
     (not|unable to) (pick up|answer the phone|answer) (right now|at the moment),
     (i am|we are) not (here|in|home|around) (right now|at the moment|$),
     away from (my|the) (phone|desk), (office is|we are) [currently] closed,
-    is (currently|temporarily) unavailable, beep`,
+    is (currently|temporarily) unavailable, beep, (talk|speak) after the,
+    all (our|of our) (lines|agents|operators), messages (left|will)`,
 
   wrongPerson: `
     wrong [phone] (number|person|guy|man|woman|lady|girl|bloke|name|house|one),
@@ -49,7 +50,9 @@ export const ENGLISH_INTERRUPTIONS = {
     (this is|i am|it is|speaking (to|with)|talking to|you have got) (his|her|their) [_]
       ${RELATIVE},
     (not|no longer) (his|her) [phone] (number|phone), (his|her) old (number|phone),
-    not (who|the person|the one) you, not the one who (applied|registered|signed)`,
+    not (who|the person|the one) you, not the one who (applied|registered|signed),
+    (number|numbers|details|information|records) [is|are|must be] (wrong|out of date|incorrect),
+    (this is|you have (called|rung)) (a|the) [_] school`,
   wrongPersonHint: `
     there is no _ [_] (here|at this|on this), ^ [sorry|no] no _ here,
     never heard of (him|her|them|that (name|person)|_ $),
@@ -70,7 +73,11 @@ export const ENGLISH_INTERRUPTIONS = {
     i am (retired|a pensioner), dialled wrong, dialed wrong, made a mistake,
     (after|want|need|mean|looking for|that is|that was|that would be) my ${RELATIVE},
     (this is|reached) the (reception|front desk|switchboard), digit (off|out|wrong),
-    who is _ i do not know`,
+    who is _ i do not know, not know (this|that) (man|woman|person|name|guy|lady), ^ who no,
+    no idea who (that|he|she|you mean), i am (eighty|ninety)*,
+    (bought|inherited|given) this (number|phone|sim),
+    (other|different|another) (man|woman|name|number), not me $,
+    (mum*|mom*|dad*) [is] (not|out|at), who do you think (this is|i am)`,
 
   handOver: `
     (i will|let me|i will just|i will go) [and] (get|fetch|grab|call|find) (him|her),
@@ -91,7 +98,7 @@ export const ENGLISH_INTERRUPTIONS = {
     mind (calling|ringing|phoning|trying) ... (back|again|${LATER}),
     (i will|can i|let me) (call|ring|phone) you,
     (can we|could we|let us|shall we|rather|we can|have to|we will|mind if we) (do|finish|
-      continue|talk|speak|pick|carry on|try|chat|resume|move|leave) ... ${LATER},
+      continue|talk|speak|pick|carry on|try|chat|resume|move|leave|wrap) ... ${LATER},
     (finish|continue|do the rest) [this|it] (later|another time|tomorrow|tonight),
     (bad|awkward|terrible|wrong|worst|inconvenient) (time|moment|timing),
     not [really] (a|the) [very] (good|great|best|right|convenient) (time|moment),
@@ -101,7 +108,10 @@ export const ENGLISH_INTERRUPTIONS = {
     (have|got|need|must) [to] (go|run|dash|rush) (now|sorry|$),
     battery is (dying|about to|nearly|almost|low), ask [me] again ${LATER},
     (and|then|please|just) (call|ring|phone|try) [me] (again|back),
-    (someone|somebody) is at the door, someones at the door, (another|other) call (coming|waiting)`,
+    (someone|somebody) is at the door, someones at the door,
+    (another|other) call (coming|waiting), (the rest|remaining questions|the others) ... ${LATER},
+    (being|getting) called (in|away), (going|heading) into a (tunnel|meeting),
+    (pick|take) (this|it) up ... ${LATER}`,
   callLaterHint: `
     not (now|right now|just now|today|at the moment|at this moment), later,
     (another|other) (time|day), no time, not have [the|any] time, not got time, hands full,
@@ -124,11 +134,11 @@ export const ENGLISH_INTERRUPTIONS = {
     half asleep, just woke, woke me, picking up,
     i am (at|in) (a|an|the) (funeral|wedding|hospital|appointment|interview|bank|supermarket|shop|
       gym|library),
-    on the (forklift|motorway|highway|toilet|loo)`,
+    on the (forklift|motorway|highway|toilet|loo), sleep, sleeping, asleep, in bed, night shift`,
 
   askIdentity: `
     (are you|is this|is that|is it|am i (talking|speaking|chatting) (to|with)|am i dealing with)
-      [like|just|really|actually|even|not|seriously] [a|an|some|one of those|one of them|some
+      [like|just|really|actually|even|seriously] [not] [a|an|some|one of those|one of them|some
       (kind|sort) of|the] [real|actual|live|bloody|fucking] ${BEING} [person|human|being] [or [a|
       an|just a|not] [real] [${BEING}]],
     (you are|this is) [not] [a|an] [real|actual] ${BEING} (are you [not]|is it [not]|right|then|or
@@ -155,7 +165,9 @@ export const ENGLISH_INTERRUPTIONS = {
     what (kind|sort) of (colleague|thing|assistant), who (sent|made|built|is behind) (you|this),
     calling from where, who (is asking|wants to know),
     did you [just] say (you are|this is) [a|an] ${BEING},
-    or is (there|this) [a|an] [real|actual] (someone|somebody|person|human) [there]`,
+    or is (there|this) [a|an] [real|actual] (someone|somebody|person|human) [there],
+    (does|do) (that|you) mean (you are|this is) [not] [a|an] [real] ${BEING},
+    (am i (on|through) [the phone] (with|to)|have i got) [a|an] [real] ${BEING}`,
 
   requestRepeat: `
     repeat*, rephrase, pardon, come again, say again, say what,
@@ -178,5 +190,6 @@ export const ENGLISH_INTERRUPTIONS = {
     (very|so|really|too|bit) (faint|quiet|muffled|garbled|noisy|loud), garbled, muffled,
     go over (that|it) again, (was not|not) (listening|paying attention),
     was (distracted|miles away), not come through, question again, what was the,
-    what (does|is) _ mean, what means, more (easy|simple|clear*), (simpler|easier|other) words`,
+    what (does|is) _ mean, what means, more (easy|simple|clear*), (simpler|easier|other) words,
+    what now $, once again, crackl*, whats $, hearing aid*, hard of hearing, static`,
 };

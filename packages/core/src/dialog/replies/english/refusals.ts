@@ -58,16 +58,19 @@ export const ENGLISH_REFUSALS = {
     (this|it|that|anything|answers|call|conversation) [being|to be|is|gets] (saved|stored|kept|
       logged|captured),
     (saving|storing) (this|it), mic, microphone, unrecorded`,
+  /** An objection only when it is about the recording or the machine. */
   objection: `
-    stop, stopped, off, without, refuse*, object, objection, against, hate, dislike, detest,
-    uncomfortable, uneasy, creep*, illegal, delete*, erase*, wipe*, disable, pause, kill, cut,
-    quit, cease, enough, sick, tired of, fed up, had it, done, pass, unless, only if, decline,
-    withdraw*, unacceptable, insulting, ridiculous, rude, nonsense, rubbish, crap, bullshit,
-    hang* up, bye, goodbye, forget it, dealbreaker, deal breaker, a problem, bothers me,
-    draw the line, opt out, can do one, waste, over it, allergic, too weird, freak*,
+    stop, stopped, off, without, object, against, illegal, delete*, erase*, wipe*, disable, pause,
+    kill, cut, quit, cease, enough, sick, had it, done, pass, unless, only if, a problem, over it,
+    allergic, lose the, unrecorded`,
+  displeasure: `
+    refuse*, objection, hate, dislike, detest, uncomfortable, uneasy, creep*, tired of, fed up,
+    decline, withdraw*, unacceptable, insulting, ridiculous, rude, nonsense, rubbish, crap,
+    bullshit, hang* up, bye, goodbye, forget it, dealbreaker, deal breaker, bothers me,
+    draw the line, opt out, can do one, waste, too weird, freak*,
     (bloody|damn|stupid|fucking|bleeding|flipping|another) ${MACHINE}, impersonal, disrespectful,
-    disgrace*, outrageous, appalling, pathetic, dystopian, offensive, why (would|should) i,
-    lose the, unrecorded, sake, degrading, dehuman*, annoying, silly`,
+    disgrace*, outrageous, appalling, pathetic, dystopian, offensive, why (would|should) i, sake,
+    degrading, dehuman*, annoying, silly`,
 
   optOut: `
     unsubscribe*, deregister*, unregister*, delist*, blacklist*, opt* [me] out $, opt me out,
@@ -105,7 +108,7 @@ export const ENGLISH_REFUSALS = {
     (not|no longer) (want|wish) to be (on|in|registered) (your|with you|the list),
     (call|ring|phone) (me|this number) (again|one more time) and i,
     not to be (phoned|called|contacted|rung), donotcall,
-    nothing [more|further] to do with (you|your|this agency)`,
+    nothing [more|further] to do with (you|your|this agency), (can do|do) without your calls`,
   optOutHint: `
     ever again, never again, not ever, for good, permanently, harass*, gdpr, opt* out,
     (your|call|calling|mailing) ${RECORDS}, keep (calling|ringing|phoning), how many times`,
@@ -127,7 +130,9 @@ export const ENGLISH_REFUSALS = {
     (is|are) there (a|an|any) (human*|person|people), member of (staff|the team|your team),
     (get|have|put) _ on the (line|phone), escalate,
     ${HUMAN} [just|to|could|can|would|should] (call|calls|called|ring|rings|rang|phone|phones|
-      phoned|contact|contacts) me [back] (about|instead|please|$)`,
+      phoned|contact|contacts) me [back] (about|instead|please|$),
+    (fetch|grab|wake up|go and get) (someone|somebody),
+    (someone|somebody|anyone|anybody) who (works there|can actually|is not a)`,
   /** A request for a human, unless a question without a `request` uses it to ask who is calling. */
   realPerson: `
     ${REAL} (person|people|human*|being|voice|man|woman|${STAFF}), human, humans, flesh and blood,
@@ -142,7 +147,10 @@ export const ENGLISH_REFUSALS = {
     (someone|somebody|anyone|anybody) (from|at|in) (the|your),
     (office|agency|team) (call|ring|phone) me,
     (want|need|prefer|rather|with|to|from) (a|an|the|my|your) (person|${STAFF}),
-    (herself|himself) $`,
+    (herself|himself) $,
+    (for|with|to) (my|the|your|one of (the|your)) (recruiter*|consultant*|staff|advisor*|adviser*|
+      colleagues),
+    (she|he) (give me a|call me|ring me|phone me)`,
   /** A request to speak to someone who is named. It counts when no machine is mentioned. */
   requestByName: `
     (can i|could i|may i|let me|want to|like to|rather|prefer to|need to|only) [just|please]
@@ -170,7 +178,7 @@ export const ENGLISH_REFUSALS = {
     (absolutely|certainly|definitely|rather) not, not a chance,
     (i will|i|hard|going to|have to) pass, forget it, [i have] had enough, that is enough $,
     ^ [just|please] stop, in your dreams, dream on, fat chance, over my dead body, pigs fly,
-    hell freezes, (must be|got to be) (joking|kidding), i (decline|refuse),
+    hell freezes, (must be|got to be) (joking|kidding), i (decline|refuse) $,
     (will|must|to) decline, (skip|sit) this, give it a miss, spare me, shut up, on your bike,
     take a hike, waste of [my] time, leave it (there|here|at that|$), not for me, changed my mind,
     nice try, yeah right $, as if $, bye, goodbye, ^ [yes|yeah|actually] i [do] mind,
@@ -180,7 +188,9 @@ export const ENGLISH_REFUSALS = {
     (too|so|getting|feels) (weird|creepy|strange|awkward|silly|stupid|wrong), i am going to go $,
     not (comfortable|happy|okay) with this, not (like|want|trust|enjoy*|feeling) this,
     this is (pointless|ridiculous|stupid|a joke|not working), i give up, good day $,
-    second thoughts`,
+    second thoughts, better things to do, (prefer|like|want|going) to stop $, forget this,
+    talking to a [brick] wall, long enough, we are done, i am done $,
+    that is all you (get|are getting)`,
 };
 
 export { MACHINE as ENGLISH_MACHINE };

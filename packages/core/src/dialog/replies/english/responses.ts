@@ -21,7 +21,8 @@ export const ENGLISH_RESPONSES = {
     (human|person|robot|computer|ai|machine) or [a] (human|person|robot|computer|ai|machine) (it
       is all|all the same|i do not|makes no|does not|whatever|either),
     not (care|mind|matter) (if|that|whether) (you are|it is|this is) [a|an|being] _ [or not],
-    no need for a (human|person)`,
+    no need for a (human|person), (not|nor) (with|about|to) the (recording|ai) either,
+    can not be [any] worse than [the|a|my] [_] _`,
   agreeingNo: `
     ^ [oh] (yeah|yes) no (that is|it is) [totally|absolutely|perfectly|completely|all] ${FINE},
     ^ [oh] (yeah|yes) no (sure|of course|go ahead|go on|go for it|definitely $|absolutely $),
@@ -57,12 +58,16 @@ export const ENGLISH_RESPONSES = {
     i can live with, do your (thing|worst), floor is yours,
     (i will|happy to) (answer|play along|bite|allow), you can record, what do you need,
     impress me, i can (talk|speak|chat) (for|now|a bit|$), you can (speak|talk), you will do,
-    now is (good|fine)`,
+    now is (good|fine),
+    (as long as|so long as|if|provided) (it is|they are|there are) [only|just] (a few|a couple|
+      quick|short|easy|# min*),
+    good to go, if you are (quick|fast|brief), prefer (a|an|the) (bot|robot|ai|computer)`,
   affirmation: `
     yes, yeah, yea, yep, yup, ya, yah, aye, sure, okay, ok, okey, alright, all right, alrighty,
     fine, certainly, absolutely, definitely, of course, course, gladly, naturally, mhm, mmhmm,
     uhhuh, righto, agreed, affirmative, i (suppose|guess), fair enough, great, perfect, cool,
-    very well, you bet, proceed, continue, shoot, hit me`,
+    very well, you bet, proceed, continue, shoot, hit me, totally, surely, indeed, yessir,
+    okeydokey, okeydoke`,
   /** Unlike "yeah" and "okay", these do not merely open a sentence. */
   firmAffirmation: `
     yes, sure, of course, certainly, absolutely, definitely, alright, all right, fine, yep, yup,
@@ -83,7 +88,8 @@ export const ENGLISH_RESPONSES = {
     i can (talk|speak|chat|answer), on (my|a) [lunch] break, (at|sitting at) home, i am free,
     (hoping|expecting|waiting for) (you|your|this|a call), curious, glad, excited, keen,
     (need|want|looking for|gets me|get me|finds me|find me|find) [a|the|some] (job|work), helps,
-    easier, quicker, (sounds|could be|how|what) (fun|interesting|clever|modern), i understand`,
+    easier, quicker, (sounds|could be|how|what) (fun|interesting|clever|modern), i understand,
+    (about|going) to (call|ring|phone) you`,
   /** A dislike that "but go ahead" overrides. */
   reluctance: `
     rather, prefer*, not [_] (like|love|keen|thrilled|crazy|wild|ideal|used to),

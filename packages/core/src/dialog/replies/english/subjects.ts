@@ -18,6 +18,11 @@ export const ENGLISH_SUBJECTS = {
   human: `
     person, people, someone, somebody, anybody, anyone, recruiter*, consultant*, manager,
     supervisor, staff, employee, colleague*, agent, lady, office`,
+  /** Turns a refusal of the machine into a request for a human. */
+  humanInstead: `
+    (give|get|send|want|need|only|just|prefer) [me] [please] [a|an|the] (person|people|colleague|
+      someone|somebody|recruiter),
+    (person|colleague|recruiter) please`,
   postponement: `
     tomorrow, tonight, this (afternoon|evening|weekend), next week, monday, tuesday, wednesday,
     thursday, friday, saturday, sunday, (after|around|at|until|till) (#|lunch|dinner), after work,
@@ -58,7 +63,8 @@ export const ENGLISH_SUBJECTS = {
     (speak*|talk*|deal*|discuss*|go over|go through|sort) ... (to|with) <name>,
     is <name> [not] (there|around|available|in|free|working|at),
     (have|get|let|ask|tell|put|give me|get me|fetch) <name>,
-    (can|could|would|will|rather) [not] <name>, <name> (can|should|could|to) ... (call|ring|phone)`,
+    (can|could|would|will|rather) [not] <name>,
+    <name> (can|should|could|to) ... (call|ring|phone), where is <name>, what happened to <name>`,
   otherName: `
     (i am|this is|it is|name is) not <name>, (who is|no|know [a|any]|heard of [a]) <name>,
     (no|who) (this is|it is|i am|my name is|you are speaking (to|with)) <name>, <name> not <name>,
