@@ -7,6 +7,9 @@ import { getSourceKey } from './objectKeys';
 import { getRecordingStates, getUploadDeadline, UPLOAD_TIMEOUT_MIN } from './recordingState';
 import { type GetChanges, updateRecording } from './updateRecording';
 
+/** The transcript is first, so that the summary does not wait where triggers run in sequence. */
+const JOB_TYPES = { human: ['transcript', 'playback'], ai: ['playback'] } as const;
+
 /**
  * Applies an upload event, unless it arrives after the upload was confirmed. For a deleted
  * recording it removes whatever was uploaded. Returns true while an upload is still needed.
@@ -45,13 +48,14 @@ export async function handleRecordingUploaded(
 ): Promise<void> {
   const source = audioStartsAtMs === undefined ? { format } : { format, audioStartsAtMs };
   await applyUploadEvent(dependencies, { orgId, callId }, ({ call }, transaction) => {
-    createJob(dependencies, transaction, { orgId, callId, type: 'playback', source });
+    for (const type of JOB_TYPES[call.agent]) {
+      createJob(dependencies, transaction, { orgId, callId, type, source });
+    }
     if (call.agent === 'ai') {
-      // The dialog supplies the transcript; the deadline covers a dialog that crashed.
+      // The deadline covers a dialog that crashes before it saves its transcript.
       const deadlineAt = getUploadDeadline(dependencies.clock.now());
       return { state: { uploadStatus: 'uploaded', source, deadlineAt } };
     }
-    createJob(dependencies, transaction, { orgId, callId, type: 'transcript', source });
     return { state: { uploadStatus: 'uploaded', source, stage: 'transcribing', deadlineAt: null } };
   });
 }
