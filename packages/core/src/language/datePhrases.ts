@@ -23,7 +23,7 @@ const EN_NEXT_WEEK = '(next week|[the|this] coming week)';
 const ENGLISH_PHRASES = {
   past: `yesterday [${EN_DAY_PART}], (last|this past) (week|month|year|night|time|${EN_WEEKDAY}|${EN_MONTH}),
     (#|a|a few) (day|days|week|weeks|month|months|year|years) ago, since (${EN_MONTH}|${EN_WEEKDAY})`,
-  immediate: `(right|straight) (away|now), straightaway, immediately, immediate, at once`,
+  immediate: `(right|straight) (away|now), straightaway, immediately, [with] immediate [effect], at once`,
   earliest: 'asap, as (soon|quickly|fast) as (possible|i can|you like|you want|you need [me])',
   today: `[later] today, tonight, [later] this (morning|afternoon|evening), end of [the] (day|afternoon|morning),
     close of (business|play), in (a|a few|a couple of|#) (minute|minutes|moment|second|sec|bit),
@@ -37,6 +37,8 @@ const ENGLISH_PHRASES = {
   weekdayNextWeek: `${EN_WEEKDAY} [${EN_DAY_PART}] [of] next week, next week [on] [the] ${EN_WEEKDAY} [${EN_DAY_PART}]`,
   weekdayAfterNext: `a week (on|from) ${EN_WEEKDAY}, [the] ${EN_WEEKDAY} after next`,
   weekday: `[this|next|coming|this coming|this week [on]] ${EN_WEEKDAY} [${EN_DAY_PART}] [this week]`,
+  weekdayAfter: `[the] ${EN_WEEKDAY} (after that|after $|afterwards), the following ${EN_WEEKDAY}`,
+  weekLater: '(a|one) week later',
   thisWeek: `[later|sometime] this week, [the] end of (the|this) week, end of week, before the weekend,
     before the week is out`,
   nextWeek: `[early|late|sometime|[the] (end|start|beginning|middle) of] ${EN_NEXT_WEEK}`,
@@ -57,7 +59,16 @@ const ENGLISH_PHRASES = {
 
 export type DateKind = keyof typeof ENGLISH_PHRASES;
 
-const NL_DAY_PARTS = ['', 'ochtend', 'morgen', 'middag', 'avond', 'nacht'];
+const NL_DAY_PARTS = [
+  '',
+  'ochtend',
+  'morgen',
+  'voormiddag',
+  'middag',
+  'namiddag',
+  'avond',
+  'nacht',
+];
 const NL_WEEKDAY = `(${WEEKDAY_NAMES.nl.flatMap((day) => NL_DAY_PARTS.map((part) => day + part)).join('|')})
   [ochtend|middag|avond]`;
 const NL_MONTH = `(${MONTH_NAMES.nl.join('|')})`;
@@ -68,12 +79,12 @@ const DUTCH_PHRASES: Record<DateKind, string> = {
     (#|een|een paar) (dag|dagen|week|weken|maand|maanden|jaar) geleden, sinds (${NL_MONTH}|${NL_WEEKDAY})`,
   immediate: `[per] (direct|meteen|onmiddellijk), nu (meteen|direct|gelijk), per (omgaande|gelijk|nu), vanaf nu`,
   earliest: 'zo (snel|spoedig|gauw) (mogelijk|als het kan|als kan), zsm',
-  today: `[later] vandaag, vanmiddag, vanavond, vanochtend, vanmorgen, deze (middag|avond|ochtend), straks, strakjes,
+  today: `[later] vandaag, vanmiddag, vanavond, vanochtend, vanmorgen, deze (middag|namiddag|voormiddag|avond|ochtend), straks, strakjes,
     zo (meteen|direct|dadelijk), zometeen, dadelijk, zodadelijk, [het] (eind|einde) van de (dag|middag|ochtend),
     binnen (een|het) [half] (uur|uurtje|kwartier), over (een [half] (uur|uurtje|kwartier|kwartiertje)|# minuten),
     [meteen|direct|gelijk] na (dit|ons) (gesprek|telefoontje)`,
   tomorrow:
-    'morgen [ochtend|middag|avond|vroeg], morgenochtend, morgenmiddag, morgenavond, morgenvroeg',
+    'morgen [ochtend|middag|namiddag|voormiddag|avond|vroeg], morgennamiddag, morgenvoormiddag, morgenochtend, morgenmiddag, morgenavond, morgenvroeg',
   dayAfterTomorrow: 'overmorgen',
   calendarDay: `[${NL_WEEKDAY}] [de] (#|een) [van] ${NL_MONTH}`,
   dayOfNextMonth: '[de] # van (de|volgende|de volgende|komende) maand',
@@ -81,6 +92,8 @@ const DUTCH_PHRASES: Record<DateKind, string> = {
   weekdayNextWeek: `${NL_NEXT_WEEK} [op] ${NL_WEEKDAY}, ${NL_WEEKDAY} [van] volgende week`,
   weekdayAfterNext: `${NL_WEEKDAY} over een week`,
   weekday: `[aanstaande|komende|aankomende|deze|volgende|deze week] ${NL_WEEKDAY} [aanstaande]`,
+  weekdayAfter: `[de] ${NL_WEEKDAY} (daarna|erna|daarop|erop)`,
+  weekLater: 'een (week|weekje) later',
   thisWeek: `[later] deze week, [het] (eind|einde) [van] (de|deze) week, voor het weekend,
     [in de loop] van de week`,
   nextWeek: `[begin|eind|ergens|halverwege|in de loop van|[het] (begin|eind|einde) van] ${NL_NEXT_WEEK}`,

@@ -25,6 +25,8 @@ export interface DateMention extends TokenRange {
   startDate: string | null;
   /** The day as a deadline, as YYYY-MM-DD: a week gives its Friday, a month gives null. */
   dueDate: string | null;
+  /** The first day of the month that the words name, also for "mid March". */
+  monthStart?: string | null;
 }
 
 interface DateParts {
@@ -95,6 +97,8 @@ const RESOLVERS: Record<DateKind, (parts: DateParts) => Period> = {
   weekdayNextWeek: ({ today, weekday }) => getDayPeriod(setISODay(addWeeks(today, 1), weekday)),
   weekdayAfterNext: ({ today, weekday }) =>
     getDayPeriod(addWeeks(getNextWeekday(today, weekday), 1)),
+  weekdayAfter: (parts) => RESOLVERS.weekdayAfterNext(parts),
+  weekLater: ({ today }) => getDayPeriod(addWeeks(today, 1)),
   thisWeek: ({ today }) => ({ last: getNextWeekday(addDays(today, -1), FRIDAY) }),
   nextWeek: ({ today }) => getWeekPeriod(addWeeks(today, 1)),
   weekAfterNext: ({ today }) => getWeekPeriod(addWeeks(today, 2)),
@@ -147,12 +151,21 @@ export function findDates(
     const phrase = tokens.slice(start, end);
     const number = phrase.find(({ value }) => value !== undefined)?.value ?? 1;
     if (number > 366) return null;
-    const { first, last } = RESOLVERS[rule.kind]({
+    const parts = {
       today: parseISO(today),
       number,
       weekday: findNameIndex(phrase, WEEKDAY_NAMES[language]) + 1,
       monthIndex: findNameIndex(phrase, MONTH_NAMES[language]),
-    });
-    return { start, end, kind: rule.kind, startDate: formatDay(first), dueDate: formatDay(last) };
+    };
+    const { first, last } = RESOLVERS[rule.kind](parts);
+    const monthStart = parts.monthIndex === -1 ? null : formatDay(RESOLVERS.month(parts).first);
+    return {
+      start,
+      end,
+      kind: rule.kind,
+      startDate: formatDay(first),
+      dueDate: formatDay(last),
+      monthStart,
+    };
   });
 }

@@ -19,6 +19,10 @@ const IRREGULAR_CONTRACTIONS = new Map(
     "m'n": 'mijn',
     "z'n": 'zijn',
     "d'r": 'er',
+    ge: 'u',
+    gij: 'u',
+    zijt: 'bent',
+    "da's": 'dat is',
   }),
 );
 
@@ -32,7 +36,8 @@ const CONTRACTION_SUFFIXES = Object.entries({
 });
 
 /** After any other word, "'s" is a possessive or a Dutch plural. */
-const CONTRACTED_IS = /^(it|that|there|here|he|she|what|who|where|when|how|\w+day)'s$/i;
+const CONTRACTED_IS =
+  /^(it|that|there|here|he|she|what|who|where|when|how|\w+day|\w+ty|\w+teen|one|two|four|five|six|eight)'s$/i;
 
 /** Spells out a contraction: "don't" gives ["do", "not"]. Any other word is returned unchanged. */
 export function expandContraction(source: string): string[] {

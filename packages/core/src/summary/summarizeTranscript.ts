@@ -74,11 +74,12 @@ function createActionItem(agreement: Agreement, call: CallContext): ExtractedAct
 export function summarizeTranscript(input: SummaryInput): SummaryResult {
   const conversation = parseConversation(input);
   const isCandidate = isCandidateCall(input, conversation);
+  const proposals = trackAgreements(conversation);
   const facts = overrideFacts(
-    isCandidate ? extractFacts(conversation) : EMPTY_FACTS,
+    isCandidate ? extractFacts(conversation, proposals) : EMPTY_FACTS,
     input.confirmedFacts ?? EMPTY_FACTS,
   );
-  const agreements = trackAgreements(conversation);
+  const agreements = proposals.filter(({ isAgreed }) => isAgreed);
   const openQuestions = findOpenQuestions(conversation);
 
   const wording = WORDING[input.language];

@@ -1,7 +1,7 @@
 import type { Assignee } from '../../documents';
 import type { DateMention } from '../../language';
 import type { Clause, Segment } from '../conversation/Conversation';
-import type { SpeechAct } from './parseSpeechActs';
+import type { SpeechAct } from './SpeechAct';
 
 /** A task or an appointment, in its state at some point of the conversation. */
 export interface Agreement {
@@ -56,3 +56,6 @@ export function createAgreement(assignee: Assignee, clause: Clause): Agreement {
     keywords: [],
   };
 }
+
+/** A bare date belongs to an agreement discussed at most this many utterances ago. */
+export const MAX_FOLLOW_UP_DISTANCE = 3;

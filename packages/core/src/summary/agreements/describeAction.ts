@@ -25,7 +25,7 @@ import {
 import { DETERMINER, EMBEDDED_QUESTION_START, PREPOSITION } from '../vocabulary/grammar';
 import { NEUTER_NOUN } from '../vocabulary/nouns';
 import { hasPronounObject, startsNounPhrase, takesThing } from './parseAction';
-import { getAssignee, type SpeechAct } from './parseSpeechActs';
+import { getAssignee, type SpeechAct } from './SpeechAct';
 import { trimComplement } from './trimComplement';
 
 export interface DescriptionContext {
@@ -152,7 +152,7 @@ function describeWord(
     PERSON_PRONOUN.matchAt(words, index) &&
     (!takesThing(act) ||
       PARTY_LEAD_IN.matchBefore(words, index) ||
-      DETERMINER.matchAt(words, index + 1));
+      (DETERMINER.matchAt(words, index + 1) && startsNounPhrase(words, index + 2)));
   if (isPerson) return party ? describeNoun(party, true) : spelling;
   if (
     THING_PRONOUN.matchAt(words, index) &&

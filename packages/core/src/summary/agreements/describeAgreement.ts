@@ -1,7 +1,8 @@
 import type { Conversation, Side } from '../conversation/Conversation';
-import { isContentWord, sliceSegment } from '../conversation/segments';
+import { sliceSegment } from '../conversation/segments';
 import type { OpenQuestion } from '../questions/findOpenQuestions';
 import { decapitalize, formatPhrase } from '../text/formatting';
+import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
 import { SUBJECT_LEAD_IN } from '../vocabulary/actionWords';
 import { DETERMINER, EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
@@ -16,8 +17,9 @@ import {
 import { DELIVERABLE, PARTY } from '../vocabulary/nouns';
 import type { Agreement } from './Agreement';
 import { describeAction, type DescriptionContext } from './describeAction';
-import type { SpeechAct } from './parseSpeechActs';
+import { hasPronounObject } from './parseAction';
 import { findNounPhrase, listKeywords, listPrecedingClauses } from './references';
+import type { SpeechAct } from './SpeechAct';
 import { mentionsMeeting } from './trackAppointments';
 import { trimComplement } from './trimComplement';
 
@@ -44,7 +46,11 @@ export function describeAppointment({ clauses }: Agreement, conversation: Conver
     if (!name) continue;
     const partnerStart = MEETING_PARTNER_LEAD_IN.matchAt(clause, name.end)?.end ?? name.end;
     let end = partnerStart;
-    while (partnerStart > name.end && end - partnerStart < 2 && isContentWord(clause, end))
+    while (
+      partnerStart > name.end &&
+      end - partnerStart < 2 &&
+      listKeywords(sliceSegment(clause, end, end + 1)).length > 0
+    )
       end += 1;
     const hasPartner = end > partnerStart;
     const title = formatPhrase(
@@ -57,11 +63,13 @@ export function describeAppointment({ clauses }: Agreement, conversation: Conver
   }
   if (mentions.some((clause) => clause.side === 'user' && ON_SITE.occursIn(clause)))
     return wording.visit;
-  return (
-    (mentions.some((clause) => BY_PHONE.occursIn(clause))
-      ? wording.phoneMeeting
-      : wording.meeting) + location
-  );
+  const title = mentions.some((clause) => BY_PHONE.occursIn(clause))
+    ? wording.phoneMeeting
+    : wording.meeting;
+  const subject = findNounPhrase(mentions.slice(0, 1), DELIVERABLE);
+  return subject && !isSensitive(subject)
+    ? `${title}${location} (${formatPhrase(subject)})`
+    : title + location;
 }
 
 /** Picks the most informative way in which a task was put, and a second step if it has one. */
@@ -119,6 +127,18 @@ export function describeTask(
       return describeAction(act, { today, names, referent, party, style });
     })
     .join(` ${WORDING[language].and} `);
+  // "I'll make a new one" does not say what it is about.
+  const isUnnamed =
+    task.referent &&
+    acts.every(
+      (act) =>
+        act.verbClass === 'light' &&
+        !hasPronounObject(act) &&
+        !DELIVERABLE.occursIn(act.complement) &&
+        listKeywords(act.complement).length > 0,
+    );
+  if (isUnnamed && task.referent && task.assignee === 'remote' && !isSensitive(task.referent))
+    return `${text} (${formatPhrase(task.referent)})`;
   const namesSubject = acts.some(({ complement }) => {
     const leadIn =
       SUBJECT_LEAD_IN.findFirst(complement) ?? EMBEDDED_QUESTION_START.findFirst(complement);

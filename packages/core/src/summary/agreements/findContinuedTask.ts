@@ -4,8 +4,8 @@ import { DELIVERABLE, GENERIC_DELIVERABLE } from '../vocabulary/nouns';
 import { ADDITION } from '../vocabulary/speechActs';
 import { type Agreement, getLastClause } from './Agreement';
 import { hasPronounObject, takesThing } from './parseAction';
-import type { SpeechAct } from './parseSpeechActs';
 import { countSharedKeywords, listKeywords, type Referent } from './references';
+import type { SpeechAct } from './SpeechAct';
 
 /** A speech act with its due date and what it is about. */
 export interface TaskMention {
@@ -92,6 +92,17 @@ function reportsOutcome(task: Agreement, mention: TaskMention): boolean {
   );
 }
 
+/** "I'll go through the vacancies | and mail you a selection on Thursday" is one task. */
+function completesPreparation({ acts, date }: Agreement, { act }: TaskMention): boolean {
+  const first = acts.at(-1);
+  return (
+    first?.clause === act.clause &&
+    date === null &&
+    first.verbClass !== 'transfer' &&
+    first.verbClass !== 'contact'
+  );
+}
+
 function sharesSubject(task: Agreement, mention: TaskMention): boolean {
   const { keywords, date } = mention;
   const isAdjacent = getDistance(task, mention) <= 1;
@@ -142,6 +153,10 @@ export function findContinuedTask(tasks: Agreement[], mention: TaskMention): Agr
   return (
     sameSubject.find((task) => isSameWork(task, mention)) ??
     sameSubject[0] ??
-    tasks.find((task) => answersRequest(task, mention) || reportsOutcome(task, mention))
+    tasks.find((task) =>
+      [answersRequest, reportsOutcome, completesPreparation].some((isLinked) =>
+        isLinked(task, mention),
+      ),
+    )
   );
 }

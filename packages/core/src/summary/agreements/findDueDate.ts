@@ -1,12 +1,14 @@
 import type { DateMention } from '../../language';
 import type { Clause, Segment } from '../conversation/Conversation';
 import { getSiblingClause, overlapsRanges } from '../conversation/segments';
+import { isCondition } from '../conversation/sentences';
 import { isNegated } from '../conversation/stance';
 import { addValueContexts } from '../conversation/valueContexts';
-import { DEADLINE_LEAD_IN } from '../vocabulary/actionWords';
+import { DEADLINE_LEAD_IN, LISTENER_PRONOUN, THEN } from '../vocabulary/actionWords';
 import { DISCOURSE_MARKER, EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { SHORTLY, SUBJECT_DATE_LEAD_IN } from '../vocabulary/speechActs';
-import type { SpeechAct } from './parseSpeechActs';
+import { hasPronounObject } from './parseAction';
+import type { SpeechAct } from './SpeechAct';
 
 /** Returns true for a date that says what a task is about: "the roster for next week". */
 export function isSubjectDate(segment: Segment, date: DateMention): boolean {
@@ -23,12 +25,24 @@ export function partitionDates(clause: Clause): {
   return { proposed: dates.filter((date) => !rejected.includes(date)), rejected };
 }
 
-/** Returns the date of a clause that is nothing but a date: "Tomorrow, | I'll send it". */
-function getBareDate(clause: Clause | undefined): DateMention | undefined {
-  const date = clause?.dates[0];
-  if (!clause || !date?.dueDate || date.end < clause.tokens.length) return undefined;
-  const start = DEADLINE_LEAD_IN.skipForward(clause, DISCOURSE_MARKER.skipForward(clause, 0));
-  return start >= date.start && clause.tokens.at(-1)?.punctuation !== '.' ? date : undefined;
+/** Returns a date that the clause before sets: "Tomorrow, | I'll send it", "We pay on Tuesday, | then I'll transfer it". */
+function getLeadingDate(act: SpeechAct): DateMention | undefined {
+  const previous = getSiblingClause(act.clause, -1);
+  if (!previous || previous.tokens.at(-1)?.punctuation === '.' || previous.isQuestion)
+    return undefined;
+  const date = partitionDates(previous).proposed.find(
+    (mention) => !isSubjectDate(previous, mention),
+  );
+  if (!date) return undefined;
+  const start = DEADLINE_LEAD_IN.skipForward(previous, DISCOURSE_MARKER.skipForward(previous, 0));
+  const isBare = start >= date.start && date.end === previous.tokens.length;
+  const isResumed = THEN.matchAt(act.clause, 0) !== null || act.complement.tokens.length === 1;
+  const isOwnPlan =
+    act.kind === 'commitment' &&
+    hasPronounObject(act) &&
+    !isCondition(previous) &&
+    !LISTENER_PRONOUN.occursIn(previous);
+  return isBare || (isResumed && isOwnPlan) ? date : undefined;
 }
 
 export function findDueDate(act: SpeechAct, today: string): DateMention | null {
@@ -38,10 +52,7 @@ export function findDueDate(act: SpeechAct, today: string): DateMention | null {
     (date) =>
       overlapsRanges(date, [act]) && date.start < embeddedStart && !isSubjectDate(clause, date),
   );
-  const date =
-    dates.find(({ kind }) => kind !== 'immediate') ??
-    getBareDate(getSiblingClause(clause, -1)) ??
-    dates[0];
+  const date = dates.find(({ kind }) => kind !== 'immediate') ?? getLeadingDate(act) ?? dates[0];
   if (date || clause.dates.some(({ kind }) => kind === 'earliest')) return date ?? null;
   const adverb =
     SHORTLY.findFirst(clause, 1) ?? (clause.dates.length === 0 ? clause.clockTimes[0] : null);

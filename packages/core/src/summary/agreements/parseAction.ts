@@ -6,7 +6,15 @@ import {
   THING_PRONOUN,
   TIME_NOUN,
 } from '../vocabulary/actionWords';
-import { DETERMINER, OBJECT_START, PREPOSITION, PURPOSE_START } from '../vocabulary/grammar';
+import { getDutchInfinitive } from '../vocabulary/dutchInflection';
+import {
+  DETERMINER,
+  DUTCH_PARTICLE,
+  OBJECT_START,
+  PREPOSITION,
+  PURPOSE_START,
+  SUBJECT_PRONOUN,
+} from '../vocabulary/grammar';
 import { PREVERB } from '../vocabulary/speechActs';
 import {
   BASE_FORMS,
@@ -89,6 +97,15 @@ function parseDutchAction(predicate: Segment, verbIndex: number): Action | null 
   };
 }
 
+/** Parses a Dutch predicate around the first-person form of a verb that is not listed. */
+export function parseUnlistedAction(stem: string, complement: Segment): Action {
+  const index =
+    DUTCH_PARTICLE.findAll(complement).findLast(({ start }) => isParticle(complement, start))
+      ?.start ?? -1;
+  const verb = (complement.tokens[index]?.word ?? '') + getDutchInfinitive(stem);
+  return { verb, verbClass: 'light', complement: omitTokens(complement, [index]) };
+}
+
 /** Returns the index of the verb that follows an auxiliary ending at token `start`, or -1. */
 export function findFollowingVerb(predicate: Segment, start: number): number {
   if (predicate.language === 'en') return PREVERB.skipForward(predicate, start);
@@ -96,7 +113,8 @@ export function findFollowingVerb(predicate: Segment, start: number): number {
   return predicate.tokens.findIndex(({ word }, index) => {
     const base = BASE_FORMS.nl.get(word);
     // A subordinate clause ends in a finite form: "als je het vandaag stuurt".
-    const isVerbForm = word.endsWith('n') || index === lastIndex;
+    const isVerbForm =
+      word.endsWith('n') || (index === lastIndex && !SUBJECT_PRONOUN.occursIn(predicate));
     return (
       index >= start &&
       base !== undefined &&

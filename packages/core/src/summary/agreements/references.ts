@@ -2,7 +2,13 @@ import type { TokenRange } from '../../language';
 import type { Clause, Conversation, Segment } from '../conversation/Conversation';
 import { getSiblingClause, isContentWord, sliceSegment } from '../conversation/segments';
 import { DETERMINER, SUBJECT_VERB } from '../vocabulary/grammar';
-import { ACCESS_MEANS, CARRIER, DELIVERABLE, WORKED_HOURS } from '../vocabulary/nouns';
+import {
+  ACCESS_MEANS,
+  CARRIER,
+  DELIVERABLE,
+  REQUESTED_ITEM_LEAD_IN,
+  WORKED_HOURS,
+} from '../vocabulary/nouns';
 import { BASE_FORMS } from '../vocabulary/verbs';
 import { Vocabulary } from '../vocabulary/Vocabulary';
 import type { Action } from './parseAction';
@@ -70,6 +76,15 @@ export function findNounPhrase(
   return null;
 }
 
+/** Returns an unlisted noun by its position: "do you have a | hygiene logbook". */
+function findRequestedPhrase(clause: Clause): Segment | null {
+  const start = REQUESTED_ITEM_LEAD_IN.findFirst(clause)?.end;
+  if (start === undefined) return null;
+  let end = start;
+  while (end - start < MAX_MODIFIER_COUNT && isContentWord(clause, end)) end += 1;
+  return end > start ? sliceSegment(clause, start, end) : null;
+}
+
 /** The thing that a pronoun stands for, and where it was named. */
 export interface Referent {
   phrase: Segment;
@@ -90,12 +105,12 @@ export function findReferent(
     DETERMINER.matchAt(next, 0) &&
     next.contentWords.length <= 2 &&
     !SUBJECT_VERB.matchAt(next, 0);
-  for (const clause of [
-    ...(isAfterthought ? [next] : []),
-    ...listPrecedingClauses(clauses, act.clause),
-  ]) {
+  const context = [...(isAfterthought ? [next] : []), ...listPrecedingClauses(clauses, act.clause)];
+  for (const clause of context) {
     const phrase =
-      findNounPhrase([clause], DELIVERABLE, skipped) ?? findNounPhrase([clause], WORKED_HOURS);
+      findNounPhrase([clause], DELIVERABLE, skipped) ??
+      findNounPhrase([clause], WORKED_HOURS) ??
+      findRequestedPhrase(clause);
     if (phrase) return { phrase, clause };
   }
   return null;

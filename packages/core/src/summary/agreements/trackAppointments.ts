@@ -16,10 +16,17 @@ import {
 } from '../vocabulary/meetings';
 import { HABIT } from '../vocabulary/modality';
 import { DELIVERABLE } from '../vocabulary/nouns';
-import { type Agreement, createAgreement, getLastClause, listRecentAgreements } from './Agreement';
-import { isHypothetical, type SpeechAct } from './parseSpeechActs';
+import {
+  type Agreement,
+  createAgreement,
+  getLastClause,
+  listRecentAgreements,
+  MAX_FOLLOW_UP_DISTANCE,
+} from './Agreement';
+import { isHypothetical } from './parseSpeechActs';
 import { countSharedKeywords, listPrecedingClauses } from './references';
-import { applyDates, MAX_FOLLOW_UP_DISTANCE } from './trackDates';
+import type { SpeechAct } from './SpeechAct';
+import { applyDates } from './trackDates';
 
 export function mentionsMeeting(clause: Clause): boolean {
   return (

@@ -1,14 +1,20 @@
-import type { Clause } from '../conversation/Conversation';
+import type { Clause, Conversation } from '../conversation/Conversation';
 import { refineDate } from '../conversation/refineDate';
+import { sliceSegment } from '../conversation/segments';
 import { getStance, isNegative, isPositive, precedesOtherQuestion } from '../conversation/stance';
+import { isAsked } from '../conversation/topics';
+import { DATE_EXPLANATION } from '../vocabulary/actionWords';
 import { OCCUPIED } from '../vocabulary/meetings';
 import { FAREWELL, NEGATION } from '../vocabulary/replies';
-import { type Agreement, getLastClause, listRecentAgreements } from './Agreement';
+import {
+  type Agreement,
+  getLastClause,
+  listRecentAgreements,
+  MAX_FOLLOW_UP_DISTANCE,
+} from './Agreement';
+import { createImpliedTask } from './createImpliedTask';
 import { isSubjectDate, partitionDates } from './findDueDate';
 import { countSharedKeywords, listKeywords } from './references';
-
-/** A bare date belongs to an agreement discussed at most this many utterances ago. */
-export const MAX_FOLLOW_UP_DISTANCE = 3;
 
 /** Returns true when the date that `clause` puts forward stands after the reply to it. */
 function isDateAccepted(agreement: Agreement, clause: Clause): boolean {
@@ -48,7 +54,9 @@ export function applyDates(agreement: Agreement, clause: Clause): void {
 }
 
 function findDatedAgreement(agreements: Agreement[], clause: Clause): Agreement | undefined {
-  const keywords = listKeywords(clause);
+  // In "yes, tonight when the kids sleep", the words after the date only explain it.
+  const explanation = DATE_EXPLANATION.matchAt(clause, clause.dates[0]?.end ?? -1);
+  const keywords = listKeywords(sliceSegment(clause, 0, explanation?.start));
   const days = clause.dates.map(({ dueDate }) => dueDate);
   const isRejection = NEGATION.occursIn(clause) || OCCUPIED.occursIn(clause);
   if (keywords.length > 0 && !isRejection) {
@@ -72,10 +80,33 @@ function findDatedAgreement(agreements: Agreement[], clause: Clause): Agreement 
   return (clause.clockTimes.length > 0 ? appointment : undefined) ?? sameDay ?? recent[0];
 }
 
+function addImpliedTask(
+  conversation: Conversation,
+  agreements: Agreement[],
+  clause: Clause,
+): Agreement | null {
+  const isBareDate =
+    clause.contentWords.length === 0 &&
+    clause.dates.some((date) => date.dueDate && !isSubjectDate(clause, date));
+  if (!isBareDate || isAsked(clause, 'start') || isAsked(clause, 'schedule')) return null;
+  const task = createImpliedTask(conversation, clause);
+  const isKnown = listRecentAgreements(agreements, clause).some(
+    ({ keywords }) => countSharedKeywords(task?.keywords ?? [], keywords) > 0,
+  );
+  if (!task || isKnown) return null;
+  agreements.push(task);
+  return task;
+}
+
 /** Applies a clause such as "Tuesday is fine" or "no, not tomorrow" to the agreement that it is about. */
-export function trackDates(agreements: Agreement[], clause: Clause): void {
+export function trackDates(
+  conversation: Conversation,
+  agreements: Agreement[],
+  clause: Clause,
+): void {
   if (clause.dates.length + clause.clockTimes.length === 0 || FAREWELL.occursIn(clause)) return;
-  const agreement = findDatedAgreement(agreements, clause);
+  const agreement =
+    findDatedAgreement(agreements, clause) ?? addImpliedTask(conversation, agreements, clause);
   if (!agreement) return;
   if (agreement.assignee !== 'both' && clause.dates.every((date) => isSubjectDate(clause, date)))
     return;

@@ -1,15 +1,16 @@
-import type { Conversation } from '../conversation/Conversation';
+import type { Clause, Conversation } from '../conversation/Conversation';
 import { refineDate } from '../conversation/refineDate';
 import { getUtteranceDistance } from '../conversation/segments';
 import { getStance, isNegative, isPositive, precedesOtherQuestion } from '../conversation/stance';
 import { DELIVERABLE } from '../vocabulary/nouns';
-import { LACK } from '../vocabulary/speechActs';
+import { BRINGING, LACK } from '../vocabulary/speechActs';
 import { type Agreement, createAgreement, listRecentAgreements } from './Agreement';
 import { findContinuedTask, isPromised, type TaskMention } from './findContinuedTask';
 import { findDueDate } from './findDueDate';
+import { isAboutWork } from './isTask';
 import { hasPronounObject, takesThing } from './parseAction';
-import { getAssignee, isAboutWork, type SpeechAct } from './parseSpeechActs';
 import { findReferent, listKeywords, listPrecedingClauses } from './references';
+import { getAssignee, type SpeechAct } from './SpeechAct';
 import { trimComplement } from './trimComplement';
 
 /** Later repetitions add nothing to the description of a task. */
@@ -27,8 +28,12 @@ function isAccepted({ kind, clause }: SpeechAct, isContinuation: boolean): boole
 }
 
 /** Returns true when "I'll do it" has something to refer to. */
-function isGrounded({ act, date, referent }: TaskMention, conversation: Conversation): boolean {
+function isGrounded(
+  { act, date, referent, keywords }: TaskMention,
+  conversation: Conversation,
+): boolean {
   if (!referent) return false;
+  if (keywords.length > 0 && getUtteranceDistance(referent.clause, act.clause) > 1) return false;
   if (date !== null || act.verbClass === 'transfer') return true;
   return listPrecedingClauses(conversation.clauses, act.clause).some(
     (clause) =>
@@ -41,16 +46,28 @@ function createTask(mention: TaskMention, conversation: Conversation): Agreement
   const { act, keywords, referent } = mention;
   const isVague =
     act.verbClass === 'light' || act.kind === 'need' || act.complement.tokens.length === 0;
-  const namesObject = DELIVERABLE.occursIn(act.complement);
-  if (takesThing(act) && isVague && !namesObject && !isGrounded(mention, conversation)) return null;
   const isOwnPlan = act.clause.side === 'remote' && getAssignee(act) === 'remote';
-  if (isOwnPlan && mention.date === null && !isAboutWork(act)) return null;
-  const usesReferent = takesThing(act) && (keywords.length === 0 || hasPronounObject(act));
+  // The user's plans are work; the remote party's can be private.
+  const namesObject =
+    DELIVERABLE.occursIn(act.complement) ||
+    (!isOwnPlan && keywords.length > 0 && !hasPronounObject(act));
+  if (takesThing(act) && isVague && !namesObject && !isGrounded(mention, conversation)) return null;
+  if (isOwnPlan && mention.date === null && act.verbClass !== 'transfer' && !isAboutWork(act))
+    return null;
+  const usesReferent =
+    takesThing(act) && (keywords.length === 0 || hasPronounObject(act) || !namesObject);
   return {
     ...createAgreement(getAssignee(act), act.clause),
     referent: referent?.phrase ?? null,
     keywords: referent && usesReferent ? listKeywords(referent.phrase) : [],
   };
+}
+
+function findAppointmentDate(agreements: Agreement[], clause: Clause): Agreement['date'] {
+  return (
+    listRecentAgreements(agreements, clause).find(({ assignee }) => assignee === 'both')?.date ??
+    null
+  );
 }
 
 /** Adds a task to `agreements`, or updates the one that `act` accepts, repeats or reschedules. */
@@ -77,6 +94,7 @@ export function trackTask(
     date?.kind === 'immediate' && (isPromised(task) || act.clause.clockTimes.length > 0);
   const keepsDate = task.isAgreed && task.date !== null && (!isAgreed || isFollowingStep);
   if (date && !keepsDate) task.date = refineDate(task.date, date);
+  if (BRINGING.occursIn(act.clause)) task.date ??= findAppointmentDate(agreements, act.clause);
   task.isAgreed ||= isAgreed;
   if (task.acts.length < MAX_ACT_COUNT) {
     task.acts.push(act);

@@ -1,22 +1,36 @@
-import { formatISO, getDate, getISODay, parseISO, setDate, setISODay } from 'date-fns';
+import {
+  addWeeks,
+  type Day,
+  formatISO,
+  getDate,
+  getISODay,
+  nextDay,
+  parseISO,
+  setDate,
+  setISODay,
+} from 'date-fns';
 
 import type { DateKind, DateMention } from '../../language';
 
 const WEEK_KINDS: DateKind[] = ['nextWeek', 'weekdayNextWeek', 'weekAfterNext', 'weekNumber'];
-const MONTH_KINDS: DateKind[] = ['calendarDay', 'month', 'nextMonth'];
+const MONTH_KINDS: DateKind[] = ['calendarDay', 'month', 'nextMonth', 'vague'];
 
 /**
  * Reads a partial date in the light of the date under discussion: after "next week", "Thursday" is
  * next week's, and after "1 April", "the 12th" is in April.
  */
 export function refineDate(previous: DateMention | null, mention: DateMention): DateMention {
-  if (!previous?.startDate || !mention.startDate) return mention;
-  const previousDay = parseISO(previous.startDate);
+  const previousDate = previous?.startDate ?? previous?.monthStart;
+  if (!previous || !previousDate || !mention.startDate) return mention;
+  const previousDay = parseISO(previousDate);
   const day = parseISO(mention.startDate);
   const moveMention = (kind: DateKind, target: Date): DateMention => {
     const date = formatISO(target, { representation: 'date' });
     return { ...mention, kind, startDate: date, dueDate: date };
   };
+  if (mention.kind === 'weekdayAfter')
+    return moveMention('calendarDay', nextDay(previousDay, day.getDay() as Day));
+  if (mention.kind === 'weekLater') return moveMention(previous.kind, addWeeks(previousDay, 1));
   if (mention.kind === 'weekday' && WEEK_KINDS.includes(previous.kind)) {
     return moveMention('weekdayNextWeek', setISODay(previousDay, getISODay(day)));
   }

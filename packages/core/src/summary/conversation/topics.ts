@@ -1,15 +1,20 @@
-import { MEETING } from '../vocabulary/meetings';
+import { MEETING, UNRELATED_MEETING } from '../vocabulary/meetings';
 import { CURRENT_SITUATION, PAST_TENSE, POLITE_PAST, WISH } from '../vocabulary/modality';
+import { DELIVERABLE } from '../vocabulary/nouns';
 import {
   FOLLOW_UP_QUESTION,
   HOURS_TOPIC,
   OTHER_TOPIC,
+  OTHER_WHEN_QUESTION,
   SCHEDULE_TOPIC,
   START_TOPIC,
   TRAVEL_TOPIC,
+  WHEN_QUESTION,
+  WORKING,
 } from '../vocabulary/topics';
+import { BASE_FORMS, VERB_CLASSES } from '../vocabulary/verbs';
 import { Vocabulary } from '../vocabulary/Vocabulary';
-import type { Prompt, Segment, Topic, Utterance } from './Conversation';
+import type { Clause, Prompt, Segment, Topic, Utterance } from './Conversation';
 
 const TOPIC_VOCABULARIES: Record<Topic, Vocabulary> = {
   hours: HOURS_TOPIC,
@@ -17,6 +22,10 @@ const TOPIC_VOCABULARIES: Record<Topic, Vocabulary> = {
   start: START_TOPIC,
   schedule: SCHEDULE_TOPIC,
 };
+
+export function isAsked({ utterance }: Clause, topic: Topic): boolean {
+  return utterance.prompt.topics.includes(topic);
+}
 
 export function isPastTense(segment: Segment): boolean {
   return PAST_TENSE.occursIn(segment) && !POLITE_PAST.occursIn(segment);
@@ -30,11 +39,39 @@ function listTopics(clauses: Segment[]): Topic[] {
   const topics = Object.keys(TOPIC_VOCABULARIES) as Topic[];
   // "When are you available for an interview?" does not ask when the candidate can work.
   const workClauses = clauses.filter(
-    (clause) => !MEETING.occursIn(clause) && !OTHER_TOPIC.occursIn(clause),
+    (clause) => !isMeetingQuestion(clause) && !OTHER_TOPIC.occursIn(clause),
   );
   return topics.filter((topic) =>
     workClauses.some((clause) => TOPIC_VOCABULARIES[topic].occursIn(clause)),
   );
+}
+
+function isMeetingQuestion(segment: Segment): boolean {
+  return MEETING.occursIn(segment) && !UNRELATED_MEETING.occursIn(segment);
+}
+
+/** A "when can you" asks for the start, unless it is about handing something in. */
+function asksForStart(question: Segment): boolean {
+  if (!WHEN_QUESTION.occursIn(question) || isPastTense(question) || OTHER_TOPIC.occursIn(question))
+    return false;
+  const hasTaskVerb = question.tokens.some(({ word }) => {
+    const verbClass = VERB_CLASSES[question.language].get(
+      BASE_FORMS[question.language].get(word) ?? '',
+    );
+    return verbClass === 'transfer' || verbClass === 'contact';
+  });
+  return !hasTaskVerb && !DELIVERABLE.occursIn(question) && !OTHER_WHEN_QUESTION.occursIn(question);
+}
+
+function listAskedTopics(asked: Clause[], question: Segment, utterance: Utterance): Topic[] {
+  const topics = listTopics(asked);
+  // After "let's meet", "when are you free?" and "which day?" ask for a time to meet.
+  const isPlanningMeeting = [utterance.previous, utterance]
+    .flatMap((recent) => recent?.clauses ?? [])
+    .some((clause) => isMeetingQuestion(clause) && !isPastTense(clause));
+  if (isPlanningMeeting && !WORKING.occursIn(question))
+    return topics.filter((topic) => topic === 'hours' || topic === 'travel');
+  return !topics.includes('start') && asksForStart(question) ? [...topics, 'start'] : topics;
 }
 
 /** Returns the prompt that the user's utterance poses, or that the remote party's answers. */
@@ -46,28 +83,27 @@ export function readPrompt(utterance: Utterance): Prompt {
   const asked = clauses.filter((clause) => clause.isQuestion || clause.sentence === finalSentence);
   const question = { language, tokens: asked.flatMap((clause) => clause.tokens) };
   const isWish = WISH.occursIn(question);
-  const isAboutCurrentJob = !isWish && describesCurrentJob(question);
-  const topics = listTopics(asked);
-  const isFollowUp =
-    asked.every((clause) => clause.contentWords.length === 0) ||
-    FOLLOW_UP_QUESTION.occursIn(question);
-  if (topics.length > 0 || !isFollowUp) return { topics, isAboutCurrentJob, question };
+  const isStatement =
+    question.tokens.at(-1)?.punctuation === '.' && !asked.some(({ isQuestion }) => isQuestion);
+  const isAboutCurrentJob = !isWish && !isStatement && describesCurrentJob(question);
+  const topics = listAskedTopics(asked, question, utterance);
+  const isFollowUp = FOLLOW_UP_QUESTION.occursIn(question);
+  const isElliptical = asked.every((clause) => clause.contentWords.length === 0);
+  if (topics.length > 0 || !(isFollowUp || isElliptical))
+    return { topics, isAboutCurrentJob, question };
 
   const statedTopics = listTopics(clauses);
   const changesSubject =
     clauses.some((clause) => clause.contentWords.length > 1 || MEETING.occursIn(clause)) &&
     !FOLLOW_UP_QUESTION.occursIn(utterance);
-  if (statedTopics.length > 0 || changesSubject) {
+  if (statedTopics.length > 0 || changesSubject)
     return { topics: statedTopics, isAboutCurrentJob, question };
-  }
   const raisedTopics = listTopics(utterance.previous?.clauses ?? []).filter(
     (topic) => topic !== 'schedule',
   );
   return {
     topics: previous.topics.length > 0 ? previous.topics : raisedTopics,
-    isAboutCurrentJob:
-      isAboutCurrentJob ||
-      (previous.isAboutCurrentJob && !isWish && !FOLLOW_UP_QUESTION.occursIn(question)),
+    isAboutCurrentJob: isAboutCurrentJob || (previous.isAboutCurrentJob && !isWish && !isFollowUp),
     question,
   };
 }

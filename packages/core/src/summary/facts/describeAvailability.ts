@@ -1,5 +1,5 @@
 import { MAX_AVAILABILITY_LENGTH, type TranscriptSpan } from '../../documents';
-import type { Clause, Conversation } from '../conversation/Conversation';
+import type { Clause } from '../conversation/Conversation';
 import { getSentenceSpan, sliceSegment } from '../conversation/segments';
 import { isNegated } from '../conversation/stance';
 import { capitalize, formatDate, formatPhrase, joinList, truncateText } from '../text/formatting';
@@ -8,6 +8,7 @@ import { WORDING } from '../text/wording';
 import {
   AWAITED_EVENT,
   DIRECT_NEGATION,
+  END_PREPOSITION,
   EVENT_LEAD_IN,
   NOTICE_PERIOD,
   PERIOD_LENGTH,
@@ -42,6 +43,7 @@ function describeStart({ clause, date, relation }: StartClaim, today: string): A
   const hasPreposition =
     PREPOSITION.occursIn(sliceSegment(phrase, 0, 1)) || phrase.tokens[1]?.word === 'in';
   const text = formatPhrase(phrase);
+  if (END_PREPOSITION.matchAt(phrase, 0)) return { clause, text: wording.unavailable(text) };
   return { clause, text: hasPreposition ? text : `${wording[relation]} ${text}` };
 }
 
@@ -118,7 +120,7 @@ function describeRule({ clause, periods, polarity }: ScheduleRule): Availability
 
 /** Describes a start that has no date: a notice period, or not being available. */
 function describeUndatedStart(
-  { clauses }: Conversation,
+  clauses: Clause[],
   rules: ScheduleRule[],
 ): AvailabilityPart | undefined {
   const ruleClauses = new Set(rules.map(({ clause }) => clause));
@@ -131,12 +133,10 @@ function describeUndatedStart(
 }
 
 /** Returns when the candidate can or cannot work, or null when the call does not say. */
-export function describeAvailability(conversation: Conversation): Availability | null {
-  const start = extractStart(conversation);
-  const rules = extractSchedule(conversation);
-  const startPart = start
-    ? describeStart(start, conversation.today)
-    : describeUndatedStart(conversation, rules);
+export function describeAvailability(clauses: Clause[], today: string): Availability | null {
+  const start = extractStart(clauses, today);
+  const rules = extractSchedule(clauses);
+  const startPart = start ? describeStart(start, today) : describeUndatedStart(clauses, rules);
   // Exclusions come last, so that their "no" does not seem to cover the rest.
   const exclusions = rules.filter(({ polarity }) => polarity === 'cannot');
   const orderedRules = [...rules.filter((rule) => !exclusions.includes(rule)), ...exclusions];

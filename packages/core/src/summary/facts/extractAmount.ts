@@ -2,7 +2,7 @@ import type { Clause, Utterance } from '../conversation/Conversation';
 import { getSiblingClause, listContentWords, removeRanges } from '../conversation/segments';
 import { isCondition } from '../conversation/sentences';
 import { getStance, isAgreement, isNegated, precedesOtherQuestion } from '../conversation/stance';
-import { describesCurrentJob, isPastTense } from '../conversation/topics';
+import { describesCurrentJob, isAsked, isPastTense } from '../conversation/topics';
 import {
   COMPARATIVE_CHOICE,
   DESCRIPTION,
@@ -10,6 +10,7 @@ import {
   ONE_WAY,
   OTHER_HOURS_SUBJECT,
   OTHER_MINUTES_SUBJECT,
+  PER_WEEK,
   RANGE_END_LEAD_IN,
   SAME_AMOUNT,
 } from '../vocabulary/amounts';
@@ -23,8 +24,8 @@ import {
   UPPER_LIMIT,
   WISH,
 } from '../vocabulary/modality';
-import { CORRECTION, MERE_INTEREST } from '../vocabulary/replies';
-import { LOCATION, TRAVEL_TOPIC } from '../vocabulary/topics';
+import { CORRECTION, MERE_INTEREST, READ_BACK } from '../vocabulary/replies';
+import { LOCATION, TOLERANCE, TOLERANCE_QUESTION, TRAVEL_TOPIC } from '../vocabulary/topics';
 import { selectClaim, type Strength, STRENGTH } from './claims';
 import type { Amount, AmountTopic } from './findAmounts';
 
@@ -46,22 +47,25 @@ function isRuledOut({ scope, before, clause }: Amount): boolean {
   return isNegated(scope) || Boolean(isDismissed);
 }
 
-function isAsked({ clause, topic }: Amount): boolean {
-  return clause.utterance.prompt.topics.includes(topic);
-}
-
-function isOnTopic(amount: Amount): boolean {
-  const { topic, clause, scope, before } = amount;
+function isOnTopic({ topic, clause, scope, before, isPrompted }: Amount): boolean {
   const otherSubject = OTHER_SUBJECTS[topic];
-  const opensAnswer = isAsked(amount) && listContentWords(before).length === 0;
-  if (otherSubject.occursIn(scope) && !opensAnswer && !WISH.occursIn(before)) return false;
-  if (isAsked(amount)) return true;
+  const isAnswer = isAsked(clause, topic);
+  const opensAnswer = isAnswer && listContentWords(before).length === 0;
+  if (
+    otherSubject.occursIn(scope) &&
+    !opensAnswer &&
+    !(isPrompted && WISH.occursIn(before)) &&
+    !PER_WEEK.occursIn(scope)
+  )
+    return false;
+  if (isAnswer) return true;
   const { question } = clause.utterance.prompt;
   if (otherSubject.occursIn(question) && !WISH.occursIn(before)) return false;
+  if (topic === 'hours' || isPrompted || TRAVEL_TOPIC.occursIn(clause.sentence)) return true;
   return (
-    topic === 'hours' ||
-    TRAVEL_TOPIC.occursIn(clause.sentence) ||
-    [question, clause.sentence].some((words) => LOCATION.occursIn(words))
+    [question, clause.sentence].some((words) => LOCATION.occursIn(words)) ||
+    (clause.side === 'remote' &&
+      (TOLERANCE_QUESTION.occursIn(question) || TOLERANCE.occursIn(clause)))
   );
 }
 
@@ -109,16 +113,20 @@ function rateOwnAmount(amount: Amount, previous: AmountClaim | undefined): Stren
   if (!isOnTopic(amount) && !(followsClaim && isLimit)) return null;
   if (clause.isQuestion && !OWN_PROPOSAL.occursIn(clause)) return null;
   const isCurrent =
-    describesCurrentJob(scope) || (isAsked(amount) && clause.utterance.prompt.isAboutCurrentJob);
+    describesCurrentJob(scope) || (amount.isPrompted && clause.utterance.prompt.isAboutCurrentJob);
   if (isCurrent && !isWish) return isKept(amount) ? STRENGTH.stated : null;
   const isConcession =
     topic === 'hours' &&
     (LOWER_LIMIT.occursIn(scope) || CONCESSION.occursIn(scope) || followsConcession(clause));
-  if (isConcession) return isAsked(amount) || isWish ? STRENGTH.implied : null;
+  if (isConcession) return amount.isPrompted || isWish ? STRENGTH.implied : null;
   if (isLimit || (isWish && !DESCRIPTION.occursIn(scope))) return STRENGTH.stated;
   const isBare = listContentWords(scope).length === 0;
-  if (isAsked(amount))
-    return isBare && !DESCRIPTION.occursIn(scope) ? STRENGTH.stated : STRENGTH.implied;
+  if (amount.isPrompted && isBare && !DESCRIPTION.occursIn(scope)) return STRENGTH.stated;
+  if (
+    isAsked(clause, topic) ||
+    (amount.isPrompted && WISH.occursIn(clause.utterance.prompt.question))
+  )
+    return STRENGTH.implied;
   return amount.hasUnit && (isBare || topic === 'travel') ? STRENGTH.mentioned : null;
 }
 
@@ -128,7 +136,16 @@ function findChosenOption(options: Amount[], reply: Utterance): Amount | undefin
   if (COMPARATIVE_CHOICE.larger.occursIn(reply)) return ascending.at(-1);
   if (COMPARATIVE_CHOICE.smaller.occursIn(reply)) return ascending[0];
   if (COMPARATIVE_CHOICE.first.occursIn(reply)) return options[0];
-  return COMPARATIVE_CHOICE.last.occursIn(reply) ? options.at(-1) : undefined;
+  if (COMPARATIVE_CHOICE.last.occursIn(reply)) return options.at(-1);
+  // "The one in Soest" picks the option that was described with that word.
+  const words = reply.clauses
+    .slice(0, 2)
+    .filter((clause) => !isNegated(clause))
+    .flatMap(({ contentWords }) => contentWords);
+  const named = options.filter(({ after }) =>
+    listContentWords(after).some((word) => words.includes(word)),
+  );
+  return named.length === 1 ? named[0] : undefined;
 }
 
 /** An amount that the user names counts only when the candidate takes it over. */
@@ -143,8 +160,12 @@ function rateProposedAmount(amount: Amount, neighbors: Amount[]): Strength | nul
   if (chosen) return chosen === amount ? STRENGTH.stated : null;
   const stance = getStance(utterance.next);
   const lastClause = utterance.clauses.at(-1);
-  if (precedesOtherQuestion(clause) && !isAsked(amount)) return null;
-  const isQuestion = lastClause?.isQuestion || !utterance.isPunctuated || WISH.occursIn(scope);
+  if (precedesOtherQuestion(clause) && !isAsked(clause, amount.topic)) return null;
+  const isQuestion =
+    lastClause?.isQuestion ||
+    READ_BACK.occursIn(clause) ||
+    !utterance.isPunctuated ||
+    WISH.occursIn(scope);
   if (!lastClause?.isQuestion && MERE_INTEREST.matchAt(utterance.next, 0)) return null;
   if (stance !== 'approved' && !(stance === 'affirmed' && isQuestion)) return null;
   if (amount.topic === 'travel' && DESCRIPTION.occursIn(scope) && !lastClause?.isQuestion)

@@ -1,18 +1,26 @@
 import type { CandidateFacts, Summary } from '../../documents';
+import type { Agreement } from '../agreements/Agreement';
+import { trackAgreements } from '../agreements/trackAgreements';
 import type { CallInput, Conversation } from '../conversation/Conversation';
 import { parseConversation } from '../conversation/parseConversation';
 import { getSentenceSpan } from '../conversation/segments';
 import { describeAvailability } from './describeAvailability';
 import { extractAmount } from './extractAmount';
 import { findAmounts } from './findAmounts';
+import { isStartStatement } from './rateStartDate';
 
 export type ConfirmedFacts = CandidateFacts & { evidence: Summary['evidence'] };
 
-export function extractFacts(conversation: Conversation): ConfirmedFacts {
+export function extractFacts(conversation: Conversation, agreements: Agreement[]): ConfirmedFacts {
+  // The date of a task or an appointment, agreed or not, says nothing about availability.
+  const agreementClauses = new Set(agreements.flatMap(({ clauses }) => clauses));
+  const clauses = conversation.clauses.filter(
+    (clause) => !agreementClauses.has(clause) || isStartStatement(clause),
+  );
   const amounts = findAmounts(conversation.utterances);
   const hours = extractAmount(amounts, 'hours')?.amount;
   const travel = extractAmount(amounts, 'travel')?.amount;
-  const availability = describeAvailability(conversation);
+  const availability = describeAvailability(clauses, conversation.today);
   return {
     availability: availability?.text ?? null,
     availableFrom: availability?.startDate ?? null,
@@ -29,7 +37,8 @@ export function extractFacts(conversation: Conversation): ConfirmedFacts {
 
 /** Returns what the remote party, a candidate, says about their start, hours and travel time. */
 export function extractCandidateFacts(input: CallInput): ConfirmedFacts {
-  return extractFacts(parseConversation(input));
+  const conversation = parseConversation(input);
+  return extractFacts(conversation, trackAgreements(conversation));
 }
 
 /** Returns `extracted`, with each non-null field of `confirmed` and its evidence in place. */

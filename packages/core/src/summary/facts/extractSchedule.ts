@@ -1,5 +1,5 @@
 import { type DateMention, scanTokens, type TokenRange } from '../../language';
-import type { Clause, Conversation } from '../conversation/Conversation';
+import type { Clause } from '../conversation/Conversation';
 import {
   joinTokens,
   listContentWords,
@@ -7,12 +7,13 @@ import {
   sliceSegment,
 } from '../conversation/segments';
 import { getStance, isNegated } from '../conversation/stance';
-import { describesCurrentJob } from '../conversation/topics';
+import { describesCurrentJob, isAsked } from '../conversation/topics';
 import { addValueContexts, type ValueContext } from '../conversation/valueContexts';
 import { capitalize } from '../text/formatting';
 import { WORDING } from '../text/wording';
 import {
   ANY_TIME,
+  CONCLUSION,
   DIRECT_NEGATION,
   INABILITY_QUESTION,
   LIST_CONNECTOR,
@@ -44,7 +45,7 @@ interface PeriodList extends TokenRange {
   periods: string[];
 }
 
-function isAsked({ utterance }: Clause): boolean {
+function isScheduleAsked({ utterance }: Clause): boolean {
   return utterance.prompt.topics.includes('schedule') && !utterance.prompt.isAboutCurrentJob;
 }
 
@@ -60,8 +61,10 @@ export function isRecurringDay(clause: Clause, date: DateMention): boolean {
   if (START_PREPOSITION.matchBefore(clause, date.start)) return false;
   if (ONLY.occursIn(clause) && !START_STATEMENT.occursIn(clause)) return true;
   const isAboutStart =
-    clause.utterance.prompt.topics.includes('start') || START_STATEMENT.occursIn(clause);
-  return !isAboutStart || (isAsked(clause) && isNegated(clause));
+    isAsked(clause, 'start') ||
+    START_STATEMENT.occursIn(clause) ||
+    (CONCLUSION.matchAt(clause, 0) && !isNegated(clause) && !isScheduleAsked(clause));
+  return !isAboutStart || (isScheduleAsked(clause) && isNegated(clause));
 }
 
 function matchPeriodAt(clause: Clause, start: number): PeriodList | null {
@@ -111,17 +114,18 @@ function readOwnPolarity(
 ): ScheduleRule['polarity'] | null {
   const { topics, question } = clause.utterance.prompt;
   const isBare = listContentWords(before).length + listContentWords(after).length === 0;
-  const isAnswer = isAsked(clause) || topics.includes('start') || topics.includes('hours');
+  const isAnswer = isScheduleAsked(clause) || topics.includes('start') || topics.includes('hours');
   // Outside an answer about work, "Friday I can't" is about an appointment or a deadline.
   const isStatement =
     WORK_STATEMENT.occursIn(clause) &&
     (isAnswer || clause.dates.length === 0 || WORK_WORD.occursIn(clause));
   if (!isStatement && !(isAnswer && isBare)) {
-    if (!isAsked(clause)) return null;
+    if (!isScheduleAsked(clause)) return null;
     if (ONLY.occursIn(before) && !isNegated(scope)) return 'only';
     return OTHER_COMMITMENT.occursIn(scope) || isNegated(scope) ? 'cannot' : null;
   }
   if (isNegated(scope) || DIRECT_NEGATION.matchBefore(before)) return 'cannot';
+  if (!isStatement && OTHER_COMMITMENT.occursIn(scope)) return 'cannot';
   if (ONLY.occursIn(scope)) return 'only';
   // "Weekends I can't. Monday to Friday, any shift." has already answered which days do not work.
   const isFirstSentence = clause.utterance.clauses
@@ -139,7 +143,7 @@ function readProposedPolarity(
   clause: Clause,
   { before, scope }: ValueContext,
 ): ScheduleRule['polarity'] | null {
-  if (!clause.isQuestion || !isAsked(clause)) return null;
+  if (!clause.isQuestion || !isScheduleAsked(clause)) return null;
   const stance = getStance(clause.utterance.next);
   const isNegative = isNegated(scope) || DIRECT_NEGATION.matchBefore(before) !== null;
   if (stance === 'approved') return 'can';
@@ -149,8 +153,10 @@ function readProposedPolarity(
 
 /** Reads a schedule that names no day or shift: "any day", "only after three o'clock". */
 function readUnnamedRule(clause: Clause): ScheduleRule[] {
-  const isStatement = WORK_STATEMENT.occursIn(clause) && WORK_WORD.occursIn(clause);
-  if (clause.side === 'user' || clause.isQuestion || (!isAsked(clause) && !isStatement)) return [];
+  const isStatement =
+    WORK_STATEMENT.occursIn(clause) && (WORK_WORD.occursIn(clause) || ONLY.occursIn(clause));
+  if (clause.side === 'user' || clause.isQuestion || (!isScheduleAsked(clause) && !isStatement))
+    return [];
   const polarity = isNegated(clause) ? 'cannot' : 'can';
   if (ANY_TIME.occursIn(clause) && polarity === 'can') {
     return [{ clause, periods: [WORDING[clause.language].anyTime], polarity }];
@@ -161,7 +167,7 @@ function readUnnamedRule(clause: Clause): ScheduleRule[] {
   const phrase = sliceSegment(clause, limit.start, limit.end);
   const isClockTime =
     phrase.tokens.every(({ value = 0 }) => value <= 12) &&
-    !clause.utterance.prompt.topics.includes('hours');
+    (isStatement || !isAsked(clause, 'hours'));
   return isClockTime ? [{ clause, periods: [joinTokens(phrase).toLowerCase()], polarity }] : [];
 }
 
@@ -179,7 +185,7 @@ function readRules(clause: Clause): ScheduleRule[] {
 }
 
 /** Returns the candidate's working days and shifts. The last statement about a period wins. */
-export function extractSchedule({ clauses }: Conversation): ScheduleRule[] {
+export function extractSchedule(clauses: Clause[]): ScheduleRule[] {
   const rules = clauses.flatMap(readRules);
   const getKey = (period: string): string => period.replace(/(s|en)$/, '');
   const latestRules = new Map(

@@ -2,13 +2,13 @@ import { MAX_HOURS_PER_WEEK } from '../../documents';
 import { type Duration, findDurations, type TokenRange } from '../../language';
 import type { Clause, Utterance } from '../conversation/Conversation';
 import {
-  getSiblingClause,
   isContentWord,
   isInRanges,
   listContentWords,
   overlapsRanges,
   sliceSegment,
 } from '../conversation/segments';
+import { isAsked } from '../conversation/topics';
 import { addValueContexts, type ValueContext } from '../conversation/valueContexts';
 import {
   CLOCK_LEAD_IN,
@@ -16,7 +16,6 @@ import {
   DAY_COUNT,
   DAY_LENGTH_LEAD_IN,
   HOUR_UNIT,
-  MONEY,
   NON_AMOUNT_LEAD_IN,
   ONE_WAY,
   OTHER_UNIT,
@@ -26,6 +25,7 @@ import {
 } from '../vocabulary/amounts';
 import { UPPER_LIMIT, WISH } from '../vocabulary/modality';
 import { HOURS_TOPIC, TRAVEL_TOPIC } from '../vocabulary/topics';
+import { findLingeringTopic, inferAmountTopic } from './inferAmountTopic';
 
 export type AmountTopic = 'hours' | 'travel';
 
@@ -34,6 +34,8 @@ export interface Amount extends TokenRange, ValueContext {
   topic: AmountTopic;
   value: number;
   hasUnit: boolean;
+  /** The topic was asked about, or is still under discussion. */
+  isPrompted: boolean;
   clause: Clause;
 }
 
@@ -99,29 +101,6 @@ function readDuration(clause: Clause, duration: Duration & ValueContext): Readin
   return isInHours ? { topic: 'hours', value: hours } : null;
 }
 
-function inferTopic(
-  clause: Clause,
-  number: ValueContext,
-  value: number,
-  earlier: Amount[],
-): AmountTopic | null {
-  if (HOURS_TOPIC.occursIn(number.scope)) return 'hours';
-  if (TRAVEL_TOPIC.occursIn(number.before)) return 'travel';
-  if ([getSiblingClause(clause, -1), number.before].some((words) => words && MONEY.occursIn(words)))
-    return null;
-  const latest = earlier.at(-1);
-  if (latest?.clause.utterance === clause.utterance) return latest.topic;
-  const asked = clause.utterance.prompt.topics.filter(
-    (topic) => topic === 'hours' || topic === 'travel',
-  );
-  // After a read-back of both amounts, "no, 36" corrects the one that it is closest to.
-  const [closest] = earlier
-    .filter((amount) => amount.clause.utterance === clause.utterance.previous)
-    .sort((left, right) => Math.abs(left.value - value) - Math.abs(right.value - value));
-  if (asked.length === 1 || !closest) return asked[0] ?? null;
-  return asked.length > 0 || clause.contentWords.length === 0 ? closest.topic : null;
-}
-
 function findClauseAmounts(clause: Clause, earlier: Amount[]): Amount[] {
   const durations = findDurations(clause.tokens, clause.language).filter(
     (duration) => !overlapsRanges(duration, clause.clockTimes),
@@ -138,11 +117,13 @@ function findClauseAmounts(clause: Clause, earlier: Amount[]): Amount[] {
       reading = isOtherUnit ? null : readDuration(clause, { ...range, ...duration });
     } else {
       const value = clause.tokens[range.start]?.value ?? 0;
-      const topic = inferTopic(clause, range, value, [...earlier, ...amounts]);
+      const topic = inferAmountTopic(clause, { ...range, value }, [...earlier, ...amounts]);
       reading = topic && { topic, value };
     }
     if (reading && isPlausible(reading)) {
-      amounts.push({ ...range, ...reading, clause, hasUnit: duration !== undefined });
+      const isPrompted =
+        isAsked(clause, reading.topic) || findLingeringTopic(clause, earlier) === reading.topic;
+      amounts.push({ ...range, ...reading, clause, isPrompted, hasUnit: duration !== undefined });
     }
   }
   return amounts;

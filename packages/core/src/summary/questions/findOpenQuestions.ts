@@ -120,7 +120,7 @@ function listOpenQuestions(utterance: Utterance): Clause[] {
   const reply = utterance.next;
   if (utterance.side !== 'remote') return [];
   const questions = listQuestions(utterance);
-  if (!reply) return questions.filter(({ contentWords }) => contentWords.length > 0);
+  if (!reply) return questions.filter((question) => TERMS_OF_WORK.occursIn(question));
   if (isDeferred(reply))
     return questions.length > 0 ? questions : listUnmarkedQuestions(utterance, reply);
   return questions.slice(-1).filter((question) => isIgnored(question, reply));

@@ -7,6 +7,7 @@ const ENGLISH = {
   at: 'at',
   from: 'from',
   after: 'after',
+  notBefore: 'not before',
   rangeSeparator: ' to ',
   weekOf: (day: string): string => `the week of ${day}`,
 
@@ -65,6 +66,7 @@ const DUTCH: typeof ENGLISH = {
   at: 'om',
   from: 'vanaf',
   after: 'na',
+  notBefore: 'niet voor',
   rangeSeparator: ' t/m ',
   weekOf: (day) => `de week van ${day}`,
 

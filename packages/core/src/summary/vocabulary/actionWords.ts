@@ -92,3 +92,13 @@ export const FINAL_PARTICLE = new Vocabulary({
   en: `in, out, up, off`,
   nl: ``,
 });
+
+export const DATE_EXPLANATION = new Vocabulary({
+  en: `when, once, after, before, as soon as, during, on my, in my, from (home|my), if, at the latest, first thing, probably`,
+  nl: `als, zodra, na, voor, tijdens, in (mijn|de), uiterlijk, denk ik, op zijn laatst`,
+});
+
+export const THEN = new Vocabulary({
+  en: `[and|so] then, so i`,
+  nl: `[en|dus] dan`,
+});

@@ -35,8 +35,8 @@ export const OTHER_UNIT = new Vocabulary({
 
 /** Directly before a number, shows that it is an age, a label or a time of day. */
 export const NON_AMOUNT_LEAD_IN = new Vocabulary({
-  en: 'i (am|was) [now|already|almost], (in|from|of|for) week, this, which, other, good, nice',
-  nl: 'ik (ben|was|word) [nu|al|bijna], ben ik, (in|vanaf|van|voor) week, om',
+  en: `i (am|was) [now|already|almost], (in|from|of|for) week, this, which, other, good, nice, (till|since) [#], (in|until) #`,
+  nl: `ik (ben|was|word) [nu|al|bijna], ben ik, (in|vanaf|van|voor) week, om, sinds, (in|tot) #`,
 });
 
 /** Makes Dutch "tien uur" a time of day. */

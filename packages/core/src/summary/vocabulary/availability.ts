@@ -17,7 +17,7 @@ export const OTHER_START = new Vocabulary({
 });
 
 export const START_PREPOSITION = new Vocabulary({
-  en: '(from|as of|as from|starting|since) [on] [about|around] [the]',
+  en: `(from|as of|as from|starting|since) [on] [about|around] [the], with effect from [the]`,
   nl: '(vanaf|per|met ingang van) [ongeveer] [de]',
 });
 
@@ -52,7 +52,7 @@ export const NOW = new Vocabulary({
     gelijk, al (vrij|beschikbaar)`,
 });
 
-export const NOTICE_PERIOD = new Vocabulary({ en: 'notice', nl: 'opzegtermijn, opzeggen' });
+export const NOTICE_PERIOD = new Vocabulary({ en: 'notice', nl: `opzegtermijn, opzeggen, opzeg` });
 
 export const PERIOD_LENGTH = new Vocabulary({
   en: '(#|a) [full|calendar] (week|weeks|month|months)',
@@ -193,13 +193,29 @@ export const AWAITED_EVENT = new Vocabulary({
   nl: `examen, examens, tentamens, vakantie, afstuderen, studie, scriptie, stage, bruiloft, verhuizing, seizoen, project, klus, reis, *vergunning, visum, rijbewijs, vog, *opvang`,
 });
 
-/** Ties a date to the event before it: "an exam on 3 March". */
-export const PREPOSITION_ON = new Vocabulary({
-  en: `on, for`,
-  nl: `op`,
-});
-
 export const AVAILABLE_NOW_QUESTION = new Vocabulary({
   en: `available [for work] (now|at the moment), currently available`,
   nl: `(nu|momenteel|op dit moment) [al] beschikbaar`,
+});
+
+/** The speaker says that they can or cannot, without saying "start". */
+export const OWN_ABILITY = new Vocabulary({
+  en: `i (can|could), i (am|will be) [not] (yours|free|ready|available|all yours|back), (have|count on|use|put|plan) me, (works|fine|okay|good|possible) for me`,
+  nl: `(kan|zou) ik, ik (kan|zou), (ben ik|ik ben) [weer|niet|pas|helemaal] (vrij|van jullie|er weer), op (mij|me) rekenen, (me|mij) (inplannen|inzetten|hebben)`,
+});
+
+export const CONCLUSION = new Vocabulary({
+  en: `[and] (so|then|which means|that means|that makes)`,
+  nl: `[en] (dus|dan|dat wordt)`,
+});
+
+export const JOB_ENDING = new Vocabulary({
+  en: `(contract|job|project|assignment) ... (end*|finish*|runs|stops|expires), last (day|shift)`,
+  nl: `(contract|klus|project|werk) ... (loopt|eindigt|stopt|afgelopen), laatste (dag|werkdag|dienst)`,
+});
+
+/** Something that keeps the candidate from working on its date. */
+export const ABSENCE = new Vocabulary({
+  en: `holiday*, vacation, away, abroad, exam*, wedding, married, moving, move, flight, fly, trip, i am [still] (in|at), busy`,
+  nl: `*vakantie, weg, buitenland, *examen*, tentamen*, bruiloft, trouw*, verhui*, vlieg*, (zit|ben) ik [nog] (in|op|bij), ik (zit|ben) [nog] (in|op|bij), bezet`,
 });

@@ -184,8 +184,8 @@ export const QUESTION_START = new Vocabulary({
     do (the|my) _ _, any (chance|idea|questions|days), want me to, i (was wondering|wonder|wanted to (ask|know)),
     i (would like|want) to know`,
   nl: `(is|zijn|wordt|worden|kan|mag|moet|past|lukt|schikt|zou|betaalt|geldt|zit|heeft|blijft|komt) (de|mijn|een|daar|${NL.day}|#),
-    (wordt|worden) _, ik (vroeg|vraag) me [nog|wel|alleen] af, ik (ben|was) [wel|nog] benieuwd, enig idee,
-    ik (wil|wilde|wou) [nog|graag|even|wel] [even|graag] (weten|vragen)`,
+    (wordt|worden) _, ik (vroeg|vraag) me [nog|wel|alleen] af, ik (ben|was) [wel|nog] benieuwd (of|wat|hoe|hoeveel|wanneer|naar), enig idee,
+    ik (wil|wilde|wou) [nog|graag|even|wel] [even|graag] (weten|vragen), (mag|moet|kan|krijgt|geldt|heeft|hoeft) (zon|zo een|iemand|iedereen|elke)`,
 });
 
 /** Openings that look like a question and are a statement or an exclamation. */
@@ -230,4 +230,9 @@ export const LIST_ITEM = new Vocabulary({
 export const COLLECTIVE_SUBJECT = new Vocabulary({
   en: `we`,
   nl: `we, wij`,
+});
+
+export const DUTCH_PARTICLE = new Vocabulary({
+  en: ``,
+  nl: `op, aan, in, uit, af, na, door, mee, terug, over, om, bij, toe, klaar, rond`,
 });

@@ -23,8 +23,8 @@ export const UNCERTAINTY = new Vocabulary({
 
 /** Marks a routine rather than a plan. */
 export const HABIT = new Vocabulary({
-  en: 'always, usually, normally, often, sometimes, generally, mostly, never, (every|each) _, automatically, all day',
-  nl: 'altijd, meestal, normaal, vaak, soms, doorgaans, vooral, nooit, (elke|iedere|elk) _, automatisch, standaard, wekelijks, maandelijks, de hele dag, zoal',
+  en: `always, usually, normally, often, sometimes, generally, mostly, never, (every|each) _, automatically, all day, in my [current|last] (job|work)`,
+  nl: `altijd, meestal, normaal, vaak, soms, doorgaans, vooral, nooit, (elke|iedere|elk) _, automatisch, standaard, wekelijks, maandelijks, de hele dag, zoal, (in|op) mijn werk`,
 });
 
 export const PAST_TENSE = new Vocabulary({
@@ -36,8 +36,8 @@ export const PAST_TENSE = new Vocabulary({
 
 /** A past form that is only polite: "I was thinking of 32 hours". */
 export const POLITE_PAST = new Vocabulary({
-  en: '(was|were|had been) (thinking|hoping|wondering|looking for|aiming), had ... in mind, had hoped, if it (was|were) up to me',
-  nl: '(zat|had) ... (denken|gedacht|gedachten|gehoopt|hoofd), had [ik] graag',
+  en: `(was|were|had been) (thinking|hoping|wondering|looking for|aiming), had ... in mind, had hoped, if it (was|were) up to me, (had|would) thought, did you say`,
+  nl: `(zat|had) ... (denken|gedacht|gedachten|gehoopt|hoofd), had [ik] graag, zei (je|u)`,
 });
 
 export const WISH = new Vocabulary({
@@ -45,18 +45,18 @@ export const WISH = new Vocabulary({
     (i|you) [really] need, thinking, in mind, wish, go (up|down|back) to, (cut|drop|scale) [back|down] to, go for, stick (to|with), keep it (at|to),
     (i|you) (can|could) [only|also] (do|work|manage|give|offer|take), (can|could) you (do|work|manage), available (for|#), happy (with|to), willing, prepared,
     (is|be|are|sounds) [really|just|also] (enough|plenty|perfect|ideal|fine|good|great|nice|best|better|okay|ok|right|lovely), suit, suits, works for me, will do,
-    put me down, give me, for me`,
+    put me down, give me, for me, sooner, (drop|down|up|back) to, picturing, counting on, settle for, (my|the) (maximum|max|limit), please`,
   nl: `wil, wilt, willen, wilde, graag, liefst, liever, voorkeur, zoek, zoekt, zocht, op zoek, hoop, ideaal, idealiter, mik, streef, nodig,
     (dacht|denk|denken) [ik|je|zelf] aan, in gedachten, (terug|omhoog|omlaag) naar, ga [ik] voor, (hou|houd) [ik] het (op|bij), beschikbaar,
     (ik kan|kan ik|kun je|kunt u|kan je), (is|zijn|lijkt|vind) [me|mij|ik] [wel|echt|ook|precies] (genoeg|zat|voldoende|perfect|prima|goed|mooi|fijn|beter|oke|het mooist*),
-    zou ... (mooi|fijn|perfect|ideaal|prima|top), voor mij`,
+    zou ... (mooi|fijn|perfect|ideaal|prima|top), voor mij, maximum, doe maar, uitbreiden, minderen, naar # $, teken ik voor`,
 });
 
 export const UPPER_LIMIT = new Vocabulary({
   en: `max, maximum, at (most|the most|the very most|the outside|a push), tops, up to, limit, ceiling, within, under, less than, (no|not) (more|longer|further),
-    the (most|longest|furthest), accept*, do not mind, would not mind, no problem, doable, manageable, stretch to, draw the line, (can|could|would|will) (travel|drive|commute|do|go|cycle)`,
+    the (most|longest|furthest), accept*, do not mind, would not mind, no problem, doable, manageable, stretch to, draw the line, (can|could|would|will) (travel|drive|commute|do|go|cycle), would be fine, (is|are) (fine|okay)`,
   nl: `max, maximaal, maximum, maximale, hooguit, hoogstens, tot, grens, limiet, uiterste, binnen, onder, minder dan, niet (meer|langer|verder),
-    acceptabel, niet erg, geen (probleem|punt|bezwaar), te doen, haalbaar, mag, (voor|ervoor) over, (kan|gaat) [ook] nog, kan ook, bereid`,
+    acceptabel, niet erg, geen (probleem|punt|bezwaar), te doen, haalbaar, mag, (voor|ervoor) over, (kan|gaat) [ook] nog, kan ook, bereid, vind ik (best|prima|goed|oke), is [ook|nog] (prima|goed|best|oke)`,
 });
 
 export const LOWER_LIMIT = new Vocabulary({
@@ -79,9 +79,9 @@ export const CONCESSION = new Vocabulary({
 export const CURRENT_SITUATION = new Vocabulary({
   en: `currently, current, at (the moment|present), these days, (i|you) (do|work|have|am on|are on|am doing|are doing|am working|are working|get|travel|drive|commute) ... now,
     now (i|you) [only] (do|work|have|am on|am doing|am working|get|travel|drive|commute), now it (is|takes), i am (on|doing|working|contracted), (my|your) contract (is|says|there|now),
-    do you (work|do|have) (now|there), are you (working|doing|on), i only (get|have), i [only] work [only|about|around] #`,
+    do you (work|do|have) (now|there), are you (working|doing|on), i only (get|have), i [only] work [only|about|around] #, are you on`,
   nl: `momenteel, huidige, op (dit|het) moment, tegenwoordig, (werk|werkt|doe|draai|draait|zit|heb|hebt|maak|sta|reis|rij|rijd|krijg|ben) [je|u|ik] [er] nu,
-    nu (werk|doe|draai|zit|heb|maak|sta|reis|rij|rijd|krijg|ben) (ik|je), nu (is|zijn) (het|dat), mijn contract is, ^ nu [nog] #, (werk|doe|draai) ... nu $, ik (werk|draai) [maar|ongeveer|zon] #`,
+    nu (werk|doe|draai|zit|heb|maak|sta|reis|rij|rijd|krijg|ben) (ik|je), nu (is|zijn) (het|dat), mijn contract is, ^ nu [nog] #, (werk|doe|draai) ... nu $, ik (werk|draai) [maar|ongeveer|zon] #, (is|heb) je ... nu $, hoe groot is (je|uw) contract`,
 });
 
 /** The clause is about somebody else, or about the vacancy. */

@@ -2,8 +2,8 @@ import { EN, NL } from './fragments';
 import { Vocabulary } from './Vocabulary';
 
 export const AFFIRMATION = new Vocabulary({
-  en: 'yes, yeah, yep, yup, aye, correct, exactly, indeed, that is (right|it|the one|true), i (can|do|am|could|would) $',
-  nl: 'ja, jawel, jazeker, jep, klopt, precies, inderdaad, juist, correct, zo is het',
+  en: `yes, yeah, yep, yup, aye, correct, exactly, indeed, that is (right|it|the one|true), i (can|do|am|could|would) $, (is|are) still (right|true|the case|correct), still (stands|true), spot on, that is so, i (have|will) $`,
+  nl: `ja, jawel, jazeker, jep, klopt, precies, inderdaad, juist, correct, zo is het, nog steeds, is [nog] zo, als u het zegt`,
 });
 
 /** Approves of what was said, as opposed to only confirming or hearing it. */
@@ -79,9 +79,9 @@ export const CONTRAST = new Vocabulary({
 
 export const CORRECTION = new Vocabulary({
   en: `^ no, sorry, actually, wait, i (mean|meant), make (it|that), let us (say|make|do), ^ say, rather, instead, on second thought*,
-    correction, scratch that, change (it|that), should be, put [me] down, make (the|my)`,
+    correction, scratch that, change (it|that), should be, put [me] down, make (the|my), hold on, hang on, (oh|ah|or) no, my mistake, i lie, tell a lie, come to think`,
   nl: `^ nee, sorry, wacht, bedoel, bedoelde, maak (er|daar), (doe|zeg|zet) [dan|toch] maar, toch, bij nader inzien, herstel, correctie,
-    moet ... zijn, (het|dat) wordt, wordt het, laten we zeggen, maak van`,
+    moet ... zijn, (het|dat) wordt, wordt het, laten we zeggen, maak van, (of|o|oh|ach|nou) nee, vergis, foutje, wat zeg ik`,
 });
 
 export const FAREWELL = new Vocabulary({
@@ -139,4 +139,9 @@ export const OBJECTION_QUESTION = new Vocabulary({
 export const MERE_INTEREST = new Vocabulary({
   en: `[oh|ah|okay] (nice|lovely|cool|interesting|[that] sounds (nice|interesting))`,
   nl: `[o|oh|ah|oke] (leuk|interessant|[dat] klinkt (leuk|interessant))`,
+});
+
+export const READ_BACK = new Vocabulary({
+  en: `^ so, then $, put you down, note, noted`,
+  nl: `dus, (zet|noteer|schrijf) ik, ik (zet|noteer|schrijf), genoteerd`,
 });

@@ -3,20 +3,20 @@ import { Vocabulary } from './Vocabulary';
 
 export const HOURS_TOPIC = new Vocabulary({
   en: `hours, hourswise, fulltime, parttime, (full|part) time, (size|sort|kind|type) of (contract|week), contract size, working week,
-    how (much|many days) ... work*, how big ... (contract|week|job), (a|per|each) week`,
+    how (much|many days) ... work*, how big ... (contract|week|job), (a|per|each) week, contract for, fte, workload, a (big|small|full) week`,
   nl: `(hoeveel|aantal|^ #|(voor|is|je|u|van|naar|dus|ook|en|heb|zou|met|of|dan|het|dat|wel|oke|excuses) #) uur, uren, urenaantal, fulltime, parttime, voltijd*, deeltijd, werkweek, contractomvang, omvang,
-    hoeveel ... (werken|draaien), hoe groot ... (contract|baan), wat voor contract, (per|in de) week`,
+    hoeveel ... (werken|draaien), hoe groot ... (contract|baan), wat voor contract, (per|in de) week, urenweek, *urige, vier vijfde, fte, hoeveel (dagen|wil je|wilt u), # keer #`,
 });
 
 export const TRAVEL_TOPIC = new Vocabulary({
   en: `travel [time], travelling, traveling, commut*, journey, trip, distance, how far, too far, on the road, (one|each) way, door to door, get (there|here|to work|to _ $),
     (the|a|minute|minutes|hour|hours|you|i|can|would|(willing|prepared|happy|want|like) to) (drive|ride|cycle|walk|bike), (minutes|hour|mind|spend) (driving|cycling|walking), (minutes|hour) (away|from),
     (by|with|on|in) [the|my|a] (car|bus|train|tram|metro|bike|bicycle|ebike|scooter|moped|public transport|foot),
-    how long ... (for you|take you|from (you|your|home)), in minutes, how many minutes, from (my|your) (house|home|place|door)`,
+    how long ... (for you|take you|from (you|your|home)), in minutes, how many minutes, from (my|your) (house|home|place|door), (getting|going|way|driving|cycling) to work, in the car, radius, getting (there|here|to)`,
   nl: `*reistijd, reis, reizen, reisafstand, reisbereidheid, afstand, hoe ver, hoever, te ver, onderweg, rijden, fietsen, lopen, rit, ritje, woonwerk*, pendelen, forenzen,
     (rij|rijd|fiets|rijdt|fietst) (je|u|ik), ik (rij|rijd|fiets), van deur tot deur, vandaan, van huis,
     (met|op|in) [de|het|mijn] (auto|bus|trein|tram|metro|fiets|ebike|scooter|brommer|ov|openbaar vervoer),
-    (hoe lang|hoelang) ... (voor (jou|u|je)|erover|over $), in minuten, hoeveel minuten`,
+    (hoe lang|hoelang) ... (voor (jou|u|je)|erover|over $), in minuten, hoeveel minuten, verplaatsing*, naar (je|uw|het) werk, in de auto, straal, actieradius`,
 });
 
 export const START_TOPIC = new Vocabulary({
@@ -24,11 +24,11 @@ export const START_TOPIC = new Vocabulary({
     (can|could|would) you [be able to] (start|begin), (start|starting) (date|when|day), (and|about) (starting|start) $, from when, (as of|since) when, how (soon|quickly) (could|can) you (be|move|get going),
     notice, availability, (are|be) you ... available, you (are|be) [still] available, first [working] day, when (can|could) you [come] [back to] work, when (can|could) you $,
     when (does|do|are|is|will) (you|your) ... (end|finish*|done|run out|back), ready to (start|work|go), still looking, you (can|could) (start|begin), available (from|on|as of),
-    (someone|somebody) (from|to start), (job|it|project|assignment) starts, starting (on|from|the|${EN.day}|#), first shift, (want|need) you [there] (on|from) ... first`,
+    (someone|somebody) (from|to start), (job|it|project|assignment) starts, starting (on|from|the|${EN.day}|#), first shift, (want|need) you [there] (on|from) ... first, with effect from, get (going|started), (what|which) date, date ... (work|free)`,
   nl: `(wanneer|snel|datum|vroegst|dag) ... (beginnen|starten|beschikbaar|aan de slag|aan het werk|inzetbaar|vrij), (vanaf|per) wanneer, (vanaf|per) welke, startdatum, ingangsdatum, begindatum,
     (kun|kan|kunt|zou|wil|wilt) ${NL.you} ... (beginnen|starten|aan de slag), opzegtermijn, beschikbaarheid, beschikbaar, eerste werkdag,
     wanneer (kun|kan|kunt|zou) ${NL.you} [weer] [kunnen] [werken] $, wanneer (loopt|eindigt|stopt) ... contract, wanneer (ben|bent) ${NL.you} ... (klaar|terug),
-    nog (op zoek|werkzoekend), zoek je nog, ${NL.you} (kunt|kan) ... (beginnen|starten), iemand (vanaf|per), eerste dienst`,
+    nog (op zoek|werkzoekend), zoek je nog, ${NL.you} (kunt|kan) ... (beginnen|starten), iemand (vanaf|per), eerste dienst, ingang, opzeg, instromen, overstappen`,
 });
 
 export const SCHEDULE_TOPIC = new Vocabulary({
@@ -60,12 +60,44 @@ export const NON_CANDIDATE_SPEECH = new Vocabulary({
 
 /** Hours and dates of something other than the job that the candidate wants. */
 export const OTHER_TOPIC = new Vocabulary({
-  en: `(shop|store|office|you|it|they) [be] (open|closed) $, (are|is) ... open (on|at|until|a|per|in), opening (hours|times), delivery (time|take), (the|my|your) (order|parcel|package|delivery) (take|be|is|arrive), payslip*, timesheet*, overtime, invoice*, (missing|holiday|unpaid) hours, hours (are|were) (missing|paid|approved), (submit|enter|approve|log|fill in|correct) ... hours, travel (expenses|costs|allowance)`,
-  nl: `(winkel|zaak|kantoor|jullie|u) ... (open|geopend), openingstijden, openingsuren, levertijd, bezorgtijd, bestelling, loonstrook*, urenbrief*, weekstaat, overuren, factuur, vakantieuren, uren ... (invullen|vullen|doorgeven|indienen|goedkeuren|ontbreken|uitbetaald|mis), (mis|mist) ... uren`,
+  en: `(shop|store|office|you|it|they) [be] (open|closed) $, (are|is) ... open (on|at|until|a|per|in), opening (hours|times), delivery (time|take), (the|my|your) (order|parcel|package|delivery) (take|be|is|arrive), payslip*, timesheet*, overtime, invoice*, (missing|holiday|unpaid) hours, hours (are|were) (missing|paid|approved), (submit|enter|approve|log|fill in|correct) ... hours, travel (expenses|costs|allowance), (is|are) (the|it|my) [_] (available|ready)`,
+  nl: `(winkel|zaak|kantoor|jullie|u) ... (open|geopend), openingstijden, openingsuren, levertijd, bezorgtijd, bestelling, loonstrook*, urenbrief*, weekstaat, overuren, factuur, vakantieuren, uren ... (invullen|vullen|doorgeven|indienen|goedkeuren|ontbreken|uitbetaald|mis), (mis|mist) ... uren, is (de|het|mijn) [_] (beschikbaar|leverbaar|klaar)`,
 });
 
 /** Talk of where something is, which makes a number of minutes a travel time. */
 export const LOCATION = new Vocabulary({
   en: `doable, reach*, close, near, nearby, far, (you|i) live, (is|are) [based|located] in, (round|around) the corner, [be|am] there in, know (it|where)`,
   nl: `te doen, bereikba*, haalbaar, dichtbij, vlakbij, in de buurt, ver, woon, woont, (is|zit|zitten|ligt|staat) in, om de hoek, (daar ben ik|ben ik er|ik ben er) (in|binnen)`,
+});
+
+/** Asks how much time the candidate accepts, which in a screening is travel time. */
+export const TOLERANCE_QUESTION = new Vocabulary({
+  en: `(how (long|much time)|most|longest|limit|max*) ... (willing|prepared|want|accept*|happy|okay|mind|spend|you), your (limit|max*)`,
+  nl: `(hoe lang|hoelang|hoeveel tijd) (wil|wilt|mag|vind|vindt|zou|ben|bent|heb), (je|jouw|uw) (grens|maximum|max|limiet)`,
+});
+
+/** Asks for a number that is neither hours nor minutes. */
+export const OTHER_AMOUNT_QUESTION = new Vocabulary({
+  en: `how (old|many|tall|heavy|often|much), how long (have|did|has|were|was|ago), (what|which) (size|number|time|age|floor|year|bus|grade), age, size, number, address, postcode, salary, wage, rate, pay, earn, euro*, money, children, kids, experience, years, score`,
+  nl: `hoe (oud|vaak|laat|zwaar|groot), hoeveel, (hoe lang|hoelang) ... (al|gewerkt|geleden), leeftijd, *maat, *nummer, *adres, postcode, salaris*, *loon, tarief, verdien*, euro, geld, kinderen, ervaring, jaar, cijfer`,
+});
+
+export const WHEN_QUESTION = new Vocabulary({
+  en: `(when|how soon|how quickly|how fast|what date|which date) ... (can|could|would|are|will|do) (you|we have you|i place you), (when|date) ... (suit*|work) [for] you, earliest, ^ [and|so] (starting|available|availability|start) $, (starting|available) $`,
+  nl: `(wanneer|hoe snel|welke datum|hoe gauw) ... (kun|kan|kunt|zou|wil|wilt|ben|bent|kom|komt|denk) (je|jij|u), wanneer (kunnen we|kan ik) (je|u), eerste (dag|datum|moment), vroegst*`,
+});
+
+export const OTHER_WHEN_QUESTION = new Vocabulary({
+  en: `(do|have|get) (it|that|them), sign, know, hear, holiday, born, leave for, move, due, exam*, get home, time to`,
+  nl: `(het|dat|die) (doen|regelen|af|klaar), tekenen, weet, hoor, vakantie, geboren, jarig, verhui*, *examen, thuis, bereikbaar, tijd (om|voor)`,
+});
+
+export const TOLERANCE = new Vocabulary({
+  en: `do not mind, max, maximum, at most, my limit`,
+  nl: `niet erg, max, maximaal, maximum, hooguit, mijn grens`,
+});
+
+export const WORKING = new Vocabulary({
+  en: `start*, begin, notice, (you|to|for) work, working, shift*, join`,
+  nl: `start*, beginnen, opzeg*, werken, werk, *dienst*, aan de slag, draaien, (vanaf|per) wanneer`,
 });

@@ -1,4 +1,5 @@
 import type { Language } from '../../documents';
+import { getDutchStem } from './dutchInflection';
 import { Vocabulary } from './Vocabulary';
 
 /**
@@ -27,7 +28,8 @@ const VERBS: Record<Language, Record<VerbClass, string>> = {
       recalculate translate activate reset create issue file flag escalate follow unsubscribe
       deregister block mark record select shortlist screen search advertise publish compile gather
       install download log resign decide negotiate swap move replace pitch line close settle
-      authorise authorize rebook roster quote list suggest offer amend redo retake collate`,
+      authorise authorize rebook roster quote list suggest offer amend redo retake collate type repair lodge top reissue void waive assign allocate
+      onboard hire rent buy fetch practise study consider`,
     light: `do make get have put take give set go look find let keep pop shoot fire work run try see
       start think leave dig pull stick throw hold handle snap`,
   },
@@ -38,7 +40,7 @@ const VERBS: Record<Language, Record<VerbClass, string>> = {
       leveren aan+leveren in+leveren af+leveren af+geven door+geven delen scannen in+scannen posten
       bezorgen in+dienen over+maken`,
     contact: `bellen terug+bellen op+bellen na+bellen informeren benaderen herinneren terug+koppelen
-      terug+komen op+nemen in+lichten reageren berichten aan+spreken contacteren`,
+      terug+komen op+nemen in+lichten reageren berichten rond+bellen aan+spreken contacteren`,
     inquiry: `vragen na+vragen uit+zoeken op+zoeken na+zoeken na+kijken na+gaan checken na+checken
       controleren overleggen bespreken verifieren onderzoeken voor+leggen aan+kaarten na+trekken
       neer+leggen achteraan+gaan praten af+stemmen polsen achterhalen`,
@@ -54,47 +56,13 @@ const VERBS: Record<Language, Record<VerbClass, string>> = {
       uit+rekenen door+rekenen na+rekenen uit+werken vertalen activeren resetten toe+voegen verwijderen
       selecteren zoeken plaatsen publiceren uit+zetten door+zetten om+zetten stop+zetten open+zetten
       vast+leggen verzamelen voor+bereiden installeren downloaden in+loggen op+lossen op+pakken
-      organiseren vervangen ruilen om+ruilen solliciteren op+starten`,
+      organiseren vervangen ruilen om+ruilen solliciteren op+starten typen uit+typen repareren kopen
+      huren op+hogen in+boeken terug+storten terug+draaien af+handelen af+tekenen in+zetten in+delen vrij+geven
+      blokkeren schrappen in+duiken langs+sturen voor+schieten af+drukken samen+stellen op+vragen`,
     light: `doen maken zetten geven nemen leggen gooien halen kijken laten houden stoppen zorgen
       pakken starten spreken trekken na+denken`,
   },
 };
-
-/** Dutch first-person forms that the spelling rules in `getDutchStem` do not give. */
-const IRREGULAR_STEMS = new Map(
-  Object.entries({
-    doen: 'doe',
-    gaan: 'ga',
-    komen: 'kom',
-    houden: 'hou',
-    appen: 'app',
-    whatsappen: 'whatsapp',
-    updaten: 'update',
-    regelen: 'regel',
-    koppelen: 'koppel',
-    verzamelen: 'verzamel',
-    leveren: 'lever',
-    benaderen: 'benader',
-    herinneren: 'herinner',
-    veranderen: 'verander',
-    verbeteren: 'verbeter',
-    kopieren: 'kopieer',
-    verifieren: 'verifieer',
-  }),
-);
-
-function getDutchStem(infinitive: string): string {
-  const base = infinitive.slice(0, -2);
-  if (base.endsWith('eken') && base.length > 4) return base;
-  return (
-    IRREGULAR_STEMS.get(infinitive) ??
-    base
-      .replace(/([^aeiou])([aeou])([^aeiouw])$/, '$1$2$2$3')
-      .replace(/([^aeiou])\1$/, '$1')
-      .replace(/v$/, 'f')
-      .replace(/z$/, 's')
-  );
-}
 
 function createVerbTable(language: Language): Map<string, VerbClass> {
   const verbClasses = Object.keys(VERBS[language]) as VerbClass[];
@@ -155,7 +123,7 @@ export const PHRASAL_VERBS: { verbClass: VerbClass; phrases: Vocabulary }[] = [
   {
     verbClass: 'contact',
     phrases: new Vocabulary({
-      en: `(get|come|circle) back, let _ [_] know, get (in touch|hold of), touch base, give _ [_] a [quick] (call|ring|bell|buzz|shout|heads), give _ an (answer|update), follow up with, check (in|back), update you,
+      en: `(get|come|circle) back, let _ [_] [_] [_] know, get (in touch|hold of), touch base, give _ [_] a [quick] (call|ring|bell|buzz|shout|heads), give _ an (answer|update), follow up with, check (in|back), update you,
         have (someone|somebody|a recruiter|a colleague|my colleague|him|her) (call|ring|phone|contact)`,
       nl: '',
     }),

@@ -1,0 +1,15 @@
+import type { TokenRange } from '../../language';
+import type { Clause, Side } from '../conversation/Conversation';
+import { getOtherSide } from '../conversation/segments';
+import type { SpeechActKind } from '../vocabulary/frames';
+import type { Action } from './parseAction';
+
+/** A promise, offer or request, and the tokens of its clause that express it. */
+export interface SpeechAct extends Action, TokenRange {
+  kind: SpeechActKind;
+  clause: Clause;
+}
+
+export function getAssignee({ kind, clause }: SpeechAct): Side {
+  return kind === 'request' || kind === 'need' ? getOtherSide(clause.side) : clause.side;
+}

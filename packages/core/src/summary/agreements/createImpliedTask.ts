@@ -1,0 +1,45 @@
+import type { Clause, Conversation } from '../conversation/Conversation';
+import { getUtteranceDistance } from '../conversation/segments';
+import { ACCESS_MEANS, DELIVERABLE } from '../vocabulary/nouns';
+import { MISSING_ITEM, SIGNING } from '../vocabulary/speechActs';
+import { type Agreement, createAgreement, MAX_FOLLOW_UP_DISTANCE } from './Agreement';
+import { findNounPhrase, listKeywords, listPrecedingClauses } from './references';
+import { getAssignee, type SpeechAct } from './SpeechAct';
+
+/**
+ * Starts the task that a bare date agrees to: "Your bank card is missing." "Tomorrow, I promise."
+ * The task is not agreed until its date is.
+ */
+export function createImpliedTask(conversation: Conversation, clause: Clause): Agreement | null {
+  const context = listPrecedingClauses(conversation.clauses, clause).filter(
+    (earlier) => getUtteranceDistance(earlier, clause) <= MAX_FOLLOW_UP_DISTANCE,
+  );
+  const lack = context.find(
+    (earlier) => MISSING_ITEM.occursIn(earlier) && DELIVERABLE.occursIn(earlier.sentence),
+  );
+  if (!lack) return null;
+  const { language, index } = lack;
+  const complement = findNounPhrase(
+    conversation.clauses.slice(Math.max(0, index - 8), index + 2).reverse(),
+    DELIVERABLE,
+    ACCESS_MEANS,
+  );
+  if (!complement) return null;
+  const verb = (
+    SIGNING.occursIn(lack) ? { en: 'sign', nl: 'tekenen' } : { en: 'send', nl: 'sturen' }
+  )[language];
+  const act: SpeechAct = {
+    kind: 'need',
+    verb,
+    verbClass: 'transfer',
+    complement,
+    clause: lack,
+    start: 0,
+    end: lack.tokens.length,
+  };
+  return {
+    ...createAgreement(getAssignee(act), lack),
+    acts: [act],
+    keywords: listKeywords(complement),
+  };
+}

@@ -1,0 +1,111 @@
+import type { TokenRange } from '../../language';
+import type { Clause, Segment } from '../conversation/Conversation';
+import { listContentWords, overlapsRanges, sliceSegment } from '../conversation/segments';
+import { COORDINATOR, THING_PRONOUN } from '../vocabulary/actionWords';
+import type { Frame } from '../vocabulary/frames';
+import {
+  CONNECTIVE,
+  DISCOURSE_MARKER,
+  SUBJECT_PRONOUN,
+  SUBJECT_VERB,
+  SUBORDINATING_WORD,
+  VERB_SUBJECT,
+} from '../vocabulary/grammar';
+import { DELIVERABLE } from '../vocabulary/nouns';
+import { BASE_FORMS, VERB_CLASSES } from '../vocabulary/verbs';
+import { type Action, findFollowingVerb, parseAction, parseUnlistedAction } from './parseAction';
+import type { SpeechAct } from './SpeechAct';
+
+function concatSegments(...segments: [Segment, ...Segment[]]): Segment {
+  return { language: segments[0].language, tokens: segments.flatMap(({ tokens }) => tokens) };
+}
+
+/** Returns an object that precedes the marker, as in "het contract stuur ik". */
+function getFrontedPhrase(clause: Clause, marker: TokenRange): Segment {
+  const start = CONNECTIVE.skipForward(clause, DISCOURSE_MARKER.skipForward(clause, 0));
+  const phrase = sliceSegment(clause, Math.min(start, marker.start), marker.start);
+  const isObject =
+    listContentWords(phrase).length === 0
+      ? clause.language === 'nl'
+      : DELIVERABLE.occursIn(phrase) || THING_PRONOUN.matchAt(phrase, 0);
+  return isObject ? phrase : sliceSegment(clause, 0, 0);
+}
+
+function parseFramedAction(
+  clause: Clause,
+  frame: Frame,
+  marker: TokenRange,
+  end: number,
+): Action | null {
+  // "Kan je" is no request in "ik kan je bellen".
+  if (frame.kind === 'request' && SUBJECT_PRONOUN.matchAt(clause, marker.start - 1)) return null;
+  // "We move" is no promise in "can we move it".
+  if (VERB_SUBJECT.matchAt(clause, marker.start - 1)) return null;
+  const fronted = getFrontedPhrase(clause, marker);
+  const rest = sliceSegment(clause, marker.end, end);
+  if (frame.verb === 'following') {
+    const predicate = concatSegments(fronted, rest);
+    return parseAction(predicate, findFollowingVerb(predicate, fronted.tokens.length));
+  }
+  if (frame.verb === 'inside') {
+    const verbIndex = clause.tokens
+      .slice(0, marker.end)
+      .findLastIndex(({ word }) => BASE_FORMS[clause.language].has(word));
+    // The rest of the marker is the subject, unless the subject is a name before it.
+    const verb = sliceSegment(clause, verbIndex, frame.verbClasses ? marker.end : verbIndex + 1);
+    return parseAction(concatSegments(fronted, verb, rest), fronted.tokens.length);
+  }
+  if (frame.verb === 'unlisted') {
+    const words = sliceSegment(clause, marker.start, marker.end);
+    const [stem] = listContentWords(words);
+    const isListed = SUBJECT_VERB.occursIn(words) || VERB_SUBJECT.occursIn(words);
+    const isPlan =
+      clause.dates.some(({ dueDate }) => dueDate) &&
+      !SUBORDINATING_WORD.matchAt(clause, marker.start - 1) &&
+      !overlapsRanges({ start: marker.start + 1, end: marker.end }, clause.dates);
+    if (!stem || isListed || !isPlan || /(de|te|en)$/.test(stem)) return null;
+    return parseUnlistedAction(stem, concatSegments(sliceSegment(words, 0, -2), rest));
+  }
+  const verb = frame.verb[clause.language];
+  const verbClass = VERB_CLASSES[clause.language].get(verb) ?? 'contact';
+  return { verb, verbClass, complement: concatSegments(fronted, rest) };
+}
+
+/** Parses what follows "and": another verb, or another object and date for the same verb. */
+function parseConjunct(clause: Clause, range: TokenRange, previous: Action): Action | null {
+  const conjunct = sliceSegment(clause, range.start, range.end);
+  const startsWithVerb = BASE_FORMS[clause.language].has(conjunct.tokens[0]?.word ?? '');
+  const isNoun =
+    DELIVERABLE.matchAt(conjunct, 1) ??
+    (conjunct.tokens.length === 1 && DELIVERABLE.matchAt(conjunct, 0));
+  if (startsWithVerb && !isNoun) return parseAction(conjunct, 0);
+  const action =
+    clause.language === 'nl' ? parseAction(conjunct, findFollowingVerb(conjunct, 0)) : null;
+  if (action) return action;
+  const hasDatesOnBothSides =
+    clause.dates.some(({ end }) => end < range.start) && overlapsRanges(range, clause.dates);
+  return hasDatesOnBothSides && DELIVERABLE.occursIn(conjunct)
+    ? { ...previous, complement: conjunct }
+    : null;
+}
+
+/** Parses the clause around a marker of `frame`: two acts when it joins them with "and". */
+export function parseFrame(clause: Clause, frame: Frame, marker: TokenRange): SpeechAct[] {
+  const { kind } = frame;
+  const { length } = clause.tokens;
+  for (const coordinator of COORDINATOR.findAll(clause).filter(
+    ({ start }) => start >= marker.end,
+  )) {
+    const first = parseFramedAction(clause, frame, marker, coordinator.start);
+    const secondRange = { start: coordinator.end, end: length };
+    const second = first && parseConjunct(clause, secondRange, first);
+    if (first && second) {
+      return [
+        { ...first, start: 0, end: coordinator.start, kind, clause },
+        { ...second, ...secondRange, kind, clause },
+      ];
+    }
+  }
+  const action = parseFramedAction(clause, frame, marker, length);
+  return action ? [{ ...action, start: 0, end: length, kind, clause }] : [];
+}

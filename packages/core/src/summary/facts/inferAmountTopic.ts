@@ -1,0 +1,77 @@
+import type { Clause, Utterance } from '../conversation/Conversation';
+import { getSiblingClause, listContentWords } from '../conversation/segments';
+import type { ValueContext } from '../conversation/valueContexts';
+import { MONEY } from '../vocabulary/amounts';
+import { WISH } from '../vocabulary/modality';
+import { HOURS_TOPIC, OTHER_AMOUNT_QUESTION, TRAVEL_TOPIC } from '../vocabulary/topics';
+import type { Amount, AmountTopic } from './findAmounts';
+
+/** Hours or travel stay the subject for this many utterances after their last mention. */
+const MAX_TOPIC_DISTANCE = 3;
+/** A wish for a bare number in this range is for weekly hours, even if nobody says "hours". */
+const TYPICAL_HOURS = { min: 20, max: 48 };
+
+function listAmountTopics({ prompt }: Utterance): AmountTopic[] {
+  return prompt.topics.filter((topic) => topic === 'hours' || topic === 'travel');
+}
+
+/** Returns the topic that is still under discussion after a question that names none. */
+export function findLingeringTopic(
+  { utterance, sentence }: Clause,
+  earlier: Amount[],
+): AmountTopic | null {
+  const { topics, question } = utterance.prompt;
+  if (topics.length > 0 || OTHER_AMOUNT_QUESTION.occursIn(question)) return null;
+  const asksOtherSubject =
+    utterance.side === 'remote' &&
+    utterance.previous?.clauses.at(-1)?.isQuestion &&
+    listContentWords(question).length > 1;
+  if (asksOtherSubject && !WISH.occursIn(question) && !WISH.occursIn(sentence)) return null;
+  let candidate = utterance.previous;
+  for (let distance = 1; candidate && distance <= MAX_TOPIC_DISTANCE; distance += 1) {
+    const { index } = candidate;
+    const topic =
+      earlier.findLast(({ clause }) => clause.utterance.index === index)?.topic ??
+      listAmountTopics(candidate)[0];
+    if (topic) return topic;
+    candidate = candidate.previous;
+  }
+  return null;
+}
+
+function findAskedTopic(
+  { utterance }: Clause,
+  value: number,
+  earlier: Amount[],
+): AmountTopic | undefined {
+  const asked = listAmountTopics(utterance);
+  // After a read-back of both amounts, "no, 36" corrects the one that it is closest to.
+  const [closest] = earlier
+    .filter((amount) => amount.clause.utterance === utterance.previous)
+    .sort((left, right) => Math.abs(left.value - value) - Math.abs(right.value - value));
+  return asked.length > 1 ? (closest?.topic ?? asked[0]) : asked[0];
+}
+
+/** Returns what a number without a unit measures. `earlier` holds the latest amounts before it. */
+export function inferAmountTopic(
+  clause: Clause,
+  number: ValueContext & { value: number },
+  earlier: Amount[],
+): AmountTopic | null {
+  const { value, scope, before } = number;
+  if (HOURS_TOPIC.occursIn(scope)) return 'hours';
+  if (TRAVEL_TOPIC.occursIn(before)) return 'travel';
+  if ([getSiblingClause(clause, -1), before].some((words) => words && MONEY.occursIn(words)))
+    return null;
+  const latest = earlier.at(-1);
+  if (latest?.clause.utterance === clause.utterance) return latest.topic;
+  const topic = findAskedTopic(clause, value, earlier) ?? findLingeringTopic(clause, earlier);
+  if (topic) return topic;
+  const isTypical =
+    Number.isInteger(value) && value >= TYPICAL_HOURS.min && value <= TYPICAL_HOURS.max;
+  const isWish =
+    clause.side === 'remote' &&
+    WISH.occursIn(scope) &&
+    !OTHER_AMOUNT_QUESTION.occursIn(clause.utterance.prompt.question);
+  return isTypical && isWish ? 'hours' : null;
+}

@@ -1,0 +1,44 @@
+/** Dutch first-person forms that the spelling rules in `getDutchStem` do not give. */
+const IRREGULAR_STEMS = new Map(
+  Object.entries({
+    doen: 'doe',
+    gaan: 'ga',
+    komen: 'kom',
+    houden: 'hou',
+    appen: 'app',
+    whatsappen: 'whatsapp',
+    updaten: 'update',
+    regelen: 'regel',
+    koppelen: 'koppel',
+    handelen: 'handel',
+    verzamelen: 'verzamel',
+    leveren: 'lever',
+    benaderen: 'benader',
+    herinneren: 'herinner',
+    veranderen: 'verander',
+    verbeteren: 'verbeter',
+    kopieren: 'kopieer',
+    verifieren: 'verifieer',
+  }),
+);
+
+export function getDutchStem(infinitive: string): string {
+  const base = infinitive.slice(0, -2);
+  if (base.endsWith('eken') && base.length > 4) return base;
+  return (
+    IRREGULAR_STEMS.get(infinitive) ??
+    base
+      .replace(/([^aeiou])([aeou])([^aeiouw])$/, '$1$2$2$3')
+      .replace(/([^aeiou])\1$/, '$1')
+      .replace(/v$/, 'f')
+      .replace(/z$/, 's')
+  );
+}
+
+/** Applies the spelling rules in reverse, for a verb that is not listed: "speel" gives "spelen". */
+export function getDutchInfinitive(stem: string): string {
+  if (/[aeiou].*[^aeiou]e[lrn]$/.test(stem)) return `${stem}en`;
+  if (/(^|[^aeiou])[aeiou][^aeiouwxy]$/.test(stem)) return `${stem}${stem.slice(-1)}en`;
+  const base = stem.replace(/([aeou])\1([^aeiou])$/, '$1$2');
+  return `${base.replace(/([aeiouj])f$/, '$1v').replace(/([aeiouj])s$/, '$1z')}en`;
+}
