@@ -99,6 +99,7 @@ const RESOLVERS: Record<DateKind, (parts: DateParts) => Period> = {
     getDayPeriod(addWeeks(getNextWeekday(today, weekday), 1)),
   weekdayAfter: (parts) => RESOLVERS.weekdayAfterNext(parts),
   weekLater: ({ today }) => getDayPeriod(addWeeks(today, 1)),
+  weekAfterTomorrow: ({ today }) => getDayPeriod(addDays(today, 8)),
   thisWeek: ({ today }) => ({ last: getNextWeekday(addDays(today, -1), FRIDAY) }),
   nextWeek: ({ today }) => getWeekPeriod(addWeeks(today, 1)),
   weekAfterNext: ({ today }) => getWeekPeriod(addWeeks(today, 2)),

@@ -22,12 +22,12 @@ const NL_RANGE = '[# [tot|a|of|en|en de|misschien|hooguit|max|maximaal]]';
 
 const RULES: (Record<Language, string> & Pick<DurationRule, 'getMinutes'>)[] = [
   {
-    en: '[a] half [an|a|of an|of] hour',
+    en: '[a] half [an|a|of an|of] (hour|hours)',
     nl: '[een] (half (uur|uurtje)|halfuur|halfuurtje)',
     getMinutes: () => 30,
   },
   {
-    en: '[a|#] (quarter|quarters) [of] [an] hour, three quarters',
+    en: '[a|#] (quarter|quarters) [of] [an] (hour|hours), three quarters',
     nl: '[een|#] (kwartier|kwartiertje|kwartiertjes)',
     getMinutes: ([quarterCount = 1]) => quarterCount * 15,
   },
@@ -53,7 +53,7 @@ const RULES: (Record<Language, string> & Pick<DurationRule, 'getMinutes'>)[] = [
     getMinutes: (numbers) => Math.max(...numbers),
   },
   {
-    en: `${EN_RANGE} # [odd|or so|ish|plus|working|contract] ${EN_HOURS}, an hour`,
+    en: `${EN_RANGE} # [odd|or so|ish|plus|working|contract] ${EN_HOURS}, (an|a (good|full)) (hour|hours)`,
     nl: `${NL_RANGE} # ${NL_HOURS}, een [klein|heel] uur, [een] uurtje,
       [een] (uur|uurtje) of # [[a|tot] #]`,
     getMinutes: (numbers) => (numbers.length > 0 ? Math.max(...numbers) : 1) * 60,

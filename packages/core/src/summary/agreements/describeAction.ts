@@ -121,6 +121,7 @@ function describeWord(
 ): string {
   const { referent, party, style } = context;
   const spelling = formatPhrase(sliceSegment(words, index, index + 1));
+  if (words.tokens[index]?.text === 'IT') return 'IT';
   const isFirstNoun =
     listContentWords(sliceSegment(words, 0, index)).length === 0 &&
     !PREPOSITION.matchBefore(words, index);

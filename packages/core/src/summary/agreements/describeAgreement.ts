@@ -66,7 +66,13 @@ export function describeAppointment({ clauses }: Agreement, conversation: Conver
   const title = mentions.some((clause) => BY_PHONE.occursIn(clause))
     ? wording.phoneMeeting
     : wording.meeting;
-  const subject = findNounPhrase(mentions.slice(0, 1), DELIVERABLE);
+  const subject = findNounPhrase(
+    clauses[0].utterance.clauses
+      .filter(({ index }) => index <= clauses[0].index)
+      .slice(-3)
+      .reverse(),
+    DELIVERABLE,
+  );
   return subject && !isSensitive(subject)
     ? `${title}${location} (${formatPhrase(subject)})`
     : title + location;

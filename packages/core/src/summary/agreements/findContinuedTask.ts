@@ -1,5 +1,6 @@
 import type { DateMention } from '../../language';
 import { getUtteranceDistance, sliceSegment } from '../conversation/segments';
+import { LISTENER_PRONOUN } from '../vocabulary/actionWords';
 import { DELIVERABLE, GENERIC_DELIVERABLE } from '../vocabulary/nouns';
 import { ADDITION } from '../vocabulary/speechActs';
 import { type Agreement, getLastClause } from './Agreement';
@@ -46,7 +47,9 @@ function namesOtherDeliverable(task: Agreement, { act }: TaskMention): boolean {
     .filter(({ start }) => !GENERIC_DELIVERABLE.matchAt(act.complement, start))
     .flatMap(({ start, end }) => listKeywords(sliceSegment(act.complement, start, end)));
   const isNamed = task.acts.some(
-    (earlier) => listKeywords(earlier.complement).length > 0 && !hasPronounObject(earlier),
+    (earlier) =>
+      listKeywords(earlier.complement).length >
+        GENERIC_DELIVERABLE.findAll(earlier.complement).length && !hasPronounObject(earlier),
   );
   return (
     isNamed &&
@@ -134,6 +137,12 @@ function isPronounTarget(task: Agreement, mention: TaskMention): boolean {
   const distance = getDistance(task, mention);
   if (verbClass === 'contact')
     return isSameWork(task, mention) && !isOtherDay(task, mention) && !task.acts.every(takesThing);
+  // "I'll introduce you" has a person as its object, so it continues only the same work.
+  const isAboutPerson =
+    verbClass === 'task' &&
+    !hasPronounObject(mention.act) &&
+    LISTENER_PRONOUN.occursIn(mention.act.complement);
+  if (isAboutPerson) return task.acts.some(({ verb }) => verb === mention.act.verb);
   if (distance > MAX_PRONOUN_DISTANCE)
     return (
       mention.date !== null &&

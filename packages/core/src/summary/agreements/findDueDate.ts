@@ -28,8 +28,9 @@ export function partitionDates(clause: Clause): {
 /** Returns a date that the clause before sets: "Tomorrow, | I'll send it", "We pay on Tuesday, | then I'll transfer it". */
 function getLeadingDate(act: SpeechAct): DateMention | undefined {
   const previous = getSiblingClause(act.clause, -1);
-  if (!previous || previous.tokens.at(-1)?.punctuation === '.' || previous.isQuestion)
-    return undefined;
+  const isNewSentence =
+    previous?.tokens.at(-1)?.punctuation === '.' && !THEN.matchAt(act.clause, 0);
+  if (!previous || isNewSentence || previous.isQuestion) return undefined;
   const date = partitionDates(previous).proposed.find(
     (mention) => !isSubjectDate(previous, mention),
   );

@@ -1,12 +1,13 @@
 import type { Clause } from '../conversation/Conversation';
-import { getSiblingClause, listContentWords } from '../conversation/segments';
+import { getSiblingClause, isContentWord, listContentWords } from '../conversation/segments';
 import { BACK_REFERENCE, LISTENER_PRONOUN, SPEAKER_PRONOUN } from '../vocabulary/actionWords';
 import { START_STATEMENT } from '../vocabulary/availability';
 import type { Frame } from '../vocabulary/frames';
-import { COLLECTIVE_SUBJECT } from '../vocabulary/grammar';
+import { COLLECTIVE_SUBJECT, DETERMINER } from '../vocabulary/grammar';
 import { MEETING } from '../vocabulary/meetings';
 import { DELIVERABLE, PARTY, WORKED_HOURS } from '../vocabulary/nouns';
 import {
+  BRINGING,
   DELIVERY_CUE,
   FUTURE_CUE,
   HANDOVER_CUE,
@@ -57,7 +58,8 @@ function pointsToFuture(act: SpeechAct, frame: Frame): boolean {
   }
   return (
     FUTURE_CUE.occursIn(clause) &&
-    (verbClass === 'transfer' || (isAboutWork(act) && !INDEFINITE_OBJECT.matchBefore(clause)))
+    ((verbClass === 'transfer' && !BRINGING.occursIn(clause)) ||
+      (isAboutWork(act) && !INDEFINITE_OBJECT.matchBefore(clause)))
   );
 }
 
@@ -79,7 +81,19 @@ function isLightVerbTask(act: SpeechAct, frame: Frame): boolean {
   const { clause, complement, kind } = act;
   const isPassive = kind === 'need' && frame.verb === 'inside';
   if (isPassive || DELIVERABLE.occursIn(complement) || hasPronounObject(act)) return true;
-  if (kind !== 'commitment' || COLLECTIVE_SUBJECT.occursIn(clause)) return false;
+  if (COLLECTIVE_SUBJECT.occursIn(clause)) return false;
+  const isWorkQuestion =
+    clause.clockTimes.length > 0 ||
+    clause.utterance.prompt.topics.length > 0 ||
+    !DETERMINER.occursIn(complement);
+  if (
+    kind !== 'commitment' &&
+    (kind !== 'request' ||
+      !clause.isQuestion ||
+      isWorkQuestion ||
+      listKeywords(complement).length === 0)
+  )
+    return false;
   // Dutch drops the pronoun: "doe ik meteen".
   if (clause.contentWords.length === 0)
     return (
@@ -92,7 +106,12 @@ function isLightVerbTask(act: SpeechAct, frame: Frame): boolean {
 /** "You'll get" and "I need" are tasks when their object is something to hand over. */
 function isHandover(act: SpeechAct): boolean {
   const { clause, complement } = act;
-  if (DELIVERABLE.occursIn(complement)) return true;
+  if (
+    DELIVERABLE.findAll(complement).some(
+      ({ end }) => !isContentWord(complement, end) || !act.clause.utterance.isPunctuated,
+    )
+  )
+    return true;
   if (hasPronounObject(act)) return listKeywords(complement).length === 0;
   return (
     HANDOVER_CUE.occursIn(clause) &&

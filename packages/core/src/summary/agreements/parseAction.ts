@@ -67,10 +67,23 @@ function isParticle(predicate: Segment, index: number): boolean {
   );
 }
 
+/** "Rondvragen" is not listed, and is the same class of verb as "vragen". */
+function getCompoundVerbClass(word: string): VerbClass | undefined {
+  return VERB_CLASSES.nl.get(
+    word.replace(/^(op|aan|in|uit|af|na|door|mee|terug|over|om|bij|toe|klaar|rond|her)/, ''),
+  );
+}
+
 function parseDutchAction(predicate: Segment, verbIndex: number): Action | null {
   const { tokens } = predicate;
-  const base = BASE_FORMS.nl.get(tokens[verbIndex]?.word ?? '');
-  if (base === undefined) return null;
+  const form = tokens[verbIndex]?.word ?? '';
+  const base = BASE_FORMS.nl.get(form);
+  if (base === undefined) {
+    const verbClass = getCompoundVerbClass(form);
+    return verbClass
+      ? { verb: form, verbClass, complement: omitTokens(predicate, [verbIndex]) }
+      : null;
+  }
   const getParticle = (word: string): string => word.replace(/^(er|daar)(?=achteraan)/, '');
   const particleIndex = tokens
     .slice(0, PURPOSE_START.findFirst(predicate, verbIndex)?.start)
@@ -111,16 +124,10 @@ export function findFollowingVerb(predicate: Segment, start: number): number {
   if (predicate.language === 'en') return PREVERB.skipForward(predicate, start);
   const lastIndex = predicate.tokens.length - 1;
   return predicate.tokens.findIndex(({ word }, index) => {
-    const base = BASE_FORMS.nl.get(word);
     // A subordinate clause ends in a finite form: "als je het vandaag stuurt".
     const isVerbForm =
       word.endsWith('n') || (index === lastIndex && !SUBJECT_PRONOUN.occursIn(predicate));
-    return (
-      index >= start &&
-      base !== undefined &&
-      isVerbForm &&
-      parseDutchAction(predicate, index) !== null
-    );
+    return index >= start && isVerbForm && parseDutchAction(predicate, index) !== null;
   });
 }
 

@@ -41,6 +41,12 @@ function parseFramedAction(
   if (frame.kind === 'request' && SUBJECT_PRONOUN.matchAt(clause, marker.start - 1)) return null;
   // "We move" is no promise in "can we move it".
   if (VERB_SUBJECT.matchAt(clause, marker.start - 1)) return null;
+  if (
+    frame.kind === 'commitment' &&
+    clause.tokens.at(-1)?.punctuation === '?' &&
+    VERB_SUBJECT.matchAt(clause, 0)
+  )
+    return null;
   const fronted = getFrontedPhrase(clause, marker);
   const rest = sliceSegment(clause, marker.end, end);
   if (frame.verb === 'following') {

@@ -3,7 +3,8 @@ import { getSiblingClause, removeRanges, sliceSegment } from '../conversation/se
 import { isCondition } from '../conversation/sentences';
 import { COORDINATOR } from '../vocabulary/actionWords';
 import { FRAMES } from '../vocabulary/frames';
-import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
+import { COLLECTIVE_SUBJECT, EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
+import { MEETING } from '../vocabulary/meetings';
 import { HABIT, HARMLESS_CONDITION, UNCERTAINTY } from '../vocabulary/modality';
 import { FALSE_NEGATION } from '../vocabulary/replies';
 import { BACKGROUND_CLAUSE_START, NON_TASK, VERB_NEGATION } from '../vocabulary/speechActs';
@@ -35,7 +36,10 @@ function isRoutine(clause: Clause): boolean {
 export function isHypothetical(clause: Clause): boolean {
   if (!clause.isQuestion && UNCERTAINTY.occursIn(clause)) return true;
   const conditions = clause.sentence.clauses.filter(
-    (sibling) => isCondition(sibling) && !HARMLESS_CONDITION.occursIn(sibling),
+    (sibling) =>
+      isCondition(sibling) &&
+      !HARMLESS_CONDITION.occursIn(sibling) &&
+      !(clause.isQuestion && sibling.index > clause.index),
   );
   const hasDueDate =
     !isCondition(clause) &&
@@ -46,6 +50,12 @@ export function isHypothetical(clause: Clause): boolean {
 /** Returns the promises, offers and requests in a clause. */
 export function parseSpeechActs(clause: Clause): SpeechAct[] {
   if (BACKGROUND_CLAUSE_START.matchAt(clause, 0)) return [];
+  // In "come at nine, and we'll go through it", the second clause is the meeting's agenda.
+  if (
+    COLLECTIVE_SUBJECT.occursIn(clause) &&
+    clause.sentence.clauses.some((other) => other.index < clause.index && MEETING.occursIn(other))
+  )
+    return [];
   for (const frame of FRAMES) {
     const marker = frame.marker.findFirst(clause);
     const acts = marker

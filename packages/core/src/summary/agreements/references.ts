@@ -57,7 +57,9 @@ export function expandNounPhrase(clause: Segment, head: TokenRange): Segment {
   while (head.start - start < MAX_MODIFIER_COUNT && isContentWord(clause, start - 1)) start -= 1;
   // Without a determiner, the words before the noun can be a verb or a name.
   if (!DETERMINER.matchAt(clause, start - 1)) start = head.start;
-  const end = DELIVERABLE.skipForward(clause, head.end);
+  // "Sample lesson plan" has its head two words on.
+  const hasLaterHead = isContentWord(clause, head.end) && DELIVERABLE.matchAt(clause, head.end + 1);
+  const end = DELIVERABLE.skipForward(clause, head.end + (hasLaterHead ? 1 : 0));
   return sliceSegment(clause, DETERMINER.skipForward(clause, start), end);
 }
 

@@ -4,6 +4,7 @@ import { isNegated } from '../conversation/stance';
 import { isPastTense } from '../conversation/topics';
 import { isSensitive } from '../text/sensitiveData';
 import { START_STATEMENT } from '../vocabulary/availability';
+import { COLLECTIVE_SUBJECT } from '../vocabulary/grammar';
 import {
   BOOKING,
   CANCELLATION,
@@ -12,6 +13,7 @@ import {
   MEETING_PROPOSAL,
   SEE_YOU,
   SHARED_CALL,
+  SLOT_QUESTION,
   UNRELATED_MEETING,
 } from '../vocabulary/meetings';
 import { HABIT } from '../vocabulary/modality';
@@ -23,6 +25,7 @@ import {
   listRecentAgreements,
   MAX_FOLLOW_UP_DISTANCE,
 } from './Agreement';
+import { isAboutWork } from './isTask';
 import { isHypothetical } from './parseSpeechActs';
 import { countSharedKeywords, listPrecedingClauses } from './references';
 import type { SpeechAct } from './SpeechAct';
@@ -48,6 +51,13 @@ function listMeetingNames(clause: Clause): string[] {
 /** "I'll e-mail the address for the interview" is a task; "I'll book you in at ten" is not. */
 function isSeparateTask(clause: Clause, acts: SpeechAct[], hasAppointment: boolean): boolean {
   if (acts.length === 0) return false;
+  if (
+    MEETING.occursIn(clause) &&
+    acts.every(
+      (act) => act.verbClass === 'task' && !isAboutWork(act) && !MEETING_NAME.occursIn(clause),
+    )
+  )
+    return false;
   if (BOOKING.occursIn(clause) && (hasAppointment || clause.clockTimes.length > 0)) return false;
   return acts.some(({ verbClass, complement }) => {
     if (verbClass === 'transfer' || verbClass === 'contact') return !SHARED_CALL.occursIn(clause);
@@ -66,8 +76,14 @@ function proposesSlot(
     return false;
   const hasTime = clause.sentence.clauses.some(({ clockTimes }) => clockTimes.length > 0);
   const isBooking = BOOKING.occursIn(clause) || SEE_YOU.occursIn(clause);
-  if (!isBooking && (clause.contentWords.length > 1 || clause.utterance.prompt.topics.length > 0))
+  if (
+    !isBooking &&
+    ((clause.contentWords.length > 1 && !COLLECTIVE_SUBJECT.occursIn(clause)) ||
+      clause.utterance.prompt.topics.length > 0)
+  )
     return false;
+  const isInvitation = hasTime && SLOT_QUESTION.occursIn(clause);
+  if (isInvitation && !focus?.acts.some(({ verbClass }) => verbClass === 'contact')) return true;
   const mention = listPrecedingClauses(conversation.clauses, clause).find(mentionsMeeting);
   if (!mention) return hasTime && !focus && (clause.isQuestion || BOOKING.occursIn(clause));
   const isLatestSubject = !focus || getLastClause(focus).index <= mention.index;
@@ -101,7 +117,7 @@ export function trackAppointment(
   clause: Clause,
   acts: SpeechAct[],
 ): boolean {
-  const isMention = mentionsMeeting(clause);
+  const isMention = mentionsMeeting(clause) && !isPastTense(clause);
   const isBooking = [BOOKING, SEE_YOU, CANCELLATION].some((cue) => cue.occursIn(clause));
   if (!isMention && !isBooking && clause.dates.length === 0) return false;
   const [focus] = listRecentAgreements(agreements, clause, MAX_FOLLOW_UP_DISTANCE);
@@ -118,13 +134,8 @@ export function trackAppointment(
     appointment.clauses.push(clause);
   } else {
     const isProposal =
-      clause.isQuestion ||
-      clause.dates.length > 0 ||
-      isNegated(clause) ||
-      MEETING_PROPOSAL.occursIn(clause);
-    const isOpened = isMention
-      ? isProposal && !isPastTense(clause)
-      : proposesSlot(conversation, clause, focus);
+      clause.dates.length > 0 || isNegated(clause) || MEETING_PROPOSAL.occursIn(clause);
+    const isOpened = isMention ? isProposal : proposesSlot(conversation, clause, focus);
     if (!isOpened) return false;
     appointment = createAgreement('both', clause);
     agreements.push(appointment);

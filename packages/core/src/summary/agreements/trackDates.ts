@@ -36,12 +36,14 @@ export function applyDates(agreement: Agreement, clause: Clause): void {
     refineDate(agreement.date, mention).dueDate === agreement.date?.dueDate;
   if ((isOccupied ? proposed : rejected).some(isCurrentDay)) {
     if (agreement.assignee === 'both') agreement.isAgreed = false;
-    else agreement.date = null;
+    else if (countSharedKeywords(listKeywords(clause), agreement.keywords) === 0)
+      agreement.date = null;
   }
   if (isOccupied) return;
   const mention =
-    proposed.findLast(({ kind }) => kind !== 'immediate') ??
-    (agreement.date ? undefined : proposed[0]);
+    proposed
+      .filter(({ kind }) => kind !== 'immediate')
+      .reduce<Agreement['date']>(refineDate, null) ?? (agreement.date ? undefined : proposed[0]);
   const time = clause.clockTimes.at(-1)?.time;
   const isNewTime = time !== undefined && rejected.length === 0 && !NEGATION.occursIn(clause);
   if (!mention && !(isNewTime && agreement.date)) return;

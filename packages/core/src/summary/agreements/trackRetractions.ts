@@ -1,7 +1,7 @@
 import type { Clause } from '../conversation/Conversation';
 import { removeRanges } from '../conversation/segments';
 import { precedesOtherQuestion } from '../conversation/stance';
-import { APOLOGY, FALSE_NEGATION } from '../vocabulary/replies';
+import { APOLOGY, REMINDER } from '../vocabulary/replies';
 import { RETRACTION, RETRACTION_WORD } from '../vocabulary/speechActs';
 import { BASE_FORMS, VERB_CLASSES } from '../vocabulary/verbs';
 import { type Agreement, getLastClause, listRecentAgreements } from './Agreement';
@@ -27,14 +27,16 @@ function answersOtherRemark({ utterance }: Clause, agreement: Agreement): boolea
   if (lastMention.utterance === utterance) return false;
   if (lastMention.utterance === utterance.previous) return precedesOtherQuestion(lastMention);
   const remark = utterance.previous;
+  if (!remark || agreement.assignee === 'both' || APOLOGY.occursIn(remark)) return true;
   return (
-    remark !== undefined && (remark.clauses.at(-1)?.isQuestion === true || APOLOGY.occursIn(remark))
+    remark.clauses.at(-1)?.isQuestion === true &&
+    countSharedKeywords(listKeywords(remark), agreement.keywords) === 0
   );
 }
 
 /** Withdraws the agreement that a clause takes back, and returns false when it takes back none. */
 export function trackRetraction(agreements: Agreement[], clause: Clause): boolean {
-  if (!RETRACTION.occursIn(removeRanges(clause, FALSE_NEGATION.findAll(clause)))) return false;
+  if (!RETRACTION.occursIn(clause) || REMINDER.occursIn(clause)) return false;
   const remainder = { ...clause, ...removeRanges(clause, RETRACTION_WORD.findAll(clause)) };
   const keywords = listKeywords(remainder);
   // "It does not have to be today" only lifts the deadline.

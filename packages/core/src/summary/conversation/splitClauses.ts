@@ -9,6 +9,7 @@ import {
   FRONTED_ADVERB,
   FRONTED_OBJECT,
   FRONTED_PHRASE,
+  FRONTED_PREPOSITION,
   INCOMPLETE_ENDING,
   LIST_ITEM,
   NON_BOUNDARY,
@@ -76,6 +77,15 @@ function findClauseStart(
   const questionWord = QUESTION_WORD.findFirst(gap, searchStart);
   const adverb = core.isInverted ? FRONTED_ADVERB.matchBefore(gap) : null;
   let start = adverb?.start ?? questionWord?.start ?? gapLength;
+  const openingIndex = DISCOURSE_MARKER.skipForward(gap, 0);
+  // "Vanuit Helmond is dat een half uur."
+  if (
+    start === gapLength &&
+    isFirst &&
+    core.isInverted &&
+    FRONTED_PREPOSITION.matchAt(gap, openingIndex)
+  )
+    return openingIndex;
   if (start === gapLength) {
     const isDutchInversion = core.isInverted && gap.language === 'nl';
     const phrase =

@@ -1,5 +1,6 @@
 import type { TokenRange } from '../../language';
 import {
+  COMPLETE_APPROVAL,
   COMPLETE_REJECTION,
   CONTRAST,
   NEGATION,
@@ -38,10 +39,15 @@ export function addValueContexts<Value extends TokenRange>(
     const next = values[index + 1];
     const scopeEnd = next ? findSplitIndex(clause, value, next) : clause.tokens.length;
     scopeStart += findRestartIndex(sliceSegment(clause, scopeStart, value.start));
+    // In "half an hour is okay more is difficult", the verdict on the value ends at "okay".
+    const verdictEnd = Math.min(
+      scopeEnd,
+      COMPLETE_APPROVAL.findFirst(clause, value.end)?.end ?? scopeEnd,
+    );
     const context = {
       before: sliceSegment(clause, scopeStart, value.start),
-      after: sliceSegment(clause, value.end, scopeEnd),
-      scope: sliceSegment(clause, scopeStart, scopeEnd),
+      after: sliceSegment(clause, value.end, verdictEnd),
+      scope: sliceSegment(clause, scopeStart, verdictEnd),
     };
     scopeStart = scopeEnd;
     return { ...value, ...context };

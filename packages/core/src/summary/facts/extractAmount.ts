@@ -26,7 +26,7 @@ import {
 } from '../vocabulary/modality';
 import { CORRECTION, MERE_INTEREST, READ_BACK } from '../vocabulary/replies';
 import { LOCATION, TOLERANCE, TOLERANCE_QUESTION, TRAVEL_TOPIC } from '../vocabulary/topics';
-import { selectClaim, type Strength, STRENGTH } from './claims';
+import { selectClaim, STRENGTH, type Strength } from './claims';
 import type { Amount, AmountTopic } from './findAmounts';
 
 export interface AmountClaim {
@@ -65,14 +65,16 @@ function isOnTopic({ topic, clause, scope, before, isPrompted }: Amount): boolea
   return (
     [question, clause.sentence].some((words) => LOCATION.occursIn(words)) ||
     (clause.side === 'remote' &&
-      (TOLERANCE_QUESTION.occursIn(question) || TOLERANCE.occursIn(clause)))
+      (TOLERANCE_QUESTION.occursIn(question) ||
+        DESCRIPTION.occursIn(clause) ||
+        TOLERANCE.occursIn(clause)))
   );
 }
 
 function isCorrection({ clause, before, scope }: Amount): boolean {
-  const previous = getSiblingClause(clause, -1);
+  const earlier = [-1, -2].flatMap((offset) => getSiblingClause(clause, offset) ?? []);
   const isBare = listContentWords(removeRanges(scope, TRAVEL_TOPIC.findAll(scope))).length === 0;
-  return isBare && [before, previous].some((segment) => segment && CORRECTION.occursIn(segment));
+  return isBare && [before, ...earlier].some((segment) => CORRECTION.occursIn(segment));
 }
 
 /** Returns true when the candidate goes on to say that they want to keep a current amount. */

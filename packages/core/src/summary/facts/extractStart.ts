@@ -3,21 +3,30 @@ import { addDays, formatISO, parseISO } from 'date-fns';
 import type { DateMention } from '../../language';
 import type { Clause } from '../conversation/Conversation';
 import { refineDate } from '../conversation/refineDate';
-import { getSiblingClause, getUtteranceDistance } from '../conversation/segments';
+import { getSiblingClause, getUtteranceDistance, removeRanges } from '../conversation/segments';
 import { getStance, isAgreement, isNegated } from '../conversation/stance';
-import { isAsked } from '../conversation/topics';
+import { describesCurrentJob, isAsked, isPastTense } from '../conversation/topics';
 import { addValueContexts } from '../conversation/valueContexts';
 import {
   AFTERWARDS,
   AVAILABLE_NOW_QUESTION,
   CONCLUSION,
   DAY_AFTER,
+  END_PREPOSITION,
   JOB_ENDING,
   NOTICE_PERIOD,
   NOW,
 } from '../vocabulary/availability';
+import { MEETING } from '../vocabulary/meetings';
+import { DELIVERABLE } from '../vocabulary/nouns';
 import { CORRECTION, FAREWELL } from '../vocabulary/replies';
-import { START_TOPIC } from '../vocabulary/topics';
+import {
+  DATE_QUESTION,
+  OTHER_TOPIC,
+  OTHER_WHEN_QUESTION,
+  SCHEDULE_TOPIC,
+  START_TOPIC,
+} from '../vocabulary/topics';
 import { selectClaim, STRENGTH } from './claims';
 import { isRecurringDay } from './extractSchedule';
 import {
@@ -33,6 +42,17 @@ export interface StartClaim extends StartRating {
   clause: Clause;
   date: DateMention;
 }
+
+/** Dates that come up in any conversation, and so say little about its subject. */
+const NEAR_DATE_KINDS: DateMention['kind'][] = [
+  'today',
+  'tomorrow',
+  'weekday',
+  'thisWeek',
+  'nextWeek',
+  'vague',
+  'month',
+];
 
 /** Returns true when a bare date follows up on the start that was last named. */
 function continuesClaim(clause: Clause, previous: StartClaim | undefined): boolean {
@@ -55,8 +75,27 @@ function concludesFromEnding(clause: Clause): boolean {
     return false;
   const previous = getSiblingClause(clause, -1);
   return (
-    previous !== undefined && (NOTICE_PERIOD.occursIn(previous) || JOB_ENDING.occursIn(previous))
+    previous !== undefined &&
+    (NOTICE_PERIOD.occursIn(previous) ||
+      JOB_ENDING.occursIn(previous) ||
+      previous.dates.some(({ start }) => END_PREPOSITION.matchBefore(previous, start)))
   );
+}
+
+/** A candidate who answers a question with nothing but a date gives their start, however it was asked. */
+function answersWithDate(clause: Clause): boolean {
+  const { utterance, side, contentWords, dates } = clause;
+  const { question } = utterance.prompt;
+  const opensAnswer = utterance.clauses
+    .slice(0, 3)
+    .every((other) => other.index > clause.index || other.contentWords.length === 0);
+  if (side === 'user' || !opensAnswer || contentWords.length > 0 || clause.clockTimes.length > 0)
+    return false;
+  if (!utterance.previous?.clauses.at(-1)?.isQuestion && utterance.isPunctuated) return false;
+  if (dates.some(({ kind }) => NEAR_DATE_KINDS.includes(kind)) && !DATE_QUESTION.occursIn(question))
+    return false;
+  const otherSubjects = [OTHER_WHEN_QUESTION, OTHER_TOPIC, DELIVERABLE, MEETING, SCHEDULE_TOPIC];
+  return !isPastTense(question) && !otherSubjects.some((subject) => subject.occursIn(question));
 }
 
 function createDayMention(kind: DateMention['kind'], day: string): DateMention {
@@ -77,7 +116,12 @@ function meansToday(clause: Clause): boolean {
     AFTERWARDS.occursIn(clause)
   )
     return false;
-  return isStartStatement(clause) || (isAsked(clause, 'start') && clause.contentWords.length <= 1);
+  return (
+    isStartStatement(clause) ||
+    (isAsked(clause, 'start') &&
+      clause.contentWords.length <= 1 &&
+      !describesCurrentJob(removeRanges(clause, clause.dates)))
+  );
 }
 
 /** Reads a start that is given without a date: "I am free now", "the day after". */
@@ -117,7 +161,10 @@ export function extractStart(clauses: Clause[], today: string): StartClaim | nul
     for (const mention of listStartDates(clause)) {
       const previous = claims.at(-1);
       const isOnTopic =
-        isAsked(clause, 'start') || continuesClaim(clause, previous) || concludesFromEnding(clause);
+        isAsked(clause, 'start') ||
+        continuesClaim(clause, previous) ||
+        concludesFromEnding(clause) ||
+        answersWithDate(clause);
       const rateDate = clause.side === 'remote' ? rateOwnDate : rateProposedDate;
       const rating = rateDate(clause, mention, isOnTopic);
       const date = refineDate(discussedDate, mention);

@@ -16,13 +16,16 @@ import {
   DAY_COUNT,
   DAY_LENGTH_LEAD_IN,
   HOUR_UNIT,
+  LABEL_NOUN,
   NON_AMOUNT_LEAD_IN,
+  NUMBER_ALTERNATIVE,
   ONE_WAY,
   OTHER_UNIT,
   PER_DAY,
   PER_WEEK,
   ROUND_TRIP,
 } from '../vocabulary/amounts';
+import { SUBJECT_PRONOUN } from '../vocabulary/grammar';
 import { UPPER_LIMIT, WISH } from '../vocabulary/modality';
 import { HOURS_TOPIC, TRAVEL_TOPIC } from '../vocabulary/topics';
 import { findLingeringTopic, inferAmountTopic } from './inferAmountTopic';
@@ -56,9 +59,20 @@ function isPlausible({ topic, value }: Reading): boolean {
 function isQualified(clause: Clause, index: number): boolean {
   if (OTHER_UNIT.matchAt(clause, index + 1) || NON_AMOUNT_LEAD_IN.matchBefore(clause, index))
     return true;
+  // In "six or seven kilometres", the unit of the second number is that of the first.
+  const secondNumber = NUMBER_ALTERNATIVE.matchAt(clause, index + 1);
+  if (
+    secondNumber &&
+    isContentWord(clause, secondNumber.end) &&
+    COUNTED_NOUN.matchAt(clause, secondNumber.end)
+  )
+    return true;
+  if (secondNumber && OTHER_UNIT.matchAt(clause, secondNumber.end)) return true;
   const precedesContent = isContentWord(clause, index + 1);
   const followsContent =
     isContentWord(clause, index - 1) &&
+    (!(isAsked(clause, 'hours') || isAsked(clause, 'travel')) ||
+      LABEL_NOUN.matchAt(clause, index - 1) !== null) &&
     ![WISH, UPPER_LIMIT, HOURS_TOPIC, TRAVEL_TOPIC].some((cue) => cue.matchBefore(clause, index));
   // Without punctuation, anything can follow the number that opens an answer.
   const opensAnswer =
@@ -122,7 +136,9 @@ function findClauseAmounts(clause: Clause, earlier: Amount[]): Amount[] {
     }
     if (reading && isPlausible(reading)) {
       const isPrompted =
-        isAsked(clause, reading.topic) || findLingeringTopic(clause, earlier) === reading.topic;
+        isAsked(clause, reading.topic) ||
+        findLingeringTopic(clause, earlier) === reading.topic ||
+        (!duration && clause.contentWords.length === 0 && !SUBJECT_PRONOUN.occursIn(clause));
       amounts.push({ ...range, ...reading, clause, isPrompted, hasUnit: duration !== undefined });
     }
   }

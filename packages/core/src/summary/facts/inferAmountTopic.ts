@@ -1,7 +1,7 @@
 import type { Clause, Utterance } from '../conversation/Conversation';
 import { getSiblingClause, listContentWords } from '../conversation/segments';
 import type { ValueContext } from '../conversation/valueContexts';
-import { MONEY } from '../vocabulary/amounts';
+import { MONEY, RANGE_END_LEAD_IN } from '../vocabulary/amounts';
 import { WISH } from '../vocabulary/modality';
 import { HOURS_TOPIC, OTHER_AMOUNT_QUESTION, TRAVEL_TOPIC } from '../vocabulary/topics';
 import type { Amount, AmountTopic } from './findAmounts';
@@ -71,7 +71,9 @@ export function inferAmountTopic(
     Number.isInteger(value) && value >= TYPICAL_HOURS.min && value <= TYPICAL_HOURS.max;
   const isWish =
     clause.side === 'remote' &&
-    WISH.occursIn(scope) &&
+    (WISH.occursIn(scope) ||
+      WISH.occursIn(clause.utterance.prompt.question) ||
+      RANGE_END_LEAD_IN.occursIn(before)) &&
     !OTHER_AMOUNT_QUESTION.occursIn(clause.utterance.prompt.question);
   return isTypical && isWish ? 'hours' : null;
 }

@@ -22,7 +22,7 @@ import { PREPOSITION } from '../vocabulary/grammar';
 import { OWN_PROPOSAL, THIRD_PARTY } from '../vocabulary/modality';
 import { CORRECTION } from '../vocabulary/replies';
 import { OTHER_TOPIC, START_TOPIC } from '../vocabulary/topics';
-import { type Strength, STRENGTH } from './claims';
+import { STRENGTH, type Strength } from './claims';
 
 export interface StartRating {
   /** The candidate can start on the date, at an unnamed time after it, or not before it. */

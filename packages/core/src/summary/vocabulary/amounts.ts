@@ -36,7 +36,7 @@ export const OTHER_UNIT = new Vocabulary({
 /** Directly before a number, shows that it is an age, a label or a time of day. */
 export const NON_AMOUNT_LEAD_IN = new Vocabulary({
   en: `i (am|was) [now|already|almost], (in|from|of|for) week, this, which, other, good, nice, (till|since) [#], (in|until) #`,
-  nl: `ik (ben|was|word) [nu|al|bijna], ben ik, (in|vanaf|van|voor) week, om, sinds, (in|tot) #`,
+  nl: `ik (ben|was|word) [nu|al|bijna], ben ik, (in|vanaf|van|voor) week, om, sinds, (in|tot) #, (kilometer|kilometertje|km|euro|jaar|jaartje|dag|week|maand|man|graad) of`,
 });
 
 /** Makes Dutch "tien uur" a time of day. */
@@ -92,7 +92,7 @@ export const SAME_AMOUNT = new Vocabulary({
 
 /** Describes how long a journey is, rather than how long it may be. */
 export const DESCRIPTION = new Vocabulary({
-  en: '(it|that|this) (is|takes|would be|will be|would take) [me|you] [only|just|about|around|like|roughly] [about] (#|half|an|a), i live, (minutes|hour) (away|from)',
+  en: '(it|that|this) (is|takes|would be|will be|would take) [me|you] [only|just|about|around|like|roughly|a good|nearly|barely] [about] (#|half|an|a), i live, (minutes|hour) (away|from)',
   nl: '((het|dat|dit) is|is (het|dat)) [voor (mij|jou|u)] [maar|ongeveer|zon] (#|een|anderhalf), ik woon, (doe ik|ik doe) er, vandaan',
 });
 
@@ -109,11 +109,22 @@ export const MONEY = new Vocabulary({
 });
 
 export const COUNTED_NOUN = new Vocabulary({
-  en: `*s, euro, km, k, percent, year, people, children, thousand, hundred, gross, net, _ *ers`,
+  en: `*s, euro, km, k, percent, year, people, children, thousand, hundred, gross, net, _ *ers, k`,
   nl: `*s, *en, euro, km, kilometer, procent, jaar, man, duizend, bruto, netto`,
 });
 
 export const RANGE_END_LEAD_IN = new Vocabulary({
   en: `^ (to|and) $`,
   nl: `^ (tot|naar|en) [de] $`,
+});
+
+/** A noun that a number after it identifies: "bus 22". */
+export const LABEL_NOUN = new Vocabulary({
+  en: `bus, tram, line, route, number, size, room, gate, code, level, age, turned, aged, *straat, *weg, *laan, street, road, euro`,
+  nl: `bus, tram, lijn, route, nummer, maat, kamer, code, niveau, schaal, groep, *straat, *weg, *laan, *hof, *plein, euro`,
+});
+
+export const NUMBER_ALTERNATIVE = new Vocabulary({
+  en: `[or|to] #`,
+  nl: `[of|tot|a] #`,
 });

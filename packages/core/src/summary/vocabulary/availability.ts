@@ -18,7 +18,7 @@ export const OTHER_START = new Vocabulary({
 
 export const START_PREPOSITION = new Vocabulary({
   en: `(from|as of|as from|starting|since) [on] [about|around] [the], with effect from [the]`,
-  nl: '(vanaf|per|met ingang van) [ongeveer] [de]',
+  nl: `(vanaf|per|met ingang van) [ongeveer] [de], ^ van`,
 });
 
 export const END_PREPOSITION = new Vocabulary({
@@ -47,9 +47,9 @@ export const AFTERWARDS = new Vocabulary({
 /** In answer to "when can you start", means today. */
 export const NOW = new Vocabulary({
   en: `(free|available|start|begin|ready|from) now, ^ [oh|well|yes] now [already|actually|really|if you] $, whenever [you], any (time|day|moment), anytime, ^ [oh|well] yesterday,
-    already (free|available), directly, as soon as`,
+    already (free|available), directly, as soon as, i can now, ^ now`,
   nl: `nu [al] (beschikbaar|vrij|beginnen|starten), ^ [o|nou|ja|eigenlijk] nu [al|eigenlijk] $, wanneer ${NL.you} [maar] (wilt|wil|willen), (elk|ieder) moment, [het] liefst gisteren,
-    gelijk, al (vrij|beschikbaar)`,
+    gelijk, al (vrij|beschikbaar), ik kan nu, ^ nu $`,
 });
 
 export const NOTICE_PERIOD = new Vocabulary({ en: 'notice', nl: `opzegtermijn, opzeggen, opzeg` });
@@ -77,7 +77,7 @@ export const WORK_STATEMENT = new Vocabulary({
     (nights|weekends|evenings|mornings|weekdays|shifts) (only|are (fine|okay|no problem|out))`,
   nl: `(kan|wil|ben|mag|zou) ... (werken|draaien|beschikbaar|inzetbaar), (werk|draai) ik (niet|liever|alleen|nooit|graag), ik (werk|draai|doe) (liever|alleen|geen|nooit|niet|het liefst),
     ik (kan|wil) (alleen|geen|niet in|nooit), (geen|alleen) [in|op] [het|de] (nacht*|weekend*|avond*|ochtend*|*diensten|overdag|doordeweeks),
-    (weekend*|nachten|avonden|ochtenden|doordeweeks|overdag|*diensten|avonds|nachts) (kan|wil|doe) ik`,
+    (weekend*|nachten|avonden|ochtenden|doordeweeks|overdag|*diensten|avonds|nachts) (kan|wil|doe) ik, niet [meer] werken`,
 });
 
 export const ONLY = new Vocabulary({
@@ -144,7 +144,7 @@ export const WORK_PERIODS = [
     name: { en: 'mornings', nl: 'ochtenden' },
     words: new Vocabulary({
       en: 'mornings, in the morning, (morning|early) shift*, earlies',
-      nl: 'ochtend*, s (ochtends|morgens), vroege dienst*',
+      nl: 'ochtend*, s (ochtends|morgens), vroege dienst*, de vroege',
     }),
   },
   {
@@ -158,7 +158,7 @@ export const WORK_PERIODS = [
     name: { en: 'evenings', nl: 'avonden' },
     words: new Vocabulary({
       en: 'evenings, in the evening, (evening|late) shift*, lates',
-      nl: 'avonden, de avond, s avonds, avonddienst*, avondploeg, late dienst*',
+      nl: 'avonden, de avond, s avonds, avonddienst*, avondploeg, late dienst*, de late',
     }),
   },
   {

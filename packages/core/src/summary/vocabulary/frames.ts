@@ -31,7 +31,7 @@ export interface Frame {
 
 const SEND = { en: 'send', nl: 'sturen' };
 const CALL = { en: 'call', nl: 'bellen' };
-const INFORM = { en: 'get in touch with', nl: 'laten weten' };
+const INFORM = { en: 'contact', nl: 'laten weten' };
 const ARRANGE = { en: 'arrange', nl: 'regelen' };
 
 const EN_OPENING =
@@ -55,8 +55,16 @@ export const FRAMES: Frame[] = [
     en: `(you will (get|have|receive)|expect) a [phone] call [back] [from (${EN.colleague}|_ [_] $|_)], you will be (called|phoned)`,
     nl: '((je|u) wordt|word je|wordt u) ... (gebeld|teruggebeld), ((je|u) krijgt|krijg je) ... (belletje|telefoontje) [van _]',
   }),
+  defineFrame(
+    'commitment',
+    { en: 'get in touch with', nl: 'informeren' },
+    {
+      en: '(will|shall) (be|get) [back] in touch [with you]',
+      nl: 'ik breng (je|u) ... op de hoogte',
+    },
+  ),
   defineFrame('commitment', INFORM, {
-    en: `you [will] (hear|be hearing) [back|more|something] [from (${EN.colleague}|_)], (will|shall) (be|get) in (touch|contact) [with you],
+    en: `you [will] (hear|be hearing) [back|more|something] [from (${EN.colleague}|_)], (will|shall) (be|get) in contact [with you],
       you will (get|have|receive) (an|my) answer, expect to hear, you will be contacted`,
     nl: '((je|u) hoort|hoor je|hoort u) [het|meer|iets|nog], ((je|u) krijgt|krijg je) ... (antwoord|uitsluitsel)',
   }),
@@ -64,7 +72,7 @@ export const FRAMES: Frame[] = [
     'commitment',
     SEND,
     {
-      en: `you (will|should) [also|then] (get|have|receive|be getting|find), you [can] expect, (will|should) (be ${EN_INBOX}|go out|be (sent|emailed|mailed|posted|forwarded) [out]|come your way|follow $), (goes|is going) out, is (on its|coming your) way`,
+      en: `you (will|should) [also|then] (get|have|receive|be getting|find), (^ [so|and]|you [can]) expect, (will|should) (be ${EN_INBOX}|go out|be (sent|emailed|mailed|posted|forwarded) [out]|come your way|follow $), (goes|is going) out, is (on its|coming your) way`,
       nl: `(je|jij|u) (krijgt|ontvangt), (krijg|ontvang) (je|jij), (krijgt|ontvangt) u, jullie krijgen, krijgen jullie,
       (komt|komen) ... ((jouw|je|uw|jullie) kant op|naar (je|u) toe|per (mail|post)), (gaat|gaan) ... (de deur uit|op de (post|mail)|eruit),
       (wordt|worden) ... (verstuurd|opgestuurd|toegestuurd|gemaild|verzonden), (zit|staat|ligt) (${NL.day}|zo|straks) ... (mail|mailbox|inbox|klaar|mat)`,
@@ -105,7 +113,7 @@ export const FRAMES: Frame[] = [
   defineFrame('request', 'following', {
     en: `(can|could|would|will) you, (are|be) you able to, you (can|could) [just|also], (need|want|like|ask|asking) you to, you [will|do|just|only|still|also|really] [just|only|still] (need to|have to|must|should),
       (do not forget|remember|be sure) to, make sure (you|to), if you [could|can|would], (is it|would it be) possible [for you] to, all you (need|have) to do is`,
-    nl: `(kun|kan|kunt|kunnen|wil|wilt|willen|zou|zouden|moet|mag) ${NL.you}, (je|jij|u) (moet|kunt|kan|mag|hoeft alleen), lukt het [je|jou|u] [om], vergeet [niet] [om], (vraag|vragen) ... om, is het mogelijk om, als ${NL.you}, ^ graag`,
+    nl: `(kun|kan|kunt|kunnen|wil|wilt|willen|zou|zouden) ${NL.you}, (dan|dat|die|daar) (moet|mag) ${NL.you}, (je|jij|u) (moet|kunt|kan|mag|hoeft alleen), lukt het [je|jou|u] [om], vergeet [niet] [om], (vraag|vragen) ... om, is het mogelijk om, als ${NL.you}, ^ graag`,
   }),
   defineFrame(
     'commitment',
@@ -120,20 +128,20 @@ export const FRAMES: Frame[] = [
     'commitment',
     'following',
     {
-      en: 'let me, i [will|would|still|first|just] (need|have) to, (he|she|they) will',
+      en: 'let me, i [will|would|still|first|just] (need|have) to',
       nl: 'ik moet, moet ik, laat (me|mij)',
     },
     { isAmbiguous: true },
   ),
   defineFrame('mention', 'following', {
     en: '(i|we) [still|also|just] (need|have) to',
-    nl: 'ik moet, (we|wij) moeten',
+    nl: 'ik moet, (we|wij) moeten, moet je',
   }),
   defineFrame(
     'request',
     'inside',
     {
-      en: `${EN_OPENING} ${enBase}, please ${enBase}, ${EN_OPENING} you [will|just] (send|email|upload|sign|bring|fill|call)`,
+      en: `${EN_OPENING} ${enBase}, please ${enBase}, ${EN_OPENING} you (will ${enBase}|[just] (send|email|upload|sign|bring|fill|call))`,
       nl: `${NL_OPENING} ${nlStem}, ${NL_OPENING} (${nlThirdPerson} u|${nlPlural} jullie), (dan|die|dat) (${nlStem} (je|jij)|${nlThirdPerson} u), jij ${nlThirdPerson}`,
     },
     { isAmbiguous: true },

@@ -14,7 +14,7 @@ const NL_STATIVE = `(komt|past|werkt|betaalt|maakt|is|was|heeft|had|kan|wil|zal|
   |hoeft|wordt|gaat|staat|zit|ligt|lukt|lijkt|klinkt|klopt|duurt|loopt|begint|eindigt|blijft|hangt
   |kost|valt|scheelt|schikt|weet|vindt|rijdt|krijgt|geldt|telt|zei|stond)`;
 const NL_THIRD_PERSON = `(${VERB_PATTERNS.nlThirdPerson}|${NL_STATIVE})`;
-const NL_SECOND_PERSON = `(${VERB_PATTERNS.nlThirdPerson}|bent|hebt|heeft|kunt|kan|wilt|wil|zult|zou
+const NL_SECOND_PERSON = `(zoekt|doet|komt|werkt|spreekt|vindt|bent|hebt|heeft|kunt|kan|wilt|wil|zult|zou
   |moet|mag|hoeft|was|had|wilde|zei|wordt|gaat|staat|zit|krijgt|hoort|ontvangt|weet|woont|begint|zocht)`;
 const NL_PLURAL = `(${VERB_PATTERNS.nlPlural}|zijn|hebben|kunnen|willen|zullen|zouden|moeten|mogen
   |waren|hadden|worden|zitten|staan|zien|beginnen|krijgen|weten|horen|hoeven|vergoeden)`;
@@ -24,8 +24,8 @@ export const SUBJECT_VERB = new Vocabulary({
   en: `(i|we|he|she|they) _, (it|that|this|there) [all|really|just|only|also|still] ${EN_THIRD_PERSON},
     there (are|were), ${EN.colleague} (will|is going to),
     you [just|only|still|also|really|already] (${EN_MODAL}|are|were|have|had|do|did|need|want|get|said|applied|mentioned|start|told|asked),
-    (my|the|your|our) _ [_] (${EN_MODAL}|is|was|has|does|ends|starts|finishes|says|said|wants|needs|runs (out|until)), let (me|us)`,
-  nl: `ik ${NL_FIRST_PERSON}, (je|jij|u) ${NL_SECOND_PERSON}, (we|wij|ze|zij|jullie|er|dat) ${NL_PLURAL},
+    (my|the|your|our) [current|old|last|new|first|next|notice|only] _ (${EN_MODAL}|is|was|has|does|ends|starts|finishes|says|said|wants|needs|runs (out|until)), let (me|us)`,
+  nl: `ik ${NL_FIRST_PERSON}, (je|jij|u) (${NL_SECOND_PERSON}|${VERB_PATTERNS.nlThirdPerson}), (we|wij|ze|zij|jullie|er|dat) ${NL_PLURAL},
     (hij|ze|zij|het|t|dat|dit|die|er|daar) ${NL_THIRD_PERSON},
     (${NL.colleague}|(mijn|de|het|onze) [huidige|oude|laatste|nieuwe] _) ${NL_THIRD_PERSON}`,
 });
@@ -94,7 +94,10 @@ export const FRONTED_ADVERB = new Vocabulary({
 });
 
 /** A Dutch object in first position: "het contract stuur ik morgen". */
-export const FRONTED_OBJECT = new Vocabulary({ en: '', nl: `${NL.determiner} _, meer, langer` });
+export const FRONTED_OBJECT = new Vocabulary({
+  en: '',
+  nl: `${NL.determiner} _, [veel] (meer|langer|verder)`,
+});
 
 /** What follows a date or an amount that is the subject of its clause. */
 export const PREDICATE = new Vocabulary({
@@ -118,8 +121,8 @@ export const OPENING_ADVERB = new Vocabulary({
 
 /** Starts a clause wherever it occurs. */
 export const CONJUNCTION = new Vocabulary({
-  en: 'but, because, although, unless, except, as long as, so that',
-  nl: 'want, omdat, zodra, zodat, tenzij, hoewel, behalve, mits, zolang, [en|maar] (als|mocht|mochten)',
+  en: `but, because, although, unless, except, as long as, so that, and (no|not on|never on) (${EN.weekday}|nights|weekends|evenings)`,
+  nl: `want, omdat, zodra, zodat, tenzij, hoewel, behalve, mits, zolang, [en|maar] (als|mocht|mochten), en (geen (nacht*|weekend*|avond*)|[op] ${NL.weekday} niet|niet (op|in het))`,
 });
 
 /** Starts a clause in text without punctuation. */
@@ -128,13 +131,13 @@ export const RAW_CLAUSE_START = new Vocabulary({
     [actually] make (that|it) (#|${EN.day}), scratch that, thanks, thank you, bye, no (need|problem|rush|hurry|idea), never mind,
     forget (it|that), [and] please ${VERB_PATTERNS.enBase}, [and] do not forget, [(i|we) will] see you, so (#|from|no|not|only|${EN.day}|the #|right|straight),
     [and] just (send|email|bring|call|text|upload|let|give), and bring, (how|what) about, good question,
-    and (${EN.determiner} [maximum] (travel*|hours|commute|start*)|travel*|hours), [and] (is|are|do) (the|my) _ (paid|included|free|provided), actually no, [and|so] the day after (that|$), i mean, (any|anything) (other|else|more), any questions, in that case, [and] one more thing, by the way, [and] tell me`,
+    and (${EN.determiner} [maximum] (travel*|hours|commute|start*)|travel*|hours), [and] (is|are|do) (the|my) _ (paid|included|free|provided), actually no, [and|so] the day after (that|$), i mean, (any|anything) (other|else|more), any questions, in that case, [and] one more thing, by the way, [and] tell me, so ${EN.month}, expect (a|an), want me to, how (are|is|does|do|much (is|are)) the, what (is|are) the`,
   nl: `[o|oh|of|ach] nee, [o|oh] wacht, [of] eigenlijk (nee|niet), dank (je|u), dankjewel, bedankt, doei, laat maar,
     (doe|zeg|maak er) [dan|toch] maar (#|${NL.day}), geen (probleem|idee|haast), [en] vergeet, (goeie|goede) vraag,
     dus (#|vanaf|per|geen|niet|alleen|${NL.day}), tot (dan|ziens), tot ${NL.day} [dan|he|hoor|_] $,
     maar (niet|geen|wel|alleen|liever|liefst|vanaf|pas|maximaal|meer|langer|op|in|${NL.day}),
     [en] (stuur|mail|app|bel|neem|zet|geef) (me|mij|maar|dan|even|ook|wel|gerust|(het|dat|die|m) (maar|dan|even)),
-    en [de|je|uw|qua] [maximale] (reistijd|reizen|uren), en (wordt|worden|is|zijn) (de|mijn), alleen (geen|niet), ik bedoel, [en] nog (iets|een vraag|een ding), trouwens (nog|ik), oke (dan|en), (prima|top|mooi) (dan|en)`,
+    en [de|je|uw|qua] [maximale] (reistijd|reizen|uren), en (wordt|worden|is|zijn) (de|mijn), alleen (geen|niet), ik bedoel, [en] nog (iets|een vraag|een ding), trouwens (nog|ik), oke (dan|en), (prima|top|mooi) (dan|en), dus (${NL.month}|de #), hoe (zit|werkt|hoog|laat), wat (is|zijn) (de|het|mijn), wat (kost|verdien|gaat)`,
 });
 
 /** Contexts in which a conjunction or an interjection does not start a clause. */
@@ -185,7 +188,7 @@ export const QUESTION_START = new Vocabulary({
     i (would like|want) to know`,
   nl: `(is|zijn|wordt|worden|kan|mag|moet|past|lukt|schikt|zou|betaalt|geldt|zit|heeft|blijft|komt) (de|mijn|een|daar|${NL.day}|#),
     (wordt|worden) _, ik (vroeg|vraag) me [nog|wel|alleen] af, ik (ben|was) [wel|nog] benieuwd (of|wat|hoe|hoeveel|wanneer|naar), enig idee,
-    ik (wil|wilde|wou) [nog|graag|even|wel] [even|graag] (weten|vragen), (mag|moet|kan|krijgt|geldt|heeft|hoeft) (zon|zo een|iemand|iedereen|elke)`,
+    ik (wil|wilde|wou) [nog|graag|even|wel] [even|graag] (weten|vragen), (mag|moet|kan|krijgt|geldt|heeft|hoeft) (zon|zo een|iemand|iedereen|elke), ${VERB_PATTERNS.nlThirdPerson} u`,
 });
 
 /** Openings that look like a question and are a statement or an exclamation. */
@@ -235,4 +238,9 @@ export const COLLECTIVE_SUBJECT = new Vocabulary({
 export const DUTCH_PARTICLE = new Vocabulary({
   en: ``,
   nl: `op, aan, in, uit, af, na, door, mee, terug, over, om, bij, toe, klaar, rond`,
+});
+
+export const FRONTED_PREPOSITION = new Vocabulary({
+  en: ``,
+  nl: `(vanuit|voor|bij|in|op|naar|door|zonder|van|na|met (de|het|mijn)) _ [_] [_] $`,
 });

@@ -5,19 +5,21 @@ const MEETING_NAMES = {
   en: `[first|second|final|job|phone|video|online|teams|zoom|intake|introductory|followup|evaluation|review|registration] (interview|interviews|meeting|appointment),
     intake, (video|teams|zoom|followup|intake|conference) (call|chat), videocall, [site|company|office] visit, tour, walkthrough, walk around, viewing, evaluation, (a|the|annual|yearly|quarterly|performance) review,
     trial [day|shift|run|morning|afternoon|evening], taster (day|shift), test (drive|weld|day), (practical|welding|driving|cooking|skills) (test|assessment|exam),
-    [safety] (induction|briefing), orientation, onboarding, introduction [day], (info|information|training) (session|day), open day, safety (training|instruction), catchup, sitdown`,
+    [safety] (induction|briefing), orientation, onboarding, introduction [day], (info|information|training) (session|day), open day, lunch meeting, safety (training|instruction), catchup, sitdown`,
   nl: `[eerste|tweede|online|telefonisch|telefonische] (*gesprek|*gesprekje|*afspraak), gesprekken, intake, kennismaking, meeting, *overleg, videocall, teamscall, call, *bezoek, *bezoekje,
     rondleiding, evaluatie, proefdag, proefdienst, proefrit, proefochtend, proeflas, lasproef, lastest, rijtest, praktijktest, praktijktoets, meeloopdag, meeloopochtend, meeloopdienst, meedraaidag,
-    inwerkdag, introductie*, veiligheidsinstructie, *bijeenkomst, open dag, kennismaken, proefdraaien, meelopen, meedraaien, videobellen, proefkoken`,
+    inwerkdag, introductie*, veiligheidsinstructie, *bijeenkomst, open dag, kennismaken, proefdraaien, meelopen, meedraaien, videobellen, proefkoken, lunchen`,
 };
 
 const MEETING_VERBS = {
   en: `meet, sit down, get together, catch up, come (in|by|over|round|along|here|and see|and meet|for|to (the|our|your|my|us|you|office)|see|at|[on|next] ${EN.day}), (you|i) come $,
     (drop|pop|stop|swing) (in|by|over|round), (like|want|wants|love) to see (you|him|her), (be|being) (here|at (the|our) (office|branch)), show you (around|round), (expect|expecting|expects) you,
-    (for|have|grab) a (chat|coffee), (shall|can|could) we (call|talk|speak), let us (call|talk|speak), (schedule|plan|book|set up|have|do) a [quick|short|phone] call, in person, face to face`,
+    (for|have|grab) a (chat|coffee), (shall|can|could) we (call|talk|speak), let us (call|talk|speak), (schedule|plan|book|set up|have|do) a [quick|short|phone] call, in person, face to face,
+    (for|have|do|over) lunch (on|with|together), come and (look|have a look|talk), (go|look) ... together`,
   nl: `langskomen, langs [te] komen, (kom|komt|loop|loopt|wip) ... (langs|binnen), langskom*, afspreken, af te spreken, spreken we ... af, kennis [te] maken, maak ... kennis, ontmoeten, bijpraten, om de tafel,
     (op|naar) [het|ons|de|onze] (kantoor|vestiging), (hier|bij ons|bij jullie|hierheen) (zijn|komen), (kun|kan|kunt|wil|wilt|zal|zou) (${NL.you}|ik) ... komen, kom (${NL.you}|ik|dan|maar|${NL.day}), komt u, ik kom ${NL.day},
-    (wil|willen) ... (je|jou|u) ... (zien|spreken), (verwacht|verwachten) [ik|we|ze] (je|u), (zullen|kunnen|laten) we ... (bellen|zitten), bellen we, koffie (drinken|doen), mee [te] (lopen|draaien), op proef`,
+    (wil|willen) ... (je|jou|u) ... (zien|spreken), (verwacht|verwachten) [ik|we|ze] (je|u), (zullen|kunnen|laten) we ... (bellen|zitten), bellen we, koffie (drinken|doen), mee [te] (lopen|draaien), op proef,
+    (kom|komt|komen) ... (kijken|bekijken|lunchen|praten|kennismaken), samen ... (kijken|langs|naar|zitten|doornemen)`,
 };
 
 /** The name of a kind of appointment. */
@@ -31,15 +33,15 @@ export const MEETING = new Vocabulary({
 /** A meeting that is not between the parties, or is this call itself. */
 export const UNRELATED_MEETING = new Vocabulary({
   en: `(in|into|out of|between|to) (a|another) meeting, (another|other|team|staff|board|management) (meeting|appointment|interview|agency|company), elsewhere, somewhere else,
-    (i|we) [already] have [got] (a|an) (meeting|appointment) $, town hall, municipality, embassy, garage, bank, school, (visit|meet) my, come (back|home), come to (the netherlands|holland|work), nice to meet, how many hours, come to work, come by (car|bus|bike|bicycle|train)`,
+    (i|we) [already] have [got] (a|an) (meeting|appointment) $, town hall, municipality, embassy, garage, bank, school, (visit|meet) my, come (back|home), come to (the netherlands|holland|work), nice to meet, how many hours, come to work, come by (car|bus|bike|bicycle|train), i will have a [quick] (chat|talk) with (the|my|their|him|her|them)`,
   nl: `(dit|ons|het) gesprek ... (opgenomen|op $), (dit|voor het|fijn|leuk|prettig|goed) gesprek, in (gesprek|overleg), (andere|ander) (afspraak|gesprek|bureau|bedrijf), ergens anders, elders,
     al een afspraak, gemeente*, ambassade, garage, bank, school, op bezoek bij, (krijg|heb) ... bezoek, kom ... (terug|thuis|uit), naar nederland, (hoe|daar) kom, komen werken, werken $, hoeveel uur, kom ... vrij, met de (auto|fiets|bus|trein)`,
 });
 
 /** Puts a meeting forward, as opposed to mentioning one. */
 export const MEETING_PROPOSAL = new Vocabulary({
-  en: '(would|i) (like|love) [you] to, (want|wants) to, let us, invite, we (should|need|can|could|are ... due), i (can offer|suggest|propose), time for, move, reschedule, postpone',
-  nl: 'graag, (wil|willen|wilde), laten we, uitnodigen, nodig ... uit, we (moeten|kunnen), stel ... voor, tijd voor, verzetten, verplaatsen, verschuiven',
+  en: `(would|i) (like|love) [you] to, (want|wants) to, let us, invite, we (should|need|can|could|are ... due), i (can offer|suggest|propose), time for, move, reschedule, postpone, (can|could|shall|would|should|will) (you|we|i), (how|what) about, when, are you (free|available|up), fancy, come`,
+  nl: `graag, (wil|willen|wilde), laten we, uitnodigen, nodig ... uit, we (moeten|kunnen), stel ... voor, tijd voor, verzetten, verplaatsen, verschuiven, (kun|kan|kunt|zou|wil|wilt|kom|komt) (je|u|ik), (zullen|kunnen) we, zal ik, wanneer, wat (dacht|vind) je, kom, heb je (tijd|zin)`,
 });
 
 /** Puts a meeting in the calendar, or moves it there. */
@@ -98,5 +100,11 @@ export const MEETING_NOUNS = new Map(
     meedraaien: 'meedraaidag',
     videobellen: 'videogesprek',
     gesprekken: 'gesprek',
+    lunchen: 'lunch',
   }),
 );
+
+export const SLOT_QUESTION = new Vocabulary({
+  en: `(shall|can|could) we, (can|could) you (do|make|be), are you free, let us`,
+  nl: `(zullen|kunnen|laten) we, (kun|kan|kunt) (je|u), schikt`,
+});

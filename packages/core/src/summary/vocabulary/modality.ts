@@ -45,11 +45,11 @@ export const WISH = new Vocabulary({
     (i|you) [really] need, thinking, in mind, wish, go (up|down|back) to, (cut|drop|scale) [back|down] to, go for, stick (to|with), keep it (at|to),
     (i|you) (can|could) [only|also] (do|work|manage|give|offer|take), (can|could) you (do|work|manage), available (for|#), happy (with|to), willing, prepared,
     (is|be|are|sounds) [really|just|also] (enough|plenty|perfect|ideal|fine|good|great|nice|best|better|okay|ok|right|lovely), suit, suits, works for me, will do,
-    put me down, give me, for me, sooner, (drop|down|up|back) to, picturing, counting on, settle for, (my|the) (maximum|max|limit), please`,
+    put me down, give me, for me, sooner, (drop|down|up|back) to, picturing, counting on, settle for, (my|the) (maximum|max|limit), please, what (would|do) you, sign for, cut back, step (up|down), (realistic|manageable|sensible|smarter|wiser)`,
   nl: `wil, wilt, willen, wilde, graag, liefst, liever, voorkeur, zoek, zoekt, zocht, op zoek, hoop, ideaal, idealiter, mik, streef, nodig,
     (dacht|denk|denken) [ik|je|zelf] aan, in gedachten, (terug|omhoog|omlaag) naar, ga [ik] voor, (hou|houd) [ik] het (op|bij), beschikbaar,
     (ik kan|kan ik|kun je|kunt u|kan je), (is|zijn|lijkt|vind) [me|mij|ik] [wel|echt|ook|precies] (genoeg|zat|voldoende|perfect|prima|goed|mooi|fijn|beter|oke|het mooist*),
-    zou ... (mooi|fijn|perfect|ideaal|prima|top), voor mij, maximum, doe maar, uitbreiden, minderen, naar # $, teken ik voor`,
+    zou ... (mooi|fijn|perfect|ideaal|prima|top), voor mij, maximum, doe maar, uitbreiden, minderen, naar # $, teken ik voor, wat (lijkt|zou), realistisch*, slimmer, verstandiger, zeg #, ik zeg`,
 });
 
 export const UPPER_LIMIT = new Vocabulary({

@@ -95,8 +95,8 @@ export const HEAD_COUNT = new Vocabulary({
 
 /** Can be another word for whatever was just asked for. */
 export const GENERIC_DELIVERABLE = new Vocabulary({
-  en: `names, details, info, information, number, numbers, papers, paperwork, message`,
-  nl: `namen, gegevens, info, informatie, nummer, nummers, papieren, stukken`,
+  en: `names, details, info, information, number, numbers, papers, paperwork, message, documents, stuff`,
+  nl: `namen, gegevens, info, informatie, nummer, nummers, papieren, stukken, documenten, spullen`,
 });
 
 export const REQUESTED_ITEM_LEAD_IN = new Vocabulary({

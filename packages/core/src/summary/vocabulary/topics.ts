@@ -3,9 +3,9 @@ import { Vocabulary } from './Vocabulary';
 
 export const HOURS_TOPIC = new Vocabulary({
   en: `hours, hourswise, fulltime, parttime, (full|part) time, (size|sort|kind|type) of (contract|week), contract size, working week,
-    how (much|many days) ... work*, how big ... (contract|week|job), (a|per|each) week, contract for, fte, workload, a (big|small|full) week`,
+    how (much|many days) ... work*, how big ... (contract|week|job), (a|per|each) week, contract for, fte, workload, a (big|small|full) week, ^ [_] [and] how (many|much) [then|roughly] $, how (many|much) (do|would|can|could|are) you (want|like|do|need|after|thinking|looking)`,
   nl: `(hoeveel|aantal|^ #|(voor|is|je|u|van|naar|dus|ook|en|heb|zou|met|of|dan|het|dat|wel|oke|excuses) #) uur, uren, urenaantal, fulltime, parttime, voltijd*, deeltijd, werkweek, contractomvang, omvang,
-    hoeveel ... (werken|draaien), hoe groot ... (contract|baan), wat voor contract, (per|in de) week, urenweek, *urige, vier vijfde, fte, hoeveel (dagen|wil je|wilt u), # keer #`,
+    hoeveel ... (werken|draaien), hoe groot ... (contract|baan), wat voor contract, (per|in de) week, urenweek, *urige, vier vijfde, fte, hoeveel (dagen|wil je|wilt u), # keer #, uurtjes, hoeveel [dan|ongeveer] $, hoeveel (sta|werk|draai|maak|doe|zou|zoek|kun|had) je`,
 });
 
 export const TRAVEL_TOPIC = new Vocabulary({
@@ -24,7 +24,7 @@ export const START_TOPIC = new Vocabulary({
     (can|could|would) you [be able to] (start|begin), (start|starting) (date|when|day), (and|about) (starting|start) $, from when, (as of|since) when, how (soon|quickly) (could|can) you (be|move|get going),
     notice, availability, (are|be) you ... available, you (are|be) [still] available, first [working] day, when (can|could) you [come] [back to] work, when (can|could) you $,
     when (does|do|are|is|will) (you|your) ... (end|finish*|done|run out|back), ready to (start|work|go), still looking, you (can|could) (start|begin), available (from|on|as of),
-    (someone|somebody) (from|to start), (job|it|project|assignment) starts, starting (on|from|the|${EN.day}|#), first shift, (want|need) you [there] (on|from) ... first, with effect from, get (going|started), (what|which) date, date ... (work|free)`,
+    (someone|somebody) (from|to start), (job|it|project|assignment) starts, starting (on|from|the|${EN.day}|#), first shift, (want|need) you [there] (on|from) ... first, with effect from, get (going|started), (what|which) date ... (you|suit*|work*), date ... (work|free)`,
   nl: `(wanneer|snel|datum|vroegst|dag) ... (beginnen|starten|beschikbaar|aan de slag|aan het werk|inzetbaar|vrij), (vanaf|per) wanneer, (vanaf|per) welke, startdatum, ingangsdatum, begindatum,
     (kun|kan|kunt|zou|wil|wilt) ${NL.you} ... (beginnen|starten|aan de slag), opzegtermijn, beschikbaarheid, beschikbaar, eerste werkdag,
     wanneer (kun|kan|kunt|zou) ${NL.you} [weer] [kunnen] [werken] $, wanneer (loopt|eindigt|stopt) ... contract, wanneer (ben|bent) ${NL.you} ... (klaar|terug),
@@ -37,7 +37,7 @@ export const SCHEDULE_TOPIC = new Vocabulary({
     work ... (weekend|${EN.weekday}), (take|cover|do|work|pick up) (a|an|the) [extra] shift, you (work|cover|fill in) [on|this] ${EN.day}`,
   nl: `(welke|bepaalde|vaste) (dagen|diensten|tijden|dagdelen|momenten), (dagen|tijden|diensten|momenten) (dat|waarop|die), wanneer ... werken, beschikbaarheid,
     wanneer (ben|bent) ${NL.you} beschikbaar, weekenden, nachten, avonden, ochtenden, *diensten, nachtdienst, *ploegen*, onregelmatig*, in het weekend, s (nachts|avonds),
-    ${NL.weekday} ... werken, dienst ... (draaien|doen|overnemen|werken), invallen, (kun|kan|kunt) (je|u) ${NL.day} [extra|komen] werken`,
+    ${NL.weekday} ... werken, dienst ... (draaien|doen|overnemen|werken), invallen, (kun|kan|kunt) (je|u) ${NL.day} [extra|komen] werken, welke dag ... (vrij|werken)`,
 });
 
 /** Asks for a better answer to the previous question. */
@@ -88,8 +88,8 @@ export const WHEN_QUESTION = new Vocabulary({
 });
 
 export const OTHER_WHEN_QUESTION = new Vocabulary({
-  en: `(do|have|get) (it|that|them), sign, know, hear, holiday, born, leave for, move, due, exam*, get home, time to`,
-  nl: `(het|dat|die) (doen|regelen|af|klaar), tekenen, weet, hoor, vakantie, geboren, jarig, verhui*, *examen, thuis, bereikbaar, tijd (om|voor)`,
+  en: `(do|have|get) (it|that|them), sign, know, hear, holiday, born, leave for, move, due, exam*, get home, time to, expir*, valid, birth*, (is|was) on (it|the), says, party, wedding, off $, ill, sick`,
+  nl: `(het|dat|die) (doen|regelen|af|klaar), tekenen, weet, hoor, vakantie, geboren, jarig, verhui*, *examen, thuis, bereikbaar, tijd (om|voor), verloopt, geldig, geboorte*, staat (er|op), feest*, bruiloft, ziek`,
 });
 
 export const TOLERANCE = new Vocabulary({
@@ -100,4 +100,9 @@ export const TOLERANCE = new Vocabulary({
 export const WORKING = new Vocabulary({
   en: `start*, begin, notice, (you|to|for) work, working, shift*, join`,
   nl: `start*, beginnen, opzeg*, werken, werk, *dienst*, aan de slag, draaien, (vanaf|per) wanneer`,
+});
+
+export const DATE_QUESTION = new Vocabulary({
+  en: `^ [_] [and] [from] when $, from $, first [possible|free|working] day, as of $`,
+  nl: `^ [_] [en] wanneer $, vanaf $, per $, wanneer (heb je|heeft u) tijd`,
 });

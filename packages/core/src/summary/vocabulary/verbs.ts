@@ -58,7 +58,7 @@ const VERBS: Record<Language, Record<VerbClass, string>> = {
       vast+leggen verzamelen voor+bereiden installeren downloaden in+loggen op+lossen op+pakken
       organiseren vervangen ruilen om+ruilen solliciteren op+starten typen uit+typen repareren kopen
       huren op+hogen in+boeken terug+storten terug+draaien af+handelen af+tekenen in+zetten in+delen vrij+geven
-      blokkeren schrappen in+duiken langs+sturen voor+schieten af+drukken samen+stellen op+vragen`,
+      blokkeren schrappen in+duiken langs+sturen voor+schieten af+drukken samen+stellen`,
     light: `doen maken zetten geven nemen leggen gooien halen kijken laten houden stoppen zorgen
       pakken starten spreken trekken na+denken`,
   },
@@ -131,7 +131,7 @@ export const PHRASAL_VERBS: { verbClass: VerbClass; phrases: Vocabulary }[] = [
   {
     verbClass: 'inquiry',
     phrases: new Vocabulary({
-      en: `(find|figure) [it|that|this] out, look [it|that|this] (into|up), have a word, run ... (by|past), take (it|that|this) up, see (if|whether|what), get (you|an) [an] answer, put (it|that|this|the question|your question) to,
+      en: `(find|figure) [it|that|this] out, look [it|that|this] (into|up), have a [quick] (word|chat|talk) with, run ... (by|past), take (it|that|this) up, see (if|whether|what), get (you|an) [an] answer, put (it|that|this|the question|your question) to,
         pass (it|that|this|(the|your|that|this) question) (on|along|to), pass on (the|your|that) question`,
       nl: '',
     }),
@@ -139,7 +139,7 @@ export const PHRASAL_VERBS: { verbClass: VerbClass; phrases: Vocabulary }[] = [
   {
     verbClass: 'task',
     phrases: new Vocabulary({
-      en: `make sure, ensure, put ... forward, put (you|me|him|her) (on|in for), take (you|me|him|her) (off|out), set ... up, (get|have) ... (ready|sorted|fixed|signed|corrected|done|sent|changed|paid|approved|over|to you), go (through|over),
+      en: `make sure, ensure, put ... forward, put (you|me|him|her) (on|in for), take (you|me|him|her) (off|out), set ... up, (get|have) ... (ready|sorted|fixed|signed|corrected|done|sent|changed|paid|approved|over|to (you|me|us)), go (through|over),
         (have|take) a look at, think (about it|it over), find (someone|somebody|cover)`,
       nl: '',
     }),
