@@ -100,6 +100,13 @@ const RESOLVERS: Record<DateKind, (parts: DateParts) => Period> = {
   weekdayAfter: (parts) => RESOLVERS.weekdayAfterNext(parts),
   weekLater: ({ today }) => getDayPeriod(addWeeks(today, 1)),
   weekAfterTomorrow: ({ today }) => getDayPeriod(addDays(today, 8)),
+  weekdayOfMonth: (parts) => {
+    const { first } = RESOLVERS.month(parts);
+    if (!first) return {};
+    return getDayPeriod(
+      addWeeks(getNextWeekday(addDays(first, -1), parts.weekday), parts.number - 1),
+    );
+  },
   thisWeek: ({ today }) => ({ last: getNextWeekday(addDays(today, -1), FRIDAY) }),
   nextWeek: ({ today }) => getWeekPeriod(addWeeks(today, 1)),
   weekAfterNext: ({ today }) => getWeekPeriod(addWeeks(today, 2)),
@@ -110,6 +117,7 @@ const RESOLVERS: Record<DateKind, (parts: DateParts) => Period> = {
   },
   daysAhead: ({ today, number }) => getDayPeriod(addDays(today, number)),
   weeksAhead: ({ today, number }) => getDayPeriod(addWeeks(today, number)),
+  fortnight: ({ today }) => getDayPeriod(addWeeks(today, 2)),
   monthEnd: ({ today }) => ({ last: endOfMonth(today) }),
   nextMonth: ({ today }) => ({ first: startOfMonth(addMonths(today, 1)) }),
   month: (parts) => ({ first: getCalendarDay({ ...parts, number: 1 }).first }),

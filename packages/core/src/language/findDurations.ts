@@ -53,7 +53,7 @@ const RULES: (Record<Language, string> & Pick<DurationRule, 'getMinutes'>)[] = [
     getMinutes: (numbers) => Math.max(...numbers),
   },
   {
-    en: `${EN_RANGE} # [odd|or so|ish|plus|working|contract] ${EN_HOURS}, (an|a (good|full)) (hour|hours)`,
+    en: `${EN_RANGE} # [odd|or so|ish|plus|working|contract] ${EN_HOURS}, (an|a (good|full)) (hour|hours), the hour mark`,
     nl: `${NL_RANGE} # ${NL_HOURS}, een [klein|heel] uur, [een] uurtje,
       [een] (uur|uurtje) of # [[a|tot] #]`,
     getMinutes: (numbers) => (numbers.length > 0 ? Math.max(...numbers) : 1) * 60,

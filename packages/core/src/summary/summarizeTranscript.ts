@@ -1,11 +1,8 @@
 import { getFirstName } from '../contacts/getFirstName';
 import type { Assignee, Summary, TranscriptSpan } from '../documents';
 import type { Agreement } from './agreements/Agreement';
-import {
-  type CallContext,
-  describeAppointment,
-  describeTask,
-} from './agreements/describeAgreement';
+import { describeAppointment } from './agreements/describeAppointment';
+import { type CallContext, describeTask } from './agreements/describeTask';
 import { trackAgreements } from './agreements/trackAgreements';
 import type { CallInput, Conversation } from './conversation/Conversation';
 import { parseConversation } from './conversation/parseConversation';

@@ -1,5 +1,6 @@
 import type { Clause, Conversation } from '../conversation/Conversation';
 import { getUtteranceDistance } from '../conversation/segments';
+import { getStance } from '../conversation/stance';
 import { ACCESS_MEANS, DELIVERABLE } from '../vocabulary/nouns';
 import { MISSING_ITEM, SIGNING } from '../vocabulary/speechActs';
 import { type Agreement, createAgreement, MAX_FOLLOW_UP_DISTANCE } from './Agreement';
@@ -17,7 +18,7 @@ export function createImpliedTask(conversation: Conversation, clause: Clause): A
   const lack = context.find(
     (earlier) => MISSING_ITEM.occursIn(earlier) && DELIVERABLE.occursIn(earlier.sentence),
   );
-  if (!lack) return null;
+  if (!lack || (lack.isQuestion && getStance(lack.utterance.next) === 'refused')) return null;
   const { language, index } = lack;
   const complement = findNounPhrase(
     conversation.clauses.slice(Math.max(0, index - 8), index + 2).reverse(),

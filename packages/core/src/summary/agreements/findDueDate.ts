@@ -4,7 +4,7 @@ import { getSiblingClause, overlapsRanges } from '../conversation/segments';
 import { isCondition } from '../conversation/sentences';
 import { isNegated } from '../conversation/stance';
 import { addValueContexts } from '../conversation/valueContexts';
-import { DEADLINE_LEAD_IN, LISTENER_PRONOUN, THEN } from '../vocabulary/actionWords';
+import { DEADLINE_LEAD_IN, LISTENER_PRONOUN, OWN_OCCASION, THEN } from '../vocabulary/actionWords';
 import { DISCOURSE_MARKER, EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { SHORTLY, SUBJECT_DATE_LEAD_IN } from '../vocabulary/speechActs';
 import { hasPronounObject } from './parseAction';
@@ -48,7 +48,10 @@ function getLeadingDate(act: SpeechAct): DateMention | undefined {
 
 export function findDueDate(act: SpeechAct, today: string): DateMention | null {
   const { clause } = act;
-  const embeddedStart = EMBEDDED_QUESTION_START.findFirst(clause, act.start + 3)?.start ?? act.end;
+  // "I'll ask if Friday works" has no deadline; "I'll ask when I see them on Friday" has.
+  const embedded = EMBEDDED_QUESTION_START.findFirst(clause, act.start + 3);
+  const embeddedStart =
+    embedded && !OWN_OCCASION.matchAt(clause, embedded.start) ? embedded.start : act.end;
   const dates = partitionDates(clause).proposed.filter(
     (date) =>
       overlapsRanges(date, [act]) && date.start < embeddedStart && !isSubjectDate(clause, date),

@@ -1,6 +1,11 @@
 import type { Clause } from '../conversation/Conversation';
 import { getSiblingClause, isContentWord, listContentWords } from '../conversation/segments';
-import { BACK_REFERENCE, LISTENER_PRONOUN, SPEAKER_PRONOUN } from '../vocabulary/actionWords';
+import {
+  BACK_REFERENCE,
+  LISTENER_PRONOUN,
+  SPEAKER_PRONOUN,
+  THING_PRONOUN,
+} from '../vocabulary/actionWords';
 import { START_STATEMENT } from '../vocabulary/availability';
 import type { Frame } from '../vocabulary/frames';
 import { COLLECTIVE_SUBJECT, DETERMINER } from '../vocabulary/grammar';
@@ -8,11 +13,13 @@ import { MEETING } from '../vocabulary/meetings';
 import { DELIVERABLE, PARTY, WORKED_HOURS } from '../vocabulary/nouns';
 import {
   BRINGING,
+  CREATION,
   DELIVERY_CUE,
   FUTURE_CUE,
   HANDOVER_CUE,
   INDEFINITE_OBJECT,
   LOOKUP,
+  SHORTLY,
   SPOKEN_DETAIL,
 } from '../vocabulary/speechActs';
 import { isSubjectDate } from './findDueDate';
@@ -53,6 +60,7 @@ function pointsToFuture(act: SpeechAct, frame: Frame): boolean {
   if (clause.side === 'user' && act.kind === 'commitment') {
     return (
       FUTURE_CUE.occursIn(clause) ||
+      CREATION.occursIn(clause) ||
       (clause.language === 'nl' && verbClass !== 'light' && isAboutWork(act))
     );
   }
@@ -80,7 +88,13 @@ function happensInCall({ clause, verbClass, complement }: SpeechAct): boolean {
 function isLightVerbTask(act: SpeechAct, frame: Frame): boolean {
   const { clause, complement, kind } = act;
   const isPassive = kind === 'need' && frame.verb === 'inside';
-  if (isPassive || DELIVERABLE.occursIn(complement) || hasPronounObject(act)) return true;
+  if (
+    isPassive ||
+    DELIVERABLE.occursIn(complement) ||
+    WORKED_HOURS.occursIn(complement) ||
+    hasPronounObject(act)
+  )
+    return true;
   if (COLLECTIVE_SUBJECT.occursIn(clause)) return false;
   const isWorkQuestion =
     clause.clockTimes.length > 0 ||
@@ -99,7 +113,9 @@ function isLightVerbTask(act: SpeechAct, frame: Frame): boolean {
     return (
       DO_VERBS.includes(act.verb) && complement.tokens.every(({ value }) => value === undefined)
     );
-  const hasDeadline = clause.dates.some((date) => date.dueDate && !isSubjectDate(clause, date));
+  const hasDeadline =
+    clause.dates.some((date) => date.dueDate && !isSubjectDate(clause, date)) ||
+    (clause.side === 'user' && (SHORTLY.occursIn(clause) || CREATION.occursIn(clause)));
   return hasDeadline && !START_STATEMENT.occursIn(clause) && !MEETING.occursIn(clause);
 }
 
@@ -112,7 +128,8 @@ function isHandover(act: SpeechAct): boolean {
     )
   )
     return true;
-  if (hasPronounObject(act)) return listKeywords(complement).length === 0;
+  if (hasPronounObject(act) || (clause.dates.length > 0 && THING_PRONOUN.matchAt(clause, 0)))
+    return listKeywords(complement).length === 0;
   return (
     HANDOVER_CUE.occursIn(clause) &&
     listKeywords(complement).length > 0 &&

@@ -16,13 +16,8 @@ import {
   SUBJECT_PRONOUN,
 } from '../vocabulary/grammar';
 import { PREVERB } from '../vocabulary/speechActs';
-import {
-  BASE_FORMS,
-  DUTCH_VERB_IDIOMS,
-  PHRASAL_VERBS,
-  VERB_CLASSES,
-  type VerbClass,
-} from '../vocabulary/verbs';
+import { DUTCH_VERB_IDIOMS, PHRASAL_VERBS } from '../vocabulary/verbIdioms';
+import { BASE_FORMS, VERB_CLASSES, type VerbClass } from '../vocabulary/verbs';
 
 /** Something to be done, without its subject or tense. */
 export interface Action {

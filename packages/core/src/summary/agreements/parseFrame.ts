@@ -1,6 +1,12 @@
 import type { TokenRange } from '../../language';
 import type { Clause, Segment } from '../conversation/Conversation';
-import { listContentWords, overlapsRanges, sliceSegment } from '../conversation/segments';
+import {
+  isContentWord,
+  listContentWords,
+  overlapsRanges,
+  sliceSegment,
+} from '../conversation/segments';
+import { isPastTense } from '../conversation/topics';
 import { COORDINATOR, THING_PRONOUN } from '../vocabulary/actionWords';
 import type { Frame } from '../vocabulary/frames';
 import {
@@ -13,6 +19,7 @@ import {
 } from '../vocabulary/grammar';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { BASE_FORMS, VERB_CLASSES } from '../vocabulary/verbs';
+import { isSubjectDate } from './findDueDate';
 import { type Action, findFollowingVerb, parseAction, parseUnlistedAction } from './parseAction';
 import type { SpeechAct } from './SpeechAct';
 
@@ -31,22 +38,72 @@ function getFrontedPhrase(clause: Clause, marker: TokenRange): Segment {
   return isObject ? phrase : sliceSegment(clause, 0, 0);
 }
 
+/** A verb that no list holds makes a promise when it is in the present tense and has a date. */
+function parseUnlistedVerb(clause: Clause, marker: TokenRange, end: number): Action | null {
+  const words = sliceSegment(clause, marker.start, marker.end);
+  const [stem] = listContentWords(words);
+  if (clause.language === 'en') {
+    const isPresent =
+      stem !== undefined &&
+      !stem.endsWith('ed') &&
+      !BASE_FORMS.en.has(stem) &&
+      !isPastTense(clause);
+    return isPresent && clause.dates.length > 0
+      ? parseAction(sliceSegment(clause, 0, end), marker.end - 1)
+      : null;
+  }
+  const isListed = SUBJECT_VERB.occursIn(words) || VERB_SUBJECT.occursIn(words);
+  const isPlan =
+    clause.dates.some(({ dueDate, kind }) => dueDate && kind !== 'immediate') &&
+    !SUBORDINATING_WORD.matchAt(clause, marker.start - 1) &&
+    !overlapsRanges({ start: marker.start + 1, end: marker.end }, clause.dates);
+  if (!stem || isListed || !isPlan || /(de|te|en)$/.test(stem)) return null;
+  return parseUnlistedAction(
+    stem,
+    concatSegments(sliceSegment(words, 0, -2), sliceSegment(clause, marker.end, end)),
+  );
+}
+
+/** Returns true when the words of a marker are next to each other by coincidence. */
+function isFalseMarker(
+  clause: Clause,
+  { kind, verb, needsDocumentAndDate }: Frame,
+  { start, end }: TokenRange,
+): boolean {
+  if (needsDocumentAndDate) {
+    const hasDate = clause.dates.some((date) => date.dueDate && !isSubjectDate(clause, date));
+    return !hasDate || clause.isQuestion || !DELIVERABLE.matchBefore(clause, start);
+  }
+  // "We move" in "can we move it".
+  if (VERB_SUBJECT.matchAt(clause, start - 1)) return true;
+  // "Bel ik" in "bel ik gelegen?".
+  if (kind === 'commitment')
+    return clause.tokens.at(-1)?.punctuation === '?' && VERB_SUBJECT.matchAt(clause, 0) !== null;
+  // "Do" in "do you drive?".
+  if (
+    clause.language === 'en' &&
+    verb === 'inside' &&
+    VERB_SUBJECT.matchAt(clause, end - 1) &&
+    clause.isQuestion
+  )
+    return true;
+  // "Wil je" in "ik wil je bellen" and in "de klant wil je zien".
+  const hasNounSubject =
+    clause.utterance.isPunctuated &&
+    !clause.isQuestion &&
+    isContentWord(clause, start - 1) &&
+    VERB_SUBJECT.matchAt(clause, start) !== null;
+  return (
+    kind === 'request' && (hasNounSubject || SUBJECT_PRONOUN.matchAt(clause, start - 1) !== null)
+  );
+}
+
 function parseFramedAction(
   clause: Clause,
   frame: Frame,
   marker: TokenRange,
   end: number,
 ): Action | null {
-  // "Kan je" is no request in "ik kan je bellen".
-  if (frame.kind === 'request' && SUBJECT_PRONOUN.matchAt(clause, marker.start - 1)) return null;
-  // "We move" is no promise in "can we move it".
-  if (VERB_SUBJECT.matchAt(clause, marker.start - 1)) return null;
-  if (
-    frame.kind === 'commitment' &&
-    clause.tokens.at(-1)?.punctuation === '?' &&
-    VERB_SUBJECT.matchAt(clause, 0)
-  )
-    return null;
   const fronted = getFrontedPhrase(clause, marker);
   const rest = sliceSegment(clause, marker.end, end);
   if (frame.verb === 'following') {
@@ -61,24 +118,14 @@ function parseFramedAction(
     const verb = sliceSegment(clause, verbIndex, frame.verbClasses ? marker.end : verbIndex + 1);
     return parseAction(concatSegments(fronted, verb, rest), fronted.tokens.length);
   }
-  if (frame.verb === 'unlisted') {
-    const words = sliceSegment(clause, marker.start, marker.end);
-    const [stem] = listContentWords(words);
-    const isListed = SUBJECT_VERB.occursIn(words) || VERB_SUBJECT.occursIn(words);
-    const isPlan =
-      clause.dates.some(({ dueDate }) => dueDate) &&
-      !SUBORDINATING_WORD.matchAt(clause, marker.start - 1) &&
-      !overlapsRanges({ start: marker.start + 1, end: marker.end }, clause.dates);
-    if (!stem || isListed || !isPlan || /(de|te|en)$/.test(stem)) return null;
-    return parseUnlistedAction(stem, concatSegments(sliceSegment(words, 0, -2), rest));
-  }
+  if (frame.verb === 'unlisted') return parseUnlistedVerb(clause, marker, end);
   const verb = frame.verb[clause.language];
   const verbClass = VERB_CLASSES[clause.language].get(verb) ?? 'contact';
   return { verb, verbClass, complement: concatSegments(fronted, rest) };
 }
 
 /** Parses what follows "and": another verb, or another object and date for the same verb. */
-function parseConjunct(clause: Clause, range: TokenRange, previous: Action): Action | null {
+function parseConjunct(clause: Clause, range: TokenRange, previous: Action | null): Action | null {
   const conjunct = sliceSegment(clause, range.start, range.end);
   const startsWithVerb = BASE_FORMS[clause.language].has(conjunct.tokens[0]?.word ?? '');
   const isNoun =
@@ -90,13 +137,14 @@ function parseConjunct(clause: Clause, range: TokenRange, previous: Action): Act
   if (action) return action;
   const hasDatesOnBothSides =
     clause.dates.some(({ end }) => end < range.start) && overlapsRanges(range, clause.dates);
-  return hasDatesOnBothSides && DELIVERABLE.occursIn(conjunct)
+  return previous && hasDatesOnBothSides && DELIVERABLE.occursIn(conjunct)
     ? { ...previous, complement: conjunct }
     : null;
 }
 
 /** Parses the clause around a marker of `frame`: two acts when it joins them with "and". */
 export function parseFrame(clause: Clause, frame: Frame, marker: TokenRange): SpeechAct[] {
+  if (isFalseMarker(clause, frame, marker)) return [];
   const { kind } = frame;
   const { length } = clause.tokens;
   for (const coordinator of COORDINATOR.findAll(clause).filter(
@@ -104,7 +152,10 @@ export function parseFrame(clause: Clause, frame: Frame, marker: TokenRange): Sp
   )) {
     const first = parseFramedAction(clause, frame, marker, coordinator.start);
     const secondRange = { start: coordinator.end, end: length };
-    const second = first && parseConjunct(clause, secondRange, first);
+    const second = parseConjunct(clause, secondRange, first);
+    // "I'll sleep on it | and ring you tomorrow."
+    if (!first && second && overlapsRanges(secondRange, clause.dates))
+      return [{ ...second, ...secondRange, kind, clause }];
     if (first && second) {
       return [
         { ...first, start: 0, end: coordinator.start, kind, clause },

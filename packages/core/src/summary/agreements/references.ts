@@ -79,8 +79,8 @@ export function findNounPhrase(
 }
 
 /** Returns an unlisted noun by its position: "do you have a | hygiene logbook". */
-function findRequestedPhrase(clause: Clause): Segment | null {
-  const start = REQUESTED_ITEM_LEAD_IN.findFirst(clause)?.end;
+export function findPhraseAfter(clause: Clause, leadIn: Vocabulary): Segment | null {
+  const start = leadIn.findFirst(clause)?.end;
   if (start === undefined) return null;
   let end = start;
   while (end - start < MAX_MODIFIER_COUNT && isContentWord(clause, end)) end += 1;
@@ -112,7 +112,7 @@ export function findReferent(
     const phrase =
       findNounPhrase([clause], DELIVERABLE, skipped) ??
       findNounPhrase([clause], WORKED_HOURS) ??
-      findRequestedPhrase(clause);
+      findPhraseAfter(clause, REQUESTED_ITEM_LEAD_IN);
     if (phrase) return { phrase, clause };
   }
   return null;

@@ -1,10 +1,10 @@
 import type { Clause, Conversation } from '../conversation/Conversation';
 import { joinTokens, sliceSegment } from '../conversation/segments';
 import { isNegated } from '../conversation/stance';
-import { isPastTense } from '../conversation/topics';
+import { isAsked, isPastTense } from '../conversation/topics';
 import { isSensitive } from '../text/sensitiveData';
+import { LISTENER_PRONOUN } from '../vocabulary/actionWords';
 import { START_STATEMENT } from '../vocabulary/availability';
-import { COLLECTIVE_SUBJECT } from '../vocabulary/grammar';
 import {
   BOOKING,
   CANCELLATION,
@@ -17,7 +17,8 @@ import {
   UNRELATED_MEETING,
 } from '../vocabulary/meetings';
 import { HABIT } from '../vocabulary/modality';
-import { DELIVERABLE } from '../vocabulary/nouns';
+import { DELIVERABLE, PARTY } from '../vocabulary/nouns';
+import { WORKING } from '../vocabulary/topics';
 import {
   type Agreement,
   createAgreement,
@@ -26,6 +27,7 @@ import {
   MAX_FOLLOW_UP_DISTANCE,
 } from './Agreement';
 import { isAboutWork } from './isTask';
+import { takesThing } from './parseAction';
 import { isHypothetical } from './parseSpeechActs';
 import { countSharedKeywords, listPrecedingClauses } from './references';
 import type { SpeechAct } from './SpeechAct';
@@ -50,7 +52,14 @@ function listMeetingNames(clause: Clause): string[] {
 
 /** "I'll e-mail the address for the interview" is a task; "I'll book you in at ten" is not. */
 function isSeparateTask(clause: Clause, acts: SpeechAct[], hasAppointment: boolean): boolean {
-  if (acts.length === 0) return false;
+  if (
+    acts.length === 0 ||
+    (MEETING.occursIn(clause) &&
+      CANCELLATION.occursIn(clause) &&
+      !PARTY.occursIn(clause) &&
+      !hasAppointment)
+  )
+    return false;
   if (
     MEETING.occursIn(clause) &&
     acts.every(
@@ -66,28 +75,42 @@ function isSeparateTask(clause: Clause, acts: SpeechAct[], hasAppointment: boole
   });
 }
 
-/** Returns true for a bare time slot, such as "How about Tuesday at ten?", after talk of meeting. */
+/** Returns true when a clause that names no meeting proposes a slot: "How about Tuesday at ten?". */
 function proposesSlot(
   conversation: Conversation,
   clause: Clause,
   focus: Agreement | undefined,
 ): boolean {
-  if (!clause.dates.some(({ dueDate }) => dueDate) || START_STATEMENT.occursIn(clause.sentence))
+  const { sentence, utterance } = clause;
+  if (!clause.dates.some(({ dueDate }) => dueDate) || isPastTense(clause) || HABIT.occursIn(clause))
     return false;
-  const hasTime = clause.sentence.clauses.some(({ clockTimes }) => clockTimes.length > 0);
-  const isBooking = BOOKING.occursIn(clause) || SEE_YOU.occursIn(clause);
+  if (WORKING.occursIn(sentence) && !SLOT_QUESTION.occursIn(clause)) return false;
   if (
-    !isBooking &&
-    ((clause.contentWords.length > 1 && !COLLECTIVE_SUBJECT.occursIn(clause)) ||
-      clause.utterance.prompt.topics.length > 0)
+    START_STATEMENT.occursIn(sentence) ||
+    UNRELATED_MEETING.occursIn(clause) ||
+    isSensitive(clause)
   )
     return false;
-  const isInvitation = hasTime && SLOT_QUESTION.occursIn(clause);
-  if (isInvitation && !focus?.acts.some(({ verbClass }) => verbClass === 'contact')) return true;
+  const isBooking = BOOKING.occursIn(clause) || SEE_YOU.occursIn(clause);
+  if (!isBooking && (isAsked(clause, 'start') || isAsked(clause, 'schedule'))) return false;
   const mention = listPrecedingClauses(conversation.clauses, clause).find(mentionsMeeting);
-  if (!mention) return hasTime && !focus && (clause.isQuestion || BOOKING.occursIn(clause));
-  const isLatestSubject = !focus || getLastClause(focus).index <= mention.index;
-  return hasTime ? isLatestSubject || isBooking : isBooking && isLatestSubject;
+  const isLatestSubject =
+    mention !== undefined && (!focus || getLastClause(focus).index <= mention.index);
+  if (!sentence.clauses.some(({ clockTimes }) => clockTimes.length > 0))
+    return isBooking && isLatestSubject;
+  if (isLatestSubject) return clause.contentWords.length <= 1 || clause.side === 'user';
+  // A day and a time can also be the deadline of the task under discussion.
+  const isDeadline =
+    focus !== undefined && (!SLOT_QUESTION.occursIn(clause) || !focus.acts.every(takesThing));
+  if (
+    isDeadline &&
+    (clause.contentWords.length === 0 || getLastClause(focus).utterance === utterance)
+  )
+    return false;
+  const addressesListener = [LISTENER_PRONOUN, SLOT_QUESTION, BOOKING].some((cue) =>
+    cue.occursIn(clause),
+  );
+  return addressesListener || (clause.isQuestion && clause.contentWords.length <= 1);
 }
 
 /** Returns the appointment that a clause is about, unless it names another meeting on another day. */

@@ -1,6 +1,6 @@
 import type { Clause, Conversation } from '../conversation/Conversation';
 import { refineDate } from '../conversation/refineDate';
-import { sliceSegment } from '../conversation/segments';
+import { getUtteranceDistance, sliceSegment } from '../conversation/segments';
 import { getStance, isNegative, isPositive, precedesOtherQuestion } from '../conversation/stance';
 import { isAsked } from '../conversation/topics';
 import { DATE_EXPLANATION } from '../vocabulary/actionWords';
@@ -55,6 +55,14 @@ export function applyDates(agreement: Agreement, clause: Clause): void {
   agreement.isAgreed = isAccepted;
 }
 
+/** Returns false once the conversation has turned to another subject. */
+function isUnderDiscussion(agreement: Agreement, clause: Clause): boolean {
+  const distance = getUtteranceDistance(getLastClause(agreement), clause);
+  if (distance === 0 || (agreement.assignee === 'both' && !agreement.isAgreed)) return true;
+  if (isAsked(clause, 'start') || isAsked(clause, 'schedule')) return false;
+  return distance === 1 || clause.contentWords.length === 0 || agreement.assignee === 'both';
+}
+
 function findDatedAgreement(agreements: Agreement[], clause: Clause): Agreement | undefined {
   // In "yes, tonight when the kids sleep", the words after the date only explain it.
   const explanation = DATE_EXPLANATION.matchAt(clause, clause.dates[0]?.end ?? -1);
@@ -70,10 +78,7 @@ function findDatedAgreement(agreements: Agreement[], clause: Clause): Agreement 
     if (clause.clockTimes.length === 0) return undefined;
   }
   const recent = listRecentAgreements(agreements, clause, MAX_FOLLOW_UP_DISTANCE).filter(
-    (agreement) =>
-      getLastClause(agreement).utterance === clause.utterance ||
-      !clause.utterance.prompt.topics.some((topic) => topic === 'start' || topic === 'schedule') ||
-      (agreement.assignee === 'both' && !agreement.isAgreed),
+    (agreement) => isUnderDiscussion(agreement, clause),
   );
   const appointment = recent.find(({ assignee }) => assignee === 'both');
   if (keywords.length > 0 && !isRejection) return appointment?.isAgreed ? undefined : appointment;

@@ -16,7 +16,7 @@ import { trimComplement } from './trimComplement';
 /** Later repetitions add nothing to the description of a task. */
 const MAX_ACT_COUNT = 6;
 /** "I'll do it" responds to a lack that was named at most this many utterances ago. */
-const MAX_LACK_DISTANCE = 2;
+const MAX_LACK_DISTANCE = 3;
 
 function isAccepted({ kind, clause }: SpeechAct, isContinuation: boolean): boolean {
   const reply = clause.utterance.next;

@@ -19,6 +19,7 @@ import {
   PREDICATE,
   QUESTION_WORD,
   RAW_CLAUSE_START,
+  SHARED_SUBJECT_CONJUNCT,
   STATEMENT_INVERSION,
   SUBJECT_PRONOUN,
   SUBJECT_VERB,
@@ -129,6 +130,8 @@ function findBoundaries(utterance: Segment, isPunctuated: boolean): Set<number> 
 function isContinuation(clause: Segment, utterance: Segment, index: number): boolean {
   if (CONNECTIVE.skipForward(clause, 0) === clause.tokens.length) return true;
   if (INCOMPLETE_ENDING.matchBefore(clause)) return true;
+  if (SHARED_SUBJECT_CONJUNCT.matchAt(utterance, index) && SUBJECT_PRONOUN.occursIn(clause))
+    return true;
   if (INCOMPLETE_ENDING.matchBefore(utterance, index + 1)?.start === index - 1) return true;
   return (
     EMBEDDED_QUESTION_START.matchAt(utterance, index) !== null && EMBEDDING_VERB.occursIn(clause)

@@ -98,12 +98,14 @@ export function readPrompt(utterance: Utterance): Prompt {
     !FOLLOW_UP_QUESTION.occursIn(utterance);
   if (statedTopics.length > 0 || changesSubject)
     return { topics: statedTopics, isAboutCurrentJob, question };
+  const isAnswered = utterance.previous?.tokens.some(({ value }) => value !== undefined);
   const raisedTopics = listTopics(utterance.previous?.clauses ?? []).filter(
     (topic) => topic !== 'schedule',
   );
   return {
     topics: previous.topics.length > 0 ? previous.topics : raisedTopics,
-    isAboutCurrentJob: isAboutCurrentJob || (previous.isAboutCurrentJob && !isWish && !isFollowUp),
+    isAboutCurrentJob:
+      isAboutCurrentJob || (previous.isAboutCurrentJob && !isWish && !isFollowUp && !isAnswered),
     question,
   };
 }

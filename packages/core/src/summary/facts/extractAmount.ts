@@ -14,6 +14,7 @@ import {
   RANGE_END_LEAD_IN,
   SAME_AMOUNT,
 } from '../vocabulary/amounts';
+import { PREPOSITION } from '../vocabulary/grammar';
 import {
   CONCESSION,
   EXCEEDING,
@@ -21,12 +22,13 @@ import {
   OWN_PROPOSAL,
   PREFERENCE,
   THIRD_PARTY,
+  UNCERTAINTY,
   UPPER_LIMIT,
   WISH,
 } from '../vocabulary/modality';
-import { CORRECTION, MERE_INTEREST, READ_BACK } from '../vocabulary/replies';
+import { CONTRAST_START, CORRECTION, MERE_INTEREST, READ_BACK } from '../vocabulary/replies';
 import { LOCATION, TOLERANCE, TOLERANCE_QUESTION, TRAVEL_TOPIC } from '../vocabulary/topics';
-import { selectClaim, STRENGTH, type Strength } from './claims';
+import { selectClaim, type Strength, STRENGTH } from './claims';
 import type { Amount, AmountTopic } from './findAmounts';
 
 export interface AmountClaim {
@@ -71,10 +73,14 @@ function isOnTopic({ topic, clause, scope, before, isPrompted }: Amount): boolea
   );
 }
 
-function isCorrection({ clause, before, scope }: Amount): boolean {
+function isCorrection({ clause, before, after, scope }: Amount): boolean {
   const earlier = [-1, -2].flatMap((offset) => getSiblingClause(clause, offset) ?? []);
   const isBare = listContentWords(removeRanges(scope, TRAVEL_TOPIC.findAll(scope))).length === 0;
-  return isBare && [before, ...earlier].some((segment) => CORRECTION.occursIn(segment));
+  const isFinal =
+    after.tokens.length === 0 && !PREPOSITION.matchBefore(before) && !clause.utterance.isPunctuated;
+  return (
+    (isBare || isFinal) && [before, ...earlier].some((segment) => CORRECTION.occursIn(segment))
+  );
 }
 
 /** Returns true when the candidate goes on to say that they want to keep a current amount. */
@@ -121,7 +127,12 @@ function rateOwnAmount(amount: Amount, previous: AmountClaim | undefined): Stren
     topic === 'hours' &&
     (LOWER_LIMIT.occursIn(scope) || CONCESSION.occursIn(scope) || followsConcession(clause));
   if (isConcession) return amount.isPrompted || isWish ? STRENGTH.implied : null;
-  if (isLimit || (isWish && !DESCRIPTION.occursIn(scope))) return STRENGTH.stated;
+  // "I'd love forty, but childcare only allows 32."
+  const isReservation =
+    previous?.amount.clause.sentence === clause.sentence &&
+    CONTRAST_START.matchAt(clause, 0) &&
+    topic === 'hours';
+  if (isLimit || isReservation || (isWish && !DESCRIPTION.occursIn(scope))) return STRENGTH.stated;
   const isBare = listContentWords(scope).length === 0;
   if (amount.isPrompted && isBare && !DESCRIPTION.occursIn(scope)) return STRENGTH.stated;
   if (
@@ -154,12 +165,26 @@ function findChosenOption(options: Amount[], reply: Utterance): Amount | undefin
 function rateProposedAmount(amount: Amount, neighbors: Amount[]): Strength | null {
   const { clause, scope } = amount;
   const { utterance } = clause;
-  if (!utterance.next || !isOnTopic(amount) || isRuledOut(amount)) return null;
+  if (
+    !utterance.next ||
+    (UNCERTAINTY.occursIn(clause) && !clause.isQuestion) ||
+    !isOnTopic(amount) ||
+    isRuledOut(amount)
+  )
+    return null;
   if (describesCurrentJob(scope) && !WISH.occursIn(scope))
     return isKept(amount) ? STRENGTH.stated : null;
   const options = neighbors.filter((option) => option.clause.utterance === utterance);
   const chosen = options.length > 1 ? findChosenOption(options, utterance.next) : undefined;
   if (chosen) return chosen === amount ? STRENGTH.stated : null;
+  const hasCounterproposal = neighbors.some(
+    (other) =>
+      other.clause.utterance === utterance.next &&
+      other.value !== amount.value &&
+      !isRuledOut(other) &&
+      !describesCurrentJob(other.scope),
+  );
+  if (hasCounterproposal) return null;
   const stance = getStance(utterance.next);
   const lastClause = utterance.clauses.at(-1);
   if (precedesOtherQuestion(clause) && !isAsked(clause, amount.topic)) return null;

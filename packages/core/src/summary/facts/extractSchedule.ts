@@ -151,10 +151,19 @@ function readProposedPolarity(
   return stance === 'refused' && !isNegative ? 'cannot' : null;
 }
 
+/** Finds "from nine to two". A range that runs downward passes noon, so it is no amount. */
+export function findWorkingTimes(clause: Clause): TokenRange[] {
+  return TIME_LIMIT.findAll(clause).filter(({ start, end }) => {
+    const [from, to] = clause.tokens.slice(start, end).flatMap(({ value }) => value ?? []);
+    return from !== undefined && to !== undefined && to < from && from <= 12;
+  });
+}
+
 /** Reads a schedule that names no day or shift: "any day", "only after three o'clock". */
 function readUnnamedRule(clause: Clause): ScheduleRule[] {
   const isStatement =
-    WORK_STATEMENT.occursIn(clause) && (WORK_WORD.occursIn(clause) || ONLY.occursIn(clause));
+    (isAsked(clause, 'hours') && findWorkingTimes(clause).length > 0) ||
+    (WORK_STATEMENT.occursIn(clause) && (WORK_WORD.occursIn(clause) || ONLY.occursIn(clause)));
   if (clause.side === 'user' || clause.isQuestion || (!isScheduleAsked(clause) && !isStatement))
     return [];
   const polarity = isNegated(clause) ? 'cannot' : 'can';

@@ -28,6 +28,7 @@ import {
 import { SUBJECT_PRONOUN } from '../vocabulary/grammar';
 import { UPPER_LIMIT, WISH } from '../vocabulary/modality';
 import { HOURS_TOPIC, TRAVEL_TOPIC } from '../vocabulary/topics';
+import { findWorkingTimes } from './extractSchedule';
 import { findLingeringTopic, inferAmountTopic } from './inferAmountTopic';
 
 export type AmountTopic = 'hours' | 'travel';
@@ -119,7 +120,12 @@ function findClauseAmounts(clause: Clause, earlier: Amount[]): Amount[] {
   const durations = findDurations(clause.tokens, clause.language).filter(
     (duration) => !overlapsRanges(duration, clause.clockTimes),
   );
-  const numbers = findBareNumbers(clause, [...durations, ...clause.dates, ...clause.clockTimes]);
+  const numbers = findBareNumbers(clause, [
+    ...durations,
+    ...clause.dates,
+    ...clause.clockTimes,
+    ...findWorkingTimes(clause),
+  ]);
   const ranges = [...durations, ...numbers].sort((left, right) => left.start - right.start);
   const amounts: Amount[] = [];
   for (const range of addValueContexts(clause, ranges)) {

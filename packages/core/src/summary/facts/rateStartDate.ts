@@ -20,6 +20,7 @@ import {
 } from '../vocabulary/availability';
 import { PREPOSITION } from '../vocabulary/grammar';
 import { OWN_PROPOSAL, THIRD_PARTY } from '../vocabulary/modality';
+import { DELIVERABLE } from '../vocabulary/nouns';
 import { CORRECTION } from '../vocabulary/replies';
 import { OTHER_TOPIC, START_TOPIC } from '../vocabulary/topics';
 import { STRENGTH, type Strength } from './claims';
@@ -93,7 +94,9 @@ export function rateOwnDate(
     date.after.tokens.length === 0 &&
     !PREPOSITION.matchBefore(before) &&
     [-1, 0].some((offset) => CORRECTION.occursIn(getSiblingClause(clause, offset) ?? before));
-  if (isBare || endsCorrection || OWN_ABILITY.occursIn(scope)) return STATED_START;
+  // "After the holidays, 16 August."
+  const followsEvent = AFTER_PREPOSITION.occursIn(before) && !PREPOSITION.matchBefore(before);
+  if (isBare || followsEvent || endsCorrection || OWN_ABILITY.occursIn(scope)) return STATED_START;
   return ABSENCE.occursIn(scope) || isSensitive(scope) ? MENTIONED_END : MENTIONED_START;
 }
 
@@ -107,8 +110,18 @@ export function rateProposedDate(
   const isProposal =
     isStartStatement(clause) ||
     (isOnTopic && (isBare || hasStartPreposition(date) || START_TOPIC.occursIn(clause)));
-  if (!isProposal || isNegated(date.scope) || hasEndPreposition(clause, date)) return null;
+  // "They were thinking of 4 October."
+  const isHint =
+    date.kind === 'calendarDay' &&
+    clause.contentWords.length <= 1 &&
+    clause.clockTimes.length === 0 &&
+    !ABSENCE.occursIn(clause) &&
+    !DELIVERABLE.occursIn(clause.sentence);
+  if (!(isProposal || isHint) || isNegated(date.scope) || hasEndPreposition(clause, date))
+    return null;
   if (clause.sentence.clauses.some(isCondition) && !clause.isQuestion) return null;
   if (precedesOtherQuestion(clause) && !isAsked(clause, 'start')) return null;
-  return isAgreement(getStance(clause.utterance.next)) ? STATED_START : null;
+  const stance = getStance(clause.utterance.next);
+  if (!isProposal) return stance === 'approved' ? MENTIONED_START : null;
+  return isAgreement(stance) ? STATED_START : null;
 }

@@ -3,14 +3,18 @@ import { countSharedKeywords } from '../agreements/references';
 import type { Clause, Conversation, Utterance } from '../conversation/Conversation';
 import { removeRanges, sliceSegment } from '../conversation/segments';
 import { isCondition } from '../conversation/sentences';
+import { getStance, isNegated } from '../conversation/stance';
 import { capitalize, formatPhrase, truncateText } from '../text/formatting';
 import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
 import { DISCOURSE_MARKER } from '../vocabulary/grammar';
 import {
   DEFERRAL,
+  DIRECT_ANSWER,
   DISCOVERY,
   IGNORANCE,
+  KNOWLEDGE,
+  QUESTION_HINT,
   QUESTION_PADDING,
   QUESTION_PREAMBLE,
   SOCIAL_QUESTION,
@@ -27,8 +31,14 @@ const MAX_QUESTION_LENGTH = 200;
 
 function isSubstantive(clause: Clause): boolean {
   if (SOCIAL_QUESTION.occursIn(clause) || clause.sentence.tokens.length < 3) return false;
-  return !parseSpeechActs(clause).some(
+  const isRequest = parseSpeechActs(clause).some(
     ({ kind, verbClass }) => kind === 'request' && verbClass !== 'light',
+  );
+  const reply = clause.utterance.next;
+  // A request that the user cannot decide on stays a question.
+  return (
+    !isRequest ||
+    (reply !== undefined && getStance(reply) !== 'approved' && IGNORANCE.occursIn(reply))
   );
 }
 
@@ -47,19 +57,33 @@ function listQuestions({ clauses }: Utterance): Clause[] {
 
 /** Without punctuation, a question in the word order of a statement shows only in its reply. */
 function listUnmarkedQuestions(utterance: Utterance, reply: Utterance): Clause[] {
-  if (
-    utterance.isPunctuated ||
-    !reply.clauses.slice(0, 2).some((clause) => IGNORANCE.occursIn(clause))
-  )
-    return [];
+  if (utterance.isPunctuated) return [];
+  const showsIgnorance = reply.clauses.slice(0, 3).some((clause) => IGNORANCE.occursIn(clause));
   return utterance.clauses
+    .filter((clause) => showsIgnorance || QUESTION_HINT.occursIn(clause))
     .filter((clause) => clause.contentWords.length > 0 && isSubstantive(clause))
     .slice(-1);
 }
 
+/** Returns true when the reply opens with a yes, a no or a figure. */
+function opensWithAnswer(reply: Utterance): boolean {
+  const hasFigure = reply.clauses[0]?.tokens.some(({ value }) => value !== undefined && value > 1);
+  return Boolean(hasFigure) || DIRECT_ANSWER.matchAt(reply, 0) !== null;
+}
+
+function postponesAnswer(clause: Clause): boolean {
+  if (clause.isQuestion) return false;
+  if (DEFERRAL.occursIn(clause) || (isNegated(clause) && KNOWLEDGE.occursIn(clause))) return true;
+  return parseSpeechActs(clause).some(
+    ({ kind, verbClass }) => kind === 'commitment' && verbClass === 'inquiry',
+  );
+}
+
 function isDeferred(reply: Utterance): boolean {
-  const deferral = IGNORANCE.findFirst(reply) ?? DEFERRAL.findFirst(reply);
-  if (!deferral || DISCOVERY.findFirst(reply, deferral.end)) return false;
+  const ignorance = IGNORANCE.findFirst(reply);
+  if (!ignorance && (opensWithAnswer(reply) || !reply.clauses.slice(0, 3).some(postponesAnswer)))
+    return false;
+  if (DISCOVERY.findFirst(reply, ignorance?.end)) return false;
   const followUp = reply.next?.next;
   return !followUp || !DISCOVERY.occursIn(followUp);
 }

@@ -1,10 +1,7 @@
 import { type CandidateFacts, MAX_SUMMARY_TEXT_LENGTH } from '../../documents';
 import type { Agreement } from '../agreements/Agreement';
-import {
-  type CallContext,
-  describeAppointment,
-  describeTask,
-} from '../agreements/describeAgreement';
+import { describeAppointment } from '../agreements/describeAppointment';
+import { type CallContext, describeTask } from '../agreements/describeTask';
 import type { Side } from '../conversation/Conversation';
 import { findJob, findOutcome, findStaffingRequest } from './findSubject';
 import { capitalize, decapitalize, formatDate, joinList, truncateText } from './formatting';

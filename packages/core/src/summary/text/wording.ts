@@ -30,7 +30,7 @@ const ENGLISH = {
   meeting: 'meeting',
   phoneMeeting: 'phone call',
   visit: 'site visit',
-  atOffice: 'at the office',
+  atOffice: (office: string): string => `at the ${office}`,
   personalDocument: 'the requested information',
   personalQuestion: 'A question about a personal matter',
 
@@ -90,7 +90,7 @@ const DUTCH: typeof ENGLISH = {
   meeting: 'afspraak',
   phoneMeeting: 'belafspraak',
   visit: 'bezoekafspraak',
-  atOffice: 'op kantoor',
+  atOffice: (office) => (office === 'kantoor' ? 'op kantoor' : `op de ${office}`),
   personalDocument: 'de gevraagde gegevens',
   personalQuestion: 'Een vraag over een persoonlijke kwestie',
 

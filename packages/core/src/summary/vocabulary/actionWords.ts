@@ -14,7 +14,7 @@ export const PADDING = new Vocabulary({
     at the [very] latest, for sure, of course, myself, yourself, personally, straight, directly, instead, though, by then, in the (morning|afternoon|evening|meantime), (for|from) (you|me|us), [over|across|through] to (you|me|us), over $, across $, through $, along $, with (you|me) $`,
   nl: `even, effe, eventjes, eens, dan, wel, nog, ook, maar, hoor, he, alvast, gewoon, graag, zeker, sowieso, natuurlijk, uiteraard, misschien, anders, toch, echt, eerst, alleen, zelf, persoonlijk, nu, zo, gelijk, snel, later, daarna, meteen, direct,
     alsjeblieft, alstublieft, uiterlijk, binnenkort, een (keer|keertje), in (ieder|elk) geval, trouwens, weer, netjes, kunnen, willen, moeten, proberen, komen, gaan, krijgen, ontvangen, nodig, er, daar, s (ochtends|middags|avonds), in de (ochtend|middag|avond),
-    (ik heb|heb ik|we hebben|hebben we), ik, we, wij, jij, ^ (daarvoor|daarom|verder|hierna)`,
+    (ik heb|heb ik|we hebben|hebben we), ik, we, wij, jij, ^ (daarvoor|daarom|verder|hierna), (je|u) (kunt|kan|mag)`,
 });
 
 /** "For you" and "to me" in Dutch, where "je" is also a possessive and so needs a check of the next word. */
@@ -101,4 +101,9 @@ export const DATE_EXPLANATION = new Vocabulary({
 export const THEN = new Vocabulary({
   en: `[and|so] then, so i`,
   nl: `[en|dus] dan`,
+});
+
+export const OWN_OCCASION = new Vocabulary({
+  en: `when (i|we), what (i|we) (have|find|hear|know)`,
+  nl: `wat ik (heb|hoor|weet|vind)`,
 });

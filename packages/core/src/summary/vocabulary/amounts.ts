@@ -35,8 +35,8 @@ export const OTHER_UNIT = new Vocabulary({
 
 /** Directly before a number, shows that it is an age, a label or a time of day. */
 export const NON_AMOUNT_LEAD_IN = new Vocabulary({
-  en: `i (am|was) [now|already|almost], (in|from|of|for) week, this, which, other, good, nice, (till|since) [#], (in|until) #`,
-  nl: `ik (ben|was|word) [nu|al|bijna], ben ik, (in|vanaf|van|voor) week, om, sinds, (in|tot) #, (kilometer|kilometertje|km|euro|jaar|jaartje|dag|week|maand|man|graad) of`,
+  en: `i (am|was) [now|already|almost], (in|from|of|for) week, this, which, other, good, nice, (till|since) [#], (in|until) #, ^ (one|two|three|four|five)`,
+  nl: `ik (ben|was|word) [nu|al|bijna], ben ik, (in|vanaf|van|voor) week, om, sinds, (in|tot) #, (kilometer|kilometertje|km|euro|jaar|jaartje|dag|week|maand|man|graad) of, ^ (een|twee|drie|vier|vijf)`,
 });
 
 /** Makes Dutch "tien uur" a time of day. */
@@ -98,8 +98,8 @@ export const DESCRIPTION = new Vocabulary({
 
 /** Rejects the amount in the clause before it. */
 export const DISMISSAL = new Vocabulary({
-  en: '[and|but|no] (that|which|it) (is|was|would be) [really|just|way|far|a bit] too',
-  nl: '[en|maar|nee] dat (is|was|wordt|vind ik) [me|mij] [echt|gewoon|veel|wel] te',
+  en: `[and|but|no] (that|which|it) (is|was|would be) [really|just|way|far|a bit] too, no (way|thanks|chance), forget it, [that is] too (far|long|much), i am not doing that`,
+  nl: `[en|maar|nee] dat (is|was|wordt|vind ik) [me|mij] [echt|gewoon|veel|wel] te, [nee] dat (doe|ga|red|trek) ik niet, [veel] te (ver|lang|veel), nee (dank|bedankt), mij niet gezien`,
 });
 
 /** After talk of money, a bare number is money too. */

@@ -61,8 +61,8 @@ export const PERIOD_LENGTH = new Vocabulary({
 
 export const UNAVAILABILITY = new Vocabulary({
   en: `i (am|will) ... (not|no longer) [be] [_] available, i am ... unavailable, i (can|will|am) not [be] [able to|allowed to] (work|start|take on),
-    ^ not available, i am not (free|looking) (until|before|for now|at the moment|anymore|any more)`,
-  nl: `(ik ben|ben ik) ... niet [meer] (beschikbaar|inzetbaar), (ik (kan|mag)|(kan|mag) ik) ... niet [meer] [komen] (werken|beginnen|starten|aan de slag), ^ [voorlopig] niet beschikbaar`,
+    ^ not available, i am not (free|looking) (until|before|for now|at the moment|anymore|any more), ^ not for (a while|now|the time being|some time)`,
+  nl: `(ik ben|ben ik) ... niet [meer] (beschikbaar|inzetbaar), (ik (kan|mag)|(kan|mag) ik) ... niet [meer] [komen] (werken|beginnen|starten|aan de slag), ^ [voorlopig] niet beschikbaar, ^ voorlopig [nog] [even] niet`,
 });
 
 export const UNAVAILABLE_PERIOD = new Vocabulary({
@@ -74,10 +74,10 @@ export const UNAVAILABLE_PERIOD = new Vocabulary({
 export const WORK_STATEMENT = new Vocabulary({
   en: `i [really|also|only|just] (can|could|will|would|do|want|prefer|am able|am happy|like) ... (work|working|do|doing), i am [_] (available|free|unavailable),
     i (can|could) [not|only] $, i (can|could) only, i prefer, (no|only|not) [more] [on|in|at] [the] (nights|weekends|evenings|mornings|weekdays|_ shifts|${EN.weekday} $),
-    (nights|weekends|evenings|mornings|weekdays|shifts) (only|are (fine|okay|no problem|out))`,
+    (nights|weekends|evenings|mornings|weekdays|shifts) (only|are (fine|okay|no problem|out)), i can (any|all|every|most) _, school hours only`,
   nl: `(kan|wil|ben|mag|zou) ... (werken|draaien|beschikbaar|inzetbaar), (werk|draai) ik (niet|liever|alleen|nooit|graag), ik (werk|draai|doe) (liever|alleen|geen|nooit|niet|het liefst),
     ik (kan|wil) (alleen|geen|niet in|nooit), (geen|alleen) [in|op] [het|de] (nacht*|weekend*|avond*|ochtend*|*diensten|overdag|doordeweeks),
-    (weekend*|nachten|avonden|ochtenden|doordeweeks|overdag|*diensten|avonds|nachts) (kan|wil|doe) ik, niet [meer] werken`,
+    (weekend*|nachten|avonden|ochtenden|doordeweeks|overdag|*diensten|avonds|nachts) (kan|wil|doe) ik, niet [meer] werken, ik kan (alle|elke|iedere|de meeste|s|in het weekend|doordeweeks|overdag), alleen onder schooltijd`,
 });
 
 export const ONLY = new Vocabulary({

@@ -42,3 +42,12 @@ export function getDutchInfinitive(stem: string): string {
   const base = stem.replace(/([aeou])\1([^aeiou])$/, '$1$2');
   return `${base.replace(/([aeiouj])f$/, '$1v').replace(/([aeiouj])s$/, '$1z')}en`;
 }
+
+/** Returns the regular past participle: "op+sturen" gives "opgestuurd". */
+export function getDutchParticiple(verb: string): string {
+  const [base = '', particle = ''] = verb.split('+').reverse();
+  const stem = getDutchStem(base);
+  const prefix = /^(be|ver|onder|her)\w*[aeiou]/.test(stem) ? '' : 'ge';
+  if (/[dt]$/.test(stem)) return particle + prefix + stem;
+  return particle + prefix + stem + (/([kfsp]|ch)en$/.test(base) ? 't' : 'd');
+}

@@ -3,7 +3,8 @@ import { EN, NL } from './fragments';
 import { VERB_PATTERNS, type VerbClass } from './verbs';
 import { Vocabulary } from './Vocabulary';
 
-const { enBase, enGerund, enParticiple, nlStem, nlThirdPerson, nlPlural } = VERB_PATTERNS;
+const { enBase, enGerund, enParticiple, nlStem, nlThirdPerson, nlPlural, nlParticiple } =
+  VERB_PATTERNS;
 
 /**
  * - commitment: the speaker will act
@@ -25,6 +26,8 @@ export interface Frame {
   verb: 'following' | 'inside' | 'unlisted' | Record<Language, string>;
   /** The marker also fits a habit or the present moment, so the clause must point to the future. */
   isAmbiguous?: boolean;
+  /** The marker promises something only between a document and a date: "the quote follows on Monday". */
+  needsDocumentAndDate?: boolean;
   /** The only classes of verb that make the marker a speech act. */
   verbClasses?: VerbClass[];
 }
@@ -44,7 +47,7 @@ function defineFrame(
   kind: SpeechActKind,
   verb: Frame['verb'],
   patterns: Record<Language, string>,
-  options: Pick<Frame, 'isAmbiguous' | 'verbClasses'> = {},
+  options: Omit<Frame, 'kind' | 'verb' | 'marker'> = {},
 ): Frame {
   return { kind, verb, marker: new Vocabulary(patterns), ...options };
 }
@@ -72,8 +75,8 @@ export const FRAMES: Frame[] = [
     'commitment',
     SEND,
     {
-      en: `you (will|should) [also|then] (get|have|receive|be getting|find), (^ [so|and]|you [can]) expect, (will|should) (be ${EN_INBOX}|go out|be (sent|emailed|mailed|posted|forwarded) [out]|come your way|follow $), (goes|is going) out, is (on its|coming your) way`,
-      nl: `(je|jij|u) (krijgt|ontvangt), (krijg|ontvang) (je|jij), (krijgt|ontvangt) u, jullie krijgen, krijgen jullie,
+      en: `you (will|should) [also|then] (get|have|receive|be getting|find), (^ [so|and]|you [can]) (expect|look out for|watch out for), coming (your way|up), (will|should) (be ${EN_INBOX}|go out|be (sent|emailed|mailed|posted|forwarded) [out]|come your way|follow $), (goes|is going) out, is (on its|coming your) way`,
+      nl: `(je|jij|u) (krijgt|ontvangt), (krijg|ontvang) (je|jij), (krijgt|ontvangt) u, jullie krijgen, krijgen jullie, van (me|mij|ons) verwachten, (komt|komen) eraan, 
       (komt|komen) ... ((jouw|je|uw|jullie) kant op|naar (je|u) toe|per (mail|post)), (gaat|gaan) ... (de deur uit|op de (post|mail)|eruit),
       (wordt|worden) ... (verstuurd|opgestuurd|toegestuurd|gemaild|verzonden), (zit|staat|ligt) (${NL.day}|zo|straks) ... (mail|mailbox|inbox|klaar|mat)`,
     },
@@ -84,9 +87,18 @@ export const FRAMES: Frame[] = [
     SEND,
     {
       en: 'you (get|have|receive)',
-      nl: `(je hebt|u heeft|u hebt), (${NL.day}|dan) (heb je|heeft u|hebt u|hebben jullie)`,
+      nl: `(je hebt|u heeft|u hebt), (${NL.day}|dan|die|dat) (heb je|heeft u|hebt u|hebben jullie)`,
     },
     { isAmbiguous: true },
+  ),
+  defineFrame(
+    'commitment',
+    SEND,
+    {
+      en: '(goes|is going|will go|will be ready|is ready|will follow|follows|will come|comes|is coming|will arrive|will land) [off|out]',
+      nl: 'gaat, gaan, komt, volgt, volgen, is klaar',
+    },
+    { needsDocumentAndDate: true },
   ),
   defineFrame('commitment', ARRANGE, {
     en: 'leave (it|that|this) (with|to) me, consider it done, i am on it, i will (take care of|see to|deal with)',
@@ -120,7 +132,7 @@ export const FRAMES: Frame[] = [
     'inside',
     {
       en: `(i|we) [just|also|then] ${enBase}, (i am|we are) ${enGerund}`,
-      nl: `ik ${nlStem}, ${nlStem} ik, ik [${NL.day}] ${nlPlural}, (we|wij) ${nlPlural}, ${nlPlural} (we|wij), ${NL.colleague} ${nlThirdPerson}, ${nlThirdPerson} ${NL.colleague}`,
+      nl: `ik ${nlStem}, ${nlStem} ik, ik [${NL.day}] ${nlPlural}, (we|wij) ${nlPlural}, ${nlPlural} (we|wij), ${NL.colleague} ${nlThirdPerson}`,
     },
     { isAmbiguous: true },
   ),
@@ -141,7 +153,7 @@ export const FRAMES: Frame[] = [
     'request',
     'inside',
     {
-      en: `${EN_OPENING} ${enBase}, please ${enBase}, ${EN_OPENING} you (will ${enBase}|[just] (send|email|upload|sign|bring|fill|call))`,
+      en: `${EN_OPENING} ${enBase}, please ${enBase}, ${EN_OPENING} you (will ${enBase}|[just] (send|email|upload|sign|bring|fill|call|return|complete|scan|mail|ask|check|update))`,
       nl: `${NL_OPENING} ${nlStem}, ${NL_OPENING} (${nlThirdPerson} u|${nlPlural} jullie), (dan|die|dat) (${nlStem} (je|jij)|${nlThirdPerson} u), jij ${nlThirdPerson}`,
     },
     { isAmbiguous: true },
@@ -159,6 +171,23 @@ export const FRAMES: Frame[] = [
     en: 'when (will|do|can|would) (i|we) (hear|expect to hear|know)',
     nl: 'wanneer (hoor|weet) ik',
   }),
+  defineFrame(
+    'mention',
+    { en: 'return', nl: 'aanleveren' },
+    {
+      en: 'when (do|would) you (want|need|like)',
+      nl: 'wanneer (wil|wilt|moet|heb|heeft) (je|u)',
+    },
+  ),
+  defineFrame(
+    'commitment',
+    'inside',
+    {
+      en: `(will|is going to|are going to) be ${enParticiple}`,
+      nl: `(wordt|worden) ... ${nlParticiple}`,
+    },
+    { isAmbiguous: true },
+  ),
   defineFrame('need', 'inside', {
     en: `(needs|need|has|have) to be ${enParticiple}, (must|should) be ${enParticiple}, needs ${enGerund}, need (it|that|them) ${enParticiple}, (can|could) (it|that|they) be ${enParticiple}`,
     nl: '',
@@ -167,15 +196,22 @@ export const FRAMES: Frame[] = [
     en: '(i|we) [will|do|would|just|only|still|also|really] [just|only|still|also] (need|require) [[from you] [now] is], (i am|we are) [still|only|just] (missing|waiting for) [[now] is], (i|we) would (like|love) [to (see|have|receive)], would (help|be (useful|helpful|handy)) $',
     nl: '(ik mis|mis ik|we missen|missen we), (ik ontvang|ontvang ik) graag, nodig, zou (helpen|handig zijn)',
   }),
+  defineFrame('request', SEND, {
+    en: '(could|can|may) i (trouble|ask|bother) you for, any chance of, would be (great|good|nice|lovely|welcome) $',
+    nl: 'zou (fijn|mooi|top) zijn $',
+  }),
   // A colleague, by name: "Marit will phone you".
   defineFrame(
     'commitment',
     'inside',
     {
       en: `(will|is going to) [also|then|personally] ${enBase}, i will (have|get|ask) _ [_] [to] ${enBase}`,
-      nl: `^ [en|dus] [dan] _ [_] ${nlThirdPerson}, dan ${nlThirdPerson}, ${nlThirdPerson} [${NL.day}] (je|u|jou|contact)`,
+      nl: `^ [en|dus] [dan] _ [_] ${nlThirdPerson}, (dan|${NL.day}) ${nlThirdPerson}, ${nlThirdPerson} [${NL.day}] (je|u|jou|contact)`,
     },
     { isAmbiguous: true, verbClasses: ['contact', 'transfer'] },
   ),
-  defineFrame('commitment', 'unlisted', { en: '', nl: `ik _, (dan|dat|die|daar|${NL.day}) _ ik` }),
+  defineFrame('commitment', 'unlisted', {
+    en: 'i _',
+    nl: `ik _, (dan|dat|die|daar|${NL.day}) _ ik`,
+  }),
 ];

@@ -27,7 +27,7 @@ export const FUNCTION_WORD = new Vocabulary({
     more, most, less, least, much, many, max, maximum, minimum, tops, limit, long, longer, total, altogether, same,
     now, today, tomorrow, tonight, morning, afternoon, evening, night, noon, midday, lunch, lunchtime, weekend,
     day, days, week, weeks, weekly, month, hour, hours, minute, minutes, mins, half, quarter, quarters, oclock, pm, time,
-    next, coming, early, earlier, earliest, late, later, latest, soon, sooner, end, away, straight, immediately, sharp, way, stretch, okay, consider, accept, settle, stick, keep, concerned, far, fact, truth, honest, listen, look, actual, prepared, willing, give, find, feel, use, full, whole, during, usual, normal, standard, solid, fixed, guaranteed, steady, region, somewhat, absolute, preferred, spread, always, real, proper, smarter, wiser, sensible, stay, stays, remains, become, nicer, ta, cheers, dear, mate`,
+    next, coming, early, earlier, earliest, late, later, latest, soon, sooner, end, away, straight, immediately, sharp, way, stretch, okay, consider, accept, settle, stick, keep, concerned, far, fact, truth, honest, listen, look, actual, prepared, willing, give, find, feel, use, full, whole, during, usual, normal, standard, solid, fixed, guaranteed, steady, region, somewhat, absolute, preferred, spread, always, real, proper, smarter, wiser, sensible, stay, stays, remains, become, nicer, ta, cheers, dear, mate, agree`,
   nl: `#, *:*, ${NL.weekday}, ${NL.month}, ${NL.determiner},
     ik, me, mij, mezelf, we, wij, jij, jou, u, jullie, hij, ie, hem, m, t, s, ze, zij, haar, er, daar, hier, zelf, zon,
     iets, alles, niets, niks, alle, allebei, beide, elke, ieder, iedere, ander, andere, allemaal,
@@ -52,5 +52,5 @@ export const FUNCTION_WORD = new Vocabulary({
     ochtend, middag, avond, ochtends, middags, avonds, weekend, lunch,
     dag, dagen, week, weken, maand, uur, uren, uurtje, uurtjes, minuut, minuten, minuutjes, half, halfuur, halfuurtje,
     anderhalf, kwart, kwartier, kwartiertje, tijd, keer,
-    volgende, komende, aanstaande, vroeg, eerder, eerst, vroegst, later, uiterlijk, laatst, snel, eind, einde, direct, meteen, gelijk, betreft, eerlijk, gezegd, principe, zich, ver, verder, ieder, geval, bereid, geef, rekken, uitkomen, neer, volle, vol, vast, vaste, normaal, normale, standaard, tijdens, verdeeld, vooruit, gemiddeld, gauw, dik, dikke, absolute, altijd, nachts, morgens, slimmer, verstandiger, blijft, blijven, ietsje, ietsjes, iets, echte, mooier, merci`,
+    volgende, komende, aanstaande, vroeg, eerder, eerst, vroegst, later, uiterlijk, laatst, snel, eind, einde, direct, meteen, gelijk, betreft, eerlijk, gezegd, principe, zich, ver, verder, ieder, geval, bereid, geef, rekken, uitkomen, neer, volle, vol, vast, vaste, normaal, normale, standaard, tijdens, verdeeld, vooruit, gemiddeld, gauw, dik, dikke, absolute, altijd, nachts, morgens, slimmer, verstandiger, blijft, blijven, ietsje, ietsjes, iets, echte, mooier, merci, daarmee, ermee, daarvan, daarop, erop, daarvoor, ervoor, daarin, erbij, daarbij, orde, dachten`,
 });

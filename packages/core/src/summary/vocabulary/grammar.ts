@@ -137,7 +137,7 @@ export const RAW_CLAUSE_START = new Vocabulary({
     dus (#|vanaf|per|geen|niet|alleen|${NL.day}), tot (dan|ziens), tot ${NL.day} [dan|he|hoor|_] $,
     maar (niet|geen|wel|alleen|liever|liefst|vanaf|pas|maximaal|meer|langer|op|in|${NL.day}),
     [en] (stuur|mail|app|bel|neem|zet|geef) (me|mij|maar|dan|even|ook|wel|gerust|(het|dat|die|m) (maar|dan|even)),
-    en [de|je|uw|qua] [maximale] (reistijd|reizen|uren), en (wordt|worden|is|zijn) (de|mijn), alleen (geen|niet), ik bedoel, [en] nog (iets|een vraag|een ding), trouwens (nog|ik), oke (dan|en), (prima|top|mooi) (dan|en), dus (${NL.month}|de #), hoe (zit|werkt|hoog|laat), wat (is|zijn) (de|het|mijn), wat (kost|verdien|gaat)`,
+    en [de|je|uw|qua] [maximale] (reistijd|reizen|uren), en (wordt|worden|is|zijn) (de|mijn), alleen (geen|niet), ik bedoel, [en] nog (iets|een vraag|een ding), trouwens (nog|ik), oke (dan|en), (prima|top|mooi) (dan|en), dus (${NL.month}|de #), hoe (zit|werkt|hoog|laat), wat (is|zijn) (de|het|mijn), wat (kost|verdien|gaat), en (mogen|moeten|krijgen) _`,
 });
 
 /** Contexts in which a conjunction or an interjection does not start a clause. */
@@ -185,10 +185,10 @@ export const DISCOURSE_MARKER = new Vocabulary({
 export const QUESTION_START = new Vocabulary({
   en: `(is|are|does|will|would|can) (${EN.determiner}|${EN.day}|#|_ (paid|included|possible|free|provided|allowed|okay)),
     do (the|my) _ _, any (chance|idea|questions|days), want me to, i (was wondering|wonder|wanted to (ask|know)),
-    i (would like|want) to know`,
+    i (would like|want) to know, and (if|what if) the, what if`,
   nl: `(is|zijn|wordt|worden|kan|mag|moet|past|lukt|schikt|zou|betaalt|geldt|zit|heeft|blijft|komt) (de|mijn|een|daar|${NL.day}|#),
     (wordt|worden) _, ik (vroeg|vraag) me [nog|wel|alleen] af, ik (ben|was) [wel|nog] benieuwd (of|wat|hoe|hoeveel|wanneer|naar), enig idee,
-    ik (wil|wilde|wou) [nog|graag|even|wel] [even|graag] (weten|vragen), (mag|moet|kan|krijgt|geldt|heeft|hoeft) (zon|zo een|iemand|iedereen|elke), ${VERB_PATTERNS.nlThirdPerson} u`,
+    ik (wil|wilde|wou) [nog|graag|even|wel] [even|graag] (weten|vragen), (mag|moet|kan|krijgt|geldt|heeft|hoeft) (zon|zo een|iemand|iedereen|elke), ${VERB_PATTERNS.nlThirdPerson} u, (mogen|moeten|kunnen|krijgen|hebben|gelden|tellen) _, wat als`,
 });
 
 /** Openings that look like a question and are a statement or an exclamation. */
@@ -243,4 +243,10 @@ export const DUTCH_PARTICLE = new Vocabulary({
 export const FRONTED_PREPOSITION = new Vocabulary({
   en: ``,
   nl: `(vanuit|voor|bij|in|op|naar|door|zonder|van|na|met (de|het|mijn)) _ [_] [_] $`,
+});
+
+/** After a clause about "ik", "en bel je morgen" is a promise and not a question. */
+export const SHARED_SUBJECT_CONJUNCT = new Vocabulary({
+  en: ``,
+  nl: `en (bel|mail|app|stuur|laat|geef) je (${NL.day}|dan|daarna|terug|het|zo|straks|de|een)`,
 });

@@ -5,21 +5,21 @@ const MEETING_NAMES = {
   en: `[first|second|final|job|phone|video|online|teams|zoom|intake|introductory|followup|evaluation|review|registration] (interview|interviews|meeting|appointment),
     intake, (video|teams|zoom|followup|intake|conference) (call|chat), videocall, [site|company|office] visit, tour, walkthrough, walk around, viewing, evaluation, (a|the|annual|yearly|quarterly|performance) review,
     trial [day|shift|run|morning|afternoon|evening], taster (day|shift), test (drive|weld|day), (practical|welding|driving|cooking|skills) (test|assessment|exam),
-    [safety] (induction|briefing), orientation, onboarding, introduction [day], (info|information|training) (session|day), open day, lunch meeting, safety (training|instruction), catchup, sitdown`,
+    [safety] (induction|briefing), orientation, onboarding, introduction [day], (info|information|training) (session|day), open day, lunch meeting, kickoff, demo, workshop on, (a|the) session, audition, speed date, safety (training|instruction), catchup, sitdown`,
   nl: `[eerste|tweede|online|telefonisch|telefonische] (*gesprek|*gesprekje|*afspraak), gesprekken, intake, kennismaking, meeting, *overleg, videocall, teamscall, call, *bezoek, *bezoekje,
     rondleiding, evaluatie, proefdag, proefdienst, proefrit, proefochtend, proeflas, lasproef, lastest, rijtest, praktijktest, praktijktoets, meeloopdag, meeloopochtend, meeloopdienst, meedraaidag,
-    inwerkdag, introductie*, veiligheidsinstructie, *bijeenkomst, open dag, kennismaken, proefdraaien, meelopen, meedraaien, videobellen, proefkoken, lunchen`,
+    inwerkdag, introductie*, veiligheidsinstructie, *bijeenkomst, open dag, kennismaken, proefdraaien, meelopen, meedraaien, videobellen, proefkoken, lunchen, kickoff, *sessie, speeddate, selectiedag`,
 };
 
 const MEETING_VERBS = {
-  en: `meet, sit down, get together, catch up, come (in|by|over|round|along|here|and see|and meet|for|to (the|our|your|my|us|you|office)|see|at|[on|next] ${EN.day}), (you|i) come $,
+  en: `meet, sit down, get together, catch up, come (in|by|over|round|along|here|and see|and meet|for|to (the|our|your|my|us|you|office)|see|at|[on|next] ${EN.day}), (can|could|shall) i come $,
     (drop|pop|stop|swing) (in|by|over|round), (like|want|wants|love) to see (you|him|her), (be|being) (here|at (the|our) (office|branch)), show you (around|round), (expect|expecting|expects) you,
     (for|have|grab) a (chat|coffee), (shall|can|could) we (call|talk|speak), let us (call|talk|speak), (schedule|plan|book|set up|have|do) a [quick|short|phone] call, in person, face to face,
-    (for|have|do|over) lunch (on|with|together), come and (look|have a look|talk), (go|look) ... together`,
+    (for|have|do|over) lunch (on|with|together), come and (look|have a look|talk), (go|look) ... together, take you (round|around), go (through|over) ... with you`,
   nl: `langskomen, langs [te] komen, (kom|komt|loop|loopt|wip) ... (langs|binnen), langskom*, afspreken, af te spreken, spreken we ... af, kennis [te] maken, maak ... kennis, ontmoeten, bijpraten, om de tafel,
     (op|naar) [het|ons|de|onze] (kantoor|vestiging), (hier|bij ons|bij jullie|hierheen) (zijn|komen), (kun|kan|kunt|wil|wilt|zal|zou) (${NL.you}|ik) ... komen, kom (${NL.you}|ik|dan|maar|${NL.day}), komt u, ik kom ${NL.day},
     (wil|willen) ... (je|jou|u) ... (zien|spreken), (verwacht|verwachten) [ik|we|ze] (je|u), (zullen|kunnen|laten) we ... (bellen|zitten), bellen we, koffie (drinken|doen), mee [te] (lopen|draaien), op proef,
-    (kom|komt|komen) ... (kijken|bekijken|lunchen|praten|kennismaken), samen ... (kijken|langs|naar|zitten|doornemen)`,
+    (kom|komt|komen) ... (kijken|bekijken|lunchen|praten|kennismaken), met (jou|u|je) (doornemen|doorlopen|zitten), kom (op|om), samen ... (kijken|langs|naar|zitten|doornemen), meedraait, meeloopt, proefdraait`,
 };
 
 /** The name of a kind of appointment. */
@@ -35,7 +35,7 @@ export const UNRELATED_MEETING = new Vocabulary({
   en: `(in|into|out of|between|to) (a|another) meeting, (another|other|team|staff|board|management) (meeting|appointment|interview|agency|company), elsewhere, somewhere else,
     (i|we) [already] have [got] (a|an) (meeting|appointment) $, town hall, municipality, embassy, garage, bank, school, (visit|meet) my, come (back|home), come to (the netherlands|holland|work), nice to meet, how many hours, come to work, come by (car|bus|bike|bicycle|train), i will have a [quick] (chat|talk) with (the|my|their|him|her|them)`,
   nl: `(dit|ons|het) gesprek ... (opgenomen|op $), (dit|voor het|fijn|leuk|prettig|goed) gesprek, in (gesprek|overleg), (andere|ander) (afspraak|gesprek|bureau|bedrijf), ergens anders, elders,
-    al een afspraak, gemeente*, ambassade, garage, bank, school, op bezoek bij, (krijg|heb) ... bezoek, kom ... (terug|thuis|uit), naar nederland, (hoe|daar) kom, komen werken, werken $, hoeveel uur, kom ... vrij, met de (auto|fiets|bus|trein)`,
+    al een afspraak, gemeente*, ambassade, garage, bank, school, op bezoek bij, (krijg|heb) ... bezoek, kom ... (terug|thuis|uit), naar nederland, (hoe|daar) kom, komen werken, werken $, hoeveel uur, kom ... vrij, met de (auto|fiets|bus|trein), (kom|komt) ... beschikbaar`,
 });
 
 /** Puts a meeting forward, as opposed to mentioning one. */
@@ -105,6 +105,11 @@ export const MEETING_NOUNS = new Map(
 );
 
 export const SLOT_QUESTION = new Vocabulary({
-  en: `(shall|can|could) we, (can|could) you (do|make|be), are you free, let us`,
-  nl: `(zullen|kunnen|laten) we, (kun|kan|kunt) (je|u), schikt`,
+  en: `(shall|can|could) we, (can|could) you (do|make|be), are you free, let us, ^ [so|then] come`,
+  nl: `(zullen|kunnen|laten) we, (kun|kan|kunt) (je|u), schikt, ^ [dan] kom`,
+});
+
+export const PURPOSE_LEAD_IN = new Vocabulary({
+  en: `a, an, the, that, our`,
+  nl: `een, de, het, dat, die, onze`,
 });

@@ -17,8 +17,8 @@ export const HARMLESS_CONDITION = new Vocabulary({
 });
 
 export const UNCERTAINTY = new Vocabulary({
-  en: 'maybe, perhaps, might, possibly, some day, someday, one day $, ever, who knows, in theory, would have',
-  nl: 'misschien, wellicht, eventueel, ooit, wie weet, in theorie, mogelijkerwijs',
+  en: `maybe, perhaps, might, possibly, some day, someday, one day $, ever, who knows, in theory, would have, otherwise i (would|could)`,
+  nl: `misschien, wellicht, eventueel, ooit, wie weet, in theorie, mogelijkerwijs, anders (had|zou) ik, had ... kunnen`,
 });
 
 /** Marks a routine rather than a plan. */
@@ -29,15 +29,15 @@ export const HABIT = new Vocabulary({
 
 export const PAST_TENSE = new Vocabulary({
   en: `was, were, had, did, used to, went, came, missed, yesterday, ago, last (week|month|year|time|job), previous*, worked, (have|has) (done|been),
-    in the past, back then, (my|the) old`,
+    in the past, back then, (my|the) old, spoke, saw, took, gave, got (it|your|the) ... (today|morning), wrote, told, left, met, rang`,
   nl: `was, waren, had, hadden, deed, ging, kwam, werkte, draaide, reisde, reed, zat, moest, maakte, duurde, gehad, geweest, gegaan, gewerkt, gemaakt,
     gedraaid, gedaan, gemist, gister*, geleden, vorig, vorige, afgelopen, vroeger, voorheen, toen, mijn oude`,
 });
 
 /** A past form that is only polite: "I was thinking of 32 hours". */
 export const POLITE_PAST = new Vocabulary({
-  en: `(was|were|had been) (thinking|hoping|wondering|looking for|aiming), had ... in mind, had hoped, if it (was|were) up to me, (had|would) thought, did you say`,
-  nl: `(zat|had) ... (denken|gedacht|gedachten|gehoopt|hoofd), had [ik] graag, zei (je|u)`,
+  en: `(was|were|had been) (thinking|hoping|wondering|looking for|aiming), had ... in mind, had hoped, if it (was|were) up to me, (had|would) thought, did you say, had (said|asked|told|put), would have, told you`,
+  nl: `(zat|had) ... (denken|gedacht|gedachten|gehoopt|hoofd), had [ik] graag, zei (je|u), had ... (gezegd|aangegeven|gevraagd|opgegeven|willen|kunnen)`,
 });
 
 export const WISH = new Vocabulary({
@@ -45,11 +45,11 @@ export const WISH = new Vocabulary({
     (i|you) [really] need, thinking, in mind, wish, go (up|down|back) to, (cut|drop|scale) [back|down] to, go for, stick (to|with), keep it (at|to),
     (i|you) (can|could) [only|also] (do|work|manage|give|offer|take), (can|could) you (do|work|manage), available (for|#), happy (with|to), willing, prepared,
     (is|be|are|sounds) [really|just|also] (enough|plenty|perfect|ideal|fine|good|great|nice|best|better|okay|ok|right|lovely), suit, suits, works for me, will do,
-    put me down, give me, for me, sooner, (drop|down|up|back) to, picturing, counting on, settle for, (my|the) (maximum|max|limit), please, what (would|do) you, sign for, cut back, step (up|down), (realistic|manageable|sensible|smarter|wiser)`,
+    put me down, give me, for me, sooner, (drop|down|up|back) to, picturing, counting on, settle for, (my|the) (maximum|max|limit), please, what (would|do) you, sign for, cut back, step (up|down), (realistic|manageable|sensible|smarter|wiser), i (said|asked for), told you`,
   nl: `wil, wilt, willen, wilde, graag, liefst, liever, voorkeur, zoek, zoekt, zocht, op zoek, hoop, ideaal, idealiter, mik, streef, nodig,
     (dacht|denk|denken) [ik|je|zelf] aan, in gedachten, (terug|omhoog|omlaag) naar, ga [ik] voor, (hou|houd) [ik] het (op|bij), beschikbaar,
     (ik kan|kan ik|kun je|kunt u|kan je), (is|zijn|lijkt|vind) [me|mij|ik] [wel|echt|ook|precies] (genoeg|zat|voldoende|perfect|prima|goed|mooi|fijn|beter|oke|het mooist*),
-    zou ... (mooi|fijn|perfect|ideaal|prima|top), voor mij, maximum, doe maar, uitbreiden, minderen, naar # $, teken ik voor, wat (lijkt|zou), realistisch*, slimmer, verstandiger, zeg #, ik zeg`,
+    zou ... (mooi|fijn|perfect|ideaal|prima|top), voor mij, maximum, doe maar, uitbreiden, minderen, naar # $, teken ik voor, wat (lijkt|zou), realistisch*, slimmer, verstandiger, zeg #, ik zeg, had ... (gezegd|aangegeven|gevraagd|opgegeven), blijf ... bij`,
 });
 
 export const UPPER_LIMIT = new Vocabulary({
@@ -77,7 +77,7 @@ export const CONCESSION = new Vocabulary({
 });
 
 export const CURRENT_SITUATION = new Vocabulary({
-  en: `currently, current, at (the moment|present), these days, (i|you) (do|work|have|am on|are on|am doing|are doing|am working|are working|get|travel|drive|commute) ... now,
+  en: `currently, current, at (the moment|present), these days i, (i|you) (do|work|have|am on|are on|am doing|are doing|am working|are working|get|travel|drive|commute) ... now,
     now (i|you) [only] (do|work|have|am on|am doing|am working|get|travel|drive|commute), now it (is|takes), i am (on|doing|working|contracted), (my|your) contract (is|says|there|now),
     do you (work|do|have) (now|there), are you (working|doing|on), i only (get|have), i [only] work [only|about|around] #, are you on`,
   nl: `momenteel, huidige, op (dit|het) moment, tegenwoordig, (werk|werkt|doe|draai|draait|zit|heb|hebt|maak|sta|reis|rij|rijd|krijg|ben) [je|u|ik] [er] nu,
@@ -87,9 +87,9 @@ export const CURRENT_SITUATION = new Vocabulary({
 /** The clause is about somebody else, or about the vacancy. */
 export const THIRD_PARTY = new Vocabulary({
   en: `^ [and|but|so] (he|she|they), my (brother|sister|wife|husband|partner|friend|colleague|boss|son|daughter|cousin|neighbour|girlfriend|boyfriend|mother|father) _,
-    the (advert|ad|advertisement|vacancy|job|role|position|posting|website|form) (is|was|says|said), (it|you) (says|said|wrote), other agency, most people`,
+    the (advert|ad|advertisement|vacancy|job|role|position|posting|website|form) (is|was|says|said), (it|you) (says|said|wrote), other agency, most people, my _ (does|works|is doing|is on|says|gets|travels|drives), my (friends|flatmates|brothers|sisters) (doing|on)`,
   nl: `hij, ze, zij, mijn (broer|zus|vrouw|man|partner|vriend|vriendin|collega|baas|zoon|dochter|neef|buurman|moeder|vader) _,
-    (in|op) (de|het) (vacature|advertentie|site|website|formulier), de (vacature|functie|baan) (is|was), (er|daar) (staat|stond), (ander|andere) (bureau|uitzendbureau)`,
+    (in|op) (de|het) (vacature|advertentie|site|website|formulier), de (vacature|functie|baan) (is|was), (er|daar) (staat|stond), (ander|andere) (bureau|uitzendbureau), mijn _ (doet|werkt|draait|zegt|maakt|reist|rijdt|vindt)`,
 });
 
 export const PREFERENCE = new Vocabulary({

@@ -12,12 +12,12 @@ export const APPROVAL = new Vocabulary({
     fine, good, great, perfect*, ideal, lovely, brilliant, excellent, wonderful, super, fantastic, nice, grand, doable, possible,
     works, suits, fits, (will|would|should) (work|suit), (will|can|could) (do|manage), i will, happy (to|with), (would|i) (love|like) (to|that|it),
     no (problem|worries|bother|trouble), not a problem, why not, (do|would) not mind, leave (it|that) (with|to) me, consider it done,
-    on it, count me in, (exactly|just) what i, i [will] take (it|that), can live with, would help, easy, easily, (is|be) (okay|ok|alright|all right), just right, enough, plenty, spot on, the ticket, just the, bang on, up my street, i am (in|game|up for), sounds like, (can|could) (make|swing) (it|that)`,
+    on it, count me in, (exactly|just) what i, i [will] take (it|that), can live with, would help, easy, easily, (is|be) (okay|ok|alright|all right), just right, enough, plenty, spot on, the ticket, just the, bang on, up my street, i am (in|game|up for), sounds like, (can|could) (make|swing) (it|that), can (work|live|cope) with, no hardship, (that|it) will do, just about`,
   nl: `zeker, natuurlijk, tuurlijk, uiteraard, absoluut, graag, afgesproken, akkoord, deal, vooruit, doe maar, ga je gang,
     goed, prima, top, perfect, ideaal, super, uitstekend, fijn, mooi, leuk, best, geweldig, gezellig, handig, haalbaar, te doen,
     (dat|het|die) (kan|lukt|past|schikt|mag|gaat), ^ (kan|lukt|past), (moet|gaat) [wel] lukken, (doe|regel|zal|red|ga) ik, doen we,
     geen (probleem|punt|enkel probleem|bezwaar), waarom niet, niet erg, staat (genoteerd|erin), komt (in orde|voor elkaar),
-    precies wat ik, ik ben er, ben ik er, genoeg, zat $, precies, zie ik [wel] zitten, lijkt me [wel] wat, teken ik voor, in orde, dik voor elkaar`,
+    precies wat ik, ik ben er, ben ik er, genoeg, zat $, precies, zie ik [wel] zitten, lijkt me [wel] wat, teken ik voor, in orde, dik voor elkaar, mee leven, mee uit de voeten, dat gaat (net|wel|nog), valt [wel] mee`,
 });
 
 export const ACKNOWLEDGEMENT = new Vocabulary({
@@ -48,7 +48,7 @@ export const HESITATION = new Vocabulary({
 export const FALSE_NEGATION = new Vocabulary({
   en: `no (problem|worries|bother|trouble|issue|rush|hurry), not [be] (a|an|any) (problem|issue), why not, (do|would) not mind,
     does not (matter|bother), not (bad|too bad|far|too far), or not, (no|not) [any|much|a minute] (more|longer|further|later|earlier|sooner) [than that] $,
-    (no|not) later than, do not (forget|worry), (is|do|are|does|can|will|did) not (it|you|i|we|they) $, not before $, if not, (more|longer) (is not possible|i can not)`,
+    (no|not) later than, do not (forget|worry), (is|do|are|does|can|will|did) not (it|you|i|we|they) $, not before $, if not, (more|longer) (is not possible|i can not), no hardship`,
   nl: `geen [enkel] (probleem|punt|bezwaar|haast|moeite), waarom niet, [vind ik|is] niet [zo] erg, maakt [me|mij] niet [zoveel|veel] uit, of niet,
     niet (meer|langer|verder|later|eerder) [dan dat] $, (meer|langer|verder|eerder) [echt|liever|ook|hoeft|wil ik|kan ik] niet $,
     niet later dan, vergeet niet, niet vergeten, niet (ver|verkeerd|gek), geeft (niet|niks), (meer|langer|verder) (kan|mag|gaat|lukt|hoeft|red|trek|wil|moet) [ik|het] [echt|ook] niet`,
@@ -149,4 +149,9 @@ export const READ_BACK = new Vocabulary({
 export const COMPLETE_APPROVAL = new Vocabulary({
   en: `(is|are|be) [also|still|really] (okay|ok|fine|good|great|perfect|enough|plenty|possible|ideal|better|best)`,
   nl: `(is|zijn) [ook|nog|wel|echt] (oke|goed|prima|perfect|genoeg|mogelijk|ideaal|beter|best|mooi), (kan|lukt|past) [ik] [nog] wel`,
+});
+
+export const CONTRAST_START = new Vocabulary({
+  en: `but, so`,
+  nl: `maar, dus`,
 });

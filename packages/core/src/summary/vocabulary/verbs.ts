@@ -1,6 +1,5 @@
 import type { Language } from '../../documents';
-import { getDutchStem } from './dutchInflection';
-import { Vocabulary } from './Vocabulary';
+import { getDutchParticiple, getDutchStem } from './dutchInflection';
 
 /**
  * - transfer: hands something over
@@ -29,7 +28,7 @@ const VERBS: Record<Language, Record<VerbClass, string>> = {
       deregister block mark record select shortlist screen search advertise publish compile gather
       install download log resign decide negotiate swap move replace pitch line close settle
       authorise authorize rebook roster quote list suggest offer amend redo retake collate type repair lodge top reissue void waive assign allocate
-      onboard hire rent buy fetch practise study consider`,
+      onboard hire rent buy fetch practise study watch consider`,
     light: `do make get have put take give set go look find let keep pop shoot fire work run try see
       start think leave dig pull stick throw hold handle snap`,
   },
@@ -40,7 +39,7 @@ const VERBS: Record<Language, Record<VerbClass, string>> = {
       leveren aan+leveren in+leveren af+leveren af+geven door+geven delen scannen in+scannen posten
       bezorgen in+dienen over+maken`,
     contact: `bellen terug+bellen op+bellen na+bellen informeren benaderen herinneren terug+koppelen
-      terug+komen op+nemen in+lichten reageren berichten rond+bellen aan+spreken contacteren`,
+      terug+komen op+nemen in+lichten reageren berichten rond+bellen aan+schieten door+spelen aan+spreken contacteren`,
     inquiry: `vragen na+vragen uit+zoeken op+zoeken na+zoeken na+kijken na+gaan checken na+checken
       controleren overleggen bespreken verifieren onderzoeken voor+leggen aan+kaarten na+trekken
       neer+leggen achteraan+gaan praten af+stemmen polsen achterhalen`,
@@ -58,7 +57,7 @@ const VERBS: Record<Language, Record<VerbClass, string>> = {
       vast+leggen verzamelen voor+bereiden installeren downloaden in+loggen op+lossen op+pakken
       organiseren vervangen ruilen om+ruilen solliciteren op+starten typen uit+typen repareren kopen
       huren op+hogen in+boeken terug+storten terug+draaien af+handelen af+tekenen in+zetten in+delen vrij+geven
-      blokkeren schrappen in+duiken langs+sturen voor+schieten af+drukken samen+stellen`,
+      blokkeren schrappen wissen binnen+brengen tippen in+duiken langs+sturen voor+schieten af+drukken samen+stellen`,
     light: `doen maken zetten geven nemen leggen gooien halen kijken laten houden stoppen zorgen
       pakken starten spreken trekken na+denken`,
   },
@@ -85,6 +84,8 @@ const ENGLISH_VERBS = [...VERB_CLASSES.en.keys()];
 const DUTCH_VERBS = [...VERB_CLASSES.nl.keys()];
 const DUTCH_SIMPLE_VERBS = [...new Set(DUTCH_VERBS.map((verb) => verb.replace(/.*\+/, '')))];
 
+const DUTCH_PARTICIPLES = new Map(DUTCH_VERBS.map((verb) => [getDutchParticiple(verb), verb]));
+
 /** Maps each inflected form to its key in VERB_CLASSES, or to the base of a separable verb. */
 export const BASE_FORMS: Record<Language, Map<string, string>> = {
   en: new Map([
@@ -96,6 +97,7 @@ export const BASE_FORMS: Record<Language, Map<string, string>> = {
     ...DUTCH_SIMPLE_VERBS.flatMap((verb) =>
       [verb, getDutchStem(verb), `${getDutchStem(verb)}t`].map((form) => [form, verb] as const),
     ),
+    ...DUTCH_PARTICIPLES,
     ['houd', 'houden'],
   ]),
 };
@@ -115,57 +117,6 @@ export const VERB_PATTERNS = {
   nlThirdPerson: joinAlternatives(
     DUTCH_SIMPLE_VERBS.map((verb) => getDutchStem(verb).replace(/t?$/, 't')),
   ),
+  nlParticiple: joinAlternatives([...DUTCH_PARTICIPLES.keys()]),
   nlPlural: joinAlternatives(DUTCH_SIMPLE_VERBS),
 };
-
-/** English verbs whose class comes from the words after them. */
-export const PHRASAL_VERBS: { verbClass: VerbClass; phrases: Vocabulary }[] = [
-  {
-    verbClass: 'contact',
-    phrases: new Vocabulary({
-      en: `(get|come|circle) back, let _ [_] [_] [_] know, get (in touch|hold of), touch base, give _ [_] a [quick] (call|ring|bell|buzz|shout|heads), give _ an (answer|update), follow up with, check (in|back), update you,
-        have (someone|somebody|a recruiter|a colleague|my colleague|him|her) (call|ring|phone|contact)`,
-      nl: '',
-    }),
-  },
-  {
-    verbClass: 'inquiry',
-    phrases: new Vocabulary({
-      en: `(find|figure) [it|that|this] out, look [it|that|this] (into|up), have a [quick] (word|chat|talk) with, run ... (by|past), take (it|that|this) up, see (if|whether|what), get (you|an) [an] answer, put (it|that|this|the question|your question) to,
-        pass (it|that|this|(the|your|that|this) question) (on|along|to), pass on (the|your|that) question`,
-      nl: '',
-    }),
-  },
-  {
-    verbClass: 'task',
-    phrases: new Vocabulary({
-      en: `make sure, ensure, put ... forward, put (you|me|him|her) (on|in for), take (you|me|him|her) (off|out), set ... up, (get|have) ... (ready|sorted|fixed|signed|corrected|done|sent|changed|paid|approved|over|to (you|me|us)), go (through|over),
-        (have|take) a look at, think (about it|it over), find (someone|somebody|cover)`,
-      nl: '',
-    }),
-  },
-];
-
-/** Dutch light verbs whose class comes from a word anywhere in the clause. */
-export const DUTCH_VERB_IDIOMS: { verb: string; words: string[]; verbClass: VerbClass }[] = [
-  { verb: 'laten', words: ['weten', 'horen', 'bellen', 'terugbellen'], verbClass: 'contact' },
-  {
-    verb: 'geven',
-    words: ['seintje', 'belletje', 'antwoord', 'uitsluitsel'],
-    verbClass: 'contact',
-  },
-  {
-    verb: 'kijken',
-    words: ['naar', 'ernaar', 'daarnaar', 'of', 'wat', 'wie'],
-    verbClass: 'inquiry',
-  },
-  {
-    verb: 'zetten',
-    words: ['mail', 'papier', 'lijst', 'systeem', 'online', 'gang'],
-    verbClass: 'task',
-  },
-  { verb: 'doen', words: ['post', 'bus', 'brievenbus', 'mail', 'navraag'], verbClass: 'task' },
-  { verb: 'trekken', words: ['bel'], verbClass: 'inquiry' },
-  { verb: 'maken', words: ['orde', 'werk'], verbClass: 'task' },
-  { verb: 'zorgen', words: ['dat', 'ervoor'], verbClass: 'task' },
-];

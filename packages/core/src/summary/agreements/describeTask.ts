@@ -5,22 +5,13 @@ import { decapitalize, formatPhrase } from '../text/formatting';
 import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
 import { SUBJECT_LEAD_IN } from '../vocabulary/actionWords';
-import { DETERMINER, EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
-import {
-  AT_OFFICE,
-  BY_PHONE,
-  MEETING_NAME,
-  MEETING_NOUNS,
-  MEETING_PARTNER_LEAD_IN,
-  ON_SITE,
-} from '../vocabulary/meetings';
+import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { DELIVERABLE, PARTY } from '../vocabulary/nouns';
 import type { Agreement } from './Agreement';
 import { describeAction, type DescriptionContext } from './describeAction';
 import { hasPronounObject } from './parseAction';
 import { findNounPhrase, listKeywords, listPrecedingClauses } from './references';
 import type { SpeechAct } from './SpeechAct';
-import { mentionsMeeting } from './trackAppointments';
 import { trimComplement } from './trimComplement';
 
 export interface CallContext {
@@ -32,52 +23,6 @@ export interface CallContext {
 /** A promise to find out follows its question within this many utterances. */
 const MAX_QUESTION_DISTANCE = 3;
 
-/** Returns the kind of appointment, such as "interview with the planner", without its time. */
-export function describeAppointment({ clauses }: Agreement, conversation: Conversation): string {
-  const wording = WORDING[conversation.language];
-  const mentions = [...clauses, ...listPrecedingClauses(conversation.clauses, clauses[0])].filter(
-    mentionsMeeting,
-  );
-  const location = clauses.some(({ sentence }) => AT_OFFICE.occursIn(sentence))
-    ? ` ${wording.atOffice}`
-    : '';
-  for (const clause of mentions) {
-    const name = MEETING_NAME.findFirst(clause);
-    if (!name) continue;
-    const partnerStart = MEETING_PARTNER_LEAD_IN.matchAt(clause, name.end)?.end ?? name.end;
-    let end = partnerStart;
-    while (
-      partnerStart > name.end &&
-      end - partnerStart < 2 &&
-      listKeywords(sliceSegment(clause, end, end + 1)).length > 0
-    )
-      end += 1;
-    const hasPartner = end > partnerStart;
-    const title = formatPhrase(
-      sliceSegment(clause, DETERMINER.skipForward(clause, name.start), hasPartner ? end : name.end),
-    );
-    return (
-      decapitalize(title).replace(/^\w+/, (word) => MEETING_NOUNS.get(word) ?? word) +
-      (hasPartner ? '' : location)
-    );
-  }
-  if (mentions.some((clause) => clause.side === 'user' && ON_SITE.occursIn(clause)))
-    return wording.visit;
-  const title = mentions.some((clause) => BY_PHONE.occursIn(clause))
-    ? wording.phoneMeeting
-    : wording.meeting;
-  const subject = findNounPhrase(
-    clauses[0].utterance.clauses
-      .filter(({ index }) => index <= clauses[0].index)
-      .slice(-3)
-      .reverse(),
-    DELIVERABLE,
-  );
-  return subject && !isSensitive(subject)
-    ? `${title}${location} (${formatPhrase(subject)})`
-    : title + location;
-}
-
 /** Picks the most informative way in which a task was put, and a second step if it has one. */
 function selectActs(acts: SpeechAct[], today: string): SpeechAct[] {
   const hasKeywords = (act: SpeechAct): boolean =>
@@ -86,7 +31,7 @@ function selectActs(acts: SpeechAct[], today: string): SpeechAct[] {
     verbClass !== 'light' && kind !== 'need';
   const main =
     acts.find((act) => isSpecific(act) && hasKeywords(act)) ??
-    acts.find(({ complement }) => DELIVERABLE.occursIn(complement)) ??
+    acts.find(({ complement }) => DELIVERABLE.occursIn(complement) || PARTY.occursIn(complement)) ??
     acts.find(isSpecific) ??
     acts[0];
   if (!main) return [];

@@ -1,0 +1,86 @@
+import type { TokenRange } from '../../language';
+import type { Clause, Conversation, Segment } from '../conversation/Conversation';
+import { sliceSegment } from '../conversation/segments';
+import { isPastTense } from '../conversation/topics';
+import { decapitalize, formatPhrase } from '../text/formatting';
+import { isSensitive } from '../text/sensitiveData';
+import { WORDING } from '../text/wording';
+import {
+  AT_OFFICE,
+  BY_PHONE,
+  MEETING_NAME,
+  MEETING_NOUNS,
+  MEETING_PARTNER_LEAD_IN,
+  ON_SITE,
+  PURPOSE_LEAD_IN,
+} from '../vocabulary/meetings';
+import { DELIVERABLE } from '../vocabulary/nouns';
+import type { Agreement } from './Agreement';
+import {
+  expandNounPhrase,
+  findNounPhrase,
+  findPhraseAfter,
+  listKeywords,
+  listPrecedingClauses,
+} from './references';
+import { mentionsMeeting } from './trackAppointments';
+
+const MAX_PARTNER_WORD_COUNT = 2;
+/** The reason for a meeting is given in at most this many clauses, ending with its proposal. */
+const INTRODUCTION_CLAUSE_COUNT = 3;
+
+/** Returns the tokens of "with the planner" after the name of a meeting, if they are there. */
+function findPartner(clause: Clause, name: TokenRange): Segment {
+  const start = MEETING_PARTNER_LEAD_IN.matchAt(clause, name.end)?.end ?? clause.tokens.length;
+  let end = start;
+  while (
+    end - start < MAX_PARTNER_WORD_COUNT &&
+    listKeywords(sliceSegment(clause, end, end + 1)).length > 0
+  )
+    end += 1;
+  return sliceSegment(clause, name.end, end > start ? end : name.end);
+}
+
+function describeNamedMeeting(clause: Clause, name: TokenRange, location: string): string {
+  const modifiers = expandNounPhrase(sliceSegment(clause, 0, name.end), name);
+  const title = decapitalize(formatPhrase(modifiers)).replace(
+    /^\w+/,
+    (word) => MEETING_NOUNS.get(word) ?? word,
+  );
+  return `${title} ${formatPhrase(findPartner(clause, name)) || location}`.trim();
+}
+
+/** Returns what an unnamed meeting is about: the nearest noun phrase of its introduction. */
+function findPurpose(proposal: Clause, conversation: Conversation): Segment | undefined {
+  const introduction = [proposal, ...listPrecedingClauses(conversation.clauses, proposal)]
+    .slice(0, INTRODUCTION_CLAUSE_COUNT)
+    .filter((clause) => clause.utterance === proposal.utterance && !isSensitive(clause));
+  return introduction
+    .flatMap(
+      (clause) =>
+        findNounPhrase([clause], DELIVERABLE) ?? findPhraseAfter(clause, PURPOSE_LEAD_IN) ?? [],
+    )
+    .find((phrase) => !AT_OFFICE.occursIn(phrase));
+}
+
+/** Returns the kind of appointment, such as "interview with the planner", without its time. */
+export function describeAppointment({ clauses }: Agreement, conversation: Conversation): string {
+  const wording = WORDING[conversation.language];
+  const mentions = [...clauses, ...listPrecedingClauses(conversation.clauses, clauses[0])].filter(
+    (clause) => mentionsMeeting(clause) && (clauses.includes(clause) || !isPastTense(clause)),
+  );
+  const [office] = clauses.flatMap(
+    ({ sentence }) => sentence.tokens[AT_OFFICE.findFirst(sentence)?.start ?? -1] ?? [],
+  );
+  const location = office ? wording.atOffice(office.word) : '';
+  for (const clause of mentions) {
+    const name = MEETING_NAME.findFirst(clause);
+    if (name) return describeNamedMeeting(clause, name, location);
+  }
+  let title = wording.meeting;
+  if (mentions.some((clause) => clause.side === 'user' && ON_SITE.occursIn(clause)))
+    title = wording.visit;
+  else if (mentions.some((clause) => BY_PHONE.occursIn(clause))) title = wording.phoneMeeting;
+  const purpose = findPurpose(clauses[0], conversation);
+  return [title, location, purpose && `(${formatPhrase(purpose)})`].filter(Boolean).join(' ');
+}

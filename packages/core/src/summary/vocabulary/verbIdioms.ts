@@ -1,0 +1,71 @@
+import type { VerbClass } from './verbs';
+import { Vocabulary } from './Vocabulary';
+
+/** English verbs whose class comes from the words after them. */
+export const PHRASAL_VERBS: { verbClass: VerbClass; phrases: Vocabulary }[] = [
+  {
+    verbClass: 'contact',
+    phrases: new Vocabulary({
+      en: `(get|come|circle) back, let _ [_] [_] [_] know, get (in touch|hold of), touch base, give _ [_] a [quick] (call|ring|bell|buzz|shout|heads), give _ an (answer|update), follow up with, check (in|back), update you,
+        have (someone|somebody|a recruiter|a colleague|my colleague|him|her) (call|ring|phone|contact)`,
+      nl: '',
+    }),
+  },
+  {
+    verbClass: 'inquiry',
+    phrases: new Vocabulary({
+      en: `(find|figure) [it|that|this] out, look [it|that|this] (into|up), sound [_] out, get on to (the|payroll|them|hr), have a [quick] (word|chat|talk) with, run ... (by|past), take (it|that|this) up, see (if|whether|what), get (you|an) [an] answer, put (it|that|this|the question|your question) to,
+        pass (it|that|this|(the|your|that|this) question) (on|along|to), pass on (the|your|that) question`,
+      nl: '',
+    }),
+  },
+  {
+    verbClass: 'task',
+    phrases: new Vocabulary({
+      en: `make sure, ensure, (put|pop|stick) ... in (the post|the mail|an email|writing), show ... to, put ... forward, put (you|me|him|her) (on|in for), take (you|me|him|her) (off|out), set ... up, (get|have) ... (ready|sorted|fixed|signed|corrected|done|sent|changed|paid|approved|over|to (you|me|us)), go (through|over),
+        (have|take) a look at, think (about it|it over), put in a [good] word, find (someone|somebody|cover)`,
+      nl: '',
+    }),
+  },
+];
+
+/** Dutch light verbs whose class comes from a word anywhere in the clause. */
+export const DUTCH_VERB_IDIOMS: { verb: string; words: string[]; verbClass: VerbClass }[] = [
+  { verb: 'laten', words: ['weten', 'horen', 'bellen', 'terugbellen'], verbClass: 'contact' },
+  {
+    verb: 'laten',
+    words: [
+      'zien',
+      'aanpassen',
+      'maken',
+      'repareren',
+      'bezorgen',
+      'nakijken',
+      'corrigeren',
+      'overmaken',
+      'tekenen',
+      'komen',
+    ],
+    verbClass: 'task',
+  },
+  {
+    verb: 'geven',
+    words: ['seintje', 'belletje', 'antwoord', 'uitsluitsel'],
+    verbClass: 'contact',
+  },
+  {
+    verb: 'kijken',
+    words: ['naar', 'ernaar', 'daarnaar', 'of', 'wat', 'wie'],
+    verbClass: 'inquiry',
+  },
+  {
+    verb: 'zetten',
+    words: ['mail', 'papier', 'lijst', 'systeem', 'online', 'gang'],
+    verbClass: 'task',
+  },
+  { verb: 'doen', words: ['post', 'bus', 'brievenbus', 'mail', 'navraag'], verbClass: 'task' },
+  { verb: 'gaan', words: ['achter'], verbClass: 'inquiry' },
+  { verb: 'trekken', words: ['bel'], verbClass: 'inquiry' },
+  { verb: 'maken', words: ['orde', 'werk'], verbClass: 'task' },
+  { verb: 'zorgen', words: ['dat', 'ervoor'], verbClass: 'task' },
+];
