@@ -83,7 +83,11 @@ export function findPhraseAfter(clause: Clause, leadIn: Vocabulary): Segment | n
   const start = leadIn.findFirst(clause)?.end;
   if (start === undefined) return null;
   let end = start;
-  while (end - start < MAX_MODIFIER_COUNT && isContentWord(clause, end)) end += 1;
+  while (
+    end - start < MAX_MODIFIER_COUNT &&
+    listKeywords(sliceSegment(clause, end, end + 1)).length > 0
+  )
+    end += 1;
   return end > start ? sliceSegment(clause, start, end) : null;
 }
 

@@ -28,7 +28,7 @@ import {
 } from '../vocabulary/modality';
 import { CONTRAST_START, CORRECTION, MERE_INTEREST, READ_BACK } from '../vocabulary/replies';
 import { LOCATION, TOLERANCE, TOLERANCE_QUESTION, TRAVEL_TOPIC } from '../vocabulary/topics';
-import { selectClaim, type Strength, STRENGTH } from './claims';
+import { selectClaim, STRENGTH, type Strength } from './claims';
 import type { Amount, AmountTopic } from './findAmounts';
 
 export interface AmountClaim {
@@ -131,7 +131,7 @@ function rateOwnAmount(amount: Amount, previous: AmountClaim | undefined): Stren
   const isReservation =
     previous?.amount.clause.sentence === clause.sentence &&
     CONTRAST_START.matchAt(clause, 0) &&
-    topic === 'hours';
+    isAsked(clause, 'hours');
   if (isLimit || isReservation || (isWish && !DESCRIPTION.occursIn(scope))) return STRENGTH.stated;
   const isBare = listContentWords(scope).length === 0;
   if (amount.isPrompted && isBare && !DESCRIPTION.occursIn(scope)) return STRENGTH.stated;

@@ -3,7 +3,7 @@ import { countSharedKeywords } from '../agreements/references';
 import type { Clause, Conversation, Utterance } from '../conversation/Conversation';
 import { removeRanges, sliceSegment } from '../conversation/segments';
 import { isCondition } from '../conversation/sentences';
-import { getStance, isNegated } from '../conversation/stance';
+import { isNegated } from '../conversation/stance';
 import { capitalize, formatPhrase, truncateText } from '../text/formatting';
 import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
@@ -37,8 +37,7 @@ function isSubstantive(clause: Clause): boolean {
   const reply = clause.utterance.next;
   // A request that the user cannot decide on stays a question.
   return (
-    !isRequest ||
-    (reply !== undefined && getStance(reply) !== 'approved' && IGNORANCE.occursIn(reply))
+    !isRequest || (reply !== undefined && !opensWithAnswer(reply) && IGNORANCE.occursIn(reply))
   );
 }
 

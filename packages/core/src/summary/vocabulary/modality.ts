@@ -54,7 +54,7 @@ export const WISH = new Vocabulary({
 
 export const UPPER_LIMIT = new Vocabulary({
   en: `max, maximum, at (most|the most|the very most|the outside|a push), tops, up to, limit, ceiling, within, under, less than, (no|not) (more|longer|further),
-    the (most|longest|furthest), accept*, do not mind, would not mind, no problem, doable, manageable, stretch to, draw the line, (can|could|would|will) (travel|drive|commute|do|go|cycle), would be fine, (is|are) (fine|okay)`,
+    the (most|longest|furthest), accept*, do not mind, would not mind, no problem, doable, manageable, stretch to, draw the line, (can|could|would|will) (travel|drive|commute|do|go|cycle), would be fine, (is|are) (fine|okay), at a pinch, at a stretch`,
   nl: `max, maximaal, maximum, maximale, hooguit, hoogstens, tot, grens, limiet, uiterste, binnen, onder, minder dan, niet (meer|langer|verder),
     acceptabel, niet erg, geen (probleem|punt|bezwaar), te doen, haalbaar, mag, (voor|ervoor) over, (kan|gaat) [ook] nog, kan ook, bereid, vind ik (best|prima|goed|oke), is [ook|nog] (prima|goed|best|oke)`,
 });
