@@ -7,7 +7,7 @@ import { startLoopbackServer } from '../../../../tests/support/loopbackServer';
 import { encodeWav } from '../audio/wav';
 import { createHttpSpeechSynthesizer } from './createHttpSpeechSynthesizer';
 
-const AUDIO = createTone(50, 440, 24_000);
+const AUDIO = createTone(500, 440, 24_000);
 
 function sendAudio(response) {
   response.end(encodeWav([AUDIO]));
@@ -79,4 +79,31 @@ test('times out when the server does not respond', async () => {
   const { synthesizer } = await startSynthesizer(() => {}, { timeoutMs: 20 });
 
   await expect(synthesizer.synthesizeSpeech('Hello', 'en')).rejects.toThrow('timeout');
+});
+
+test('requests a text once per language', async () => {
+  const { synthesizer, requests } = await startSynthesizer(sendAudio);
+
+  for (const language of ['en', 'nl', 'en']) await synthesizer.synthesizeSpeech('Sorry', language);
+
+  expect(requests.map(({ body }) => body.voice)).toEqual(['amy', 'pim']);
+});
+
+test('requests a text again after 100 other texts', async () => {
+  const { synthesizer, requests } = await startSynthesizer(sendAudio);
+  const otherTexts = Array.from({ length: 100 }, (_, index) => `${index}`);
+
+  for (const text of ['Hello', ...otherTexts, 'Hello'])
+    await synthesizer.synthesizeSpeech(text, 'en');
+
+  expect(requests).toHaveLength(102);
+});
+
+test('retries silent audio instead of keeping it', async () => {
+  const silence = { ...AUDIO, samples: new Int16Array(AUDIO.samples.length) };
+  const { synthesizer } = await startSynthesizer((response, requestCount) =>
+    response.end(encodeWav([requestCount === 1 ? silence : AUDIO])),
+  );
+
+  expect(await synthesizer.synthesizeSpeech('Hello', 'en')).toEqual(AUDIO);
 });

@@ -1,16 +1,13 @@
 import type { Language } from '@callega/core/documents';
 import pLimit from 'p-limit';
 
-import { getDurationMs, type PcmAudio } from '../../audio/PcmAudio';
+import { assertAudibleSpeech } from '../../audio/assertAudibleSpeech';
+import type { PcmAudio } from '../../audio/PcmAudio';
 import { resampleAudio } from '../../audio/resample';
-import { getLevelDb } from '../../audio/signalFeatures';
 import { CALL_SAMPLE_RATE } from '../../services/AiCallDialer';
 import type { SpeechSynthesizer } from '../../services/SpeechSynthesizer';
 
 const MAX_CONCURRENT_REQUESTS = 4;
-const MIN_LEVEL_DB = -50;
-/** Fast speech takes about 50 ms per character, so audio below this bound is truncated. */
-const MIN_DURATION_MS_PER_CHARACTER = 25;
 
 /** The synthesized texts of one call, at the call's sample rate. */
 export class PromptCache {
@@ -42,13 +39,7 @@ export class PromptCache {
   private async synthesizeText(text: string): Promise<PcmAudio> {
     const speech = await this.synthesizer.synthesizeSpeech(text, this.language);
     const audio = resampleAudio(speech, CALL_SAMPLE_RATE);
-    const durationMs = getDurationMs(audio);
-    const levelDb = getLevelDb(audio);
-    if (durationMs < text.length * MIN_DURATION_MS_PER_CHARACTER || levelDb < MIN_LEVEL_DB) {
-      throw new Error(
-        `Inaudible speech for ${text.length} characters: durationMs ${durationMs}, levelDb ${levelDb}`,
-      );
-    }
+    assertAudibleSpeech(audio, text);
     return audio;
   }
 }

@@ -13,7 +13,7 @@ const PARTICLE = `
   [nou|nu|dan|eigenlijk|soms|wel|hier|echt|toevallig|misschien|serieus|dus|precies|gewoon|toch]`;
 const BEING = `(${DUTCH_MACHINE}|mens|persoon|echt|iemand|opname|menselijk|nep)`;
 const A_BEING = `
-  [een|zon|geen|een of andere] [echt|echte|levend|levende] ${BEING} [van vlees en bloed]`;
+  [een|ne|nen|zon|geen|een of andere] [echt|echte|levend|levende] ${BEING} [van vlees en bloed]`;
 const TONE = '(piep|piepje|toon|pieptoon|signaal|biep|beep)';
 
 export const DUTCH_INTERRUPTIONS = {

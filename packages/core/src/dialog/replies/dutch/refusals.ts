@@ -47,7 +47,8 @@ export const DUTCH_REFUSALS = {
     (je|u) (hebt|heeft) (me|mij|het) niet [goed] (verstaan|begrepen),
     eindelijk [belt] [er] iemand, ik ben [ook] [maar] een mens, een mens (moet|wil|kan|heeft),
     maar [wel] [graag] [praat|spreek] [wel] [een beetje|wat] (langzaam|rustig|langzamer) [praten|
-      spreken]`,
+      spreken],
+    ben ik [weer] een [ander] mens`,
 
   machine: MACHINE,
   digitalColleague: `
@@ -122,7 +123,8 @@ export const DUTCH_REFUSALS = {
     (geef|mag ik|kan ik|wil) ... aan de (lijn|telefoon),
     aan (iemand|een mens|een ${STAFF}|de ${STAFF}) ... (uitleggen|vertellen|vragen),
     (geef|geeft|mag|wil|liever|haal) ... een van (je|uw|jullie|de) [_] (mensen|${STAFF}),
-    (roep|haal|zoek) ... ${HUMAN} ... (bij|erbij), iemand die (daar|er|bij jullie) werkt`,
+    (roep|haal|zoek) ... ${HUMAN} ... (bij|erbij), iemand die (daar|er|bij jullie) werkt,
+    die [wel] (ademt|leeft), is er ... (collega|iemand) van (je|u|jullie)`,
   realPerson: `
     ${REAL} (mens|mensen|persoon|personen|iemand|man|vrouw|meneer|mevrouw|wezen|stem|contact|
       ${STAFF}),

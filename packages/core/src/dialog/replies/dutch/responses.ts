@@ -22,7 +22,8 @@ export const DUTCH_RESPONSES = {
     (mens|robot|computer|ai|machine) of (mens|robot|computer|ai|machine) [dat|het] (maakt|is mij|
       boeit),
     (maakt|boeit) [me|mij] niet [uit] (dat|of) (je|u|het|dit) [een] _ (bent|is),
-    ook niet (tegen|met) (de opname|het opnemen|ai), geen probleem mee, kan niet slechter`,
+    ook niet (tegen|met) (de opname|het opnemen|ai), geen probleem mee, kan niet slechter,
+    (mens|robot|computer|ai|machine) of (mens|robot|computer|ai|machine) (mij|alles|allebei)`,
   agreeingNo: `
     ^ ja nee [dat] [is] [helemaal] (${FINE}|tuurlijk $|natuurlijk $),
     ^ [ja] nee [hoor] [dat] klopt,
@@ -60,7 +61,7 @@ export const DUTCH_RESPONSES = {
     komt [nu] [wel] uit, heb maar # minu*, ik kan [wel] even,
     (zolang|als) het (er maar een paar|bij een paar|snel gaat), ben ik (oke|ok|akkoord) mee,
     als (je|u) opschiet, wat mij betreft wel, hebben we het maar gehad,
-    liever met een (bot|robot|ai|computer)`,
+    liever met een (bot|robot|ai|computer), doe maar voort, zeg maar eens, ga gerust verder`,
   affirmation: `
     ja, jawel, jazeker, jahoor, jaja, jep, jup, yes, joa, oke, ok, okay, okee, okido, prima, goed,
     best, zeker, natuurlijk, tuurlijk, uiteraard, absoluut, graag, top, vanzelfsprekend, mhm,
@@ -118,7 +119,7 @@ export const DUTCH_RESPONSES = {
     [om|over|voor|bij] (welke|welk|wat voor) (vacature|baan|functie|werk|bedrijf|soort|
       sollicitatie|locatie|diensten),
     waarom, hoezo, (rijdt|stopt|bestaat|valt|klopt|telt|vergoedt|maakt|scheelt) (daar|er|dat|de),
-    kost (dit|dat|het)`,
+    kost (dit|dat|het), (tellen|telt|gelden|geldt) _ [_] (mee|als|ook)`,
   question: `
     (wat|waar|wanneer|waarom|waarover|waarvoor|hoe|hoeveel|hoelang|wie) [precies|lang|ver|snel|
       vaak|laat] ${VERB} ${SUBJECT},
@@ -129,7 +130,9 @@ export const DUTCH_RESPONSES = {
     wil ... weten (wat|waar|wanneer|of|hoe|hoeveel|welke|om), (vroeg|vraag) me af,
     benieuwd (wat (het|ik)|waar|of ik|hoeveel|naar het (salaris|*loon)),
     mag ik [iets|wat|even] vragen, ik heb [nog|eerst] een (vraag|vraagje),
-    (bedrijf|jullie|ze) (geeft|betaalt|heeft|geven|betalen) ... of (niet|nee) $, wanneer hoor ik`,
+    (bedrijf|jullie|ze) (geeft|betaalt|heeft|geven|betalen) ... of (niet|nee) $, wanneer hoor ik,
+    (wat|waar|wanneer|hoeveel) (wil|willen|verwacht|verwachten|vragen|zoekt|bieden|biedt) (ze|
+      jullie|het bedrijf|de werkgever|de klant)`,
   rhetoricalQuestion: `
     (is|kan|mag|lukt) (dat|dit) [ook|wel] [goed|oke|genoeg|mogelijk|een probleem|te _] $,
     wat (zal|moet|kan) ik zeggen, hoe (moet|zal) ik, wat is het [vandaag] (#|$), weet je $,

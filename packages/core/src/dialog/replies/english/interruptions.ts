@@ -40,7 +40,8 @@ export const ENGLISH_INTERRUPTIONS = {
     (i am|we are) not (here|in|home|around) (right now|at the moment|$),
     away from (my|the) (phone|desk), (office is|we are) [currently] closed,
     is (currently|temporarily) unavailable, beep, (talk|speak) after the,
-    all (our|of our) (lines|agents|operators), messages (left|will)`,
+    all (our|of our) (lines|agents|operators), messages (left|will),
+    we are (out|away) (so|at the moment|right now|$), so (talk to|tell) the machine`,
 
   wrongPerson: `
     wrong [phone] (number|person|guy|man|woman|lady|girl|bloke|name|house|one),

@@ -132,7 +132,8 @@ export const ENGLISH_REFUSALS = {
     ${HUMAN} [just|to|could|can|would|should] (call|calls|called|ring|rings|rang|phone|phones|
       phoned|contact|contacts) me [back] (about|instead|please|$),
     (fetch|grab|wake up|go and get) (someone|somebody),
-    (someone|somebody|anyone|anybody) who (works there|can actually|is not a)`,
+    (someone|somebody|anyone|anybody) who (works there|can actually|is not a),
+    (who|that) [actually] (breathes|can breathe|is alive)`,
   /** A request for a human, unless a question without a `request` uses it to ask who is calling. */
   realPerson: `
     ${REAL} (person|people|human*|being|voice|man|woman|${STAFF}), human, humans, flesh and blood,
@@ -167,7 +168,7 @@ export const ENGLISH_REFUSALS = {
     not (doing|answering|continuing|participating|taking part) (this|these|that|it|any*|your|with|
       in|$),
     (not want|not wish|refuse|not going|not willing|not prepared) to (continue|answer|do this|take
-      part|participate|go on|carry on|proceed),
+      part|participate|go on (with|$)|carry on|proceed),
     (will|rather) not (continue|answer|do this|take part|participate|go on|carry on|be answering),
     no more (questions|answers),
     (want|like|rather|let us|going) [to] (stop|quit|end) (here|now|this|it|there|$),

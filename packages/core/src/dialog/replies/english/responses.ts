@@ -61,7 +61,9 @@ export const ENGLISH_RESPONSES = {
     now is (good|fine),
     (as long as|so long as|if|provided) (it is|they are|there are) [only|just] (a few|a couple|
       quick|short|easy|# min*),
-    good to go, if you are (quick|fast|brief), prefer (a|an|the) (bot|robot|ai|computer)`,
+    good to go, if you are (quick|fast|brief), prefer (a|an|the) (bot|robot|ai|computer),
+    on you go, away you go, (work|bash|batter|blast) away, fill your boots, go nuts,
+    go right ahead, have at it, hit it, roll with it`,
   affirmation: `
     yes, yeah, yea, yep, yup, ya, yah, aye, sure, okay, ok, okey, alright, all right, alrighty,
     fine, certainly, absolutely, definitely, of course, course, gladly, naturally, mhm, mmhmm,
@@ -127,7 +129,8 @@ export const ENGLISH_RESPONSES = {
     ${AUXILIARY} (i|you|we|they|it|this|that|there|the|my|your|these|those),
     (is|are|does) _ [_] (paid|included|provided|required|possible|covered|available),
     (what|which) (job|position|role|vacancy|company|kind|sort|type|application|shift*|location),
-    how much, (what|how) about (the|my|pay|parking|travel*|overtime), why`,
+    how much, (what|how) about (the|my|pay|parking|travel*|overtime), why,
+    (do|does|will|would) _ [_] (count|get paid|come with|apply|matter)`,
   question: `
     (what|where|when|why|how|which|who) [exactly|much|many|long|far|soon|often|time|else]
       ${AUXILIARY} (i|you|we|they|it|this|that|there|the|my|your),
