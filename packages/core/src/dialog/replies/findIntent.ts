@@ -1,13 +1,6 @@
 import { classifyConsent, isConcession } from './agreement';
 import { hasAnyObjection, hasDirectObjection, optsOut, refusesRecording } from './objections';
-import {
-  endsWithQuestionMark,
-  hasCue,
-  hasOnlyCues,
-  markNames,
-  maskCues,
-  type ParsedReply,
-} from './ParsedReply';
+import { hasCue, hasOnlyCues, markNames, maskCues, type ParsedReply } from './ParsedReply';
 import { asksAboutNature, asksQuestion, endsWithEchoQuestion, removeInquiries } from './questions';
 import type { ReplyIntent } from './ReplyIntent';
 
