@@ -1,8 +1,7 @@
 import { getFirstName } from '../contacts/getFirstName';
 import type { Assignee, Summary, TranscriptSpan } from '../documents';
 import type { Agreement } from './agreements/Agreement';
-import { describeAppointment } from './agreements/describeAppointment';
-import { type CallContext, describeTask } from './agreements/describeTask';
+import type { CallContext } from './agreements/describeTask';
 import { trackAgreements } from './agreements/trackAgreements';
 import type { CallInput, Conversation } from './conversation/Conversation';
 import { parseConversation } from './conversation/parseConversation';
@@ -10,7 +9,8 @@ import { getSentenceSpan } from './conversation/segments';
 import { type ConfirmedFacts, extractFacts, overrideFacts } from './facts/extractFacts';
 import { findOpenQuestions } from './questions/findOpenQuestions';
 import { composeSummaryText } from './text/composeSummaryText';
-import { capitalize, truncateText } from './text/formatting';
+import { writeAgreementSentence, writeTodo } from './text/describeAgreements';
+import { truncateText } from './text/formatting';
 import { WORDING } from './text/wording';
 import { NON_CANDIDATE_SPEECH } from './vocabulary/topics';
 
@@ -53,14 +53,9 @@ function isCandidateCall({ contactKind }: SummaryInput, { clauses }: Conversatio
 }
 
 function createActionItem(agreement: Agreement, call: CallContext): ExtractedActionItem {
-  const { assignee, date, time, clauses } = agreement;
-  const timeSuffix = time ? ` ${WORDING[call.conversation.language].at} ${time}` : '';
-  const text =
-    assignee === 'both'
-      ? describeAppointment(agreement, call.conversation) + timeSuffix
-      : describeTask(agreement, call, 'todo');
+  const { assignee, date, clauses } = agreement;
   return {
-    text: truncateText(capitalize(text), MAX_ACTION_TEXT_LENGTH),
+    text: truncateText(writeTodo(agreement, call), MAX_ACTION_TEXT_LENGTH),
     assignee,
     dueDate: date?.dueDate ?? null,
     evidence: getSentenceSpan(clauses[0]),
@@ -91,7 +86,7 @@ export function summarizeTranscript(input: SummaryInput): SummaryResult {
   const summary = {
     ...facts,
     text: composeSummaryText({ ...call, isCandidate, facts, agreements }),
-    agreements: actionItems.map(({ text }) => text),
+    agreements: agreements.map((agreement) => writeAgreementSentence(agreement, call)),
     agreementEvidence: actionItems.map(({ evidence }) => evidence),
     openQuestions: openQuestions.map(({ text, clause }) => ({
       text,

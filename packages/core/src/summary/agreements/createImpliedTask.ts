@@ -1,10 +1,11 @@
 import type { Clause, Conversation } from '../conversation/Conversation';
 import { getUtteranceDistance } from '../conversation/segments';
 import { getStance } from '../conversation/stance';
-import { ACCESS_MEANS, DELIVERABLE } from '../vocabulary/nouns';
+import { DELIVERABLE } from '../vocabulary/nouns';
 import { MISSING_ITEM, SIGNING } from '../vocabulary/speechActs';
 import { type Agreement, createAgreement, MAX_FOLLOW_UP_DISTANCE } from './Agreement';
-import { findNounPhrase, listKeywords, listPrecedingClauses } from './references';
+import { findReferent } from './findReferent';
+import { listKeywords, listPrecedingClauses } from './references';
 import { getAssignee, type SpeechAct } from './SpeechAct';
 
 /**
@@ -19,12 +20,8 @@ export function createImpliedTask(conversation: Conversation, clause: Clause): A
     (earlier) => MISSING_ITEM.occursIn(earlier) && DELIVERABLE.occursIn(earlier.sentence),
   );
   if (!lack || (lack.isQuestion && getStance(lack.utterance.next) === 'refused')) return null;
-  const { language, index } = lack;
-  const complement = findNounPhrase(
-    conversation.clauses.slice(Math.max(0, index - 8), index + 2).reverse(),
-    DELIVERABLE,
-    ACCESS_MEANS,
-  );
+  const { language } = lack;
+  const complement = findReferent(conversation, { clause, verbClass: 'task' })?.phrase;
   if (!complement) return null;
   const verb = (
     SIGNING.occursIn(lack) ? { en: 'sign', nl: 'tekenen' } : { en: 'send', nl: 'sturen' }

@@ -99,7 +99,8 @@ function describePerson(
   context: DescriptionContext,
 ): string {
   const isSpeaker = SPEAKER_PRONOUN.matchAt(words, index) !== null;
-  const isSubject = !isSpeaker && act.kind === 'request' && index === 0;
+  const person = isSpeaker ? act.clause.side : getOtherSide(act.clause.side);
+  const isSubject = person === getAssignee(act) && index <= 1;
   const hasObject =
     (DETERMINER.matchAt(words, index + 1) ?? THING_PRONOUN.matchBefore(words, index)) !== null;
   const isRecipient =
@@ -107,9 +108,7 @@ function describePerson(
     !PREPOSITION.matchBefore(words, index) &&
     (act.verbClass === 'transfer' ||
       (takesThing(act) && hasObject && !['give', 'get'].includes(act.verb)));
-  return isSubject || isRecipient
-    ? ''
-    : context.names[isSpeaker ? act.clause.side : getOtherSide(act.clause.side)];
+  return isSubject || isRecipient ? '' : context.names[person];
 }
 
 /** Returns what to write for one token, with its pronoun resolved. An empty string drops it. */

@@ -54,7 +54,10 @@ function describeNamedMeeting(clause: Clause, name: TokenRange, location: string
 function findPurpose(proposal: Clause, conversation: Conversation): Segment | undefined {
   const introduction = [proposal, ...listPrecedingClauses(conversation.clauses, proposal)]
     .slice(0, INTRODUCTION_CLAUSE_COUNT)
-    .filter((clause) => clause.utterance === proposal.utterance && !isSensitive(clause));
+    .filter(
+      (clause) =>
+        (clause.utterance === proposal.utterance || clause.isQuestion) && !isSensitive(clause),
+    );
   return introduction
     .flatMap(
       (clause) =>

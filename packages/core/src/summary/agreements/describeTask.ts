@@ -1,7 +1,7 @@
 import type { Conversation, Side } from '../conversation/Conversation';
 import { sliceSegment } from '../conversation/segments';
 import type { OpenQuestion } from '../questions/findOpenQuestions';
-import { decapitalize, formatPhrase } from '../text/formatting';
+import { formatPhrase } from '../text/formatting';
 import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
 import { SUBJECT_LEAD_IN } from '../vocabulary/actionWords';
@@ -10,7 +10,7 @@ import { DELIVERABLE, PARTY } from '../vocabulary/nouns';
 import type { Agreement } from './Agreement';
 import { describeAction, type DescriptionContext } from './describeAction';
 import { hasPronounObject } from './parseAction';
-import { findNounPhrase, listKeywords, listPrecedingClauses } from './references';
+import { findParty, listKeywords, listPrecedingClauses } from './references';
 import type { SpeechAct } from './SpeechAct';
 import { trimComplement } from './trimComplement';
 
@@ -71,7 +71,10 @@ export function describeTask(
   const { today, language } = conversation;
   const acts = selectActs(task.acts, today);
   const question = findAnsweredQuestion(task, call.openQuestions);
-  const party = findNounPhrase(listPrecedingClauses(conversation.clauses, task.clauses[0]), PARTY);
+  const party = findParty(
+    listPrecedingClauses(conversation.clauses, task.clauses[0]),
+    task.clauses[0],
+  );
   const text = acts
     .map((act, index) => {
       const referent = index === 0 && !question ? task.referent : null;
@@ -90,12 +93,18 @@ export function describeTask(
     );
   if (isUnnamed && task.referent && task.assignee === 'remote' && !isSensitive(task.referent))
     return `${text} (${formatPhrase(task.referent)})`;
-  const namesSubject = acts.some(({ complement }) => {
+  return text;
+}
+
+/** Returns the question that a task answers, when the task's own words do not say what it is about. */
+export function findUnnamedQuestion(task: Agreement, call: CallContext): OpenQuestion | undefined {
+  const namesSubject = task.acts.some(({ complement, kind }) => {
     const leadIn =
       SUBJECT_LEAD_IN.findFirst(complement) ?? EMBEDDED_QUESTION_START.findFirst(complement);
-    return leadIn && listKeywords(sliceSegment(complement, leadIn.end)).length > 0;
+    return (
+      (kind === 'request' || leadIn) &&
+      listKeywords(sliceSegment(complement, leadIn?.end ?? 0)).length > 0
+    );
   });
-  return question && style === 'todo' && !namesSubject
-    ? `${text}: ${decapitalize(question.text)}`
-    : text;
+  return namesSubject ? undefined : findAnsweredQuestion(task, call.openQuestions);
 }

@@ -4,8 +4,9 @@ import { LISTENER_PRONOUN } from '../vocabulary/actionWords';
 import { DELIVERABLE, GENERIC_DELIVERABLE } from '../vocabulary/nouns';
 import { ADDITION } from '../vocabulary/speechActs';
 import { type Agreement, getLastClause } from './Agreement';
+import type { Referent } from './findReferent';
 import { hasPronounObject, takesThing } from './parseAction';
-import { countSharedKeywords, listKeywords, type Referent } from './references';
+import { countSharedKeywords, listKeywords } from './references';
 import type { SpeechAct } from './SpeechAct';
 
 /** A speech act with its due date and what it is about. */

@@ -1,5 +1,6 @@
 import type { Clause } from '../conversation/Conversation';
 import { getSiblingClause, isContentWord, listContentWords } from '../conversation/segments';
+import { isAsked } from '../conversation/topics';
 import {
   BACK_REFERENCE,
   LISTENER_PRONOUN,
@@ -142,6 +143,15 @@ export function isTask(act: SpeechAct, frame: Frame): boolean {
   if ((frame.isAmbiguous && !pointsToFuture(act, frame)) || happensInCall(act)) return false;
   if (frame.verbClasses && !frame.verbClasses.includes(act.verbClass)) return false;
   if (typeof frame.verb !== 'string' && act.verbClass === 'transfer') return isHandover(act);
+  // "When could you move over?" asks for a start date.
+  if (
+    act.kind === 'request' &&
+    isAsked(act.clause, 'start') &&
+    act.verbClass === 'task' &&
+    listKeywords(act.complement).length === 0 &&
+    !hasPronounObject(act)
+  )
+    return false;
   if (act.verbClass === 'light') return isLightVerbTask(act, frame);
   // "You have to scan the boxes" describes a job.
   const isInstruction =

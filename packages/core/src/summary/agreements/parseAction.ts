@@ -15,7 +15,7 @@ import {
   PURPOSE_START,
   SUBJECT_PRONOUN,
 } from '../vocabulary/grammar';
-import { PREVERB } from '../vocabulary/speechActs';
+import { PREVERB, STARTING_TO } from '../vocabulary/speechActs';
 import { DUTCH_VERB_IDIOMS, PHRASAL_VERBS } from '../vocabulary/verbIdioms';
 import { BASE_FORMS, VERB_CLASSES, type VerbClass } from '../vocabulary/verbs';
 
@@ -116,7 +116,10 @@ export function parseUnlistedAction(stem: string, complement: Segment): Action {
 
 /** Returns the index of the verb that follows an auxiliary ending at token `start`, or -1. */
 export function findFollowingVerb(predicate: Segment, start: number): number {
-  if (predicate.language === 'en') return PREVERB.skipForward(predicate, start);
+  if (predicate.language === 'en') {
+    const index = PREVERB.skipForward(predicate, start);
+    return STARTING_TO.matchAt(predicate, index) ? index + 1 : index;
+  }
   const lastIndex = predicate.tokens.length - 1;
   return predicate.tokens.findIndex(({ word }, index) => {
     // A subordinate clause ends in a finite form: "als je het vandaag stuurt".

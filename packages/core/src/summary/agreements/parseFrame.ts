@@ -7,11 +7,12 @@ import {
   sliceSegment,
 } from '../conversation/segments';
 import { isPastTense } from '../conversation/topics';
-import { COORDINATOR, THING_PRONOUN } from '../vocabulary/actionWords';
+import { COORDINATOR, LISTENER_PRONOUN, THING_PRONOUN } from '../vocabulary/actionWords';
 import type { Frame } from '../vocabulary/frames';
 import {
   CONNECTIVE,
   DISCOURSE_MARKER,
+  DUTCH_PARTICLE,
   SUBJECT_PRONOUN,
   SUBJECT_VERB,
   SUBORDINATING_WORD,
@@ -52,7 +53,10 @@ function parseUnlistedVerb(clause: Clause, marker: TokenRange, end: number): Act
       ? parseAction(sliceSegment(clause, 0, end), marker.end - 1)
       : null;
   }
-  const isListed = SUBJECT_VERB.occursIn(words) || VERB_SUBJECT.occursIn(words);
+  // A particle makes another verb of a listed one: "ik loop de projecten na".
+  const isListed =
+    (SUBJECT_VERB.occursIn(words) || VERB_SUBJECT.occursIn(words)) &&
+    !(DUTCH_PARTICLE.matchBefore(clause, end) && clause.side === 'user');
   const isPlan =
     clause.dates.some(({ dueDate, kind }) => dueDate && kind !== 'immediate') &&
     !SUBORDINATING_WORD.matchAt(clause, marker.start - 1) &&
@@ -67,7 +71,7 @@ function parseUnlistedVerb(clause: Clause, marker: TokenRange, end: number): Act
 /** Returns true when the words of a marker are next to each other by coincidence. */
 function isFalseMarker(
   clause: Clause,
-  { kind, verb, needsDocumentAndDate }: Frame,
+  { kind, verb, verbClasses, needsDocumentAndDate }: Frame,
   { start, end }: TokenRange,
 ): boolean {
   if (needsDocumentAndDate) {
@@ -76,6 +80,8 @@ function isFalseMarker(
   }
   // "We move" in "can we move it".
   if (VERB_SUBJECT.matchAt(clause, start - 1)) return true;
+  // "Belt" in "je belt op mijn werknummer".
+  if (verbClasses && LISTENER_PRONOUN.matchAt(clause, 0)) return true;
   // "Bel ik" in "bel ik gelegen?".
   if (kind === 'commitment')
     return clause.tokens.at(-1)?.punctuation === '?' && VERB_SUBJECT.matchAt(clause, 0) !== null;

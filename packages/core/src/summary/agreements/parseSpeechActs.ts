@@ -1,7 +1,8 @@
+import type { TokenRange } from '../../language';
 import type { Clause } from '../conversation/Conversation';
 import { getSiblingClause, removeRanges, sliceSegment } from '../conversation/segments';
 import { isCondition } from '../conversation/sentences';
-import { COORDINATOR } from '../vocabulary/actionWords';
+import { COORDINATOR, SUBORDINATOR } from '../vocabulary/actionWords';
 import { FRAMES } from '../vocabulary/frames';
 import { COLLECTIVE_SUBJECT, EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { MEETING } from '../vocabulary/meetings';
@@ -12,9 +13,13 @@ import { isTask } from './isTask';
 import { parseFrame } from './parseFrame';
 import type { SpeechAct } from './SpeechAct';
 
-function isDenied(clause: Clause): boolean {
-  const embeddedStart = EMBEDDED_QUESTION_START.findFirst(clause, 2)?.start;
-  const mainClause = sliceSegment(clause, 0, embeddedStart);
+function isDenied(clause: Clause, marker: TokenRange): boolean {
+  const embeddedStart = EMBEDDED_QUESTION_START.findFirst(clause, marker.end)?.start;
+  const mainClause = sliceSegment(
+    clause,
+    marker.start,
+    embeddedStart ?? SUBORDINATOR.findFirst(clause, marker.end)?.start,
+  );
   return VERB_NEGATION.occursIn(removeRanges(mainClause, FALSE_NEGATION.findAll(mainClause)));
 }
 
@@ -53,7 +58,10 @@ export function parseSpeechActs(clause: Clause): SpeechAct[] {
   // In "come at nine, and we'll go through it", the second clause is the meeting's agenda.
   if (
     COLLECTIVE_SUBJECT.occursIn(clause) &&
-    clause.sentence.clauses.some((other) => other.index < clause.index && MEETING.occursIn(other))
+    clause.dates.length === 0 &&
+    [-1, -2].some((offset) =>
+      MEETING.occursIn(getSiblingClause(clause, offset) ?? sliceSegment(clause, 0, 0)),
+    )
   )
     return [];
   for (const frame of FRAMES) {
@@ -61,8 +69,8 @@ export function parseSpeechActs(clause: Clause): SpeechAct[] {
     const acts = marker
       ? parseFrame(clause, frame, marker).filter((act) => isTask(act, frame))
       : [];
-    if (acts.length === 0) continue;
-    if (isDenied(clause) || isHypothetical(clause) || isRoutine(clause)) return [];
+    if (!marker || acts.length === 0) continue;
+    if (isDenied(clause, marker) || isHypothetical(clause) || isRoutine(clause)) return [];
     return acts.filter(({ start, end }) => !NON_TASK.occursIn(sliceSegment(clause, start, end)));
   }
   return [];

@@ -1,17 +1,11 @@
 import type { TokenRange } from '../../language';
-import type { Clause, Conversation, Segment } from '../conversation/Conversation';
-import { getSiblingClause, isContentWord, sliceSegment } from '../conversation/segments';
-import { DETERMINER, SUBJECT_VERB } from '../vocabulary/grammar';
-import {
-  ACCESS_MEANS,
-  CARRIER,
-  DELIVERABLE,
-  REQUESTED_ITEM_LEAD_IN,
-  WORKED_HOURS,
-} from '../vocabulary/nouns';
+import type { Clause, Segment } from '../conversation/Conversation';
+import { isContentWord, sliceSegment } from '../conversation/segments';
+import { SINGULAR_PERSON_PRONOUN } from '../vocabulary/actionWords';
+import { DETERMINER, VERB_SUBJECT } from '../vocabulary/grammar';
+import { CARRIER, DELIVERABLE, PARTY, PERSON, WORKED_HOURS } from '../vocabulary/nouns';
 import { BASE_FORMS } from '../vocabulary/verbs';
 import { Vocabulary } from '../vocabulary/Vocabulary';
-import type { Action } from './parseAction';
 
 /** A pronoun refers to something at most this many clauses back. */
 const MAX_REFERENCE_DISTANCE = 16;
@@ -63,16 +57,10 @@ export function expandNounPhrase(clause: Segment, head: TokenRange): Segment {
   return sliceSegment(clause, DETERMINER.skipForward(clause, start), end);
 }
 
-/** Returns the first phrase in `clauses` whose head is one of `nouns` and not one of `skipped`. */
-export function findNounPhrase(
-  clauses: Clause[],
-  nouns: Vocabulary,
-  skipped?: Vocabulary,
-): Segment | null {
+/** Returns the first phrase in `clauses` whose head is one of `nouns`. */
+export function findNounPhrase(clauses: Clause[], nouns: Vocabulary): Segment | null {
   for (const clause of clauses) {
-    const head = nouns
-      .findAll(clause)
-      .find(({ start }) => !CARRIER.matchAt(clause, start) && !skipped?.matchAt(clause, start));
+    const head = nouns.findAll(clause).find(({ start }) => !CARRIER.matchAt(clause, start));
     if (head) return expandNounPhrase(clause, head);
   }
   return null;
@@ -85,39 +73,22 @@ export function findPhraseAfter(clause: Clause, leadIn: Vocabulary): Segment | n
   let end = start;
   while (
     end - start < MAX_MODIFIER_COUNT &&
-    listKeywords(sliceSegment(clause, end, end + 1)).length > 0
+    isContentWord(clause, end) &&
+    !VERB_SUBJECT.matchAt(clause, end) &&
+    !(clause.language === 'nl' && BASE_FORMS.nl.has(clause.tokens[end]?.word ?? ''))
   )
     end += 1;
   return end > start ? sliceSegment(clause, start, end) : null;
 }
 
-/** The thing that a pronoun stands for, and where it was named. */
-export interface Referent {
-  phrase: Segment;
-  clause: Clause;
-}
-
-/** Returns the latest thing named before `act`, which is what "it" in the act means. */
-export function findReferent(
-  { clauses }: Conversation,
-  act: Action & { clause: Clause },
-): Referent | null {
-  const skipped =
-    act.verbClass === 'transfer' && act.clause.side === 'user' ? undefined : ACCESS_MEANS;
-  // The noun can also come as an afterthought: "I'll send it on Monday, the contract".
-  const next = getSiblingClause(act.clause, 1);
-  const isAfterthought =
-    next?.sentence === act.clause.sentence &&
-    DETERMINER.matchAt(next, 0) &&
-    next.contentWords.length <= 2 &&
-    !SUBJECT_VERB.matchAt(next, 0);
-  const context = [...(isAfterthought ? [next] : []), ...listPrecedingClauses(clauses, act.clause)];
-  for (const clause of context) {
-    const phrase =
-      findNounPhrase([clause], DELIVERABLE, skipped) ??
-      findNounPhrase([clause], WORKED_HOURS) ??
-      findPhraseAfter(clause, REQUESTED_ITEM_LEAD_IN);
-    if (phrase) return { phrase, clause };
+/** Returns who "them" (an organization) or "him" and "her" (a person) stand for in `clause`. */
+export function findParty(context: Clause[], clause: Clause): Segment | null {
+  if (!SINGULAR_PERSON_PRONOUN.occursIn(clause)) return findNounPhrase(context, PARTY);
+  for (const earlier of context) {
+    const title = PERSON.findFirst(earlier);
+    if (!title) continue;
+    const hasName = /^[A-Z][a-z]/.test(earlier.tokens[title.end]?.text ?? '');
+    return sliceSegment(earlier, title.start, title.end + (hasName ? 1 : 0));
   }
   return null;
 }

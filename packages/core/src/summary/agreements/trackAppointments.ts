@@ -3,7 +3,7 @@ import { joinTokens, sliceSegment } from '../conversation/segments';
 import { isNegated } from '../conversation/stance';
 import { isAsked, isPastTense } from '../conversation/topics';
 import { isSensitive } from '../text/sensitiveData';
-import { LISTENER_PRONOUN } from '../vocabulary/actionWords';
+import { DEADLINE_PREPOSITION, LISTENER_PRONOUN } from '../vocabulary/actionWords';
 import { START_STATEMENT } from '../vocabulary/availability';
 import {
   BOOKING,
@@ -27,7 +27,6 @@ import {
   MAX_FOLLOW_UP_DISTANCE,
 } from './Agreement';
 import { isAboutWork } from './isTask';
-import { takesThing } from './parseAction';
 import { isHypothetical } from './parseSpeechActs';
 import { countSharedKeywords, listPrecedingClauses } from './references';
 import type { SpeechAct } from './SpeechAct';
@@ -101,12 +100,21 @@ function proposesSlot(
   if (isLatestSubject) return clause.contentWords.length <= 1 || clause.side === 'user';
   // A day and a time can also be the deadline of the task under discussion.
   const isDeadline =
-    focus !== undefined && (!SLOT_QUESTION.occursIn(clause) || !focus.acts.every(takesThing));
+    focus !== undefined &&
+    (focus.acts.some(({ verbClass }) => verbClass === 'contact') ||
+      (!focus.date && !SLOT_QUESTION.occursIn(clause)));
+  const opensSubject = utterance.clauses
+    .slice(0, 6)
+    .some(
+      (other) => other.index < clause.index && other.isQuestion && other.contentWords.length > 0,
+    );
   if (
     isDeadline &&
-    (clause.contentWords.length === 0 || getLastClause(focus).utterance === utterance)
+    ((clause.contentWords.length === 0 && !opensSubject) ||
+      getLastClause(focus).utterance === utterance)
   )
     return false;
+  if (focus && DEADLINE_PREPOSITION.occursIn(clause)) return false;
   const addressesListener = [LISTENER_PRONOUN, SLOT_QUESTION, BOOKING].some((cue) =>
     cue.occursIn(clause),
   );

@@ -7,9 +7,10 @@ import { BRINGING, LACK } from '../vocabulary/speechActs';
 import { type Agreement, createAgreement, listRecentAgreements } from './Agreement';
 import { findContinuedTask, isPromised, type TaskMention } from './findContinuedTask';
 import { findDueDate } from './findDueDate';
+import { findReferent } from './findReferent';
 import { isAboutWork } from './isTask';
 import { hasPronounObject, takesThing } from './parseAction';
-import { findReferent, listKeywords, listPrecedingClauses } from './references';
+import { listKeywords, listPrecedingClauses } from './references';
 import { getAssignee, type SpeechAct } from './SpeechAct';
 import { trimComplement } from './trimComplement';
 
@@ -88,7 +89,10 @@ export function trackTask(
   if (continuedTask) task.clauses.push(act.clause);
   else agreements.push(task);
 
-  const isAgreed = isAccepted(act, continuedTask !== undefined);
+  // The digital colleague takes on only what it promises in so many words.
+  const isRequestToAi =
+    conversation.isAiCall && act.clause.side === 'remote' && task.assignee === 'user';
+  const isAgreed = !isRequestToAi && isAccepted(act, continuedTask !== undefined);
   // "And I'll forward it right away" follows the promised step, and does not move its date.
   const isFollowingStep =
     date?.kind === 'immediate' && (isPromised(task) || act.clause.clockTimes.length > 0);

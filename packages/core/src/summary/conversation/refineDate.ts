@@ -20,7 +20,8 @@ const MONTH_KINDS: DateKind[] = ['calendarDay', 'month', 'nextMonth', 'vague'];
  * next week's, and after "1 April", "the 12th" is in April.
  */
 export function refineDate(previous: DateMention | null, mention: DateMention): DateMention {
-  const previousDate = previous?.startDate ?? previous?.monthStart;
+  const previousDate =
+    previous?.startDate ?? (mention.kind === 'dayOfMonth' ? previous?.monthStart : null);
   if (!previous || !previousDate || !mention.startDate) return mention;
   const previousDay = parseISO(previousDate);
   const day = parseISO(mention.startDate);

@@ -4,6 +4,7 @@ import {
   FALSE_QUESTION_START,
   QUESTION_START,
   QUESTION_WORD,
+  UNMARKED_QUESTION,
   VERB_SUBJECT,
 } from '../vocabulary/grammar';
 import { CONDITION_START } from '../vocabulary/modality';
@@ -62,7 +63,13 @@ function hasQuestionForm(clause: Segment): boolean {
 /** Returns, for each clause of one sentence, whether it is part of a question. */
 export function listQuestionFlags(clauses: Segment[]): boolean[] {
   const flags = clauses.map(hasQuestionForm);
-  if (getFinalPunctuation(clauses.at(-1)) !== '?') return flags;
+  const punctuation = getFinalPunctuation(clauses.at(-1));
+  // A recognizer also ends "could you send it" with a period.
+  if (punctuation === '.')
+    return clauses.map(
+      (clause, index) => Boolean(flags[index]) && UNMARKED_QUESTION.occursIn(clause),
+    );
+  if (punctuation !== '?') return flags;
   const firstIndex = flags.indexOf(true);
   return flags.map((_, index) => index >= firstIndex);
 }

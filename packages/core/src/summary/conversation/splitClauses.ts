@@ -1,4 +1,5 @@
 import { scanTokens, type TokenRange } from '../../language';
+import { OWN_ABILITY, START_PREPOSITION } from '../vocabulary/availability';
 import {
   CERTAIN_SUBJECT_VERB,
   CONJUNCTION,
@@ -17,6 +18,7 @@ import {
   PERSONAL_SUBJECT,
   PHRASE_WITH_COMMA,
   PREDICATE,
+  QUESTION_INVERSION,
   QUESTION_WORD,
   RAW_CLAUSE_START,
   SHARED_SUBJECT_CONJUNCT,
@@ -34,6 +36,8 @@ import { isContentWord, sliceSegment } from './segments';
 const MAX_CLAUSE_LENGTH = 48;
 /** The longest question phrase before its verb: "how many hours a week". */
 const MAX_QUESTION_PHRASE_LENGTH = 7;
+/** The same before a subject: "how many hours | you want". */
+const MAX_EMBEDDED_QUESTION_PHRASE_LENGTH = 3;
 
 /** A subject with its finite verb. Each clause has at most one. */
 interface ClauseCore extends TokenRange {
@@ -66,39 +70,41 @@ function matchCoreAt(utterance: Segment, start: number): ClauseCore | null {
   return isVerbTaken ? null : { start, end, isInverted: false };
 }
 
-/** Returns where the clause of `core` starts in `gap`, the tokens since the previous core. */
-function findClauseStart(
-  gap: Segment,
-  core: ClauseCore,
-  isFirstPerson: boolean,
-  isFirst: boolean,
-): number {
-  const gapLength = gap.tokens.length;
-  const searchStart = Math.max(0, gapLength - (core.isInverted ? MAX_QUESTION_PHRASE_LENGTH : 3));
-  const questionWord = QUESTION_WORD.findFirst(gap, searchStart);
-  const adverb = core.isInverted ? FRONTED_ADVERB.matchBefore(gap) : null;
-  let start = adverb?.start ?? questionWord?.start ?? gapLength;
+/** Returns where a date, an amount or an object that belongs to `core` starts in `gap`. */
+function findFrontedStart(utterance: Segment, gap: Segment, core: ClauseCore): number | undefined {
+  const isFirstCore = gap.tokens.length === core.start;
   const openingIndex = DISCOURSE_MARKER.skipForward(gap, 0);
-  // "Vanuit Helmond is dat een half uur."
-  if (
-    start === gapLength &&
-    isFirst &&
-    core.isInverted &&
-    FRONTED_PREPOSITION.matchAt(gap, openingIndex)
-  )
-    return openingIndex;
-  if (start === gapLength) {
-    const isDutchInversion = core.isInverted && gap.language === 'nl';
-    const phrase =
-      FRONTED_PHRASE.matchBefore(gap) ??
-      (isDutchInversion ? FRONTED_OBJECT.matchBefore(gap) : null);
-    if (phrase && core.isInverted === (gap.language === 'nl')) {
-      const opensClause =
-        (isFirst && DISCOURSE_MARKER.skipForward(gap, 0) >= phrase.start) ||
-        CONNECTIVE.matchBefore(gap, phrase.start);
-      if (opensClause || (isDutchInversion && isFirstPerson)) start = phrase.start;
-    }
+  const phrase = FRONTED_PHRASE.matchBefore(gap);
+  const opensClause =
+    phrase &&
+    ((isFirstCore && openingIndex >= phrase.start) || CONNECTIVE.matchBefore(gap, phrase.start));
+  if (!core.isInverted) {
+    const isStartDate =
+      phrase &&
+      START_PREPOSITION.matchAt(gap, phrase.start) &&
+      OWN_ABILITY.matchAt(utterance, core.start);
+    return isStartDate || (opensClause && gap.language === 'en') ? phrase.start : undefined;
   }
+  // "Dertig | krijg ik ook reiskosten" is an answer followed by a question.
+  if (gap.language === 'en' || QUESTION_INVERSION.matchAt(utterance, core.start)) return undefined;
+  if (isFirstCore && FRONTED_PREPOSITION.matchAt(gap, openingIndex)) return openingIndex;
+  if (opensClause) return phrase.start;
+  const object = phrase ?? FRONTED_OBJECT.matchBefore(gap);
+  const isStatement =
+    STATEMENT_INVERSION.matchAt(utterance, core.start) ??
+    (object && CONNECTIVE.matchBefore(gap, object.start));
+  return isStatement ? object?.start : undefined;
+}
+
+/** Returns where the clause of `core` starts in `gap`, the tokens since the previous core. */
+function findClauseStart(utterance: Segment, gap: Segment, core: ClauseCore): number {
+  const gapLength = gap.tokens.length;
+  const maxLength = core.isInverted
+    ? MAX_QUESTION_PHRASE_LENGTH
+    : MAX_EMBEDDED_QUESTION_PHRASE_LENGTH;
+  const adverb = core.isInverted ? FRONTED_ADVERB.matchBefore(gap) : null;
+  const opener = adverb ?? QUESTION_WORD.findFirst(gap, Math.max(0, gapLength - maxLength));
+  const start = opener?.start ?? findFrontedStart(utterance, gap, core) ?? gapLength;
   return CONNECTIVE.skipBackward(gap, OPENING_ADVERB.skipBackward(gap, start));
 }
 
@@ -106,9 +112,9 @@ function listCoreBoundaries(utterance: Segment): number[] {
   const cores = scanTokens(utterance.tokens, (start) => matchCoreAt(utterance, start));
   return cores.map((core, index) => {
     const gapStart = cores[index - 1]?.end ?? 0;
-    const gap = sliceSegment(utterance, gapStart, core.start);
-    const isFirstPerson = STATEMENT_INVERSION.matchAt(utterance, core.start) !== null;
-    return gapStart + findClauseStart(gap, core, isFirstPerson, index === 0);
+    return (
+      gapStart + findClauseStart(utterance, sliceSegment(utterance, gapStart, core.start), core)
+    );
   });
 }
 

@@ -3,6 +3,7 @@ import {
   COMPLETE_APPROVAL,
   COMPLETE_REJECTION,
   CONTRAST,
+  CONTRAST_START,
   NEGATION,
   RESTART,
   VALUE_LEAD_IN,
@@ -25,6 +26,8 @@ function findSplitIndex(clause: Segment, left: TokenRange, right: TokenRange): n
 
 /** Skips a negation that is about something earlier: "that is too much | ideally 28". */
 function findRestartIndex(before: Segment): number {
+  const conclusion = CONTRAST_START.findAll(before).at(-1);
+  if (conclusion && conclusion.start > 1) return conclusion.start;
   if (!NEGATION.occursIn(before)) return 0;
   return RESTART.matchBefore(before)?.start ?? COMPLETE_REJECTION.findAll(before).at(-1)?.end ?? 0;
 }

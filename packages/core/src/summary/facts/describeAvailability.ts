@@ -106,7 +106,8 @@ function describeUnavailability(clause: Clause): AvailabilityPart | null {
     };
   // "I can't work 40 hours" and "I can't work with computers" are not about when.
   const isUnqualified =
-    clause.tokens.every(({ value }) => value === undefined) && clause.contentWords.length <= 1;
+    clause.tokens.every(({ value }) => value === undefined) &&
+    (clause.contentWords.length <= 1 || !clause.utterance.isPunctuated);
   return isUnqualified ? { clause, text: wording.unavailable('').trim() } : null;
 }
 

@@ -14,11 +14,12 @@ import {
   RANGE_END_LEAD_IN,
   SAME_AMOUNT,
 } from '../vocabulary/amounts';
-import { PREPOSITION } from '../vocabulary/grammar';
+import { PREPOSITION, SUBJECT_PRONOUN } from '../vocabulary/grammar';
 import {
   CONCESSION,
   EXCEEDING,
   LOWER_LIMIT,
+  OBLIGATION,
   OWN_PROPOSAL,
   PREFERENCE,
   THIRD_PARTY,
@@ -106,7 +107,7 @@ function rateOwnAmount(amount: Amount, previous: AmountClaim | undefined): Stren
   const { clause, scope, topic } = amount;
   const followsClaim =
     previous !== undefined && clause.utterance.index - previous.amount.clause.utterance.index <= 2;
-  if (isRuledOut(amount) || THIRD_PARTY.occursIn(scope)) return null;
+  if (isRuledOut(amount) || THIRD_PARTY.occursIn(scope) || OBLIGATION.occursIn(scope)) return null;
   if (previous && isCorrection(amount) && !describesCurrentJob(scope)) return STRENGTH.stated;
   // "From 40 to 32" and "between 24 and 32" end on the value that counts.
   if (
@@ -140,7 +141,14 @@ function rateOwnAmount(amount: Amount, previous: AmountClaim | undefined): Stren
     (amount.isPrompted && WISH.occursIn(clause.utterance.prompt.question))
   )
     return STRENGTH.implied;
-  return amount.hasUnit && (isBare || topic === 'travel') ? STRENGTH.mentioned : null;
+  const opensUtterance =
+    clause === clause.utterance.clauses[0] &&
+    listContentWords(amount.before).length === 0 &&
+    !SUBJECT_PRONOUN.occursIn(amount.before);
+  return amount.hasUnit &&
+    (isBare || opensUtterance || topic === 'travel' || PER_WEEK.occursIn(scope))
+    ? STRENGTH.mentioned
+    : null;
 }
 
 /** Returns the option that a reply such as "the bigger one" picks. */
@@ -191,6 +199,7 @@ function rateProposedAmount(amount: Amount, neighbors: Amount[]): Strength | nul
   const isQuestion =
     lastClause?.isQuestion ||
     READ_BACK.occursIn(clause) ||
+    (amount.start === 0 && clause.contentWords.length === 0) ||
     !utterance.isPunctuated ||
     WISH.occursIn(scope);
   if (!lastClause?.isQuestion && MERE_INTEREST.matchAt(utterance.next, 0)) return null;

@@ -20,6 +20,7 @@ import {
   NAMED_DAY,
   ONLY,
   OTHER_COMMITMENT,
+  OWN_ABILITY,
   RANGE_CONNECTOR,
   START_PREPOSITION,
   START_STATEMENT,
@@ -162,7 +163,8 @@ export function findWorkingTimes(clause: Clause): TokenRange[] {
 /** Reads a schedule that names no day or shift: "any day", "only after three o'clock". */
 function readUnnamedRule(clause: Clause): ScheduleRule[] {
   const isStatement =
-    (isAsked(clause, 'hours') && findWorkingTimes(clause).length > 0) ||
+    ((isAsked(clause, 'hours') || OWN_ABILITY.occursIn(clause)) &&
+      findWorkingTimes(clause).length > 0) ||
     (WORK_STATEMENT.occursIn(clause) && (WORK_WORD.occursIn(clause) || ONLY.occursIn(clause)));
   if (clause.side === 'user' || clause.isQuestion || (!isScheduleAsked(clause) && !isStatement))
     return [];

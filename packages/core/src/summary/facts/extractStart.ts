@@ -56,7 +56,14 @@ const NEAR_DATE_KINDS: DateMention['kind'][] = [
 
 /** Returns true when a bare date follows up on the start that was last named. */
 function continuesClaim(clause: Clause, previous: StartClaim | undefined): boolean {
-  if (!previous || clause.contentWords.length > 0) return false;
+  const endsInDate =
+    !clause.utterance.isPunctuated && clause.dates.at(-1)?.end === clause.tokens.length;
+  if (
+    !previous ||
+    (clause.contentWords.length > 0 && !endsInDate) ||
+    clause.dates.every(({ startDate }) => !startDate)
+  )
+    return false;
   if (previous.clause.utterance === clause.utterance) return true;
   const neighbors = [-2, -1, 0].flatMap((offset) => getSiblingClause(clause, offset) ?? []);
   const isRevisited =
@@ -137,7 +144,7 @@ function readUndatedStart(clause: Clause, today: string, previous?: StartClaim):
     clause,
     date: createDayMention('immediate', today),
     relation: 'from',
-    strength: STRENGTH.implied,
+    strength: STRENGTH.mentioned,
   };
 }
 
@@ -168,7 +175,7 @@ export function extractStart(clauses: Clause[], today: string): StartClaim | nul
       const rateDate = clause.side === 'remote' ? rateOwnDate : rateProposedDate;
       const rating = rateDate(clause, mention, isOnTopic);
       const date = refineDate(discussedDate, mention);
-      if (isOnTopic || rating) discussedDate = date;
+      if (isOnTopic || rating || date.monthStart) discussedDate = date;
       const isEcho =
         clause.side === 'user' &&
         previous?.relation === 'from' &&

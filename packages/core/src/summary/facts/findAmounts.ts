@@ -144,7 +144,9 @@ function findClauseAmounts(clause: Clause, earlier: Amount[]): Amount[] {
       const isPrompted =
         isAsked(clause, reading.topic) ||
         findLingeringTopic(clause, earlier) === reading.topic ||
-        (!duration && clause.contentWords.length === 0 && !SUBJECT_PRONOUN.occursIn(clause));
+        (!duration &&
+          clause.contentWords.length === 0 &&
+          (!SUBJECT_PRONOUN.occursIn(clause) || WISH.occursIn(clause.utterance.prompt.question)));
       amounts.push({ ...range, ...reading, clause, isPrompted, hasUnit: duration !== undefined });
     }
   }

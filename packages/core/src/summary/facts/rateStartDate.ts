@@ -12,6 +12,7 @@ import {
   CONCLUSION,
   END_PREPOSITION,
   ENDING,
+  OTHER_DATE_SUBJECT,
   OTHER_START,
   OWN_ABILITY,
   START_PREPOSITION,
@@ -55,6 +56,16 @@ function isVolunteered(clause: Clause, date: ContextualDate): boolean {
   if (clause.isQuestion || clause.clockTimes.length > 0 || OTHER_START.occursIn(clause))
     return false;
   const isAboutSelf = OWN_ABILITY.occursIn(clause);
+  // A candidate has few other reasons to name a calendar day on its own.
+  const isBareDay =
+    (date.kind === 'calendarDay' || date.kind === 'dayOfMonth') && clause.contentWords.length === 0;
+  const context = [clause.utterance.prompt.question, getSiblingClause(clause, -1) ?? clause];
+  if (
+    isBareDay &&
+    !hasEndPreposition(clause, date) &&
+    !context.some((words) => OTHER_DATE_SUBJECT.occursIn(words))
+  )
+    return true;
   if (hasStartPreposition(date)) {
     const { question } = clause.utterance.prompt;
     return isAboutSelf || (clause.contentWords.length === 0 && !OTHER_TOPIC.occursIn(question));
@@ -87,13 +98,16 @@ export function rateOwnDate(
   if (hasStartPreposition(date) && !ABSENCE.occursIn(scope)) return STATED_START;
   if (isStatement || date.kind === 'immediate') return STATED_START;
   const { question } = clause.utterance.prompt;
-  const answersEnding = ENDING.occursIn(question) && !CONCLUSION.matchAt(clause, 0);
+  const answersEnding =
+    ENDING.occursIn(question) &&
+    !CONCLUSION.matchAt(clause, 0) &&
+    clause === clause.utterance.clauses.find(({ dates }) => dates.length > 0);
   if (ENDING.occursIn(scope) || answersEnding) return MENTIONED_END;
   // Without punctuation: "no wait i am away then the 19th".
   const endsCorrection =
     date.after.tokens.length === 0 &&
     !PREPOSITION.matchBefore(before) &&
-    [-1, 0].some((offset) => CORRECTION.occursIn(getSiblingClause(clause, offset) ?? before));
+    [-2, -1, 0].some((offset) => CORRECTION.occursIn(getSiblingClause(clause, offset) ?? before));
   // "After the holidays, 16 August."
   const followsEvent = AFTER_PREPOSITION.occursIn(before) && !PREPOSITION.matchBefore(before);
   if (isBare || followsEvent || endsCorrection || OWN_ABILITY.occursIn(scope)) return STATED_START;

@@ -1,7 +1,7 @@
 import { parseSpeechActs } from '../agreements/parseSpeechActs';
 import { countSharedKeywords } from '../agreements/references';
 import type { Clause, Conversation, Utterance } from '../conversation/Conversation';
-import { removeRanges, sliceSegment } from '../conversation/segments';
+import { getSiblingClause, removeRanges, sliceSegment } from '../conversation/segments';
 import { isCondition } from '../conversation/sentences';
 import { isNegated } from '../conversation/stance';
 import { capitalize, formatPhrase, truncateText } from '../text/formatting';
@@ -9,6 +9,7 @@ import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
 import { DISCOURSE_MARKER } from '../vocabulary/grammar';
 import {
+  CONFIRMATION_QUESTION,
   DEFERRAL,
   DIRECT_ANSWER,
   DISCOVERY,
@@ -30,7 +31,11 @@ export interface OpenQuestion {
 const MAX_QUESTION_LENGTH = 200;
 
 function isSubstantive(clause: Clause): boolean {
-  if (SOCIAL_QUESTION.occursIn(clause) || clause.sentence.tokens.length < 3) return false;
+  if (
+    SOCIAL_QUESTION.occursIn(clause) ||
+    (clause.sentence.tokens.length < 3 && !CONFIRMATION_QUESTION.occursIn(clause))
+  )
+    return false;
   const isRequest = parseSpeechActs(clause).some(
     ({ kind, verbClass }) => kind === 'request' && verbClass !== 'light',
   );
@@ -122,6 +127,13 @@ function isIgnored(question: Clause, reply: Utterance): boolean {
 
 function describeQuestion(clause: Clause): string {
   const { sentence, language } = clause;
+  const rumor = CONFIRMATION_QUESTION.matchBefore(clause)
+    ? getSiblingClause(clause, -1)
+    : undefined;
+  const prefix =
+    rumor && !isSensitive(rumor)
+      ? `${formatPhrase(sliceSegment(rumor, DISCOURSE_MARKER.skipForward(rumor, 0)))},`
+      : '';
   const clauses = sentence.clauses.slice(sentence.clauses.indexOf(clause));
   if (isSensitive(clause)) return WORDING[language].personalQuestion;
   const parts = clauses
@@ -136,7 +148,7 @@ function describeQuestion(clause: Clause): string {
       const text = formatPhrase(removeRanges(words, QUESTION_PADDING.findAll(words)));
       return text && text + comma;
     });
-  return `${truncateText(capitalize(parts.filter(Boolean).join(' ').replace(/,$/, '')), MAX_QUESTION_LENGTH)}?`;
+  return `${truncateText(capitalize([prefix, ...parts].filter(Boolean).join(' ').replace(/,$/, '')), MAX_QUESTION_LENGTH)}?`;
 }
 
 function listOpenQuestions(utterance: Utterance): Clause[] {

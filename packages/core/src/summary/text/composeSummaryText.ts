@@ -1,10 +1,9 @@
 import { type CandidateFacts, MAX_SUMMARY_TEXT_LENGTH } from '../../documents';
 import type { Agreement } from '../agreements/Agreement';
-import { describeAppointment } from '../agreements/describeAppointment';
-import { type CallContext, describeTask } from '../agreements/describeTask';
-import type { Side } from '../conversation/Conversation';
+import type { CallContext } from '../agreements/describeTask';
+import { writeAgreementSentence, writeTaskSentence } from './describeAgreements';
 import { findJob, findOutcome, findStaffingRequest } from './findSubject';
-import { capitalize, decapitalize, formatDate, joinList, truncateText } from './formatting';
+import { capitalize, decapitalize, joinList, truncateText } from './formatting';
 import { WORDING } from './wording';
 
 interface SummaryContent extends CallContext {
@@ -13,9 +12,10 @@ interface SummaryContent extends CallContext {
   agreements: Agreement[];
 }
 
+const MIN_SENTENCE_COUNT = 2;
 const MAX_SENTENCE_COUNT = 4;
-/** The action items list the rest. */
-const MAX_LISTED_AGREEMENT_COUNT = 3;
+/** An optional sentence is added only while the text stays within this length. */
+const TARGET_WORD_COUNT = 45;
 
 function describeWishes({
   conversation,
@@ -34,87 +34,52 @@ function describeWishes({
   return predicates.length > 0 ? `${names.remote} ${joinList(predicates, wording.and)}` : null;
 }
 
-function listAgreements(
-  agreements: Agreement[],
-  content: SummaryContent,
-  describe: (agreement: Agreement) => string,
-): string {
-  const wording = WORDING[content.conversation.language];
-  const list = joinList(agreements.slice(0, MAX_LISTED_AGREEMENT_COUNT).map(describe), wording.and);
-  const omittedCount = agreements.length - MAX_LISTED_AGREEMENT_COUNT;
-  return omittedCount > 0 ? `${list} ${wording.more(omittedCount)}` : list;
-}
-
-function describeTasks(side: Side, content: SummaryContent): string | null {
-  const { language } = content.conversation;
-  const tasks = content.agreements.filter(({ assignee }) => assignee === side);
-  const list = listAgreements(tasks, content, (task) => {
-    const text = describeTask(task, content, 'sentence');
-    const dueDate = task.date?.dueDate;
-    return dueDate ? WORDING[language].addDeadline(text, formatDate(dueDate, language)) : text;
+function describeNextSteps(content: SummaryContent): string[] {
+  const { agreements } = content;
+  const taskSentences = (['remote', 'user'] as const).flatMap((side) => {
+    const tasks = agreements.filter(({ assignee }) => assignee === side);
+    return tasks.length > 0 ? writeTaskSentence(side, tasks, content) : [];
   });
-  return tasks.length > 0 ? WORDING[language].willDo(content.names[side], list) : null;
+  const appointment = agreements.find(({ assignee }) => assignee === 'both');
+  return appointment
+    ? [writeAgreementSentence(appointment, content), ...taskSentences]
+    : taskSentences;
 }
 
-function describeAppointments(content: SummaryContent): string | null {
-  const { conversation } = content;
+function listOptionalSentences(
+  { conversation, openQuestions, isCandidate }: SummaryContent,
+  text: string,
+): string[] {
   const wording = WORDING[conversation.language];
-  const appointments = content.agreements.filter(({ assignee }) => assignee === 'both');
-  const list = listAgreements(appointments, content, (appointment) => {
-    const { date, time } = appointment;
-    const when = [
-      date?.dueDate ? `${wording.on} ${formatDate(date.dueDate, conversation.language)}` : [],
-      time ? `${wording.at} ${time}` : [],
-    ];
-    return wording.isPlanned(describeAppointment(appointment, conversation), when.flat().join(' '));
-  });
-  return appointments.length > 0 ? list : null;
-}
-
-function describeOpenQuestions({ conversation, openQuestions }: SummaryContent): string | null {
-  const [first, ...others] = openQuestions;
-  if (!first) return null;
-  const wording = WORDING[conversation.language];
-  const text = `${wording.stillOpen} “${first.text}”`;
-  return others.length > 0 ? `${text} ${wording.more(others.length)}` : text;
-}
-
-function isPresent(sentence: string | null): sentence is string {
-  return sentence !== null;
-}
-
-function punctuateSentence(sentence: string): string {
-  return capitalize(sentence.endsWith('?”') ? sentence : `${sentence}.`);
-}
-
-/** Returns null when the only thing to say is that the call took place. */
-function describeSubject({ conversation, names, isCandidate }: SummaryContent): string | null {
-  const wording = WORDING[conversation.language];
-  const outcome = findOutcome(conversation);
-  if (outcome) return wording[outcome](names.remote);
+  const question = openQuestions.find((candidate) => !text.includes(candidate.text));
   const job = isCandidate ? findJob(conversation) : null;
-  const { isAiCall } = conversation;
-  return job !== null || isAiCall ? wording.spokeWith(names.remote, job, isAiCall) : null;
+  return [
+    question ? wording.stillOpen(question.text) : [],
+    job ? wording.wasAbout(job) : [],
+  ].flat();
 }
 
-/** Writes two to four sentences: who and why, what they want, what is open and what was agreed. */
+/** Writes two to four sentences. The first is the most informative, because lists show only that one. */
 export function composeSummaryText(content: SummaryContent): string {
-  const { conversation, names } = content;
+  const { conversation, names, agreements } = content;
   if (conversation.clauses.length === 0) return '';
   const wording = WORDING[conversation.language];
+  const outcome = findOutcome(conversation);
+  const statements = [
+    outcome ? wording[outcome](names.remote) : [],
+    describeWishes(content) ?? [],
+  ].flat();
   const sentences = [
-    describeSubject(content),
-    describeWishes(content),
-    describeOpenQuestions(content),
-  ].filter(isPresent);
-  const steps = [
-    describeTasks('user', content),
-    describeTasks('remote', content),
-    describeAppointments(content),
-  ].filter(isPresent);
-  if (steps.length === 0) steps.push(wording.noFollowUp);
-  const joinedStepCount = Math.max(1, sentences.length + steps.length - MAX_SENTENCE_COUNT + 1);
-  sentences.push(steps.slice(0, joinedStepCount).join('; '), ...steps.slice(joinedStepCount));
-  if (sentences.length === 1) sentences.unshift(wording.spokeWith(names.remote, null, false));
-  return truncateText(sentences.map(punctuateSentence).join(' '), MAX_SUMMARY_TEXT_LENGTH);
+    ...statements.map((statement) => `${capitalize(statement)}.`),
+    ...describeNextSteps(content),
+  ];
+  for (const sentence of listOptionalSentences(content, sentences.join(' '))) {
+    const wordCount = [...sentences, sentence].join(' ').split(' ').length;
+    if (sentences.length < MIN_SENTENCE_COUNT || wordCount <= TARGET_WORD_COUNT)
+      sentences.push(sentence);
+  }
+  if (sentences.length === 0) sentences.push(wording.nothingNew(names.remote));
+  if (sentences.length === 1)
+    sentences.push(agreements.length === 0 ? wording.noFollowUp : wording.nothingElse);
+  return truncateText(sentences.slice(0, MAX_SENTENCE_COUNT).join(' '), MAX_SUMMARY_TEXT_LENGTH);
 }

@@ -4,6 +4,7 @@ const ENGLISH = {
   and: 'and',
   or: 'or',
   on: 'on',
+  by: 'by',
   at: 'at',
   from: 'from',
   after: 'after',
@@ -34,8 +35,7 @@ const ENGLISH = {
   personalDocument: 'the requested information',
   personalQuestion: 'A question about a personal matter',
 
-  spokeWith: (name: string, job: string | null, isAiCall: boolean): string =>
-    `${isAiCall ? 'The digital colleague spoke' : 'Spoke'} with ${name}${job ? ` about the ${job} job` : ''}`,
+  wasAbout: (job: string): string => `The call was about the ${job} job.`,
   needsStaff: (staff: string): string => `is looking for ${staff}`,
   isAvailable: (availability: string): string => {
     if (availability.startsWith('not available')) return `is ${availability}`;
@@ -48,11 +48,14 @@ const ENGLISH = {
   wantsHours: (hours: number): string => `wants to work ${hours} hours a week`,
   travels: (minutes: number): string => `can travel ${minutes} minutes each way`,
   willDo: (name: string, tasks: string): string => `${name} will ${tasks}`,
-  addDeadline: (task: string, day: string): string => `${task} by ${day}`,
-  isPlanned: (appointment: string, when: string): string => `the ${appointment} is ${when}`,
+  addDate: (task: string, date: string): string => `${task} ${date}`,
+  isPlanned: (appointment: string, when: string): string => `The ${appointment} is ${when}`,
   more: (count: number): string => `(and ${count} more)`,
-  stillOpen: 'Still open:',
-  noFollowUp: 'No follow-up was agreed',
+  stillOpen: (question: string): string => `A question is still open (“${question}”).`,
+  noFollowUp: 'No follow-up was agreed.',
+  nothingElse: 'Nothing else was agreed.',
+  nothingNew: (name: string): string => `No new details came up in the call with ${name}.`,
+  optOut: (name: string): string => `${name} asked not to be called again`,
   voicemail: (name: string): string => `The call to ${name} went to voicemail`,
   wrongNumber: (name: string): string => `The number did not reach ${name}`,
   declinedAi: (name: string): string => `${name} preferred not to talk to the digital colleague`,
@@ -63,6 +66,7 @@ const DUTCH: typeof ENGLISH = {
   and: 'en',
   or: 'of',
   on: 'op',
+  by: 'uiterlijk',
   at: 'om',
   from: 'vanaf',
   after: 'na',
@@ -94,8 +98,7 @@ const DUTCH: typeof ENGLISH = {
   personalDocument: 'de gevraagde gegevens',
   personalQuestion: 'Een vraag over een persoonlijke kwestie',
 
-  spokeWith: (name, job, isAiCall) =>
-    `${isAiCall ? 'De digitale collega sprak' : 'Gesproken'} met ${name}${job ? ` over werk als ${job}` : ''}`,
+  wasAbout: (job) => `Het gesprek ging over werk als ${job}.`,
   needsStaff: (staff) => `zoekt ${staff}`,
   isAvailable: (availability) => {
     if (availability.includes('niet beschikbaar')) return `is ${availability}`;
@@ -109,11 +112,14 @@ const DUTCH: typeof ENGLISH = {
   wantsHours: (hours) => `wil ${String(hours).replace('.', ',')} uur per week werken`,
   travels: (minutes) => `kan ${minutes} minuten reizen (enkele reis)`,
   willDo: (name, tasks) => `${name} zal ${tasks}`,
-  addDeadline: (task, day) => `uiterlijk ${day} ${task}`,
-  isPlanned: (appointment, when) => `er staat een ${appointment} gepland ${when}`,
+  addDate: (task, date) => `${date} ${task}`,
+  isPlanned: (appointment, when) => `Er staat een ${appointment} gepland ${when}`,
   more: (count) => `(en nog ${count})`,
-  stillOpen: 'Nog open:',
-  noFollowUp: 'Er zijn geen vervolgafspraken gemaakt',
+  stillOpen: (question) => `Er staat nog een vraag open (“${question}”).`,
+  noFollowUp: 'Er zijn geen vervolgafspraken gemaakt.',
+  nothingElse: 'Verder is er niets afgesproken.',
+  nothingNew: (name) => `Het gesprek met ${name} leverde geen nieuwe gegevens op.`,
+  optOut: (name) => `${name} wil niet meer gebeld worden`,
   voicemail: (name) => `De oproep naar ${name} ging naar de voicemail`,
   wrongNumber: (name) => `${name} is op dit nummer niet bereikt`,
   declinedAi: (name) => `${name} wilde liever niet met de digitale collega praten`,

@@ -3,9 +3,9 @@ import { Vocabulary } from './Vocabulary';
 /** Starts the part of a clause that a to-do leaves out: reasons, conditions and courtesies. */
 export const TRAILER = new Vocabulary({
   en: `so, because, and then, (when|once|after|before|as soon as|if|what|that|which|whatever) (i|we), (when|once|after|before|as soon as) (you|it|they), if (possible|that|you (like|want)), after (my|work|lunch|dinner|school|the (shift|break)),
-    thanks, thank you, okay $, ok $, alright $, all right $, yeah, yes, no problem, just (in case|to be), to be (sure|safe), is (no problem|okay|good|fine) $, i promise, bye`,
+    thanks, thank you, okay $, ok $, alright $, all right $, yeah, yes, no problem, just (in case|to be), to be (sure|safe), is (no problem|okay|good|fine) $, i promise, bye, no $, no (wait|sorry)`,
   nl: `zodat, want, omdat, dus, en dan, (als|zodra|wanneer|nadat|voordat) _, (wat|die|dat|of) (ik|we), na (mijn|het (werk|eten)|de (lunch|pauze)|school|werktijd), dank, bedankt, oke, ja, geen probleem,
-    is (goed|geen|dat), voor de zekerheid, beloofd, doei`,
+    is (goed|geen|dat), voor de zekerheid, beloofd, doei, nee`,
 });
 
 /** Words that add nothing to a to-do. */
@@ -14,7 +14,7 @@ export const PADDING = new Vocabulary({
     at the [very] latest, for sure, of course, myself, yourself, personally, straight, directly, instead, though, by then, in the (morning|afternoon|evening|meantime), (for|from) (you|me|us), [over|across|through] to (you|me|us), over $, across $, through $, along $, with (you|me) $`,
   nl: `even, effe, eventjes, eens, dan, wel, nog, ook, maar, hoor, he, alvast, gewoon, graag, zeker, sowieso, natuurlijk, uiteraard, misschien, anders, toch, echt, eerst, alleen, zelf, persoonlijk, nu, zo, gelijk, snel, later, daarna, meteen, direct,
     alsjeblieft, alstublieft, uiterlijk, binnenkort, een (keer|keertje), in (ieder|elk) geval, trouwens, weer, netjes, kunnen, willen, moeten, proberen, komen, gaan, krijgen, ontvangen, nodig, er, daar, s (ochtends|middags|avonds), in de (ochtend|middag|avond),
-    (ik heb|heb ik|we hebben|hebben we), ik, we, wij, jij, ^ (daarvoor|daarom|verder|hierna), (je|u) (kunt|kan|mag)`,
+    (ik heb|heb ik|we hebben|hebben we), ik, we, wij, jij, ^ (daarvoor|daarom|verder|hierna), (je|u) (kunt|kan|mag), online $`,
 });
 
 /** "For you" and "to me" in Dutch, where "je" is also a possessive and so needs a check of the next word. */
@@ -94,8 +94,8 @@ export const FINAL_PARTICLE = new Vocabulary({
 });
 
 export const DATE_EXPLANATION = new Vocabulary({
-  en: `when, once, after, before, as soon as, during, on my, in my, from (home|my), if, at the latest, first thing, probably`,
-  nl: `als, zodra, na, voor, tijdens, in (mijn|de), uiterlijk, denk ik, op zijn laatst`,
+  en: `when, once, after, before, as soon as, during, on my, in my, from (home|my), if, at the latest, first thing, probably, (from|at|via) (the|work|home)`,
+  nl: `als, zodra, na, voor, tijdens, in (mijn|de), uiterlijk, denk ik, op zijn laatst, (vanuit|op|via) (huis|het werk|mijn werk|de)`,
 });
 
 export const THEN = new Vocabulary({
@@ -106,4 +106,14 @@ export const THEN = new Vocabulary({
 export const OWN_OCCASION = new Vocabulary({
   en: `when (i|we), what (i|we) (have|find|hear|know)`,
   nl: `wat ik (heb|hoor|weet|vind)`,
+});
+
+export const SINGULAR_PERSON_PRONOUN = new Vocabulary({
+  en: `him, her`,
+  nl: `hem, haar`,
+});
+
+export const DEADLINE_PREPOSITION = new Vocabulary({
+  en: `by, before, at the latest`,
+  nl: `uiterlijk, voor (#|half)`,
 });

@@ -42,7 +42,7 @@ export const NON_AMOUNT_LEAD_IN = new Vocabulary({
 /** Makes Dutch "tien uur" a time of day. */
 export const CLOCK_LEAD_IN = new Vocabulary({
   en: '',
-  nl: `om, van, vanaf, tot, na, voor, rond, tegen, tussen, ${NL.day}, s (ochtends|morgens|middags|avonds)`,
+  nl: `om, van, vanaf, tot, na, rond, tegen, tussen, ${NL.day}, s (ochtends|morgens|middags|avonds)`,
 });
 
 /** Subjects other than the working week in which hours are counted. */
@@ -92,8 +92,8 @@ export const SAME_AMOUNT = new Vocabulary({
 
 /** Describes how long a journey is, rather than how long it may be. */
 export const DESCRIPTION = new Vocabulary({
-  en: '(it|that|this) (is|takes|would be|will be|would take) [me|you] [only|just|about|around|like|roughly|a good|nearly|barely] [about] (#|half|an|a), i live, (minutes|hour) (away|from)',
-  nl: '((het|dat|dit) is|is (het|dat)) [voor (mij|jou|u)] [maar|ongeveer|zon] (#|een|anderhalf), ik woon, (doe ik|ik doe) er, vandaan',
+  en: `(it|that|this) (is|takes|would be|will be|would take) [me|you] [only|just|about|around|like|roughly|a good|nearly|barely] [about] (#|half|an|a), i live, (minutes|hour) (away|from), ^ _ is [only|about] (#|half|an hour|a quarter)`,
+  nl: `((het|dat|dit) is|is (het|dat)) [voor (mij|jou|u)] [maar|ongeveer|zon] (#|een|anderhalf), ik woon, (doe ik|ik doe) er, vandaan, ^ _ is [maar|ongeveer] (#|een (half|kwartier*|uur*))`,
 });
 
 /** Rejects the amount in the clause before it. */

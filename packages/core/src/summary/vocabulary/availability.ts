@@ -30,7 +30,7 @@ export const AFTER_PREPOSITION = new Vocabulary({ en: 'after [the]', nl: 'na [de
 
 /** The date in the clause ends something, rather than starting the new job. */
 export const ENDING = new Vocabulary({
-  en: 'ends, ending, finish*, expires, runs (out|until|to), stops, last (day|shift|working), (am|come|get|be|fly) back, arrive, graduat*, closes',
+  en: `ends, ending, finish*, expires, runs (out|until|to), stops, last (day|shift|working), (am|come|get|be|fly) back, arrive, graduat*, closes, last (trip|night|week)`,
   nl: 'eindigt, loopt, afgelopen, stopt, stop, laatste (dag|werkdag|dienst), klaar, terug, verloopt, afstuderen, sluit',
 });
 
@@ -49,7 +49,7 @@ export const NOW = new Vocabulary({
   en: `(free|available|start|begin|ready|from) now, ^ [oh|well|yes] now [already|actually|really|if you] $, whenever [you], any (time|day|moment), anytime, ^ [oh|well] yesterday,
     already (free|available), directly, as soon as, i can now, ^ now`,
   nl: `nu [al] (beschikbaar|vrij|beginnen|starten), ^ [o|nou|ja|eigenlijk] nu [al|eigenlijk] $, wanneer ${NL.you} [maar] (wilt|wil|willen), (elk|ieder) moment, [het] liefst gisteren,
-    gelijk, al (vrij|beschikbaar), ik kan nu, ^ nu $`,
+    gelijk, al (vrij|beschikbaar), ik kan nu`,
 });
 
 export const NOTICE_PERIOD = new Vocabulary({ en: 'notice', nl: `opzegtermijn, opzeggen, opzeg` });
@@ -74,10 +74,10 @@ export const UNAVAILABLE_PERIOD = new Vocabulary({
 export const WORK_STATEMENT = new Vocabulary({
   en: `i [really|also|only|just] (can|could|will|would|do|want|prefer|am able|am happy|like) ... (work|working|do|doing), i am [_] (available|free|unavailable),
     i (can|could) [not|only] $, i (can|could) only, i prefer, (no|only|not) [more] [on|in|at] [the] (nights|weekends|evenings|mornings|weekdays|_ shifts|${EN.weekday} $),
-    (nights|weekends|evenings|mornings|weekdays|shifts) (only|are (fine|okay|no problem|out)), i can (any|all|every|most) _, school hours only`,
+    (nights|weekends|evenings|mornings|weekdays|shifts) (only|are (fine|okay|no problem|out)), i can (any|all|every|most) _, school hours only, i can from #`,
   nl: `(kan|wil|ben|mag|zou) ... (werken|draaien|beschikbaar|inzetbaar), (werk|draai) ik (niet|liever|alleen|nooit|graag), ik (werk|draai|doe) (liever|alleen|geen|nooit|niet|het liefst),
     ik (kan|wil) (alleen|geen|niet in|nooit), (geen|alleen) [in|op] [het|de] (nacht*|weekend*|avond*|ochtend*|*diensten|overdag|doordeweeks),
-    (weekend*|nachten|avonden|ochtenden|doordeweeks|overdag|*diensten|avonds|nachts) (kan|wil|doe) ik, niet [meer] werken, ik kan (alle|elke|iedere|de meeste|s|in het weekend|doordeweeks|overdag), alleen onder schooltijd`,
+    (weekend*|nachten|avonden|ochtenden|doordeweeks|overdag|*diensten|avonds|nachts) (kan|wil|doe) ik, niet [meer] werken, ik kan (alle|elke|iedere|de meeste|s|in het weekend|doordeweeks|overdag), alleen onder schooltijd, ik kan van #`,
 });
 
 export const ONLY = new Vocabulary({
@@ -176,8 +176,8 @@ export const NAMED_DAY = new Vocabulary({
 });
 
 export const WORK_WORD = new Vocabulary({
-  en: '(not|to|can|only|could) work, working, available, unavailable, shift*',
-  nl: 'werk, werken, draai, draaien, beschikbaar, inzetbaar, *dienst, *diensten',
+  en: `(not|to|can|only|could) work, working, available, unavailable, shift*, can from #`,
+  nl: `werk, werken, draai, draaien, beschikbaar, inzetbaar, *dienst, *diensten, kan van #`,
 });
 
 /** English "no" denies a noun that follows it directly, though not a number or a date. */
@@ -200,8 +200,8 @@ export const AVAILABLE_NOW_QUESTION = new Vocabulary({
 
 /** The speaker says that they can or cannot, without saying "start". */
 export const OWN_ABILITY = new Vocabulary({
-  en: `i (can|could), i (am|will be) [not] (yours|free|ready|available|all yours|back), (have|count on|use|put|plan) me, (works|fine|okay|good|possible) for me`,
-  nl: `(kan|zou) ik, ik (kan|zou), (ben ik|ik ben) [weer|niet|pas|helemaal] (vrij|van jullie|er weer), op (mij|me) rekenen, (me|mij) (inplannen|inzetten|hebben)`,
+  en: `i (can|could), i (am|will be) [not] (yours|free|ready|available|all yours|back), (have|count on|use|put|plan) me, (works|fine|okay|good|possible) for me, i have (nothing|no work)`,
+  nl: `(kan|zou) ik, ik (kan|zou), (ben ik|ik ben) [weer|niet|pas|helemaal] (vrij|van jullie|er weer), op (mij|me) rekenen, (me|mij) (inplannen|inzetten|hebben), (heb ik|ik heb) (niks|niets|geen werk), (zit ik|ik zit) (thuis|zonder)`,
 });
 
 export const CONCLUSION = new Vocabulary({
@@ -218,4 +218,10 @@ export const JOB_ENDING = new Vocabulary({
 export const ABSENCE = new Vocabulary({
   en: `holiday*, vacation, away, abroad, exam*, wedding, married, moving, move, flight, fly, trip, i am [still] (in|at), busy`,
   nl: `*vakantie, weg, buitenland, *examen*, tentamen*, bruiloft, trouw*, verhui*, vlieg*, (zit|ben) ik [nog] (in|op|bij), ik (zit|ben) [nog] (in|op|bij), bezet`,
+});
+
+/** Has a date that is not a start date. */
+export const OTHER_DATE_SUBJECT = new Vocabulary({
+  en: `expir*, valid, birth*, born, (is|was) on (it|the), says, party, off $, ill, sick, due, exam, payslip, paid, invoice, (when|what day|which day) (was|did), dated, when is (the|your) (wedding|holiday)`,
+  nl: `verloopt, geldig, geboorte*, geboren, jarig, staat (er|op), feest*, ziek, uitgerekend, *examen, loonstrook*, betaald, factuur, (wanneer|welke dag) (was|heb), vrij (hebben|nemen), vrije dag`,
 });

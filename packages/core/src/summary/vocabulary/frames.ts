@@ -87,7 +87,7 @@ export const FRAMES: Frame[] = [
     SEND,
     {
       en: 'you (get|have|receive)',
-      nl: `(je hebt|u heeft|u hebt), (${NL.day}|dan|die|dat) (heb je|heeft u|hebt u|hebben jullie)`,
+      nl: `(je hebt|u heeft|u hebt), (${NL.day}|dan|die|dat) (heb (je|jij)|heeft u|hebt u|hebben jullie)`,
     },
     { isAmbiguous: true },
   ),
@@ -112,7 +112,7 @@ export const FRAMES: Frame[] = [
     'request',
     SEND,
     {
-      en: '(can|could|may|will|do) (i|we) [also|still|please|maybe|just] (have|get|receive|expect)',
+      en: '(can|could|may|will|do) (i|we) [also|still|please|maybe|just] (have|get|receive|expect|see)',
       nl: '(krijg|ontvang) ik, (krijgen|ontvangen) (we|wij)',
     },
     { isAmbiguous: true },

@@ -102,7 +102,7 @@ export const FRONTED_OBJECT = new Vocabulary({
 /** What follows a date or an amount that is the subject of its clause. */
 export const PREDICATE = new Vocabulary({
   en: 'is, are, was, would, works, suits, sounds, does not, will (be|do|work|not), should be',
-  nl: 'is, zijn _, was, zou, lukt, kan, past, gaat, lijkt, klinkt, wordt, komt, schikt, mag, wel $',
+  nl: 'is, zijn _, was, zou, lukt, kan, past, gaat, lijkt, klinkt, wordt (het|lastig|moeilijk|niks|te), komt, schikt, mag, wel $',
 });
 
 /** Words that join a clause to the one before it. */
@@ -115,8 +115,8 @@ export const CONNECTIVE = new Vocabulary({
 /** Adverbs that belong to the clause that follows them. */
 export const OPENING_ADVERB = new Vocabulary({
   en: `[right] now, at the moment, currently, maybe, perhaps, ideally, actually, honestly, normally,
-    usually, unfortunately, oh, well, sorry, last (year|time), in the meantime`,
-  nl: 'o, oh, nou, sorry',
+    usually, unfortunately, oh, well, sorry, last (year|time), in the meantime, this year`,
+  nl: `o, oh, nou, sorry, dit jaar`,
 });
 
 /** Starts a clause wherever it occurs. */
@@ -137,7 +137,7 @@ export const RAW_CLAUSE_START = new Vocabulary({
     dus (#|vanaf|per|geen|niet|alleen|${NL.day}), tot (dan|ziens), tot ${NL.day} [dan|he|hoor|_] $,
     maar (niet|geen|wel|alleen|liever|liefst|vanaf|pas|maximaal|meer|langer|op|in|${NL.day}),
     [en] (stuur|mail|app|bel|neem|zet|geef) (me|mij|maar|dan|even|ook|wel|gerust|(het|dat|die|m) (maar|dan|even)),
-    en [de|je|uw|qua] [maximale] (reistijd|reizen|uren), en (wordt|worden|is|zijn) (de|mijn), alleen (geen|niet), ik bedoel, [en] nog (iets|een vraag|een ding), trouwens (nog|ik), oke (dan|en), (prima|top|mooi) (dan|en), dus (${NL.month}|de #), hoe (zit|werkt|hoog|laat), wat (is|zijn) (de|het|mijn), wat (kost|verdien|gaat), en (mogen|moeten|krijgen) _`,
+    en [de|je|uw|qua] [maximale] (reistijd|reizen|uren), en (wordt|worden|is|zijn) (de|mijn), alleen (geen|niet), ik bedoel, [en] nog (iets|een vraag|een ding), trouwens (nog|ik), oke (dan|en), (prima|top|mooi) (dan|en), dus (${NL.month}|de #), hoe (zit|werkt|hoog|laat), wat (is|zijn) (de|het|mijn), wat (kost|verdien|gaat), en (mogen|moeten|krijgen) _, maar # ${NL.month}`,
 });
 
 /** Contexts in which a conjunction or an interjection does not start a clause. */
@@ -150,7 +150,7 @@ export const NON_BOUNDARY = new Vocabulary({
 export const INCOMPLETE_ENDING = new Vocabulary({
   en: `make sure [that], (see to it|ensure) [that], whether, to, i, we,
     (the longest|the most|the earliest|the soonest|the maximum|the furthest|all|anything|something|everything|days|times|shifts) [that],
-    (any chance|do you think|is it possible) [that], (okay|ok|alright|all right|mind|great|good|helpful|help|wondering) if, (tell|inform|know|say) ... that, (at|the|a|an|of|my|your)`,
+    (any chance|do you think|is it possible) [that], (okay|ok|alright|all right|mind|great|good|helpful|help|wondering) if, (tell|inform) [the|your] _ that, know that, (at|the|a|an|of|my|your)`,
   nl: `(zorg|zorgen|zorgt) [ik|je|jij|u|we] [er] [even|wel|dan] [voor|ervoor] [dat], (ik|we|wij), de, mijn, jouw, uw`,
 });
 
@@ -249,4 +249,16 @@ export const FRONTED_PREPOSITION = new Vocabulary({
 export const SHARED_SUBJECT_CONJUNCT = new Vocabulary({
   en: ``,
   nl: `en (bel|mail|app|stuur|laat|geef) je (${NL.day}|dan|daarna|terug|het|zo|straks|de|een)`,
+});
+
+/** A question even before a period. */
+export const UNMARKED_QUESTION = new Vocabulary({
+  en: `(${EN_MODAL}|do|did|have|are) (you|i|we|they), is there, wonder*, to (know|ask), ^ [and] (how|what|when)`,
+  nl: `(kun|kan|kunt|wil|wilt|zou|heb|heeft|ben|bent) (je|u), zullen we, (mag|zal|krijg) ik, is er, (vroeg|vraag) me, benieuwd, weten, ^ [en] (hoe|hoeveel|wat|wanneer)`,
+});
+
+/** Dutch inversion that is far more often a question. */
+export const QUESTION_INVERSION = new Vocabulary({
+  en: ``,
+  nl: `(krijg|word|moet|mag|hoef) ik, (word|moet|mag|kun|kan|wil|weet|ben) je, _ (jullie|er|ze), krijg je (ook|daar|bij|dan)`,
 });

@@ -19,7 +19,7 @@ const MEETING_VERBS = {
   nl: `langskomen, langs [te] komen, (kom|komt|loop|loopt|wip) ... (langs|binnen), langskom*, afspreken, af te spreken, spreken we ... af, kennis [te] maken, maak ... kennis, ontmoeten, bijpraten, om de tafel,
     (op|naar) [het|ons|de|onze] (kantoor|vestiging), (hier|bij ons|bij jullie|hierheen) (zijn|komen), (kun|kan|kunt|wil|wilt|zal|zou) (${NL.you}|ik) ... komen, kom (${NL.you}|ik|dan|maar|${NL.day}), komt u, ik kom ${NL.day},
     (wil|willen) ... (je|jou|u) ... (zien|spreken), (verwacht|verwachten) [ik|we|ze] (je|u), (zullen|kunnen|laten) we ... (bellen|zitten), bellen we, koffie (drinken|doen), mee [te] (lopen|draaien), op proef,
-    (kom|komt|komen) ... (kijken|bekijken|lunchen|praten|kennismaken), met (jou|u|je) (doornemen|doorlopen|zitten), kom (op|om), samen ... (kijken|langs|naar|zitten|doornemen), meedraait, meeloopt, proefdraait`,
+    (kom|komt|komen) ... (kijken|bekijken|lunchen|praten|kennismaken), met (jou|u|je) (doornemen|doorlopen|zitten), kom (op|om), samen ... (kijken|langs|naar|zitten|doornemen), meedraait, meeloopt, proefdraait, bij (mij|me) (komen|zijn), samenzitten`,
 };
 
 /** The name of a kind of appointment. */
@@ -33,9 +33,9 @@ export const MEETING = new Vocabulary({
 /** A meeting that is not between the parties, or is this call itself. */
 export const UNRELATED_MEETING = new Vocabulary({
   en: `(in|into|out of|between|to) (a|another) meeting, (another|other|team|staff|board|management) (meeting|appointment|interview|agency|company), elsewhere, somewhere else,
-    (i|we) [already] have [got] (a|an) (meeting|appointment) $, town hall, municipality, embassy, garage, bank, school, (visit|meet) my, come (back|home), come to (the netherlands|holland|work), nice to meet, how many hours, come to work, come by (car|bus|bike|bicycle|train), i will have a [quick] (chat|talk) with (the|my|their|him|her|them)`,
+    (i|we) [already] have [got] (a|an) (meeting|appointment) $, town hall, municipality, embassy, garage, bank, at school, (visit|meet) my, come (back|home), come to (the netherlands|holland|work), nice to meet, how many hours, come to work, come by (car|bus|bike|bicycle|train), i will have a [quick] (chat|talk) with (the|my|their|him|her|them), face interviews`,
   nl: `(dit|ons|het) gesprek ... (opgenomen|op $), (dit|voor het|fijn|leuk|prettig|goed) gesprek, in (gesprek|overleg), (andere|ander) (afspraak|gesprek|bureau|bedrijf), ergens anders, elders,
-    al een afspraak, gemeente*, ambassade, garage, bank, school, op bezoek bij, (krijg|heb) ... bezoek, kom ... (terug|thuis|uit), naar nederland, (hoe|daar) kom, komen werken, werken $, hoeveel uur, kom ... vrij, met de (auto|fiets|bus|trein), (kom|komt) ... beschikbaar`,
+    al een afspraak, gemeente*, ambassade, garage, bank, (op|van) school, op bezoek bij, (krijg|heb) ... bezoek, kom ... (terug|thuis|uit), naar nederland, (hoe|daar) kom, komen werken, werken $, hoeveel uur, kom ... vrij, met de (auto|fiets|bus|trein), (kom|komt) ... beschikbaar, wanneer ... (je|u) [weer] [kunnen] komen $`,
 });
 
 /** Puts a meeting forward, as opposed to mentioning one. */
@@ -82,8 +82,8 @@ export const SHARED_CALL = new Vocabulary({
 
 /** Rules out a day without a negative word. */
 export const OCCUPIED = new Vocabulary({
-  en: `i (work|am working|have to work|am (at work|on holiday|abroad)), i have (school|class|an exam|a shift|the kids)`,
-  nl: `werk ik, ik werk, (moet ik|ik moet) ... werken, (zit ik|ik zit|ben ik|ik ben) ... (school|vakantie|buitenland), (heb ik|ik heb) ... (les|examen|dienst|de kinderen|al iets)`,
+  en: `i (work|am working|have to work|am (at work|on holiday|abroad)), i have (school|class|an exam|a shift|the kids), i am [still] (in|away)`,
+  nl: `werk ik, ik werk, (moet ik|ik moet) ... werken, (zit ik|ik zit|ben ik|ik ben) ... (school|vakantie|buitenland), (heb ik|ik heb) ... (les|examen|dienst|de kinderen|al iets), (ben|zit) ik [nog] in`,
 });
 
 export const MEETING_PARTNER_LEAD_IN = new Vocabulary({
@@ -110,6 +110,6 @@ export const SLOT_QUESTION = new Vocabulary({
 });
 
 export const PURPOSE_LEAD_IN = new Vocabulary({
-  en: `a, an, the, that, our`,
+  en: `a, an, the, that, our, (a|an) # minute, a (quick|short|little)`,
   nl: `een, de, het, dat, die, onze`,
 });

@@ -8,7 +8,11 @@ export const CALL_OUTCOMES = {
   }),
   wrongNumber: new Vocabulary({
     en: 'wrong (number|person), (nobody|no one) [here] (by|of|with) that name',
-    nl: 'verkeerd (nummer|verbonden), verkeerde (persoon|nummer gebeld), die ken ik niet',
+    nl: 'verkeerd (nummer|verbonden), verkeerde (persoon|nummer $|nummer gebeld), die ken ik niet',
+  }),
+  optOut: new Vocabulary({
+    en: '(not|never) [ever] (call|phone|contact) me (again|anymore|any more), stop (calling|phoning), (take me off|remove me from) (your|the) [call|calling] list',
+    nl: 'bel (me|mij) ... (niet|nooit) meer, niet meer (gebeld|benaderd), stop met bellen',
   }),
   declinedAi: new Vocabulary({
     en: 'not ... (talk|talking|speak|speaking) (to|with) [a|an] (robot*|computer*|machine*|ai|bot*), (rather|prefer|want|like) ... (real person|human)',

@@ -31,9 +31,9 @@ export const DISCOVERY = new Vocabulary({
 /** Questions that manage the call or are only polite. */
 export const SOCIAL_QUESTION = new Vocabulary({
   en: `how (are|about) you, how (is it going|have you been|was your), and you $, who (is (this|calling|speaking)|am i|are you), what (is (this|it) about|did you say|was (that|your name)|do you mean), (can|do) you (hear|repeat|say),
-    are you (still there|a (robot|computer|real|human|person|machine)|an ai|real|human), (can|may|could) i ask [you] (something|a question|one), pardon, is (this|that) (okay|ok|all|it|alright) $, (have|got) a (second|minute|moment), you know $`,
+    are you (still there|a (robot|computer|real|human|person|machine)|an ai|real|human), (can|may|could) i ask [you] (something|a question|one), pardon, is (this|that) (okay|ok|all|it|alright) $, (have|got) a (second|minute|moment), you know $, what can (you|i) do, (is that|are you) (so|sure|serious) $`,
   nl: `hoe (gaat|is) het $, hoe (gaat|is) het (met|daar), en met (jou|u), met wie, wie (is dit|ben je|bent u), wat (zeg|zei|zegt|bedoel|bedoelt) (je|u), waar gaat (het|dit) over, (hoor|hoort|versta|verstaat) (je|u) (me|mij), herhalen,
-    (ben je|ben jij|bent u) (er nog|een (robot|computer|mens|echt|ai)|echt), mag ik [nog] [even] (iets|wat) vragen, is dat (goed|oke|alles) $, (heb je|heeft u) even, stoor ik, weet je $`,
+    (ben je|ben jij|bent u) (er nog|een (robot|computer|mens|echt|ai)|echt), mag ik [nog] [even] (iets|wat) vragen, is dat (goed|oke|alles) $, (heb je|heeft u) even, stoor ik, weet je $, wat kan ik [voor je] doen, echt waar, meen je`,
 });
 
 /** Words that lead up to a question without being part of it. */
@@ -67,5 +67,11 @@ export const KNOWLEDGE = new Vocabulary({
 
 export const DIRECT_ANSWER = new Vocabulary({
   en: `[oh|well] (yes|yeah|yep|no|nope|sure|of course|certainly|absolutely)`,
-  nl: `[o|nou] (ja|jawel|jazeker|nee|zeker|natuurlijk|uiteraard)`,
+  nl: `[_] (ja|jawel|jazeker|nee|zeker|natuurlijk|uiteraard)`,
+});
+
+/** Asks about the statement before it. */
+export const CONFIRMATION_QUESTION = new Vocabulary({
+  en: `is (that|it|this) (true|right|correct|the case)`,
+  nl: `klopt dat, is dat (zo|waar)`,
 });

@@ -51,7 +51,7 @@ export const FALSE_NEGATION = new Vocabulary({
     (no|not) later than, do not (forget|worry), (is|do|are|does|can|will|did) not (it|you|i|we|they) $, not before $, if not, (more|longer) (is not possible|i can not), no hardship`,
   nl: `geen [enkel] (probleem|punt|bezwaar|haast|moeite), waarom niet, [vind ik|is] niet [zo] erg, maakt [me|mij] niet [zoveel|veel] uit, of niet,
     niet (meer|langer|verder|later|eerder) [dan dat] $, (meer|langer|verder|eerder) [echt|liever|ook|hoeft|wil ik|kan ik] niet $,
-    niet later dan, vergeet niet, niet vergeten, niet (ver|verkeerd|gek), geeft (niet|niks), (meer|langer|verder) (kan|mag|gaat|lukt|hoeft|red|trek|wil|moet) [ik|het] [echt|ook] niet`,
+    niet later dan, vergeet niet, niet vergeten, niet (ver|verkeerd|gek), geeft (niet|niks), (meer|langer|verder) (kan|mag|gaat|lukt|hoeft|red|trek|wil|moet) [ik|het] [echt|ook] niet, niet veel (meer|langer|verder) $`,
 });
 
 /** Rules out the date or the amount in its clause. */
@@ -81,7 +81,7 @@ export const CORRECTION = new Vocabulary({
   en: `^ no, sorry, actually, wait, i (mean|meant), make (it|that), let us (say|make|do), ^ say, rather, instead, on second thought*,
     correction, scratch that, change (it|that), should be, put [me] down, make (the|my), hold on, hang on, (oh|ah|or) no, my mistake, i lie, tell a lie, come to think`,
   nl: `^ nee, sorry, wacht, bedoel, bedoelde, maak (er|daar), (doe|zeg|zet) [dan|toch] maar, toch, bij nader inzien, herstel, correctie,
-    moet ... zijn, (het|dat) wordt, wordt het, laten we zeggen, maak van, (of|o|oh|ach|nou) nee, vergis, foutje, wat zeg ik`,
+    moet ... zijn, (het|dat) wordt, wordt het, laten we zeggen, maak van, (of|o|oh|ach|nou) nee, vergis, foutje, wat zeg ik, ik lieg`,
 });
 
 export const FAREWELL = new Vocabulary({

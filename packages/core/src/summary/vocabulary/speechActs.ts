@@ -25,20 +25,20 @@ export const NON_TASK = new Vocabulary({
     (speak|talk|speaking|talking) $, (speaking|talking) (to|with), (can|could|may|to) [i] (speak|talk) (to|with) (a|someone|somebody), let you (go|get|finish), keep (it|this) (short|brief|quick), keep (you|that|it) in mind, keep (my|an) (eye*|fingers), keep you (posted|updated|informed|on file),
     (i am|we are) (calling|ringing|phoning|looking|checking|following|returning|working), i [just] (call|ring|phone) [you] (about|for|because|to), (call|ring|contact|reach) (me|us) (any|anytime|whenever|on this|if), always, feel free, let me know if,
     (pass on|give|send|tell) ... (regards|love|best|hello|hi), (make a|take) note, (write|put|note|mark) (that|it|this|you|me) down, (just|i) write, record (this|the) call, (check|confirm|read) (that|it|this) back, confirm (your (name|date)|that (you|i)), read (drawings|technical),
-    (pick|picking|drop|bring|collect) ... (kids|children|son|daughter|dog), (tell|ask|call) my (wife|husband|mum|mom|mother|father|dad|girlfriend|boyfriend|family), call it, (wrap|finish) up, hang up, end (the|this) call, get (going|started|back to (work|it|my)), ^ [_] [_] (do|have) (i|we|they|you (have|need|want|know|got|still|already|ever|*ed|sent|done|seen|had|been|get|like|hold|own|use)), i [just] (see|think|have|get|got|find|keep|take|work|start|try|look|go|warn|tell|suggest|propose|read|record) (it|that|you|them|we|so) $, i (see|think|suggest), i (have|get|find|keep|take) (it|that|them), (move|moving) (house|to), coffee, dinner, groceries, shopping, birthday, talk it $, ^ [_] [_] [_] (i|we) [also|just] (have|get|work|think|see|keep|find|start|go|look|hold|run|handle|leave), (finish|finishing|end|leave|leaving) (my|the|this) [current] (job|contract|shift|studies|school|work), finish (on|at|there|here|work), need your (help|advice|opinion|permission|consent), in my (job|work), (in|on) my (calendar|diary|agenda), need (anything|something), (will|do) you pay (my|for|the) (travel|petrol|fuel|parking), ^ [_] [_] (what|which|why|how (many|much|long|often)) ... you, let (me|us) (find|get|see|think|grab|say|go|put|turn|switch), make (it|that) (${EN.day}|#|the|next), you make (it|that) $, (tell|say|ask|mention|report) [you] something, (know|hear) it $, (i|we) need to (test|know|ask you|hear), next time, the (dog|cat|match|game|kettle), biscuits, cake, (put|note|add) (it|that) (in|on|to) (your|the|my) (file|notes)`,
+    (pick|picking|drop|bring|collect) ... (kids|children|son|daughter|dog), (tell|ask|call) my (wife|husband|mum|mom|mother|father|dad|girlfriend|boyfriend|family), call it, (wrap|finish) up, hang up, end (the|this) call, get (going|started|back to (work|it|my)), ^ [_] [_] (do|have) (i|we|they|you (have|need|want|know|got|still|already|ever|*ed|sent|done|seen|had|been|get|like|hold|own|use)), i [just] (see|think|have|get|got|find|keep|take|work|start|try|look|go|warn|tell|suggest|propose|read|record) (it|that|you|them|we|so) $, i (see|think|suggest), i (have|get|find|keep|take) (it|that|them), (move|moving) (house|to), coffee, dinner, groceries, shopping, birthday, talk it $, ^ [_] [_] [_] (i|we) [also|just] (have|get|work|think|see|keep|find|start|go|look|hold|run|handle|leave), (finish|finishing|end|leave|leaving) (my|the|this) [current] (job|contract|shift|studies|school|work), finish (on|at|there|here|work), need your (help|advice|opinion|permission|consent), in my (job|work), (in|on) my (calendar|diary|agenda), need (anything|something), (will|do) you pay (my|for|the) (travel|petrol|fuel|parking), ^ [_] [_] (what|which|why|how (many|much|long|often)) ... you, let (me|us) (find|get|see|think|grab|say|go|put|turn|switch), make (it|that) (${EN.day}|#|the|next), you make (it|that) $, (tell|say|ask|mention|report) [you] something, (know|hear) it $, (i|we) need to (test|know|ask you|hear), next time, the (dog|cat|match|game|kettle), biscuits, cake, (put|note|add) (it|that) (in|on|to) (your|the|my) (file|notes), after the (tone|beep), leave (a|your) (message|name), (ringing|calling) (everyone|everybody), tell that to`,
   nl: `(vraag|vragen|vraagje) stellen, stel ... (vraag|vragen), (iets|wat|anders) vragen, mag ik [even] (vragen|checken), vraag (maar|me af|me ... af), ik vraag het (maar|omdat), wil ... vragen $,
     (ik bel|bel ik) [je|u|jullie] [even|eigenlijk|alleen|nog|ook] [even] (over|voor|namens|om|omdat|naar aanleiding|in verband|vanwege|met de vraag|gelegen|ongelegen|uit), (ik bel|daarom bel ik|daarvoor bel ik) [je|u] [even|eigenlijk|ook] $,
     (spreek|spreekt|spreken) [ik|je|u|we] (met|elkaar|nederlands|engels), spreek (je|u), (iemand|mens|persoon|medewerker) (spreken|praten), (harder|langzamer|vrijuit|rustig) praten, met rust, laat [ik] (je|u) [weer|maar] (gaan|verder),
     (hou|houd|houden) ... (kort|gedachten|achterhoofd|hoogte|gaten|ogen|bestand), altijd, gerust, groeten, groetjes, (schrijf|zet) [ik] (het|dat) [even] (op|erbij) $, (schrijf|zet) [dan] maar, stel [ik] voor $, (me|mij) [wel|goed|iets bij] voorstellen $,
-    (neem|nemen) ... gesprek op, neem [ik] aan, tekening* lezen, (kinderen|zoon|dochter|hond|boodschappen), kijk (eens|maar|aan), kijk ... uit $, ik zoek [nog|wel|ook|nu|eigenlijk] (werk|een baan|iets|#), zoek (je|jij), zoekt u, maak (je|u) geen, teken ik voor, bedanken, (rond|sluit) ... af $, koffie, koken, verjaardag, verhuis*, verhuizen, klaar met, (maak|draai) ... # uur, (op|in) (de|mijn) (kalender|agenda), meld [ik] (me|mij) ziek, ik bel (je|u) vandaag $, [er] [even] bij $, erbij $, (we zoeken|ik zoek) ... (iemand|mensen|*er|*ers|*eur|*eurs) $, op de speaker, (iets|wat) ... nodig, ^ [_] [_] (wat|welke|waarom|hoeveel|hoe lang) ... (je|u), (iets|wat) (doorgeven|melden|zeggen|bespreken|overleggen|vertellen) $, (mijn|de|paar|wat) vragen, wakker, gelegen, (je|u|jij) (hebt|heeft) ... nodig, (heb je|heeft u) ... nodig, nodig gehad, volgende keer, taart, koekjes, voetbal, (zet|noteer) [ik] (het|dat) in (je|uw|het) dossier, notitie`,
+    (neem|nemen) ... gesprek op, neem [ik] aan, tekening* lezen, (kinderen|zoon|dochter|hond|boodschappen), kijk (eens|maar|aan), kijk ... uit $, ik zoek [nog|wel|ook|nu|eigenlijk] (werk|een baan|iets|#), zoek (je|jij), zoekt u, maak (je|u) geen, teken ik voor, bedanken, (rond|sluit) ... af $, koffie, koken, verjaardag, verhuis*, verhuizen, klaar met, (maak|draai) ... # uur, (op|in) (de|mijn) (kalender|agenda), meld [ik] (me|mij) ziek, ik bel (je|u) vandaag $, [er] [even] bij $, erbij $, (we zoeken|ik zoek) ... (iemand|mensen|*er|*ers|*eur|*eurs) ($|voor|die|#|in), op de speaker, (iets|wat) ... nodig, ^ [_] [_] (wat|welke|waarom|hoeveel|hoe lang) ... (je|u), (iets|wat) (doorgeven|melden|zeggen|bespreken|overleggen|vertellen) $, (met|naar) (mijn|de) vragen, vragen (doorlopen|doornemen|overlopen), wakker, gelegen, (je|u|jij) (hebt|heeft) ... nodig, (heb je|heeft u) ... nodig, nodig gehad, volgende keer, taart, koekjes, voetbal, (zet|noteer) [ik] (het|dat) in (je|uw|het) dossier, notitie, na de (toon|piep), bericht (in|achter), ik bel iedereen, ^ (waar|hoe|wanneer|wat) _ ik`,
 });
 
 /** Withdraws a promise or a request, or says that it is not needed. */
 export const RETRACTION = new Vocabulary({
   en: `no need, (not|no longer) (necessary|needed|required), (do|does|will) not (need|have to|bother), need not, forget (it|that|about|the|what), never mind, (scratch|scrap|skip|cancel|ignore) (that|it|the),
-    ^ [no|oh|please] [wait] do not ${enBase}, (then|so) i will not, leave (it|that) (for now|then|$), hold off, already (have|got|has) [got] (it|that|them|one|your|the), (have|got) (it|that|them|one) (already|here), (found|here) it [is], false alarm, problem solved, stand down, i (am|will) not [going to] ${enBase}, ^ [no|actually] [please] do not $, (would|i) rather you did not, stay out of it`,
+    ^ [no|oh|please] [wait] do not ${enBase}, (then|so) i will not, leave (it|that) (for now|then|$), hold off, already (have|got|has) [got] (it|that|them|one|your|the), (have|got) (it|that|them|one) (already|here), (found|here) it [is], false alarm, problem solved, stand down, i (am|will) not [going to] ${enBase}, ^ [no|actually] [please] do not $, (would|i) rather you did not, stay out of it, ^ [oh] [i would] rather not $`,
   nl: `(hoeft|hoef|hoeven) ... (niet|niks|niets|geen), niet [meer] nodig, laat ... maar $, laat [dat|het|die|dan] maar, laat ... zitten, vergeet (het|dat|die|de|wat), schrap, toch [maar] niet, (doe|stuur) [ik] ... (maar|nog) niet,
-    (slaan|sla) (we|ik) ... over, (heb|hebben) [ik|we] (m|hem|het|die|ze|dat) [hier|toch] al, (die|dat) (heb ik|hebben we) al, (zit|staat) [er] al in, wacht [daar|er] [nog] [maar] [even] mee, overbodig, laat maar, vals alarm, ${VERB_PATTERNS.nlStem} ik niet, [alsjeblieft|liever] [nog] niet doen, doe maar niet`,
+    (slaan|sla) (we|ik) ... over, (heb|hebben) [ik|we] (m|hem|het|die|ze|dat) [hier|toch] al, (die|dat) (heb ik|hebben we) al, (zit|staat) [er] al in, wacht [daar|er] [nog] [maar] [even] mee, overbodig, laat maar, vals alarm, ${VERB_PATTERNS.nlStem} ik niet, [alsjeblieft|liever] [nog] niet doen, doe maar niet, ^ [o|nou] liever niet $`,
 });
 
 /** Words that a retraction can hold without naming what it withdraws. */
@@ -49,8 +49,8 @@ export const RETRACTION_WORD = new Vocabulary({
 
 /** Says that something is lacking, so that "I'll do it" has something to refer to. */
 export const LACK = new Vocabulary({
-  en: 'need*, missing, (has|have) to, must, not (have|got|find|received|signed), still, yet, expired, outdated, out of date, wrong, empty',
-  nl: 'nodig, mis, missen, ontbreekt, ontbreken, moet, moeten, nog (niet|geen), verlopen, verouderd, verkeerd*, klopt niet, kloppen niet, leeg',
+  en: `need*, missing, (has|have) to, must, not (have|got|find|received|signed), still, yet, expired, outdated, out of date, wrong, empty, nowhere, (is|are) not in`,
+  nl: `nodig, mis, missen, ontbreekt, ontbreken, moet, moeten, nog (niet|geen), verlopen, verouderd, verkeerd*, klopt niet, kloppen niet, leeg, nergens, niet (vinden|binnen), (staat|staan) niet`,
 });
 
 export const VERB_NEGATION = new Vocabulary({
@@ -90,7 +90,7 @@ export const LOOKUP = new Vocabulary({
 /** Starts a clause that gives a reason or a time, and promises nothing. */
 export const BACKGROUND_CLAUSE_START = new Vocabulary({
   en: `[and|but] ((before|once|until|because|since|while|as soon as|so that|after|when) (i|you|we|they)|so (you|i|we|they) can)`,
-  nl: `[en|maar] (voordat|zodra|omdat|zodat|nadat|terwijl|totdat)`,
+  nl: ``,
 });
 
 /** A detail that is given by saying it. */
@@ -128,4 +128,9 @@ export const MISSING_ITEM = new Vocabulary({
 export const CREATION = new Vocabulary({
   en: `will (make|build|put together|do) (a|an|you a)`,
   nl: `(ik maak|maak ik) [even|wel|dan|nog] een`,
+});
+
+export const STARTING_TO = new Vocabulary({
+  en: `(start|begin|try) ${enGerund}`,
+  nl: ``,
 });

@@ -3,20 +3,20 @@ import { Vocabulary } from './Vocabulary';
 
 export const HOURS_TOPIC = new Vocabulary({
   en: `hours, hourswise, fulltime, parttime, (full|part) time, (size|sort|kind|type) of (contract|week), contract size, working week,
-    how (much|many days) ... work*, how big ... (contract|week|job), (a|per|each) week, contract for, fte, workload, a (big|small|full) week, ^ [_] [and] how (many|much) [then|roughly] $, how (many|much) (do|would|can|could|are) you (want|like|do|need|after|thinking|looking), your week, how much ... (give|offer) (us|me)`,
+    how (much|many days) ... work*, how big ... (contract|week|job), (a|per|each) week, contract for, fte, workload, a (big|small|full) week, ^ [_] [and] how (many|much) [then|roughly] $, how (many|much) (do|would|can|could|are) you (want|like|do|need|after|thinking|looking), your week, how much ... (give|offer) (us|me), # hours ... (which|choose|prefer), what amount`,
   nl: `(hoeveel|aantal|^ #|(voor|is|je|u|van|naar|dus|ook|en|heb|zou|met|of|dan|het|dat|wel|oke|excuses) #) uur, uren, urenaantal, fulltime, parttime, voltijd*, deeltijd, werkweek, contractomvang, omvang,
-    hoeveel ... (werken|draaien), hoe groot ... (contract|baan), wat voor contract, (per|in de) week, urenweek, *urige, vier vijfde, fte, hoeveel (dagen|wil je|wilt u), # keer #, uurtjes, hoeveel [dan|ongeveer] $, hoeveel (sta|werk|draai|maak|doe|zou|zoek|kun|had) je, je week, (bieden|biedt|zoeken|vragen|geven) [je|u] # uur`,
+    hoeveel ... (werken|draaien), hoe groot ... (contract|baan), wat voor contract, (per|in de) week, urenweek, *urige, vier vijfde, fte, hoeveel (dagen|wil je|wilt u), # keer #, uurtjes, hoeveel [dan|ongeveer] $, hoeveel (sta|werk|draai|maak|doe|zou|zoek|kun|had) je, je week, (bieden|biedt|zoeken|vragen|geven) [je|u] # uur, # uur ... (welke|kies)`,
 });
 
 export const TRAVEL_TOPIC = new Vocabulary({
   en: `travel [time], travelling, traveling, commut*, journey, trip, distance, how far, too far, on the road, (one|each) way, door to door, get (there|here|to work|to _ $),
     (the|a|minute|minutes|hour|hours|you|i|can|would|(willing|prepared|happy|want|like) to) (drive|ride|cycle|walk|bike), (minutes|hour|mind|spend) (driving|cycling|walking), (minutes|hour) (away|from),
     (by|with|on|in) [the|my|a] (car|bus|train|tram|metro|bike|bicycle|ebike|scooter|moped|public transport|foot),
-    how long ... (for you|take you|from (you|your|home)), in minutes, how many minutes, from (my|your) (house|home|place|door), (getting|going|way|driving|cycling) to work, in the car, radius, getting (there|here|to)`,
+    how long ... (for you|take you|from (you|your|home)), in minutes, how many minutes, from (my|your) (house|home|place|door), (getting|going|way|driving|cycling) to work, in the car, radius, getting (there|here|to), (by|with|on) (the|my|a) _ (train|bus|bike), how long is (that|it) $`,
   nl: `*reistijd, reis, reizen, reisafstand, reisbereidheid, afstand, hoe ver, hoever, te ver, onderweg, rijden, fietsen, lopen, rit, ritje, woonwerk*, pendelen, forenzen,
     (rij|rijd|fiets|rijdt|fietst) (je|u|ik), ik (rij|rijd|fiets), van deur tot deur, vandaan, van huis,
     (met|op|in) [de|het|mijn] (auto|bus|trein|tram|metro|fiets|ebike|scooter|brommer|ov|openbaar vervoer),
-    (hoe lang|hoelang) ... (voor (jou|u|je)|erover|over $), in minuten, hoeveel minuten, verplaatsing*, naar (je|uw|het) werk, in de auto, straal, actieradius`,
+    (hoe lang|hoelang) ... (voor (jou|u|je)|erover|over $), in minuten, hoeveel minuten, verplaatsing*, naar (je|uw|het) werk, in de auto, straal, actieradius, (met|op) (de|mijn) _ (trein|bus|fiets), hoe lang is dat $`,
 });
 
 export const START_TOPIC = new Vocabulary({
@@ -43,9 +43,9 @@ export const SCHEDULE_TOPIC = new Vocabulary({
 /** Asks for a better answer to the previous question. */
 export const FOLLOW_UP_QUESTION = new Vocabulary({
   en: `repeat, (did|could) not (catch|hear|understand|get), say (that|it) again, (a|any|rough) (number|figure|date|idea|estimate), ballpark, more (precise|specific),
-    (new|next) (job|role|position), with us, going forward, what (do|would) you (want|like|prefer), what would suit, (should|can|do) i (change|correct|note|write|put), # minutes, half an hour, (how|what) (does that sound|do you (think|say|reckon)), (something|anything) for you, interested, up for, (does|would|will|is) (that|this) _ [_] [you] $, (with|for|about) that $`,
+    (new|next) (job|role|position), with us, going forward, what (do|would) you (want|like|prefer), what would suit, (should|can|do) i (change|correct|note|write|put), # minutes, half an hour, (how|what) (does that sound|do you (think|say|reckon)), (something|anything) for you, interested, up for, (does|would|will|is) (that|this) _ [_] [you] $, (with|for|about) that $, which [one] (would|do|suits|appeals)`,
   nl: `herhalen, niet [goed] (verstaan|begrepen|gehoord), verstond, nog (een keer|eens), een (getal|aantal|datum|idee|schatting|indicatie), (nieuwe|volgende) (baan|functie), bij ons,
-    wat (wil|wilt|zou|zoek|zoekt) ${NL.you} [zelf|dan|nu|straks|graag|het liefst] [willen] $, (moet|mag|zal|kan) ik ... (aanpassen|noteren|opschrijven|veranderen|invullen), # minuten, half uur, (zie|ziet) (je|u) dat zitten, (iets|wat) voor (jou|u|je), interesse, hoe klinkt, wat (vind|denk|zeg) je, bezwaar, (is|lukt|past|bevalt|schikt|lijkt|spreekt) (dat|dit) [_] [_] [_] $`,
+    wat (wil|wilt|zou|zoek|zoekt) ${NL.you} [zelf|dan|nu|straks|graag|het liefst] [willen] $, (moet|mag|zal|kan) ik ... (aanpassen|noteren|opschrijven|veranderen|invullen), # minuten, half uur, (zie|ziet) (je|u) dat zitten, (iets|wat) voor (jou|u|je), interesse, hoe klinkt, wat (vind|denk|zeg) je, bezwaar, (is|lukt|past|bevalt|schikt|lijkt|spreekt) (dat|dit) [_] [_] [_] $, welke (wil|kies|heeft|past|spreekt|lijkt|wordt)`,
 });
 
 /** The remote party hires staff or sells something, so they are not a candidate. */
@@ -60,8 +60,8 @@ export const NON_CANDIDATE_SPEECH = new Vocabulary({
 
 /** Hours and dates of something other than the job that the candidate wants. */
 export const OTHER_TOPIC = new Vocabulary({
-  en: `(shop|store|office|you|it|they) [be] (open|closed) $, (are|is) ... open (on|at|until|a|per|in), opening (hours|times), delivery (time|take), (the|my|your) (order|parcel|package|delivery) (take|be|is|arrive), payslip*, timesheet*, overtime, invoice*, (missing|holiday|unpaid) hours, hours (are|were) (missing|paid|approved), (submit|enter|approve|log|fill in|correct) ... hours, travel (expenses|costs|allowance), (is|are) (the|it|my) [_] (available|ready), availability for ${EN.month}, (send|fill in|enter|submit|update) ... availability`,
-  nl: `(winkel|zaak|kantoor|jullie|u) ... (open|geopend), openingstijden, openingsuren, levertijd, bezorgtijd, bestelling, loonstrook*, urenbrief*, weekstaat, overuren, factuur, vakantieuren, uren ... (invullen|vullen|doorgeven|indienen|goedkeuren|ontbreken|uitbetaald|mis), (mis|mist) ... uren, is (de|het|mijn) [_] (beschikbaar|leverbaar|klaar), beschikbaarheid (voor|van) (${NL.month}|volgende|week), beschikbaarheid ... (invullen|doorgeven|sturen|binnen|mailen)`,
+  en: `(shop|store|office|you|it|they) [be] (open|closed) $, (are|is) ... open (on|at|until|a|per|in), opening (hours|times), delivery (time|take), (the|my|your) (order|parcel|package|delivery) (take|be|is|arrive), payslip*, timesheet*, overtime, invoice*, (missing|holiday|unpaid) hours, hours (are|were) (missing|paid|approved), (submit|enter|approve|log|fill in|correct) ... hours, travel (expenses|costs|allowance), (is|are) (the|it|my) [_] (available|ready), availability for ${EN.month}, (send|fill in|enter|submit|update) ... availability, (enough|many) hours (left|saved)`,
+  nl: `(winkel|zaak|kantoor|jullie|u) ... (open|geopend), openingstijden, openingsuren, levertijd, bezorgtijd, bestelling, loonstrook*, urenbrief*, weekstaat, overuren, factuur, vakantieuren, uren ... (invullen|vullen|doorgeven|indienen|goedkeuren|ontbreken|uitbetaald|mis), (mis|mist) ... uren, is (de|het|mijn) [_] (beschikbaar|leverbaar|klaar), beschikbaarheid (voor|van) (${NL.month}|volgende|week), beschikbaarheid ... (invullen|doorgeven|sturen|binnen|mailen), (genoeg|hoeveel) uren (staan|over)`,
 });
 
 /** Talk of where something is, which makes a number of minutes a travel time. */
@@ -83,12 +83,12 @@ export const OTHER_AMOUNT_QUESTION = new Vocabulary({
 });
 
 export const WHEN_QUESTION = new Vocabulary({
-  en: `(when|how soon|how quickly|how fast|what date|which date) ... (can|could|would|are|will|do) (you|we have you|i place you), (when|date) ... (suit*|work) [for] you, earliest, ^ [and|so] (starting|available|availability|start) $, (starting|available) $, soonest, a start`,
+  en: `(when|how soon|how quickly|how fast|what date|which date) ... (can|could|would|are|will|do|is) (you|your|(we|i|they) (have|get|place|expect) you), (when|date) ... (suit*|work) [for] you, earliest, ^ [and|so] (starting|available|availability|start) $, (starting|available) $, soonest, a start`,
   nl: `(wanneer|hoe snel|welke datum|hoe gauw) ... (kun|kan|kunt|zou|wil|wilt|ben|bent|kom|komt|denk) (je|jij|u), wanneer (kunnen we|kan ik) (je|u), eerste (dag|datum|moment), vroegst*`,
 });
 
 export const OTHER_WHEN_QUESTION = new Vocabulary({
-  en: `(do|have|get) (it|that|them), sign, know, hear, holiday, born, leave for, move, due, exam*, get home, time to, expir*, valid, birth*, (is|was) on (it|the), says, party, wedding, off $, ill, sick`,
+  en: `(do|have|get) (it|that|them), sign, know, hear, holiday, born, leave for, move house, moving, due, exam*, get home, time to, expir*, valid, birth*, (is|was) on (it|the), says, party, wedding, off $, ill, sick`,
   nl: `(het|dat|die) (doen|regelen|af|klaar), tekenen, weet, hoor, vakantie, geboren, jarig, verhui*, *examen, thuis, bereikbaar, tijd (om|voor), verloopt, geldig, geboorte*, staat (er|op), feest*, bruiloft, ziek`,
 });
 

@@ -65,6 +65,7 @@ export const DUTCH_VERB_IDIOMS: { verb: string; words: string[]; verbClass: Verb
   },
   { verb: 'doen', words: ['post', 'bus', 'brievenbus', 'mail', 'navraag'], verbClass: 'task' },
   { verb: 'gaan', words: ['achter'], verbClass: 'inquiry' },
+  { verb: 'zoeken', words: ['contact'], verbClass: 'contact' },
   { verb: 'trekken', words: ['bel'], verbClass: 'inquiry' },
   { verb: 'maken', words: ['orde', 'werk'], verbClass: 'task' },
   { verb: 'zorgen', words: ['dat', 'ervoor'], verbClass: 'task' },

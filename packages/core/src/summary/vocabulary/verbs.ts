@@ -16,14 +16,14 @@ const VERBS: Record<Language, Record<VerbClass, string>> = {
     transfer: `send resend email mail forward upload reupload whatsapp app text message post bring
       drop deliver return share submit scan attach provide supply hand pass transfer ping sms`,
     contact: `call phone ring contact inform notify remind chase tell report reply respond reach
-      brief warn approach`,
+      invite brief warn approach`,
     inquiry: `ask check doublecheck verify investigate discuss enquire inquire consult raise speak
       talk query`,
     task: `prepare draft draw write rewrite sign countersign fill complete finish finalise finalize
       update correct fix adjust amend change revise edit add remove delete register enrol enroll
       book reserve schedule reschedule plan arrange organise organize order request apply renew extend
       approve confirm cancel pay refund reimburse credit invoice process enter introduce present
-      propose recommend nominate invite review read print copy photograph collect pick sort calculate
+      propose recommend nominate review read print copy photograph collect pick sort calculate
       recalculate translate activate reset create issue file flag escalate follow unsubscribe
       deregister block mark record select shortlist screen search advertise publish compile gather
       install download log resign decide negotiate swap move replace pitch line close settle
@@ -39,7 +39,7 @@ const VERBS: Record<Language, Record<VerbClass, string>> = {
       leveren aan+leveren in+leveren af+leveren af+geven door+geven delen scannen in+scannen posten
       bezorgen in+dienen over+maken`,
     contact: `bellen terug+bellen op+bellen na+bellen informeren benaderen herinneren terug+koppelen
-      terug+komen op+nemen in+lichten reageren berichten rond+bellen aan+schieten door+spelen aan+spreken contacteren`,
+      terug+komen op+nemen in+lichten reageren berichten rond+bellen uit+nodigen aan+schieten door+spelen aan+spreken contacteren`,
     inquiry: `vragen na+vragen uit+zoeken op+zoeken na+zoeken na+kijken na+gaan checken na+checken
       controleren overleggen bespreken verifieren onderzoeken voor+leggen aan+kaarten na+trekken
       neer+leggen achteraan+gaan praten af+stemmen polsen achterhalen`,
@@ -50,14 +50,14 @@ const VERBS: Record<Language, Record<VerbClass, string>> = {
       in+roosteren verzetten verplaatsen bestellen aan+vragen op+vragen verlengen vernieuwen
       goed+keuren accorderen bevestigen annuleren af+zeggen op+zeggen betalen uit+betalen na+betalen
       terug+betalen storten crediteren factureren verrekenen declareren verwerken in+voeren door+voeren
-      voor+stellen voor+dragen aan+bieden aan+bevelen introduceren uit+nodigen lezen door+lezen
+      voor+stellen voor+dragen aan+bieden aan+bevelen introduceren lezen door+lezen
       door+nemen bekijken printen uit+printen kopieren fotograferen op+halen af+halen berekenen
       uit+rekenen door+rekenen na+rekenen uit+werken vertalen activeren resetten toe+voegen verwijderen
       selecteren zoeken plaatsen publiceren uit+zetten door+zetten om+zetten stop+zetten open+zetten
       vast+leggen verzamelen voor+bereiden installeren downloaden in+loggen op+lossen op+pakken
       organiseren vervangen ruilen om+ruilen solliciteren op+starten typen uit+typen repareren kopen
       huren op+hogen in+boeken terug+storten terug+draaien af+handelen af+tekenen in+zetten in+delen vrij+geven
-      blokkeren schrappen wissen binnen+brengen tippen in+duiken langs+sturen voor+schieten af+drukken samen+stellen`,
+      blokkeren schrappen fiksen fixen wissen binnen+brengen tippen in+duiken langs+sturen voor+schieten af+drukken samen+stellen`,
     light: `doen maken zetten geven nemen leggen gooien halen kijken laten houden stoppen zorgen
       pakken starten spreken trekken na+denken`,
   },

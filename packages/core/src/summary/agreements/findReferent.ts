@@ -1,0 +1,78 @@
+import type { Clause, Conversation, Segment } from '../conversation/Conversation';
+import { getSiblingClause } from '../conversation/segments';
+import { DETERMINER, PREPOSITION, SUBJECT_VERB } from '../vocabulary/grammar';
+import {
+  ACCESS_MEANS,
+  ADJUNCT_LEAD_IN,
+  CARRIER,
+  DELIVERABLE,
+  REQUESTED_ITEM_LEAD_IN,
+  WORKED_HOURS,
+} from '../vocabulary/nouns';
+import { LACK, MISSING_ITEM } from '../vocabulary/speechActs';
+import {
+  expandNounPhrase,
+  findNounPhrase,
+  findPhraseAfter,
+  listPrecedingClauses,
+} from './references';
+import type { SpeechAct } from './SpeechAct';
+
+/** The thing that a pronoun stands for, and where it was named. */
+export interface Referent {
+  phrase: Segment;
+  clause: Clause;
+}
+
+type PronounUse = Pick<SpeechAct, 'clause' | 'verbClass'>;
+
+/** How strongly each trait draws a pronoun to a noun, in clauses of distance. */
+const SALIENCE = {
+  isAskedFor: 4,
+  followsPreposition: -3,
+  isCarrier: -5,
+  isUnlisted: -2,
+};
+
+function listCandidates(clause: Clause, act: PronounUse): (Referent & { salience: number })[] {
+  const sendsAccess = act.verbClass === 'transfer' && act.clause.side === 'user';
+  const isAskedFor = clause.isQuestion || LACK.occursIn(clause) || MISSING_ITEM.occursIn(clause);
+  const baseSalience =
+    (isAskedFor ? SALIENCE.isAskedFor : 0) - Math.abs(act.clause.index - clause.index);
+  const heads = [...DELIVERABLE.findAll(clause), ...WORKED_HOURS.findAll(clause)];
+  const candidates = heads.map((head) => {
+    const phrase = expandNounPhrase(clause, head);
+    const start = clause.tokens.findIndex((token) => token === phrase.tokens[0]);
+    const isCarrier =
+      CARRIER.matchBefore(phrase) ?? (!sendsAccess && ACCESS_MEANS.matchBefore(phrase));
+    const salience =
+      baseSalience +
+      (isCarrier ? SALIENCE.isCarrier : 0) +
+      (ADJUNCT_LEAD_IN.matchBefore(clause, start) ? SALIENCE.followsPreposition : 0);
+    return { phrase, clause, salience };
+  });
+  const unlisted = heads.length === 0 ? findPhraseAfter(clause, REQUESTED_ITEM_LEAD_IN) : null;
+  return unlisted
+    ? [{ phrase: unlisted, clause, salience: baseSalience + SALIENCE.isUnlisted }]
+    : candidates;
+}
+
+/** Returns the noun in "I'll send it on Monday, | the contract". */
+function findAfterthought({ clause }: PronounUse): Referent | null {
+  const next = getSiblingClause(clause, 1);
+  if (next?.sentence !== clause.sentence || next.contentWords.length > 2) return null;
+  const start = PREPOSITION.skipForward(next, 0);
+  const phrase =
+    DETERMINER.matchAt(next, start) && !SUBJECT_VERB.matchAt(next, 0)
+      ? findNounPhrase([next], DELIVERABLE)
+      : null;
+  return phrase && { phrase, clause: next };
+}
+
+/** Returns what "it" means in `act`: the nearest thing that was asked for, or else named. */
+export function findReferent({ clauses }: Conversation, act: PronounUse): Referent | null {
+  const [mostSalient] = listPrecedingClauses(clauses, act.clause)
+    .flatMap((clause) => listCandidates(clause, act))
+    .sort((left, right) => right.salience - left.salience);
+  return findAfterthought(act) ?? mostSalient ?? null;
+}

@@ -1,0 +1,61 @@
+import type { Agreement } from '../agreements/Agreement';
+import { describeAppointment } from '../agreements/describeAppointment';
+import { type CallContext, describeTask, findUnnamedQuestion } from '../agreements/describeTask';
+import type { Side } from '../conversation/Conversation';
+import { capitalize, decapitalize, formatDate, joinList } from './formatting';
+import { WORDING } from './wording';
+
+/** In the summary's text, the action items list the rest. */
+const MAX_LISTED_TASK_COUNT = 2;
+
+function describeDatedTask(task: Agreement, call: CallContext): string {
+  const { language, today } = call.conversation;
+  const wording = WORDING[language];
+  const text = describeTask(task, call, 'sentence');
+  const dueDate = task.date?.dueDate;
+  if (!dueDate) return text;
+  return wording.addDate(
+    text,
+    `${dueDate === today ? wording.on : wording.by} ${formatDate(dueDate, language)}`,
+  );
+}
+
+/** Writes one sentence for the tasks of one side: "Mila will send the CV by 9 January." */
+export function writeTaskSentence(side: Side, tasks: Agreement[], call: CallContext): string {
+  const wording = WORDING[call.conversation.language];
+  const phrases = tasks
+    .slice(0, MAX_LISTED_TASK_COUNT)
+    .map((task) => describeDatedTask(task, call));
+  const sentence = capitalize(wording.willDo(call.names[side], joinList(phrases, wording.and)));
+  const omittedCount = tasks.length - phrases.length;
+  if (omittedCount > 0) return `${sentence} ${wording.more(omittedCount)}.`;
+  const question = tasks.length === 1 && tasks[0] ? findUnnamedQuestion(tasks[0], call) : undefined;
+  return question ? `${sentence} (“${question.text}”).` : `${sentence}.`;
+}
+
+/** Writes an agreement as a sentence that says who and when. */
+export function writeAgreementSentence(agreement: Agreement, call: CallContext): string {
+  const { assignee, date, time } = agreement;
+  if (assignee !== 'both') return writeTaskSentence(assignee, [agreement], call);
+  const { language } = call.conversation;
+  const wording = WORDING[language];
+  const when = [
+    date?.dueDate
+      ? `${date.dueDate === date.startDate ? wording.on : wording.by} ${formatDate(date.dueDate, language)}`
+      : [],
+    time ? `${wording.at} ${time}` : [],
+  ];
+  return `${wording.isPlanned(describeAppointment(agreement, call.conversation), when.flat().join(' '))}.`;
+}
+
+/** Writes an agreement as a to-do, without its assignee and its date. */
+export function writeTodo(agreement: Agreement, call: CallContext): string {
+  const { assignee, time } = agreement;
+  if (assignee === 'both') {
+    const title = capitalize(describeAppointment(agreement, call.conversation));
+    return time ? `${title} ${WORDING[call.conversation.language].at} ${time}` : title;
+  }
+  const text = capitalize(describeTask(agreement, call, 'todo'));
+  const question = findUnnamedQuestion(agreement, call);
+  return question ? `${text}: ${decapitalize(question.text)}` : text;
+}
