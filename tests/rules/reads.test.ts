@@ -68,10 +68,13 @@ describe.each(['contacts', 'calls', 'transcripts', 'actionItems', 'aiTasks', 'op
 
 describe.each([
   'signInStates/id',
+  'queuedMails/id',
   'recordings/id',
   'recordings/id/chunks/id',
   'processingJobs/id',
+  `${ORGANIZATION_PATH}/callSessions/id`,
   `${ORGANIZATION_PATH}/locks/id`,
+  `${ORGANIZATION_PATH}/provisioning/latest`,
   `${ORGANIZATION_PATH}/memberRemovals/id`,
   `${ORGANIZATION_PATH}/calls/call-1/anyCollection/id`,
 ])('the server-only path %s', (path) => {

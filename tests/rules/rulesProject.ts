@@ -1,4 +1,4 @@
-import type { RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import type { RulesTestContext, RulesTestEnvironment } from '@firebase/rules-unit-testing';
 import { serverTimestamp } from 'firebase/firestore';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 
@@ -36,21 +36,55 @@ const MEMBERSHIP_DOCUMENTS = {
   'organizations/org-2/users/user-5': buildUser({ id: 'user-5', orgId: 'org-2', isAdmin: true }),
 };
 
-/** Gives the test file its own project, reset to the members and `documentsByPath` for each test. */
+function createClient(context: RulesTestContext, onCommit: () => void) {
+  const firestore = context.firestore();
+  const updateDocument = (path: string, fields: object) =>
+    firestore
+      .doc(path)
+      .update({ serverUpdatedAt: serverTimestamp(), ...fields })
+      .then(onCommit);
+  return {
+    getDocument: (path: string) => firestore.doc(path).get({ source: 'server' }),
+    listCollection: (path: string) => firestore.collection(path).get({ source: 'server' }),
+    listCollectionGroup: (id: string) => firestore.collectionGroup(id).get({ source: 'server' }),
+    setDocument: (path: string, document: object, overrides: object = {}) =>
+      firestore
+        .doc(path)
+        .set({ ...document, serverUpdatedAt: serverTimestamp(), ...overrides })
+        .then(onCommit),
+    updateDocument,
+    /** An update that also sets updatedAt, as the write queue does. */
+    editDocument: (path: string, fields: object) =>
+      updateDocument(path, { updatedAt: new Date(), ...fields }),
+    deleteDocument: (path: string) => firestore.doc(path).delete().then(onCommit),
+  };
+}
+
+/** Gives the test file its own project. Each test starts with the members and `documentsByPath`. */
 export function setUpRulesProject(documentsByPath: Record<string, object> = {}) {
+  const clients: Partial<Record<Actor, ReturnType<typeof createClient>>> = {};
   let environment: RulesTestEnvironment;
+  // Most tests are denied and change nothing, so the next test needs no reset.
+  let isDirty = true;
 
   beforeAll(async () => {
     environment = await createRulesEnvironment();
   });
   beforeEach(async () => {
+    if (!isDirty) return;
     await environment.clearFirestore();
     await seedDocuments({ ...MEMBERSHIP_DOCUMENTS, ...documentsByPath });
+    isDirty = false;
   });
   afterAll(() => environment.cleanup());
 
+  function markDirty() {
+    isDirty = true;
+  }
+
   /** Writes with the rules disabled. A null document is deleted. */
   function seedDocuments(documents: Record<string, object | null>) {
+    markDirty();
     return environment.withSecurityRulesDisabled((context) => {
       const firestore = context.firestore();
       const batch = firestore.batch();
@@ -62,26 +96,15 @@ export function setUpRulesProject(documentsByPath: Record<string, object> = {}) 
     });
   }
 
-  function getClient(actor: Actor) {
+  function createContext(actor: Actor) {
     const identity = IDENTITIES[actor];
-    const context = identity
-      ? environment.authenticatedContext(identity.userId, identity.claims)
-      : environment.unauthenticatedContext();
-    const firestore = context.firestore();
-    const updateDocument = (path: string, fields: object) =>
-      firestore.doc(path).update({ serverUpdatedAt: serverTimestamp(), ...fields });
-    return {
-      getDocument: (path: string) => firestore.doc(path).get({ source: 'server' }),
-      listCollection: (path: string) => firestore.collection(path).get({ source: 'server' }),
-      listCollectionGroup: (id: string) => firestore.collectionGroup(id).get({ source: 'server' }),
-      setDocument: (path: string, document: object, overrides: object = {}) =>
-        firestore.doc(path).set({ ...document, serverUpdatedAt: serverTimestamp(), ...overrides }),
-      updateDocument,
-      /** An update that also sets updatedAt, as the write queue does. */
-      editDocument: (path: string, fields: object) =>
-        updateDocument(path, { updatedAt: new Date(), ...fields }),
-      deleteDocument: (path: string) => firestore.doc(path).delete(),
-    };
+    if (identity === null) return environment.unauthenticatedContext();
+    return environment.authenticatedContext(identity.userId, identity.claims);
+  }
+
+  function getClient(actor: Actor) {
+    clients[actor] ??= createClient(createContext(actor), markDirty);
+    return clients[actor];
   }
 
   return { getClient, seedDocuments };
