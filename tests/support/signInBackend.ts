@@ -1,7 +1,7 @@
 import { requestCode } from '@callega/functions/src/modules/auth/requestCode';
 import { verifyCode } from '@callega/functions/src/modules/auth/verifyCode';
 import type { Mailer } from '@callega/functions/src/services/Mailer';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { vi } from 'vitest';
 
 import { createTestBackend } from './backend';

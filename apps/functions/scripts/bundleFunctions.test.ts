@@ -30,7 +30,9 @@ test('loads in Node without settings and exports every function', () => {
   });
 
   const exportedNames = output.trim().split(',');
-  expect(exportedNames).toEqual(Object.keys(createFunctions(vi.fn())).toSorted());
+  expect(exportedNames).toEqual(
+    [...Object.keys(createFunctions(vi.fn())), 'deliverMail'].toSorted(),
+  );
   expect(exportedNames).toEqual(expect.arrayContaining(Object.keys(callableRequestSchemas)));
 });
 

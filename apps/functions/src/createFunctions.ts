@@ -7,6 +7,7 @@ import { createCallFunctions } from './modules/calls/functions';
 import { createContactFunctions } from './modules/contacts/functions';
 import { createGatewayFunctions } from './modules/gateway/functions';
 import { createMaintenanceFunctions } from './modules/maintenance/functions';
+import { createNotificationFunctions } from './modules/notifications/functions';
 import { createOrganizationFunctions } from './modules/organizations/functions';
 import { createProcessingFunctions } from './modules/processing/functions';
 import type { GetDependencies } from './services/Dependencies';
@@ -18,6 +19,7 @@ type CloudFunctions = ReturnType<typeof createAuthFunctions> &
   ReturnType<typeof createGatewayFunctions> &
   ReturnType<typeof createProcessingFunctions> &
   ReturnType<typeof createAiTaskFunctions> &
+  ReturnType<typeof createNotificationFunctions> &
   ReturnType<typeof createMaintenanceFunctions>;
 
 /** Declares every Cloud Function. An entry point exports each one under its key. */
@@ -34,6 +36,7 @@ export function createFunctions(
     ...createGatewayFunctions(getDependencies),
     ...createProcessingFunctions(getDependencies),
     ...createAiTaskFunctions(getDependencies),
+    ...createNotificationFunctions(getDependencies),
     ...createMaintenanceFunctions(getDependencies),
   };
 }

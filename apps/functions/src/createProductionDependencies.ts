@@ -7,10 +7,15 @@ import { createHttpSpeechSynthesizer } from './adapters/createHttpSpeechSynthesi
 import { createHttpTranscriber } from './adapters/createHttpTranscriber';
 import { createS3RecordingStore } from './adapters/createS3RecordingStore';
 import { createSmtpMailer } from './adapters/createSmtpMailer';
+import { MailQueue } from './adapters/mail-queue/MailQueue';
 import { createPlatformPushSender } from './adapters/push/createPlatformPushSender';
 import { createSipAiCallDialer } from './adapters/sip/createSipAiCallDialer';
 import { type Environment, parseEnvironment } from './environment';
 import type { Dependencies, Settings } from './services/Dependencies';
+
+export interface ProductionDependencies extends Dependencies {
+  mailer: MailQueue;
+}
 
 /** A candidate waits for the reply, so a slow request is abandoned instead of retried. */
 const LIVE_TRANSCRIBER_OPTIONS = { timeoutMs: 10_000, retryCount: 0 };
@@ -51,15 +56,24 @@ function createSpeechServices(
 }
 
 /** Creates the real adapters from the settings in `env`. None connects before its first use. */
-export function createProductionDependencies(app: App, env: NodeJS.ProcessEnv): Dependencies {
+export function createProductionDependencies(
+  app: App,
+  env: NodeJS.ProcessEnv,
+): ProductionDependencies {
   const environment = parseEnvironment(env);
   const settings = getSettings(environment);
+  const firestore = getFirestore(app);
   return {
     settings,
-    firestore: getFirestore(app),
+    firestore,
     auth: getAuth(app),
     clock: systemClock,
-    mailer: createSmtpMailer({ url: environment.SMTP_URL, from: environment.MAIL_FROM }),
+    mailer: new MailQueue({
+      firestore,
+      clock: systemClock,
+      secret: settings.signInCodeSecret,
+      transport: createSmtpMailer({ url: environment.SMTP_URL, from: environment.MAIL_FROM }),
+    }),
     recordingStore: createS3RecordingStore({
       endpoint: environment.S3_ENDPOINT,
       bucket: environment.S3_BUCKET,

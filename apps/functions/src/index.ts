@@ -1,19 +1,23 @@
 import { initializeApp } from 'firebase-admin/app';
+import { onDocumentCreated } from 'firebase-functions/firestore';
 import { defineSecret, defineString } from 'firebase-functions/params';
 
+import { MAIL_COLLECTION } from './adapters/mail-queue/MailQueue';
 import { createFunctions } from './createFunctions';
-import { createProductionDependencies } from './createProductionDependencies';
+import {
+  createProductionDependencies,
+  type ProductionDependencies,
+} from './createProductionDependencies';
 import { PARAMETER_NAMES, SECRET_NAMES } from './environment';
-import type { Dependencies } from './services/Dependencies';
 
 // Declaring the settings makes `firebase deploy` stop and ask for each one that has no value.
 for (const name of PARAMETER_NAMES) defineString(name);
 const secrets = SECRET_NAMES.map((name) => defineSecret(name));
 
 const app = initializeApp();
-let dependencies: Dependencies | undefined;
+let dependencies: ProductionDependencies | undefined;
 
-function getDependencies(): Dependencies {
+function getDependencies(): ProductionDependencies {
   dependencies ??= createProductionDependencies(app, process.env);
   return dependencies;
 }
@@ -38,5 +42,11 @@ export const {
   clearOptOut,
   dispatchDueTasks,
   runAiCall,
+  removeDuplicatePushTokens,
   failTimedOutJobs,
 } = createFunctions(getDependencies, { secrets, memory: '512MiB' });
+
+export const deliverMail = onDocumentCreated(
+  { document: `${MAIL_COLLECTION}/{mailId}`, retry: true },
+  ({ params }) => getDependencies().mailer.deliverMail(params.mailId),
+);

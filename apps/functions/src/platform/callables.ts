@@ -10,9 +10,9 @@ import {
   type HttpsFunction,
   onCall,
 } from 'firebase-functions/https';
-import { z } from 'zod';
 
 import type { Dependencies, GetDependencies } from '../services/Dependencies';
+import { parseRequest } from './http';
 import { loadMember, type Member } from './membership';
 
 type PublicHandler<Name extends CallableName> = (
@@ -26,10 +26,11 @@ type MemberHandler<Name extends CallableName> = (
   request: CallableRequest<Name>,
 ) => Promise<CallableResponses[Name]> | CallableResponses[Name];
 
-function parseRequest<Name extends CallableName>(name: Name, data: unknown): CallableRequest<Name> {
-  const result = callableRequestSchemas[name].safeParse(data);
-  if (!result.success) throw new HttpsError('invalid-argument', z.prettifyError(result.error));
-  return result.data as CallableRequest<Name>;
+function parseCallableRequest<Name extends CallableName>(
+  name: Name,
+  data: unknown,
+): CallableRequest<Name> {
+  return parseRequest(callableRequestSchemas[name], data) as CallableRequest<Name>;
 }
 
 /** Declares a callable that needs no sign-in. */
@@ -38,7 +39,7 @@ export function createPublicCallable<Name extends CallableName>(
   name: Name,
   handleRequest: PublicHandler<Name>,
 ): HttpsFunction {
-  return onCall(({ data }) => handleRequest(getDependencies(), parseRequest(name, data)));
+  return onCall(({ data }) => handleRequest(getDependencies(), parseCallableRequest(name, data)));
 }
 
 /** Declares a callable that only a current member of an organization can call. */
@@ -54,7 +55,7 @@ export function createMemberCallable<Name extends CallableName>(
       throw new HttpsError('unauthenticated', `${name} requires an ID token with an orgId claim`);
     }
     const dependencies = getDependencies();
-    const request = parseRequest(name, data);
+    const request = parseCallableRequest(name, data);
     const member = await loadMember(dependencies.firestore, orgId, auth.uid);
     return handleRequest(dependencies, member, request);
   });

@@ -55,3 +55,8 @@ export function getCollectionGroup<Name extends CollectionName>(
     .collectionGroup(collectionName)
     .withConverter(createConverter(documentSchemas[collectionName]));
 }
+
+export async function listDocuments<Document>(query: Query<Document>): Promise<Document[]> {
+  const snapshot = await query.get();
+  return snapshot.docs.map((document) => document.data());
+}

@@ -1,4 +1,4 @@
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import { millisecondsInWeek } from 'date-fns/constants';
 
 import type { CallingWindowDay } from '../documents';

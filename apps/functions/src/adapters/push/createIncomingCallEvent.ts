@@ -5,7 +5,7 @@ interface IncomingCallEvent {
   eventId: string;
   serverCallId: string;
   hasVideo: boolean;
-  caller: { id: string; displayName: string; phoneNumber?: string };
+  caller: { id: string; displayName: string };
   metadata: { orgId: string };
 }
 
@@ -20,12 +20,8 @@ export function createIncomingCallEvent({
     eventId: callId,
     serverCallId: callId,
     hasVideo: false,
-    // The parsers reject an empty caller id.
-    caller: {
-      id: remoteNumber ?? 'anonymous',
-      displayName,
-      phoneNumber: remoteNumber ?? undefined,
-    },
+    // The parsers reject an empty id. With a `phoneNumber`, iOS would not show `displayName`.
+    caller: { id: remoteNumber ?? 'anonymous', displayName },
     metadata: { orgId },
   };
 }

@@ -1,6 +1,6 @@
 import apn from '@parse/node-apn';
 import type { App } from 'firebase-admin/app';
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
 import { createPlatformPushSender } from './createPlatformPushSender';
 
@@ -56,4 +56,18 @@ test('creates one APNs provider for concurrent pushes', async () => {
   );
 
   expect(apn.Provider).toHaveBeenCalledExactlyOnceWith({ token: TOKEN, production: true });
+});
+
+test('rejects when the push service has not responded after 5 s', async () => {
+  vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
+  sendToFcm.mockReturnValueOnce(new Promise(() => undefined));
+  const onRejected = vi.fn();
+
+  createSender()
+    .sendIncomingCall({ platform: 'android', token: 'token-1' }, CALL)
+    .catch(onRejected);
+  await vi.advanceTimersByTimeAsync(5000);
+
+  expect(onRejected).toHaveBeenCalledWith(new Error('The android push timed out after 5000 ms'));
 });

@@ -1,7 +1,10 @@
 import type { DevicePlatform } from '@callega/core/documents';
 import type { App } from 'firebase-admin/app';
 
-import type { PushSender } from '../../services/PushSender';
+import type { PushResult, PushSender } from '../../services/PushSender';
+
+/** The gateway waits 10 s for `incomingCall`, and an open app rings without the push. */
+const TIMEOUT_MS = 5000;
 
 interface ApnsSettings {
   /** `key` is the content of the .p8 file. */
@@ -26,23 +29,30 @@ async function loadFcmSender(app: App): Promise<PushSender> {
   return createFcmPushSender(getMessaging(app));
 }
 
+function applyTimeout(platform: DevicePlatform, result: Promise<PushResult>): Promise<PushResult> {
+  return new Promise((resolve, reject) => {
+    const message = `The ${platform} push timed out after ${TIMEOUT_MS} ms`;
+    const timer = setTimeout(() => reject(new Error(message)), TIMEOUT_MS);
+    result.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
 /** Sends through APNs or FCM. Each client is loaded on first use and keeps its connection. */
 export function createPlatformPushSender(app: App, apnsSettings: ApnsSettings): PushSender {
   const senders: Partial<Record<DevicePlatform, Promise<PushSender>>> = {};
 
-  function getSender(platform: DevicePlatform): Promise<PushSender> {
+  function sendPush(
+    platform: DevicePlatform,
+    sendRequest: (sender: PushSender) => Promise<PushResult>,
+  ): Promise<PushResult> {
     senders[platform] ??= platform === 'ios' ? loadApnsSender(apnsSettings) : loadFcmSender(app);
-    return senders[platform];
+    return applyTimeout(platform, senders[platform].then(sendRequest));
   }
 
   return {
-    async sendNotification(target, notification) {
-      const sender = await getSender(target.platform);
-      return sender.sendNotification(target, notification);
-    },
-    async sendIncomingCall(target, call) {
-      const sender = await getSender(target.platform);
-      return sender.sendIncomingCall(target, call);
-    },
+    sendNotification: (target, notification) =>
+      sendPush(target.platform, (sender) => sender.sendNotification(target, notification)),
+    sendIncomingCall: (target, call) =>
+      sendPush(target.platform, (sender) => sender.sendIncomingCall(target, call)),
   };
 }

@@ -18,14 +18,14 @@ const EXPECTED_CALL_EVENT = {
   eventId: 'call-1',
   serverCallId: 'call-1',
   hasVideo: false,
-  caller: { id: '+31612345678', displayName: 'Zoë', phoneNumber: '+31612345678' },
+  caller: { id: '+31612345678', displayName: 'Zoë' },
   metadata: { orgId: 'org-1' },
 };
 
-test('gives a withheld number a caller id and no phone number', () => {
+test('gives a withheld number a caller id', () => {
   const { caller } = createIncomingCallEvent({ ...CALL, remoteNumber: null });
 
-  expect(caller).toMatchObject({ id: 'anonymous', phoneNumber: undefined });
+  expect(caller.id).toBe('anonymous');
 });
 
 describe('APNs', () => {

@@ -28,7 +28,7 @@ export async function beginAttempt(
 
   return firestore.runTransaction(async (transaction) => {
     const { call, session } = await loadCallState(firestore, transaction, attemptKey);
-    if (session.isDialStarted || call.status !== 'ringing') return null;
+    if (session.isDialStarted) return null;
 
     function discardCall(): null {
       const failedState = applyCallProgress({ call, session }, { end: getFailedEnd(call) });
@@ -43,7 +43,8 @@ export async function beginAttempt(
     const now = clock.now();
     const schedule = await scheduleTask(firestore, task, context, now);
     const isNumberCurrent = context.isCallable && context.contact.phones[0] === call.remoteNumber;
-    if (!isNumberCurrent || !isDue(schedule, now)) {
+    const hasCallTimedOut = call.status !== 'ringing';
+    if (hasCallTimedOut || !isNumberCurrent || !isDue(schedule, now)) {
       transaction.update(taskReference, { ...schedule, ...SERVER_UPDATED_AT });
       return discardCall();
     }

@@ -3,7 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { getCollection, SERVER_UPDATED_AT } from '../../platform/firestore';
 import type { Dependencies } from '../../services/Dependencies';
-import { acquireLocks } from '../calls/acquireLocks';
+import { acquireLocks } from '../../platform/acquireLocks';
 import { loadTaskContext } from './loadTaskContext';
 import { getClosedSchedule, getUnderwaySchedule, isDue, scheduleTask } from './scheduleTask';
 import { getTaskReference, type TaskKey } from './taskReference';

@@ -1,5 +1,4 @@
-import type { AiTask, Call } from '@callega/core/documents';
-import { MAX_ATTEMPTS_PER_TASK } from '@callega/core/scheduling';
+import type { Call } from '@callega/core/documents';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { getCollection, SERVER_UPDATED_AT } from '../../platform/firestore';
@@ -8,29 +7,9 @@ import type { AiCallResult } from '../ai-calls/AiCallResult';
 import { loadCallState } from '../calls/callSession';
 import { getAttentionFields } from '../calls/getAttentionFields';
 import { getAttemptOutcome } from './getAttemptOutcome';
-import { loadTaskContext } from './loadTaskContext';
+import { getTaskResultFields } from './getTaskResultFields';
 import { notifyTaskOwner } from './notifyTaskOwner';
-import { getClosedSchedule, scheduleTask } from './scheduleTask';
 import { type AttemptKey, getTaskReference, isCurrentAttempt } from './taskReference';
-
-/** `decision` is excluded: only the owner sets it. */
-type TaskResultFields = Partial<Omit<AiTask, 'decision'>>;
-
-async function getTaskResultFields(
-  { firestore, clock }: Dependencies,
-  transaction: Transaction,
-  task: AiTask,
-  result: AiCallResult,
-): Promise<TaskResultFields> {
-  const { outcome, isFinal } = getAttemptOutcome(result);
-  const voicemailLeft = task.voicemailLeft || result.voicemailLeft;
-  if (isFinal || task.attemptCount >= MAX_ATTEMPTS_PER_TASK) {
-    const schedule = getClosedSchedule(outcome === null ? 'failed' : 'returned');
-    return { ...schedule, outcome, answers: result.answers, voicemailLeft };
-  }
-  const context = await loadTaskContext(firestore, transaction, task);
-  return { ...(await scheduleTask(firestore, task, context, clock.now())), voicemailLeft };
-}
 
 function writeAttentionAndOptOut(
   { firestore, clock }: Dependencies,

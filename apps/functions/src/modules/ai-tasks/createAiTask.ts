@@ -6,7 +6,7 @@ import { SERVER_UPDATED_AT } from '../../platform/firestore';
 import { assertOwner, assertSubscriptionActive, type Member } from '../../platform/membership';
 import { createRefusal } from '../../platform/refusals';
 import type { Dependencies } from '../../services/Dependencies';
-import { acquireLocks } from '../calls/acquireLocks';
+import { acquireLocks } from '../../platform/acquireLocks';
 import { dispatchOrganizations } from './dispatchDueTasks';
 import { loadTaskContext } from './loadTaskContext';
 import { queryOpenTasks } from './queryOpenTasks';

@@ -1,9 +1,9 @@
 import type { AiTask } from '@callega/core/documents';
 import type { Query } from 'firebase-admin/firestore';
 
-import { getCollection, getCollectionGroup } from '../../platform/firestore';
+import { getCollection, getCollectionGroup, listDocuments } from '../../platform/firestore';
 import type { Dependencies } from '../../services/Dependencies';
-import { runIsolatedJobs } from '../calls/runIsolatedJobs';
+import { runIsolatedJobs } from '../../platform/runIsolatedJobs';
 import { claimTask, hasCallCapacity } from './claimTask';
 
 function filterDueTasks(tasks: Query<AiTask, AiTask>, now: Date): Query<AiTask, AiTask> {
@@ -36,10 +36,7 @@ export async function dispatchOrganizations(
 
 export async function dispatchDueTasks(dependencies: Dependencies): Promise<void> {
   const { firestore, clock } = dependencies;
-  const snapshot = await filterDueTasks(
-    getCollectionGroup(firestore, 'aiTasks'),
-    clock.now(),
-  ).get();
-  const orgIds = new Set(snapshot.docs.map((document) => document.data().orgId));
+  const query = filterDueTasks(getCollectionGroup(firestore, 'aiTasks'), clock.now());
+  const orgIds = new Set((await listDocuments(query)).map((task) => task.orgId));
   await dispatchOrganizations(dependencies, orgIds);
 }

@@ -4,7 +4,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { getCollection } from '../../platform/firestore';
 import { getNumberRefusalReason } from '../calls/getNumberRefusalReason';
-import { loadOrganization } from '../calls/loadOrganization';
+import { loadOrganization } from '../../platform/loadOrganization';
 
 export type TaskContext =
   | { isCallable: true; organization: Organization; contact: Contact }
@@ -27,7 +27,7 @@ export async function loadTaskContext(
   transaction: Transaction,
   { orgId, contactId }: Pick<AiTask, 'orgId' | 'contactId'>,
 ): Promise<TaskContext> {
-  const organization = await loadOrganization(firestore, transaction, orgId);
+  const organization = await loadOrganization(firestore, orgId, transaction);
   const contactReference = getCollection(firestore, orgId, 'contacts').doc(contactId);
   const contact = (await transaction.get(contactReference)).data();
   if (contact?.deletedAt !== null) return { isCallable: false, refusalReason: 'notFound' };

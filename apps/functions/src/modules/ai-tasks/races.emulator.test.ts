@@ -1,11 +1,13 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { addDays, addMinutes } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { Firestore } from 'firebase-admin/firestore';
 import { expect, test, vi } from 'vitest';
 
 import { buildAiTask, buildContact, TEST_TIME } from '../../../../../tests/support/documents';
 import { createTaskBackend } from '../../../../../tests/support/taskBackend';
+import { failTimedOutCalls } from '../calls/failTimedOutCalls';
 import { cancelAiTask } from './cancelAiTask';
 import { claimTask } from './claimTask';
 import { dispatchDueTasks } from './dispatchDueTasks';
@@ -170,4 +172,16 @@ test('a task that timed out is never redialed', async () => {
   await dispatchDueTasks(backend.dependencies);
 
   expect(await backend.readCollection('calls')).toHaveLength(1);
+});
+
+test('a trigger that arrives after its call timed out releases the task', async () => {
+  const backend = await createTaskBackend();
+  await backend.createTask();
+  backend.setTime(addMinutes(TEST_TIME, 6));
+  await failTimedOutCalls(backend.dependencies);
+
+  await backend.deliverTrigger();
+
+  expect(backend.dial).not.toHaveBeenCalled();
+  expect(await backend.readTask()).toMatchObject({ status: 'ready', attemptCount: 0 });
 });

@@ -79,14 +79,14 @@ async function runAttempt(
     onDisclosed: () => recordDisclosure(dependencies, attemptKey),
   });
 
-  await recordCallEnd(dependencies, attemptKey, result);
-  // An error in the summary must not lose the outcome or an opt-out.
-  await saveConversation(dependencies, attemptKey, options.language, result).catch(
-    (error: unknown) => logger.error(`saveConversation failed for callId ${callId}`, error),
-  );
+  // An error in one step must not lose the outcome, an opt-out or the refusal of a recording.
+  const logError = (error: unknown): void => logger.error(`Saving callId ${callId} failed`, error);
+  await recordCallEnd(dependencies, attemptKey, result).catch(logError);
+  await saveConversation(dependencies, attemptKey, options.language, result).catch(logError);
   await completeAttempt(dependencies, attemptKey, result);
-  if (result.ending === 'optedOut')
+  if (result.ending === 'optedOut') {
     await rescheduleTasksForNumber(dependencies, orgId, phoneNumber);
+  }
 }
 
 /** Dials a claimed task at most once, however often it is invoked, and records the result. */

@@ -1,6 +1,7 @@
 import type { AiTask } from '@callega/core/documents';
 import { countOutgoingCallsToday, getNextAttempt } from '@callega/core/scheduling';
-import { addMinutes, addSeconds } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { addSeconds } from 'date-fns/addSeconds';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { loadRecentCalls } from '../calls/loadRecentCalls';

@@ -8,8 +8,8 @@ import type { Dependencies, GetDependencies } from '../../services/Dependencies'
 import { requestCode } from './requestCode';
 import { verifyCode } from './verifyCode';
 
-/** Hides the duration of the SMTP exchange, which only a member's address causes. */
-const MIN_RESPONSE_TIME_MS = 1000;
+/** Hides the time that queueing the mail takes, which only a member's address causes. */
+const MIN_RESPONSE_TIME_MS = 500;
 
 async function requestCodeWithMinResponseTime(
   dependencies: Dependencies,

@@ -1,5 +1,6 @@
 import { SIGN_IN_CODE_RESEND_INTERVAL_SEC } from '@callega/core/api';
-import { addSeconds, differenceInSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { secondsInDay, secondsInHour } from 'date-fns/constants';
 
 /** At most `maxCount` events per address in a sliding window. */

@@ -6,7 +6,8 @@ import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MIN,
 } from '@callega/core/api';
-import { addMinutes, addSeconds } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { addSeconds } from 'date-fns/addSeconds';
 import * as logger from 'firebase-functions/logger';
 
 import { loadMember } from '../../platform/membership';

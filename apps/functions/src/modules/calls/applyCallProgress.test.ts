@@ -1,5 +1,5 @@
 import type { Call, CallEndReason } from '@callega/core/documents';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 

@@ -1,5 +1,5 @@
 import type { Call, CallEndReason } from '@callega/core/documents';
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 
 import type { CallState } from './callSession';
 import { getAttentionFields } from './getAttentionFields';

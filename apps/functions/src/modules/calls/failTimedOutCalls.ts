@@ -1,25 +1,26 @@
 import { type Call, MAX_RECORDING_DURATION_MS } from '@callega/core/documents';
-import { minutesToMilliseconds, subMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 
-import { getCollectionGroup } from '../../platform/firestore';
+import { getCollectionGroup, listDocuments } from '../../platform/firestore';
 import type { Dependencies } from '../../services/Dependencies';
 import { getFailedEnd } from './applyCallProgress';
 import { recordCallProgress } from './recordCallProgress';
-import { runIsolatedJobs } from './runIsolatedJobs';
+import { runIsolatedJobs } from '../../platform/runIsolatedJobs';
 
 const RINGING_CALL_TIMEOUT_MS = minutesToMilliseconds(5);
 const ACTIVE_CALL_TIMEOUT_MS = RINGING_CALL_TIMEOUT_MS + MAX_RECORDING_DURATION_MS;
 
-async function findTimedOutCalls(
+function findTimedOutCalls(
   { firestore, clock }: Dependencies,
   status: Call['status'],
   timeoutMs: number,
 ): Promise<Call[]> {
-  const snapshot = await getCollectionGroup(firestore, 'calls')
-    .where('status', '==', status)
-    .where('startedAt', '<', subMilliseconds(clock.now(), timeoutMs))
-    .get();
-  return snapshot.docs.map((document) => document.data());
+  return listDocuments(
+    getCollectionGroup(firestore, 'calls')
+      .where('status', '==', status)
+      .where('startedAt', '<', subMilliseconds(clock.now(), timeoutMs)),
+  );
 }
 
 async function failCall(dependencies: Dependencies, { orgId, id, status }: Call): Promise<void> {

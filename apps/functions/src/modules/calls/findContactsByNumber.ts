@@ -1,8 +1,8 @@
 import type { Contact } from '@callega/core/documents';
-import { compareAsc } from 'date-fns';
+import { compareAsc } from 'date-fns/compareAsc';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { getCollection } from '../../platform/firestore';
+import { getCollection, listDocuments } from '../../platform/firestore';
 
 /** Returns the undeleted contacts that have `phoneNumber`, oldest first. */
 export async function findContactsByNumber(
@@ -10,11 +10,9 @@ export async function findContactsByNumber(
   orgId: string,
   phoneNumber: string,
 ): Promise<Contact[]> {
-  const snapshot = await getCollection(firestore, orgId, 'contacts')
-    .where('phones', 'array-contains', phoneNumber)
-    .get();
-  return snapshot.docs
-    .map((document) => document.data())
+  const contacts = getCollection(firestore, orgId, 'contacts');
+  const matches = await listDocuments(contacts.where('phones', 'array-contains', phoneNumber));
+  return matches
     .filter((contact) => contact.deletedAt === null)
     .sort((left, right) => compareAsc(left.createdAt, right.createdAt));
 }

@@ -8,10 +8,10 @@ import { getCollection, SERVER_UPDATED_AT } from '../../platform/firestore';
 import { assertOwner, assertSubscriptionActive, type Member } from '../../platform/membership';
 import { createRefusal } from '../../platform/refusals';
 import type { Dependencies } from '../../services/Dependencies';
-import { acquireLocks } from './acquireLocks';
+import { acquireLocks } from '../../platform/acquireLocks';
 import { findContactsByNumber } from './findContactsByNumber';
 import { getNumberRefusalReason } from './getNumberRefusalReason';
-import { loadOrganization } from './loadOrganization';
+import { loadOrganization } from '../../platform/loadOrganization';
 import { loadRecentCalls } from './loadRecentCalls';
 
 interface Callee {
@@ -68,7 +68,7 @@ export async function startCall(
       assertOwner(user, existingCall.userId);
       return { status: 'started' };
     }
-    const organization = await loadOrganization(firestore, transaction, orgId);
+    const organization = await loadOrganization(firestore, orgId, transaction);
     assertSubscriptionActive(organization);
 
     await acquireLocks(firestore, transaction, orgId, phones);

@@ -1,6 +1,6 @@
 import { applyCorrections } from '@callega/core/calls';
 import type { Call, CandidateFacts } from '@callega/core/documents';
-import { compareDesc } from 'date-fns';
+import { compareDesc } from 'date-fns/compareDesc';
 
 /** Returns the newest corrected value of each fact, or null when `calls` state none. */
 export function getLatestFacts(calls: Call[]): CandidateFacts | null {

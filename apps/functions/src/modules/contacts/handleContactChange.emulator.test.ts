@@ -7,6 +7,7 @@ import {
   buildAiTask,
   buildCall,
   buildContact,
+  buildSummary,
   TEST_TIME,
 } from '../../../../../tests/support/documents';
 import { rescheduleReadyTasks } from '../ai-tasks/rescheduleReadyTasks';
@@ -85,6 +86,16 @@ test.each([
   await handleContactChange(backend.dependencies, undefined, buildContact());
 
   expect(await backend.readDocument('calls', 'call-1')).toMatchObject({ contactId: null });
+});
+
+test('takes the facts of a call that was summarized before its contact synced', async () => {
+  const backend = await createBackend();
+  await backend.writeDocuments('calls', buildCall({ summary: buildSummary({ hoursPerWeek: 32 }) }));
+
+  await backend.saveContact(undefined, buildContact());
+
+  const contact = await backend.readDocument('contacts', 'contact-1');
+  expect(contact?.latestFacts).toMatchObject({ hoursPerWeek: 32 });
 });
 
 test("cancels a deleted contact's open task", async () => {

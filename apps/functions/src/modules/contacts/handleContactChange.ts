@@ -6,6 +6,7 @@ import type { Dependencies } from '../../services/Dependencies';
 import { cancelOpenTasks } from '../ai-tasks/cancelOpenTasks';
 import { rescheduleReadyTasks } from '../ai-tasks/rescheduleReadyTasks';
 import { linkEarlierCalls } from './linkEarlierCalls';
+import { recomputeLatestFacts } from './updateLatestFacts';
 
 function getActivePhoneNumbers(contact: Contact | undefined): string[] {
   return contact === undefined || contact.deletedAt !== null ? [] : contact.phones;
@@ -29,7 +30,10 @@ export async function handleContactChange(
   if (after.phones.some((phoneNumber) => !previousNumbers.includes(phoneNumber))) {
     await linkEarlierCalls(dependencies.firestore, after);
   }
-  if (before !== undefined && affectsScheduling(before, after)) {
+  if (before === undefined) {
+    // `startCall` accepts the id of a contact that is still in the phone's write queue.
+    await recomputeLatestFacts(dependencies.firestore, after.orgId, after.id);
+  } else if (affectsScheduling(before, after)) {
     await rescheduleReadyTasks(dependencies, after.orgId, after.id);
   }
 }

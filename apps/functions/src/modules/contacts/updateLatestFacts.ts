@@ -8,7 +8,7 @@ import type { Dependencies } from '../../services/Dependencies';
 import { getLatestFacts } from './getLatestFacts';
 
 /** Reads the stored calls, so the result does not depend on the order of trigger deliveries. */
-function recomputeLatestFacts(
+export function recomputeLatestFacts(
   firestore: Firestore,
   orgId: string,
   contactId: string,

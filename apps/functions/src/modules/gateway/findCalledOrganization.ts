@@ -1,7 +1,7 @@
 import type { Organization } from '@callega/core/documents';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { getOrganizations } from '../../platform/firestore';
+import { getOrganizations, listDocuments } from '../../platform/firestore';
 import { createRefusal } from '../../platform/refusals';
 import { listNationalInterpretations, parseInternationalNumber } from './trunkNumbers';
 
@@ -13,10 +13,9 @@ async function queryOrganizations(
 ): Promise<Organization[]> {
   const organizations: Organization[] = [];
   for (let index = 0; index < businessNumbers.length; index += MAX_IN_FILTER_LENGTH) {
-    const snapshot = await getOrganizations(firestore)
-      .where('businessNumber', 'in', businessNumbers.slice(index, index + MAX_IN_FILTER_LENGTH))
-      .get();
-    organizations.push(...snapshot.docs.map((document) => document.data()));
+    const values = businessNumbers.slice(index, index + MAX_IN_FILTER_LENGTH);
+    const query = getOrganizations(firestore).where('businessNumber', 'in', values);
+    organizations.push(...(await listDocuments(query)));
   }
   return organizations;
 }

@@ -2,19 +2,14 @@ import { createHash, timingSafeEqual } from 'node:crypto';
 
 import { gatewayEventSchema } from '@callega/core/api';
 import { HttpsError } from 'firebase-functions/https';
-import { z } from 'zod';
 
+import { createJsonResponse, type JsonResponse, parseRequest } from '../../platform/http';
 import type { Dependencies } from '../../services/Dependencies';
 import { handleGatewayEvent } from './handleGatewayEvent';
 
 interface GatewayRequest {
   authorization: string | undefined;
   body: unknown;
-}
-
-interface GatewayResponse {
-  status: number;
-  body: object;
 }
 
 function hashText(text: string): Buffer {
@@ -26,20 +21,14 @@ function isAuthenticated(authorization: string, gatewaySecret: string): boolean 
   return timingSafeEqual(hashText(authorization), hashText(`Bearer ${gatewaySecret}`));
 }
 
-export async function handleGatewayRequest(
+export function handleGatewayRequest(
   dependencies: Dependencies,
   { authorization = '', body }: GatewayRequest,
-): Promise<GatewayResponse> {
-  if (!isAuthenticated(authorization, dependencies.settings.gatewaySecret)) {
-    return { status: 401, body: { error: 'Authorization must be "Bearer <gatewaySecret>"' } };
-  }
-  const result = gatewayEventSchema.safeParse(body);
-  if (!result.success) return { status: 400, body: { error: z.prettifyError(result.error) } };
-
-  try {
-    return { status: 200, body: (await handleGatewayEvent(dependencies, result.data)) ?? {} };
-  } catch (error) {
-    if (!(error instanceof HttpsError)) throw error;
-    return { status: error.httpErrorCode.status, body: { error: error.message } };
-  }
+): Promise<JsonResponse> {
+  return createJsonResponse(() => {
+    if (!isAuthenticated(authorization, dependencies.settings.gatewaySecret)) {
+      throw new HttpsError('unauthenticated', 'Authorization must be "Bearer <gatewaySecret>"');
+    }
+    return handleGatewayEvent(dependencies, parseRequest(gatewayEventSchema, body));
+  });
 }

@@ -1,5 +1,5 @@
 import type { GatewayEventOf, GatewayResponses } from '@callega/core/api';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { expect, test } from 'vitest';
 
 import { CONTACT_NUMBER, createCallBackend } from '../../../../../tests/support/callBackend';

@@ -1,9 +1,9 @@
 import type { CallKey, GatewayResponses } from '@callega/core/api';
 
+import { getCollection, listDocuments } from '../../platform/firestore';
 import type { Dependencies } from '../../services/Dependencies';
 import { getSessionReference, loadCallState } from '../calls/callSession';
 import { ringUsers } from '../notifications/ringUsers';
-import { listMembers } from './routeIncomingCall';
 
 /** Returns every member while the call rings, and pushes once to those not yet ringing. */
 export async function ringAllMembers(
@@ -11,7 +11,8 @@ export async function ringAllMembers(
   callKey: CallKey,
 ): Promise<GatewayResponses['ringAllMembers']> {
   const { firestore } = dependencies;
-  const userIds = (await listMembers(firestore, callKey.orgId)).map((member) => member.id);
+  const members = await listDocuments(getCollection(firestore, callKey.orgId, 'users'));
+  const userIds = members.map((member) => member.id);
 
   const { call, session } = await firestore.runTransaction(async (transaction) => {
     const previous = await loadCallState(firestore, transaction, callKey);

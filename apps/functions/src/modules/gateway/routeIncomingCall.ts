@@ -1,18 +1,13 @@
-import type { Call, Contact, User } from '@callega/core/documents';
+import type { Call, Contact } from '@callega/core/documents';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { getCollection } from '../../platform/firestore';
+import { getCollection, listDocuments } from '../../platform/firestore';
 import { createRefusal } from '../../platform/refusals';
 import { findContactsByNumber } from '../calls/findContactsByNumber';
 
 interface IncomingRoute {
   userId: string;
   contact: Contact | undefined;
-}
-
-export async function listMembers(firestore: Firestore, orgId: string): Promise<User[]> {
-  const snapshot = await getCollection(firestore, orgId, 'users').get();
-  return snapshot.docs.map((document) => document.data());
 }
 
 async function findLastOutgoingCall(
@@ -36,7 +31,7 @@ export async function routeIncomingCall(
   remoteNumber: string | null,
 ): Promise<IncomingRoute> {
   const [members, lastCall, contacts] = await Promise.all([
-    listMembers(firestore, orgId),
+    listDocuments(getCollection(firestore, orgId, 'users')),
     remoteNumber === null ? undefined : findLastOutgoingCall(firestore, orgId, remoteNumber),
     remoteNumber === null ? [] : findContactsByNumber(firestore, orgId, remoteNumber),
   ]);

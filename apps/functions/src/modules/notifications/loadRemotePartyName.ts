@@ -2,7 +2,8 @@ import { formatPhoneNumber, getDefaultCountry } from '@callega/core/contacts';
 import type { Call } from '@callega/core/documents';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { getCollection, getOrganizations } from '../../platform/firestore';
+import { getCollection } from '../../platform/firestore';
+import { loadOrganization } from '../../platform/loadOrganization';
 
 /** Returns the contact's name, else the formatted number, else "Private number". */
 export async function loadRemotePartyName(
@@ -14,7 +15,6 @@ export async function loadRemotePartyName(
     if (contact !== undefined) return contact.deletedAt === null ? contact.name : 'Deleted contact';
   }
   if (remoteNumber === null) return 'Private number';
-  const organization = (await getOrganizations(firestore).doc(orgId).get()).data();
-  if (organization === undefined) throw new Error(`orgId ${orgId} does not exist`);
+  const organization = await loadOrganization(firestore, orgId);
   return formatPhoneNumber(remoteNumber, getDefaultCountry(organization.businessNumber));
 }

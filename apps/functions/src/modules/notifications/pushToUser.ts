@@ -5,7 +5,7 @@ import * as logger from 'firebase-functions/logger';
 import { getCollection, SERVER_UPDATED_AT } from '../../platform/firestore';
 import type { PushResult, PushTarget } from '../../services/PushSender';
 
-type TokenField = 'deviceCallToken' | 'notificationToken';
+export type TokenField = 'deviceCallToken' | 'notificationToken';
 
 interface PushRecipient {
   orgId: string;

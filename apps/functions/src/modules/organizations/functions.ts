@@ -16,8 +16,8 @@ export function createOrganizationFunctions(
     provisionOrganization: onRequest(
       { timeoutSeconds: PROVISIONING_TIMEOUT_SEC },
       async (request, response) => {
-        const { statusCode, body } = await handleProvisioningRequest(getDependencies(), request);
-        response.status(statusCode).json(body);
+        const { status, body } = await handleProvisioningRequest(getDependencies(), request);
+        response.status(status).json(body);
       },
     ),
     updateCallingWindow: createMemberCallable(

@@ -1,7 +1,7 @@
 import { createHmac } from 'node:crypto';
 
 import { DEV_SETTINGS } from '@callega/dev/shared/settings';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { expect, test } from 'vitest';
 
 import { createTestBackend } from '../../../../../tests/support/backend';
@@ -34,8 +34,8 @@ function replaceHeader(
 
 test('signs the timestamp, a full stop and the raw body with HMAC-SHA256', () => {
   expect(signProvisioningRequest('secret', '{}', new Date(1_800_000_000_000))).toEqual({
-    'x-callega-timestamp': '1800000000',
-    'x-callega-signature': createHmac('sha256', 'secret').update('1800000000.{}').digest('hex'),
+    'x-callega-timestamp': '1800000000000',
+    'x-callega-signature': createHmac('sha256', 'secret').update('1800000000000.{}').digest('hex'),
   });
 });
 
@@ -47,7 +47,7 @@ test('accepts a number and an address as they were typed', async () => {
   });
 
   expect(await handleProvisioningRequest(dependencies, request)).toEqual({
-    statusCode: 200,
+    status: 200,
     body: { orgId: 'org-1', userIds: { 'sanne@example.com': 'user-1' } },
   });
   const { organization } = await loadMember(dependencies.firestore, 'org-1', 'user-1');
@@ -71,7 +71,7 @@ test.each([
 ])('answers 401 to a request with %s', async (_description, createRequest) => {
   const { dependencies } = await createTestBackend();
 
-  expect((await handleProvisioningRequest(dependencies, createRequest())).statusCode).toBe(401);
+  expect((await handleProvisioningRequest(dependencies, createRequest())).status).toBe(401);
 });
 
 test.each([
@@ -85,7 +85,7 @@ test.each([
   const { dependencies } = await createTestBackend();
 
   expect(await handleProvisioningRequest(dependencies, createSignedRequest(overrides))).toEqual({
-    statusCode: 400,
+    status: 400,
     body: { error: expect.stringContaining(cause) },
   });
 });
@@ -94,12 +94,33 @@ test('answers 409 to a conflict with another organization', async () => {
   const { dependencies } = await createTestBackend();
   const request = createSignedRequest({ orgId: 'org-2' });
 
-  expect((await handleProvisioningRequest(dependencies, request)).statusCode).toBe(409);
+  expect((await handleProvisioningRequest(dependencies, request)).status).toBe(409);
 });
 
 test('answers 405 to a method other than POST', async () => {
   const { dependencies } = await createTestBackend();
   const request = { ...createSignedRequest(), method: 'GET' };
 
-  expect((await handleProvisioningRequest(dependencies, request)).statusCode).toBe(405);
+  expect((await handleProvisioningRequest(dependencies, request)).status).toBe(405);
+});
+
+test('answers 409 to a replayed request and keeps the newer state', async () => {
+  const { dependencies } = await createTestBackend();
+  const olderRequest = createSignedRequest({ subscriptionActive: true });
+  await handleProvisioningRequest(dependencies, olderRequest);
+  await handleProvisioningRequest(dependencies, createSignedRequest({ subscriptionActive: false }));
+
+  const { status } = await handleProvisioningRequest(dependencies, olderRequest);
+
+  const { organization } = await loadMember(dependencies.firestore, 'org-1', 'user-1');
+  expect(organization.subscriptionActive).toBe(false);
+  expect(status).toBe(409);
+});
+
+test('accepts a repeat of the latest request', async () => {
+  const { dependencies } = await createTestBackend();
+  const request = createSignedRequest();
+  await handleProvisioningRequest(dependencies, request);
+
+  expect((await handleProvisioningRequest(dependencies, request)).status).toBe(200);
 });

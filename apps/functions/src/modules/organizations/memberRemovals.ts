@@ -1,5 +1,10 @@
 import { getCollectionPath, getOrganizationPath } from '@callega/core/documents';
-import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  Firestore,
+  QuerySnapshot,
+  Transaction,
+} from 'firebase-admin/firestore';
 
 import { getCollection, SERVER_UPDATED_AT } from '../../platform/firestore';
 import type { Dependencies } from '../../services/Dependencies';
@@ -31,11 +36,27 @@ export function startMemberRemoval(
   transaction.set(getMemberRemovals(firestore, orgId).doc(userId), {});
 }
 
+/** Reads the admin in the transaction, because a concurrent request can remove that member too. */
+function transferBatch(
+  firestore: Firestore,
+  orgId: string,
+  snapshot: QuerySnapshot,
+  ownerField: string,
+): Promise<void> {
+  const adminQuery = getCollection(firestore, orgId, 'users').where('isAdmin', '==', true).limit(1);
+  return firestore.runTransaction(async (transaction) => {
+    const [admin] = (await transaction.get(adminQuery)).docs;
+    if (admin === undefined) throw new Error(`orgId ${orgId} has no admin`);
+    for (const { ref } of snapshot.docs) {
+      transaction.update(ref, { [ownerField]: admin.id, ...SERVER_UPDATED_AT });
+    }
+  });
+}
+
 async function transferDocuments(
   firestore: Firestore,
   orgId: string,
   previousOwnerId: string,
-  newOwnerId: string,
 ): Promise<void> {
   for (const { collectionName, ownerField } of OWNED_COLLECTIONS) {
     const query = firestore
@@ -45,27 +66,22 @@ async function transferDocuments(
       .limit(BATCH_SIZE);
     let snapshot = await query.get();
     while (!snapshot.empty) {
-      const batch = firestore.batch();
-      for (const { ref } of snapshot.docs) {
-        batch.update(ref, { [ownerField]: newOwnerId, ...SERVER_UPDATED_AT });
-      }
-      await batch.commit();
+      await transferBatch(firestore, orgId, snapshot, ownerField);
       snapshot = await query.get();
     }
   }
 }
 
-/** Deletes the Auth users of removed members and transfers their documents to `adminId`. */
+/** Deletes the Auth users of removed members and transfers their documents to an admin. */
 export async function completeMemberRemovals(
   { firestore, auth }: Dependencies,
   orgId: string,
-  adminId: string,
 ): Promise<void> {
   const { docs: removals } = await getMemberRemovals(firestore, orgId).get();
   // A transfer can take long, so every session ends first.
   for (const removal of removals) await deleteAuthUser(auth, removal.id);
   for (const removal of removals) {
-    await transferDocuments(firestore, orgId, removal.id, adminId);
+    await transferDocuments(firestore, orgId, removal.id);
     await removal.ref.delete();
   }
 }

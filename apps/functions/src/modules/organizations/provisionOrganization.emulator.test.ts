@@ -17,6 +17,7 @@ import {
 } from '../../../../../tests/support/provisioning';
 import { getOrganizations } from '../../platform/firestore';
 import { provisionOrganization } from './provisionOrganization';
+import { saveOrganization } from './saveOrganization';
 
 const SECOND_ORGANIZATION = {
   orgId: 'org-2',
@@ -32,7 +33,11 @@ async function createBackend(organizationOverrides = {}) {
     ...backend,
     auth,
     sendRequest: (overrides: Partial<ProvisioningRequest> = {}) =>
-      provisionOrganization(backend.dependencies, buildProvisioningRequest(overrides)),
+      provisionOrganization(
+        backend.dependencies,
+        buildProvisioningRequest(overrides),
+        TEST_TIME.getTime(),
+      ),
     readOrganization: async (orgId: string) =>
       (await getOrganizations(firestore).doc(orgId).get()).data(),
   };
@@ -187,6 +192,21 @@ test('completes an interrupted removal when the request is repeated', async () =
   await backend.sendRequest({ members: [ADMIN] });
 
   expect(await backend.readDocument('contacts', 'contact-1')).toMatchObject({ ownerId: 'user-1' });
+});
+
+test('transfers to a current admin when another request replaces the admin meanwhile', async () => {
+  const backend = await createBackend();
+  await backend.writeDocuments('contacts', buildContact({ ownerId: 'user-2' }));
+  const newAdmin = { ...ADMIN, email: 'new@example.com' };
+  vi.spyOn(backend.auth, 'deleteUser').mockImplementationOnce(async () => {
+    const request = buildProvisioningRequest({ members: [newAdmin] });
+    await saveOrganization(backend.dependencies.firestore, request, TEST_TIME.getTime());
+  });
+
+  await backend.sendRequest({ members: [ADMIN] });
+
+  const [{ id: ownerId }] = await backend.readCollection('users');
+  expect(await backend.readDocument('contacts', 'contact-1')).toMatchObject({ ownerId });
 });
 
 test('lets a removed member join another organization under a new user id', async () => {

@@ -1,5 +1,3 @@
-import assert from 'node:assert';
-
 import type { ProvisioningRequest, ProvisioningResponse } from '@callega/core/api';
 import pLimit from 'p-limit';
 
@@ -15,13 +13,11 @@ const AUTH_REQUEST_CONCURRENCY = 10;
 export async function provisionOrganization(
   dependencies: Dependencies,
   request: ProvisioningRequest,
+  signedAtMs: number,
 ): Promise<ProvisioningResponse> {
   const { orgId } = request;
-  const users = await saveOrganization(dependencies.firestore, request);
-  const admin = users.find((user) => user.isAdmin);
-  assert(admin !== undefined, `members must include an admin for orgId ${orgId}`);
-
-  await completeMemberRemovals(dependencies, orgId, admin.id);
+  const users = await saveOrganization(dependencies.firestore, request, signedAtMs);
+  await completeMemberRemovals(dependencies, orgId);
   await pLimit(AUTH_REQUEST_CONCURRENCY).map(users, (user) =>
     saveAuthUser(dependencies.auth, user),
   );

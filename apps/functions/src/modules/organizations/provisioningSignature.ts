@@ -1,13 +1,12 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 
-import { getUnixTime } from 'date-fns';
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 
 const TIMESTAMP_HEADER = 'x-callega-timestamp';
 const SIGNATURE_HEADER = 'x-callega-signature';
-const REPLAY_WINDOW_SEC = 300;
+const MAX_CLOCK_SKEW_MS = 300_000;
 
 const signatureHeadersSchema = z.object({
   [TIMESTAMP_HEADER]: z.string().regex(/^\d+$/),
@@ -24,19 +23,19 @@ export function signProvisioningRequest(
   rawBody: string,
   signedAt: Date = new Date(),
 ): z.infer<typeof signatureHeadersSchema> {
-  const timestamp = String(getUnixTime(signedAt));
+  const timestamp = String(signedAt.getTime());
   return {
     [TIMESTAMP_HEADER]: timestamp,
     [SIGNATURE_HEADER]: computeSignature(secret, timestamp, rawBody).toString('hex'),
   };
 }
 
-/** Compares the timestamp with system time, because that is the time that the sender signs. */
-export function assertValidSignature(
+/** Returns the signed Unix time in milliseconds. It is the sender's system time. */
+export function verifySignature(
   secret: string,
   rawBody: Buffer,
   headers: IncomingHttpHeaders,
-): void {
+): number {
   const result = signatureHeadersSchema.safeParse(headers);
   if (!result.success) throw new HttpsError('unauthenticated', z.prettifyError(result.error));
 
@@ -45,10 +44,12 @@ export function assertValidSignature(
   if (!timingSafeEqual(Buffer.from(signature, 'hex'), expectedSignature)) {
     throw new HttpsError('unauthenticated', `${SIGNATURE_HEADER} does not match the request`);
   }
-  if (Math.abs(getUnixTime(new Date()) - Number(timestamp)) > REPLAY_WINDOW_SEC) {
+  const signedAtMs = Number(timestamp);
+  if (Math.abs(Date.now() - signedAtMs) > MAX_CLOCK_SKEW_MS) {
     throw new HttpsError(
       'unauthenticated',
-      `${TIMESTAMP_HEADER} must be Unix time within ${REPLAY_WINDOW_SEC} s, received ${timestamp}`,
+      `${TIMESTAMP_HEADER} must be within ${MAX_CLOCK_SKEW_MS} of the Unix time in ms, received ${timestamp}`,
     );
   }
+  return signedAtMs;
 }

@@ -1,15 +1,16 @@
 import type { Organization } from '@callega/core/documents';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { getOrganizations } from '../../platform/firestore';
-import { createRefusal } from '../../platform/refusals';
+import { getOrganizations } from './firestore';
+import { createRefusal } from './refusals';
 
 export async function loadOrganization(
   firestore: Firestore,
-  transaction: Transaction,
   orgId: string,
+  transaction?: Transaction,
 ): Promise<Organization> {
-  const snapshot = await transaction.get(getOrganizations(firestore).doc(orgId));
+  const reference = getOrganizations(firestore).doc(orgId);
+  const snapshot = await (transaction?.get(reference) ?? reference.get());
   const organization = snapshot.data();
   if (organization === undefined) {
     throw createRefusal('notFound', `No organization has orgId ${orgId}`);
