@@ -21,7 +21,7 @@ export const TOPICS = [
   'transport',
   'travel',
 ] as const;
-export type Topic = (typeof TOPICS)[number];
+type Topic = (typeof TOPICS)[number];
 
 export interface ScriptItem extends Utterance {
   kind: 'question' | 'statement';

@@ -56,7 +56,8 @@ export const DUTCH_INTERRUPTIONS = {
     niet [meer] (van hem|van haar|zijn nummer|haar nummer), (zijn|haar) (oude nummer|nummer niet),
     niet (degene|de persoon) die, zo heet ik niet, ik heet [helemaal] (geen|niet),
     (nummer|gegevens) (klopt|kloppen) niet, (een ander|iemand anders) (nodig|hebben $),
-    mis verbonden, (bent|zijt|zit) (mis|abuis)`,
+    mis verbonden, (bent|zijt|zit) (mis|abuis), (mis|abuis) (zijt|bent|zit),
+    nergens gesolliciteerd, (zoekt|bedoelt) een andere`,
   wrongPersonHint: `
     (woont|werkt|is) hier (geen|niet|niemand), hier (woont|werkt|is) (geen|niemand),
     hier [al _] niet meer, nooit van gehoord, ken [ik] [helemaal] (geen|niemand),
@@ -108,7 +109,8 @@ export const DUTCH_INTERRUPTIONS = {
     (staat|is) iemand (voor|aan) de deur,
     (krijg|heb) een (ander gesprek|wisselgesprek|andere lijn),
     (doe|doen we|vraag|mag|kan) de rest ... ${LATER}, word ... (*geroepen|gebeld op),
-    (rij|ga) ... (tunnel|vergadering) in, ${LATER} (nog eens|nog een keer|opnieuw|terug) $`,
+    (rij|ga) ... (tunnel|vergadering) in, ${LATER} (nog eens|nog een keer|opnieuw|terug) $,
+    ^ [sorry] nu (ik kan niet|kan niet)`,
   callLaterHint: `
     (nu|vandaag|momenteel|op dit moment) [even|echt|liever] [even] niet,
     niet (nu|vandaag|op dit moment), later, straks, (andere|ander) (keer|keertje|moment|tijdstip),

@@ -48,7 +48,7 @@ export const DUTCH_REFUSALS = {
     eindelijk [belt] [er] iemand, ik ben [ook] [maar] een mens, een mens (moet|wil|kan|heeft),
     maar [wel] [graag] [praat|spreek] [wel] [een beetje|wat] (langzaam|rustig|langzamer) [praten|
       spreken],
-    ben ik [weer] een [ander] mens`,
+    ben ik [weer] een [ander] mens, die mens, maar beetje (langzaam|rustig) [praten]`,
 
   machine: MACHINE,
   digitalColleague: `
@@ -72,7 +72,7 @@ export const DUTCH_REFUSALS = {
     trek ... in, laat maar $, de groeten, *kut*, klote*,
     (stom|stomme|domme|achterlijke|alweer zon|weer zon|alweer een) ${MACHINE}, onpersoonlijk,
     schande, beledig*, idioot, bespottelijk, absurd, waarom zou ik, irritant, vernederend,
-    armoedig`,
+    armoedig, te oud (voor|om)`,
 
   optOut: `
     uitschrijven, uitgeschreven, uit te schrijven, afmelden, afgemeld, af te melden,

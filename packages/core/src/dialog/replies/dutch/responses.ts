@@ -37,7 +37,7 @@ export const DUTCH_RESPONSES = {
   contrast: `
     maar (ik|dat|dit|die|het|de|niet|geen|met|dan|een|zonder|wel|alleen|goed|vooruit|oke|ok|prima|
       doe|vraag|ga|toe|kom),
-    echter, behalve`,
+    echter, behalve, maar (ach|ja|eigenlijk|nou)`,
 
   permission: `
     (ga|gaat) [u] [gerust|maar] (je|uw) gang,
@@ -61,11 +61,13 @@ export const DUTCH_RESPONSES = {
     komt [nu] [wel] uit, heb maar # minu*, ik kan [wel] even,
     (zolang|als) het (er maar een paar|bij een paar|snel gaat), ben ik (oke|ok|akkoord) mee,
     als (je|u) opschiet, wat mij betreft wel, hebben we het maar gehad,
-    liever met een (bot|robot|ai|computer), doe maar voort, zeg maar eens, ga gerust verder`,
+    liever met een (bot|robot|ai|computer), doe maar voort, zeg maar eens, ga gerust verder,
+    doe (ook|toch|dan) maar`,
   affirmation: `
     ja, jawel, jazeker, jahoor, jaja, jep, jup, yes, joa, oke, ok, okay, okee, okido, prima, goed,
     best, zeker, natuurlijk, tuurlijk, uiteraard, absoluut, graag, top, vanzelfsprekend, mhm,
-    uhhuh, zekers, sure, in orde, uitstekend, welja, sowieso, jawohl, vooruit, okidoki, jazekers`,
+    uhhuh, zekers, sure, in orde, uitstekend, welja, sowieso, jawohl, vooruit, okidoki, jazekers,
+    ca va`,
   firmAffirmation: `
     ja hoor, ja $, jazeker, jawel, natuurlijk, tuurlijk, uiteraard, prima, zeker, goed, absoluut`,
   remarkStart: '^ (ik|het|dat|nu|we)',
@@ -77,7 +79,8 @@ export const DUTCH_RESPONSES = {
     sorry, heel, toch, man, fijn, belt, eerste keer,
     mijn nederlands is ... (langzaam|slecht|beetje),
     (verwachtte|wachtte op|zat te wachten op) (je|uw|dit|jullie) (telefoontje|belletje), jongeman,
-    jongedame, eerste, ach, allez, schat $, kerel, maat, joe, hoor, boeien, zo, door, dus`,
+    jongedame, eerste, ach, allez, schat $, kerel, maat, joe, hoor, boeien, zo, door, dus,
+    eigenlijk`,
   willingness: `
     ik kan [wel|nu] [even] (praten|bellen), (heb|zit in mijn) [net|toch|nu] pauze,
     (ben|zit) [toch|gewoon|nu] thuis, (zit|sta|lig|ben) toch, verwachtte, hoopte, te wachten,
@@ -87,7 +90,8 @@ export const DUTCH_RESPONSES = {
   reluctance: `
     liever, liefst, voorkeur, geen [grote] fan,
     niet [zo] (dol|gek|leuk|fijn|prettig|ideaal|gewend|van), raar, vreemd, gek, apart, wennen,
-    (niet|weinig) ... (lang|tijd), had ... (verwacht|gehoopt), verwachtte`,
+    (niet|weinig) ... (lang|tijd), had ... (verwacht|gehoopt), verwachtte,
+    (wou|wilde) [eerst|eigenlijk|net] ... (zeggen|ophangen|weigeren)`,
   reservation: `
     liever, liefst, voorkeur, in plaats, tenzij, mits, alleen (als|met|wanneer), misschien,
     hangt ... af, ligt eraan, twijfel*, stop, stoppen, verwijder*, ophangen, persoon, mensen,

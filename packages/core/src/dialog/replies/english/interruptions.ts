@@ -53,7 +53,8 @@ export const ENGLISH_INTERRUPTIONS = {
     (not|no longer) (his|her) [phone] (number|phone), (his|her) old (number|phone),
     not (who|the person|the one) you, not the one who (applied|registered|signed),
     (number|numbers|details|information|records) [is|are|must be] (wrong|out of date|incorrect),
-    (this is|you have (called|rung)) (a|the) [_] school`,
+    (this is|you have (called|rung)) (a|the) [_] school,
+    (have not|never) applied (anywhere|for anything|with you)`,
   wrongPersonHint: `
     there is no _ [_] (here|at this|on this), ^ [sorry|no] no _ here,
     never heard of (him|her|them|that (name|person)|_ $),
@@ -112,7 +113,7 @@ export const ENGLISH_INTERRUPTIONS = {
     (someone|somebody) is at the door, someones at the door,
     (another|other) call (coming|waiting), (the rest|remaining questions|the others) ... ${LATER},
     (being|getting) called (in|away), (going|heading) into a (tunnel|meeting),
-    (pick|take) (this|it) up ... ${LATER}`,
+    (pick|take) (this|it) up ... ${LATER}, ^ [sorry] now i can not`,
   callLaterHint: `
     not (now|right now|just now|today|at the moment|at this moment), later,
     (another|other) (time|day), no time, not have [the|any] time, not got time, hands full,
@@ -152,7 +153,8 @@ export const ENGLISH_INTERRUPTIONS = {
     who (is|was) (this|that|it|calling|speaking|there|ringing|on the),
     (who|what) [exactly|the hell|on earth] are you [exactly|then|again] $,
     who [exactly|the hell|on earth] (are you|is this),
-    (who|whom|what) [exactly|the hell|on earth] am i (talking|speaking|dealing),
+    (who|whom|what) [exactly|the hell|on earth] am i [actually|really|even] (talking|speaking|
+      dealing),
     who (i am|you are|this is), who did you say, (what is|what was|catch|get|tell me) your name,
     do you have a name, who do you (work for|represent), on whose behalf, identify yourself,
     (what|which) (company|agency|organisation|organization|firm) (is this $|are you|did you say|is
@@ -168,7 +170,8 @@ export const ENGLISH_INTERRUPTIONS = {
     did you [just] say (you are|this is) [a|an] ${BEING},
     or is (there|this) [a|an] [real|actual] (someone|somebody|person|human) [there],
     (does|do) (that|you) mean (you are|this is) [not] [a|an] [real] ${BEING},
-    (am i (on|through) [the phone] (with|to)|have i got) [a|an] [real] ${BEING}`,
+    (am i (on|through) [the phone] (with|to)|have i got) [a|an] [real] ${BEING},
+    or is (someone|somebody|anyone|anybody) there`,
 
   requestRepeat: `
     repeat*, rephrase, pardon, come again, say again, say what,

@@ -70,7 +70,7 @@ export const ENGLISH_REFUSALS = {
     draw the line, opt out, can do one, waste, too weird, freak*,
     (bloody|damn|stupid|fucking|bleeding|flipping|another) ${MACHINE}, impersonal, disrespectful,
     disgrace*, outrageous, appalling, pathetic, dystopian, offensive, why (would|should) i, sake,
-    degrading, dehuman*, annoying, silly`,
+    degrading, dehuman*, annoying, silly, too old (for|to)`,
 
   optOut: `
     unsubscribe*, deregister*, unregister*, delist*, blacklist*, opt* [me] out $, opt me out,

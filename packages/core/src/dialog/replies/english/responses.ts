@@ -63,7 +63,7 @@ export const ENGLISH_RESPONSES = {
       quick|short|easy|# min*),
     good to go, if you are (quick|fast|brief), prefer (a|an|the) (bot|robot|ai|computer),
     on you go, away you go, (work|bash|batter|blast) away, fill your boots, go nuts,
-    go right ahead, have at it, hit it, roll with it`,
+    go right ahead, have at it, hit it, roll with it, nows (fine|good|okay)`,
   affirmation: `
     yes, yeah, yea, yep, yup, ya, yah, aye, sure, okay, ok, okey, alright, all right, alrighty,
     fine, certainly, absolutely, definitely, of course, course, gladly, naturally, mhm, mmhmm,
@@ -84,7 +84,8 @@ export const ENGLISH_RESPONSES = {
     robot, and, but, dokey, tell, calling, sorry, very, really, first time,
     my english is ... (slow|bad|basic),
     i (was|am|have been) (expecting|waiting for|hoping for) (your|this|the|a) call, young man,
-    young lady, first, parked, finally, pal, buddy, man, bro, darling, away, your, anyway, by me`,
+    young lady, first, parked, finally, pal, buddy, man, bro, darling, away, your, anyway, by me,
+    actually`,
   /** Remarks that show an affirmation to be meant. */
   willingness: `
     i can (talk|speak|chat|answer), on (my|a) [lunch] break, (at|sitting at) home, i am free,
@@ -96,7 +97,8 @@ export const ENGLISH_RESPONSES = {
   reluctance: `
     rather, prefer*, not [_] (like|love|keen|thrilled|crazy|wild|ideal|used to),
     not [a|the] [_] fan, not my (favourite|favorite|thing), weird, strange, odd,
-    (not|no) ... (long|much time), was (expecting|hoping for), expected`,
+    (not|no) ... (long|much time), was (expecting|hoping for), expected,
+    was (going|about) to (say|hang up|refuse)`,
   /** Wording that makes an affirmation conditional or doubtful. */
   reservation: `
     rather, prefer*, instead, unless, only (if|with|to|when), maybe, perhaps, depends, unsure,
