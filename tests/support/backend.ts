@@ -19,11 +19,12 @@ import { buildOrganization, buildUser, TEST_TIME } from './documents';
 export async function createTestBackend(
   services: Partial<Dependencies> = {},
   organizationOverrides: Partial<Organization> = {},
+  registerCleanup = onTestFinished,
 ) {
   const projectId = `demo-${randomUUID()}`;
   const app = initializeEmulatorApp(projectId, projectId);
   const firestore = getFirestore(app);
-  onTestFinished(async () => {
+  registerCleanup(async () => {
     await firestore.terminate();
     await deleteApp(app);
   });
