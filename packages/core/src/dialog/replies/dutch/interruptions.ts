@@ -34,7 +34,7 @@ export const DUTCH_INTERRUPTIONS = {
       gebeld),
     (gekozen|gebelde) (nummer|abonnee|persoon), (toets|druk op) (#|een|hekje|sterretje),
     spreek [maar|even] in, (oproep|gesprek) ... niet ... (beantwoord*|aannemen), berichtendienst,
-    niemand ... (oproep|telefoon) ... (beantwoord*|aannemen|opnemen)`,
+    niemand ... (oproep|telefoon) ... (beantwoord*|aannemen|opnemen), berichtenbox, inbox is vol`,
   voicemailHint: `
     (is|ben|zijn) [momenteel|op dit moment|tijdelijk|nu|helaas] [even] [telefonisch] (niet
       bereikbaar|onbereikbaar|gesloten),
