@@ -6,7 +6,7 @@ const RANGE_SIZE = 4 * 1024 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
 const RETRY_COUNT = 3;
 
-export interface S3Settings {
+interface S3Settings {
   /** The address at which Functions, the gateway and phones all reach the store. */
   endpoint: string;
   bucket: string;

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
-import { createNoise } from '../../../../../tests/support/audioSignals';
+import { createNoise, createVoice } from '../../../../../tests/support/audioSignals';
+import { buildPcap, buildRtpPacket } from '../../../../../tests/support/pcap';
 import {
   CALL_KEY,
   createProcessingBackend,
@@ -12,6 +13,7 @@ import { decodeWav, encodeWav } from '../../audio/wav';
 import { encodeWavHeader } from '../../audio/wavHeader';
 import { claimJob } from './jobs/jobDocuments';
 import { getSavedChunks } from './recordingState';
+import { handleRecordingUploaded } from './uploadEvents';
 
 async function processRecording(bytes = WAV_BYTES) {
   const backend = await createProcessingBackend();
@@ -95,6 +97,23 @@ describe('unusual audio', () => {
     expect(backend.transcribeAudio).not.toHaveBeenCalled();
     expect(await backend.readTurns()).toEqual([]);
     expect(await backend.readCall()).toMatchObject({ processing: 'done', summary: null });
+  });
+
+  test.each([
+    ['after', 1, 1000],
+    ['during', 0, 9000],
+  ])('a pcap with speech %s the notice takes %i requests', async (_, count, audioStartsAtMs) => {
+    const backend = await createProcessingBackend();
+    const payload = buildRtpPacket({ index: 0, samples: createVoice(200).samples });
+    const pcap = buildPcap([{ receivedAtMs: 5000, destinationPort: 1, payload }]);
+    backend.objects.set('org-1/call-1.pcap', pcap);
+    const event = { type: 'recordingUploaded', format: 'pcap', ...CALL_KEY } as const;
+    await handleRecordingUploaded(backend.dependencies, { ...event, audioStartsAtMs });
+
+    await backend.runAllJobs();
+
+    expect(backend.transcribeAudio).toHaveBeenCalledTimes(count);
+    expect(await backend.readCall()).toMatchObject({ processing: 'done' });
   });
 
   test('a truncated file gives the turns that it holds', async () => {
