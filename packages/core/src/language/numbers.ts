@@ -49,14 +49,16 @@ function createNumberTable(language: Language): Map<string, NumberValue> {
       table.set(word, { ...tens, value: tens.value + unit.value });
     }
   }
-  return table;
+  return table.set(language === 'nl' ? 'dozijn' : 'dozen', { value: 12, isOrdinal: false });
 }
 
 const NUMBER_TABLES = { en: createNumberTable('en'), nl: createNumberTable('nl') };
 
 function parseNumber(word: string, language: Language): NumberValue | undefined {
   const [, whole, fraction = '', ordinalSuffix] = DIGITS.exec(word) ?? [];
-  if (whole === undefined) return NUMBER_TABLES[language].get(word);
+  // "Een twintigtal" is about twenty.
+  if (whole === undefined)
+    return NUMBER_TABLES[language].get(word.endsWith('tal') ? word.slice(0, -3) : word);
   // Three digits follow a thousands separator; fewer follow a decimal separator.
   const value = Number(fraction.length === 3 ? whole + fraction : `${whole}.${fraction}`);
   return { value, isOrdinal: ordinalSuffix !== undefined };

@@ -49,14 +49,14 @@ export function tokenize(text: string, language: Language): Token[] {
   matches.forEach((match, index) => {
     const startOffset = match.index;
     const endOffset = startOffset + match[0].length;
+    const nextMatch = matches[index + 1];
     const lexeme = normalizeWord(match[0]);
     if (!FILLERS[language].has(lexeme)) {
-      for (const part of expandContraction(match[0])) {
+      for (const part of expandContraction(match[0], nextMatch?.[0])) {
         const word = normalizeWord(part).replace(/^([ap])\.m$/, '$1m');
         tokens.push({ text: part, word, startOffset, endOffset, punctuation: '' });
       }
     }
-    const nextMatch = matches[index + 1];
     const separator = text.slice(endOffset, nextMatch?.index);
     const punctuation = parsePunctuation(
       isAbbreviation(lexeme, nextMatch?.[0] ?? '') ? separator.replace('.', '') : separator,

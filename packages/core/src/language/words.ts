@@ -35,18 +35,23 @@ const CONTRACTION_SUFFIXES = Object.entries({
   "'d": 'would',
 });
 
-/** After any other word, "'s" is a possessive or a Dutch plural. */
+/** After these words, "'s" is never a possessive or a Dutch plural. */
 const CONTRACTED_IS =
   /^(it|that|there|here|he|she|what|who|where|when|how|\w+day|\w+ty|\w+teen|one|two|four|five|six|eight)'s$/i;
 
+/** After a noun, "'s" is a verb when one of these words follows. */
+const PREDICATE_START =
+  /^(a|an|the|at|on|for|not|been|got|just|only|still|already|fine|good|ready|coming|going|doing|moved)$/;
+
 /** Spells out a contraction: "don't" gives ["do", "not"]. Any other word is returned unchanged. */
-export function expandContraction(source: string): string[] {
+export function expandContraction(source: string, nextWord = ''): string[] {
   const text = source.replaceAll('’', "'");
   const lowercaseText = text.toLowerCase();
   const irregular = IRREGULAR_CONTRACTIONS.get(lowercaseText);
   if (irregular) return irregular.split(' ');
   if (!text.includes("'")) return [text];
-  if (CONTRACTED_IS.test(text)) return [text.slice(0, -2), 'is'];
+  if (CONTRACTED_IS.test(text) || (text.endsWith("'s") && PREDICATE_START.test(nextWord)))
+    return [text.slice(0, -2), 'is'];
   for (const [suffix, expansion] of CONTRACTION_SUFFIXES) {
     if (lowercaseText.endsWith(suffix)) return [text.slice(0, -suffix.length), expansion];
   }

@@ -1,83 +1,48 @@
-import type { Segment, Side } from '../conversation/Conversation';
-import {
-  getOtherSide,
-  isContentWord,
-  listContentWords,
-  sliceSegment,
-} from '../conversation/segments';
-import { formatPhrase } from '../text/formatting';
+import type { Segment } from '../conversation/Conversation';
+import { getOtherSide, listContentWords, sliceSegment } from '../conversation/segments';
 import { findSensitiveIndex, isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
 import {
-  DEMONSTRATIVE,
+  BACK_REFERENCE,
   FINAL_PARTICLE,
-  FUSED_PRONOUN,
   LISTENER_PRONOUN,
-  PARTY_LEAD_IN,
-  PERSON_PRONOUN,
-  POSSESSIVE,
   POSTVERBAL_START,
-  QUANTIFIER,
   SPEAKER_PRONOUN,
+  SUBJECT_LEAD_IN,
   SUBORDINATOR,
   THING_PRONOUN,
 } from '../vocabulary/actionWords';
-import { DETERMINER, EMBEDDED_QUESTION_START, PREPOSITION } from '../vocabulary/grammar';
-import { NEUTER_NOUN } from '../vocabulary/nouns';
-import { hasPronounObject, startsNounPhrase, takesThing } from './parseAction';
+import {
+  DETERMINER,
+  DUTCH_PARTICLE,
+  EMBEDDED_QUESTION_START,
+  PREPOSITION,
+  PURPOSE_START,
+} from '../vocabulary/grammar';
+import { DELIVERABLE } from '../vocabulary/nouns';
+import { SENDING_VERBS } from '../vocabulary/verbIdioms';
+import { hasPronounObject } from './parseAction';
+import {
+  describeNoun,
+  type DescriptionContext,
+  hasThingObject,
+  resolvePronouns,
+} from './resolvePronouns';
 import { getAssignee, type SpeechAct } from './SpeechAct';
 import { trimComplement } from './trimComplement';
 
-export interface DescriptionContext {
-  today: string;
-  /** What to call each side. */
-  names: Record<Side, string>;
-  /** What "it" and "them" refer to, as a thing and as a person. */
-  referent: Segment | null;
-  party: Segment | null;
-  /** A to-do drops the article that a sentence needs: "send CV", "send the CV". */
-  style: 'todo' | 'sentence';
-}
-
-/** Verb forms that change when "you" becomes a name. */
-const THIRD_PERSON_FORMS = new Map(
-  Object.entries({
-    are: 'is',
-    have: 'has',
-    need: 'needs',
-    get: 'gets',
-    want: 'wants',
-    kunt: 'kan',
-    bent: 'is',
-    hebt: 'heeft',
-    wilt: 'wil',
-  }),
-);
 const VERB_SPELLINGS = new Map(
   Object.entries({
     email: 'e-mail',
     whatsapp: 'WhatsApp',
+    doublecheck: 'double-check',
     emailen: 'e-mailen',
+    smsen: "sms'en",
     kopieren: 'kopiëren',
     verifieren: 'verifiëren',
-    doublecheck: 'double-check',
+    achteraangaan: 'navragen',
   }),
 );
-
-/** English verbs that read well without "it". */
-const DROPS_OBJECT = new Set(['ask', 'check', 'find', 'look', 'doublecheck', 'discuss']);
-
-function getDefiniteArticle(segment: Segment, nounStart: number): string {
-  if (segment.language === 'en') return 'the';
-  let head = nounStart;
-  while (isContentWord(segment, head + 1)) head += 1;
-  return NEUTER_NOUN.matchAt(segment, head) ? 'het' : 'de';
-}
-
-function describeNoun(noun: Segment, hasArticle: boolean): string {
-  if (isSensitive(noun)) return WORDING[noun.language].personalDocument;
-  return hasArticle ? `${getDefiniteArticle(noun, 0)} ${formatPhrase(noun)}` : formatPhrase(noun);
-}
 
 /** Cuts the phrase that holds a sensitive term: "call the client | about your surgery". */
 function removeSensitivePhrase(complement: Segment): Segment {
@@ -91,124 +56,99 @@ function removeSensitivePhrase(complement: Segment): Segment {
   return sliceSegment(complement, 0, boundary?.start ?? 0);
 }
 
-/** Returns the name for "you" or "me", or nothing where it only says who receives something. */
-function describePerson(
-  act: SpeechAct,
-  words: Segment,
-  index: number,
-  context: DescriptionContext,
-): string {
-  const isSpeaker = SPEAKER_PRONOUN.matchAt(words, index) !== null;
-  const person = isSpeaker ? act.clause.side : getOtherSide(act.clause.side);
-  const isSubject = person === getAssignee(act) && index <= 1;
-  const hasObject =
-    (DETERMINER.matchAt(words, index + 1) ?? THING_PRONOUN.matchBefore(words, index)) !== null;
-  const isRecipient =
-    index <= 1 &&
-    !PREPOSITION.matchBefore(words, index) &&
-    (act.verbClass === 'transfer' ||
-      (takesThing(act) && hasObject && !['give', 'get'].includes(act.verb)));
-  return isSubject || isRecipient ? '' : context.names[person];
-}
-
-/** Returns what to write for one token, with its pronoun resolved. An empty string drops it. */
-function describeWord(
-  act: SpeechAct,
-  words: Segment,
-  index: number,
-  context: DescriptionContext,
-): string {
-  const { referent, party, style } = context;
-  const spelling = formatPhrase(sliceSegment(words, index, index + 1));
-  if (words.tokens[index]?.text === 'IT') return 'IT';
-  const isFirstNoun =
-    listContentWords(sliceSegment(words, 0, index)).length === 0 &&
-    !PREPOSITION.matchBefore(words, index);
-  const hasArticle = style === 'sentence' || !isFirstNoun;
-  const isEmbedded =
-    EMBEDDED_QUESTION_START.occursIn(sliceSegment(words, 0, index)) ||
-    SUBORDINATOR.occursIn(sliceSegment(words, 1, index + 2));
-  const isEmbeddedSubject =
-    isEmbedded && !PREPOSITION.matchBefore(words, index) && LISTENER_PRONOUN.matchAt(words, index);
-  const isRecipient =
-    LISTENER_PRONOUN.matchAt(words, index) && words.tokens[index + 1]?.value !== undefined;
-  if (startsNounPhrase(words, index + 1) && !isEmbeddedSubject && !isRecipient) {
-    if (POSSESSIVE.matchAt(words, index) ?? (DEMONSTRATIVE.matchAt(words, index) && !isEmbedded)) {
-      return hasArticle ? getDefiniteArticle(words, index + 1) : '';
-    }
-    if (DETERMINER.matchAt(words, index))
-      return hasArticle || words.language === 'en' || QUANTIFIER.matchAt(words, index + 1)
-        ? spelling
-        : '';
-  }
-  if (LISTENER_PRONOUN.matchAt(words, index) ?? SPEAKER_PRONOUN.matchAt(words, index)) {
-    return describePerson(act, words, index, context);
-  }
-  if (isEmbedded) {
-    const hasNamedSubject = words.language === 'nl' || LISTENER_PRONOUN.matchBefore(words, index);
-    return (hasNamedSubject && THIRD_PERSON_FORMS.get(spelling)) || spelling;
-  }
-  const isPerson =
-    PERSON_PRONOUN.matchAt(words, index) &&
-    (!takesThing(act) ||
-      PARTY_LEAD_IN.matchBefore(words, index) ||
-      (DETERMINER.matchAt(words, index + 1) && startsNounPhrase(words, index + 2)));
-  if (isPerson) return party ? describeNoun(party, true) : spelling;
-  if (
-    THING_PRONOUN.matchAt(words, index) &&
-    (isFirstNoun || PREPOSITION.matchBefore(words, index))
-  ) {
-    if (referent) return describeNoun(referent, hasArticle);
-    if (words.language === 'nl') return style === 'sentence' ? 'dit' : '';
-    return act.verbClass === 'inquiry' && isFirstNoun && DROPS_OBJECT.has(act.verb) ? '' : spelling;
-  }
-  const [, preposition] = FUSED_PRONOUN.exec(spelling) ?? [];
-  if (preposition) return referent ? `${preposition} ${describeNoun(referent, true)}` : '';
-  return spelling;
-}
-
 /** Returns the object that the speaker left out, as in "yes, I will send". */
 function describeOmittedObject(
   act: SpeechAct,
   words: Segment,
-  isRedacted: boolean,
   context: DescriptionContext,
 ): string {
-  const isPerson = (index: number): boolean =>
-    [LISTENER_PRONOUN, SPEAKER_PRONOUN].some((pronoun) => pronoun.matchAt(words, index));
-  const isPassive = act.kind === 'need' && PREPOSITION.matchAt(words, 0) !== null;
-  const hasObject = words.tokens.some(
-    (_, index) => act.verbClass !== 'transfer' || !isPerson(index),
-  );
-  if (hasObject && !isPassive) return '';
-  if (act.verbClass === 'contact') return context.names[getOtherSide(getAssignee(act))];
-  if (isRedacted) return WORDING[words.language].personalDocument;
-  return context.referent && takesThing(act)
-    ? describeNoun(context.referent, context.style === 'sentence')
+  const { referent, names, style } = context;
+  const hasPerson = LISTENER_PRONOUN.occursIn(words) || SPEAKER_PRONOUN.occursIn(words);
+  if (hasThingObject(words) || act.verbClass === 'inquiry') return '';
+  if (act.verbClass === 'contact') {
+    const isBare = words.tokens.length === 0 || SUBJECT_LEAD_IN.matchAt(words, 0) !== null;
+    if (hasPerson || !isBare) return '';
+    return act.verb === 'terugkomen' ? 'erop' : names[getOtherSide(getAssignee(act))];
+  }
+  if (hasPerson && !SENDING_VERBS.has(act.verb)) return '';
+  if (words.tokens.length === 0 && isSensitive(act.complement))
+    return WORDING[words.language].personalDocument;
+  const isOmitted =
+    listContentWords(words).length <= (act.verbClass === 'transfer' ? 1 : 0) &&
+    !DELIVERABLE.occursIn(words) &&
+    !THING_PRONOUN.occursIn(words);
+  return referent && isOmitted && !BACK_REFERENCE.occursIn(act.complement)
+    ? describeNoun(referent, style === 'sentence')
     : '';
+}
+
+function orderEnglishWords(
+  act: SpeechAct,
+  words: Segment,
+  context: DescriptionContext,
+  verb: string,
+): string[] {
+  const parts = resolvePronouns(act, words, context);
+  const object = describeOmittedObject(act, words, context);
+  // "Fill it in" becomes "fill in the form".
+  const movesParticle =
+    FINAL_PARTICLE.matchBefore(words) && context.referent && (object || hasPronounObject(act));
+  return movesParticle
+    ? [verb, ...parts.slice(-1), object, ...parts.slice(0, -1)]
+    : [verb, object, ...parts];
+}
+
+/** The verb goes last when its object follows a phrase: "voor de badge een foto sturen". */
+function findDutchVerbIndex(words: Segment): number {
+  const start = POSTVERBAL_START.findFirst(words)?.start ?? words.tokens.length;
+  const hasLateObject = DETERMINER.findAll(words).some(
+    (determiner) => determiner.start > start && !PREPOSITION.matchBefore(words, determiner.start),
+  );
+  return hasLateObject &&
+    !hasThingObject(words) &&
+    PREPOSITION.matchAt(words, start) &&
+    !PURPOSE_START.occursIn(words)
+    ? words.tokens.length
+    : start;
+}
+
+function orderDutchWords(
+  act: SpeechAct,
+  words: Segment,
+  context: DescriptionContext,
+  verb: string,
+): string[] {
+  const parts = resolvePronouns(act, words, context);
+  // "Er" and "daar" leave their preposition behind: "ik stuur er een foto van".
+  const stranded = BACK_REFERENCE.occursIn(act.complement)
+    ? PREPOSITION.findAll(words).find(
+        ({ end }) => end === words.tokens.length || PREPOSITION.matchAt(words, end),
+      )
+    : undefined;
+  if (stranded) {
+    parts[stranded.start] = context.referent
+      ? `${parts[stranded.start]} ${describeNoun(context.referent, true)}`
+      : '';
+  }
+  const object = describeOmittedObject(act, words, context);
+  if (verb.endsWith(' met'))
+    return [
+      verb,
+      context.names[getOtherSide(getAssignee(act))],
+      ...(SUBJECT_LEAD_IN.matchAt(words, 0) ? parts : []),
+    ];
+  const verbIndex = findDutchVerbIndex(words);
+  const hasParticle = !stranded && DUTCH_PARTICLE.matchBefore(words, verbIndex) !== null;
+  if (hasParticle) parts.splice(verbIndex - 1, 1, `${parts[verbIndex - 1]}${verb}`);
+  else parts.splice(verbIndex, 0, verb);
+  return [object, ...parts];
 }
 
 /** Returns an act as a verb phrase in lowercase: "send forklift certificate", "cv sturen". */
 export function describeAction(act: SpeechAct, context: DescriptionContext): string {
-  const trimmed = trimComplement(act.complement, context.today);
-  const words = removeSensitivePhrase(trimmed);
-  const parts = words.tokens.map((_, index) => describeWord(act, words, index, context));
-  const object = describeOmittedObject(act, words, words !== trimmed, context);
-  const verb = VERB_SPELLINGS.get(act.verb) ?? act.verb;
-  if (words.language === 'en') {
-    // "Fill it in" becomes "fill in the form".
-    const particle =
-      FINAL_PARTICLE.matchBefore(words) && context.referent && (object || hasPronounObject(act))
-        ? parts.pop()
-        : '';
-    return [verb, particle, object, ...parts].filter(Boolean).join(' ');
-  }
-
-  // "Daar ... van" leaves its preposition at the end.
-  if (PREPOSITION.matchBefore(words)) {
-    if (context.referent) parts.push(describeNoun(context.referent, true));
-    else parts.pop();
-  }
-  parts.splice(POSTVERBAL_START.findFirst(words)?.start ?? parts.length, 0, verb);
-  return [object, ...parts].filter(Boolean).join(' ');
+  const words = removeSensitivePhrase(trimComplement(act, context.today));
+  const orderWords = words.language === 'en' ? orderEnglishWords : orderDutchWords;
+  return orderWords(act, words, context, VERB_SPELLINGS.get(act.verb) ?? act.verb)
+    .filter(Boolean)
+    .join(' ');
 }

@@ -8,6 +8,7 @@ import { WORDING } from '../text/wording';
 import {
   AT_OFFICE,
   BY_PHONE,
+  MEETING_FORM,
   MEETING_NAME,
   MEETING_NOUNS,
   MEETING_PARTNER_LEAD_IN,
@@ -63,7 +64,7 @@ function findPurpose(proposal: Clause, conversation: Conversation): Segment | un
       (clause) =>
         findNounPhrase([clause], DELIVERABLE) ?? findPhraseAfter(clause, PURPOSE_LEAD_IN) ?? [],
     )
-    .find((phrase) => !AT_OFFICE.occursIn(phrase));
+    .find((phrase) => !AT_OFFICE.occursIn(phrase) && !MEETING_FORM.occursIn(phrase));
 }
 
 /** Returns the kind of appointment, such as "interview with the planner", without its time. */

@@ -4,13 +4,14 @@ import type { OpenQuestion } from '../questions/findOpenQuestions';
 import { formatPhrase } from '../text/formatting';
 import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
-import { SUBJECT_LEAD_IN } from '../vocabulary/actionWords';
+import { ELLIPTICAL_OBJECT, FINAL_PARTICLE, SUBJECT_LEAD_IN } from '../vocabulary/actionWords';
 import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { DELIVERABLE, PARTY } from '../vocabulary/nouns';
 import type { Agreement } from './Agreement';
-import { describeAction, type DescriptionContext } from './describeAction';
+import { describeAction } from './describeAction';
 import { hasPronounObject } from './parseAction';
 import { findParty, listKeywords, listPrecedingClauses } from './references';
+import type { DescriptionContext } from './resolvePronouns';
 import type { SpeechAct } from './SpeechAct';
 import { trimComplement } from './trimComplement';
 
@@ -26,7 +27,7 @@ const MAX_QUESTION_DISTANCE = 3;
 /** Picks the most informative way in which a task was put, and a second step if it has one. */
 function selectActs(acts: SpeechAct[], today: string): SpeechAct[] {
   const hasKeywords = (act: SpeechAct): boolean =>
-    listKeywords(trimComplement(act.complement, today)).length > 0;
+    listKeywords(trimComplement(act, today)).length > 0;
   const isSpecific = ({ verbClass, kind }: SpeechAct): boolean =>
     verbClass !== 'light' && kind !== 'need';
   const main =
@@ -35,6 +36,17 @@ function selectActs(acts: SpeechAct[], today: string): SpeechAct[] {
     acts.find(isSpecific) ??
     acts[0];
   if (!main) return [];
+  // "I need your form." "I'll fill it in." The promise says what is to be done with it.
+  const namedWork = acts.find((act) => act.verbClass === 'task' && hasPronounObject(act));
+  if (main.kind === 'need' && namedWork) {
+    const { tokens, language } = namedWork.complement;
+    const particles = tokens.filter(
+      (_, index) => index === 1 && FINAL_PARTICLE.matchAt(namedWork.complement, index),
+    );
+    return [
+      { ...namedWork, complement: { language, tokens: [...particles, ...main.complement.tokens] } },
+    ];
+  }
   const step = acts.find((act) => {
     if (act.verb === main.verb) return false;
     const classes = [act.verbClass, main.verbClass];
@@ -61,6 +73,15 @@ function findAnsweredQuestion(
   });
 }
 
+/** "I'll make a new one" does not say what it is about. */
+function hasUnnamedObject(act: SpeechAct, { assignee }: Agreement): boolean {
+  if (hasPronounObject(act) || DELIVERABLE.occursIn(act.complement)) return false;
+  if (ELLIPTICAL_OBJECT.occursIn(act.complement)) return true;
+  return (
+    assignee === 'remote' && act.verbClass === 'light' && listKeywords(act.complement).length > 0
+  );
+}
+
 /** Returns a task as a verb phrase in lowercase. */
 export function describeTask(
   task: Agreement,
@@ -81,19 +102,11 @@ export function describeTask(
       return describeAction(act, { today, names, referent, party, style });
     })
     .join(` ${WORDING[language].and} `);
-  // "I'll make a new one" does not say what it is about.
-  const isUnnamed =
-    task.referent &&
-    acts.every(
-      (act) =>
-        act.verbClass === 'light' &&
-        !hasPronounObject(act) &&
-        !DELIVERABLE.occursIn(act.complement) &&
-        listKeywords(act.complement).length > 0,
-    );
-  if (isUnnamed && task.referent && task.assignee === 'remote' && !isSensitive(task.referent))
-    return `${text} (${formatPhrase(task.referent)})`;
-  return text;
+  const { referent } = task;
+  const isUnnamed = acts.every((act) => hasUnnamedObject(act, task));
+  return isUnnamed && referent && !isSensitive(referent)
+    ? `${text} (${formatPhrase(referent)})`
+    : text;
 }
 
 /** Returns the question that a task answers, when the task's own words do not say what it is about. */

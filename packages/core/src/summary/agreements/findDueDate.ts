@@ -6,7 +6,7 @@ import { isNegated } from '../conversation/stance';
 import { addValueContexts } from '../conversation/valueContexts';
 import { DEADLINE_LEAD_IN, LISTENER_PRONOUN, OWN_OCCASION, THEN } from '../vocabulary/actionWords';
 import { DISCOURSE_MARKER, EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
-import { SHORTLY, SUBJECT_DATE_LEAD_IN } from '../vocabulary/speechActs';
+import { LACK, SHORTLY, SUBJECT_DATE_LEAD_IN } from '../vocabulary/speechActs';
 import { hasPronounObject } from './parseAction';
 import type { SpeechAct } from './SpeechAct';
 
@@ -46,6 +46,22 @@ function getLeadingDate(act: SpeechAct): DateMention | undefined {
   return isBare || (isResumed && isOwnPlan) ? date : undefined;
 }
 
+/** Returns the deadline that a promise responds to: "It has to be in by tonight." "I'll submit it." */
+function getImposedDeadline(act: SpeechAct): DateMention | undefined {
+  if (act.kind !== 'commitment' || !hasPronounObject(act)) return undefined;
+  return act.clause.utterance.previous?.clauses
+    .slice(-3)
+    .filter((clause) => LACK.occursIn(clause))
+    .flatMap((clause) =>
+      clause.dates.filter(
+        (date) =>
+          date.dueDate &&
+          DEADLINE_LEAD_IN.matchBefore(clause, date.start) &&
+          !isSubjectDate(clause, date),
+      ),
+    )[0];
+}
+
 export function findDueDate(act: SpeechAct, today: string): DateMention | null {
   const { clause } = act;
   // "I'll ask if Friday works" has no deadline; "I'll ask when I see them on Friday" has.
@@ -56,7 +72,11 @@ export function findDueDate(act: SpeechAct, today: string): DateMention | null {
     (date) =>
       overlapsRanges(date, [act]) && date.start < embeddedStart && !isSubjectDate(clause, date),
   );
-  const date = dates.find(({ kind }) => kind !== 'immediate') ?? getLeadingDate(act) ?? dates[0];
+  const date =
+    dates.find(({ kind }) => kind !== 'immediate') ??
+    getLeadingDate(act) ??
+    dates[0] ??
+    getImposedDeadline(act);
   if (date || clause.dates.some(({ kind }) => kind === 'earliest')) return date ?? null;
   const adverb =
     SHORTLY.findFirst(clause, 1) ?? (clause.dates.length === 0 ? clause.clockTimes[0] : null);

@@ -34,6 +34,8 @@ const SALIENCE = {
   isUnlisted: -2,
 };
 
+const MIN_SALIENCE = -12;
+
 function listCandidates(clause: Clause, act: PronounUse): (Referent & { salience: number })[] {
   const sendsAccess = act.verbClass === 'transfer' && act.clause.side === 'user';
   const isAskedFor = clause.isQuestion || LACK.occursIn(clause) || MISSING_ITEM.occursIn(clause);
@@ -51,7 +53,10 @@ function listCandidates(clause: Clause, act: PronounUse): (Referent & { salience
       (ADJUNCT_LEAD_IN.matchBefore(clause, start) ? SALIENCE.followsPreposition : 0);
     return { phrase, clause, salience };
   });
-  const unlisted = heads.length === 0 ? findPhraseAfter(clause, REQUESTED_ITEM_LEAD_IN) : null;
+  const unlisted =
+    heads.length === 0 && act.verbClass !== 'inquiry'
+      ? findPhraseAfter(clause, REQUESTED_ITEM_LEAD_IN)
+      : null;
   return unlisted
     ? [{ phrase: unlisted, clause, salience: baseSalience + SALIENCE.isUnlisted }]
     : candidates;
@@ -73,6 +78,7 @@ function findAfterthought({ clause }: PronounUse): Referent | null {
 export function findReferent({ clauses }: Conversation, act: PronounUse): Referent | null {
   const [mostSalient] = listPrecedingClauses(clauses, act.clause)
     .flatMap((clause) => listCandidates(clause, act))
+    .filter(({ salience }) => salience >= MIN_SALIENCE)
     .sort((left, right) => right.salience - left.salience);
   return findAfterthought(act) ?? mostSalient ?? null;
 }

@@ -1,6 +1,7 @@
 import type { Segment } from '../conversation/Conversation';
 import { isContentWord, listContentWords, sliceSegment } from '../conversation/segments';
 import {
+  MANNER_ADVERB,
   NOUN_PHRASE_WORD,
   SUBORDINATOR,
   THING_PRONOUN,
@@ -35,9 +36,11 @@ function omitTokens({ tokens, language }: Segment, indexes: number[]): Segment {
 function parseEnglishAction(predicate: Segment, verbIndex: number): Action | null {
   const word = predicate.tokens[verbIndex]?.word;
   if (word === undefined) return null;
-  const verb = VERB_CLASSES.en.has(word) ? word : (BASE_FORMS.en.get(word) ?? word);
+  const idiom = PHRASAL_VERBS.find(({ phrases }) => phrases.matchAt(predicate, verbIndex));
+  const verb =
+    idiom?.verb ?? (VERB_CLASSES.en.has(word) ? word : (BASE_FORMS.en.get(word) ?? word));
   const verbClass =
-    PHRASAL_VERBS.find(({ phrases }) => phrases.matchAt(predicate, verbIndex))?.verbClass ??
+    idiom?.verbClass ??
     VERB_CLASSES.en.get(verb) ??
     (isContentWord(predicate, verbIndex) && OBJECT_START.matchAt(predicate, verbIndex + 1)
       ? 'light'
@@ -150,7 +153,7 @@ export function takesThing({ verbClass }: Action): boolean {
 }
 
 export function startsNounPhrase(segment: Segment, index: number): boolean {
-  if (PREPOSITION.matchAt(segment, index)) return false;
+  if (PREPOSITION.matchAt(segment, index) ?? MANNER_ADVERB.matchAt(segment, index)) return false;
   return isContentWord(segment, index) || NOUN_PHRASE_WORD.matchAt(segment, index) !== null;
 }
 

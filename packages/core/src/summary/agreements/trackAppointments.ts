@@ -49,29 +49,23 @@ function listMeetingNames(clause: Clause): string[] {
   );
 }
 
-/** "I'll e-mail the address for the interview" is a task; "I'll book you in at ten" is not. */
-function isSeparateTask(clause: Clause, acts: SpeechAct[], hasAppointment: boolean): boolean {
-  if (
-    acts.length === 0 ||
-    (MEETING.occursIn(clause) &&
-      CANCELLATION.occursIn(clause) &&
-      !PARTY.occursIn(clause) &&
-      !hasAppointment)
-  )
-    return false;
-  if (
-    MEETING.occursIn(clause) &&
-    acts.every(
-      (act) => act.verbClass === 'task' && !isAboutWork(act) && !MEETING_NAME.occursIn(clause),
-    )
-  )
-    return false;
-  if (BOOKING.occursIn(clause) && (hasAppointment || clause.clockTimes.length > 0)) return false;
-  return acts.some(({ verbClass, complement }) => {
-    if (verbClass === 'transfer' || verbClass === 'contact') return !SHARED_CALL.occursIn(clause);
-    if (verbClass === 'light') return !MEETING.occursIn(clause) && DELIVERABLE.occursIn(complement);
-    return clause.clockTimes.length === 0 || !MEETING.occursIn(clause);
-  });
+function hasClockTime({ sentence }: Clause): boolean {
+  return sentence.clauses.some(({ clockTimes }) => clockTimes.length > 0);
+}
+
+/** "I'll book you in at ten" arranges a meeting; "I'll e-mail the address for it" is a task. */
+function arrangesMeeting(act: SpeechAct, hasAppointment: boolean): boolean {
+  const { clause, verbClass, complement } = act;
+  const isMention = MEETING.occursIn(clause);
+  if (isMention && CANCELLATION.occursIn(clause)) return !hasAppointment && !PARTY.occursIn(clause);
+  const hasDay = clause.dates.some(({ startDate, dueDate }) => dueDate && startDate === dueDate);
+  if (BOOKING.occursIn(clause) && (hasAppointment || hasClockTime(clause) || (isMention && hasDay)))
+    return true;
+  if (verbClass === 'transfer' || verbClass === 'contact') return SHARED_CALL.occursIn(clause);
+  if (verbClass === 'light') return isMention || !DELIVERABLE.occursIn(complement);
+  return (
+    isMention && (hasClockTime(clause) || (!isAboutWork(act) && !MEETING_NAME.occursIn(clause)))
+  );
 }
 
 /** Returns true when a clause that names no meeting proposes a slot: "How about Tuesday at ten?". */
@@ -95,8 +89,7 @@ function proposesSlot(
   const mention = listPrecedingClauses(conversation.clauses, clause).find(mentionsMeeting);
   const isLatestSubject =
     mention !== undefined && (!focus || getLastClause(focus).index <= mention.index);
-  if (!sentence.clauses.some(({ clockTimes }) => clockTimes.length > 0))
-    return isBooking && isLatestSubject;
+  if (!hasClockTime(clause)) return isBooking && isLatestSubject;
   if (isLatestSubject) return clause.contentWords.length <= 1 || clause.side === 'user';
   // A day and a time can also be the deadline of the task under discussion.
   const isDeadline =
@@ -158,7 +151,10 @@ export function trackAppointment(
     appointment.clauses.push(clause);
     return acts.length === 0;
   }
-  if (isSeparateTask(clause, acts, appointment?.isAgreed ?? false) || isHypothetical(clause))
+  if (
+    !acts.every((act) => arrangesMeeting(act, appointment?.isAgreed ?? false)) ||
+    isHypothetical(clause)
+  )
     return false;
   if (appointment) {
     if (!isMention && !isBooking) return false;

@@ -2,6 +2,8 @@ import type { Clause, Conversation } from '../conversation/Conversation';
 import { refineDate } from '../conversation/refineDate';
 import { getUtteranceDistance } from '../conversation/segments';
 import { getStance, isNegative, isPositive, precedesOtherQuestion } from '../conversation/stance';
+import { isSensitive } from '../text/sensitiveData';
+import { LISTENER_PRONOUN } from '../vocabulary/actionWords';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { BRINGING, LACK } from '../vocabulary/speechActs';
 import { type Agreement, createAgreement, listRecentAgreements } from './Agreement';
@@ -33,7 +35,7 @@ function isGrounded(
   { act, date, referent, keywords }: TaskMention,
   conversation: Conversation,
 ): boolean {
-  if (!referent) return false;
+  if (!referent || (isSensitive(referent.phrase) && date === null)) return false;
   if (keywords.length > 0 && getUtteranceDistance(referent.clause, act.clause) > 1) return false;
   if (date !== null || act.verbClass === 'transfer') return true;
   return listPrecedingClauses(conversation.clauses, act.clause).some(
@@ -51,7 +53,9 @@ function createTask(mention: TaskMention, conversation: Conversation): Agreement
   // The user's plans are work; the remote party's can be private.
   const namesObject =
     DELIVERABLE.occursIn(act.complement) ||
-    (!isOwnPlan && keywords.length > 0 && !hasPronounObject(act));
+    ((!isOwnPlan || LISTENER_PRONOUN.occursIn(act.complement)) &&
+      keywords.length > 0 &&
+      !hasPronounObject(act));
   if (takesThing(act) && isVague && !namesObject && !isGrounded(mention, conversation)) return null;
   if (isOwnPlan && mention.date === null && act.verbClass !== 'transfer' && !isAboutWork(act))
     return null;
@@ -78,7 +82,7 @@ export function trackTask(
   act: SpeechAct,
 ): void {
   const date = findDueDate(act, conversation.today);
-  const keywords = listKeywords(trimComplement(act.complement, conversation.today));
+  const keywords = listKeywords(trimComplement(act, conversation.today));
   const mention = { act, date, keywords, referent: findReferent(conversation, act) };
   const tasks = listRecentAgreements(agreements, act.clause).filter(
     ({ assignee }) => assignee === getAssignee(act),

@@ -12,6 +12,7 @@ import { WORDING } from '../text/wording';
 import { BENEFICIARY, DEADLINE_LEAD_IN, PADDING, TRAILER } from '../vocabulary/actionWords';
 import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { isSubjectDate } from './findDueDate';
+import type { Action } from './parseAction';
 
 function includeLeadIn(segment: Segment, { start, end }: TokenRange): TokenRange {
   return { start: DEADLINE_LEAD_IN.skipBackward(segment, start), end };
@@ -36,7 +37,7 @@ function rewriteDate(segment: Segment, date: DateMention): Segment {
 }
 
 /** Reduces the words around a verb to those that belong in a to-do. */
-export function trimComplement(complement: Segment, today: string): Segment {
+export function trimComplement({ complement, verbClass }: Action, today: string): Segment {
   const { language } = complement;
   const dates = findDates(complement.tokens, language, today);
   const times = findClockTimes(complement.tokens, language).filter(
@@ -45,6 +46,8 @@ export function trimComplement(complement: Segment, today: string): Segment {
   const timeless = removeRanges(complement, times);
   const undated = findDates(timeless.tokens, language, today).reduceRight(rewriteDate, timeless);
   const core = sliceSegment(undated, 0, TRAILER.findFirst(undated)?.start);
-  const beneficiaries = BENEFICIARY.findAll(core).filter(({ end }) => !isContentWord(core, end));
+  const beneficiaries = BENEFICIARY.findAll(core).filter(({ end }) =>
+    language === 'en' ? verbClass !== 'contact' : !isContentWord(core, end),
+  );
   return removeRanges(core, [...beneficiaries, ...PADDING.findAll(core)]);
 }

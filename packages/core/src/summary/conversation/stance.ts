@@ -2,6 +2,7 @@ import {
   ACKNOWLEDGEMENT,
   AFFIRMATION,
   APPROVAL,
+  COMMENT_START,
   DENIAL,
   FALSE_NEGATION,
   HESITATION,
@@ -9,6 +10,7 @@ import {
   OBJECTION_QUESTION,
   REFUSAL,
   REMINDER,
+  RESERVATION,
 } from '../vocabulary/replies';
 import { FOLLOW_UP_QUESTION } from '../vocabulary/topics';
 import type { Clause, Segment, Utterance } from './Conversation';
@@ -67,6 +69,17 @@ function isNegativeQuestion(clause: Clause): boolean {
   return clause.isQuestion && OBJECTION_QUESTION.occursIn(removeFalseNegations(clause));
 }
 
+/** People refuse with a negation or a reservation, so "that is right up my street" agrees. */
+function isUnreservedComment(reply: Utterance): boolean {
+  const opening = reply.clauses.slice(0, OPENING_CLAUSE_COUNT);
+  return (
+    COMMENT_START.matchAt(reply, 0) !== null &&
+    !opening.some(
+      (clause) => clause.isQuestion || isNegated(clause) || RESERVATION.occursIn(clause),
+    )
+  );
+}
+
 export function getStance(reply: Utterance | undefined): Stance {
   const stances = reply ? listOpeningStances(reply) : [];
   const firstStance = stances.find((stance) => stance !== 'none' && stance !== 'acknowledged');
@@ -77,7 +90,10 @@ export function getStance(reply: Utterance | undefined): Stance {
       return 'refused';
   }
   if (firstStance === 'denied') return 'refused';
-  return STANCE_PRIORITY.find((stance) => stances.includes(stance)) ?? 'none';
+  const stance = STANCE_PRIORITY.find((candidate) => stances.includes(candidate));
+  return (
+    stance ?? (reply && question?.isQuestion && isUnreservedComment(reply) ? 'affirmed' : 'none')
+  );
 }
 
 export function isAgreement(stance: Stance): boolean {

@@ -2,7 +2,14 @@ import { MAX_AVAILABILITY_LENGTH, type TranscriptSpan } from '../../documents';
 import type { Clause } from '../conversation/Conversation';
 import { getSentenceSpan, sliceSegment } from '../conversation/segments';
 import { isNegated } from '../conversation/stance';
-import { capitalize, formatDate, formatPhrase, joinList, truncateText } from '../text/formatting';
+import {
+  capitalize,
+  decapitalize,
+  formatDate,
+  formatPhrase,
+  joinList,
+  truncateText,
+} from '../text/formatting';
 import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
 import {
@@ -42,7 +49,7 @@ function describeStart({ clause, date, relation }: StartClaim, today: string): A
   if (day) return { clause, text: `${wording[relation]} ${formatDate(day, language)}` };
   const hasPreposition =
     PREPOSITION.occursIn(sliceSegment(phrase, 0, 1)) || phrase.tokens[1]?.word === 'in';
-  const text = formatPhrase(phrase);
+  const text = decapitalize(formatPhrase(phrase));
   if (END_PREPOSITION.matchAt(phrase, 0)) return { clause, text: wording.unavailable(text) };
   return { clause, text: hasPreposition ? text : `${wording[relation]} ${text}` };
 }
@@ -56,7 +63,9 @@ function describeNotice(clause: Clause): AvailabilityPart | null {
     return {
       clause,
       text: wording.afterNotice(
-        formatPhrase(sliceSegment(clause, length.start, length.end)).replace(/['’]s$/, ''),
+        formatPhrase(sliceSegment(clause, length.start, length.end))
+          .replace(/^(?!a |one |1 )(\S+ (week|month))$/, '$1s')
+          .replace(/['’]s$/, ''),
       ),
     };
   const hasNotice =

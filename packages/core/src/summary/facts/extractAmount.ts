@@ -29,7 +29,7 @@ import {
 } from '../vocabulary/modality';
 import { CONTRAST_START, CORRECTION, MERE_INTEREST, READ_BACK } from '../vocabulary/replies';
 import { LOCATION, TOLERANCE, TOLERANCE_QUESTION, TRAVEL_TOPIC } from '../vocabulary/topics';
-import { selectClaim, STRENGTH, type Strength } from './claims';
+import { selectClaim, type Strength, STRENGTH } from './claims';
 import type { Amount, AmountTopic } from './findAmounts';
 
 export interface AmountClaim {
@@ -145,8 +145,7 @@ function rateOwnAmount(amount: Amount, previous: AmountClaim | undefined): Stren
     clause === clause.utterance.clauses[0] &&
     listContentWords(amount.before).length === 0 &&
     !SUBJECT_PRONOUN.occursIn(amount.before);
-  return amount.hasUnit &&
-    (isBare || opensUtterance || topic === 'travel' || PER_WEEK.occursIn(scope))
+  return amount.hasUnit && (isBare || opensUtterance || topic === 'travel')
     ? STRENGTH.mentioned
     : null;
 }

@@ -79,7 +79,12 @@ function isQualified(clause: Clause, index: number): boolean {
   const opensAnswer =
     clause === clause.utterance.clauses[0] &&
     listContentWords(sliceSegment(clause, 0, index)).length === 0;
+  // "Thirty. Three oh." spells a number out.
+  const isDigit =
+    (clause.tokens[index]?.value ?? 0) < 10 &&
+    !(opensAnswer && clause.tokens.slice(0, index).every(({ value }) => value === undefined));
   return (
+    isDigit ||
     followsContent ||
     (precedesContent && (!opensAnswer || COUNTED_NOUN.matchAt(clause, index + 1) !== null))
   );
@@ -145,7 +150,8 @@ function findClauseAmounts(clause: Clause, earlier: Amount[]): Amount[] {
         isAsked(clause, reading.topic) ||
         findLingeringTopic(clause, earlier) === reading.topic ||
         (!duration &&
-          clause.contentWords.length === 0 &&
+          listContentWords(range.before).length === 0 &&
+          (clause.contentWords.length === 0 || WISH.occursIn(clause.utterance.prompt.question)) &&
           (!SUBJECT_PRONOUN.occursIn(clause) || WISH.occursIn(clause.utterance.prompt.question)));
       amounts.push({ ...range, ...reading, clause, isPrompted, hasUnit: duration !== undefined });
     }

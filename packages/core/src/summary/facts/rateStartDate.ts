@@ -9,6 +9,7 @@ import { isSensitive } from '../text/sensitiveData';
 import {
   ABSENCE,
   AFTER_PREPOSITION,
+  CALENDAR_REMARK,
   CONCLUSION,
   END_PREPOSITION,
   ENDING,
@@ -58,7 +59,9 @@ function isVolunteered(clause: Clause, date: ContextualDate): boolean {
   const isAboutSelf = OWN_ABILITY.occursIn(clause);
   // A candidate has few other reasons to name a calendar day on its own.
   const isBareDay =
-    (date.kind === 'calendarDay' || date.kind === 'dayOfMonth') && clause.contentWords.length === 0;
+    !CALENDAR_REMARK.occursIn(clause) &&
+    (date.kind === 'calendarDay' || date.kind === 'dayOfMonth') &&
+    clause.contentWords.length === 0;
   const context = [clause.utterance.prompt.question, getSiblingClause(clause, -1) ?? clause];
   if (
     isBareDay &&
@@ -73,7 +76,13 @@ function isVolunteered(clause: Clause, date: ContextualDate): boolean {
   if (hasEndPreposition(clause, date))
     return isAboutSelf && isNegated(date.scope) && date.kind !== 'weekday';
   const isConclusion = CONCLUSION.matchAt(clause, 0) !== null;
-  return isAboutSelf && (isConclusion || WORK_WORD.occursIn(clause) || date.kind === 'calendarDay');
+  return (
+    isAboutSelf &&
+    (isConclusion ||
+      WORK_WORD.occursIn(clause) ||
+      date.kind === 'calendarDay' ||
+      date.kind === 'weeksAhead')
+  );
 }
 
 /** Rates a date that the candidate names. `isOnTopic` says that their start is under discussion. */

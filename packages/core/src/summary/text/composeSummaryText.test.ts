@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { summarizeScript } from '../../../../../tests/support/transcripts';
 
-test('writes the job, the wishes and the next steps in English', () => {
+test('writes the facts first, then the next steps and the job', () => {
   const { summary } = summarizeScript(`
     U: I'm calling about the order picker job. When could you start?
     R: From 1 February. I'd like 32 hours. I'll send my CV tomorrow.
@@ -10,9 +10,9 @@ test('writes the job, the wishes and the next steps in English', () => {
     R: Yes.`);
 
   expect(summary.text).toBe(
-    'Spoke with Mila about the order picker job. ' +
-      'Mila is available from 1 February and wants to work 32 hours a week. ' +
-      'Mila will send the CV by 14 January. The interview is on 18 January at 10:00.',
+    'Mila is available from 1 February and wants to work 32 hours a week. ' +
+      'The interview is on 18 January at 10:00. Mila will send the CV by 14 January. ' +
+      'The call was about the order picker job.',
   );
 });
 
@@ -45,5 +45,18 @@ test('says that the candidate declined the digital colleague', () => {
 test('says so when nothing was agreed', () => {
   const { summary } = summarizeScript('R: Thank you for the flowers! U: Enjoy them.');
 
-  expect(summary.text).toBe('Spoke with Mila. No follow-up was agreed.');
+  expect(summary.text).toBe(
+    'No new details came up in the call with Mila. No follow-up was agreed.',
+  );
+});
+
+test('writes each agreement as a sentence with who and when', () => {
+  const { summary } = summarizeScript(
+    "R: I'll send my CV tomorrow. U: And I'll reset your password today.",
+  );
+
+  expect(summary.agreements).toEqual([
+    'Mila will send the CV by 14 January.',
+    "The recruiter will reset Mila's password on 13 January.",
+  ]);
 });

@@ -5,7 +5,14 @@ import { isContentWord } from '../conversation/segments';
 
 const SHARED_ACRONYMS = 'vog vca id iban hr adr bhv ehbo haccp cnc uwv pdf kvk ai'.split(' ');
 const ACRONYMS = { en: new Set([...SHARED_ACRONYMS, 'cv', 'i']), nl: new Set(SHARED_ACRONYMS) };
-const ENGLISH_PROPER_NOUNS = new Set([...MONTH_NAMES.en, ...WEEKDAY_NAMES.en]);
+const ENGLISH_PROPER_NOUNS = new Set([
+  ...MONTH_NAMES.en,
+  ...WEEKDAY_NAMES.en,
+  'easter',
+  'christmas',
+  'dutch',
+  'english',
+]);
 
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);

@@ -83,7 +83,7 @@ const DUTCH: typeof ENGLISH = {
   exclude: (periods) =>
     /^(?!tussen)\w+en\b/.test(periods)
       ? `geen ${periods}`
-      : `niet ${periods.replace(/^(?!over)\w+dag/, 'op $&')}`,
+      : `niet ${periods.replace(/^(?!over)\w+dag(?!s)/, 'op $&')}`,
   afterNotice: (length) => (length ? `na een opzegtermijn van ${length}` : 'na een opzegtermijn'),
   unavailable: (period) => `${period} niet beschikbaar`,
 

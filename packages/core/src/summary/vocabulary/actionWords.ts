@@ -1,9 +1,10 @@
+import { NL } from './fragments';
 import { Vocabulary } from './Vocabulary';
 
 /** Starts the part of a clause that a to-do leaves out: reasons, conditions and courtesies. */
 export const TRAILER = new Vocabulary({
   en: `so, because, and then, (when|once|after|before|as soon as|if|what|that|which|whatever) (i|we), (when|once|after|before|as soon as) (you|it|they), if (possible|that|you (like|want)), after (my|work|lunch|dinner|school|the (shift|break)),
-    thanks, thank you, okay $, ok $, alright $, all right $, yeah, yes, no problem, just (in case|to be), to be (sure|safe), is (no problem|okay|good|fine) $, i promise, bye, no $, no (wait|sorry)`,
+    thanks, thank you, okay $, ok $, alright $, all right $, yeah, yes, no problem, just (in case|to be), to be (sure|safe), is (no problem|okay|good|fine) $, i promise, bye, no $, no (wait|sorry), (on|in|during) my (lunch|break|way)`,
   nl: `zodat, want, omdat, dus, en dan, (als|zodra|wanneer|nadat|voordat) _, (wat|die|dat|of) (ik|we), na (mijn|het (werk|eten)|de (lunch|pauze)|school|werktijd), dank, bedankt, oke, ja, geen probleem,
     is (goed|geen|dat), voor de zekerheid, beloofd, doei, nee`,
 });
@@ -11,15 +12,15 @@ export const TRAILER = new Vocabulary({
 /** Words that add nothing to a to-do. */
 export const PADDING = new Vocabulary({
   en: `just, please, also, too, as well, then, now, quickly, real quick, maybe, perhaps, definitely, actually, really, anyway, still, already, first $, first thing, later [on], shortly, soon, sometime, at some point,
-    at the [very] latest, for sure, of course, myself, yourself, personally, straight, directly, instead, though, by then, in the (morning|afternoon|evening|meantime), (for|from) (you|me|us), [over|across|through] to (you|me|us), over $, across $, through $, along $, with (you|me) $`,
+    at the [very] latest, for sure, of course, myself, yourself, personally, straight, directly, instead $, latest $, though, by then, in the (morning|afternoon|evening|meantime), (for|from) (you|me|us), over $, across $, through $, along $, with (you|me) $`,
   nl: `even, effe, eventjes, eens, dan, wel, nog, ook, maar, hoor, he, alvast, gewoon, graag, zeker, sowieso, natuurlijk, uiteraard, misschien, anders, toch, echt, eerst, alleen, zelf, persoonlijk, nu, zo, gelijk, snel, later, daarna, meteen, direct,
     alsjeblieft, alstublieft, uiterlijk, binnenkort, een (keer|keertje), in (ieder|elk) geval, trouwens, weer, netjes, kunnen, willen, moeten, proberen, komen, gaan, krijgen, ontvangen, nodig, er, daar, s (ochtends|middags|avonds), in de (ochtend|middag|avond),
-    (ik heb|heb ik|we hebben|hebben we), ik, we, wij, jij, ^ (daarvoor|daarom|verder|hierna), (je|u) (kunt|kan|mag), online $`,
+    (ik heb|heb ik|we hebben|hebben we), ik, we, wij, ^ (daarvoor|daarom|verder|hierna), (je|u) (kunt|kan|mag), al, ^ van ${NL.colleague}`,
 });
 
-/** "For you" and "to me" in Dutch, where "je" is also a possessive and so needs a check of the next word. */
+/** Says who receives something. Dutch "je" is a possessive when a noun follows. */
 export const BENEFICIARY = new Vocabulary({
-  en: '',
+  en: `[over|across|through] to (you|me|us)`,
   nl: '(voor|van|naar|aan) (je|jou|u|jullie|me|mij|ons) [toe]',
 });
 
@@ -28,7 +29,7 @@ export const DEADLINE_LEAD_IN = new Vocabulary({
   nl: 'voor, op, uiterlijk, aan, tegen, in de loop van',
 });
 
-export const LISTENER_PRONOUN = new Vocabulary({ en: 'you', nl: 'je, jou, u, jullie' });
+export const LISTENER_PRONOUN = new Vocabulary({ en: 'you', nl: `je, jou, u, jullie, jij` });
 export const SPEAKER_PRONOUN = new Vocabulary({ en: 'me, us', nl: 'me, mij, ons' });
 export const POSSESSIVE = new Vocabulary({
   en: 'my, your, our',
@@ -60,7 +61,7 @@ export const COORDINATOR = new Vocabulary({ en: 'and [then|also]', nl: 'en [dan|
 
 export const SUBORDINATOR = new Vocabulary({
   en: 'that (you|he|she|they|it|the|there), (you|he|she) (are|is|will|can|have|has)',
-  nl: 'dat (je|jij|u|hij|ze|zij|het|de|er) _ _',
+  nl: 'dat (je|jij|u|jullie|hij|ze|zij|het|de|er|die|een) _ _',
 });
 
 /** Function words that can follow a determiner: "your hours", "my latest CV". */
@@ -116,4 +117,14 @@ export const SINGULAR_PERSON_PRONOUN = new Vocabulary({
 export const DEADLINE_PREPOSITION = new Vocabulary({
   en: `by, before, at the latest`,
   nl: `uiterlijk, voor (#|half)`,
+});
+
+export const ELLIPTICAL_OBJECT = new Vocabulary({
+  en: `(a|an|the|another) [_] (one|ones), (a few|some) $`,
+  nl: `er ... een (paar|nieuwe|nieuw|andere|aantal) $, een (nieuwe|nieuw|andere) $`,
+});
+
+export const MANNER_ADVERB = new Vocabulary({
+  en: `(online|digitally|properly|manually|anew) $`,
+  nl: `(online|digitaal|handmatig|opnieuw|thuis|schriftelijk) $`,
 });

@@ -61,8 +61,8 @@ export const PERIOD_LENGTH = new Vocabulary({
 
 export const UNAVAILABILITY = new Vocabulary({
   en: `i (am|will) ... (not|no longer) [be] [_] available, i am ... unavailable, i (can|will|am) not [be] [able to|allowed to] (work|start|take on),
-    ^ not available, i am not (free|looking) (until|before|for now|at the moment|anymore|any more), ^ not for (a while|now|the time being|some time)`,
-  nl: `(ik ben|ben ik) ... niet [meer] (beschikbaar|inzetbaar), (ik (kan|mag)|(kan|mag) ik) ... niet [meer] [komen] (werken|beginnen|starten|aan de slag), ^ [voorlopig] niet beschikbaar, ^ voorlopig [nog] [even] niet`,
+    ^ not available, i am not (free|looking) (until|before|for now|at the moment|anymore|any more), ^ not for (a while|now|the time being|some time), i can not take [any|more|other]`,
+  nl: `(ik ben|ben ik) ... niet [meer] (beschikbaar|inzetbaar), (ik (kan|mag)|(kan|mag) ik) ... niet [meer] [komen] (werken|beginnen|starten|aan de slag), ^ [voorlopig] niet beschikbaar, ^ voorlopig [nog] [even] niet, werken zit er ... niet in, zit er voorlopig niet in`,
 });
 
 export const UNAVAILABLE_PERIOD = new Vocabulary({
@@ -74,10 +74,10 @@ export const UNAVAILABLE_PERIOD = new Vocabulary({
 export const WORK_STATEMENT = new Vocabulary({
   en: `i [really|also|only|just] (can|could|will|would|do|want|prefer|am able|am happy|like) ... (work|working|do|doing), i am [_] (available|free|unavailable),
     i (can|could) [not|only] $, i (can|could) only, i prefer, (no|only|not) [more] [on|in|at] [the] (nights|weekends|evenings|mornings|weekdays|_ shifts|${EN.weekday} $),
-    (nights|weekends|evenings|mornings|weekdays|shifts) (only|are (fine|okay|no problem|out)), i can (any|all|every|most) _, school hours only, i can from #`,
+    (nights|weekends|evenings|mornings|weekdays|shifts) (only|are (fine|okay|no problem|out)), i can (any|all|every|most) _, school hours only, i can from #, (mondays|tuesdays|wednesdays|thursdays|fridays|saturdays|sundays|weekends|nights|evenings|mornings) (are|is) (impossible|out|no good|not|difficult|off)`,
   nl: `(kan|wil|ben|mag|zou) ... (werken|draaien|beschikbaar|inzetbaar), (werk|draai) ik (niet|liever|alleen|nooit|graag), ik (werk|draai|doe) (liever|alleen|geen|nooit|niet|het liefst),
     ik (kan|wil) (alleen|geen|niet in|nooit), (geen|alleen) [in|op] [het|de] (nacht*|weekend*|avond*|ochtend*|*diensten|overdag|doordeweeks),
-    (weekend*|nachten|avonden|ochtenden|doordeweeks|overdag|*diensten|avonds|nachts) (kan|wil|doe) ik, niet [meer] werken, ik kan (alle|elke|iedere|de meeste|s|in het weekend|doordeweeks|overdag), alleen onder schooltijd, ik kan van #`,
+    (weekend*|nachten|avonden|ochtenden|doordeweeks|overdag|*diensten|avonds|nachts) (kan|wil|doe) ik, niet [meer] werken, ik kan (alle|elke|iedere|de meeste|s|in het weekend|doordeweeks|overdag), alleen onder schooltijd, ik kan van #, (maandags|dinsdags|woensdags|donderdags|vrijdags|zaterdags|zondags) (kan|lukt|gaat)`,
 });
 
 export const ONLY = new Vocabulary({
@@ -176,8 +176,8 @@ export const NAMED_DAY = new Vocabulary({
 });
 
 export const WORK_WORD = new Vocabulary({
-  en: `(not|to|can|only|could) work, working, available, unavailable, shift*, can from #`,
-  nl: `werk, werken, draai, draaien, beschikbaar, inzetbaar, *dienst, *diensten, kan van #`,
+  en: `(not|to|can|only|could) work, working, available, unavailable, shift*, can from #, *days`,
+  nl: `werk, werken, draai, draaien, beschikbaar, inzetbaar, *dienst, *diensten, kan van #, *dags`,
 });
 
 /** English "no" denies a noun that follows it directly, though not a number or a date. */
@@ -224,4 +224,9 @@ export const ABSENCE = new Vocabulary({
 export const OTHER_DATE_SUBJECT = new Vocabulary({
   en: `expir*, valid, birth*, born, (is|was) on (it|the), says, party, off $, ill, sick, due, exam, payslip, paid, invoice, (when|what day|which day) (was|did), dated, when is (the|your) (wedding|holiday)`,
   nl: `verloopt, geldig, geboorte*, geboren, jarig, staat (er|op), feest*, ziek, uitgerekend, *examen, loonstrook*, betaald, factuur, (wanneer|welke dag) (was|heb), vrij (hebben|nemen), vrije dag`,
+});
+
+export const CALENDAR_REMARK = new Vocabulary({
+  en: `it is (only|already|nearly|almost), today is`,
+  nl: `het is (pas|al|alweer|bijna), vandaag is`,
 });

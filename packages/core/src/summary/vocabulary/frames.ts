@@ -34,7 +34,7 @@ export interface Frame {
 
 const SEND = { en: 'send', nl: 'sturen' };
 const CALL = { en: 'call', nl: 'bellen' };
-const INFORM = { en: 'contact', nl: 'laten weten' };
+const INFORM = { en: 'contact', nl: 'contact opnemen met' };
 const ARRANGE = { en: 'arrange', nl: 'regelen' };
 
 const EN_OPENING =
@@ -78,7 +78,7 @@ export const FRAMES: Frame[] = [
       en: `you (will|should) [also|then] (get|have|receive|be getting|find), (^ [so|and]|you [can]) (expect|look out for|watch out for), coming (your way|up), (will|should) (be ${EN_INBOX}|go out|be (sent|emailed|mailed|posted|forwarded) [out]|come your way|follow $), (goes|is going) out, is (on its|coming your) way`,
       nl: `(je|jij|u) (krijgt|ontvangt), (krijg|ontvang) (je|jij), (krijgt|ontvangt) u, jullie krijgen, krijgen jullie, van (me|mij|ons) verwachten, (komt|komen) eraan, 
       (komt|komen) ... ((jouw|je|uw|jullie) kant op|naar (je|u) toe|per (mail|post)), (gaat|gaan) ... (de deur uit|op de (post|mail)|eruit),
-      (wordt|worden) ... (verstuurd|opgestuurd|toegestuurd|gemaild|verzonden), (zit|staat|ligt) (${NL.day}|zo|straks) ... (mail|mailbox|inbox|klaar|mat)`,
+      (wordt|worden) ... (verstuurd|opgestuurd|toegestuurd|gemaild|verzonden), (zit|staat|ligt) (${NL.day}|zo|straks|eind van de _|binnen) ... (mail|mailbox|inbox|klaar|mat)`,
     },
     { isAmbiguous: true },
   ),
@@ -194,7 +194,7 @@ export const FRAMES: Frame[] = [
   }),
   defineFrame('need', SEND, {
     en: '(i|we) [will|do|would|just|only|still|also|really] [just|only|still|also] (need|require) [[from you] [now] is], (i am|we are) [still|only|just] (missing|waiting for) [[now] is], (i|we) would (like|love) [to (see|have|receive)], would (help|be (useful|helpful|handy)) $',
-    nl: '(ik mis|mis ik|we missen|missen we), (ik ontvang|ontvang ik) graag, nodig, zou (helpen|handig zijn)',
+    nl: '(ik mis|mis ik|we missen|missen we), (ik ontvang|ontvang ik) graag, (zou|wil) ik graag (hebben|ontvangen|zien), nodig, zou (helpen|handig zijn)',
   }),
   defineFrame('request', SEND, {
     en: '(could|can|may) i (trouble|ask|bother) you for, any chance of, would be (great|good|nice|lovely|welcome) $',

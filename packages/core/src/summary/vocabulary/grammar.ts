@@ -131,7 +131,7 @@ export const RAW_CLAUSE_START = new Vocabulary({
     [actually] make (that|it) (#|${EN.day}), scratch that, thanks, thank you, bye, no (need|problem|rush|hurry|idea), never mind,
     forget (it|that), [and] please ${VERB_PATTERNS.enBase}, [and] do not forget, [(i|we) will] see you, so (#|from|no|not|only|${EN.day}|the #|right|straight),
     [and] just (send|email|bring|call|text|upload|let|give), and bring, (how|what) about, good question,
-    and (${EN.determiner} [maximum] (travel*|hours|commute|start*)|travel*|hours), [and] (is|are|do) (the|my) _ (paid|included|free|provided), actually no, [and|so] the day after (that|$), i mean, (any|anything) (other|else|more), any questions, in that case, [and] one more thing, by the way, [and] tell me, so ${EN.month}, expect (a|an), want me to, how (are|is|does|do|much (is|are)) the, what (is|are) the`,
+    and (${EN.determiner} [maximum] (travel*|hours|commute|start*)|travel*|hours), [and] (is|are|do) (the|my) _ (paid|included|free|provided), actually no, [and|so] the day after (that|$), i mean, anything else, any (other|more) questions, any questions, in that case, [and] one more thing, by the way, [and] tell me, so ${EN.month}, expect (a|an), want me to, how (are|is|does|do|much (is|are)) the, what (is|are) the`,
   nl: `[o|oh|of|ach] nee, [o|oh] wacht, [of] eigenlijk (nee|niet), dank (je|u), dankjewel, bedankt, doei, laat maar,
     (doe|zeg|maak er) [dan|toch] maar (#|${NL.day}), geen (probleem|idee|haast), [en] vergeet, (goeie|goede) vraag,
     dus (#|vanaf|per|geen|niet|alleen|${NL.day}), tot (dan|ziens), tot ${NL.day} [dan|he|hoor|_] $,
@@ -208,7 +208,7 @@ export const DETERMINER = new Vocabulary({ en: EN.determiner, nl: NL.determiner 
 
 /** After an unknown English word, shows that the word is a verb. */
 export const OBJECT_START = new Vocabulary({
-  en: `the, a, an, your, my, our, some, it, them, (up|out|off|over|down) (the|a|an|your)`,
+  en: `the, a, an, your, my, our, some, it, them, (up|out|off|over|down) (the|a|an|your), that (out|off|over|up|together), those, you (the|a|an|some|my)`,
   nl: ``,
 });
 

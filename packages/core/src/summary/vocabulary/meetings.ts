@@ -15,7 +15,7 @@ const MEETING_VERBS = {
   en: `meet, sit down, get together, catch up, come (in|by|over|round|along|here|and see|and meet|for|to (the|our|your|my|us|you|office)|see|at|[on|next] ${EN.day}), (can|could|shall) i come $,
     (drop|pop|stop|swing) (in|by|over|round), (like|want|wants|love) to see (you|him|her), (be|being) (here|at (the|our) (office|branch)), show you (around|round), (expect|expecting|expects) you,
     (for|have|grab) a (chat|coffee), (shall|can|could) we (call|talk|speak), let us (call|talk|speak), (schedule|plan|book|set up|have|do) a [quick|short|phone] call, in person, face to face,
-    (for|have|do|over) lunch (on|with|together), come and (look|have a look|talk), (go|look) ... together, take you (round|around), go (through|over) ... with you`,
+    (for|have|do|over) lunch (on|with|together), come and (look|have a look|talk), (go|look) ... together, take you (round|around), go (through|over) ... with you, bring (them|him|her) [both|all] (round|over|along|in) on`,
   nl: `langskomen, langs [te] komen, (kom|komt|loop|loopt|wip) ... (langs|binnen), langskom*, afspreken, af te spreken, spreken we ... af, kennis [te] maken, maak ... kennis, ontmoeten, bijpraten, om de tafel,
     (op|naar) [het|ons|de|onze] (kantoor|vestiging), (hier|bij ons|bij jullie|hierheen) (zijn|komen), (kun|kan|kunt|wil|wilt|zal|zou) (${NL.you}|ik) ... komen, kom (${NL.you}|ik|dan|maar|${NL.day}), komt u, ik kom ${NL.day},
     (wil|willen) ... (je|jou|u) ... (zien|spreken), (verwacht|verwachten) [ik|we|ze] (je|u), (zullen|kunnen|laten) we ... (bellen|zitten), bellen we, koffie (drinken|doen), mee [te] (lopen|draaien), op proef,
@@ -76,8 +76,8 @@ export const ON_SITE = new Vocabulary({
 
 /** A call that both parties plan, as opposed to one party calling the other. */
 export const SHARED_CALL = new Vocabulary({
-  en: 'we (call|talk|speak) (again|on|at)',
-  nl: 'bellen we (dan|weer|even|om|elkaar), elkaar',
+  en: `we (call|talk|speak) (again|on|at), bring (them|him|her) [both|all] (round|over|along|in) on`,
+  nl: `bellen we (dan|weer|even|om|elkaar), elkaar, kom ... met (hem|haar|ze)`,
 });
 
 /** Rules out a day without a negative word. */
@@ -112,4 +112,10 @@ export const SLOT_QUESTION = new Vocabulary({
 export const PURPOSE_LEAD_IN = new Vocabulary({
   en: `a, an, the, that, our, (a|an) # minute, a (quick|short|little)`,
   nl: `een, de, het, dat, die, onze`,
+});
+
+/** Says how people meet, and not what for. */
+export const MEETING_FORM = new Vocabulary({
+  en: `chat, coffee, face, talk, look`,
+  nl: `kop, koffie, samen, praatje, bakje`,
 });

@@ -24,7 +24,7 @@ export const UNCERTAINTY = new Vocabulary({
 /** Marks a routine rather than a plan. */
 export const HABIT = new Vocabulary({
   en: `always, usually, normally, often, sometimes, generally, mostly, never, (every|each) _, automatically, all day, in my [current|last] (job|work)`,
-  nl: `altijd, meestal, normaal, vaak, soms, doorgaans, vooral, nooit, (elke|iedere|elk) _, automatisch, standaard, wekelijks, maandelijks, de hele dag, zoal, (in|op) mijn werk`,
+  nl: `altijd, meestal, normaal, vaak, soms, doorgaans, vooral, nooit, (elke|iedere|elk) _, automatisch, standaard, wekelijks, maandelijks, de hele dag, zoal, in mijn werk`,
 });
 
 export const PAST_TENSE = new Vocabulary({
@@ -49,7 +49,7 @@ export const WISH = new Vocabulary({
   nl: `wil, wilt, willen, wilde, graag, liefst, liever, voorkeur, zoek, zoekt, zocht, op zoek, hoop, ideaal, idealiter, mik, streef, nodig,
     (dacht|denk|denken) [ik|je|zelf] aan, in gedachten, (terug|omhoog|omlaag) naar, ga [ik] voor, (hou|houd) [ik] het (op|bij), beschikbaar,
     (ik kan|kan ik|kun je|kunt u|kan je), (is|zijn|lijkt|vind) [me|mij|ik] [wel|echt|ook|precies] (genoeg|zat|voldoende|perfect|prima|goed|mooi|fijn|beter|oke|het mooist*),
-    zou ... (mooi|fijn|perfect|ideaal|prima|top), voor mij, maximum, doe [dan|toch] maar, uitbreiden, minderen, naar # $, teken ik voor, wat (lijkt|zou), realistisch*, slimmer, verstandiger, zeg #, ik zeg, had ... (gezegd|aangegeven|gevraagd|opgegeven), blijf ... bij`,
+    zou ... (mooi|fijn|perfect|ideaal|prima|top), voor mij, maximum, doe [dan|toch] maar, uitbreiden, minderen, naar # $, teken ik voor, wat (lijkt|zou), realistisch*, slimmer, verstandiger, zeg #, ik zeg, had ... (gezegd|aangegeven|gevraagd|opgegeven), blijf ... bij, # dus $`,
 });
 
 export const UPPER_LIMIT = new Vocabulary({
@@ -79,9 +79,9 @@ export const CONCESSION = new Vocabulary({
 export const CURRENT_SITUATION = new Vocabulary({
   en: `currently, current, at (the moment|present), these days i, (i|you) (do|work|have|am on|are on|am doing|are doing|am working|are working|get|travel|drive|commute) ... now,
     now (i|you) [only] (do|work|have|am on|am doing|am working|get|travel|drive|commute), now it (is|takes), i am (on|doing|working|contracted), (my|your) contract (is|says|there|now),
-    do you (work|do|have) (now|there), are you (working|doing|on), i only (get|have), i [only] work [only|about|around] #, are you on, i [only] (do|have|get) [about] # hours [a week] (here|there|at|in|for|as)`,
+    do you (work|do|have) (now|there), are you (working|doing|on), i only (get|have), i [only] work [only|about|around] #, are you on, i [only] (do|have|get) [about] # hours [a week] (here|there|at|in|for|as), you [_] now $`,
   nl: `momenteel, huidige, op (dit|het) moment, tegenwoordig, (werk|werkt|doe|draai|draait|zit|heb|hebt|maak|sta|reis|rij|rijd|krijg|ben) [je|u|ik] [er] nu,
-    nu (werk|doe|draai|zit|heb|maak|sta|reis|rij|rijd|krijg|ben) (ik|je), nu (is|zijn) (het|dat), mijn contract is, ^ nu [nog] #, (werk|doe|draai) ... nu $, ik (werk|draai) [maar|ongeveer|zon] #, (is|heb) je ... nu $, hoe groot is (je|uw) contract, ik (doe|heb|maak|sta|zit) [hier|daar|er] [maar] # uur [per week] (bij|in|op|als), ik (doe|heb|maak|sta|zit|werk) (hier|daar)`,
+    nu (werk|doe|draai|zit|heb|maak|sta|reis|rij|rijd|krijg|ben) (ik|je), nu (is|zijn) (het|dat), mijn contract is, ^ nu [nog] #, (werk|doe|draai) ... nu $, ik (werk|draai) [maar|ongeveer|zon] #, (is|heb) je ... nu $, hoe groot is (je|uw) contract, ik (doe|heb|maak|sta|zit) [hier|daar|er] [maar] # uur [per week] (bij|in|op|als), ik (doe|heb|maak|sta|zit|werk) (hier|daar), (je|u) nu $`,
 });
 
 /** The clause is about somebody else, or about the vacancy. */

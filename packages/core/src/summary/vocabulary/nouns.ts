@@ -4,24 +4,24 @@ import { Vocabulary } from './Vocabulary';
 export const DELIVERABLE = new Vocabulary({
   en: `cv, cvs, resume*, diploma*, certificate*, certification*, cert, certs, degree, transcript*, licence*, license*, passport*, id, permit*, visa,
     vog, vca, code 95, card, cards, pass, passes, badge*, key, keys, tag, reference, references, referee*, portfolio, letter*, motivation,
-    contract*, agreement*, extension, addendum, offer, quote*, quotation*, proposal*, estimate, invoice*, note, terms, conditions, rates, rate, price*,
+    contract*, agreement*, extension, addendum, offer, quote*, quotation*, proposal*, estimate, invoice*, note, terms $, (the|our|your) terms, paper, conditions, rates, rate, price*,
     purchase order, po, payslip*, slip, timesheet*, sheet*, statement*, declaration*, claim, expenses, receipt*, payment, advance, refund, correction, calculation, breakdown,
     form, forms, questionnaire*, survey, application, registration, paperwork, papers, document*, file, copy, copies, scan, photo*, picture*, screenshot*, proof, video, pdf,
     test, tests, assessment*, module*, elearning, (the|a|your|_ safety|vca|forklift|online) course, training, screening, check, instructions, manual, handbook, brochure, leaflet, pack, rules, policy,
     profile*, description*, vacancy, vacancies, advert, shortlist, list, overview, summary, report, requirements, spec, specs, drawing*, menu, options, feedback, results,
     schedule*, roster*, rota, planning, dates, availability, invitation, invite, confirmation, reminder, link, login, password, code, account, access,
     address, directions, route, location, details, information, info, number, numbers, names, iban, email, mail, message, text,
-    shoes, boots, clothing, workwear, uniform*, jacket, vest, helmet, gloves, size, sizes, a laptop, room, housing, accommodation, transport, replacement, candidates, leave request, signature, plan, selection, thesis, sample*, example*, notes, figures, budget, request, answers, draft, agenda, checklist, logbook, timetable, map, voucher, ticket*, (the|a) [_] register, licences, subscription, insurance, exam, account, portal account, film, exercise, assignment, extract, scheme, comparison, presentation, slides, guide, article, plans, reports, lists, letters, files, forms, courses, booklet, permits, keys, links, offers, claims, refresher`,
+    shoes, boots, clothing, workwear, uniform*, jacket, vest, helmet, gloves, size, sizes, a laptop, room, housing, accommodation, transport, replacement, candidates, leave request, signature, plan, selection, thesis, sample*, example*, notes, figures, budget, request, answers, draft, agenda, checklist, logbook, timetable, map, voucher, ticket*, (the|a) [_] register, licences, subscription, insurance, exam, account, portal account, film, exercise, assignment, extract, scheme, comparison, presentation, slides, guide, article, plans, reports, lists, letters, files, forms, courses, booklet, permits, keys, links, offers, claims, refresher, decision`,
   nl: `cv, cvs, *diploma*, *certifica*, getuigschrift*, *bewijs, *bewijzen, paspoort*, id, legitimatie, *vergunning*, visum,
     vog*, vca*, code 95, *kaart, *kaartje, (de|je|mijn|die|een|nieuwe) pas, *spas, *pasje, tankpas, bankpas, badge, *sleutel*, druppel, referentie*, referent*, portfolio, *brief, *briefje*, motivatie,
     *contract*, *overeenkomst*, *verlenging, aanbod, aanbieding, offerte*, *voorstel, *factuur, facturen, *nota, *voorwaarden, *tarief, *tarieven, prijsopgave,
     *order, *strook, *stroken, *strookje*, *weekstaat, urenstaat, *verklaring*, *opgaaf, *declaratie*, bon, bonnetje*, *betaling, voorschot, correctie, *berekening, specificatie,
-    *formulier*, enquete, *aanvraag, inschrijving, aanmelding, *registratie, papieren, *document*, stukken, dossier, *bestand, kopie*, scan, *foto*, screenshot*, filmpje, video, pdf, uittreksel,
+    *formulier*, enquete, *aanvraag, inschrijving, aanmelding, *registratie, papieren, *document*, stukken, dossier, *bestand, kopie*, scan, *foto, *fotos, fotootje, screenshot*, filmpje, video, pdf, uittreksel,
     *test, *toets, assessment, *module*, elearning, *cursus, *training, screening, *instructie*, handleiding, *handboek, brochure, folder, *pakket, *regels, reglement,
     *profiel*, *omschrijving*, *beschrijving, vacature*, *lijst, *lijstje, *overzicht*, samenvatting, verslag, *rapport, *eisen, tekening*, *menu, opties, terugkoppeling, uitslag,
     *rooster*, *planning, data, beschikbaarheid, *uitnodiging, *bevestiging, herinnering, *link, linkje, inlog, wachtwoord, *code, account, toegang,
     *adres, route, locatie, details, *informatie, info, *gegevens, *nummer, *nummers, namen, iban, mail, mailtje, appje, bericht, berichtje, sms,
-    *schoenen, laarzen, *kleding, uniform, jas, hesje, helm, maat, schoenmaat, kledingmaat, maten, laptop, kamer, huisvesting, vervanger, vervanging, kandidaten, handtekening, *attest, *plan, selectie, scriptie, voorbeeld*, cijfers, begroting, *verzoek, antwoorden, concept, *tijden, *licentie, plattegrond, *bon, *fiche, *gave, *register, *verzekering, *examen, *film, *opdracht, *vergelijking, presentatie, *gids, *regeling, oproep, advertentie, aangifte, *plannen, *verslagen, rapportage*, boekje`,
+    *schoenen, laarzen, *kleding, uniform, jas, hesje, helm, maat, schoenmaat, kledingmaat, maten, laptop, kamer, huisvesting, vervanger, vervanging, kandidaten, handtekening, *attest, *plan, selectie, scriptie, voorbeeld*, cijfers, begroting, *verzoek, antwoorden, concept, *tijden, *licentie, plattegrond, *bon, *fiche, *gave, *register, *verzekering, *examen, *film, *opdracht, *vergelijking, presentatie, *gids, *regeling, oproep, advertentie, aangifte, *verslagen, rapportage*, boekje, besluit, beslissing, *selectie, *voorschriften, map`,
 });
 
 /** Deliverables that only carry or stand for another one: "a photo of it". */
@@ -100,8 +100,8 @@ export const GENERIC_DELIVERABLE = new Vocabulary({
 });
 
 export const REQUESTED_ITEM_LEAD_IN = new Vocabulary({
-  en: `(do you have|have you got|need|missing|not find|not received|waiting for|what about) [a|an|any|your|my|the]`,
-  nl: `(heb je|heeft u|hebt u|mis) [al|ook|nog|toevallig] [een|je|uw|mijn|de]`,
+  en: `(do you have|have you got|need|missing|not find|not received|waiting for|what about) [a|an|any|your|my|the], i have [got] (a|an)`,
+  nl: `(heb je|heeft u|hebt u|mis) [al|ook|nog|toevallig] [een|je|uw|mijn|de], ik heb [nog|wel] een`,
 });
 
 export const PERSON = new Vocabulary({
@@ -111,6 +111,6 @@ export const PERSON = new Vocabulary({
 
 /** Marks a noun as a side remark. */
 export const ADJUNCT_LEAD_IN = new Vocabulary({
-  en: `(in|on|with|at|by|via|through|from|to) [the|my|your|our|a|an]`,
+  en: `(in|on|with|at|by|via|through|from|to) [the|my|your|our|a|an], on`,
   nl: `(in|op|bij|via|uit|door|per) [de|het|mijn|je|uw|ons|onze|een]`,
 });

@@ -12,12 +12,12 @@ export const APPROVAL = new Vocabulary({
     fine, good, great, perfect*, ideal, lovely, brilliant, excellent, wonderful, super, fantastic, nice, grand, doable, possible,
     works, suits, fits, (will|would|should) (work|suit), (will|can|could) (do|manage), i will, happy (to|with), (would|i) (love|like) (to|that|it),
     no (problem|worries|bother|trouble), not a problem, why not, (do|would) not mind, leave (it|that) (with|to) me, consider it done,
-    on it, count me in, (exactly|just) what i, i [will] take (it|that), can live with, would help, easy, easily, (is|be) (okay|ok|alright|all right), just right, enough, plenty, spot on, the ticket, just the, bang on, up my street, i am (in|game|up for), sounds like, (can|could) (make|swing) (it|that), can (work|live|cope) with, no hardship, (that|it) will do, just about`,
+    on it, count me in, (exactly|just) what i, i [will] take (it|that), can live with, would help, easy, easily, (is|be) (okay|ok|alright|all right), just right, enough, plenty, spot on, the ticket, just the, bang on, up my street, i am (in|game|up for), sounds like, (can|could) (make|swing) (it|that), can (work|live|cope) with, no hardship, (that|it) will do, just about, you bet, surely, no sweat`,
   nl: `zeker, natuurlijk, tuurlijk, uiteraard, absoluut, graag, afgesproken, akkoord, deal, vooruit, doe maar, ga je gang,
     goed, prima, top, perfect, ideaal, super, uitstekend, fijn, mooi, leuk, best, geweldig, gezellig, handig, haalbaar, te doen,
     (dat|het|die) (kan|lukt|past|schikt|mag|gaat), ^ (kan|lukt|past), (moet|gaat) [wel] lukken, (doe|regel|zal|red|ga) ik, doen we,
     geen (probleem|punt|enkel probleem|bezwaar), waarom niet, niet erg, staat (genoteerd|erin), komt (in orde|voor elkaar),
-    precies wat ik, ik ben er, ben ik er, genoeg, zat $, precies, zie ik [wel] zitten, lijkt me [wel] wat, teken ik voor, in orde, dik voor elkaar, mee leven, mee uit de voeten, dat gaat (net|wel|nog), valt [wel] mee`,
+    precies wat ik, ik ben er, ben ik er, genoeg, zat $, precies, zie ik [wel] zitten, lijkt me [wel] wat, teken ik voor, in orde, dik voor elkaar, mee leven, mee uit de voeten, dat gaat (net|wel|nog), valt [wel] mee, doenbaar, (dat|die) blijft [zo], op het lijf`,
 });
 
 export const ACKNOWLEDGEMENT = new Vocabulary({
@@ -51,14 +51,14 @@ export const FALSE_NEGATION = new Vocabulary({
     (no|not) later than, do not (forget|worry), (is|do|are|does|can|will|did) not (it|you|i|we|they) $, not before $, if not, (more|longer) (is not possible|i can not), no hardship`,
   nl: `geen [enkel] (probleem|punt|bezwaar|haast|moeite), waarom niet, [vind ik|is] niet [zo] erg, maakt [me|mij] niet [zoveel|veel] uit, of niet,
     niet (meer|langer|verder|later|eerder) [dan dat] $, (meer|langer|verder|eerder) [echt|liever|ook|hoeft|wil ik|kan ik] niet $,
-    niet later dan, vergeet niet, niet vergeten, niet (ver|verkeerd|gek), geeft (niet|niks), (meer|langer|verder) (kan|mag|gaat|lukt|hoeft|red|trek|wil|moet) [ik|het] [echt|ook] niet, niet veel (meer|langer|verder) $`,
+    niet later dan, vergeet niet, niet vergeten, niet (ver|verkeerd|gek), geeft (niet|niks), (meer|langer|verder) (kan|mag|gaat|lukt|hoeft|red|trek|wil|moet) [ik|het] [echt|ook] niet, niet veel (meer|langer|verder) $, meer hoef ik niet`,
 });
 
 /** Rules out the date or the amount in its clause. */
 export const NEGATION = new Vocabulary({
   en: `not, never, impossible, difficult, tricky, hard, a problem, no (good|way|chance|longer), unavailable, except, apart from, instead of, rather than,
-    too (much|many|far|long|little|few|early|late|soon|short|tight|heavy|busy), (is|are) (out|off|taken|full|booked|bad), busy, fully booked,
-    (am|is|are|be) away, a lot $, a bit much, killing, cancel*, forget`,
+    too (much|many|far|long|little|few|early|late|soon|short|tight|heavy|busy), (is|are) (out|off|taken|full|bad), (i am|${EN.day} is) booked, booked (up|solid), busy, fully booked,
+    (am|is|are|be) away, a lot $, a bit much, killing, cancel*, forget, prefer no $`,
   nl: `niet, geen, nooit, niks, onmogelijk, lastig, moeilijk, een probleem, behalve, in plaats van, bezet, verhinderd, vol, druk, uitgesloten,
     te (veel|ver|lang|weinig|vroeg|laat|kort|krap|snel|zwaar|gek), teveel, (wel|erg|best) (veel|ver|krap), valt af, vervalt, (ben ik|ik ben) weg, afzeggen`,
 });
@@ -79,9 +79,9 @@ export const CONTRAST = new Vocabulary({
 
 export const CORRECTION = new Vocabulary({
   en: `^ no, sorry, actually, wait, i (mean|meant), make (it|that), let us (say|make|do), ^ say, rather, instead, on second thought*,
-    correction, scratch that, change (it|that), should be, put [me] down, make (the|my), hold on, hang on, (oh|ah|or) no, my mistake, i lie, tell a lie, come to think`,
+    correction, scratch that, change (it|that), should be, put [me] down, make (the|my), hold on, hang on, (oh|ah|or) no, my mistake, i lie, tell a lie, come to think, change (the|my) _ to`,
   nl: `^ nee, sorry, wacht, bedoel, bedoelde, maak (er|daar), (doe|zeg|zet) [dan|toch] maar, toch, bij nader inzien, herstel, correctie,
-    moet ... zijn, (het|dat) wordt, wordt het, laten we zeggen, maak van, (of|o|oh|ach|nou) nee, vergis, foutje, wat zeg ik, ik lieg`,
+    moet ... zijn, (het|dat) wordt, wordt het, laten we zeggen, maak van, (of|o|oh|ach|nou) nee, vergis, foutje, wat zeg ik, ik lieg, (verander|wijzig) (de|het|dat|mijn), pas (de|het|dat|mijn)`,
 });
 
 export const FAREWELL = new Vocabulary({
@@ -154,4 +154,14 @@ export const COMPLETE_APPROVAL = new Vocabulary({
 export const CONTRAST_START = new Vocabulary({
   en: `but, so`,
   nl: `maar, dus`,
+});
+
+export const COMMENT_START = new Vocabulary({
+  en: `[oh] (that|sounds|suits)`,
+  nl: `[o] (dat|daar|klinkt|lijkt)`,
+});
+
+export const RESERVATION = new Vocabulary({
+  en: `but, only, lot, bit, more, less, quite, rather, was, old, steep, heavy, depends, pity, shame, afraid, wrong`,
+  nl: `maar, alleen, veel, weinig, meer, minder, nogal, wel, was, oud, pittig, fors, zwaar, krap, hangt, jammer, fout`,
 });

@@ -3,9 +3,9 @@ import { Vocabulary } from './Vocabulary';
 
 export const HOURS_TOPIC = new Vocabulary({
   en: `hours, hourswise, fulltime, parttime, (full|part) time, (size|sort|kind|type) of (contract|week), contract size, working week,
-    how (much|many days) ... work*, how big ... (contract|week|job), (a|per|each) week, contract for, fte, workload, a (big|small|full) week, ^ [_] [and] how (many|much) [then|roughly] $, how (many|much) (do|would|can|could|are) you (want|like|do|need|after|thinking|looking), your week, how much ... (give|offer) (us|me), # hours ... (which|choose|prefer), what amount`,
+    how (much|many days) ... work*, how big ... (contract|week|job), (how (many|much)|and|#) (a|per|each) week, contract for, fte, workload, a (big|small|full) week, ^ [_] [and] how (many|much) [then|roughly] $, how (many|much) (do|would|can|could|are) you (want|like|do|need|after|thinking|looking), your week, how much ... (give|offer) (us|me), # hours ... (which|choose|prefer), what amount`,
   nl: `(hoeveel|aantal|^ #|(voor|is|je|u|van|naar|dus|ook|en|heb|zou|met|of|dan|het|dat|wel|oke|excuses) #) uur, uren, urenaantal, fulltime, parttime, voltijd*, deeltijd, werkweek, contractomvang, omvang,
-    hoeveel ... (werken|draaien), hoe groot ... (contract|baan), wat voor contract, (per|in de) week, urenweek, *urige, vier vijfde, fte, hoeveel (dagen|wil je|wilt u), # keer #, uurtjes, hoeveel [dan|ongeveer] $, hoeveel (sta|werk|draai|maak|doe|zou|zoek|kun|had) je, je week, (bieden|biedt|zoeken|vragen|geven) [je|u] # uur, # uur ... (welke|kies)`,
+    hoeveel ... (werken|draaien), hoe groot ... (contract|baan), wat voor contract, (hoeveel|en|#) (per|in de) week, urenweek, *urige, vier vijfde, fte, hoeveel (dagen|wil je|wilt u), # keer #, uurtjes, hoeveel [dan|ongeveer] $, hoeveel (sta|werk|draai|maak|doe|zou|zoek|kun|had) je, je week, (bieden|biedt|zoeken|vragen|geven) [je|u] # uur, # uur ... (welke|kies)`,
 });
 
 export const TRAVEL_TOPIC = new Vocabulary({
@@ -13,10 +13,10 @@ export const TRAVEL_TOPIC = new Vocabulary({
     (the|a|minute|minutes|hour|hours|you|i|can|would|(willing|prepared|happy|want|like) to) (drive|ride|cycle|walk|bike), (minutes|hour|mind|spend) (driving|cycling|walking), (minutes|hour) (away|from),
     (by|with|on|in) [the|my|a] (car|bus|train|tram|metro|bike|bicycle|ebike|scooter|moped|public transport|foot),
     how long ... (for you|take you|from (you|your|home)), in minutes, how many minutes, from (my|your) (house|home|place|door), (getting|going|way|driving|cycling) to work, in the car, radius, getting (there|here|to), (by|with|on) (the|my|a) _ (train|bus|bike), how long is (that|it) $`,
-  nl: `*reistijd, reis, reizen, reisafstand, reisbereidheid, afstand, hoe ver, hoever, te ver, onderweg, rijden, fietsen, lopen, rit, ritje, woonwerk*, pendelen, forenzen,
+  nl: `*reistijd, reis, reizen, reisafstand, reisbereidheid, afstand, hoe ver, hoever, te ver, onderweg, rijden, fietsen, rit, ritje, woonwerk*, pendelen, forenzen,
     (rij|rijd|fiets|rijdt|fietst) (je|u|ik), ik (rij|rijd|fiets), van deur tot deur, vandaan, van huis,
     (met|op|in) [de|het|mijn] (auto|bus|trein|tram|metro|fiets|ebike|scooter|brommer|ov|openbaar vervoer),
-    (hoe lang|hoelang) ... (voor (jou|u|je)|erover|over $), in minuten, hoeveel minuten, verplaatsing*, naar (je|uw|het) werk, in de auto, straal, actieradius, (met|op) (de|mijn) _ (trein|bus|fiets), hoe lang is dat $`,
+    (hoe lang|hoelang) ... (voor (jou|u|je)|erover|over $), in minuten, hoeveel minuten, verplaatsing*, naar (je|uw|het) werk, in de auto, straal, actieradius, (met|op) (de|mijn) _ (trein|bus|fiets), hoe lang is dat $, *reis, rijtijd, fietstijd, (minuten|minuutjes|uur|kwartier|kwartiertje|uurtje) lopen`,
 });
 
 export const START_TOPIC = new Vocabulary({
@@ -72,8 +72,8 @@ export const LOCATION = new Vocabulary({
 
 /** Asks how much time the candidate accepts, which in a screening is travel time. */
 export const TOLERANCE_QUESTION = new Vocabulary({
-  en: `(how (long|much time)|most|longest|limit|max*) ... (willing|prepared|want|accept*|happy|okay|mind|spend|you), your (limit|max*)`,
-  nl: `(hoe lang|hoelang|hoeveel tijd) (wil|wilt|mag|vind|vindt|zou|ben|bent|heb), (je|jouw|uw) (grens|maximum|max|limiet)`,
+  en: `(how (long|much time)|most|longest|limit|max*) ... (willing|prepared|want|accept*|happy|okay|mind|spend|you), your (limit|max*), how long (does|would|will) (it|that) take`,
+  nl: `(hoe lang|hoelang|hoeveel tijd) (wil|wilt|mag|vind|vindt|zou|ben|bent|heb), (je|jouw|uw) (grens|maximum|max|limiet), (hoe lang|hoelang) (doe|doet|loop|zit) (je|u)`,
 });
 
 /** Asks for a number that is neither hours nor minutes. */

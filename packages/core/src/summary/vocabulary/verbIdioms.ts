@@ -1,8 +1,16 @@
 import type { VerbClass } from './verbs';
 import { Vocabulary } from './Vocabulary';
 
-/** English verbs whose class comes from the words after them. */
-export const PHRASAL_VERBS: { verbClass: VerbClass; phrases: Vocabulary }[] = [
+/** English verbs whose class comes from the words after them. `verb` is the plain word for it. */
+export const PHRASAL_VERBS: { verbClass: VerbClass; verb?: string; phrases: Vocabulary }[] = [
+  {
+    verbClass: 'transfer',
+    verb: 'send',
+    phrases: new Vocabulary({
+      en: `(get|have) (the|your|my|that|those|it|them) ... (to|with) (you|me|us), (shoot|fire|flick) _, get (me|us) _, pop ... (over|across)`,
+      nl: '',
+    }),
+  },
   {
     verbClass: 'contact',
     phrases: new Vocabulary({
@@ -70,3 +78,14 @@ export const DUTCH_VERB_IDIOMS: { verb: string; words: string[]; verbClass: Verb
   { verb: 'maken', words: ['orde', 'werk'], verbClass: 'task' },
   { verb: 'zorgen', words: ['dat', 'ervoor'], verbClass: 'task' },
 ];
+
+/** Verbs whose person object receives something, as opposed to "submit you" or "bring you". */
+export const SENDING_VERBS = new Set([
+  'send',
+  'resend',
+  'forward',
+  'sturen',
+  'opsturen',
+  'toesturen',
+  'bezorgen',
+]);

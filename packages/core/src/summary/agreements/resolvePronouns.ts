@@ -1,0 +1,189 @@
+import type { Segment, Side } from '../conversation/Conversation';
+import {
+  getOtherSide,
+  isContentWord,
+  listContentWords,
+  sliceSegment,
+} from '../conversation/segments';
+import { formatPhrase } from '../text/formatting';
+import { isSensitive } from '../text/sensitiveData';
+import { WORDING } from '../text/wording';
+import {
+  DEMONSTRATIVE,
+  FUSED_PRONOUN,
+  LISTENER_PRONOUN,
+  PARTY_LEAD_IN,
+  PERSON_PRONOUN,
+  POSSESSIVE,
+  QUANTIFIER,
+  SPEAKER_PRONOUN,
+  SUBORDINATOR,
+  THING_PRONOUN,
+} from '../vocabulary/actionWords';
+import { DETERMINER, EMBEDDED_QUESTION_START, PREPOSITION } from '../vocabulary/grammar';
+import { DELIVERABLE, NEUTER_NOUN } from '../vocabulary/nouns';
+import { SENDING_VERBS } from '../vocabulary/verbIdioms';
+import { startsNounPhrase, takesThing } from './parseAction';
+import { getAssignee, type SpeechAct } from './SpeechAct';
+
+export interface DescriptionContext {
+  today: string;
+  /** What to call each side. */
+  names: Record<Side, string>;
+  /** What "it" and "them" refer to, as a thing and as a person. */
+  referent: Segment | null;
+  party: Segment | null;
+  /** A to-do drops the article that a sentence needs: "send CV", "send the CV". */
+  style: 'todo' | 'sentence';
+}
+
+/** One token of the complement of `act`. */
+interface Position extends DescriptionContext {
+  act: SpeechAct;
+  words: Segment;
+  index: number;
+}
+
+/** Verb forms that change when "you" becomes a name. */
+const THIRD_PERSON_FORMS = new Map(
+  Object.entries({
+    are: 'is',
+    have: 'has',
+    need: 'needs',
+    get: 'gets',
+    want: 'wants',
+    kunt: 'kan',
+    bent: 'is',
+    hebt: 'heeft',
+    wilt: 'wil',
+  }),
+);
+
+/** English verbs that read well without "it". */
+const INTRANSITIVE_VERBS = new Set(['ask', 'check', 'find', 'doublecheck']);
+
+function getDefiniteArticle(segment: Segment, nounStart: number): string {
+  if (segment.language === 'en') return 'the';
+  let head = nounStart;
+  while (isContentWord(segment, head + 1) && !DELIVERABLE.matchAt(segment, head)) head += 1;
+  return NEUTER_NOUN.matchAt(segment, head) ? 'het' : 'de';
+}
+
+export function describeNoun(noun: Segment, hasArticle: boolean): string {
+  if (isSensitive(noun)) return WORDING[noun.language].personalDocument;
+  return hasArticle ? `${getDefiniteArticle(noun, 0)} ${formatPhrase(noun)}` : formatPhrase(noun);
+}
+
+function getSpelling({ words, index }: Position): string {
+  return formatPhrase(sliceSegment(words, index, index + 1));
+}
+
+function isDirectObject({ words, index }: Position): boolean {
+  return (
+    listContentWords(sliceSegment(words, 0, index)).length === 0 &&
+    !PREPOSITION.matchBefore(words, index)
+  );
+}
+
+function needsArticle(position: Position): boolean {
+  return position.style === 'sentence' || !isDirectObject(position);
+}
+
+function isEmbedded({ words, index }: Position): boolean {
+  const clauseStart = EMBEDDED_QUESTION_START.findFirst(words) ?? SUBORDINATOR.findFirst(words);
+  return clauseStart !== null && clauseStart.start <= index;
+}
+
+function describeDeterminer(position: Position): string | null {
+  const { act, words, index, names } = position;
+  const isPerson =
+    LISTENER_PRONOUN.matchAt(words, index) &&
+    (isEmbedded(position)
+      ? !PREPOSITION.matchBefore(words, index)
+      : words.tokens[index + 1]?.value !== undefined);
+  if (isPerson || !startsNounPhrase(words, index + 1)) return null;
+  const spelling = getSpelling(position);
+  if (spelling === 'your' && act.clause.side === 'user' && getAssignee(act) === 'user')
+    return `${names.remote}'s`;
+  if (
+    POSSESSIVE.matchAt(words, index) ??
+    (!isEmbedded(position) && DEMONSTRATIVE.matchAt(words, index))
+  ) {
+    const followsName = words.language === 'en' && index > 0 && act.verbClass === 'light';
+    return needsArticle(position) || followsName ? getDefiniteArticle(words, index + 1) : '';
+  }
+  if (!DETERMINER.matchAt(words, index)) return null;
+  return words.language === 'en' ||
+    needsArticle(position) ||
+    isEmbedded(position) ||
+    QUANTIFIER.matchAt(words, index + 1)
+    ? spelling
+    : '';
+}
+
+/** Returns the name for "you" or "me", or nothing where it only says who receives something. */
+function describePerson(position: Position): string | null {
+  const { act, words, index, names } = position;
+  const isSpeaker = SPEAKER_PRONOUN.matchAt(words, index) !== null;
+  if (!isSpeaker && !LISTENER_PRONOUN.matchAt(words, index)) return null;
+  const person = isSpeaker ? act.clause.side : getOtherSide(act.clause.side);
+  if (isEmbedded(position) || PREPOSITION.matchBefore(words, index)) return names[person];
+  const isDitransitive =
+    act.verbClass === 'transfer' ||
+    (takesThing(act) && !['give', 'get', 'have', 'set'].includes(act.verb)) ||
+    words.language === 'nl';
+  const isRecipient =
+    isDitransitive &&
+    (hasThingObject(words) || (SENDING_VERBS.has(act.verb) && position.referent !== null));
+  return person === getAssignee(act) || isRecipient ? '' : names[person];
+}
+
+function describeThirdParty(position: Position): string | null {
+  const { act, words, index, party } = position;
+  if (!PERSON_PRONOUN.matchAt(words, index)) return null;
+  const precedesObject = DETERMINER.matchAt(words, index + 1) && startsNounPhrase(words, index + 2);
+  if (takesThing(act) && !PARTY_LEAD_IN.matchBefore(words, index) && !precedesObject) return null;
+  return party ? describeNoun(party, true) : getSpelling(position).replace('ze', 'hen');
+}
+
+function describeThing(position: Position): string | null {
+  const { act, words, index, referent, style } = position;
+  const [, preposition] = FUSED_PRONOUN.exec(getSpelling(position)) ?? [];
+  if (preposition) return referent ? `${preposition} ${describeNoun(referent, true)}` : '';
+  const isPronoun = THING_PRONOUN.matchAt(words, index) && words.tokens[index]?.text !== 'IT';
+  if (!isPronoun || !(isDirectObject(position) || PREPOSITION.matchBefore(words, index)))
+    return null;
+  if (referent) return describeNoun(referent, needsArticle(position));
+  if (words.language === 'nl') return style === 'sentence' ? 'dit' : '';
+  return isDirectObject(position) && INTRANSITIVE_VERBS.has(act.verb) ? '' : null;
+}
+
+function describeToken(position: Position): string {
+  const { words, index } = position;
+  const replacement = describeDeterminer(position) ?? describePerson(position);
+  if (replacement !== null) return replacement;
+  const spelling = words.tokens[index]?.text === 'IT' ? 'IT' : getSpelling(position);
+  if (!isEmbedded(position))
+    return describeThirdParty(position) ?? describeThing(position) ?? spelling;
+  const hasNamedSubject = words.language === 'nl' || LISTENER_PRONOUN.matchBefore(words, index);
+  return (hasNamedSubject && THIRD_PERSON_FORMS.get(spelling)) || spelling;
+}
+
+/** Returns true when a noun or "it" comes before the first preposition. */
+export function hasThingObject(words: Segment): boolean {
+  const boundary = PREPOSITION.findFirst(words) ?? EMBEDDED_QUESTION_START.findFirst(words);
+  const object = sliceSegment(words, 0, boundary?.start);
+  return (
+    THING_PRONOUN.occursIn(object) ||
+    object.tokens.some((_, index) => startsNounPhrase(object, index))
+  );
+}
+
+/** Returns what to write for each token of `words`, with pronouns resolved. An empty string drops it. */
+export function resolvePronouns(
+  act: SpeechAct,
+  words: Segment,
+  context: DescriptionContext,
+): string[] {
+  return words.tokens.map((_, index) => describeToken({ ...context, act, words, index }));
+}
