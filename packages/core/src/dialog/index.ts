@@ -1,10 +1,9 @@
-export type * from './DialogEnding';
-export type * from './DialogOptions';
+export { listFixedTexts } from '../script/createScript';
+export type { DialogEnding } from '../script/DialogEnding';
+export type * from '../script/DialogOptions';
+export type { Utterance } from '../script/Script';
 export * from './machine/advanceDialog';
 export type { DialogEvent, DialogState, Termination } from './machine/DialogState';
 export * from './machine/getDialogAnswers';
 export * from './replies/classifyReply';
 export * from './replies/ReplyIntent';
-export { getScriptPreview, listFixedTexts } from './script/createScript';
-export { getInstructionsError } from './script/parseInstructions';
-export type { Utterance } from './script/Script';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { getInstructionsError } from '../dialog';
 import { aiTaskTypeSchema, MAX_INSTRUCTIONS_LENGTH } from '../documents';
+import { getInstructionsError } from '../script';
 import { createTextSchema } from './createTextSchema';
 
 export const taskFormSchema = z.object({

@@ -1,6 +1,6 @@
 import type { CallableRequest } from '@callega/core/api';
-import { getInstructionsError } from '@callega/core/dialog';
 import type { AiTask, User } from '@callega/core/documents';
+import { getInstructionsError } from '@callega/core/script';
 
 import { SERVER_UPDATED_AT } from '../../platform/firestore';
 import { assertOwner, assertSubscriptionActive, type Member } from '../../platform/membership';

@@ -1,5 +1,5 @@
-import { getScriptPreview } from '@callega/core/dialog';
 import type { AiTaskType, Contact } from '@callega/core/documents';
+import { getScriptPreview } from '@callega/core/script';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,6 +1,6 @@
 import type { TranscriptSpan } from '../../documents';
-import type { DialogEnding } from '../DialogEnding';
-import type { Script, ScriptItem, Utterance } from '../script/Script';
+import type { DialogEnding } from '../../script/DialogEnding';
+import type { Script, ScriptItem, Utterance } from '../../script/Script';
 
 export interface Reply {
   text: string;

@@ -1,8 +1,8 @@
-import type { DialogOptions } from '../DialogOptions';
+import type { DialogOptions } from '../../script/DialogOptions';
 import { classifyReply } from '../replies/classifyReply';
 import { isRefusal, type PromptType, type ReplyIntent } from '../replies/ReplyIntent';
-import { createScript, getOpening } from '../script/createScript';
-import type { Utterance } from '../script/Script';
+import { createScript, getOpening } from '../../script/createScript';
+import type { Utterance } from '../../script/Script';
 import {
   answerPrompt,
   finishItem,

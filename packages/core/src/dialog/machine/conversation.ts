@@ -1,7 +1,7 @@
 import { hasCue, parseReply } from '../replies/ParsedReply';
 import type { ReplyIntent } from '../replies/ReplyIntent';
-import { getOpening } from '../script/createScript';
-import type { ScriptItem, Utterance } from '../script/Script';
+import { getOpening } from '../../script/createScript';
+import type { ScriptItem, Utterance } from '../../script/Script';
 import type { DialogState, Reply } from './DialogState';
 import { addAnswer, addFacts, extendAnswer, isFactTopic, wantsNoWork } from './extractAnswers';
 import { applyNewValues, reopenNamedTopics, startNextItem } from './readBack';

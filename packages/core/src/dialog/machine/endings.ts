@@ -1,7 +1,7 @@
 import { refusesRecording } from '../replies/objections';
 import { parseReply } from '../replies/ParsedReply';
 import type { ReplyIntent } from '../replies/ReplyIntent';
-import type { DialogEnding, SpokenEnding } from '../DialogEnding';
+import type { DialogEnding, SpokenEnding } from '../../script/DialogEnding';
 import type { DialogState, Reply, Termination } from './DialogState';
 import { endDialog, sayFarewell } from './transitions';
 

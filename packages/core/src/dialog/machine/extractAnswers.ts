@@ -2,7 +2,7 @@ import type { Language, TranscriptSpan } from '../../documents';
 import { findDurations, tokenize } from '../../language';
 import { extractCandidateFacts } from '../../summary';
 import { hasCue, hasOnlyCues, parseReply } from '../replies/ParsedReply';
-import { FACT_TOPICS, type FactTopic, type ScriptItem } from '../script/Script';
+import { FACT_TOPICS, type FactTopic, type ScriptItem } from '../../script/Script';
 import type { Answer, Answers, DialogState, Reply } from './DialogState';
 
 const MAX_COMMUTE_MIN = 180;

@@ -1,6 +1,6 @@
 import { hasCue, parseReply } from '../replies/ParsedReply';
-import { contradictsDisclosure } from '../script/deception';
-import { TOPICS, type Utterance } from '../script/Script';
+import { contradictsDisclosure } from '../../script/deception';
+import { TOPICS, type Utterance } from '../../script/Script';
 import type { DialogState, Reply } from './DialogState';
 import { extractCorrections } from './extractAnswers';
 import { createQuestion, enterPhase, getStatement, sayFarewell } from './transitions';

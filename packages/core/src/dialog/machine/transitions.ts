@@ -1,6 +1,6 @@
-import type { DialogEnding, SpokenEnding } from '../DialogEnding';
-import { getOpening } from '../script/createScript';
-import type { Phrases, Utterance } from '../script/Script';
+import type { DialogEnding, SpokenEnding } from '../../script/DialogEnding';
+import { getOpening } from '../../script/createScript';
+import type { Phrases, Utterance } from '../../script/Script';
 import type { DialogPhase, DialogState } from './DialogState';
 
 const REPLY_TIMEOUT_MS = 6000;

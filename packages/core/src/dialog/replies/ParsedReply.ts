@@ -8,8 +8,8 @@ import {
   type Token,
   tokenize,
 } from '../../language';
-import { isName } from '../isName';
-import { MASKED_WORD, maskPhrases } from '../maskPhrases';
+import { isName } from '../../language/isName';
+import { MASKED_WORD, maskPhrases } from '../../language/maskPhrases';
 import { type Cue, getCuePhrases } from './vocabulary';
 
 /** Only the presence of a date matters here, so any reference date will do. */

@@ -1,6 +1,6 @@
 import type { Language } from '../../documents';
 import type { PhraseSet } from '../../language';
-import { createPhraseTable } from '../createPhraseTable';
+import { createPhraseTable } from '../../language/createPhraseTable';
 import { DUTCH_INTERRUPTIONS } from './dutch/interruptions';
 import { DUTCH_REFUSALS } from './dutch/refusals';
 import { DUTCH_RESPONSES } from './dutch/responses';

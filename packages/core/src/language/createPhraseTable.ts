@@ -1,4 +1,4 @@
-import { compilePhrases, type PhraseSet } from '../language';
+import { compilePhrases, type PhraseSet } from './compilePhrases';
 
 /**
  * Returns a lookup that compiles each pattern on first use, because the phone loads this module at

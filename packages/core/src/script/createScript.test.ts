@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { createDialog, createDialogOptions, playSteps } from '../../../../../tests/support/dialog';
+import { createDialog, createDialogOptions, playSteps } from '../../../../tests/support/dialog';
 import { getScriptPreview } from './createScript';
 
 test.each([

@@ -1,5 +1,5 @@
-import type { Language } from '../../documents';
-import type { DialogOptions } from '../DialogOptions';
+import type { Language } from '../documents';
+import type { DialogOptions } from './DialogOptions';
 import { createDutchPhrases, DUTCH_FALLBACK_NAMES } from './dutchPhrases';
 import { createEnglishPhrases, ENGLISH_FALLBACK_NAMES } from './englishPhrases';
 import { getSpokenName } from './getSpokenName';

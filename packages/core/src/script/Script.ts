@@ -1,5 +1,5 @@
-import type { Language } from '../../documents';
-import type { SpokenEnding } from '../DialogEnding';
+import type { Language } from '../documents';
+import type { SpokenEnding } from './DialogEnding';
 
 export interface Utterance {
   kind: 'disclosure' | 'notice' | 'question' | 'statement';

@@ -1,4 +1,4 @@
-import { type Language, MAX_INSTRUCTIONS_LENGTH } from '../../documents';
+import { type Language, MAX_INSTRUCTIONS_LENGTH } from '../documents';
 import { deniesRecording, isImpersonation } from './deception';
 import { addressDutchQuestion, rewriteDutchCommand } from './dutchInstructions';
 import { addressEnglishQuestion, rewriteEnglishCommand } from './englishInstructions';

@@ -1,4 +1,4 @@
-import { getFirstName } from '../../contacts';
+import { getFirstName } from '../contacts';
 import type { SpokenNames } from './Script';
 
 /** A sentence of the instructions, reworded to address the candidate. */

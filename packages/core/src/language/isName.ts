@@ -1,4 +1,5 @@
-import { MONTH_NAMES, type Token, WEEKDAY_NAMES } from '../language';
+import { MONTH_NAMES, WEEKDAY_NAMES } from './datePhrases';
+import type { Token } from './Token';
 
 const CAPITALIZED_WORDS = [
   ...WEEKDAY_NAMES.en,

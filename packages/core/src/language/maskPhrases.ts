@@ -1,4 +1,6 @@
-import { matchPhraseAt, type PhraseSet, type Token } from '../language';
+import type { PhraseSet } from './compilePhrases';
+import { matchPhraseAt } from './findPhrases';
+import type { Token } from './Token';
 
 export const MASKED_WORD = '';
 

@@ -1,7 +1,9 @@
-import { findPhrases, hasPhrase, type Token, tokenize } from '../../language';
-import { createPhraseTable } from '../createPhraseTable';
-import { isName } from '../isName';
-import { maskPhrases } from '../maskPhrases';
+import { createPhraseTable } from '../language/createPhraseTable';
+import { findPhrases, hasPhrase } from '../language/findPhrases';
+import { isName } from '../language/isName';
+import { maskPhrases } from '../language/maskPhrases';
+import type { Token } from '../language/Token';
+import { tokenize } from '../language/tokenize';
 import { DECEPTION_PATTERNS } from './deceptionPatterns';
 import type { SpokenInstruction } from './Instruction';
 
