@@ -53,7 +53,11 @@ export function tokenize(text: string, language: Language): Token[] {
     const lexeme = normalizeWord(match[0]);
     if (!FILLERS[language].has(lexeme)) {
       for (const part of expandContraction(match[0], nextMatch?.[0])) {
-        const word = normalizeWord(part).replace(/^([ap])\.m$/, '$1m');
+        // "Tuesday's run" names Tuesday.
+        const word = normalizeWord(part.replace(/(day|tomorrow)'s$/i, '$1')).replace(
+          /^([ap])\.m$/,
+          '$1m',
+        );
         tokens.push({ text: part, word, startOffset, endOffset, punctuation: '' });
       }
     }

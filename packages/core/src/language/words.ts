@@ -37,11 +37,11 @@ const CONTRACTION_SUFFIXES = Object.entries({
 
 /** After these words, "'s" is never a possessive or a Dutch plural. */
 const CONTRACTED_IS =
-  /^(it|that|there|here|he|she|what|who|where|when|how|\w+day|\w+ty|\w+teen|one|two|four|five|six|eight)'s$/i;
+  /^(it|that|there|here|he|she|what|who|where|when|how|\w+ty|\w+teen|one|two|four|five|six|eight)'s$/i;
 
 /** After a noun, "'s" is a verb when one of these words follows. */
 const PREDICATE_START =
-  /^(a|an|the|at|on|for|not|been|got|just|only|still|already|fine|good|ready|coming|going|doing|moved)$/;
+  /^(a|an|the|at|on|for|not|been|got|just|only|still|already|fine|good|ready|coming|going|doing|moved|no|okay|ok|out|better|best|perfect|great|too|difficult|tricky|also|easier)$/;
 
 /** Spells out a contraction: "don't" gives ["do", "not"]. Any other word is returned unchanged. */
 export function expandContraction(source: string, nextWord = ''): string[] {

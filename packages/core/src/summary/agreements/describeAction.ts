@@ -66,7 +66,9 @@ function describeOmittedObject(
   const hasPerson = LISTENER_PRONOUN.occursIn(words) || SPEAKER_PRONOUN.occursIn(words);
   if (hasThingObject(words) || act.verbClass === 'inquiry') return '';
   if (act.verbClass === 'contact') {
-    const isBare = words.tokens.length === 0 || SUBJECT_LEAD_IN.matchAt(words, 0) !== null;
+    const isBare =
+      words.tokens.length === 0 ||
+      (SUBJECT_LEAD_IN.matchAt(words, 0) !== null && !PREPOSITION.matchAt(words, 1));
     if (hasPerson || !isBare) return '';
     return act.verb === 'terugkomen' ? 'erop' : names[getOtherSide(getAssignee(act))];
   }

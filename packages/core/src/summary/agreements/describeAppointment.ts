@@ -27,8 +27,8 @@ import {
 import { mentionsMeeting } from './trackAppointments';
 
 const MAX_PARTNER_WORD_COUNT = 2;
-/** The reason for a meeting is given in at most this many clauses, ending with its proposal. */
-const INTRODUCTION_CLAUSE_COUNT = 3;
+/** The reason for a meeting is given at most this many clauses before its proposal. */
+const INTRODUCTION_CLAUSE_COUNT = 2;
 
 /** Returns the tokens of "with the planner" after the name of a meeting, if they are there. */
 function findPartner(clause: Clause, name: TokenRange): Segment {
@@ -53,12 +53,13 @@ function describeNamedMeeting(clause: Clause, name: TokenRange, location: string
 
 /** Returns what an unnamed meeting is about: the nearest noun phrase of its introduction. */
 function findPurpose(proposal: Clause, conversation: Conversation): Segment | undefined {
-  const introduction = [proposal, ...listPrecedingClauses(conversation.clauses, proposal)]
-    .slice(0, INTRODUCTION_CLAUSE_COUNT)
-    .filter(
-      (clause) =>
-        (clause.utterance === proposal.utterance || clause.isQuestion) && !isSensitive(clause),
-    );
+  const introduction = [
+    ...proposal.sentence.clauses,
+    ...listPrecedingClauses(conversation.clauses, proposal).slice(0, INTRODUCTION_CLAUSE_COUNT),
+  ].filter(
+    (clause) =>
+      (clause.utterance === proposal.utterance || clause.isQuestion) && !isSensitive(clause),
+  );
   return introduction
     .flatMap(
       (clause) =>

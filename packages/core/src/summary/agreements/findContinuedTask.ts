@@ -1,6 +1,6 @@
 import type { DateMention } from '../../language';
 import { getUtteranceDistance, sliceSegment } from '../conversation/segments';
-import { LISTENER_PRONOUN } from '../vocabulary/actionWords';
+import { LISTENER_PRONOUN, PERSON_PRONOUN } from '../vocabulary/actionWords';
 import { DELIVERABLE, GENERIC_DELIVERABLE } from '../vocabulary/nouns';
 import { ADDITION } from '../vocabulary/speechActs';
 import { type Agreement, getLastClause } from './Agreement';
@@ -99,6 +99,9 @@ function reportsOutcome(task: Agreement, mention: TaskMention): boolean {
 /** "I'll go through the vacancies | and mail you a selection on Thursday" is one task. */
 function completesPreparation({ acts, date }: Agreement, { act }: TaskMention): boolean {
   const first = acts.at(-1);
+  // "I'll ring the garage | and tell them."
+  if (first?.clause === act.clause && !takesThing(act) && PERSON_PRONOUN.matchAt(act.complement, 0))
+    return true;
   return (
     first?.clause === act.clause &&
     date === null &&

@@ -6,6 +6,7 @@ import { isNegated } from '../conversation/stance';
 import { addValueContexts } from '../conversation/valueContexts';
 import { DEADLINE_LEAD_IN, LISTENER_PRONOUN, OWN_OCCASION, THEN } from '../vocabulary/actionWords';
 import { DISCOURSE_MARKER, EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
+import { MEETING } from '../vocabulary/meetings';
 import { LACK, SHORTLY, SUBJECT_DATE_LEAD_IN } from '../vocabulary/speechActs';
 import { hasPronounObject } from './parseAction';
 import type { SpeechAct } from './SpeechAct';
@@ -40,7 +41,8 @@ function getLeadingDate(act: SpeechAct): DateMention | undefined {
   const isResumed = THEN.matchAt(act.clause, 0) !== null || act.complement.tokens.length === 1;
   const isOwnPlan =
     act.kind === 'commitment' &&
-    hasPronounObject(act) &&
+    (hasPronounObject(act) || previous.sentence === act.clause.sentence) &&
+    !MEETING.occursIn(previous) &&
     !isCondition(previous) &&
     !LISTENER_PRONOUN.occursIn(previous);
   return isBare || (isResumed && isOwnPlan) ? date : undefined;

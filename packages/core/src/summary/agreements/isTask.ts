@@ -125,7 +125,10 @@ function isHandover(act: SpeechAct): boolean {
   const { clause, complement } = act;
   if (
     DELIVERABLE.findAll(complement).some(
-      ({ end }) => !isContentWord(complement, end) || !act.clause.utterance.isPunctuated,
+      ({ end }) =>
+        !isContentWord(complement, end) ||
+        !clause.utterance.isPunctuated ||
+        clause.dates.length > 0,
     )
   )
     return true;
@@ -141,7 +144,11 @@ function isHandover(act: SpeechAct): boolean {
 /** Returns true when the words describe a piece of work, or refer to one with a pronoun. */
 export function isTask(act: SpeechAct, frame: Frame): boolean {
   if ((frame.isAmbiguous && !pointsToFuture(act, frame)) || happensInCall(act)) return false;
-  if (frame.verbClasses && !frame.verbClasses.includes(act.verbClass)) return false;
+  if (
+    frame.verbClasses &&
+    (!frame.verbClasses.includes(act.verbClass) || SPEAKER_PRONOUN.matchAt(act.complement, 0))
+  )
+    return false;
   if (typeof frame.verb !== 'string' && act.verbClass === 'transfer') return isHandover(act);
   // "When could you move over?" asks for a start date.
   if (

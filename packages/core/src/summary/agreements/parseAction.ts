@@ -162,7 +162,7 @@ export function hasPronounObject({ complement }: Action): boolean {
   const pronoun = THING_PRONOUN.findFirst(complement);
   if (
     !pronoun ||
-    startsNounPhrase(complement, pronoun.end) ||
+    (DETERMINER.matchAt(complement, pronoun.start) && startsNounPhrase(complement, pronoun.end)) ||
     TIME_NOUN.matchAt(complement, pronoun.end)
   )
     return false;

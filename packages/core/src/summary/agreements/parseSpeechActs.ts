@@ -6,7 +6,7 @@ import { COORDINATOR, SUBORDINATOR } from '../vocabulary/actionWords';
 import { FRAMES } from '../vocabulary/frames';
 import { COLLECTIVE_SUBJECT, EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { MEETING } from '../vocabulary/meetings';
-import { HABIT, HARMLESS_CONDITION, UNCERTAINTY } from '../vocabulary/modality';
+import { HABIT, HARMLESS_CONDITION, OPEN_CONDITION, UNCERTAINTY } from '../vocabulary/modality';
 import { FALSE_NEGATION } from '../vocabulary/replies';
 import { BACKGROUND_CLAUSE_START, NON_TASK, VERB_NEGATION } from '../vocabulary/speechActs';
 import { isTask } from './isTask';
@@ -48,7 +48,10 @@ export function isHypothetical(clause: Clause): boolean {
   );
   const hasDueDate =
     !isCondition(clause) &&
-    clause.dates.some(({ kind, dueDate }) => dueDate && kind !== 'immediate');
+    clause.dates.some(
+      ({ kind, dueDate }) =>
+        dueDate && (kind !== 'immediate' || !OPEN_CONDITION.occursIn(clause.sentence)),
+    );
   return conditions.some((condition) => !hasDueDate || UNCERTAINTY.occursIn(condition));
 }
 

@@ -1,9 +1,16 @@
 import type { Clause, Conversation } from '../conversation/Conversation';
 import { refineDate } from '../conversation/refineDate';
 import { getUtteranceDistance, sliceSegment } from '../conversation/segments';
-import { getStance, isNegative, isPositive, precedesOtherQuestion } from '../conversation/stance';
+import {
+  getStance,
+  isNegated,
+  isNegative,
+  isPositive,
+  precedesOtherQuestion,
+} from '../conversation/stance';
 import { isAsked } from '../conversation/topics';
 import { DATE_EXPLANATION } from '../vocabulary/actionWords';
+import { DATE_INTERROGATIVE } from '../vocabulary/grammar';
 import { OCCUPIED } from '../vocabulary/meetings';
 import { FAREWELL, NEGATION } from '../vocabulary/replies';
 import {
@@ -13,6 +20,7 @@ import {
   MAX_FOLLOW_UP_DISTANCE,
 } from './Agreement';
 import { createImpliedTask } from './createImpliedTask';
+import { isPromised } from './findContinuedTask';
 import { isSubjectDate, partitionDates } from './findDueDate';
 import { countSharedKeywords, listKeywords } from './references';
 
@@ -58,7 +66,16 @@ export function applyDates(agreement: Agreement, clause: Clause): void {
 /** Returns false once the conversation has turned to another subject. */
 function isUnderDiscussion(agreement: Agreement, clause: Clause): boolean {
   const distance = getUtteranceDistance(getLastClause(agreement), clause);
-  if (distance === 0 || (agreement.assignee === 'both' && !agreement.isAgreed)) return true;
+  if (distance === 0) return true;
+  // "And when do you need it back?" asks for another date than the one that is settled.
+  const question = clause.utterance.previous?.clauses.at(-1);
+  if (
+    agreement.date &&
+    isPromised(agreement) &&
+    question?.isQuestion &&
+    DATE_INTERROGATIVE.occursIn(question)
+  )
+    return false;
   if (isAsked(clause, 'start') || isAsked(clause, 'schedule')) return false;
   return distance === 1 || clause.contentWords.length === 0 || agreement.assignee === 'both';
 }
@@ -82,7 +99,12 @@ function findDatedAgreement(agreements: Agreement[], clause: Clause): Agreement 
   );
   const appointment = recent.find(({ assignee }) => assignee === 'both');
   if (keywords.length > 0 && !isRejection) return appointment?.isAgreed ? undefined : appointment;
-  const sameDay = recent.find(({ date }) => date && days.includes(date.dueDate));
+  const sameDay = recent.find(
+    (agreement) =>
+      agreement.date &&
+      days.includes(agreement.date.dueDate) &&
+      (!isRejection || agreement === recent[0] || agreement.assignee === 'both'),
+  );
   if (keywords.length > 1) return sameDay;
   return (clause.clockTimes.length > 0 ? appointment : undefined) ?? sameDay ?? recent[0];
 }
@@ -117,6 +139,13 @@ export function trackDates(
   if (!agreement) return;
   if (agreement.assignee !== 'both' && clause.dates.every((date) => isSubjectDate(clause, date)))
     return;
+  // "I'll know in five minutes" does not move a meeting.
+  const isPassingRemark =
+    clause.clockTimes.length === 0 &&
+    clause.dates.every(({ kind }) => kind === 'today') &&
+    !clause.isQuestion &&
+    !isNegated(clause);
+  if (agreement.assignee === 'both' && agreement.isAgreed && isPassingRemark) return;
   applyDates(agreement, clause);
   agreement.clauses.push(clause);
 }

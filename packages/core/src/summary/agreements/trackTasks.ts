@@ -55,7 +55,7 @@ function createTask(mention: TaskMention, conversation: Conversation): Agreement
     DELIVERABLE.occursIn(act.complement) ||
     ((!isOwnPlan || LISTENER_PRONOUN.occursIn(act.complement)) &&
       keywords.length > 0 &&
-      !hasPronounObject(act));
+      (!hasPronounObject(act) || mention.date !== null));
   if (takesThing(act) && isVague && !namesObject && !isGrounded(mention, conversation)) return null;
   if (isOwnPlan && mention.date === null && act.verbClass !== 'transfer' && !isAboutWork(act))
     return null;

@@ -21,6 +21,7 @@ function includeLeadIn(segment: Segment, { start, end }: TokenRange): TokenRange
 /** Drops a deadline, and spells out any other date, because "tomorrow" is wrong a day later. */
 function rewriteDate(segment: Segment, date: DateMention): Segment {
   const { language } = segment;
+  if (segment.tokens[date.end - 1]?.text.endsWith("'s")) return replaceRange(segment, date, 'the');
   const isEmbedded = EMBEDDED_QUESTION_START.occursIn(
     sliceSegment(segment, 0, Math.max(0, date.start - 1)),
   );

@@ -1,3 +1,4 @@
+import { SUBJECT_PRONOUN } from '../vocabulary/grammar';
 import { MEETING, UNRELATED_MEETING } from '../vocabulary/meetings';
 import { CURRENT_SITUATION, PAST_TENSE, POLITE_PAST, WISH } from '../vocabulary/modality';
 import { DELIVERABLE } from '../vocabulary/nouns';
@@ -15,6 +16,7 @@ import {
 import { BASE_FORMS, VERB_CLASSES } from '../vocabulary/verbs';
 import { Vocabulary } from '../vocabulary/Vocabulary';
 import type { Clause, Prompt, Segment, Topic, Utterance } from './Conversation';
+import { getStance, isNegative, precedesOtherQuestion } from './stance';
 
 const TOPIC_VOCABULARIES: Record<Topic, Vocabulary> = {
   hours: HOURS_TOPIC,
@@ -108,4 +110,27 @@ export function readPrompt(utterance: Utterance): Prompt {
       isAboutCurrentJob || (previous.isAboutCurrentJob && !isWish && !isFollowUp && !isAnswered),
     question,
   };
+}
+
+/** Returns true when the user opens with a bare value that repeats the answer to their last question. */
+export function isReadBack(clause: Clause, topic: Topic): boolean {
+  const { utterance, side, contentWords, isQuestion } = clause;
+  const answer = utterance.previous;
+  if (
+    side !== 'user' ||
+    isQuestion ||
+    contentWords.length > 0 ||
+    !answer?.prompt.topics.includes(topic)
+  )
+    return false;
+  if (
+    answer.prompt.isAboutCurrentJob ||
+    answer.clauses.at(-1)?.isQuestion ||
+    SUBJECT_PRONOUN.occursIn(clause)
+  )
+    return false;
+  return (
+    utterance.clauses.slice(0, 2).includes(clause) &&
+    (precedesOtherQuestion(clause) || !isNegative(getStance(utterance.next)))
+  );
 }

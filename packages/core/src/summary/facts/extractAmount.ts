@@ -2,7 +2,7 @@ import type { Clause, Utterance } from '../conversation/Conversation';
 import { getSiblingClause, listContentWords, removeRanges } from '../conversation/segments';
 import { isCondition } from '../conversation/sentences';
 import { getStance, isAgreement, isNegated, precedesOtherQuestion } from '../conversation/stance';
-import { describesCurrentJob, isAsked, isPastTense } from '../conversation/topics';
+import { describesCurrentJob, isAsked, isPastTense, isReadBack } from '../conversation/topics';
 import {
   COMPARATIVE_CHOICE,
   DESCRIPTION,
@@ -172,6 +172,8 @@ function findChosenOption(options: Amount[], reply: Utterance): Amount | undefin
 function rateProposedAmount(amount: Amount, neighbors: Amount[]): Strength | null {
   const { clause, scope } = amount;
   const { utterance } = clause;
+  if (isReadBack(clause, amount.topic) && !isRuledOut(amount) && !DESCRIPTION.occursIn(scope))
+    return STRENGTH.stated;
   if (
     !utterance.next ||
     (UNCERTAINTY.occursIn(clause) && !clause.isQuestion) ||

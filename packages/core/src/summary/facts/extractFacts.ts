@@ -15,7 +15,8 @@ export function extractFacts(conversation: Conversation, agreements: Agreement[]
   // The date of a task or an appointment, agreed or not, says nothing about availability.
   const agreementClauses = new Set(agreements.flatMap(({ clauses }) => clauses));
   const clauses = conversation.clauses.filter(
-    (clause) => !agreementClauses.has(clause) || isStartStatement(clause),
+    (clause) =>
+      !agreementClauses.has(clause) || (clause.side === 'remote' && isStartStatement(clause)),
   );
   const amounts = findAmounts(conversation.utterances);
   const hours = extractAmount(amounts, 'hours')?.amount;

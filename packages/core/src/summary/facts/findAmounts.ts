@@ -82,7 +82,11 @@ function isQualified(clause: Clause, index: number): boolean {
   // "Thirty. Three oh." spells a number out.
   const isDigit =
     (clause.tokens[index]?.value ?? 0) < 10 &&
-    !(opensAnswer && clause.tokens.slice(0, index).every(({ value }) => value === undefined));
+    !(
+      opensAnswer &&
+      clause.utterance.prompt.topics.length > 0 &&
+      clause.tokens.slice(0, index).every(({ value }) => value === undefined)
+    );
   return (
     isDigit ||
     followsContent ||

@@ -1,5 +1,6 @@
 import type { Clause, Utterance } from '../conversation/Conversation';
 import { getSiblingClause, listContentWords } from '../conversation/segments';
+import { isReadBack } from '../conversation/topics';
 import type { ValueContext } from '../conversation/valueContexts';
 import { MONEY, RANGE_END_LEAD_IN } from '../vocabulary/amounts';
 import { WISH } from '../vocabulary/modality';
@@ -9,7 +10,7 @@ import type { Amount, AmountTopic } from './findAmounts';
 /** Hours or travel stay the subject for this many utterances after their last mention. */
 const MAX_TOPIC_DISTANCE = 3;
 /** A wish for a bare number in this range is for weekly hours, even if nobody says "hours". */
-const TYPICAL_HOURS = { min: 20, max: 48 };
+const TYPICAL_HOURS = { min: 12, max: 48 };
 
 function listAmountTopics({ prompt }: Utterance): AmountTopic[] {
   return prompt.topics.filter((topic) => topic === 'hours' || topic === 'travel');
@@ -63,6 +64,8 @@ export function inferAmountTopic(
   if (TRAVEL_TOPIC.occursIn(before)) return 'travel';
   if ([getSiblingClause(clause, -1), before].some((words) => words && MONEY.occursIn(words)))
     return null;
+  const readBackTopic = (['hours', 'travel'] as const).find((topic) => isReadBack(clause, topic));
+  if (readBackTopic) return readBackTopic;
   const latest = earlier.at(-1);
   if (latest?.clause.utterance === clause.utterance) return latest.topic;
   const topic = findAskedTopic(clause, value, earlier) ?? findLingeringTopic(clause, earlier);

@@ -3,7 +3,7 @@ import type { Clause } from '../conversation/Conversation';
 import { getSiblingClause } from '../conversation/segments';
 import { isCondition } from '../conversation/sentences';
 import { getStance, isAgreement, isNegated, precedesOtherQuestion } from '../conversation/stance';
-import { isAsked, isPastTense } from '../conversation/topics';
+import { isAsked, isPastTense, isReadBack } from '../conversation/topics';
 import type { ValueContext } from '../conversation/valueContexts';
 import { isSensitive } from '../text/sensitiveData';
 import {
@@ -25,7 +25,7 @@ import { OWN_PROPOSAL, THIRD_PARTY } from '../vocabulary/modality';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { CORRECTION } from '../vocabulary/replies';
 import { OTHER_TOPIC, START_TOPIC } from '../vocabulary/topics';
-import { STRENGTH, type Strength } from './claims';
+import { type Strength, STRENGTH } from './claims';
 
 export interface StartRating {
   /** The candidate can start on the date, at an unnamed time after it, or not before it. */
@@ -111,7 +111,8 @@ export function rateOwnDate(
     ENDING.occursIn(question) &&
     !CONCLUSION.matchAt(clause, 0) &&
     clause === clause.utterance.clauses.find(({ dates }) => dates.length > 0);
-  if (ENDING.occursIn(scope) || answersEnding) return MENTIONED_END;
+  if (ENDING.occursIn(scope) || (answersEnding && date.start === clause.dates[0]?.start))
+    return MENTIONED_END;
   // Without punctuation: "no wait i am away then the 19th".
   const endsCorrection =
     date.after.tokens.length === 0 &&
@@ -130,6 +131,13 @@ export function rateProposedDate(
   isOnTopic: boolean,
 ): StartRating | null {
   const isBare = clause.contentWords.length === 0 && clause.clockTimes.length === 0;
+  if (
+    isBare &&
+    isReadBack(clause, 'start') &&
+    !isNegated(clause) &&
+    !ENDING.occursIn(clause.utterance.previous?.prompt.question ?? clause)
+  )
+    return STATED_START;
   const isProposal =
     isStartStatement(clause) ||
     (isOnTopic && (isBare || hasStartPreposition(date) || START_TOPIC.occursIn(clause)));

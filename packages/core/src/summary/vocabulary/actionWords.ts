@@ -15,7 +15,7 @@ export const PADDING = new Vocabulary({
     at the [very] latest, for sure, of course, myself, yourself, personally, straight, directly, instead $, latest $, though, by then, in the (morning|afternoon|evening|meantime), (for|from) (you|me|us), over $, across $, through $, along $, with (you|me) $`,
   nl: `even, effe, eventjes, eens, dan, wel, nog, ook, maar, hoor, he, alvast, gewoon, graag, zeker, sowieso, natuurlijk, uiteraard, misschien, anders, toch, echt, eerst, alleen, zelf, persoonlijk, nu, zo, gelijk, snel, later, daarna, meteen, direct,
     alsjeblieft, alstublieft, uiterlijk, binnenkort, een (keer|keertje), in (ieder|elk) geval, trouwens, weer, netjes, kunnen, willen, moeten, proberen, komen, gaan, krijgen, ontvangen, nodig, er, daar, s (ochtends|middags|avonds), in de (ochtend|middag|avond),
-    (ik heb|heb ik|we hebben|hebben we), ik, we, wij, ^ (daarvoor|daarom|verder|hierna), (je|u) (kunt|kan|mag), al, ^ van ${NL.colleague}`,
+    (ik heb|heb ik|we hebben|hebben we), ik, we, wij, ^ (daarvoor|daarom|verder|hierna), (je|u) (kunt|kan|mag), al, ^ van ${NL.colleague}, enkel, intussen, ondertussen, ten laatste`,
 });
 
 /** Says who receives something. Dutch "je" is a possessive when a noun follows. */

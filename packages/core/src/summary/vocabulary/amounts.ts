@@ -99,7 +99,7 @@ export const DESCRIPTION = new Vocabulary({
 /** Rejects the amount in the clause before it. */
 export const DISMISSAL = new Vocabulary({
   en: `[and|but|no] (that|which|it) (is|was|would be) [really|just|way|far|a bit] too, no (way|thanks|chance), forget it, [that is] too (far|long|much), i am not doing that`,
-  nl: `[en|maar|nee] dat (is|was|wordt|vind ik) [me|mij] [echt|gewoon|veel|wel] te, [nee] dat (doe|ga|red|trek) ik niet, [veel] te (ver|lang|veel), nee (dank|bedankt), mij niet gezien`,
+  nl: `[en|maar|nee] dat (is|was|wordt|vind ik) [me|mij] [echt|gewoon|veel|wel] te (veel|ver|lang|zwaar|weinig|gek|druk|krap), [nee] dat (doe|ga|red|trek) ik niet, [veel] te (ver|lang|veel), nee (dank|bedankt), mij niet gezien`,
 });
 
 /** After talk of money, a bare number is money too. */

@@ -62,7 +62,7 @@ export const PERIOD_LENGTH = new Vocabulary({
 export const UNAVAILABILITY = new Vocabulary({
   en: `i (am|will) ... (not|no longer) [be] [_] available, i am ... unavailable, i (can|will|am) not [be] [able to|allowed to] (work|start|take on),
     ^ not available, i am not (free|looking) (until|before|for now|at the moment|anymore|any more), ^ not for (a while|now|the time being|some time), i can not take [any|more|other]`,
-  nl: `(ik ben|ben ik) ... niet [meer] (beschikbaar|inzetbaar), (ik (kan|mag)|(kan|mag) ik) ... niet [meer] [komen] (werken|beginnen|starten|aan de slag), ^ [voorlopig] niet beschikbaar, ^ voorlopig [nog] [even] niet, werken zit er ... niet in, zit er voorlopig niet in`,
+  nl: `(ik ben|ben ik) ... niet [meer] (beschikbaar|inzetbaar), (ik (kan|mag)|(kan|mag) ik) ... niet [meer] [komen] (werken|beginnen|starten|aan de slag), ^ [voorlopig] niet beschikbaar, ^ voorlopig [nog] [even] niet, werken zit er ... niet in, zit er voorlopig niet in, ik ... niet (kan werken|beschikbaar ben)`,
 });
 
 export const UNAVAILABLE_PERIOD = new Vocabulary({
@@ -189,7 +189,7 @@ export const EVENT_LEAD_IN = new Vocabulary({
 });
 
 export const AWAITED_EVENT = new Vocabulary({
-  en: `exam, exams, holiday, holidays, vacation, graduation, studies, thesis, internship, wedding, move, moving, season, project, trip, [work|residence] permit, visa, [driving] licence, vog, childcare, daycare`,
+  en: `exam, exams, holiday, holidays, vacation, graduation, studies, thesis, internship, wedding, move, moving, season, project, trip, [work|residence] permit, visa, [driving] licence, vog, childcare, daycare, [_] break`,
   nl: `examen, examens, tentamens, vakantie, afstuderen, studie, scriptie, stage, bruiloft, verhuizing, seizoen, project, klus, reis, *vergunning, visum, rijbewijs, vog, *opvang`,
 });
 

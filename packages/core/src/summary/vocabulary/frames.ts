@@ -54,6 +54,10 @@ function defineFrame(
 
 /** In order of precedence. */
 export const FRAMES: Frame[] = [
+  defineFrame('commitment', 'inside', {
+    en: `you will (have|get) (it|them|that) ${enParticiple}`,
+    nl: '',
+  }),
   defineFrame('commitment', CALL, {
     en: `(you will (get|have|receive)|expect) a [phone] call [back] [from (${EN.colleague}|_ [_] $|_)], you will be (called|phoned)`,
     nl: '((je|u) wordt|word je|wordt u) ... (gebeld|teruggebeld), ((je|u) krijgt|krijg je) ... (belletje|telefoontje) [van _]',
@@ -118,14 +122,14 @@ export const FRAMES: Frame[] = [
     { isAmbiguous: true },
   ),
   defineFrame('offer', 'following', {
-    en: `(shall|should|can|could|may) i, (want|like|need) me to, (i|we) (can|could), (okay|ok|alright|all right|mind|help) if i, how about i, why do not i, do i (need|have) to, i must,
+    en: `(shall|should|can|could|may) i, (want|like|need) me to, (i|we) (can|could), (okay|ok|alright|all right|mind|help) if i, how about i, why do not i, (do|did) i (need|have) to, (am|was) i (supposed|meant) to, i must,
       i would (like|love|be happy) to, i want to`,
-    nl: '(zal|kan|mag|moet|zou) ik, ik (kan|wil), ik zou [je|u] [graag|eventueel] graag, (wil|wilt) (je|u) dat ik, het (goed|oke|akkoord|handig) (als|dat) ik, dan wil ik',
+    nl: '(zal|kan|mag|moet|moest|zou) ik, ik (kan|wil), ik zou [je|u] [graag|eventueel] graag, (wil|wilt) (je|u) dat ik, het (goed|oke|akkoord|handig) (als|dat) ik, dan wil ik',
   }),
   defineFrame('request', 'following', {
     en: `(can|could|would|will) you, (are|be) you able to, you (can|could) [just|also], (need|want|like|ask|asking) you to, you [will|do|just|only|still|also|really] [just|only|still] (need to|have to|must|should),
       (do not forget|remember|be sure) to, make sure (you|to), if you [could|can|would], (is it|would it be) possible [for you] to, all you (need|have) to do is`,
-    nl: `(kun|kan|kunt|kunnen|wil|wilt|willen|zou|zouden) ${NL.you}, (dan|dat|die|daar) (moet|mag) ${NL.you}, (je|jij|u) (moet|kunt|kan|mag|hoeft alleen), lukt het [je|jou|u] [om], vergeet [niet] [om], (vraag|vragen) ... om, is het mogelijk om, als ${NL.you}, ^ graag`,
+    nl: `(kun|kan|kunt|kunnen|wil|wilt|willen|zou|zouden) ${NL.you}, (dan|dat|die|daar) (moet|mag) ${NL.you}, (je|jij|u) (moet|kunt|kan|mag|hoeft alleen), (lukt het [je|jou|u]|(red|redt) (je|u) het|(zie|ziet) (je|u) kans|(heb je|heeft u) tijd) [om], vergeet [niet] [om], (vraag|vragen) ... om, is het mogelijk om, als ${NL.you}, ^ graag`,
   }),
   defineFrame(
     'commitment',

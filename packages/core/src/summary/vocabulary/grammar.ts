@@ -151,7 +151,7 @@ export const INCOMPLETE_ENDING = new Vocabulary({
   en: `make sure [that], (see to it|ensure) [that], whether, to, i, we,
     (the longest|the most|the earliest|the soonest|the maximum|the furthest|all|anything|something|everything|days|times|shifts) [that],
     (any chance|do you think|is it possible) [that], (okay|ok|alright|all right|mind|great|good|helpful|help|wondering) if, (tell|inform) [the|your] _ that, know that, (at|the|a|an|of|my|your)`,
-  nl: `(zorg|zorgen|zorgt) [ik|je|jij|u|we] [er] [even|wel|dan] [voor|ervoor] [dat], (ik|we|wij), de, mijn, jouw, uw`,
+  nl: `(zorg|zorgen|zorgt) [ik|je|jij|u|we] [er] [even|wel|dan] [voor|ervoor] [dat], (ik|we|wij), de, mijn, jouw, uw, een (uur|uurtje|minuut|minuutje|stuk) of`,
 });
 
 /** Verbs that take a question as their object: "ask whether", "weet niet of". */
@@ -261,4 +261,9 @@ export const UNMARKED_QUESTION = new Vocabulary({
 export const QUESTION_INVERSION = new Vocabulary({
   en: ``,
   nl: `(krijg|word|moet|mag|hoef) ik, (word|moet|mag|kun|kan|wil|weet|ben) je, _ (jullie|er|ze), krijg je (ook|daar|bij|dan)`,
+});
+
+export const DATE_INTERROGATIVE = new Vocabulary({
+  en: `when`,
+  nl: `wanneer`,
 });

@@ -33,9 +33,9 @@ export const MEETING = new Vocabulary({
 /** A meeting that is not between the parties, or is this call itself. */
 export const UNRELATED_MEETING = new Vocabulary({
   en: `(in|into|out of|between|to) (a|another) meeting, (another|other|team|staff|board|management) (meeting|appointment|interview|agency|company), elsewhere, somewhere else,
-    (i|we) [already] have [got] (a|an) (meeting|appointment) $, town hall, municipality, embassy, garage, bank, at school, (visit|meet) my, come (back|home), come to (the netherlands|holland|work), nice to meet, how many hours, come to work, come by (car|bus|bike|bicycle|train), i will have a [quick] (chat|talk) with (the|my|their|him|her|them), face interviews`,
+    (i|we) [already] have [got] (a|an) (meeting|appointment) $, town hall, municipality, embassy, garage, bank, at school, (visit|meet) my, come (back|home), come to (the netherlands|holland|work), nice to meet, how many hours, come to work, come by (car|bus|bike|bicycle|train), i will have a [quick] (chat|talk) with (the|my|their|him|her|them), face interviews, i have [got] (my|a) (driving|theory) (test|exam)`,
   nl: `(dit|ons|het) gesprek ... (opgenomen|op $), (dit|voor het|fijn|leuk|prettig|goed) gesprek, in (gesprek|overleg), (andere|ander) (afspraak|gesprek|bureau|bedrijf), ergens anders, elders,
-    al een afspraak, gemeente*, ambassade, garage, bank, (op|van) school, op bezoek bij, (krijg|heb) ... bezoek, kom ... (terug|thuis|uit), naar nederland, (hoe|daar) kom, komen werken, werken $, hoeveel uur, kom ... vrij, met de (auto|fiets|bus|trein), (kom|komt) ... beschikbaar, wanneer ... (je|u) [weer] [kunnen] komen $`,
+    al een afspraak, gemeente*, ambassade, garage, bank, (op|van) school, op bezoek bij, (krijg|heb) ... bezoek, kom ... (terug|thuis|uit), naar nederland, (hoe|daar) kom, komen werken, werken $, hoeveel uur, kom ... vrij, met de (auto|fiets|bus|trein), (kom|komt) ... beschikbaar, wanneer ... (je|u) [weer] [kunnen] komen $, in dienst komen, wanneer (kun|kan|kunt) (je|u) ... (werken|terug|vrij|over) komen, kom maar ($|door|op)`,
 });
 
 /** Puts a meeting forward, as opposed to mentioning one. */

@@ -49,7 +49,7 @@ export const WISH = new Vocabulary({
   nl: `wil, wilt, willen, wilde, graag, liefst, liever, voorkeur, zoek, zoekt, zocht, op zoek, hoop, ideaal, idealiter, mik, streef, nodig,
     (dacht|denk|denken) [ik|je|zelf] aan, in gedachten, (terug|omhoog|omlaag) naar, ga [ik] voor, (hou|houd) [ik] het (op|bij), beschikbaar,
     (ik kan|kan ik|kun je|kunt u|kan je), (is|zijn|lijkt|vind) [me|mij|ik] [wel|echt|ook|precies] (genoeg|zat|voldoende|perfect|prima|goed|mooi|fijn|beter|oke|het mooist*),
-    zou ... (mooi|fijn|perfect|ideaal|prima|top), voor mij, maximum, doe [dan|toch] maar, uitbreiden, minderen, naar # $, teken ik voor, wat (lijkt|zou), realistisch*, slimmer, verstandiger, zeg #, ik zeg, had ... (gezegd|aangegeven|gevraagd|opgegeven), blijf ... bij, # dus $`,
+    zou ... (mooi|fijn|perfect|ideaal|prima|top), voor mij, maximum, doe [dan|toch] maar, uitbreiden, minderen, naar # $, teken ik voor, wat (lijkt|zou), realistisch*, slimmer, verstandiger, zeg #, ik zeg, had ... (gezegd|aangegeven|gevraagd|opgegeven), blijf ... bij, # dus $, haalbaar`,
 });
 
 export const UPPER_LIMIT = new Vocabulary({
@@ -107,4 +107,10 @@ export const OWN_PROPOSAL = new Vocabulary({
 export const OBLIGATION = new Vocabulary({
   en: `would (have to|mean)`,
   nl: `zou ... moeten (rijden|reizen|fietsen|werken)`,
+});
+
+/** A condition that may never be met. */
+export const OPEN_CONDITION = new Vocabulary({
+  en: `if ... (anything|something|anyone|someone|they|it (works|changes|does))`,
+  nl: `als ... (iets|wat|iemand|ze), mocht`,
 });

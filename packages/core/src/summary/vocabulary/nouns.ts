@@ -11,7 +11,7 @@ export const DELIVERABLE = new Vocabulary({
     profile*, description*, vacancy, vacancies, advert, shortlist, list, overview, summary, report, requirements, spec, specs, drawing*, menu, options, feedback, results,
     schedule*, roster*, rota, planning, dates, availability, invitation, invite, confirmation, reminder, link, login, password, code, account, access,
     address, directions, route, location, details, information, info, number, numbers, names, iban, email, mail, message, text,
-    shoes, boots, clothing, workwear, uniform*, jacket, vest, helmet, gloves, size, sizes, a laptop, room, housing, accommodation, transport, replacement, candidates, leave request, signature, plan, selection, thesis, sample*, example*, notes, figures, budget, request, answers, draft, agenda, checklist, logbook, timetable, map, voucher, ticket*, (the|a) [_] register, licences, subscription, insurance, exam, account, portal account, film, exercise, assignment, extract, scheme, comparison, presentation, slides, guide, article, plans, reports, lists, letters, files, forms, courses, booklet, permits, keys, links, offers, claims, refresher, decision`,
+    shoes, boots, clothing, workwear, uniform*, jacket, vest, helmet, gloves, size, sizes, a laptop, room, housing, accommodation, transport, replacement, candidates, leave request, signature, plan, selection, thesis, sample*, example*, notes, figures, budget, request, answers, draft, agenda, checklist, logbook, timetable, map, voucher, ticket*, (the|a) [_] register, licences, subscription, insurance, exam, account, portal account, film, exercise, assignment, extract, scheme, comparison, presentation, slides, guide, article, plans, reports, lists, letters, files, forms, courses, booklet, permits, keys, links, offers, claims, refresher, decision, bid, tender, ideas`,
   nl: `cv, cvs, *diploma*, *certifica*, getuigschrift*, *bewijs, *bewijzen, paspoort*, id, legitimatie, *vergunning*, visum,
     vog*, vca*, code 95, *kaart, *kaartje, (de|je|mijn|die|een|nieuwe) pas, *spas, *pasje, tankpas, bankpas, badge, *sleutel*, druppel, referentie*, referent*, portfolio, *brief, *briefje*, motivatie,
     *contract*, *overeenkomst*, *verlenging, aanbod, aanbieding, offerte*, *voorstel, *factuur, facturen, *nota, *voorwaarden, *tarief, *tarieven, prijsopgave,
@@ -21,7 +21,7 @@ export const DELIVERABLE = new Vocabulary({
     *profiel*, *omschrijving*, *beschrijving, vacature*, *lijst, *lijstje, *overzicht*, samenvatting, verslag, *rapport, *eisen, tekening*, *menu, opties, terugkoppeling, uitslag,
     *rooster*, *planning, data, beschikbaarheid, *uitnodiging, *bevestiging, herinnering, *link, linkje, inlog, wachtwoord, *code, account, toegang,
     *adres, route, locatie, details, *informatie, info, *gegevens, *nummer, *nummers, namen, iban, mail, mailtje, appje, bericht, berichtje, sms,
-    *schoenen, laarzen, *kleding, uniform, jas, hesje, helm, maat, schoenmaat, kledingmaat, maten, laptop, kamer, huisvesting, vervanger, vervanging, kandidaten, handtekening, *attest, *plan, selectie, scriptie, voorbeeld*, cijfers, begroting, *verzoek, antwoorden, concept, *tijden, *licentie, plattegrond, *bon, *fiche, *gave, *register, *verzekering, *examen, *film, *opdracht, *vergelijking, presentatie, *gids, *regeling, oproep, advertentie, aangifte, *verslagen, rapportage*, boekje, besluit, beslissing, *selectie, *voorschriften, map`,
+    *schoenen, laarzen, *kleding, uniform, jas, hesje, helm, maat, schoenmaat, kledingmaat, maten, laptop, kamer, huisvesting, vervanger, vervanging, kandidaten, handtekening, *attest, *plan, selectie, scriptie, voorbeeld*, cijfers, begroting, *verzoek, antwoorden, concept, *tijden, *licentie, plattegrond, *bon, *fiche, *gave, *register, *verzekering, *examen, *film, *opdracht, *vergelijking, presentatie, *gids, *regeling, oproep, advertentie, aangifte, *verslagen, rapportage*, boekje, besluit, beslissing, *selectie, *voorschriften, map, *rekening, offerte, beelden`,
 });
 
 /** Deliverables that only carry or stand for another one: "a photo of it". */
@@ -100,7 +100,7 @@ export const GENERIC_DELIVERABLE = new Vocabulary({
 });
 
 export const REQUESTED_ITEM_LEAD_IN = new Vocabulary({
-  en: `(do you have|have you got|need|missing|not find|not received|waiting for|what about) [a|an|any|your|my|the], i have [got] (a|an)`,
+  en: `(do you have|have you got|need|missing|not find|not received|waiting for|what about|(could|can) you _ [down|up|out]) [a|an|any|your|my|the], i have [got] (a|an)`,
   nl: `(heb je|heeft u|hebt u|mis) [al|ook|nog|toevallig] [een|je|uw|mijn|de], ik heb [nog|wel] een`,
 });
 

@@ -51,7 +51,7 @@ export const FALSE_NEGATION = new Vocabulary({
     (no|not) later than, do not (forget|worry), (is|do|are|does|can|will|did) not (it|you|i|we|they) $, not before $, if not, (more|longer) (is not possible|i can not), no hardship`,
   nl: `geen [enkel] (probleem|punt|bezwaar|haast|moeite), waarom niet, [vind ik|is] niet [zo] erg, maakt [me|mij] niet [zoveel|veel] uit, of niet,
     niet (meer|langer|verder|later|eerder) [dan dat] $, (meer|langer|verder|eerder) [echt|liever|ook|hoeft|wil ik|kan ik] niet $,
-    niet later dan, vergeet niet, niet vergeten, niet (ver|verkeerd|gek), geeft (niet|niks), (meer|langer|verder) (kan|mag|gaat|lukt|hoeft|red|trek|wil|moet) [ik|het] [echt|ook] niet, niet veel (meer|langer|verder) $, meer hoef ik niet`,
+    niet later dan, vergeet niet, niet vergeten, niet (ver|verkeerd|gek), geeft (niet|niks), (meer|langer|verder) (kan|mag|gaat|lukt|hoeft|red|trek|wil|moet) [ik|het] [echt|ook] niet, niet veel (meer|langer|verder) $, meer hoef ik niet, (heb ik|ik heb) [nu] (niks|niets) (meer|omhanden|te doen|$), meer zoek ik niet`,
 });
 
 /** Rules out the date or the amount in its clause. */

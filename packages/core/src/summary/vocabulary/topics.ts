@@ -3,7 +3,7 @@ import { Vocabulary } from './Vocabulary';
 
 export const HOURS_TOPIC = new Vocabulary({
   en: `hours, hourswise, fulltime, parttime, (full|part) time, (size|sort|kind|type) of (contract|week), contract size, working week,
-    how (much|many days) ... work*, how big ... (contract|week|job), (how (many|much)|and|#) (a|per|each) week, contract for, fte, workload, a (big|small|full) week, ^ [_] [and] how (many|much) [then|roughly] $, how (many|much) (do|would|can|could|are) you (want|like|do|need|after|thinking|looking), your week, how much ... (give|offer) (us|me), # hours ... (which|choose|prefer), what amount`,
+    how (much|many days) ... work*, how big ... (contract|week|job), (how (many|much)|and|#) (a|per|each) week, contract for, fte, workload, a (big|small|full) week, ^ [_] [and] how (many|much) [then|roughly] $, how (many|much) (do|would|can|could|are) you (want|like|do|need|after|thinking|looking), your week, how much ... (give|offer) (us|me), # hours ... (which|choose|prefer), what amount, you are on #, how (large|big) a`,
   nl: `(hoeveel|aantal|^ #|(voor|is|je|u|van|naar|dus|ook|en|heb|zou|met|of|dan|het|dat|wel|oke|excuses) #) uur, uren, urenaantal, fulltime, parttime, voltijd*, deeltijd, werkweek, contractomvang, omvang,
     hoeveel ... (werken|draaien), hoe groot ... (contract|baan), wat voor contract, (hoeveel|en|#) (per|in de) week, urenweek, *urige, vier vijfde, fte, hoeveel (dagen|wil je|wilt u), # keer #, uurtjes, hoeveel [dan|ongeveer] $, hoeveel (sta|werk|draai|maak|doe|zou|zoek|kun|had) je, je week, (bieden|biedt|zoeken|vragen|geven) [je|u] # uur, # uur ... (welke|kies)`,
 });
@@ -12,11 +12,11 @@ export const TRAVEL_TOPIC = new Vocabulary({
   en: `travel [time], travelling, traveling, commut*, journey, trip, distance, how far, too far, on the road, (one|each) way, door to door, get (there|here|to work|to _ $),
     (the|a|minute|minutes|hour|hours|you|i|can|would|(willing|prepared|happy|want|like) to) (drive|ride|cycle|walk|bike), (minutes|hour|mind|spend) (driving|cycling|walking), (minutes|hour) (away|from),
     (by|with|on|in) [the|my|a] (car|bus|train|tram|metro|bike|bicycle|ebike|scooter|moped|public transport|foot),
-    how long ... (for you|take you|from (you|your|home)), in minutes, how many minutes, from (my|your) (house|home|place|door), (getting|going|way|driving|cycling) to work, in the car, radius, getting (there|here|to), (by|with|on) (the|my|a) _ (train|bus|bike), how long is (that|it) $`,
+    how long ... (for you|take you|from (you|your|home)), in minutes, how many minutes, from (my|your) (house|home|place|door), (getting|going|way|driving|cycling) to work, in the car, radius, getting (there|here|to), (by|with|on) (the|my|a) _ (train|bus|bike), how long is (that|it) $, get to (the|us), how long (may|can|should) (it|the|that), getting (about|around)`,
   nl: `*reistijd, reis, reizen, reisafstand, reisbereidheid, afstand, hoe ver, hoever, te ver, onderweg, rijden, fietsen, rit, ritje, woonwerk*, pendelen, forenzen,
     (rij|rijd|fiets|rijdt|fietst) (je|u|ik), ik (rij|rijd|fiets), van deur tot deur, vandaan, van huis,
     (met|op|in) [de|het|mijn] (auto|bus|trein|tram|metro|fiets|ebike|scooter|brommer|ov|openbaar vervoer),
-    (hoe lang|hoelang) ... (voor (jou|u|je)|erover|over $), in minuten, hoeveel minuten, verplaatsing*, naar (je|uw|het) werk, in de auto, straal, actieradius, (met|op) (de|mijn) _ (trein|bus|fiets), hoe lang is dat $, *reis, rijtijd, fietstijd, (minuten|minuutjes|uur|kwartier|kwartiertje|uurtje) lopen`,
+    (hoe lang|hoelang) ... (voor (jou|u|je)|erover|over $), in minuten, hoeveel minuten, verplaatsing*, naar (je|uw|het) werk, in de auto, straal, actieradius, (met|op) (de|mijn) _ (trein|bus|fiets), hoe lang is dat $, *reis, rijtijd, fietstijd, (minuten|minuutjes|uur|kwartier|kwartiertje|uurtje) lopen, (hoe lang|hoelang) mag`,
 });
 
 export const START_TOPIC = new Vocabulary({
@@ -24,7 +24,7 @@ export const START_TOPIC = new Vocabulary({
     (can|could|would) you [be able to] (start|begin), (start|starting) (date|when|day), (and|about) (starting|start) $, from when, (as of|since) when, how (soon|quickly) (could|can) you (be|move|get going),
     notice, availability, (are|be) you ... available, you (are|be) [still] available, first [working] day, when (can|could) you [come] [back to] work, when (can|could) you $,
     when (does|do|are|is|will) (you|your) ... (end|finish*|done|run out|back), ready to (start|work|go), still looking, you (can|could) (start|begin), available (from|on|as of),
-    (someone|somebody) (from|to start), (job|it|project|assignment) starts, starting (on|from|the|${EN.day}|#), first shift, (want|need) you [there] (on|from) ... first, with effect from, get (going|started), (what|which) date ... (you|suit*|work*), date ... (work|free), (from|as of) (what|which) (date|day)`,
+    (someone|somebody) (from|to start), (job|it|project|assignment) starts, starting (on|from|the|${EN.day}|#), first shift, (want|need) you [there] (on|from) ... first, with effect from, get (going|started), (what|which) date ... (you|suit*|work*), date ... (work|free), (from|as of) (what|which) (date|day), available date`,
   nl: `(wanneer|snel|datum|vroegst|dag) ... (beginnen|starten|beschikbaar|aan de slag|aan het werk|inzetbaar|vrij), (vanaf|per) wanneer, (vanaf|per) welke, startdatum, ingangsdatum, begindatum,
     (kun|kan|kunt|zou|wil|wilt) ${NL.you} ... (beginnen|starten|aan de slag), opzegtermijn, beschikbaarheid, beschikbaar, eerste werkdag,
     wanneer (kun|kan|kunt|zou) ${NL.you} [weer] [kunnen] [werken] $, wanneer (loopt|eindigt|stopt) ... contract, wanneer (ben|bent) ${NL.you} ... (klaar|terug),

@@ -28,7 +28,7 @@ const VERBS: Record<Language, Record<VerbClass, string>> = {
       deregister block mark record select shortlist screen search advertise publish compile gather
       install download log resign decide negotiate swap move replace pitch line close settle
       authorise authorize rebook roster quote list suggest offer amend redo retake collate type repair lodge top reissue void waive assign allocate
-      onboard hire rent buy fetch practise study watch consider`,
+      onboard hire rent buy fetch practise study watch mention jot consider`,
     light: `do make get have put take give set go look find let keep pop shoot fire work run try see
       start think leave dig pull stick throw hold handle snap`,
   },
