@@ -6,6 +6,7 @@ import {
   BACK_REFERENCE,
   FINAL_PARTICLE,
   LISTENER_PRONOUN,
+  MANNER_ADVERB,
   POSTVERBAL_START,
   SPEAKER_PRONOUN,
   SUBJECT_LEAD_IN,
@@ -64,7 +65,11 @@ function describeOmittedObject(
 ): string {
   const { referent, names, style } = context;
   const hasPerson = LISTENER_PRONOUN.occursIn(words) || SPEAKER_PRONOUN.occursIn(words);
-  if (hasThingObject(words) || act.verbClass === 'inquiry') return '';
+  if (hasThingObject(words)) return '';
+  if (act.verbClass === 'inquiry')
+    return referent && words.tokens.length === 0 && words.language === 'nl'
+      ? describeNoun(referent, style === 'sentence')
+      : '';
   if (act.verbClass === 'contact') {
     const isBare =
       words.tokens.length === 0 ||
@@ -76,7 +81,8 @@ function describeOmittedObject(
   if (words.tokens.length === 0 && isSensitive(act.complement))
     return WORDING[words.language].personalDocument;
   const isOmitted =
-    listContentWords(words).length <= (act.verbClass === 'transfer' ? 1 : 0) &&
+    listContentWords(words).length <=
+      (act.verbClass === 'transfer' || MANNER_ADVERB.occursIn(words) ? 1 : 0) &&
     !DELIVERABLE.occursIn(words) &&
     !THING_PRONOUN.occursIn(words);
   return referent && isOmitted && !BACK_REFERENCE.occursIn(act.complement)

@@ -6,7 +6,7 @@ import { isNegated } from '../conversation/stance';
 import { addValueContexts } from '../conversation/valueContexts';
 import { DEADLINE_LEAD_IN, LISTENER_PRONOUN, OWN_OCCASION, THEN } from '../vocabulary/actionWords';
 import { DISCOURSE_MARKER, EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
-import { MEETING } from '../vocabulary/meetings';
+import { MEETING_NAME } from '../vocabulary/meetings';
 import { LACK, SHORTLY, SUBJECT_DATE_LEAD_IN } from '../vocabulary/speechActs';
 import { hasPronounObject } from './parseAction';
 import type { SpeechAct } from './SpeechAct';
@@ -38,11 +38,14 @@ function getLeadingDate(act: SpeechAct): DateMention | undefined {
   if (!date) return undefined;
   const start = DEADLINE_LEAD_IN.skipForward(previous, DISCOURSE_MARKER.skipForward(previous, 0));
   const isBare = start >= date.start && date.end === previous.tokens.length;
-  const isResumed = THEN.matchAt(act.clause, 0) !== null || act.complement.tokens.length === 1;
+  const isResumed =
+    THEN.matchAt(act.clause, 0) !== null ||
+    THEN.matchBefore(act.clause) !== null ||
+    act.complement.tokens.length === 1;
   const isOwnPlan =
     act.kind === 'commitment' &&
     (hasPronounObject(act) || previous.sentence === act.clause.sentence) &&
-    !MEETING.occursIn(previous) &&
+    !MEETING_NAME.occursIn(previous) &&
     !isCondition(previous) &&
     !LISTENER_PRONOUN.occursIn(previous);
   return isBare || (isResumed && isOwnPlan) ? date : undefined;

@@ -12,6 +12,7 @@ import {
   DETERMINER,
   DUTCH_PARTICLE,
   OBJECT_START,
+  PLURAL_NOUN_LEAD_IN,
   PREPOSITION,
   PURPOSE_START,
   SUBJECT_PRONOUN,
@@ -128,7 +129,12 @@ export function findFollowingVerb(predicate: Segment, start: number): number {
     // A subordinate clause ends in a finite form: "als je het vandaag stuurt".
     const isVerbForm =
       word.endsWith('n') || (index === lastIndex && !SUBJECT_PRONOUN.occursIn(predicate));
-    return index >= start && isVerbForm && parseDutchAction(predicate, index) !== null;
+    return (
+      index >= start &&
+      isVerbForm &&
+      !PLURAL_NOUN_LEAD_IN.matchBefore(predicate, index) &&
+      parseDutchAction(predicate, index) !== null
+    );
   });
 }
 

@@ -138,7 +138,7 @@ function isContinuation(clause: Segment, utterance: Segment, index: number): boo
   if (INCOMPLETE_ENDING.matchBefore(clause)) return true;
   if (SHARED_SUBJECT_CONJUNCT.matchAt(utterance, index) && SUBJECT_PRONOUN.occursIn(clause))
     return true;
-  if (INCOMPLETE_ENDING.matchBefore(utterance, index + 1)?.start === index - 1) return true;
+  if ((INCOMPLETE_ENDING.matchBefore(utterance, index + 1)?.start ?? index) < index) return true;
   return (
     EMBEDDED_QUESTION_START.matchAt(utterance, index) !== null && EMBEDDING_VERB.occursIn(clause)
   );

@@ -239,7 +239,9 @@ export function extractAmount(allAmounts: Amount[], topic: AmountTopic): AmountC
       amount.clause.side === 'remote'
         ? rateOwnAmount(amount, previous)
         : rateProposedAmount(amount, amounts.slice(Math.max(0, index - 1), index + 2));
-    if (strength) claims.push({ amount, strength });
+    // A first number without a unit or a question must not outweigh a later answer.
+    const isInferred = !previous && !amount.hasUnit && !isAsked(amount.clause, topic);
+    if (strength) claims.push({ amount, strength: isInferred ? STRENGTH.implied : strength });
   });
   return selectClaim(claims);
 }

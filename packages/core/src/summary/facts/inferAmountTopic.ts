@@ -16,13 +16,17 @@ function listAmountTopics({ prompt }: Utterance): AmountTopic[] {
   return prompt.topics.filter((topic) => topic === 'hours' || topic === 'travel');
 }
 
+function asksOtherAmount({ prompt: { question } }: Utterance): boolean {
+  return question.tokens.at(-1)?.punctuation !== '.' && OTHER_AMOUNT_QUESTION.occursIn(question);
+}
+
 /** Returns the topic that is still under discussion after a question that names none. */
 export function findLingeringTopic(
   { utterance, sentence }: Clause,
   earlier: Amount[],
 ): AmountTopic | null {
   const { topics, question } = utterance.prompt;
-  if (topics.length > 0 || OTHER_AMOUNT_QUESTION.occursIn(question)) return null;
+  if (topics.length > 0 || asksOtherAmount(utterance)) return null;
   const asksOtherSubject =
     utterance.side === 'remote' &&
     utterance.previous?.clauses.at(-1)?.isQuestion &&
@@ -77,6 +81,6 @@ export function inferAmountTopic(
     (WISH.occursIn(scope) ||
       WISH.occursIn(clause.utterance.prompt.question) ||
       RANGE_END_LEAD_IN.occursIn(before)) &&
-    !OTHER_AMOUNT_QUESTION.occursIn(clause.utterance.prompt.question);
+    !asksOtherAmount(clause.utterance);
   return isTypical && isWish ? 'hours' : null;
 }

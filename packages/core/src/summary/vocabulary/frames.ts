@@ -129,7 +129,7 @@ export const FRAMES: Frame[] = [
   defineFrame('request', 'following', {
     en: `(can|could|would|will) you, (are|be) you able to, you (can|could) [just|also], (need|want|like|ask|asking) you to, you [will|do|just|only|still|also|really] [just|only|still] (need to|have to|must|should),
       (do not forget|remember|be sure) to, make sure (you|to), if you [could|can|would], (is it|would it be) possible [for you] to, all you (need|have) to do is`,
-    nl: `(kun|kan|kunt|kunnen|wil|wilt|willen|zou|zouden) ${NL.you}, (dan|dat|die|daar) (moet|mag) ${NL.you}, (je|jij|u) (moet|kunt|kan|mag|hoeft alleen), (lukt het [je|jou|u]|(red|redt) (je|u) het|(zie|ziet) (je|u) kans|(heb je|heeft u) tijd) [om], vergeet [niet] [om], (vraag|vragen) ... om, is het mogelijk om, als ${NL.you}, ^ graag`,
+    nl: `(kun|kan|kunt|kunnen|wil|wilt|willen|zou|zouden) ${NL.you}, (dan|dat|die|daar) (moet|mag) ${NL.you}, (je|jij|u) (moet|kunt|kan|mag|hoeft alleen), (lukt het [je|jou|u]|(red|redt) (je|u) het|(zie|ziet) (je|u) kans) [om], (heb je|heeft u) tijd om, vergeet [niet] [om], (vraag|vragen) ... om, is het mogelijk om, als ${NL.you}, ^ graag`,
   }),
   defineFrame(
     'commitment',

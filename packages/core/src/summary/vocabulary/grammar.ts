@@ -267,3 +267,9 @@ export const DATE_INTERROGATIVE = new Vocabulary({
   en: `when`,
   nl: `wanneer`,
 });
+
+/** Makes a Dutch word in -en a noun: "de vragen". */
+export const PLURAL_NOUN_LEAD_IN = new Vocabulary({
+  en: ``,
+  nl: `de, paar, enkele, mijn, korte, aantal`,
+});

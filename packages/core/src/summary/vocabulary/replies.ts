@@ -48,7 +48,7 @@ export const HESITATION = new Vocabulary({
 export const FALSE_NEGATION = new Vocabulary({
   en: `no (problem|worries|bother|trouble|issue|rush|hurry), not [be] (a|an|any) (problem|issue), why not, (do|would) not mind,
     does not (matter|bother), not (bad|too bad|far|too far), or not, (no|not) [any|much|a minute] (more|longer|further|later|earlier|sooner) [than that] $,
-    (no|not) later than, do not (forget|worry), (is|do|are|does|can|will|did) not (it|you|i|we|they) $, not before $, if not, (more|longer) (is not possible|i can not), no hardship`,
+    (no|not) later than, do not (forget|worry), (is|do|are|does|can|will|did) not (it|you|i|we|they) $, not before $, if not, (more|longer) (is not possible|i can not), no hardship, week is out`,
   nl: `geen [enkel] (probleem|punt|bezwaar|haast|moeite), waarom niet, [vind ik|is] niet [zo] erg, maakt [me|mij] niet [zoveel|veel] uit, of niet,
     niet (meer|langer|verder|later|eerder) [dan dat] $, (meer|langer|verder|eerder) [echt|liever|ook|hoeft|wil ik|kan ik] niet $,
     niet later dan, vergeet niet, niet vergeten, niet (ver|verkeerd|gek), geeft (niet|niks), (meer|langer|verder) (kan|mag|gaat|lukt|hoeft|red|trek|wil|moet) [ik|het] [echt|ook] niet, niet veel (meer|langer|verder) $, meer hoef ik niet, (heb ik|ik heb) [nu] (niks|niets) (meer|omhanden|te doen|$), meer zoek ik niet`,
@@ -79,7 +79,7 @@ export const CONTRAST = new Vocabulary({
 
 export const CORRECTION = new Vocabulary({
   en: `^ no, sorry, actually, wait, i (mean|meant), make (it|that), let us (say|make|do), ^ say, rather, instead, on second thought*,
-    correction, scratch that, change (it|that), should be, put [me] down, make (the|my), hold on, hang on, (oh|ah|or) no, my mistake, i lie, tell a lie, come to think, change (the|my) _ to`,
+    correction, scratch that, change (it|that), should be, put [me] down, make (the|my), hold on, hang on, (oh|ah|or) no, my mistake, i lie, tell a lie, come to think, change (the|my) _ to, but let us`,
   nl: `^ nee, sorry, wacht, bedoel, bedoelde, maak (er|daar), (doe|zeg|zet) [dan|toch] maar, toch, bij nader inzien, herstel, correctie,
     moet ... zijn, (het|dat) wordt, wordt het, laten we zeggen, maak van, (of|o|oh|ach|nou) nee, vergis, foutje, wat zeg ik, ik lieg, (verander|wijzig) (de|het|dat|mijn), pas (de|het|dat|mijn)`,
 });
