@@ -5,6 +5,14 @@ import type { FunctionMap } from '@callega/functions/src/platform/FunctionMap';
 import type { Dependencies } from '@callega/functions/src/services/Dependencies';
 import { onRequest } from 'firebase-functions/https';
 
+/**
+ * Makes `trigger` respond at once and continue in the background. The Firestore emulator delivers
+ * one event at a time, so a long-running trigger would otherwise delay all others.
+ */
+function detachTrigger(trigger: CallableFunction): CallableFunction {
+  return Object.assign((event: unknown) => void trigger(event).catch(console.error), trigger);
+}
+
 /** Declares the production functions, plus the one that the dev server calls on a timer. */
 export function createDevFunctions(
   createDependencies: () => Dependencies,
@@ -16,8 +24,10 @@ export function createDevFunctions(
     return dependencies;
   }
 
+  const functions = createFunctions(getDependencies);
   return {
-    ...createFunctions(getDependencies),
+    ...functions,
+    runAiCall: detachTrigger(functions.runAiCall),
     runScheduledJobs: onRequest(async (_request, response) => {
       await failTimedOutJobs(getDependencies());
       await dispatchDueTasks(getDependencies());

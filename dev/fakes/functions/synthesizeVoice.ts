@@ -10,7 +10,7 @@ import type { EspeakWorker } from '@echogarden/espeak-ng-emscripten';
 const FLITE_VOICES: Record<Speaker, string> = { user: 'slt', ai: 'awb', remote: 'rms' };
 const ESPEAK_VOICES: Record<Speaker, string> = { user: 'nl+f3', ai: 'nl+f2', remote: 'nl' };
 
-const audioCache = new Map<string, PcmAudio>();
+const audioCache = new Map<string, Promise<PcmAudio>>();
 let fliteModule: Promise<object> | undefined;
 let espeakWorker: Promise<EspeakWorker> | undefined;
 
@@ -65,7 +65,7 @@ async function synthesizeWithEspeak(text: string, voiceName: string): Promise<Pc
  * Speaks English with flite (16 kHz) and Dutch with espeak-ng (22.05 kHz), on the calling thread.
  * The result is cached, so callers must not modify its samples.
  */
-export async function synthesizeVoice(
+export function synthesizeVoice(
   text: string,
   language: Language,
   voice: Speaker,
@@ -76,8 +76,8 @@ export async function synthesizeVoice(
 
   const audio =
     language === 'en'
-      ? await synthesizeWithFlite(text, FLITE_VOICES[voice])
-      : await synthesizeWithEspeak(text, ESPEAK_VOICES[voice]);
+      ? synthesizeWithFlite(text, FLITE_VOICES[voice])
+      : synthesizeWithEspeak(text, ESPEAK_VOICES[voice]);
   audioCache.set(cacheKey, audio);
   return audio;
 }
