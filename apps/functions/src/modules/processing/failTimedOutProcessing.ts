@@ -1,7 +1,8 @@
 import type { Query } from 'firebase-admin/firestore';
 
+import { listDocuments } from '../../platform/firestore';
+import { runIsolatedJobs } from '../../platform/runIsolatedJobs';
 import type { Dependencies } from '../../services/Dependencies';
-import { runIsolatedJobs } from '../calls/runIsolatedJobs';
 import { purgeRecording } from './eraseRecording';
 import { failJob } from './jobs/finishJob';
 import { getJobs } from './jobs/jobDocuments';
@@ -11,9 +12,8 @@ import { updateRecording } from './updateRecording';
 /** Bounds one run. The next run handles the remaining documents. */
 const BATCH_SIZE = 100;
 
-async function listExpired<Document>(collection: Query<Document>, now: Date): Promise<Document[]> {
-  const snapshot = await collection.where('deadlineAt', '<=', now).limit(BATCH_SIZE).get();
-  return snapshot.docs.map((document) => document.data());
+function listExpired<Document>(collection: Query<Document>, now: Date): Promise<Document[]> {
+  return listDocuments(collection.where('deadlineAt', '<=', now).limit(BATCH_SIZE));
 }
 
 function getTimeoutChanges({ uploadStatus, stage }: RecordingState): Partial<RecordingState> {

@@ -25,6 +25,8 @@ export function createProcessingFunctions(
         memory: '1GiB',
         // Decoding and encoding occupy the instance's one CPU.
         concurrency: 1,
+        // Redelivers an event that found no free instance. A job is claimed only once.
+        retry: true,
       },
       ({ params }) =>
         processCall(getDependencies(), params.jobId, AbortSignal.timeout(TRANSCRIPTION_TIMEOUT_MS)),

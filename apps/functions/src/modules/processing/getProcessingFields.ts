@@ -9,10 +9,12 @@ function getProcessingError(state: RecordingState): ProcessingError | null {
   return state.stage === 'done' ? state.playbackError : state.transcriptError;
 }
 
-function getClearedAttentionFields(call: Call): Partial<Call> {
+function getClearedAttentionFields(call: Call, { review }: RecordingState): Partial<Call> {
   if (!call.attentionReasons.includes('processingFailed')) return {};
   const attentionReasons = call.attentionReasons.filter((reason) => reason !== 'processingFailed');
-  return { attentionReasons, needsAttention: call.needsAttention && attentionReasons.length > 0 };
+  const isReviewed = attentionReasons.every((reason) => review?.attentionReasons.includes(reason));
+  if (!isReviewed) return { attentionReasons };
+  return { attentionReasons, needsAttention: false, reviewedAt: review?.reviewedAt ?? null };
 }
 
 /** Returns the fields of `call` that must change to reflect `state`. */
@@ -24,6 +26,6 @@ export function getProcessingFields(call: Call, state: RecordingState): Partial<
     processing,
     processingError,
     ...(processing === 'failed' && getAttentionFields(call, 'processingFailed')),
-    ...(processing === 'done' && getClearedAttentionFields(call)),
+    ...(processing === 'done' && getClearedAttentionFields(call, state)),
   };
 }

@@ -25,6 +25,8 @@ const recordingStateSchema = z.object({
   transcriptError: callSchema.shape.processingError,
   playbackError: callSchema.shape.processingError,
   playback: z.object({ durationMs: z.number(), waveformPeaks: z.array(z.number()) }).nullable(),
+  /** The owner's latest review, which a failure reopens and a successful retry restores. */
+  review: callSchema.pick({ reviewedAt: true, attentionReasons: true }).optional(),
   /** When the wait for the upload or an AI call's summary ends, or a deletion is repeated. */
   deadlineAt: dateTimeSchema.nullable(),
 });

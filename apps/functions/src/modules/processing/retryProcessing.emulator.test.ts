@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { TEST_TIME } from '../../../../../tests/support/documents';
 import { CALL_KEY, createProcessingBackend } from '../../../../../tests/support/processingBackend';
 import { expectRecording } from './expectRecording';
 import { retryProcessing } from './retryProcessing';
@@ -56,6 +57,20 @@ describe('a recognizer failure', () => {
       needsAttention: true,
       attentionReasons: ['requestedHuman'],
     });
+  });
+
+  test('leaves an earlier review in effect after a successful retry', async () => {
+    const review = {
+      attentionReasons: ['declinedAi'],
+      needsAttention: false,
+      reviewedAt: TEST_TIME,
+    };
+    const backend = await failTranscription(review);
+
+    await retryProcessing(backend.dependencies, backend.member, CALL_KEY);
+    await backend.runJob('transcript');
+
+    expect(await backend.readCall()).toMatchObject(review);
   });
 
   test('is retried from the first unfinished chunk, in the detected language', async () => {

@@ -47,6 +47,8 @@ export async function updateRecording(
     if (changes === null) return { call, state, hasFailed: false };
 
     const nextState = { ...state, ...changes.state };
+    const { reviewedAt, attentionReasons } = call;
+    if (reviewedAt !== null) nextState.review = { reviewedAt, attentionReasons };
     const processingFields = getProcessingFields({ ...call, ...changes.call }, nextState);
     const callFields = { ...changes.call, ...processingFields };
     transaction.set(stateReference, nextState);

@@ -1,5 +1,6 @@
 import type { CallKey, GatewayEventOf, GatewayResponses } from '@callega/core/api';
 
+import { listDocuments } from '../../platform/firestore';
 import type { Dependencies } from '../../services/Dependencies';
 import { purgeRecording } from './eraseRecording';
 import { createJob } from './jobs/jobDocuments';
@@ -73,6 +74,6 @@ export async function listUploadRetries({
   firestore,
 }: Dependencies): Promise<GatewayResponses['listUploadRetries']> {
   const query = getRecordingStates(firestore).where('uploadStatus', '==', 'retryRequested');
-  const states = (await query.get()).docs.map((document) => document.data());
+  const states = await listDocuments(query);
   return { calls: states.map(({ orgId, callId }) => ({ orgId, callId })) };
 }
