@@ -11,6 +11,7 @@ export const {
   updateCallingWindow,
   handleContactChange,
   updateLatestFacts,
+  removeDuplicatePushTokens,
   startCall,
   abortCall,
   getSipCredentials,
