@@ -37,7 +37,7 @@ const ENGLISH_PHRASES = {
   weekdayNextWeek: `${EN_WEEKDAY} [${EN_DAY_PART}] [of] next week, next week [on] [the] ${EN_WEEKDAY} [${EN_DAY_PART}]`,
   weekdayAfterNext: `a week (on|from) ${EN_WEEKDAY}, ${EN_WEEKDAY} week $, [the] ${EN_WEEKDAY} after next`,
   weekday: `[this|next|coming|this coming|this week [on]] ${EN_WEEKDAY} [${EN_DAY_PART}] [this week]`,
-  weekdayAfter: `[the] ${EN_WEEKDAY} (after that|after $|afterwards), the following ${EN_WEEKDAY}`,
+  weekdayAfter: `the ${EN_WEEKDAY} (after that|after $|afterwards), the following ${EN_WEEKDAY}`,
   weekdayOfMonth: `[the] (first|second|third) ${EN_WEEKDAY} (in|of) ${EN_MONTH}`,
   weekLater: '(a|one) week later',
   weekAfterTomorrow: 'a week (from tomorrow|tomorrow)',
@@ -49,7 +49,7 @@ const ENGLISH_PHRASES = {
   weekNumber: '(from|in|of|starting) week #',
   daysAhead: '(in|within|after) # [working|business] days',
   weeksAhead: `(in|within) [exactly] (#|a) (week|weeks) [time], (#|a) (week|weeks) (from (now|today)|today)`,
-  fortnight: '[in] a fortnight',
+  fortnight: '[in] a fortnight [today|from (now|today)]',
   monthEnd: '[the] end of (the|this) month',
   vague: `(mid|early|late|sometime in|in|around|[the] (middle|end|beginning|start|first half|second half) [of])
       (${EN_MONTH}|next month),
@@ -109,7 +109,7 @@ const DUTCH_PHRASES: Record<DateKind, string> = {
   weeksAhead: '[vandaag] (over|binnen) [precies] (#|een) (week|weken)',
   fortnight: '',
   monthEnd: '[het] (eind|einde) [van] (de|deze) maand',
-  vague: `(half|medio|midden|begin|eind|einde|ergens in|in|rond|halverwege|in de loop van|helft van)
+  vague: `(half|medio|midden|begin|eind|einde|ergens in|in|rond|halverwege|in de loop van|[de] (eerste|tweede) helft van)
       (${NL_MONTH}|volgende maand),
     (na|in|voor|tot|rond) [de|het] (zomer|herfstvakantie|kerstvakantie|feestdagen|zomervakantie|meivakantie|voorjaarsvakantie|voorjaar|najaar|bouwvak|pasen|kerst|carnaval),
     over een paar (dagen|weken|maanden), over (#|een) (maand|maanden), volgend jaar,

@@ -9,7 +9,7 @@ import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { DELIVERABLE, PARTY } from '../vocabulary/nouns';
 import type { Agreement } from './Agreement';
 import { describeAction } from './describeAction';
-import { hasPronounObject } from './parseAction';
+import { hasPronounObject, takesThing } from './parseAction';
 import { findParty, listKeywords, listPrecedingClauses } from './references';
 import type { DescriptionContext } from './resolvePronouns';
 import type { SpeechAct } from './SpeechAct';
@@ -63,8 +63,8 @@ function findAnsweredQuestion(
   openQuestions: OpenQuestion[],
 ): OpenQuestion | undefined {
   const inquiry = acts.find(
-    ({ verbClass, verb }) =>
-      verbClass === 'inquiry' || verbClass === 'contact' || verb === 'doorgeven',
+    (act) =>
+      !takesThing(act) || (hasPronounObject(act) && ['do', 'doen', 'doorgeven'].includes(act.verb)),
   );
   if (!inquiry || assignee !== 'user') return undefined;
   return openQuestions.findLast(({ clause }) => {
@@ -99,7 +99,12 @@ export function describeTask(
   const text = acts
     .map((act, index) => {
       const referent = index === 0 && !question ? task.referent : null;
-      return describeAction(act, { today, names, referent, party, style });
+      // "I never asked. I'll do that on Thursday."
+      const verb =
+        question && act.verbClass === 'light' && hasPronounObject(act)
+          ? WORDING[language].ask
+          : act.verb;
+      return describeAction({ ...act, verb }, { today, names, referent, party, style });
     })
     .join(` ${WORDING[language].and} `);
   const { referent } = task;

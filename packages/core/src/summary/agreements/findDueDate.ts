@@ -78,7 +78,9 @@ export function findDueDate(act: SpeechAct, today: string): DateMention | null {
       overlapsRanges(date, [act]) && date.start < embeddedStart && !isSubjectDate(clause, date),
   );
   const date =
-    dates.find(({ kind }) => kind !== 'immediate') ??
+    // "By close of play tomorrow" is tomorrow.
+    dates.find(({ dueDate }) => dueDate !== today) ??
+    dates.find(({ kind }) => kind === 'today') ??
     getLeadingDate(act) ??
     dates[0] ??
     getImposedDeadline(act);

@@ -7,6 +7,7 @@ import {
   CARRIER,
   DELIVERABLE,
   REQUESTED_ITEM_LEAD_IN,
+  TOPIC_LEAD_IN,
   WORKED_HOURS,
 } from '../vocabulary/nouns';
 import { LACK, MISSING_ITEM } from '../vocabulary/speechActs';
@@ -37,8 +38,12 @@ const SALIENCE = {
 const MIN_SALIENCE = -12;
 
 function listCandidates(clause: Clause, act: PronounUse): (Referent & { salience: number })[] {
-  const sendsAccess = act.verbClass === 'transfer' && act.clause.side === 'user';
-  const isAskedFor = clause.isQuestion || LACK.occursIn(clause) || MISSING_ITEM.occursIn(clause);
+  const sendsAccess = act.verbClass === 'transfer';
+  // What the speaker has just named themselves is as salient as what they were asked for.
+  const isOwnTopic =
+    clause.utterance === act.clause.utterance && act.clause.index - clause.index === 1;
+  const isAskedFor =
+    isOwnTopic || clause.isQuestion || LACK.occursIn(clause) || MISSING_ITEM.occursIn(clause);
   const baseSalience =
     (isAskedFor ? SALIENCE.isAskedFor : 0) - Math.abs(act.clause.index - clause.index);
   const heads = [...DELIVERABLE.findAll(clause), ...WORKED_HOURS.findAll(clause)];
@@ -53,13 +58,12 @@ function listCandidates(clause: Clause, act: PronounUse): (Referent & { salience
       (ADJUNCT_LEAD_IN.matchBefore(clause, start) ? SALIENCE.followsPreposition : 0);
     return { phrase, clause, salience };
   });
-  const unlisted =
-    heads.length === 0 && act.verbClass !== 'inquiry'
-      ? findPhraseAfter(clause, REQUESTED_ITEM_LEAD_IN)
-      : null;
-  return unlisted
-    ? [{ phrase: unlisted, clause, salience: baseSalience + SALIENCE.isUnlisted }]
-    : candidates;
+  if (heads.length > 0 || act.verbClass === 'inquiry') return candidates;
+  const isAdjacent = act.clause.index - clause.index <= 1;
+  const phrase =
+    findPhraseAfter(clause, REQUESTED_ITEM_LEAD_IN) ??
+    (isAdjacent ? findPhraseAfter(clause, TOPIC_LEAD_IN) : null);
+  return phrase ? [{ phrase, clause, salience: baseSalience + SALIENCE.isUnlisted }] : [];
 }
 
 /** Returns the noun in "I'll send it on Monday, | the contract". */

@@ -133,7 +133,7 @@ function isHandover(act: SpeechAct): boolean {
   )
     return true;
   if (hasPronounObject(act) || (clause.dates.length > 0 && THING_PRONOUN.matchAt(clause, 0)))
-    return listKeywords(complement).length === 0;
+    return listKeywords(complement).length === 0 || clause.dates.length > 0;
   return (
     HANDOVER_CUE.occursIn(clause) &&
     listKeywords(complement).length > 0 &&
@@ -144,6 +144,7 @@ function isHandover(act: SpeechAct): boolean {
 /** Returns true when the words describe a piece of work, or refer to one with a pronoun. */
 export function isTask(act: SpeechAct, frame: Frame): boolean {
   if ((frame.isAmbiguous && !pointsToFuture(act, frame)) || happensInCall(act)) return false;
+  if (frame.side && frame.side !== act.clause.side) return false;
   if (
     frame.verbClasses &&
     (!frame.verbClasses.includes(act.verbClass) || SPEAKER_PRONOUN.matchAt(act.complement, 0))

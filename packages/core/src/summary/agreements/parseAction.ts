@@ -3,6 +3,7 @@ import { isContentWord, listContentWords, sliceSegment } from '../conversation/s
 import {
   MANNER_ADVERB,
   NOUN_PHRASE_WORD,
+  PERSON_PRONOUN,
   SUBORDINATOR,
   THING_PRONOUN,
   TIME_NOUN,
@@ -60,6 +61,7 @@ function isParticle(predicate: Segment, index: number): boolean {
   )
     return true;
   return (
+    !PERSON_PRONOUN.matchAt(predicate, index + 1) &&
     !DETERMINER.matchAt(predicate, index + 1) &&
     !isContentWord(predicate, index + 1) &&
     !next.word.endsWith('dag')

@@ -18,6 +18,7 @@ import {
   SUBORDINATING_WORD,
   VERB_SUBJECT,
 } from '../vocabulary/grammar';
+import { ERRAND } from '../vocabulary/meetings';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { BASE_FORMS, VERB_CLASSES } from '../vocabulary/verbs';
 import { isSubjectDate } from './findDueDate';
@@ -56,7 +57,10 @@ function parseUnlistedVerb(clause: Clause, marker: TokenRange, end: number): Act
   // A particle makes another verb of a listed one: "ik loop de projecten na".
   const isListed =
     (SUBJECT_VERB.occursIn(words) || VERB_SUBJECT.occursIn(words)) &&
-    !(DUTCH_PARTICLE.matchBefore(clause, end) && clause.side === 'user');
+    !(
+      clause.side === 'user' &&
+      (DUTCH_PARTICLE.matchBefore(clause, end) ?? ERRAND.occursIn(clause))
+    );
   const isPlan =
     clause.dates.some(({ dueDate, kind }) => dueDate && kind !== 'immediate') &&
     !SUBORDINATING_WORD.matchAt(clause, marker.start - 1) &&
@@ -81,7 +85,8 @@ function isFalseMarker(
   // "We move" in "can we move it".
   if (VERB_SUBJECT.matchAt(clause, start - 1)) return true;
   // "Belt" in "je belt op mijn werknummer".
-  if (verbClasses && LISTENER_PRONOUN.matchAt(clause, 0)) return true;
+  if (verbClasses && LISTENER_PRONOUN.matchAt(clause, CONNECTIVE.skipForward(clause, 0)))
+    return true;
   // "Bel ik" in "bel ik gelegen?".
   if (kind === 'commitment')
     return clause.tokens.at(-1)?.punctuation === '?' && VERB_SUBJECT.matchAt(clause, 0) !== null;

@@ -4,12 +4,19 @@ import { getSiblingClause, removeRanges, sliceSegment } from '../conversation/se
 import { isCondition } from '../conversation/sentences';
 import { COORDINATOR, SUBORDINATOR } from '../vocabulary/actionWords';
 import { FRAMES } from '../vocabulary/frames';
-import { COLLECTIVE_SUBJECT, EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
+import {
+  COLLECTIVE_SUBJECT,
+  EMBEDDED_QUESTION_START,
+  INDEFINITE_ARTICLE,
+  PREPOSITION,
+} from '../vocabulary/grammar';
 import { MEETING } from '../vocabulary/meetings';
 import { HABIT, HARMLESS_CONDITION, OPEN_CONDITION, UNCERTAINTY } from '../vocabulary/modality';
+import { DELIVERABLE } from '../vocabulary/nouns';
 import { FALSE_NEGATION } from '../vocabulary/replies';
 import { BACKGROUND_CLAUSE_START, NON_TASK, VERB_NEGATION } from '../vocabulary/speechActs';
 import { isTask } from './isTask';
+import { hasPronounObject } from './parseAction';
 import { parseFrame } from './parseFrame';
 import type { SpeechAct } from './SpeechAct';
 
@@ -69,9 +76,20 @@ export function parseSpeechActs(clause: Clause): SpeechAct[] {
     return [];
   for (const frame of FRAMES) {
     const marker = frame.marker.findFirst(clause);
-    const acts = marker
-      ? parseFrame(clause, frame, marker).filter((act) => isTask(act, frame))
-      : [];
+    const parsedActs = marker ? parseFrame(clause, frame, marker) : [];
+    // In "I'll put an album together and share it", the first act names what the second hands over.
+    const isObjectShared = parsedActs
+      .slice(1)
+      .some(
+        (act) =>
+          (hasPronounObject(act) || PREPOSITION.matchAt(act.complement, 0)) && isTask(act, frame),
+      );
+    const acts = parsedActs.filter(
+      (act) =>
+        isTask(act, frame) ||
+        (isObjectShared &&
+          (INDEFINITE_ARTICLE.matchAt(act.complement, 0) ?? DELIVERABLE.occursIn(act.complement))),
+    );
     if (!marker || acts.length === 0) continue;
     if (isDenied(clause, marker) || isHypothetical(clause) || isRoutine(clause)) return [];
     return acts.filter(({ start, end }) => !NON_TASK.occursIn(sliceSegment(clause, start, end)));

@@ -3,7 +3,14 @@ import type { Clause, Segment } from '../conversation/Conversation';
 import { isContentWord, sliceSegment } from '../conversation/segments';
 import { SINGULAR_PERSON_PRONOUN } from '../vocabulary/actionWords';
 import { DETERMINER, VERB_SUBJECT } from '../vocabulary/grammar';
-import { CARRIER, DELIVERABLE, PARTY, PERSON, WORKED_HOURS } from '../vocabulary/nouns';
+import {
+  CARRIER,
+  DELIVERABLE,
+  MODIFIER_WORD,
+  PARTY,
+  PERSON,
+  WORKED_HOURS,
+} from '../vocabulary/nouns';
 import { BASE_FORMS } from '../vocabulary/verbs';
 import { Vocabulary } from '../vocabulary/Vocabulary';
 
@@ -48,7 +55,11 @@ export function listPrecedingClauses(clauses: Clause[], { index }: Clause): Clau
 /** Extends a noun with its modifiers: "certificate" gives "valid welding certificate". */
 export function expandNounPhrase(clause: Segment, head: TokenRange): Segment {
   let start = head.start;
-  while (head.start - start < MAX_MODIFIER_COUNT && isContentWord(clause, start - 1)) start -= 1;
+  while (
+    head.start - start < MAX_MODIFIER_COUNT &&
+    (isContentWord(clause, start - 1) || MODIFIER_WORD.matchAt(clause, start - 1))
+  )
+    start -= 1;
   // Without a determiner, the words before the noun can be a verb or a name.
   if (!DETERMINER.matchAt(clause, start - 1)) start = head.start;
   // "Sample lesson plan" has its head two words on.

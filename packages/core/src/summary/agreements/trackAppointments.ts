@@ -8,6 +8,7 @@ import { START_STATEMENT } from '../vocabulary/availability';
 import {
   BOOKING,
   CANCELLATION,
+  JOINT_PROPOSAL,
   MEETING,
   MEETING_NAME,
   MEETING_PROPOSAL,
@@ -27,6 +28,7 @@ import {
   MAX_FOLLOW_UP_DISTANCE,
 } from './Agreement';
 import { isAboutWork } from './isTask';
+import { takesThing } from './parseAction';
 import { isHypothetical } from './parseSpeechActs';
 import { countSharedKeywords, listPrecedingClauses } from './references';
 import type { SpeechAct } from './SpeechAct';
@@ -89,7 +91,24 @@ function proposesSlot(
   const mention = listPrecedingClauses(conversation.clauses, clause).find(mentionsMeeting);
   const isLatestSubject =
     mention !== undefined && (!focus || getLastClause(focus).index <= mention.index);
-  if (!hasClockTime(clause)) return isBooking && isLatestSubject;
+  if (!hasClockTime(clause))
+    return (
+      (isBooking && isLatestSubject) ||
+      (JOINT_PROPOSAL.occursIn(clause) && clause.contentWords.length > 0)
+    );
+  // A day that both sides name, with a time, is an appointment whatever its purpose.
+  const days = clause.dates.map(({ dueDate }) => dueDate);
+  const isEchoed = [utterance.previous, utterance.next].some((neighbor) =>
+    neighbor?.clauses
+      .slice(0, 4)
+      .some(({ dates }) => dates.some(({ dueDate }) => days.includes(dueDate))),
+  );
+  if (
+    isEchoed &&
+    (!focus ||
+      (focus.date !== null && !days.includes(focus.date.dueDate) && focus.acts.every(takesThing)))
+  )
+    return true;
   if (isLatestSubject) return clause.contentWords.length <= 1 || clause.side === 'user';
   // A day and a time can also be the deadline of the task under discussion.
   const isDeadline =
@@ -146,7 +165,15 @@ export function trackAppointment(
   if (!isMention && !isBooking && clause.dates.length === 0) return false;
   const [focus] = listRecentAgreements(agreements, clause, MAX_FOLLOW_UP_DISTANCE);
   let appointment = findAppointment(agreements, clause);
-  if (appointment && CANCELLATION.occursIn(clause) && (isMention || focus === appointment)) {
+  const namesOtherDay =
+    clause.dates.length > 0 &&
+    clause.dates.every(({ dueDate }) => dueDate !== appointment?.date?.dueDate);
+  if (
+    appointment &&
+    CANCELLATION.occursIn(clause) &&
+    !namesOtherDay &&
+    (isMention || focus === appointment)
+  ) {
     Object.assign(appointment, { isAgreed: false, date: null });
     appointment.clauses.push(clause);
     return acts.length === 0;
@@ -163,7 +190,14 @@ export function trackAppointment(
     const isProposal =
       clause.dates.length > 0 || isNegated(clause) || MEETING_PROPOSAL.occursIn(clause);
     const isOpened = isMention ? isProposal : proposesSlot(conversation, clause, focus);
-    if (!isOpened) return false;
+    // "Can you pick them up?" "I'll swing by tomorrow."
+    const datesTask =
+      focus?.assignee === clause.side &&
+      !focus.date &&
+      !hasClockTime(clause) &&
+      !MEETING_NAME.occursIn(clause) &&
+      !clause.isQuestion;
+    if (!isOpened || datesTask) return false;
     appointment = createAgreement('both', clause);
     agreements.push(appointment);
   }

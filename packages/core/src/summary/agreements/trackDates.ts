@@ -1,6 +1,6 @@
 import type { Clause, Conversation } from '../conversation/Conversation';
 import { refineDate } from '../conversation/refineDate';
-import { getUtteranceDistance, sliceSegment } from '../conversation/segments';
+import { getUtteranceDistance, removeRanges, sliceSegment } from '../conversation/segments';
 import {
   getStance,
   isNegated,
@@ -11,7 +11,7 @@ import {
 import { isAsked } from '../conversation/topics';
 import { DATE_EXPLANATION } from '../vocabulary/actionWords';
 import { DATE_INTERROGATIVE } from '../vocabulary/grammar';
-import { OCCUPIED } from '../vocabulary/meetings';
+import { MEETING, OCCUPIED } from '../vocabulary/meetings';
 import { FAREWELL, NEGATION } from '../vocabulary/replies';
 import {
   type Agreement,
@@ -83,7 +83,8 @@ function isUnderDiscussion(agreement: Agreement, clause: Clause): boolean {
 function findDatedAgreement(agreements: Agreement[], clause: Clause): Agreement | undefined {
   // In "yes, tonight when the kids sleep", the words after the date only explain it.
   const explanation = DATE_EXPLANATION.matchAt(clause, clause.dates[0]?.end ?? -1);
-  const keywords = listKeywords(sliceSegment(clause, 0, explanation?.start));
+  const core = sliceSegment(clause, 0, explanation?.start);
+  const keywords = listKeywords(removeRanges(core, MEETING.findAll(core)));
   const days = clause.dates.map(({ dueDate }) => dueDate);
   const isRejection = NEGATION.occursIn(clause) || OCCUPIED.occursIn(clause);
   if (keywords.length > 0 && !isRejection) {

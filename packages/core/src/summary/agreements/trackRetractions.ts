@@ -1,7 +1,7 @@
 import type { Clause } from '../conversation/Conversation';
-import { removeRanges } from '../conversation/segments';
-import { precedesOtherQuestion } from '../conversation/stance';
-import { APOLOGY, REMINDER } from '../vocabulary/replies';
+import { listContentWords, removeRanges } from '../conversation/segments';
+import { isNegated, precedesOtherQuestion } from '../conversation/stance';
+import { ALREADY, APOLOGY, REMINDER } from '../vocabulary/replies';
 import { RETRACTION, RETRACTION_WORD } from '../vocabulary/speechActs';
 import { BASE_FORMS, VERB_CLASSES } from '../vocabulary/verbs';
 import { type Agreement, getLastClause, listRecentAgreements } from './Agreement';
@@ -28,8 +28,10 @@ function answersOtherRemark({ utterance }: Clause, agreement: Agreement): boolea
   if (lastMention.utterance === utterance.previous) return precedesOtherQuestion(lastMention);
   const remark = utterance.previous;
   if (!remark || agreement.assignee === 'both' || APOLOGY.occursIn(remark)) return true;
+  const givesReason =
+    isNegated(remark) || ALREADY.occursIn(remark) || listContentWords(remark).length === 0;
   return (
-    remark.clauses.at(-1)?.isQuestion === true &&
+    (remark.clauses.at(-1)?.isQuestion === true || !givesReason) &&
     countSharedKeywords(listKeywords(remark), agreement.keywords) === 0
   );
 }

@@ -3,7 +3,8 @@ import { refineDate } from '../conversation/refineDate';
 import { getUtteranceDistance } from '../conversation/segments';
 import { getStance, isNegative, isPositive, precedesOtherQuestion } from '../conversation/stance';
 import { isSensitive } from '../text/sensitiveData';
-import { LISTENER_PRONOUN } from '../vocabulary/actionWords';
+import { ADDRESSEE } from '../vocabulary/actionWords';
+import { DATE_INTERROGATIVE, DISCOURSE_MARKER } from '../vocabulary/grammar';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { BRINGING, LACK } from '../vocabulary/speechActs';
 import { type Agreement, createAgreement, listRecentAgreements } from './Agreement';
@@ -25,6 +26,12 @@ function isAccepted({ kind, clause }: SpeechAct, isContinuation: boolean): boole
   const reply = clause.utterance.next;
   const stance = getStance(reply);
   if (kind === 'commitment' || kind === 'mention') return kind === 'commitment';
+  // "When could you send it?" is agreed by the date in its answer.
+  if (
+    kind === 'request' &&
+    DATE_INTERROGATIVE.matchAt(clause, DISCOURSE_MARKER.skipForward(clause, 0))
+  )
+    return false;
   if (kind === 'request')
     return reply !== undefined && (!isNegative(stance) || precedesOtherQuestion(clause));
   return isPositive(stance) || (kind === 'offer' && isContinuation && !isNegative(stance));
@@ -51,11 +58,12 @@ function createTask(mention: TaskMention, conversation: Conversation): Agreement
     act.verbClass === 'light' || act.kind === 'need' || act.complement.tokens.length === 0;
   const isOwnPlan = act.clause.side === 'remote' && getAssignee(act) === 'remote';
   // The user's plans are work; the remote party's can be private.
+  const isWork = !isOwnPlan || ADDRESSEE.occursIn(act.complement);
   const namesObject =
     DELIVERABLE.occursIn(act.complement) ||
-    ((!isOwnPlan || LISTENER_PRONOUN.occursIn(act.complement)) &&
-      keywords.length > 0 &&
-      (!hasPronounObject(act) || mention.date !== null));
+    (isWork &&
+      (mention.date !== null || (keywords.length > 0 && !hasPronounObject(act))) &&
+      (keywords.length > 0 || hasPronounObject(act)));
   if (takesThing(act) && isVague && !namesObject && !isGrounded(mention, conversation)) return null;
   if (isOwnPlan && mention.date === null && act.verbClass !== 'transfer' && !isAboutWork(act))
     return null;

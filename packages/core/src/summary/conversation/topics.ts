@@ -1,7 +1,9 @@
-import { SUBJECT_PRONOUN } from '../vocabulary/grammar';
+import { CONCLUSION } from '../vocabulary/availability';
+import { CONNECTIVE, SUBJECT_PRONOUN } from '../vocabulary/grammar';
 import { MEETING, UNRELATED_MEETING } from '../vocabulary/meetings';
 import { CURRENT_SITUATION, PAST_TENSE, POLITE_PAST, WISH } from '../vocabulary/modality';
 import { DELIVERABLE } from '../vocabulary/nouns';
+import { DENIAL } from '../vocabulary/replies';
 import {
   FOLLOW_UP_QUESTION,
   HOURS_TOPIC,
@@ -16,7 +18,7 @@ import {
 import { BASE_FORMS, VERB_CLASSES } from '../vocabulary/verbs';
 import { Vocabulary } from '../vocabulary/Vocabulary';
 import type { Clause, Prompt, Segment, Topic, Utterance } from './Conversation';
-import { getStance, isNegative, precedesOtherQuestion } from './stance';
+import { precedesOtherQuestion } from './stance';
 
 const TOPIC_VOCABULARIES: Record<Topic, Vocabulary> = {
   hours: HOURS_TOPIC,
@@ -66,7 +68,11 @@ function asksForStart(question: Segment): boolean {
 }
 
 function listAskedTopics(asked: Clause[], question: Segment, utterance: Utterance): Topic[] {
-  const topics = listTopics(asked);
+  const topics = listTopics(
+    asked.filter(
+      (clause) => clause.isQuestion || !(isPastTense(clause) && SUBJECT_PRONOUN.occursIn(clause)),
+    ),
+  );
   // After "let's meet", "when are you free?" and "which day?" ask for a time to meet.
   const isPlanningMeeting = [utterance.previous, utterance]
     .flatMap((recent) => recent?.clauses ?? [])
@@ -123,6 +129,7 @@ export function isReadBack(clause: Clause, topic: Topic): boolean {
     !answer?.prompt.topics.includes(topic)
   )
     return false;
+  if (CONNECTIVE.matchAt(clause, 0) && !CONCLUSION.matchAt(clause, 0)) return false;
   if (
     answer.prompt.isAboutCurrentJob ||
     answer.clauses.at(-1)?.isQuestion ||
@@ -131,6 +138,6 @@ export function isReadBack(clause: Clause, topic: Topic): boolean {
     return false;
   return (
     utterance.clauses.slice(0, 2).includes(clause) &&
-    (precedesOtherQuestion(clause) || !isNegative(getStance(utterance.next)))
+    (!utterance.next || !DENIAL.matchAt(utterance.next, 0) || precedesOtherQuestion(clause))
   );
 }

@@ -119,7 +119,7 @@ function readOwnPolarity(
   // Outside an answer about work, "Friday I can't" is about an appointment or a deadline.
   const isStatement =
     WORK_STATEMENT.occursIn(clause) &&
-    (isAnswer || clause.dates.length === 0 || WORK_WORD.occursIn(clause));
+    (isAnswer || clause.dates.length !== 1 || WORK_WORD.occursIn(clause));
   if (!isStatement && !(isAnswer && isBare)) {
     if (!isScheduleAsked(clause)) return null;
     if (ONLY.occursIn(before) && !isNegated(scope)) return 'only';

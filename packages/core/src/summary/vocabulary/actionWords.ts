@@ -128,3 +128,8 @@ export const MANNER_ADVERB = new Vocabulary({
   en: `(online|digitally|properly|manually|anew) $`,
   nl: `(online|digitaal|handmatig|opnieuw|thuis|schriftelijk) $`,
 });
+
+export const ADDRESSEE = new Vocabulary({
+  en: `you, your`,
+  nl: `je, jou, jouw, u, uw, jullie`,
+});

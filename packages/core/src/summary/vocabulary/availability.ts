@@ -17,7 +17,7 @@ export const OTHER_START = new Vocabulary({
 });
 
 export const START_PREPOSITION = new Vocabulary({
-  en: `(from|as of|as from|starting|since) [on] [about|around] [the], with effect from [the]`,
+  en: `(from|as of|as from|starting|since) [on] [about|around] [the], with effect from [the], as`,
   nl: `(vanaf|per|met ingang van) [ongeveer] [de], ^ van`,
 });
 
@@ -77,7 +77,7 @@ export const WORK_STATEMENT = new Vocabulary({
     (nights|weekends|evenings|mornings|weekdays|shifts) (only|are (fine|okay|no problem|out)), i can (any|all|every|most) _, school hours only, i can from #, (mondays|tuesdays|wednesdays|thursdays|fridays|saturdays|sundays|weekends|nights|evenings|mornings) (are|is) (impossible|out|no good|not|difficult|off)`,
   nl: `(kan|wil|ben|mag|zou) ... (werken|draaien|beschikbaar|inzetbaar), (werk|draai) ik (niet|liever|alleen|nooit|graag), ik (werk|draai|doe) (liever|alleen|geen|nooit|niet|het liefst),
     ik (kan|wil) (alleen|geen|niet in|nooit), (geen|alleen) [in|op] [het|de] (nacht*|weekend*|avond*|ochtend*|*diensten|overdag|doordeweeks),
-    (weekend*|nachten|avonden|ochtenden|doordeweeks|overdag|*diensten|avonds|nachts) (kan|wil|doe) ik, niet [meer] werken, ik kan (alle|elke|iedere|de meeste|s|in het weekend|doordeweeks|overdag), alleen onder schooltijd, ik kan van #, (maandags|dinsdags|woensdags|donderdags|vrijdags|zaterdags|zondags) (kan|lukt|gaat)`,
+    (weekend*|nachten|avonden|ochtenden|doordeweeks|overdag|*diensten|avonds|nachts) (kan|wil|doe) ik, niet [meer] werken, ik kan (alle|elke|iedere|de meeste|s|in het weekend|doordeweeks|overdag), alleen onder schooltijd, ik kan van #, (maandags|dinsdags|woensdags|donderdags|vrijdags|zaterdags|zondags) (kan|lukt|gaat), ${NL.weekday} (en|tot en met) ${NL.weekday} kan ik`,
 });
 
 export const ONLY = new Vocabulary({
@@ -132,7 +132,7 @@ export const WORK_PERIODS = [
   {
     name: { en: 'daytime', nl: 'overdag' },
     words: new Vocabulary({
-      en: 'daytime, day (shift*|time), during the day, ^ [only|just] days, (do|work|prefer) days',
+      en: 'daytime, daytimes, day (shift*|time), during the day, ^ [only|just] days, (do|work|prefer) days',
       nl: 'overdag, dagdienst*, kantoortijden',
     }),
   },

@@ -1,4 +1,5 @@
 import type { Language } from '../../documents';
+import type { Side } from '../conversation/Conversation';
 import { EN, NL } from './fragments';
 import { VERB_PATTERNS, type VerbClass } from './verbs';
 import { Vocabulary } from './Vocabulary';
@@ -28,6 +29,8 @@ export interface Frame {
   isAmbiguous?: boolean;
   /** The marker promises something only between a document and a date: "the quote follows on Monday". */
   needsDocumentAndDate?: boolean;
+  /** The only side in whose speech the marker counts. */
+  side?: Side;
   /** The only classes of verb that make the marker a speech act. */
   verbClasses?: VerbClass[];
 }
@@ -81,7 +84,7 @@ export const FRAMES: Frame[] = [
     {
       en: `you (will|should) [also|then] (get|have|receive|be getting|find), (^ [so|and]|you [can]) (expect|look out for|watch out for), coming (your way|up), (will|should) (be ${EN_INBOX}|go out|be (sent|emailed|mailed|posted|forwarded) [out]|come your way|follow $), (goes|is going) out, is (on its|coming your) way`,
       nl: `(je|jij|u) (krijgt|ontvangt), (krijg|ontvang) (je|jij), (krijgt|ontvangt) u, jullie krijgen, krijgen jullie, van (me|mij|ons) verwachten, (komt|komen) eraan, 
-      (komt|komen) ... ((jouw|je|uw|jullie) kant op|naar (je|u) toe|per (mail|post)), (gaat|gaan) ... (de deur uit|op de (post|mail)|eruit),
+      (komt|komen) ... ((jouw|je|uw|jullie) kant op|naar (je|u) toe|per (mail|post)), gaat er ... naar (je|u) toe, (gaat|gaan) ... (de deur uit|op de (post|mail)|eruit),
       (wordt|worden) ... (verstuurd|opgestuurd|toegestuurd|gemaild|verzonden), (zit|staat|ligt) (${NL.day}|zo|straks|eind van de _|binnen) ... (mail|mailbox|inbox|klaar|mat)`,
     },
     { isAmbiguous: true },
@@ -190,7 +193,7 @@ export const FRAMES: Frame[] = [
       en: `(will|is going to|are going to) be ${enParticiple}`,
       nl: `(wordt|worden) ... ${nlParticiple}`,
     },
-    { isAmbiguous: true },
+    { isAmbiguous: true, side: 'user' },
   ),
   defineFrame('need', 'inside', {
     en: `(needs|need|has|have) to be ${enParticiple}, (must|should) be ${enParticiple}, needs ${enGerund}, need (it|that|them) ${enParticiple}, (can|could) (it|that|they) be ${enParticiple}`,
@@ -204,6 +207,15 @@ export const FRAMES: Frame[] = [
     en: '(could|can|may) i (trouble|ask|bother) you for, any chance of, would be (great|good|nice|lovely|welcome) $',
     nl: 'zou (fijn|mooi|top) zijn $',
   }),
+  defineFrame(
+    'offer',
+    'inside',
+    {
+      en: '^ _ [_] (can|could) (call|phone|ring|email)',
+      nl: `^ _ [_] kan (je|u) [${NL.day}] (bellen|terugbellen|mailen)`,
+    },
+    { verbClasses: ['contact', 'transfer'] },
+  ),
   // A colleague, by name: "Marit will phone you".
   defineFrame(
     'commitment',

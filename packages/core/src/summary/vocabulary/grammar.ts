@@ -75,14 +75,14 @@ export const FRONTED_PHRASE = new Vocabulary({
       |[${EN.weekday}] [the] [#] [of] ${EN.month} [#]
       |[(days|mornings|evenings|nights|weekends) (and|or)] (weekend*|weekdays|mornings|afternoons|evenings|nights|night shifts)),
     [[anything] (more than|longer than|over|above)|up to|about] ([# (to|or)] # [hours|minutes] [(a|per) week]
-      |half [an] hour|(an|one) hour [and a half]|three quarters of an hour)`,
+      |half [an] hour|(an|one) hour [and (a half|a quarter|# [minutes])]|three quarters of an hour)`,
   nl: `[alleen] [op|vanaf|per|na|voor|tot|in] [de|het|aanstaande|volgende week] (
       ${NL.day} [(en|of|tot en met) ${NL.weekday}] [[om] (# uur|half #)]
       |[${NL.weekday}] [#|een|half|begin|eind] ${NL.month}
       |[(dagen|ochtenden|avonden|nachten|weekenden) (en|of)] (weekend*|doordeweeks|overdag|ochtend*|middagen|avond*|nacht*)
       |s (ochtends|morgens|middags|avonds|nachts)),
     [(meer|langer|verder|minder) dan|tot] ([# (tot|a|of)] # [uur|minuten] [(per|in de) week]
-      |[een] half (uur|uurtje)|(een|anderhalf) (uur|uurtje)|(een|drie) kwartier)`,
+      |een uur en # minuten|[een] half (uur|uurtje)|(een|anderhalf) (uur|uurtje)|(een|drie) kwartier)`,
 });
 
 /** A Dutch adverb or pronoun that takes the first position and causes inversion. */
@@ -237,7 +237,7 @@ export const COLLECTIVE_SUBJECT = new Vocabulary({
 
 export const DUTCH_PARTICLE = new Vocabulary({
   en: ``,
-  nl: `op, aan, in, uit, af, na, door, mee, terug, over, om, bij, toe, klaar, rond`,
+  nl: `op, aan, in, uit, af, na, door, mee, terug, over, om, bij, toe, klaar, rond, binnen, langs, neer`,
 });
 
 export const FRONTED_PREPOSITION = new Vocabulary({
@@ -272,4 +272,9 @@ export const DATE_INTERROGATIVE = new Vocabulary({
 export const PLURAL_NOUN_LEAD_IN = new Vocabulary({
   en: ``,
   nl: `de, paar, enkele, mijn, korte, aantal`,
+});
+
+export const INDEFINITE_ARTICLE = new Vocabulary({
+  en: `a, an, some`,
+  nl: `een`,
 });

@@ -100,7 +100,7 @@ export const GENERIC_DELIVERABLE = new Vocabulary({
 });
 
 export const REQUESTED_ITEM_LEAD_IN = new Vocabulary({
-  en: `(do you have|have you got|need|missing|not find|not received|waiting for|what about|(could|can) you _ [down|up|out]) [a|an|any|your|my|the], i have [got] (a|an)`,
+  en: `(do you have|have you got|need|missing|not find|not received|waiting for|what about|(could|can) you _ [down|up|out]) [a|an|any|your|my|the], i have [got] (a|an), any chance of [a|some]`,
   nl: `(heb je|heeft u|hebt u|mis) [al|ook|nog|toevallig] [een|je|uw|mijn|de], ik heb [nog|wel] een`,
 });
 
@@ -113,4 +113,16 @@ export const PERSON = new Vocabulary({
 export const ADJUNCT_LEAD_IN = new Vocabulary({
   en: `(in|on|with|at|by|via|through|from|to) [the|my|your|our|a|an], on`,
   nl: `(in|op|bij|via|uit|door|per) [de|het|mijn|je|uw|ons|onze|een]`,
+});
+
+/** Opens a clause with the noun that it is about. */
+export const TOPIC_LEAD_IN = new Vocabulary({
+  en: `^ [and] (the|a|an|your|his|her)`,
+  nl: `^ [en] (de|een|zijn|haar|uw|jouw)`,
+});
+
+/** Function words that also modify a noun: "fit test", "work permit". */
+export const MODIFIER_WORD = new Vocabulary({
+  en: `fit, work, day, night, weekend, time, week`,
+  nl: ``,
 });

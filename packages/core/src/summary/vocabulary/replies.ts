@@ -2,7 +2,7 @@ import { EN, NL } from './fragments';
 import { Vocabulary } from './Vocabulary';
 
 export const AFFIRMATION = new Vocabulary({
-  en: `yes, yeah, yep, yup, aye, correct, exactly, indeed, that is (right|it|the one|true), i (can|do|am|could|would) $, (is|are) still (right|true|the case|correct), still (stands|true), spot on, that is so, i (have|will) $`,
+  en: `yes, yeah, yep, yup, aye, correct, exactly, indeed, that is (right|it|the one|true), i (can|do|am|could|would) $, (is|are) still (right|true|the case|correct), still (stands|true), spot on, that is so, i (have|will) $, it (does|is|would|will) $`,
   nl: `ja, jawel, jazeker, jep, klopt, precies, inderdaad, juist, correct, zo is het, nog steeds, is [nog] zo, als u het zegt`,
 });
 
@@ -56,7 +56,7 @@ export const FALSE_NEGATION = new Vocabulary({
 
 /** Rules out the date or the amount in its clause. */
 export const NEGATION = new Vocabulary({
-  en: `not, never, impossible, difficult, tricky, hard, a problem, no (good|way|chance|longer), unavailable, except, apart from, instead of, rather than,
+  en: `not, never, impossible, difficult, tricky, (is|be) hard, a problem, no (good|way|chance|longer), unavailable, except, apart from, instead of, rather than,
     too (much|many|far|long|little|few|early|late|soon|short|tight|heavy|busy), (is|are) (out|off|taken|full|bad), (i am|${EN.day} is) booked, booked (up|solid), busy, fully booked,
     (am|is|are|be) away, a lot $, a bit much, killing, cancel*, forget, prefer no $`,
   nl: `niet, geen, nooit, niks, onmogelijk, lastig, moeilijk, een probleem, behalve, in plaats van, bezet, verhinderd, vol, druk, uitgesloten,
@@ -164,4 +164,9 @@ export const COMMENT_START = new Vocabulary({
 export const RESERVATION = new Vocabulary({
   en: `but, only, lot, bit, more, less, quite, rather, was, old, steep, heavy, depends, pity, shame, afraid, wrong`,
   nl: `maar, alleen, veel, weinig, meer, minder, nogal, wel, was, oud, pittig, fors, zwaar, krap, hangt, jammer, fout`,
+});
+
+export const ALREADY = new Vocabulary({
+  en: `already, just, yesterday, this morning, last _, myself, i have, here, wait, hang on, hold on`,
+  nl: `al, net, gisteren, vanochtend, vorige, zelf, heb ik, ik heb, hier, wacht`,
 });

@@ -21,7 +21,7 @@ export const SENSITIVE_TERM = new Vocabulary({
     race, racis*, skin colo*, origin, descent, refugee*, asylum, gypsy, kurd*, moroccan, turkish, surinamese, antillean, somali, eritrean, syrian, arab, african, asian`,
   nl: `${SHARED_TERMS}, burgerservice*, burger service*, persoonsnummer,
     ziek*, *ziekte*, aandoening*, *stoornis*, gezondheid*, chronisch*, *beperking, handicap*, gehandicapt, rolstoel*, gehoorapparaat, doof, slechthorend, slechtziend, blind,
-    blessure*, geblesseerd, *pijn*, *klachten, griep*, koorts, *infectie*, *ontsteking*, *kanker, astma*, reuma*, artrose, eczeem, beroerte, hersen*, *aanval*, *infarct,
+    blessure*, geblesseerd, pijn*, *pijn, *klachten, griep*, koorts, *infectie*, *ontsteking*, *kanker, astma*, reuma*, artrose, eczeem, beroerte, hersen*, *aanval*, *infarct,
     hart, hartprobl*, hartritme*, bloed*, nier*, longen, maag*, knie*, schouder*, heup*, pols, rug, rugprobl*, gebroken, gips, krukken,
     angst*, paniek*, stress*, mentaal, mentale, verslav*, verslaafd, afkick*, overspannen, ggz, wia, wajong, arbeidsongeschikt*, afgekeurd, reintegrat*,
     dokter*, *arts, *artsen*, kliniek, fysio*, chirurg*, *operatie*, geopereerd, behandeling*, bestraling*, pillen, tabletten, revalid*, herstellende,

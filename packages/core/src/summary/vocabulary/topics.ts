@@ -3,9 +3,9 @@ import { Vocabulary } from './Vocabulary';
 
 export const HOURS_TOPIC = new Vocabulary({
   en: `hours, hourswise, fulltime, parttime, (full|part) time, (size|sort|kind|type) of (contract|week), contract size, working week,
-    how (much|many days) ... work*, how big ... (contract|week|job), (how (many|much)|and|#) (a|per|each) week, contract for, fte, workload, a (big|small|full) week, ^ [_] [and] how (many|much) [then|roughly] $, how (many|much) (do|would|can|could|are) you (want|like|do|need|after|thinking|looking), your week, how much ... (give|offer) (us|me), # hours ... (which|choose|prefer), what amount, you are on #, how (large|big) a`,
+    how (much|many days) ... work*, how big ... (contract|week|job), (how (many|much)|and|#) (a|per|each) week, contract for, fte, workload, a (big|small|full) week, ^ [_] [and] how (many|much) [then|roughly] $, how (many|much) (do|would|can|could|are) you (want|like|do|need|after|thinking|looking), your week, how much ... (give|offer) (us|me), # hours ... (which|choose|prefer), what amount, you are on #, how (large|big) a, how much of your week, (work|do) (more|less) $`,
   nl: `(hoeveel|aantal|^ #|(voor|is|je|u|van|naar|dus|ook|en|heb|zou|met|of|dan|het|dat|wel|oke|excuses) #) uur, uren, urenaantal, fulltime, parttime, voltijd*, deeltijd, werkweek, contractomvang, omvang,
-    hoeveel ... (werken|draaien), hoe groot ... (contract|baan), wat voor contract, (hoeveel|en|#) (per|in de) week, urenweek, *urige, vier vijfde, fte, hoeveel (dagen|wil je|wilt u), # keer #, uurtjes, hoeveel [dan|ongeveer] $, hoeveel (sta|werk|draai|maak|doe|zou|zoek|kun|had) je, je week, (bieden|biedt|zoeken|vragen|geven) [je|u] # uur, # uur ... (welke|kies)`,
+    hoeveel ... (werken|draaien), hoe groot ... (contract|baan), wat voor contract, (hoeveel|en|#) (per|in de) week, urenweek, *urige, vier vijfde, fte, hoeveel (dagen|wil je|wilt u), # keer #, uurtjes, hoeveel [dan|ongeveer] $, hoeveel (sta|werk|draai|maak|doe|zou|zoek|kun|had) je, je week, (bieden|biedt|zoeken|vragen|geven) [je|u] # uur, # uur ... (welke|kies), hoeveel erbij, je (staat|zit) [nu] op #, (meer|minder) [gaan] werken`,
 });
 
 export const TRAVEL_TOPIC = new Vocabulary({
@@ -24,11 +24,11 @@ export const START_TOPIC = new Vocabulary({
     (can|could|would) you [be able to] (start|begin), (start|starting) (date|when|day), (and|about) (starting|start) $, from when, (as of|since) when, how (soon|quickly) (could|can) you (be|move|get going),
     notice, availability, (are|be) you ... available, you (are|be) [still] available, first [working] day, when (can|could) you [come] [back to] work, when (can|could) you $,
     when (does|do|are|is|will) (you|your) ... (end|finish*|done|run out|back), ready to (start|work|go), still looking, you (can|could) (start|begin), available (from|on|as of),
-    (someone|somebody) (from|to start), (job|it|project|assignment) starts, starting (on|from|the|${EN.day}|#), first shift, (want|need) you [there] (on|from) ... first, with effect from, get (going|started), (what|which) date ... (you|suit*|work*), date ... (work|free), (from|as of) (what|which) (date|day), available date`,
+    (someone|somebody) (from|to start), (job|it|project|assignment) starts, starting (on|from|the|${EN.day}|#), first shift, (want|need) you [there] (on|from) ... first, with effect from, get (going|started), (what|which) date ... (you|suit*|work*), date ... (work|free), (from|as of) (what|which) (date|day), available date, timing, timeline, timescale`,
   nl: `(wanneer|snel|datum|vroegst|dag) ... (beginnen|starten|beschikbaar|aan de slag|aan het werk|inzetbaar|vrij), (vanaf|per) wanneer, (vanaf|per) welke, startdatum, ingangsdatum, begindatum,
     (kun|kan|kunt|zou|wil|wilt) ${NL.you} ... (beginnen|starten|aan de slag), opzegtermijn, beschikbaarheid, beschikbaar, eerste werkdag,
     wanneer (kun|kan|kunt|zou) ${NL.you} [weer] [kunnen] [werken] $, wanneer (loopt|eindigt|stopt) ... contract, wanneer (ben|bent) ${NL.you} ... (klaar|terug),
-    nog (op zoek|werkzoekend), zoek je nog, ${NL.you} (kunt|kan) ... (beginnen|starten), iemand (vanaf|per), eerste dienst, ingang, opzeg, instromen, overstappen`,
+    nog (op zoek|werkzoekend), zoek je nog, ${NL.you} (kunt|kan) ... (beginnen|starten), iemand (vanaf|per), eerste dienst, ingang, opzeg, instromen, overstappen, timing, (ergens|eraan) [aan] vast`,
 });
 
 export const SCHEDULE_TOPIC = new Vocabulary({
@@ -43,9 +43,9 @@ export const SCHEDULE_TOPIC = new Vocabulary({
 /** Asks for a better answer to the previous question. */
 export const FOLLOW_UP_QUESTION = new Vocabulary({
   en: `repeat, (did|could) not (catch|hear|understand|get), say (that|it) again, (a|any|rough) (number|figure|date|idea|estimate), ballpark, more (precise|specific),
-    (new|next) (job|role|position), with us, going forward, what (do|would) you (want|like|prefer), what would suit, (should|can|do) i (change|correct|note|write|put), # minutes, half an hour, (how|what) (does that sound|do you (think|say|reckon)), (something|anything) for you, interested, up for, (does|would|will|is) (that|this) _ [_] [you] $, (with|for|about) that $, which [one] (would|do|suits|appeals)`,
+    (new|next) (job|role|position), with us, going forward, what (do|would) you (want|like|prefer), what would suit, (should|can|do) i (change|correct|note|write|put), # minutes, half an hour, (how|what) (does that sound|do you (think|say|reckon)), (something|anything) for you, interested, up for, (does|would|will|is) (that|this) _ [_] [you] $, (with|for|about) that $, which [one] (would|do|suits|appeals), (does|would|will|is) that (match|suit|fit|work|appeal|sound|do|be|what|something|enough)`,
   nl: `herhalen, niet [goed] (verstaan|begrepen|gehoord), verstond, nog (een keer|eens), een (getal|aantal|datum|idee|schatting|indicatie), (nieuwe|volgende) (baan|functie), bij ons,
-    wat (wil|wilt|zou|zoek|zoekt) ${NL.you} [zelf|dan|nu|straks|graag|het liefst] [willen] $, (moet|mag|zal|kan) ik ... (aanpassen|noteren|opschrijven|veranderen|invullen), # minuten, half uur, (zie|ziet) (je|u) dat zitten, (iets|wat) voor (jou|u|je), interesse, hoe klinkt, wat (vind|denk|zeg) je, bezwaar, (is|lukt|past|bevalt|schikt|lijkt|spreekt) (dat|dit) [_] [_] [_] $, welke (wil|kies|heeft|past|spreekt|lijkt|wordt)`,
+    wat (wil|wilt|zou|zoek|zoekt) ${NL.you} [zelf|dan|nu|straks|graag|het liefst] [willen] $, (moet|mag|zal|kan) ik ... (aanpassen|noteren|opschrijven|veranderen|invullen), # minuten, half uur, (zie|ziet) (je|u) dat zitten, (iets|wat) voor (jou|u|je), interesse, hoe klinkt, wat (vind|denk|zeg) je, bezwaar, (is|lukt|past|bevalt|schikt|lijkt|spreekt) (dat|dit) [_] [_] [_] $, welke (wil|kies|heeft|past|spreekt|lijkt|wordt), ^ [en] (sluit|past|is|lijkt|spreekt|komt|zou|klopt) dat`,
 });
 
 /** The remote party hires staff or sells something, so they are not a candidate. */
@@ -83,8 +83,8 @@ export const OTHER_AMOUNT_QUESTION = new Vocabulary({
 });
 
 export const WHEN_QUESTION = new Vocabulary({
-  en: `(when|how soon|how quickly|how fast|what date|which date) ... (can|could|would|are|will|do|is) (you|your|(we|i|they) (have|get|place|expect) you), (when|date) ... (suit*|work) [for] you, earliest, ^ [and|so] (starting|available|availability|start) $, (starting|available) $, soonest, a start`,
-  nl: `(wanneer|hoe snel|welke datum|hoe gauw) ... (kun|kan|kunt|zou|wil|wilt|ben|bent|kom|komt|denk) (je|jij|u), wanneer (kunnen we|kan ik) (je|u), eerste (dag|datum|moment), vroegst*`,
+  en: `(when|how soon|how quickly|how fast|what date|which date) ... (can|could|would|are|will|do|is) (you|your|(we|i|they) (have|get|place|expect) you), (when|date) ... (suit*|work) [for] you, earliest, ^ [and|so] (starting|available|availability|start) $, (starting|available) $, soonest, a start, ^ so you (can|could) $`,
+  nl: `(wanneer|hoe snel|welke datum|hoe gauw) ... (kun|kan|kunt|zou|wil|wilt|ben|bent|kom|komt|denk) (je|jij|u), wanneer (kunnen we|kan ik) (je|u), eerste (dag|datum|moment), vroegst*, ^ dus (je kunt|u kunt|je kan) $`,
 });
 
 export const OTHER_WHEN_QUESTION = new Vocabulary({

@@ -14,7 +14,7 @@ export const PHRASAL_VERBS: { verbClass: VerbClass; verb?: string; phrases: Voca
   {
     verbClass: 'contact',
     phrases: new Vocabulary({
-      en: `(get|come|circle) back, let _ [_] [_] [_] know, get (in touch|hold of), touch base, give _ [_] a [quick] (call|ring|bell|buzz|shout|heads), give _ an (answer|update), follow up with, check (in|back), update you,
+      en: `(get|come|circle) back, let _ [_] [_] [_] know, get (in touch|hold of), touch base, give _ [_] a [quick] (call|ring|bell|buzz|shout|heads), give _ an (answer|update), follow up with, check (in|back), update you, write to,
         have (someone|somebody|a recruiter|a colleague|my colleague|him|her) (call|ring|phone|contact)`,
       nl: '',
     }),
@@ -22,7 +22,7 @@ export const PHRASAL_VERBS: { verbClass: VerbClass; verb?: string; phrases: Voca
   {
     verbClass: 'inquiry',
     phrases: new Vocabulary({
-      en: `(find|figure) [it|that|this] out, look [it|that|this] (into|up), sound [_] out, get on to (the|payroll|them|hr), have a [quick] (word|chat|talk) with, run ... (by|past), take (it|that|this) up, see (if|whether|what), get (you|an) [an] answer, put (it|that|this|the question|your question) to,
+      en: `(find|figure) [it|that|this] out, look [it|that|this] (into|up), sound [_] out, bring (it|that|this) up, pin _ down, get on to (the|payroll|them|hr), have a [quick] (word|chat|talk) with, run ... (by|past), take (it|that|this) up, see (if|whether|what), get [you] (a|an|the) [_] answer, put (it|that|this|the question|your question) to,
         pass (it|that|this|(the|your|that|this) question) (on|along|to), pass on (the|your|that) question`,
       nl: '',
     }),
