@@ -31,7 +31,7 @@ const ENGLISH_PHRASES = {
     [right|straight] after (this|the|our) call, (as soon as|when|once|after) we (hang up|are done|finish)`,
   tomorrow: `tomorrow [${EN_DAY_PART}], first thing in the morning`,
   dayAfterTomorrow: '[the] [day] after tomorrow',
-  calendarDay: `[${EN_WEEKDAY}] ([the] # [of] ${EN_MONTH}|${EN_MONTH} [the] #)`,
+  calendarDay: `[${EN_WEEKDAY}|beginning] ([the] # [of] ${EN_MONTH}|${EN_MONTH} [the] #)`,
   dayOfNextMonth: '[the] # of (next|the) month',
   dayOfMonth: `[${EN_WEEKDAY}] the #`,
   weekdayNextWeek: `${EN_WEEKDAY} [${EN_DAY_PART}] [of] next week, next week [on] [the] ${EN_WEEKDAY} [${EN_DAY_PART}]`,

@@ -3,6 +3,7 @@ import { getUtteranceDistance } from '../conversation/segments';
 import { getStance } from '../conversation/stance';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { MISSING_ITEM, SIGNING } from '../vocabulary/speechActs';
+import { IMPLIED_VERBS } from '../vocabulary/verbIdioms';
 import { type Agreement, createAgreement, MAX_FOLLOW_UP_DISTANCE } from './Agreement';
 import { findReferent } from './findReferent';
 import { listKeywords, listPrecedingClauses } from './references';
@@ -23,9 +24,7 @@ export function createImpliedTask(conversation: Conversation, clause: Clause): A
   const { language } = lack;
   const complement = findReferent(conversation, { clause, verbClass: 'task' })?.phrase;
   if (!complement) return null;
-  const verb = (
-    SIGNING.occursIn(lack) ? { en: 'sign', nl: 'tekenen' } : { en: 'send', nl: 'sturen' }
-  )[language];
+  const verb = IMPLIED_VERBS[SIGNING.occursIn(lack) ? 'sign' : 'send'][language];
   const act: SpeechAct = {
     kind: 'need',
     verb,

@@ -16,6 +16,7 @@ import {
   PURPOSE_LEAD_IN,
 } from '../vocabulary/meetings';
 import { DELIVERABLE } from '../vocabulary/nouns';
+import { DIRECT_ANSWER } from '../vocabulary/questions';
 import type { Agreement } from './Agreement';
 import {
   expandNounPhrase,
@@ -58,7 +59,11 @@ function findPurpose(proposal: Clause, conversation: Conversation): Segment | un
     ...listPrecedingClauses(conversation.clauses, proposal).slice(0, INTRODUCTION_CLAUSE_COUNT),
   ].filter(
     (clause) =>
-      (clause.utterance === proposal.utterance || clause.isQuestion) && !isSensitive(clause),
+      (clause.utterance === proposal.utterance || clause.isQuestion) &&
+      (clause.sentence === proposal.sentence ||
+        !clause.utterance.isPunctuated ||
+        !DIRECT_ANSWER.matchAt(clause.sentence, 0)) &&
+      !isSensitive(clause),
   );
   return introduction
     .flatMap(

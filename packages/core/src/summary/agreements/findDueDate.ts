@@ -1,5 +1,6 @@
 import type { DateMention } from '../../language';
 import type { Clause, Segment } from '../conversation/Conversation';
+import { createDayMention, getNextDay } from '../conversation/impliedDates';
 import { getSiblingClause, overlapsRanges } from '../conversation/segments';
 import { isCondition } from '../conversation/sentences';
 import { isNegated } from '../conversation/stance';
@@ -7,7 +8,7 @@ import { addValueContexts } from '../conversation/valueContexts';
 import { DEADLINE_LEAD_IN, LISTENER_PRONOUN, OWN_OCCASION, THEN } from '../vocabulary/actionWords';
 import { DISCOURSE_MARKER, EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { MEETING_NAME } from '../vocabulary/meetings';
-import { LACK, SHORTLY, SUBJECT_DATE_LEAD_IN } from '../vocabulary/speechActs';
+import { LACK, NEXT_MORNING, SHORTLY, SUBJECT_DATE_LEAD_IN } from '../vocabulary/speechActs';
 import { hasPronounObject } from './parseAction';
 import type { SpeechAct } from './SpeechAct';
 
@@ -85,7 +86,9 @@ export function findDueDate(act: SpeechAct, today: string): DateMention | null {
     dates[0] ??
     getImposedDeadline(act);
   if (date || clause.dates.some(({ kind }) => kind === 'earliest')) return date ?? null;
+  if (clause.dates.length === 0 && NEXT_MORNING.occursIn(clause))
+    return createDayMention('tomorrow', getNextDay(today));
   const adverb =
     SHORTLY.findFirst(clause, 1) ?? (clause.dates.length === 0 ? clause.clockTimes[0] : null);
-  return adverb ? { ...adverb, kind: 'immediate', startDate: today, dueDate: today } : null;
+  return adverb ? createDayMention('immediate', today) : null;
 }

@@ -32,7 +32,7 @@ const SALIENCE = {
   isAskedFor: 4,
   followsPreposition: -3,
   isCarrier: -5,
-  isUnlisted: -2,
+  isUnlisted: -5,
 };
 
 const MIN_SALIENCE = -12;
@@ -73,7 +73,7 @@ function findAfterthought({ clause }: PronounUse): Referent | null {
   const start = PREPOSITION.skipForward(next, 0);
   const phrase =
     DETERMINER.matchAt(next, start) && !SUBJECT_VERB.matchAt(next, 0)
-      ? findNounPhrase([next], DELIVERABLE)
+      ? (findNounPhrase([next], DELIVERABLE) ?? findNounPhrase([next], WORKED_HOURS))
       : null;
   return phrase && { phrase, clause: next };
 }

@@ -7,18 +7,20 @@ import {
   sliceSegment,
 } from '../conversation/segments';
 import { isPastTense } from '../conversation/topics';
-import { COORDINATOR, LISTENER_PRONOUN, THING_PRONOUN } from '../vocabulary/actionWords';
+import { COORDINATOR, LISTENER_PRONOUN, THEN, THING_PRONOUN } from '../vocabulary/actionWords';
 import type { Frame } from '../vocabulary/frames';
 import {
   CONNECTIVE,
+  DETERMINER,
   DISCOURSE_MARKER,
   DUTCH_PARTICLE,
+  STATEMENT_INVERSION,
   SUBJECT_PRONOUN,
   SUBJECT_VERB,
   SUBORDINATING_WORD,
   VERB_SUBJECT,
 } from '../vocabulary/grammar';
-import { ERRAND } from '../vocabulary/meetings';
+import { STATIVE_VERB } from '../vocabulary/nonTasks';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { BASE_FORMS, VERB_CLASSES } from '../vocabulary/verbs';
 import { isSubjectDate } from './findDueDate';
@@ -36,14 +38,18 @@ function getFrontedPhrase(clause: Clause, marker: TokenRange): Segment {
   const isObject =
     listContentWords(phrase).length === 0
       ? clause.language === 'nl'
-      : DELIVERABLE.occursIn(phrase) || THING_PRONOUN.matchAt(phrase, 0);
+      : DELIVERABLE.occursIn(phrase) ||
+        THING_PRONOUN.matchAt(phrase, 0) ||
+        (DETERMINER.matchAt(phrase, 0) && STATEMENT_INVERSION.matchAt(clause, marker.start));
   return isObject ? phrase : sliceSegment(clause, 0, 0);
 }
 
 /** A verb that no list holds makes a promise when it is in the present tense and has a date. */
 function parseUnlistedVerb(clause: Clause, marker: TokenRange, end: number): Action | null {
   const words = sliceSegment(clause, marker.start, marker.end);
-  const [stem] = listContentWords(words);
+  const stem = words.tokens
+    .slice(-2)
+    .find((_, index) => !SUBJECT_PRONOUN.matchAt(clause, marker.end - 2 + index))?.word;
   if (clause.language === 'en') {
     const isPresent =
       stem !== undefined &&
@@ -54,13 +60,12 @@ function parseUnlistedVerb(clause: Clause, marker: TokenRange, end: number): Act
       ? parseAction(sliceSegment(clause, 0, end), marker.end - 1)
       : null;
   }
-  // A particle makes another verb of a listed one: "ik loop de projecten na".
+  // The user's dated plans are work, whatever their verb: "ik loop morgen de projecten na".
+  const isEverydayVerb = SUBJECT_VERB.occursIn(words) || VERB_SUBJECT.occursIn(words);
   const isListed =
-    (SUBJECT_VERB.occursIn(words) || VERB_SUBJECT.occursIn(words)) &&
-    !(
-      clause.side === 'user' &&
-      (DUTCH_PARTICLE.matchBefore(clause, end) ?? ERRAND.occursIn(clause))
-    );
+    clause.side === 'user'
+      ? STATIVE_VERB.occursIn(words) && !DUTCH_PARTICLE.matchBefore(clause, end)
+      : isEverydayVerb;
   const isPlan =
     clause.dates.some(({ dueDate, kind }) => dueDate && kind !== 'immediate') &&
     !SUBORDINATING_WORD.matchAt(clause, marker.start - 1) &&
@@ -80,7 +85,14 @@ function isFalseMarker(
 ): boolean {
   if (needsDocumentAndDate) {
     const hasDate = clause.dates.some((date) => date.dueDate && !isSubjectDate(clause, date));
-    return !hasDate || clause.isQuestion || !DELIVERABLE.matchBefore(clause, start);
+    return (
+      !hasDate ||
+      clause.isQuestion ||
+      !(
+        DELIVERABLE.matchBefore(clause, start) ??
+        (THEN.matchAt(clause, 0) && DELIVERABLE.matchAt(clause, end + 1))
+      )
+    );
   }
   // "We move" in "can we move it".
   if (VERB_SUBJECT.matchAt(clause, start - 1)) return true;

@@ -2,19 +2,32 @@ import type { TokenRange } from '../../language';
 import type { Clause } from '../conversation/Conversation';
 import { getSiblingClause, removeRanges, sliceSegment } from '../conversation/segments';
 import { isCondition } from '../conversation/sentences';
+import { isNegated } from '../conversation/stance';
 import { COORDINATOR, SUBORDINATOR } from '../vocabulary/actionWords';
+import { ONLY } from '../vocabulary/availability';
 import { FRAMES } from '../vocabulary/frames';
 import {
   COLLECTIVE_SUBJECT,
+  DETERMINER,
+  DISCOURSE_MARKER,
   EMBEDDED_QUESTION_START,
   INDEFINITE_ARTICLE,
   PREPOSITION,
+  REASON_START,
+  SUBJECT_VERB,
 } from '../vocabulary/grammar';
 import { MEETING } from '../vocabulary/meetings';
 import { HABIT, HARMLESS_CONDITION, OPEN_CONDITION, UNCERTAINTY } from '../vocabulary/modality';
+import { CALL_MANAGEMENT, PLEASANTRY, PRIVATE_LIFE, STATIVE_IDIOM } from '../vocabulary/nonTasks';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { FALSE_NEGATION } from '../vocabulary/replies';
-import { BACKGROUND_CLAUSE_START, NON_TASK, VERB_NEGATION } from '../vocabulary/speechActs';
+import {
+  BACKGROUND_CLAUSE_START,
+  BRINGING,
+  OPEN_OFFER,
+  VERB_NEGATION,
+} from '../vocabulary/speechActs';
+import { IMPLIED_VERBS } from '../vocabulary/verbIdioms';
 import { isTask } from './isTask';
 import { hasPronounObject } from './parseAction';
 import { parseFrame } from './parseFrame';
@@ -62,6 +75,44 @@ export function isHypothetical(clause: Clause): boolean {
   return conditions.some((condition) => !hasDueDate || UNCERTAINTY.occursIn(condition));
 }
 
+function isIdiom({ clause, start, end }: SpeechAct): boolean {
+  const words = sliceSegment(clause, start, end);
+  // "I'm calling you today | because you applied" gives the reason for this call.
+  const next = getSiblingClause(clause, 1);
+  const isDated = clause.dates.some(
+    ({ kind }) => kind !== 'today' || !next || !REASON_START.matchAt(next, 0),
+  );
+  if (!isDated && CALL_MANAGEMENT.occursIn(removeRanges(clause, clause.dates))) return true;
+  return [PLEASANTRY, PRIVATE_LIFE, STATIVE_IDIOM].some((idiom) => idiom.occursIn(words));
+}
+
+/** "Should I bring anything?" "Just your ID." */
+function parseEllipticalRequest(clause: Clause): SpeechAct[] {
+  const question = clause.utterance.previous?.clauses.at(-1);
+  if (!question?.isQuestion || !OPEN_OFFER.occursIn(question)) return [];
+  const start = ONLY.skipForward(clause, DISCOURSE_MARKER.skipForward(clause, 0));
+  if (
+    !DETERMINER.matchAt(clause, start) ||
+    !DELIVERABLE.occursIn(clause) ||
+    SUBJECT_VERB.occursIn(clause) ||
+    isNegated(clause)
+  )
+    return [];
+  const verb = IMPLIED_VERBS[BRINGING.occursIn(question) ? 'bring' : 'send'][clause.language];
+  const complement = sliceSegment(clause, start);
+  return [
+    {
+      kind: 'request',
+      verb,
+      verbClass: 'transfer',
+      complement,
+      clause,
+      start,
+      end: clause.tokens.length,
+    },
+  ];
+}
+
 /** Returns the promises, offers and requests in a clause. */
 export function parseSpeechActs(clause: Clause): SpeechAct[] {
   if (BACKGROUND_CLAUSE_START.matchAt(clause, 0)) return [];
@@ -92,7 +143,7 @@ export function parseSpeechActs(clause: Clause): SpeechAct[] {
     );
     if (!marker || acts.length === 0) continue;
     if (isDenied(clause, marker) || isHypothetical(clause) || isRoutine(clause)) return [];
-    return acts.filter(({ start, end }) => !NON_TASK.occursIn(sliceSegment(clause, start, end)));
+    return acts.filter((act) => !isIdiom(act));
   }
-  return [];
+  return parseEllipticalRequest(clause);
 }

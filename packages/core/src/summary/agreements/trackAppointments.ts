@@ -127,10 +127,13 @@ function proposesSlot(
   )
     return false;
   if (focus && DEADLINE_PREPOSITION.occursIn(clause)) return false;
+  const isConfirmation = clause.side === 'user' && clause.contentWords.length === 0;
   const addressesListener = [LISTENER_PRONOUN, SLOT_QUESTION, BOOKING].some((cue) =>
     cue.occursIn(clause),
   );
-  return addressesListener || (clause.isQuestion && clause.contentWords.length <= 1);
+  return (
+    addressesListener || isConfirmation || (clause.isQuestion && clause.contentWords.length <= 1)
+  );
 }
 
 /** Returns the appointment that a clause is about, unless it names another meeting on another day. */

@@ -10,6 +10,7 @@ import {
 } from '../conversation/stance';
 import { isAsked } from '../conversation/topics';
 import { DATE_EXPLANATION } from '../vocabulary/actionWords';
+import { COMPARATIVE_CHOICE } from '../vocabulary/amounts';
 import { DATE_INTERROGATIVE } from '../vocabulary/grammar';
 import { MEETING, OCCUPIED } from '../vocabulary/meetings';
 import { FAREWELL, NEGATION } from '../vocabulary/replies';
@@ -38,7 +39,12 @@ function isDateAccepted(agreement: Agreement, clause: Clause): boolean {
 
 /** Updates an agreement with the days and times that a clause about it proposes or rules out. */
 export function applyDates(agreement: Agreement, clause: Clause): void {
-  const { proposed, rejected } = partitionDates(clause);
+  const { proposed: options, rejected } = partitionDates(clause);
+  // "Monday or Tuesday?" "The first one."
+  const reply = clause.utterance.next?.clauses[0];
+  const picksFirst =
+    options.length > 1 && reply !== undefined && COMPARATIVE_CHOICE.first.occursIn(reply);
+  const proposed = picksFirst ? options.slice(0, 1) : options;
   const isOccupied = OCCUPIED.occursIn(clause);
   const isCurrentDay = (mention: (typeof proposed)[number]): boolean =>
     refineDate(agreement.date, mention).dueDate === agreement.date?.dueDate;
@@ -52,7 +58,7 @@ export function applyDates(agreement: Agreement, clause: Clause): void {
     proposed
       .filter(({ kind }) => kind !== 'immediate')
       .reduce<Agreement['date']>(refineDate, null) ?? (agreement.date ? undefined : proposed[0]);
-  const time = clause.clockTimes.at(-1)?.time;
+  const time = clause.clockTimes.at(picksFirst ? 0 : -1)?.time;
   const isNewTime = time !== undefined && rejected.length === 0 && !NEGATION.occursIn(clause);
   if (!mention && !(isNewTime && agreement.date)) return;
   const isRepeated = agreement.isAgreed && (!mention || isCurrentDay(mention));
@@ -66,6 +72,12 @@ export function applyDates(agreement: Agreement, clause: Clause): void {
 /** Returns false once the conversation has turned to another subject. */
 function isUnderDiscussion(agreement: Agreement, clause: Clause): boolean {
   const distance = getUtteranceDistance(getLastClause(agreement), clause);
+  if (
+    agreement.acts.length > 0 &&
+    agreement.acts.every(({ kind }) => kind === 'mention') &&
+    distance === 0
+  )
+    return false;
   if (distance === 0) return true;
   // "And when do you need it back?" asks for another date than the one that is settled.
   const question = clause.utterance.previous?.clauses.at(-1);

@@ -1,6 +1,8 @@
 import type { Clause } from '../conversation/Conversation';
 import { listContentWords, removeRanges } from '../conversation/segments';
 import { isNegated, precedesOtherQuestion } from '../conversation/stance';
+import { SUBJECT_PRONOUN } from '../vocabulary/grammar';
+import { OTHERWISE } from '../vocabulary/modality';
 import { ALREADY, APOLOGY, REMINDER } from '../vocabulary/replies';
 import { RETRACTION, RETRACTION_WORD } from '../vocabulary/speechActs';
 import { BASE_FORMS, VERB_CLASSES } from '../vocabulary/verbs';
@@ -38,7 +40,8 @@ function answersOtherRemark({ utterance }: Clause, agreement: Agreement): boolea
 
 /** Withdraws the agreement that a clause takes back, and returns false when it takes back none. */
 export function trackRetraction(agreements: Agreement[], clause: Clause): boolean {
-  if (!RETRACTION.occursIn(clause) || REMINDER.occursIn(clause)) return false;
+  if (!RETRACTION.occursIn(clause) || REMINDER.occursIn(clause) || OTHERWISE.matchAt(clause, 0))
+    return false;
   const remainder = { ...clause, ...removeRanges(clause, RETRACTION_WORD.findAll(clause)) };
   const keywords = listKeywords(remainder);
   // "It does not have to be today" only lifts the deadline.
@@ -51,7 +54,9 @@ export function trackRetraction(agreements: Agreement[], clause: Clause): boolea
       : listRecentAgreements(agreements, clause, 2)
           .slice(0, 1)
           .find((candidate) => !answersOtherRemark(clause, candidate));
-  if (!agreement || namesOtherWork(remainder, agreement)) return false;
+  const isOwnRefusal =
+    keywords.length > 0 && agreement?.assignee === clause.side && SUBJECT_PRONOUN.occursIn(clause);
+  if (!agreement || (!isOwnRefusal && namesOtherWork(remainder, agreement))) return false;
   agreement.isAgreed = false;
   agreement.clauses.push(clause);
   return true;

@@ -4,9 +4,9 @@ import { getUtteranceDistance } from '../conversation/segments';
 import { getStance, isNegative, isPositive, precedesOtherQuestion } from '../conversation/stance';
 import { isSensitive } from '../text/sensitiveData';
 import { ADDRESSEE } from '../vocabulary/actionWords';
-import { DATE_INTERROGATIVE, DISCOURSE_MARKER } from '../vocabulary/grammar';
+import { DATE_INTERROGATIVE, DISCOURSE_MARKER, QUESTION_WORD } from '../vocabulary/grammar';
 import { DELIVERABLE } from '../vocabulary/nouns';
-import { BRINGING, LACK } from '../vocabulary/speechActs';
+import { BRINGING, INSTEAD, LACK } from '../vocabulary/speechActs';
 import { type Agreement, createAgreement, listRecentAgreements } from './Agreement';
 import { findContinuedTask, isPromised, type TaskMention } from './findContinuedTask';
 import { findDueDate } from './findDueDate';
@@ -25,6 +25,7 @@ const MAX_LACK_DISTANCE = 3;
 function isAccepted({ kind, clause }: SpeechAct, isContinuation: boolean): boolean {
   const reply = clause.utterance.next;
   const stance = getStance(reply);
+  if (kind === 'need' && QUESTION_WORD.matchAt(clause, 0)) return false;
   if (kind === 'commitment' || kind === 'mention') return kind === 'commitment';
   // "When could you send it?" is agreed by the date in its answer.
   if (
@@ -95,6 +96,9 @@ export function trackTask(
   const tasks = listRecentAgreements(agreements, act.clause).filter(
     ({ assignee }) => assignee === getAssignee(act),
   );
+  // "I'll e-mail you instead" replaces the speaker's last promise.
+  if (tasks[0] && act.kind === 'commitment' && INSTEAD.occursIn(act.clause))
+    tasks[0].isAgreed = false;
   const continuedTask = findContinuedTask(tasks, mention);
   const task = continuedTask ?? createTask(mention, conversation);
   if (!task) return;

@@ -70,7 +70,7 @@ function isOnTopic({ topic, clause, scope, before, isPrompted }: Amount): boolea
     (clause.side === 'remote' &&
       (TOLERANCE_QUESTION.occursIn(question) ||
         DESCRIPTION.occursIn(clause) ||
-        TOLERANCE.occursIn(clause)))
+        TOLERANCE.occursIn(clause.sentence)))
   );
 }
 

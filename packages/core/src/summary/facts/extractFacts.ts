@@ -13,7 +13,11 @@ export type ConfirmedFacts = CandidateFacts & { evidence: Summary['evidence'] };
 
 export function extractFacts(conversation: Conversation, agreements: Agreement[]): ConfirmedFacts {
   // The date of a task or an appointment, agreed or not, says nothing about availability.
-  const agreementClauses = new Set(agreements.flatMap(({ clauses }) => clauses));
+  const agreementClauses = new Set(
+    agreements
+      .filter(({ acts, isAgreed }) => isAgreed || acts[0]?.kind !== 'mention')
+      .flatMap(({ clauses }) => clauses),
+  );
   const clauses = conversation.clauses.filter(
     (clause) =>
       !agreementClauses.has(clause) || (clause.side === 'remote' && isStartStatement(clause)),

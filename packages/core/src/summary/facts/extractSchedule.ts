@@ -114,7 +114,12 @@ function readOwnPolarity(
   { before, after, scope }: ValueContext,
 ): ScheduleRule['polarity'] | null {
   const { topics, question } = clause.utterance.prompt;
-  const isBare = listContentWords(before).length + listContentWords(after).length === 0;
+  const isBare =
+    listContentWords(before).length === 0 &&
+    ((!clause.utterance.isPunctuated &&
+      clause.dates.length !== 1 &&
+      clause === clause.utterance.clauses[0]) ||
+      listContentWords(after).length === 0);
   const isAnswer = isScheduleAsked(clause) || topics.includes('start') || topics.includes('hours');
   // Outside an answer about work, "Friday I can't" is about an appointment or a deadline.
   const isStatement =

@@ -1,7 +1,6 @@
-import { addDays, formatISO, parseISO } from 'date-fns';
-
 import type { DateMention } from '../../language';
 import type { Clause } from '../conversation/Conversation';
+import { createDayMention, getNextDay } from '../conversation/impliedDates';
 import { refineDate } from '../conversation/refineDate';
 import { getSiblingClause, getUtteranceDistance, removeRanges } from '../conversation/segments';
 import { getStance, isAgreement, isNegated } from '../conversation/stance';
@@ -105,10 +104,6 @@ function answersWithDate(clause: Clause): boolean {
   return !isPastTense(question) && !otherSubjects.some((subject) => subject.occursIn(question));
 }
 
-function createDayMention(kind: DateMention['kind'], day: string): DateMention {
-  return { start: 0, end: 1, kind, startDate: day, dueDate: day };
-}
-
 function meansToday(clause: Clause): boolean {
   if (clause.side === 'user') {
     return (
@@ -136,8 +131,7 @@ function readUndatedStart(clause: Clause, today: string, previous?: StartClaim):
   const isNearby = previous && getUtteranceDistance(previous.clause, clause) <= 2;
   const endDate = isNearby && previous.relation === 'after' ? previous.date.dueDate : null;
   if (endDate && DAY_AFTER.occursIn(clause) && !isNegated(clause)) {
-    const nextDay = formatISO(addDays(parseISO(endDate), 1), { representation: 'date' });
-    return { clause, date: createDayMention('calendarDay', nextDay), ...STATED_START };
+    return { clause, date: createDayMention('calendarDay', getNextDay(endDate)), ...STATED_START };
   }
   if (!meansToday(clause) || isNegated(clause)) return null;
   return {

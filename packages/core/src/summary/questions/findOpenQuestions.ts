@@ -11,6 +11,7 @@ import { DISCOURSE_MARKER } from '../vocabulary/grammar';
 import {
   CONFIRMATION_QUESTION,
   DEFERRAL,
+  DEPENDENCE,
   DIRECT_ANSWER,
   DISCOVERY,
   IGNORANCE,
@@ -29,6 +30,8 @@ export interface OpenQuestion {
 }
 
 const MAX_QUESTION_LENGTH = 200;
+/** A reply deals with the question within this many clauses. */
+const REPLY_CLAUSE_COUNT = 5;
 
 function isSubstantive(clause: Clause): boolean {
   if (
@@ -62,7 +65,9 @@ function listQuestions({ clauses }: Utterance): Clause[] {
 /** Without punctuation, a question in the word order of a statement shows only in its reply. */
 function listUnmarkedQuestions(utterance: Utterance, reply: Utterance): Clause[] {
   if (utterance.isPunctuated) return [];
-  const showsIgnorance = reply.clauses.slice(0, 3).some((clause) => IGNORANCE.occursIn(clause));
+  const showsIgnorance = reply.clauses
+    .slice(0, REPLY_CLAUSE_COUNT)
+    .some((clause) => IGNORANCE.occursIn(clause));
   return utterance.clauses
     .filter((clause) => showsIgnorance || QUESTION_HINT.occursIn(clause))
     .filter((clause) => clause.contentWords.length > 0 && isSubstantive(clause))
@@ -77,7 +82,12 @@ function opensWithAnswer(reply: Utterance): boolean {
 
 function postponesAnswer(clause: Clause): boolean {
   if (clause.isQuestion) return false;
-  if (DEFERRAL.occursIn(clause) || (isNegated(clause) && KNOWLEDGE.occursIn(clause))) return true;
+  if (
+    DEFERRAL.occursIn(clause) ||
+    (isNegated(clause) && KNOWLEDGE.occursIn(clause)) ||
+    DEPENDENCE.occursIn(clause)
+  )
+    return true;
   return parseSpeechActs(clause).some(
     ({ kind, verbClass }) => kind === 'commitment' && verbClass === 'inquiry',
   );
@@ -85,7 +95,10 @@ function postponesAnswer(clause: Clause): boolean {
 
 function isDeferred(reply: Utterance): boolean {
   const ignorance = IGNORANCE.findFirst(reply);
-  if (!ignorance && (opensWithAnswer(reply) || !reply.clauses.slice(0, 3).some(postponesAnswer)))
+  if (
+    !ignorance &&
+    (opensWithAnswer(reply) || !reply.clauses.slice(0, REPLY_CLAUSE_COUNT).some(postponesAnswer))
+  )
     return false;
   if (DISCOVERY.findFirst(reply, ignorance?.end)) return false;
   const followUp = reply.next?.next;

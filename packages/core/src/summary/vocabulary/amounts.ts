@@ -93,7 +93,7 @@ export const SAME_AMOUNT = new Vocabulary({
 /** Describes how long a journey is, rather than how long it may be. */
 export const DESCRIPTION = new Vocabulary({
   en: `(it|that|this) (is|takes|would be|will be|would take) [me|you] [only|just|about|around|like|roughly|a good|nearly|barely] [about] (#|half|an|a), i live, (minutes|hour) (away|from), ^ _ is [only|about] (#|half|an hour|a quarter)`,
-  nl: `((het|dat|dit) is|is (het|dat)) [voor (mij|jou|u)] [maar|ongeveer|zon] (#|een|anderhalf), ik woon, (doe ik|ik doe) er, vandaan, ^ _ is [maar|ongeveer] (#|een (half|kwartier*|uur*))`,
+  nl: `((het|dat|dit) is|is (het|dat)) [voor (mij|jou|u)] [maar|ongeveer|zon|wel|al gauw|net|ruim] (#|een|anderhalf), ik woon, (doe ik|ik doe) er, vandaan, ^ _ is [maar|ongeveer] (#|een (half|kwartier*|uur*))`,
 });
 
 /** Rejects the amount in the clause before it. */
@@ -109,7 +109,7 @@ export const MONEY = new Vocabulary({
 });
 
 export const COUNTED_NOUN = new Vocabulary({
-  en: `*s, euro, km, k, percent, year, people, children, thousand, hundred, gross, net, _ *ers, k`,
+  en: `*s, euro, km, k, percent, year, people, children, thousand, hundred, gross, net, _ *ers, k, kilomet*, mile`,
   nl: `*s, *en, euro, km, kilometer, procent, jaar, man, duizend, bruto, netto`,
 });
 

@@ -77,7 +77,7 @@ export const WORK_STATEMENT = new Vocabulary({
     (nights|weekends|evenings|mornings|weekdays|shifts) (only|are (fine|okay|no problem|out)), i can (any|all|every|most) _, school hours only, i can from #, (mondays|tuesdays|wednesdays|thursdays|fridays|saturdays|sundays|weekends|nights|evenings|mornings) (are|is) (impossible|out|no good|not|difficult|off)`,
   nl: `(kan|wil|ben|mag|zou) ... (werken|draaien|beschikbaar|inzetbaar), (werk|draai) ik (niet|liever|alleen|nooit|graag), ik (werk|draai|doe) (liever|alleen|geen|nooit|niet|het liefst),
     ik (kan|wil) (alleen|geen|niet in|nooit), (geen|alleen) [in|op] [het|de] (nacht*|weekend*|avond*|ochtend*|*diensten|overdag|doordeweeks),
-    (weekend*|nachten|avonden|ochtenden|doordeweeks|overdag|*diensten|avonds|nachts) (kan|wil|doe) ik, niet [meer] werken, ik kan (alle|elke|iedere|de meeste|s|in het weekend|doordeweeks|overdag), alleen onder schooltijd, ik kan van #, (maandags|dinsdags|woensdags|donderdags|vrijdags|zaterdags|zondags) (kan|lukt|gaat), ${NL.weekday} (en|tot en met) ${NL.weekday} kan ik`,
+    (weekend*|nachten|avonden|ochtenden|doordeweeks|overdag|*diensten|avonds|nachts) (kan|wil|doe) ik, niet [meer] werken, ik kan (alle|elke|iedere|de meeste|s|in het weekend|doordeweeks|overdag), alleen onder schooltijd, ik kan van #, (maandags|dinsdags|woensdags|donderdags|vrijdags|zaterdags|zondags) (kan|lukt|gaat), ${NL.weekday} (en|tot en met) ${NL.weekday} kan ik, (door|in) de week (kan|wil) ik`,
 });
 
 export const ONLY = new Vocabulary({
@@ -126,7 +126,7 @@ export const WORK_PERIODS = [
     name: { en: 'weekdays', nl: 'doordeweeks' },
     words: new Vocabulary({
       en: 'weekday*, week days, during the week',
-      nl: 'doordeweeks*, door de week, werkdagen',
+      nl: 'doordeweeks*, door de week, ^ in de week, werkdagen',
     }),
   },
   {
@@ -201,7 +201,7 @@ export const AVAILABLE_NOW_QUESTION = new Vocabulary({
 /** The speaker says that they can or cannot, without saying "start". */
 export const OWN_ABILITY = new Vocabulary({
   en: `i (can|could), i (am|will be) [not] (yours|free|ready|available|all yours|back), (have|count on|use|put|plan) me, (works|fine|okay|good|possible) for me, i have (nothing|no work)`,
-  nl: `(kan|zou) ik, ik (kan|zou), (ben ik|ik ben) [weer|niet|pas|helemaal] (vrij|van jullie|er weer), op (mij|me) rekenen, (me|mij) (inplannen|inzetten|hebben), (heb ik|ik heb) (niks|niets|geen werk), (zit ik|ik zit) (thuis|zonder)`,
+  nl: `(kan|zou) ik, ik (kan|zou), (ben ik|ik ben) [weer|niet|pas|helemaal] (vrij|van jullie|er weer), op (mij|me) rekenen, (me|mij) (inplannen|inzetten|hebben), (heb ik|ik heb) (niks|niets|geen werk), (zit ik|ik zit) (thuis|zonder), (ik ben|ben ik) er ... klaar voor`,
 });
 
 export const CONCLUSION = new Vocabulary({

@@ -38,6 +38,8 @@ export function getDutchStem(infinitive: string): string {
 
 /** Applies the spelling rules in reverse, for a verb that is not listed: "speel" gives "spelen". */
 export function getDutchInfinitive(stem: string): string {
+  const irregular = [...IRREGULAR_STEMS].find(([, irregularStem]) => irregularStem === stem);
+  if (irregular) return irregular[0];
   if (/[aeiou].*[^aeiou]e[lrn]$/.test(stem)) return `${stem}en`;
   if (/(^|[^aeiou])[aeiou][^aeiouwxy]$/.test(stem)) return `${stem}${stem.slice(-1)}en`;
   const base = stem.replace(/([aeou])\1([^aeiou])$/, '$1$2');

@@ -1,11 +1,20 @@
 import type { Language } from '../../documents';
 import type { Side } from '../conversation/Conversation';
 import { EN, NL } from './fragments';
+import { IMPLIED_VERBS } from './verbIdioms';
 import { VERB_PATTERNS, type VerbClass } from './verbs';
 import { Vocabulary } from './Vocabulary';
 
-const { enBase, enGerund, enParticiple, nlStem, nlThirdPerson, nlPlural, nlParticiple } =
-  VERB_PATTERNS;
+const {
+  enBase,
+  enThirdPerson,
+  enGerund,
+  enParticiple,
+  nlStem,
+  nlThirdPerson,
+  nlPlural,
+  nlParticiple,
+} = VERB_PATTERNS;
 
 /**
  * - commitment: the speaker will act
@@ -35,11 +44,6 @@ export interface Frame {
   verbClasses?: VerbClass[];
 }
 
-const SEND = { en: 'send', nl: 'sturen' };
-const CALL = { en: 'call', nl: 'bellen' };
-const INFORM = { en: 'contact', nl: 'contact opnemen met' };
-const ARRANGE = { en: 'arrange', nl: 'regelen' };
-
 const EN_OPENING =
   '^ [yes|yeah|okay|ok|sure|good|great|fine|no|oh] [and|but|so] [then] [please|just|also|do] [just|also]';
 const NL_OPENING = '^ [ja|oke|goed|prima|mooi|top|nee|o|graag] [hoor|graag] [en|maar|dus]';
@@ -61,9 +65,9 @@ export const FRAMES: Frame[] = [
     en: `you will (have|get) (it|them|that) ${enParticiple}`,
     nl: '',
   }),
-  defineFrame('commitment', CALL, {
-    en: `(you will (get|have|receive)|expect) a [phone] call [back] [from (${EN.colleague}|_ [_] $|_)], you will be (called|phoned)`,
-    nl: '((je|u) wordt|word je|wordt u) ... (gebeld|teruggebeld), ((je|u) krijgt|krijg je) ... (belletje|telefoontje) [van _]',
+  defineFrame('commitment', IMPLIED_VERBS.call, {
+    en: `(you will (get|have|receive)|expect) a [phone] call [back] [from (${EN.colleague}|_ [_] $|_)], you will be (called|phoned), (i|we) will try (you|again|to reach you)`,
+    nl: '((je|u) wordt|word je|wordt u) ... (gebeld|teruggebeld), ((je|u) krijgt|krijg je) ... (belletje|telefoontje) [van _], (ik probeer|probeer ik|proberen we) (het|je|u) ... (nog eens|opnieuw|weer|nog een keer|te bereiken)',
   }),
   defineFrame(
     'commitment',
@@ -73,14 +77,14 @@ export const FRAMES: Frame[] = [
       nl: 'ik breng (je|u) ... op de hoogte',
     },
   ),
-  defineFrame('commitment', INFORM, {
+  defineFrame('commitment', IMPLIED_VERBS.contact, {
     en: `you [will] (hear|be hearing) [back|more|something] [from (${EN.colleague}|_)], (will|shall) (be|get) in contact [with you],
       you will (get|have|receive) (an|my) answer, expect to hear, you will be contacted`,
     nl: '((je|u) hoort|hoor je|hoort u) [het|meer|iets|nog], ((je|u) krijgt|krijg je) ... (antwoord|uitsluitsel)',
   }),
   defineFrame(
     'commitment',
-    SEND,
+    IMPLIED_VERBS.send,
     {
       en: `you (will|should) [also|then] (get|have|receive|be getting|find), (^ [so|and]|you [can]) (expect|look out for|watch out for), coming (your way|up), (will|should) (be ${EN_INBOX}|go out|be (sent|emailed|mailed|posted|forwarded) [out]|come your way|follow $), (goes|is going) out, is (on its|coming your) way`,
       nl: `(je|jij|u) (krijgt|ontvangt), (krijg|ontvang) (je|jij), (krijgt|ontvangt) u, jullie krijgen, krijgen jullie, van (me|mij|ons) verwachten, (komt|komen) eraan, 
@@ -91,7 +95,7 @@ export const FRAMES: Frame[] = [
   ),
   defineFrame(
     'commitment',
-    SEND,
+    IMPLIED_VERBS.send,
     {
       en: 'you (get|have|receive)',
       nl: `(je hebt|u heeft|u hebt), (${NL.day}|dan|die|dat) (heb (je|jij)|heeft u|hebt u|hebben jullie)`,
@@ -100,24 +104,24 @@ export const FRAMES: Frame[] = [
   ),
   defineFrame(
     'commitment',
-    SEND,
+    IMPLIED_VERBS.send,
     {
       en: '(goes|is going|will go|will be ready|is ready|will follow|follows|will come|comes|is coming|will arrive|will land) [off|out]',
       nl: 'gaat, gaan, komt, volgt, volgen, is klaar',
     },
     { needsDocumentAndDate: true },
   ),
-  defineFrame('commitment', ARRANGE, {
+  defineFrame('commitment', IMPLIED_VERBS.arrange, {
     en: 'leave (it|that|this) (with|to) me, consider it done, i am on it, i will (take care of|see to|deal with)',
     nl: 'komt (in orde|voor elkaar), laat (dat|het) maar aan mij over',
   }),
   defineFrame('commitment', 'following', {
-    en: `(i|we|${EN.colleague}) [really|definitely|also|just|then] (will [be]|shall|(am|are|is) [just|also] (going|about|planning) to|promise to|plan to|intend to), what i will do is`,
+    en: `(i|we|${EN.colleague}) [really|definitely|also|just|then] (will|shall|(am|are|is) [just|also] (going|about|planning) to|promise to|plan to|intend to), what i will do is`,
     nl: `(ik (zal|ga|kom|probeer|beloof)|(ga|kom|probeer) ik|(dan|dat|die|daar|${NL.day}) zal ik|(we|wij) (zullen|gaan)|dan (zullen|gaan) we|${NL.colleague} (zal|gaat))`,
   }),
   defineFrame(
     'request',
-    SEND,
+    IMPLIED_VERBS.send,
     {
       en: '(can|could|may|will|do) (i|we) [also|still|please|maybe|just] (have|get|receive|expect|see)',
       nl: '(krijg|ontvang) ik, (krijgen|ontvangen) (we|wij)',
@@ -167,14 +171,14 @@ export const FRAMES: Frame[] = [
   ),
   defineFrame(
     'request',
-    SEND,
+    IMPLIED_VERBS.send,
     {
       en: '',
       nl: '(kan|mag|zou) ik',
     },
     { isAmbiguous: true },
   ),
-  defineFrame('request', INFORM, {
+  defineFrame('request', IMPLIED_VERBS.contact, {
     en: 'when (will|do|can|would) (i|we) (hear|expect to hear|know)',
     nl: 'wanneer (hoor|weet) ik',
   }),
@@ -199,11 +203,11 @@ export const FRAMES: Frame[] = [
     en: `(needs|need|has|have) to be ${enParticiple}, (must|should) be ${enParticiple}, needs ${enGerund}, need (it|that|them) ${enParticiple}, (can|could) (it|that|they) be ${enParticiple}`,
     nl: '',
   }),
-  defineFrame('need', SEND, {
+  defineFrame('need', IMPLIED_VERBS.send, {
     en: '(i|we) [will|do|would|just|only|still|also|really] [just|only|still|also] (need|require) [[from you] [now] is], (i am|we are) [still|only|just] (missing|waiting for) [[now] is], (i|we) would (like|love) [to (see|have|receive)], would (help|be (useful|helpful|handy)) $',
     nl: '(ik mis|mis ik|we missen|missen we), (ik ontvang|ontvang ik) graag, (zou|wil) ik graag (hebben|ontvangen|zien), nodig, zou (helpen|handig zijn)',
   }),
-  defineFrame('request', SEND, {
+  defineFrame('request', IMPLIED_VERBS.send, {
     en: '(could|can|may) i (trouble|ask|bother) you for, any chance of, would be (great|good|nice|lovely|welcome) $',
     nl: 'zou (fijn|mooi|top) zijn $',
   }),
@@ -215,6 +219,20 @@ export const FRAMES: Frame[] = [
       nl: `^ _ [_] kan (je|u) [${NL.day}] (bellen|terugbellen|mailen)`,
     },
     { verbClasses: ['contact', 'transfer'] },
+  ),
+  defineFrame(
+    'need',
+    'inside',
+    {
+      en: `who [will|is going to|should] (${enBase}|${enThirdPerson}), (somebody|someone) (has to|needs to|should|must) ${enBase}`,
+      nl: `^ [en] wie ${nlThirdPerson}`,
+    },
+    { verbClasses: ['contact', 'transfer'] },
+  ),
+  defineFrame(
+    'commitment',
+    { en: 'tell', nl: 'laten weten' },
+    { en: '', nl: `(weet je|je weet|weet u) [${NL.day}] van (mij|me)` },
   ),
   // A colleague, by name: "Marit will phone you".
   defineFrame(
@@ -230,4 +248,11 @@ export const FRAMES: Frame[] = [
     en: 'i _',
     nl: `ik _, (dan|dat|die|daar|${NL.day}) _ ik`,
   }),
+  // "I ask my employer for it. | I do that tomorrow."
+  defineFrame(
+    'mention',
+    'inside',
+    { en: `i ${enBase}, ^ ${enGerund}`, nl: `ik ${nlStem}, ${nlStem} ik` },
+    { verbClasses: ['transfer', 'contact', 'inquiry', 'task'] },
+  ),
 ];

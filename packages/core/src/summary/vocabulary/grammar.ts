@@ -278,3 +278,8 @@ export const INDEFINITE_ARTICLE = new Vocabulary({
   en: `a, an, some`,
   nl: `een`,
 });
+
+export const REASON_START = new Vocabulary({
+  en: `because`,
+  nl: `omdat, want`,
+});

@@ -5,7 +5,7 @@ const MEETING_NAMES = {
   en: `[first|second|final|job|phone|video|online|teams|zoom|intake|introductory|followup|evaluation|review|registration] (interview|interviews|meeting|appointment),
     intake, (video|teams|zoom|followup|intake|conference) (call|chat), videocall, [site|company|office] visit, tour, walkthrough, walk around, viewing, evaluation, (a|the|annual|yearly|quarterly|performance|portfolio|progress) review,
     trial [day|shift|run|morning|afternoon|evening], taster (day|shift), test (drive|weld|day), (practical|welding|driving|cooking|skills) (test|assessment|exam),
-    [safety] (induction|briefing), orientation, onboarding, introduction [day], (info|information|training) (session|day), open day, lunch meeting, kickoff, demo, workshop on, (a|the) session, audition, speed date, safety (training|instruction), catchup, sitdown`,
+    [safety] (induction|briefing), orientation, onboarding, introduction [day], (info|information|training) (session|day), open day, lunch meeting,  kickoff, demo, workshop on, (a|the) session, audition, speed date, safety (training|instruction), catchup, sitdown`,
   nl: `[eerste|tweede|online|telefonisch|telefonische] (*gesprek|*gesprekje|*afspraak), gesprekken, intake, kennismaking, meeting, *overleg, videocall, teamscall, call, *bezoek, *bezoekje,
     rondleiding, evaluatie, proefdag, proefdienst, proefrit, proefochtend, proeflas, lasproef, lasproeven, lastest, rijtest, praktijktest, praktijktoets, meeloopdag, meeloopochtend, meeloopdienst, meedraaidag,
     inwerkdag, introductie*, veiligheidsinstructie, *bijeenkomst, open dag, kennismaken, proefdraaien, meelopen, meedraaien, videobellen, proefkoken, lunchen, kickoff, *sessie, speeddate, selectiedag`,
@@ -15,11 +15,11 @@ const MEETING_VERBS = {
   en: `meet, sit down, get together, catch up, come (in|by|over|round|along|here|and see|and meet|for|to (the|our|your|my|us|you|office)|see|at|[on|next] ${EN.day}), (can|could|shall) i come $,
     (drop|pop|stop|swing) (in|by|over|round), (like|want|wants|love) to see (you|him|her), (be|being) (here|at (the|our) (office|branch)), show you (around|round), (expect|expecting|expects) you,
     (for|have|grab) a (chat|coffee), (shall|can|could) we (call|talk|speak), let us (call|talk|speak), (schedule|plan|book|set up|have|do) a [quick|short|phone] call, in person, face to face,
-    (for|have|do|over) lunch (on|with|together), come and (look|have a look|talk), (go|look) ... together, take you (round|around), go (through|over) ... with you, bring (them|him|her) [both|all] (round|over|along|in) on`,
+     come and (look|have a look|talk), (go|look) ... together, take you (round|around), go (through|over) ... with you, bring (them|him|her) [both|all] (round|over|along|in) on, (us|we) (have|do|get) lunch, come for lunch`,
   nl: `langskomen, langs [te] komen, (kom|komt|loop|loopt|wip) ... (langs|binnen), langskom*, afspreken, af te spreken, spreken we ... af, kennis [te] maken, maak ... kennis, ontmoeten, bijpraten, om de tafel,
     (op|naar) [het|ons|de|onze] (kantoor|vestiging), (hier|bij ons|bij jullie|hierheen) (zijn|komen), (kun|kan|kunt|wil|wilt|zal|zou) (${NL.you}|ik) ... komen, kom (${NL.you}|ik|dan|maar|${NL.day}), komt u, ik kom ${NL.day},
     (wil|willen) ... (je|jou|u) ... (zien|spreken), (verwacht|verwachten) [ik|we|ze] (je|u), (zullen|kunnen|laten) we ... (bellen|zitten), bellen we, koffie (drinken|doen), mee [te] (lopen|draaien), op proef,
-    (kom|komt|komen) ... (kijken|bekijken|lunchen|praten|kennismaken), met (jou|u|je) (doornemen|doorlopen|zitten), kom (op|om), samen ... (kijken|langs|naar|zitten|doornemen), meedraait, meeloopt, proefdraait, bij (mij|me) (komen|zijn), samenzitten`,
+    (kom|komt|komen) ... (kijken|bekijken|lunchen|praten|kennismaken), met (jou|u|je) (doornemen|doorlopen|zitten), kom (op|om), samen ... (kijken|langs|naar|zitten|doornemen), meedraait, meeloopt, proefdraait, bij (mij|me) (komen|zijn), samenzitten, samen inwerken`,
 };
 
 /** The name of a kind of appointment. */
@@ -110,7 +110,7 @@ export const SLOT_QUESTION = new Vocabulary({
 });
 
 export const PURPOSE_LEAD_IN = new Vocabulary({
-  en: `a, an, the, that, our, (a|an) # minute, a (quick|short|little)`,
+  en: `a, an, the, that, our, (a|an) # minute, a (quick|short|little), (us|we) (have|do)`,
   nl: `een, de, het, dat, die, onze`,
 });
 
@@ -118,12 +118,6 @@ export const PURPOSE_LEAD_IN = new Vocabulary({
 export const MEETING_FORM = new Vocabulary({
   en: `chat, coffee, face, talk, look`,
   nl: `kop, koffie, samen, praatje, bakje`,
-});
-
-/** A visit by the speaker to a third party. */
-export const ERRAND = new Vocabulary({
-  en: ``,
-  nl: `(loop|rij|rijd|fiets|ga) ... bij (de|die|het|dat) ... (binnen|langs)`,
 });
 
 export const JOINT_PROPOSAL = new Vocabulary({

@@ -66,8 +66,8 @@ export const LOWER_LIMIT = new Vocabulary({
 
 /** With a negation, states an upper limit: "no more than", "anything over an hour is too far". */
 export const EXCEEDING = new Vocabulary({
-  en: '(more|longer|further) than, over, above, beyond, exceed',
-  nl: '(meer|langer|verder) [...] dan, boven',
+  en: `(more|longer|further) than, over, above, beyond, exceed, *er than`,
+  nl: `(meer|langer|verder) [...] dan, boven, *er [worden|zijn|duren] dan`,
 });
 
 /** Marks what the speaker would put up with, as opposed to what they ask for. */
@@ -99,8 +99,8 @@ export const PREFERENCE = new Vocabulary({
 
 /** A question that puts the speaker's own wish forward: "could I do 24?", "thirty, maybe?". */
 export const OWN_PROPOSAL = new Vocabulary({
-  en: '(can|could|may) i, possible, (shall|can) we say, (what|how) about, ^ [maybe|about|around|like|say|from] [the] (#|half|an hour) ... (maybe|or so|i think|i guess), ^ (maybe|about|around|like|say)',
-  nl: '(kan|mag|zou) ik, mogelijk, (kan|mag) (dat|het), zullen we zeggen, ^ (misschien|ongeveer|zeg|een uur of|een uurtje), of zo',
+  en: `(can|could|may) i, possible, (shall|can) we say, (what|how) about, ^ [maybe|about|around|like|say|from] [the] (#|half|an hour) ... (maybe|or so|i think|i guess), ^ (maybe|about|around|like|say), ^ [and|so|but] i (would|want|can|could)`,
+  nl: `(kan|mag|zou) ik, mogelijk, (kan|mag) (dat|het), zullen we zeggen, ^ (misschien|ongeveer|zeg|een uur of|een uurtje), of zo, ^ [en|dus|maar] ik (wil|zou|kan)`,
 });
 
 /** What the speaker would be forced to do, which is not what they accept. */
@@ -113,4 +113,9 @@ export const OBLIGATION = new Vocabulary({
 export const OPEN_CONDITION = new Vocabulary({
   en: `if ... (anything|something|anyone|someone|they|it (works|changes|does))`,
   nl: `als ... (iets|wat|iemand|ze), mocht`,
+});
+
+export const OTHERWISE = new Vocabulary({
+  en: `otherwise, or else`,
+  nl: `anders`,
 });

@@ -2,8 +2,8 @@ import { EN, NL } from './fragments';
 import { Vocabulary } from './Vocabulary';
 
 export const AFFIRMATION = new Vocabulary({
-  en: `yes, yeah, yep, yup, aye, correct, exactly, indeed, that is (right|it|the one|true), i (can|do|am|could|would) $, (is|are) still (right|true|the case|correct), still (stands|true), spot on, that is so, i (have|will) $, it (does|is|would|will) $`,
-  nl: `ja, jawel, jazeker, jep, klopt, precies, inderdaad, juist, correct, zo is het, nog steeds, is [nog] zo, als u het zegt`,
+  en: `yes, yeah, yep, yup, aye, correct, exactly, indeed, that is (right|it|the one|true), i (can|do|am|could|would) $, (is|are) still (right|true|the case|correct), still (stands|true), spot on, that is so, i (have|will) $, it (does|is|would|will) $, unchanged, no change, completely, totally`,
+  nl: `ja, jawel, jazeker, jep, klopt, precies, inderdaad, juist, correct, zo is het, nog steeds, is [nog] zo, als u het zegt, ongewijzigd, onveranderd, ^ helemaal $, volledig`,
 });
 
 /** Approves of what was said, as opposed to only confirming or hearing it. */
@@ -81,7 +81,7 @@ export const CORRECTION = new Vocabulary({
   en: `^ no, sorry, actually, wait, i (mean|meant), make (it|that), let us (say|make|do), ^ say, rather, instead, on second thought*,
     correction, scratch that, change (it|that), should be, put [me] down, make (the|my), hold on, hang on, (oh|ah|or) no, my mistake, i lie, tell a lie, come to think, change (the|my) _ to, but let us`,
   nl: `^ nee, sorry, wacht, bedoel, bedoelde, maak (er|daar), (doe|zeg|zet) [dan|toch] maar, toch, bij nader inzien, herstel, correctie,
-    moet ... zijn, (het|dat) wordt, wordt het, laten we zeggen, maak van, (of|o|oh|ach|nou) nee, vergis, foutje, wat zeg ik, ik lieg, (verander|wijzig) (de|het|dat|mijn), pas (de|het|dat|mijn)`,
+    moet ... zijn, (het|dat) wordt, wordt het, laten we zeggen, maak van, (of|o|oh|ach|nou) nee, vergis, foutje, wat zeg ik, ik lieg, (verander|wijzig) (de|het|dat|mijn), pas (de|het|dat|mijn), zet (de|die)`,
 });
 
 export const FAREWELL = new Vocabulary({

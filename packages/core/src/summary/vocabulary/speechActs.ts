@@ -18,21 +18,6 @@ export const FUTURE_CUE = new Vocabulary({
     (stuur|stuurt|sturen|mail|mailt|mailen|app|appt|upload|regel|belt|bel|vraag het|geef het|overleg|bespreek|meld|schrijf je|stel je), achteraan, erachteraan, ^ _ jij`,
 });
 
-/** Uses of a task verb for something that happens in the call itself, or that is only polite. */
-export const NON_TASK = new Vocabulary({
-  en: `(ask|asking) [you] [you] (a (few|couple|quick|question|little)|some [more|short|quick] questions|something|one|#|why|what you|how (old|many|long)|anyway), ask (you|away) $, (can|may|could) i [just] (ask|check|confirm), you can ask,
-    tell (me|you|us) (about|what|how|a (bit|little)|more|something|why|that|this|where|which|when|if|your|honestly|the truth|now), tell (me|you) $, (speak|talk) (to you|soon|later|then|up|slower|slowly|more|louder|a (bit|little)|dutch|english|german|polish|freely|now),
-    (speak|talk|speaking|talking) $, (speaking|talking) (to|with), (can|could|may|to) [i] (speak|talk) (to|with) (a|someone|somebody), let you (go|get|finish), keep (it|this) (short|brief|quick), keep (you|that|it) in mind, keep (my|an) (eye*|fingers), keep you (posted|updated|informed|on file),
-    (i am|we are) (calling|ringing|phoning|looking|checking|following|returning|working), i [just] (call|ring|phone) [you] (about|for|because|to), (call|ring|contact|reach) (me|us) (any|anytime|whenever|on this|if), always, feel free, let me know if,
-    (pass on|give|send|tell) ... (regards|love|best|hello|hi), (make a|take) note, (write|put|note|mark) (that|it|this|you|me) down, just write (#|down|that), record (this|the) call, (check|confirm|read) (that|it|this) back, confirm (your (name|date)|that (you|i)), read (drawings|technical),
-    (pick|picking|drop|bring|collect) ... (kids|children|son|daughter|dog), (tell|ask|call) my (wife|husband|mum|mom|mother|father|dad|girlfriend|boyfriend|family), call it, (wrap|finish) up, hang up, end (the|this) call, get (going|started|back to (work|it|my)), ^ [_] [_] (do|have) (i|we|they|you (have|need|want|know|got|still|already|ever|*ed|sent|done|seen|had|been|get|like|hold|own|use)), i [just] (see|think|have|get|got|find|keep|take|work|start|try|look|go|warn|tell|suggest|propose|read|record) (it|that|you|them|we|so) $, i (see|think|suggest), i (have|get|find|keep|take) (it|that|them), (move|moving) (house|to), coffee, dinner, groceries, shopping, birthday, talk it $, ^ [yes|no|oh|okay|well] [correct|sure] [and|but|so|now|${EN.day}] (i|we) [also|just] (have|get|work|think|see|keep|find|start|go|look|hold|run|handle|leave), (finish|finishing|end|leave|leaving) (my|the|this) [current] (job|contract|shift|studies|school|work), finish (on|at|there|here|work), need your (help|advice|opinion|permission|consent), in my (job|work), (in|on) my (calendar|diary|agenda), need (anything|something), (will|do) you pay (my|for|the) (travel|petrol|fuel|parking), ^ [_] [_] (what|which|why|how (many|much|long|often)) ... you, let (me|us) (find (a|an|my)|get (a|my|into|out)|see|think|grab|say|go|put (you|the (kettle|phone))|turn|switch), tell me my, take it that, make (it|that) (${EN.day}|#|the|next), you make (it|that) $, (tell|say|ask|mention|report) [you] something, (know|hear) it $, (i|we) need to (test|know|ask you|hear), next time, the (dog|cat|match|game|kettle), biscuits, cake, (put|note|add) (it|that) (in|on|to) (your|the|my) (file|notes), after the (tone|beep), leave (a|your) (message|name), (ringing|calling) (everyone|everybody), tell that to, keep (it|that|them) (here|for now|to myself), (through|ask|with|answer|answering) [you] [_] [_] [_] questions [with you] $, writing (it|that) down, ^ [_] [_] when (can|could|may) i (book|plan|put|schedule|have) you, you work (as|on|in|at|for), let us do it, quote you on, hold you to`,
-  nl: `(vraag|vragen|vraagje) stellen, stel ... (vraag|vragen), (iets|wat|anders) vragen, mag ik [even] (vragen|checken), vraag (maar|me af|me ... af), ik vraag het (maar|omdat), wil ... vragen $,
-    (ik bel|bel ik) [je|u|jullie] [even|eigenlijk|alleen|nog|ook] [even] (over|voor|namens|om|omdat|naar aanleiding|in verband|vanwege|met de vraag|gelegen|ongelegen|uit), (ik bel|daarom bel ik|daarvoor bel ik) [je|u] [even|eigenlijk|ook] $,
-    (spreek|spreekt|spreken) [ik|je|u|we] (met|elkaar|nederlands|engels), spreek (je|u), (iemand|mens|persoon|medewerker) (spreken|praten), (harder|langzamer|vrijuit|rustig) praten, met rust, laat [ik] (je|u) [weer|maar] (gaan|verder),
-    (hou|houd|houden) ... (kort|gedachten|achterhoofd|hoogte|gaten|ogen|bestand), altijd, gerust, groeten, groetjes, (schrijf|zet) [ik] (het|dat) [even] (op|erbij) $, (schrijf|zet) [dan] maar, stel [ik] voor $, (me|mij) [wel|goed|iets bij] voorstellen $,
-    (neem|nemen) ... gesprek op, neem [ik] aan, tekening* lezen, (de|mijn) kinderen, mijn (zoon|dochter) (op|naar|halen|ophalen), hond, boodschappen, kijk (eens|maar|aan), kijk ... uit $, ik zoek [nog|wel|ook|nu|eigenlijk] (werk|een baan|iets|#), zoek (je|jij), zoekt u, maak (je|u) geen, teken ik voor, bedanken, (rond|sluit) ... af $, koffie, koken, verjaardag, verhuis*, verhuizen, klaar met, (maak|draai) ... # uur, (op|in) (de|mijn) (kalender|agenda), meld [ik] (me|mij) ziek, ik bel (je|u) vandaag $, er [even] bij $, erbij $, (we zoeken|ik zoek) ... (iemand|mensen|*er|*ers|*eur|*eurs) ($|voor|die|#|in), op de speaker, (iets|wat) ... nodig, ^ [_] [_] (wat|welke|waarom|hoeveel|hoe lang) ... (je|u), (iets|wat) (doorgeven|melden|zeggen|bespreken|overleggen|vertellen) $, (met|naar) (mijn|de) vragen, vragen (doorlopen|doornemen|overlopen), wakker, gelegen, (je|u|jij) (hebt|heeft) ... nodig, (^|en|dan|daarvoor|daar|wat) (heb je|heeft u) ... nodig, nodig gehad, volgende keer, taart, koekjes, voetbal, (zet|noteer) [ik] (het|dat) in (je|uw|het) dossier, notitie, na de (toon|piep), bericht (in|achter), ik bel iedereen, ^ (waar|hoe|wanneer|wat) _ ik, (we nemen|ik neem) (dit|het gesprek) op, (hou|houd) ik (hier|zelf|maar|voor me), mag ik ... vragen $, ^ [_] [_] (wanneer|hoe ver) (mag|kan) ik (je|u|zoeken), daarom bel ik`,
-});
-
 /** Withdraws a promise or a request, or says that it is not needed. */
 export const RETRACTION = new Vocabulary({
   en: `no need, (not|no longer) (necessary|needed|required), (do|does|will) not (need|have to|bother), need not, forget (it|that|about|the|what), never mind, (scratch|scrap|skip|cancel|ignore) (that|it|the),
@@ -131,6 +116,21 @@ export const CREATION = new Vocabulary({
 });
 
 export const STARTING_TO = new Vocabulary({
-  en: `(start|begin|try) ${enGerund}`,
+  en: `(start|begin|try|be) ${enGerund}`,
+  nl: ``,
+});
+
+export const OPEN_OFFER = new Vocabulary({
+  en: `(bring|send|need) [you] anything, what (do|should) i [need to] (bring|send), what [else] do you need`,
+  nl: `(iets|wat) ... (meenemen|meebrengen|opsturen|sturen|aanleveren|nodig)`,
+});
+
+export const INSTEAD = new Vocabulary({
+  en: `instead $`,
+  nl: `in plaats daarvan`,
+});
+
+export const NEXT_MORNING = new Vocabulary({
+  en: `in the morning $`,
   nl: ``,
 });

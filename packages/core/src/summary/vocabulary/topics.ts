@@ -14,7 +14,7 @@ export const TRAVEL_TOPIC = new Vocabulary({
     (by|with|on|in) [the|my|a] (car|bus|train|tram|metro|bike|bicycle|ebike|scooter|moped|public transport|foot),
     how long ... (for you|take you|from (you|your|home)), in minutes, how many minutes, from (my|your) (house|home|place|door), (getting|going|way|driving|cycling) to work, in the car, radius, getting (there|here|to), (by|with|on) (the|my|a) _ (train|bus|bike), how long is (that|it) $, get to (the|us), how long (may|can|should) (it|the|that), getting (about|around)`,
   nl: `*reistijd, reis, reizen, reisafstand, reisbereidheid, afstand, hoe ver, hoever, te ver, onderweg, rijden, fietsen, rit, ritje, woonwerk*, pendelen, forenzen,
-    (rij|rijd|fiets|rijdt|fietst) (je|u|ik), ik (rij|rijd|fiets), van deur tot deur, vandaan, van huis,
+    (lang|ver) (rij|rijd|fiets|rijdt|fietst) (je|u), (rij|rijd|fiets) ik, ik (rij|rijd|fiets), van deur tot deur, vandaan, van huis,
     (met|op|in) [de|het|mijn] (auto|bus|trein|tram|metro|fiets|ebike|scooter|brommer|ov|openbaar vervoer),
     (hoe lang|hoelang) ... (voor (jou|u|je)|erover|over $), in minuten, hoeveel minuten, verplaatsing*, naar (je|uw|het) werk, in de auto, straal, actieradius, (met|op) (de|mijn) _ (trein|bus|fiets), hoe lang is dat $, *reis, rijtijd, fietstijd, (minuten|minuutjes|uur|kwartier|kwartiertje|uurtje) lopen, (hoe lang|hoelang) mag`,
 });
@@ -45,7 +45,7 @@ export const FOLLOW_UP_QUESTION = new Vocabulary({
   en: `repeat, (did|could) not (catch|hear|understand|get), say (that|it) again, (a|any|rough) (number|figure|date|idea|estimate), ballpark, more (precise|specific),
     (new|next) (job|role|position), with us, going forward, what (do|would) you (want|like|prefer), what would suit, (should|can|do) i (change|correct|note|write|put), # minutes, half an hour, (how|what) (does that sound|do you (think|say|reckon)), (something|anything) for you, interested, up for, (does|would|will|is) (that|this) _ [_] [you] $, (with|for|about) that $, which [one] (would|do|suits|appeals), (does|would|will|is) that (match|suit|fit|work|appeal|sound|do|be|what|something|enough)`,
   nl: `herhalen, niet [goed] (verstaan|begrepen|gehoord), verstond, nog (een keer|eens), een (getal|aantal|datum|idee|schatting|indicatie), (nieuwe|volgende) (baan|functie), bij ons,
-    wat (wil|wilt|zou|zoek|zoekt) ${NL.you} [zelf|dan|nu|straks|graag|het liefst] [willen] $, (moet|mag|zal|kan) ik ... (aanpassen|noteren|opschrijven|veranderen|invullen), # minuten, half uur, (zie|ziet) (je|u) dat zitten, (iets|wat) voor (jou|u|je), interesse, hoe klinkt, wat (vind|denk|zeg) je, bezwaar, (is|lukt|past|bevalt|schikt|lijkt|spreekt) (dat|dit) [_] [_] [_] $, welke (wil|kies|heeft|past|spreekt|lijkt|wordt), ^ [en] (sluit|past|is|lijkt|spreekt|komt|zou|klopt) dat`,
+    wat (wil|wilt|zou|zoek|zoekt) ${NL.you} [zelf|dan|nu|straks|graag|het liefst] [willen] $, (moet|mag|zal|kan) ik ... (aanpassen|noteren|opschrijven|veranderen|invullen), # minuten, half uur, (zie|ziet) (je|u) dat zitten, (iets|wat) voor (jou|u|je), interesse, hoe klinkt, wat (vind|denk|zeg) je, bezwaar, (is|lukt|past|bevalt|schikt|lijkt|spreekt) (dat|dit) [_] [_] [_] $, welke (wil|kies|heeft|past|spreekt|lijkt|wordt), ^ [en] (sluit|past|is|lijkt|spreekt|komt|zou|klopt) dat, (kun|kan|kunt|ben|bent|ga|gaat|kom|komt) (je|u) [je|zich] (daarin|daarmee|daar)`,
 });
 
 /** The remote party hires staff or sells something, so they are not a candidate. */
@@ -93,8 +93,8 @@ export const OTHER_WHEN_QUESTION = new Vocabulary({
 });
 
 export const TOLERANCE = new Vocabulary({
-  en: `do not mind, max, maximum, at most, my limit`,
-  nl: `niet erg, max, maximaal, maximum, hooguit, mijn grens`,
+  en: `do not mind, max, maximum, at most, my limit, worth it`,
+  nl: `niet erg, max, maximaal, maximum, hooguit, mijn grens, (ervoor|voor) over`,
 });
 
 export const WORKING = new Vocabulary({

@@ -14,7 +14,7 @@ export const PHRASAL_VERBS: { verbClass: VerbClass; verb?: string; phrases: Voca
   {
     verbClass: 'contact',
     phrases: new Vocabulary({
-      en: `(get|come|circle) back, let _ [_] [_] [_] know, get (in touch|hold of), touch base, give _ [_] a [quick] (call|ring|bell|buzz|shout|heads), give _ an (answer|update), follow up with, check (in|back), update you, write to,
+      en: `(get|come|circle|go) back, let _ [_] [_] [_] know, get (in touch|hold of), touch base, give _ [_] a [quick] (call|ring|bell|buzz|shout|heads), give _ an (answer|update), follow up with, check (in|back), update you, write to,
         have (someone|somebody|a recruiter|a colleague|my colleague|him|her) (call|ring|phone|contact)`,
       nl: '',
     }),
@@ -89,3 +89,13 @@ export const SENDING_VERBS = new Set([
   'toesturen',
   'bezorgen',
 ]);
+
+/** Verbs that a speaker implies without saying them. */
+export const IMPLIED_VERBS = {
+  send: { en: 'send', nl: 'sturen' },
+  bring: { en: 'bring', nl: 'meenemen' },
+  sign: { en: 'sign', nl: 'tekenen' },
+  call: { en: 'call', nl: 'bellen' },
+  contact: { en: 'contact', nl: 'contact opnemen met' },
+  arrange: { en: 'arrange', nl: 'regelen' },
+};

@@ -39,7 +39,7 @@ const VERBS: Record<Language, Record<VerbClass, string>> = {
       leveren aan+leveren in+leveren af+leveren af+geven door+geven delen scannen in+scannen posten
       bezorgen in+dienen over+maken`,
     contact: `bellen terug+bellen op+bellen na+bellen informeren benaderen herinneren terug+koppelen
-      terug+komen op+nemen in+lichten reageren berichten rond+bellen uit+nodigen aan+schieten door+spelen aan+spreken contacteren`,
+      terug+komen op+nemen in+lichten reageren berichten rond+bellen telefoneren uit+nodigen aan+schieten door+spelen aan+spreken contacteren`,
     inquiry: `vragen na+vragen uit+zoeken op+zoeken na+zoeken na+kijken na+gaan checken na+checken
       controleren overleggen bespreken verifieren onderzoeken voor+leggen aan+kaarten na+trekken
       neer+leggen achteraan+gaan praten af+stemmen polsen achterhalen`,
@@ -84,12 +84,16 @@ const ENGLISH_VERBS = [...VERB_CLASSES.en.keys()];
 const DUTCH_VERBS = [...VERB_CLASSES.nl.keys()];
 const DUTCH_SIMPLE_VERBS = [...new Set(DUTCH_VERBS.map((verb) => verb.replace(/.*\+/, '')))];
 
+const ENGLISH_THIRD_PERSON_FORMS = new Map(
+  ['tell', 'call', 'ring', 'inform', 'send', 'bring', 'contact'].map((verb) => [`${verb}s`, verb]),
+);
 const DUTCH_PARTICIPLES = new Map(DUTCH_VERBS.map((verb) => [getDutchParticiple(verb), verb]));
 
 /** Maps each inflected form to its key in VERB_CLASSES, or to the base of a separable verb. */
 export const BASE_FORMS: Record<Language, Map<string, string>> = {
   en: new Map([
     ...ENGLISH_VERBS.flatMap((verb) => listEnglishForms(verb).map((form) => [form, verb] as const)),
+    ...ENGLISH_THIRD_PERSON_FORMS,
     ...Object.entries({ sent: 'send', done: 'do', paid: 'pay', made: 'make', brought: 'bring' }),
   ]),
   nl: new Map([
@@ -109,9 +113,12 @@ function joinAlternatives(words: string[]): string {
 /** Pattern fragments that match one form of any verb. */
 export const VERB_PATTERNS = {
   enBase: joinAlternatives(ENGLISH_VERBS),
+  enThirdPerson: joinAlternatives([...ENGLISH_THIRD_PERSON_FORMS.keys()]),
   enGerund: joinAlternatives([...BASE_FORMS.en.keys()].filter((form) => form.endsWith('ing'))),
   enParticiple: joinAlternatives(
-    [...BASE_FORMS.en.keys()].filter((form) => !VERB_CLASSES.en.has(form) && !form.endsWith('ing')),
+    [...BASE_FORMS.en.keys()].filter(
+      (form) => !VERB_CLASSES.en.has(form) && !/(ing|s)$/.test(form),
+    ),
   ),
   nlStem: joinAlternatives(['houd', ...DUTCH_SIMPLE_VERBS.map(getDutchStem)]),
   nlThirdPerson: joinAlternatives(

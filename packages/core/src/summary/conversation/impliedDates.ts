@@ -1,0 +1,11 @@
+import { addDays, formatISO, parseISO } from 'date-fns';
+import type { DateMention } from '../../language';
+
+/** Creates a mention of a day that the words imply without naming it. */
+export function createDayMention(kind: DateMention['kind'], day: string): DateMention {
+  return { start: 0, end: 1, kind, startDate: day, dueDate: day };
+}
+
+export function getNextDay(day: string): string {
+  return formatISO(addDays(parseISO(day), 1), { representation: 'date' });
+}
