@@ -10,6 +10,7 @@ import type { DeviceNetworkService } from '../createNetworkService';
 import { onForeground } from '../onForeground';
 import { SipCallService } from '../sip/SipCallService';
 import type { Microphone } from '../sip/WebRtc';
+import { controlProximitySensor } from './controlProximitySensor';
 import { createForegroundService } from './createForegroundService';
 import { SystemCallScreen } from './SystemCallScreen';
 
@@ -34,10 +35,12 @@ export function createNativeCallService(options: NativeCallServiceOptions): Call
   const { functions, clock, networkService } = options;
   registerGlobals();
   const foregroundService = Platform.OS === 'android' ? createForegroundService() : null;
+  const nativeCallScreen = new SystemCallScreen({ callKit, foregroundService, onForeground });
+  if (Platform.OS === 'android') controlProximitySensor(callKit);
 
   return new SipCallService({
     webRtc: { RTCPeerConnection, RTCSessionDescription, openMicrophone },
-    nativeCallScreen: new SystemCallScreen({ callKit, foregroundService, onForeground }),
+    nativeCallScreen,
     clock,
     fetchCredentials: () => callFunction(functions, 'getSipCredentials', {}),
     abortCall: (callId) => callFunction(functions, 'abortCall', { callId }),
