@@ -3,6 +3,7 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 import type { NetworkService } from '../services/NetworkService';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import { Emitter } from './Emitter';
+import { onForeground } from './onForeground';
 
 export interface DeviceNetworkService extends NetworkService {
   /** `listener` runs when the phone comes online or moves between Wi-Fi and cellular. */
@@ -28,10 +29,18 @@ export function createNetworkService(): DeviceNetworkService {
     if (isOnline() && hasNewType) networkJoins.emit();
   }
 
+  /** Discards its result when the listener has reported a newer state during the request. */
+  async function refreshState(): Promise<void> {
+    const stateAtRequest = state;
+    const nextState = await getNetworkStateAsync();
+    if (state === stateAtRequest) updateState(nextState);
+  }
+
   addNetworkStateListener(updateState);
-  void getNetworkStateAsync().then((initialState) => {
-    if (state === null) updateState(initialState);
-  });
+  void refreshState();
+  // Android reads as offline while it blocks a background app's network, and expo-network sends
+  // no event when that block ends.
+  onForeground(refreshState);
 
   return {
     isOnline,
