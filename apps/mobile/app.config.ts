@@ -4,6 +4,9 @@ const DEFAULT_APP_IDENTIFIER = 'com.callega.app';
 const BRAND_COLOR = '#0B6E52';
 const MICROPHONE_PERMISSION_TEXT =
   'Callega uses your microphone so that candidates and clients can hear you. Calls are recorded for your summary.';
+/** App Store Connect rejects a binary that links WebRTC without this text (ITMS-90683). */
+const CAMERA_PERMISSION_TEXT =
+  'Callega makes voice calls only. Its calling software supports video, but never turns on your camera.';
 
 const config: ExpoConfig = {
   name: 'Callega',
@@ -64,7 +67,7 @@ const config: ExpoConfig = {
       'expo-callkit-telecom',
       {
         microphonePermission: MICROPHONE_PERMISSION_TEXT,
-        cameraPermission: false,
+        cameraPermission: CAMERA_PERMISSION_TEXT,
         sounds: ['./assets/ringback.wav'],
         defaultDialtone: 'ringback.wav',
         incomingCallTimeout: 45,

@@ -61,8 +61,8 @@ describe('iOS', () => {
     expect(ios.infoPlist.NSMicrophoneUsageDescription).toContain('candidates and clients');
   });
 
-  test('does not ask for the camera', () => {
-    expect(ios.infoPlist).not.toHaveProperty('NSCameraUsageDescription');
+  test('has the camera text that App Store Connect requires for WebRTC', () => {
+    expect(ios.infoPlist.NSCameraUsageDescription).toContain('voice calls only');
   });
 
   test('rings for as long as the gateway does', () => {
