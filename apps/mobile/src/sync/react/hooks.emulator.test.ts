@@ -58,6 +58,17 @@ test.each(['unknown-call', 'calls/call-1', '', null])('useCall(%j) is notFound',
   expect(hook.current.status).toBe('notFound');
 });
 
+test('useCall is offline when the first load has no network', async () => {
+  const { project } = await setUpSync(SEED);
+  const phone = project.createPhone();
+  phone.setOnline(false);
+  await phone.restartApp();
+
+  const hook = await renderSyncHook(phone, () => useCall('call-1'));
+
+  expect(hook.current.status).toBe('offline');
+});
+
 describe('useTranscript', () => {
   test('shows an opened transcript after an offline restart', async () => {
     const { phone } = await setUpSync(SEED);

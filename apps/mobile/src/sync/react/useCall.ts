@@ -1,6 +1,7 @@
 import type { Call } from '@callega/core/documents';
 import { useMemo } from 'react';
 
+import { useIsOnline } from '../../services/useIsOnline';
 import { useDocument, useSyncStatus } from './stateHooks';
 import { useSyncEngine, useSyncState } from './SyncEngineContext';
 import { type RequestStatus, useRequest } from './useRequest';
@@ -25,9 +26,12 @@ function useClosedActionItems(call: Call | undefined): void {
 
 /** Returns the call from the store, and fetches it if it is older than the cached calls. */
 export function useCall(callId: string | null): CallState {
-  const { callHistory } = useSyncEngine();
+  const engine = useSyncEngine();
+  const { callHistory } = engine;
+  const isOnline = useIsOnline();
   const call = useDocument('calls', callId);
-  const isStoreReady = useSyncStatus() === 'ready';
+  const syncStatus = useSyncStatus();
+  const isStoreReady = syncStatus === 'ready';
   const missingCallId = isStoreReady && call === undefined ? callId : null;
   const load = useMemo(
     () => (missingCallId === null ? null : () => callHistory.loadCall(missingCallId)),
@@ -37,6 +41,9 @@ export function useCall(callId: string | null): CallState {
   useClosedActionItems(call);
 
   if (call !== undefined) return { status: 'ready', call, retry };
+  if (syncStatus === 'error') {
+    return { status: isOnline ? 'error' : 'offline', retry: () => engine.retry() };
+  }
   if (!isStoreReady) return { status: 'loading', retry };
   return { status: status === 'ready' ? 'notFound' : status, retry };
 }
