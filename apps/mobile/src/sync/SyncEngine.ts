@@ -1,5 +1,6 @@
 import type { TranscriptTurn } from '@callega/core/documents';
 
+import { Emitter } from '../adapters/Emitter';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import { createEdits } from './edits/createEdits';
 import type { Edits } from './edits/Edits';
@@ -30,7 +31,7 @@ export class SyncEngine {
   private readonly context: SyncContext;
   private readonly cache: SyncCache;
   private readonly queue: EditQueue;
-  private readonly refusalListeners = new Set<(refusal: DocumentKey) => void>();
+  private readonly refusals = new Emitter<DocumentKey>();
   private cacheHydration: Promise<void> | undefined;
   /** Defined while the engine is started. */
   private unfollowNetwork: Unsubscribe | undefined;
@@ -68,8 +69,7 @@ export class SyncEngine {
   }
 
   onEditRefused(listener: (refusal: DocumentKey) => void): Unsubscribe {
-    this.refusalListeners.add(listener);
-    return () => void this.refusalListeners.delete(listener);
+    return this.refusals.subscribe(listener);
   }
 
   async prepareSignOut(): Promise<void> {
@@ -110,9 +110,7 @@ export class SyncEngine {
     const loads = SYNCED_COLLECTION_NAMES.map((name) => syncCollection(connection, name));
     await Promise.all([
       Promise.all(loads).then(() => syncReferencedCalls(connection)),
-      replayEdits(connection, this.queue, (refusal) => {
-        for (const listener of this.refusalListeners) listener(refusal);
-      }),
+      replayEdits(connection, this.queue, (refusal) => this.refusals.emit(refusal)),
     ]);
   }
 

@@ -1,5 +1,6 @@
 import { doc, runTransaction, serverTimestamp } from 'firebase/firestore';
 
+import { limitDuration } from '../../adapters/limitDuration';
 import type { SyncOptions } from '../SyncOptions';
 import { getCollectionReference } from './firestoreAccess';
 
@@ -16,12 +17,10 @@ export async function clearPushTokens(options: SyncOptions): Promise<void> {
       platform: null,
       serverUpdatedAt: serverTimestamp(),
     });
-  }).catch((error) => console.warn(`Clearing push tokens failed for ${reference.path}`, error));
-
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise((resolve) => {
-    timer = setTimeout(resolve, TIMEOUT_MS);
   });
-  await Promise.race([commit, timeout]);
-  clearTimeout(timer);
+  try {
+    await limitDuration(commit, TIMEOUT_MS, 'Transaction');
+  } catch (error) {
+    console.warn(`Clearing push tokens failed for ${reference.path}`, error);
+  }
 }
