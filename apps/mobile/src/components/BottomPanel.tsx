@@ -9,9 +9,10 @@ export function BottomPanel({ style, ...viewProps }: ViewProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, spacing.md);
+  const boxShadow = `0 -1px 0 ${colors.border}, 0 -2px 16px rgba(0, 0, 0, 0.08)`;
   return (
     <View
-      style={[styles.panel, { backgroundColor: colors.surface, paddingBottom }, style]}
+      style={[styles.panel, { backgroundColor: colors.surface, boxShadow, paddingBottom }, style]}
       {...viewProps}
     />
   );
@@ -25,6 +26,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    boxShadow: '0 -2px 16px rgba(0, 0, 0, 0.1)',
   },
 });

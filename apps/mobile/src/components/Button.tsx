@@ -4,6 +4,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 import {
   CONTROL_HEIGHT,
   DISABLED_OPACITY,
+  MIN_TARGET_SIZE,
   radii,
   spacing,
   type Tone,
@@ -24,6 +25,7 @@ export interface ButtonAction {
 
 interface ButtonProps extends ButtonAction {
   tone?: Tone;
+  isSmall?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -34,6 +36,7 @@ export function Button({
   icon,
   onPress,
   tone = 'primary',
+  isSmall = false,
   isLoading = false,
   isDisabled = false,
   style,
@@ -49,13 +52,19 @@ export function Button({
       style={[
         styles.button,
         { backgroundColor: colors[background] },
+        isSmall && styles.small,
         isDisabled && styles.disabled,
         style,
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
       {!isLoading && icon && <Icon name={icon} color={foreground} size={18} weight="fill" />}
-      <Text variant="button" color={foreground} isCentered style={layout.shrink}>
+      <Text
+        variant={isSmall ? 'captionStrong' : 'button'}
+        color={foreground}
+        isCentered
+        style={layout.shrink}
+      >
         {label}
       </Text>
     </ScalePressable>
@@ -73,5 +82,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
   },
+  small: { minHeight: MIN_TARGET_SIZE },
   disabled: { opacity: DISABLED_OPACITY },
 });

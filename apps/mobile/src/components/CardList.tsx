@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../theme';
@@ -8,6 +8,9 @@ import { Divider } from './Card';
 import { CardSegment } from './CardSegment';
 import { layout } from './layout';
 import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
+
+/** The height of the smallest supported phone, which an empty state fills. */
+const MIN_WINDOW_HEIGHT = 568;
 
 export interface CardSection<Item> {
   key: string;
@@ -53,6 +56,8 @@ export function CardList<Item extends { id: string }>({
   onEndReached,
 }: CardListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
+  const spareHeight = Math.max(0, useWindowDimensions().height - MIN_WINDOW_HEIGHT);
+  const emptyStateOffset = header ? 0 : spareHeight / 3;
   const cells = useMemo(() => sections.flatMap(createCells), [sections]);
   const listRef = useRef<FlashListRef<Cell<Item>>>(null);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filterKey]);
@@ -65,8 +70,8 @@ export function CardList<Item extends { id: string }>({
         </View>
       ) : (
         <CardSegment isFirst={cell.isFirst} isLast={cell.isLast}>
-          {!cell.isFirst && <Divider />}
           {renderRow(cell.item)}
+          {!cell.isLast && <Divider />}
         </CardSegment>
       ),
     [renderRow],
@@ -81,7 +86,7 @@ export function CardList<Item extends { id: string }>({
       getItemType={(cell) => cell.type}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<View style={{ paddingTop: emptyStateOffset }}>{emptyState}</View>}
       onEndReached={onEndReached}
       // New calls are inserted at the top and must come into view.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -12,10 +12,17 @@ function ChecklistDrawing(): ReactElement {
     <>
       {['translate(28 32)', 'translate(14 72)'].map((transform, index) => (
         <G key={transform} transform={transform}>
-          <Rect width={112} height={34} rx={12} fill={colors.surface} />
+          <Rect width={112} height={34} rx={12} fill={colors.illustration} />
           <Circle cx={18} cy={17} r={9} fill={colors.accent} />
           <Path d="M14 17l3 3 5-6" stroke={colors.onAccent} strokeWidth={2} {...ROUND_STROKE} />
-          <Rect x={35} y={14} width={62 - index * 12} height={6} rx={3} fill={colors.border} />
+          <Rect
+            x={35}
+            y={14}
+            width={62 - index * 12}
+            height={6}
+            rx={3}
+            fill={colors.illustrationLine}
+          />
         </G>
       ))}
     </>
@@ -26,11 +33,11 @@ function ContactDrawing(): ReactElement {
   const colors = useColors();
   return (
     <>
-      <Rect x={16} y={36} width={124} height={66} rx={16} fill={colors.surface} />
+      <Rect x={16} y={36} width={124} height={66} rx={16} fill={colors.illustration} />
       <Circle cx={46} cy={61} r={9} fill={colors.accent} />
       <Path d="M30 87a16 14 0 0 1 32 0z" fill={colors.accent} />
-      <Rect x={74} y={57} width={52} height={7} rx={3.5} fill={colors.border} />
-      <Rect x={74} y={73} width={34} height={7} rx={3.5} fill={colors.border} />
+      <Rect x={74} y={57} width={52} height={7} rx={3.5} fill={colors.illustrationLine} />
+      <Rect x={74} y={73} width={34} height={7} rx={3.5} fill={colors.illustrationLine} />
       <Circle cx={134} cy={38} r={14} fill={colors.accent} />
       <Path d="M128 38h12M134 32v12" stroke={colors.onAccent} strokeWidth={2.5} {...ROUND_STROKE} />
     </>
@@ -42,7 +49,7 @@ function SpeechBubble(): ReactElement {
   return (
     <Path
       d="M36 34h88a18 18 0 0 1 18 18v26a18 18 0 0 1-18 18H62l-18 15V96h-8a18 18 0 0 1-18-18V52a18 18 0 0 1 18-18z"
-      fill={colors.surface}
+      fill={colors.illustration}
     />
   );
 }
@@ -81,8 +88,8 @@ function ColleagueDrawing(): ReactElement {
       <SpeechBubble />
       <Path d="M48 47q3 15 18 18q-15 3-18 18q-3-15-18-18q15-3 18-18z" fill={colors.ai} />
       <Path d="M132 14q2 10 12 12q-10 2-12 12q-2-10-12-12q10-2 12-12z" fill={colors.ai} />
-      <Rect x={76} y={54} width={50} height={7} rx={3.5} fill={colors.border} />
-      <Rect x={76} y={69} width={34} height={7} rx={3.5} fill={colors.border} />
+      <Rect x={76} y={54} width={50} height={7} rx={3.5} fill={colors.illustrationLine} />
+      <Rect x={76} y={69} width={34} height={7} rx={3.5} fill={colors.illustrationLine} />
     </>
   );
 }
@@ -91,9 +98,21 @@ function SearchDrawing(): ReactElement {
   const colors = useColors();
   return (
     <>
-      <Circle cx={74} cy={63} r={30} fill={colors.surface} stroke={colors.accent} strokeWidth={6} />
+      <Circle
+        cx={74}
+        cy={63}
+        r={30}
+        fill={colors.illustration}
+        stroke={colors.accent}
+        strokeWidth={6}
+      />
       <Path d="M97 86l20 20" stroke={colors.accent} strokeWidth={9} {...ROUND_STROKE} />
-      <Path d="M61 57h26M61 70h16" stroke={colors.border} strokeWidth={6} {...ROUND_STROKE} />
+      <Path
+        d="M61 57h26M61 70h16"
+        stroke={colors.illustrationLine}
+        strokeWidth={6}
+        {...ROUND_STROKE}
+      />
     </>
   );
 }
@@ -102,7 +121,10 @@ function DisconnectedDrawing(): ReactElement {
   const colors = useColors();
   return (
     <>
-      <Path d="M44 102a24 24 0 0 1-1-48a36 36 0 0 1 69-6a27 27 0 0 1 2 54z" fill={colors.surface} />
+      <Path
+        d="M44 102a24 24 0 0 1-1-48a36 36 0 0 1 69-6a27 27 0 0 1 2 54z"
+        fill={colors.illustration}
+      />
       <Path
         d="M69 58l22 22M91 58l-22 22"
         stroke={colors.warning}
@@ -123,7 +145,7 @@ function LockDrawing(): ReactElement {
         strokeWidth={7}
         {...ROUND_STROKE}
       />
-      <Rect x={42} y={58} width={76} height={54} rx={16} fill={colors.surface} />
+      <Rect x={42} y={58} width={76} height={54} rx={16} fill={colors.illustration} />
       <Circle cx={80} cy={80} r={7} fill={colors.accent} />
       <Path d="M80 82v13" stroke={colors.accent} strokeWidth={6} {...ROUND_STROKE} />
     </>

@@ -44,7 +44,7 @@ export function Notice({
         </View>
         {action && (
           <View style={styles.action}>
-            <TextButton color={foreground} {...action} />
+            <TextButton variant="captionStrong" color={foreground} {...action} />
           </View>
         )}
       </View>

@@ -35,7 +35,7 @@ export function ScrollContent({ isCentered = false, children }: ScrollContentPro
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,
-        isCentered && styles.centered,
+        isCentered && layout.centered,
         { paddingBottom: insets.bottom + spacing.xxl + spacing.md },
       ]}
     >
@@ -46,5 +46,4 @@ export function ScrollContent({ isCentered = false, children }: ScrollContentPro
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: GUTTER, paddingTop: spacing.xs },
-  centered: { flexGrow: 1, justifyContent: 'center' },
 });

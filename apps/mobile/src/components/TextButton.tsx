@@ -10,6 +10,7 @@ import { Text } from './Text';
 export interface TextButtonProps extends ButtonAction {
   /** Replaces `label` for screen readers when that is ambiguous without its surroundings. */
   accessibilityLabel?: string;
+  variant?: 'bodyStrong' | 'captionStrong';
   color?: ColorToken;
   isDisabled?: boolean;
 }
@@ -19,6 +20,7 @@ export function TextButton({
   accessibilityLabel = label,
   icon,
   onPress,
+  variant = 'bodyStrong',
   color = 'accent',
   isDisabled = false,
 }: TextButtonProps): ReactElement {
@@ -32,7 +34,7 @@ export function TextButton({
       style={({ pressed }) => [styles.button, pressed && layout.pressed]}
     >
       {icon && <Icon name={icon} color={contentColor} size={15} weight="bold" />}
-      <Text variant="bodyStrong" color={contentColor} isCentered style={layout.shrink}>
+      <Text variant={variant} color={contentColor} isCentered style={layout.shrink}>
         {label}
       </Text>
     </Pressable>

@@ -9,6 +9,7 @@ export const layout = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   column: { gap: spacing.md },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   gutter: { paddingHorizontal: GUTTER },
   pressed: { opacity: PRESSED_OPACITY },
 });

@@ -2,7 +2,7 @@ const padDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** Returns "45 sec", "4 min" or "1 h 5 min". */
 export function formatDuration(durationSec: number): string {
-  if (durationSec < 60) return `${durationSec} sec`;
+  if (durationSec < 60) return `${Math.max(1, durationSec)} sec`;
   const minutes = Math.round(durationSec / 60);
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }

@@ -22,6 +22,8 @@ export const lightColors = {
   aiSoft: '#EBE7FA',
   danger: '#C0291F',
   avatar: '#F3EAD3',
+  illustration: '#FFFFFF',
+  illustrationLine: '#E7E3DA',
   /** `positive` and `negative` are fills under white glyphs in both themes. */
   positive: '#12805C',
   negative: '#D5352B',
@@ -55,6 +57,8 @@ export const darkColors: Colors = {
   aiSoft: '#2B2748',
   danger: '#FF8A7E',
   avatar: '#37321F',
+  illustration: '#37463F',
+  illustrationLine: '#5F7068',
   backdrop: '#000000A6',
 };
 

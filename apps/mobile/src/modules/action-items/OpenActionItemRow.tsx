@@ -29,6 +29,7 @@ export const OpenActionItemRow = memo(function OpenActionItemRow({
     <ActionItemRow
       item={item}
       personText={item.assignee === 'remote' ? `Waiting for ${name}` : name}
+      maxLineCount={3}
       trailing={<Chevron />}
       onPress={() => router.navigate(`/call/${item.callId}`)}
       onCompleted={offerUndo}

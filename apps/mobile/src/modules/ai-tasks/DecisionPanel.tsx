@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, layout, Pill, Text } from '../../components';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { showSaveError } from '../../services/showErrors';
 import { useEdits } from '../../sync';
 import { spacing } from '../../theme';
@@ -15,6 +16,7 @@ const DECISIONS: TaskDecision[] = ['proceed', 'decline', 'callback'];
 
 /** The three decisions have equal weight, because the app never suggests one. */
 export function DecisionPanel({ task }: { task: AiTask }): ReactElement {
+  const isCompact = useIsCompact();
   const { decideTask } = useEdits();
   const { canEdit, colleagueName } = useOwnership(task.createdBy);
   const saveDecision = useAsyncAction(
@@ -40,6 +42,7 @@ export function DecisionPanel({ task }: { task: AiTask }): ReactElement {
               key={decision}
               label={DECISION_LABELS[decision]}
               tone="accent"
+              isSmall={isCompact}
               style={styles.button}
               onPress={() => saveDecision.run(decision)}
             />

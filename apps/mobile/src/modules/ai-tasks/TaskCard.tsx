@@ -9,6 +9,7 @@ import { Icon, layout, ListRow, Pill, Pulse, RowCard, Text, TextButton } from '.
 import { getStartOfLocalDate } from '../../formatting/dates';
 import { formatTimer } from '../../formatting/durations';
 import { formatCount, joinDetails } from '../../formatting/text';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useNow } from '../../hooks/useNow';
 import { useDocument } from '../../sync';
 import { MIN_TARGET_SIZE, spacing } from '../../theme';
@@ -76,6 +77,7 @@ function StatusPill({ status }: Pick<AiTask, 'status'>): ReactElement {
 
 export const TaskCard = memo(function TaskCard({ task }: { task: AiTask }): ReactElement {
   const locale = useLocale();
+  const isCompact = useIsCompact();
   const { name, contact } = useCallParty({ contactId: task.contactId, remoteNumber: null });
   const { canEdit, colleagueName } = useOwnership(task.createdBy);
   const lastCall = useDocument('calls', task.lastCallId);
@@ -97,7 +99,7 @@ export const TaskCard = memo(function TaskCard({ task }: { task: AiTask }): Reac
             : `${formatCount(attemptCount, 'attempt')} today`,
           colleagueName && `For ${getFirstName(colleagueName)}`,
         )}
-        leading={<ContactAvatar contact={contact} />}
+        leading={!isCompact && <ContactAvatar contact={contact} />}
         trailing={<StatusPill status={task.status} />}
         onPress={openTask}
       />

@@ -19,7 +19,7 @@ import { getErrorMessage } from '../../services/getErrorMessage';
 import { useServices } from '../../services/ServicesContext';
 import { CodeInput } from './CodeInput';
 import { type CodeRejection, getCodeRejection } from './getCodeRejection';
-import { getRateLimitMessage } from './getRateLimitMessage';
+import { getResendLimitMessage } from './rateLimitMessages';
 import { useSessionController } from './SessionProvider';
 import { SignInHeading } from './SignInHeading';
 
@@ -52,7 +52,7 @@ export function CodeScreen({ email }: { email: string }): ReactElement {
     setErrorMessage(null);
     const response = await callFunction(functions, 'requestCode', { email });
     if (response.status === 'rateLimited') {
-      return setErrorMessage(getRateLimitMessage(response.retryAfterSec));
+      return setErrorMessage(getResendLimitMessage(response.retryAfterSec));
     }
     changeCode('');
     showToast('We sent you a new code');

@@ -20,7 +20,7 @@ import { callFunction } from '../../services/callFunction';
 import { getErrorMessage } from '../../services/getErrorMessage';
 import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../theme';
-import { getRateLimitMessage } from './getRateLimitMessage';
+import { getResendLimitMessage } from './rateLimitMessages';
 import { SignInHeading } from './SignInHeading';
 
 function openCodeScreen(email: string): void {
@@ -43,7 +43,7 @@ export function EmailScreen(): ReactElement {
       setRateLimitedEmail(null);
       const response = await callFunction(functions, 'requestCode', { email });
       if (response.status === 'sent') return openCodeScreen(email);
-      setErrorMessage(getRateLimitMessage(response.retryAfterSec));
+      setErrorMessage(getResendLimitMessage(response.retryAfterSec));
       setRateLimitedEmail(email);
     }),
     (error) => setErrorMessage(getErrorMessage(error)),
@@ -66,7 +66,7 @@ export function EmailScreen(): ReactElement {
     <Screen>
       <FormContent footer={footer}>
         <View style={styles.heading}>
-          <SignInHeading title="You talk. We take notes.">
+          <SignInHeading title="You talk. We&nbsp;take&nbsp;notes.">
             Call from your business number. The summary is ready when you hang up.
           </SignInHeading>
         </View>

@@ -1,7 +1,7 @@
 import { SIGN_IN_CODE_LIFETIME_MIN, type VerifyCodeResponse } from '@callega/core/api';
 
 import { formatCount } from '../../formatting/text';
-import { getRateLimitMessage } from './getRateLimitMessage';
+import { formatRetryDelay } from './rateLimitMessages';
 
 export interface CodeRejection {
   title: string;
@@ -34,7 +34,7 @@ export function getCodeRejection(
     case 'rateLimited':
       return {
         title: 'Sign-in is paused',
-        detail: getRateLimitMessage(response.retryAfterSec),
+        detail: `Too many incorrect codes. Try again in ${formatRetryDelay(response.retryAfterSec)}.`,
         requiresNewCode: true,
       };
   }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BottomPanel, Screen, ScreenHeader, SegmentedControl } from '../../components';
 import { formatDayAndTime, formatRecentTime } from '../../formatting/dates';
 import { joinDetails } from '../../formatting/text';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useDocument, useTranscript } from '../../sync';
 import { GUTTER, spacing } from '../../theme';
 import { DecisionPanel } from '../ai-tasks/DecisionPanel';
@@ -26,13 +27,18 @@ const TAB_OPTIONS = [
 ] as const;
 type Tab = (typeof TAB_OPTIONS)[number]['value'];
 
-function getSubtitle(call: Call, task: AiTask | undefined, locale: Locale): string {
+function getSubtitle(
+  call: Call,
+  task: AiTask | undefined,
+  locale: Locale,
+  isCompact: boolean,
+): string {
   if (!task) {
     const direction = call.direction === 'in' ? 'Incoming' : 'Outgoing';
     return joinDetails(
       direction,
       formatDayAndTime(call.startedAt, locale),
-      getCallDurationText(call),
+      !isCompact && getCallDurationText(call),
     );
   }
   const isTaskResult = task.lastCallId === call.id && isTaskFinished(task);
@@ -46,6 +52,7 @@ function getSubtitle(call: Call, task: AiTask | undefined, locale: Locale): stri
 /** Serves as Call detail and, for a call by the digital colleague, as Task result. */
 export function CallDetail({ call }: { call: Call }): ReactElement {
   const locale = useLocale();
+  const isCompact = useIsCompact();
   const { name } = useCallParty(call);
   const task = useDocument('aiTasks', call.taskId);
   // Loaded with the screen, so that the transcript is cached for offline reading.
@@ -59,7 +66,7 @@ export function CallDetail({ call }: { call: Call }): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={name} subtitle={getSubtitle(call, task, locale)}>
+      <ScreenHeader title={name} subtitle={getSubtitle(call, task, locale, isCompact)}>
         <PendingSyncIcon collectionName="calls" documentId={call.id} />
         {summary && <ShareSummaryButton call={call} summary={summary} />}
       </ScreenHeader>

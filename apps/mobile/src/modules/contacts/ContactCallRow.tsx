@@ -1,9 +1,10 @@
+import { getLocalDate } from '@callega/core/dates';
 import type { Call } from '@callega/core/documents';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
 import { Chevron, IconTile, ListRow, Pill } from '../../components';
-import { formatDayAndTime } from '../../formatting/dates';
+import { formatDay, formatDayAndTime } from '../../formatting/dates';
 import { joinDetails } from '../../formatting/text';
 import { useDocument } from '../../sync';
 import { DECISION_LABELS } from '../ai-tasks/taskDescriptions';
@@ -14,10 +15,15 @@ export const ContactCallRow = memo(function ContactCallRow({ call }: { call: Cal
   const locale = useLocale();
   const task = useDocument('aiTasks', call.taskId);
   const decision = task?.lastCallId === call.id ? task.decision : null;
+  const localDate = getLocalDate(call.startedAt, locale.timeZone);
+  const timeText =
+    localDate === locale.today
+      ? formatDayAndTime(call.startedAt, locale)
+      : formatDay(localDate, locale.today);
   return (
     <ListRow
-      title={formatDayAndTime(call.startedAt, locale)}
-      subtitle={joinDetails(getCallDurationText(call), getCallResultText(call))}
+      title={joinDetails(timeText, getCallDurationText(call))}
+      subtitle={getCallResultText(call)}
       maxLineCount={1}
       leading={<IconTile {...getCallIcon(call)} />}
       trailing={decision === null ? <Chevron /> : <Pill text={DECISION_LABELS[decision]} />}

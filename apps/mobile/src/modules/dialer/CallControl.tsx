@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, type IconName, Text } from '../../components';
+import { IconButton, type IconName, type IconWeight, Text } from '../../components';
 import { spacing, type Tone } from '../../theme';
 import { useKeySize } from './Keypad';
 
@@ -9,6 +9,7 @@ interface CallControlProps {
   label: string;
   icon: IconName;
   tone?: Tone;
+  weight?: IconWeight;
   isChecked?: boolean;
   isDisabled?: boolean;
   onPress(): void;
@@ -46,5 +47,12 @@ export function CallControlRow({ children }: { children: ReactNode }): ReactElem
 
 const styles = StyleSheet.create({
   control: { flex: 1, alignItems: 'center', gap: spacing.sm },
-  row: { flexDirection: 'row', paddingHorizontal: spacing.xxl, paddingTop: spacing.lg },
+  row: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 350,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.lg,
+  },
 });

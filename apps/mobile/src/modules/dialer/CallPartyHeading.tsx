@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Pulse, Text } from '../../components';
+import { useIsShort } from '../../hooks/useIsShort';
 import { radii, spacing, useColors } from '../../theme';
 import type { CallParty } from '../calls/useCallParty';
 import { useKeySize } from './Keypad';
@@ -21,15 +22,19 @@ export function CallPartyHeading({
 }: CallPartyHeadingProps): ReactElement {
   const colors = useColors();
   const avatarSize = Math.round(useKeySize() * AVATAR_TO_KEY_SIZE);
+  // On a short screen, a contact's last call needs the space.
+  const hasAvatar = !useIsShort() || party.contact === undefined;
   const Ring = isRinging ? Pulse : View;
   return (
     <View style={styles.heading}>
-      <View style={styles.avatar}>
-        <Ring
-          style={[StyleSheet.absoluteFill, styles.ring, { backgroundColor: colors.heroTile }]}
-        />
-        <Avatar name={party.contact?.name ?? null} tone="heroPrimary" size={avatarSize} />
-      </View>
+      {hasAvatar && (
+        <View style={styles.avatar}>
+          <Ring
+            style={[StyleSheet.absoluteFill, styles.ring, { backgroundColor: colors.heroTile }]}
+          />
+          <Avatar name={party.contact?.name ?? null} tone="heroPrimary" size={avatarSize} />
+        </View>
+      )}
       <Text role="heading" variant="title" color="heroText" numberOfLines={2} isCentered>
         {party.name}
       </Text>

@@ -10,7 +10,10 @@ import { CallStatusText } from './CallStatusText';
 import { CurrentCallControls } from './CurrentCallControls';
 import { DtmfKeypad } from './DtmfKeypad';
 import { LastCallCard } from './LastCallCard';
+import { RedialControls } from './RedialControls';
 import { useLiveCallParty } from './useLiveCallParty';
+
+const DEFAULT_FAILURE_MESSAGE = 'Check the number and your connection.';
 
 export function CurrentCallView({ call }: { call: CurrentCall }): ReactElement {
   const { overrideDailyLimit, dismissCall } = useCallController();
@@ -18,6 +21,8 @@ export function CurrentCallView({ call }: { call: CurrentCall }): ReactElement {
   const businessNumber = useBusinessNumber();
   const [isKeypadRequested, setIsKeypadRequested] = useState(false);
   const isKeypadOpen = isKeypadRequested && call.phase === 'active';
+  const wasUnanswered =
+    call.phase === 'ended' && call.answeredAt === null && call.endReason !== 'cancelled';
   const numberText =
     call.direction === 'out' ? `Calling as ${businessNumber}` : `To ${businessNumber}`;
   const callCountText = call.outgoingCallCount === 2 ? 'twice' : `${call.outgoingCallCount} times`;
@@ -27,22 +32,27 @@ export function CurrentCallView({ call }: { call: CurrentCall }): ReactElement {
       {isKeypadOpen ? (
         <DtmfKeypad call={call} partyName={party.name} />
       ) : (
-        <ScrollView contentContainerStyle={layout.gutter}>
+        <ScrollView contentContainerStyle={[layout.gutter, layout.centered]}>
           <CallPartyHeading party={party} isRinging={call.phase === 'ringing'}>
             <CallStatusText call={call} />
             <Text variant="caption" color="heroAccent" isCentered>
-              {call.failureMessage ?? numberText}
+              {call.endReason === 'failed'
+                ? (call.failureMessage ?? DEFAULT_FAILURE_MESSAGE)
+                : numberText}
             </Text>
           </CallPartyHeading>
           {party.contact && <LastCallCard contactId={party.contact.id} />}
         </ScrollView>
       )}
-      <CurrentCallControls
-        call={call}
-        contact={party.contact}
-        isKeypadOpen={isKeypadOpen}
-        onToggleKeypad={() => setIsKeypadRequested(!isKeypadOpen)}
-      />
+      {wasUnanswered ? (
+        <RedialControls call={call} contact={party.contact} />
+      ) : (
+        <CurrentCallControls
+          call={call}
+          isKeypadOpen={isKeypadOpen}
+          onToggleKeypad={() => setIsKeypadRequested(!isKeypadOpen)}
+        />
+      )}
       {call.phase === 'confirming' && (
         <ConfirmDialog
           icon="outgoingCall"

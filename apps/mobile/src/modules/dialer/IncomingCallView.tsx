@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
-import { Text } from '../../components';
-import { GUTTER, spacing } from '../../theme';
+import { layout, Text } from '../../components';
 import { useBusinessNumber } from '../organization/useBusinessNumber';
 import { CallControl, CallControlRow } from './CallControl';
 import { CallPartyHeading } from './CallPartyHeading';
@@ -17,7 +16,7 @@ export function IncomingCallView({ call }: { call: IncomingCall }): ReactElement
   const { answerCall, declineCall } = useIncomingCallActions(call.callId);
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={[layout.gutter, layout.centered]}>
         <CallPartyHeading party={party} isRinging>
           <Text variant="bodyMedium" color="heroText">
             Incoming call
@@ -35,7 +34,3 @@ export function IncomingCallView({ call }: { call: IncomingCall }): ReactElement
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingTop: spacing.xxl * 2 },
-});

@@ -18,7 +18,7 @@ export function WaitingCallBanner({ call }: { call: IncomingCall }): ReactElemen
           {name}
         </Text>
         <Text variant="caption" color="textMuted">
-          Is calling. Answering ends this call.
+          Answering ends your current call
         </Text>
       </View>
       <IconButton

@@ -2,15 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, HeroCard, layout, Pill, Text } from '../../components';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useMember } from '../../sync';
 import { useBusinessNumber } from '../organization/useBusinessNumber';
 
 export function AccountHero(): ReactElement {
   const { user, organization } = useMember();
   const businessNumber = useBusinessNumber();
+  const isCompact = useIsCompact();
   const header = (
     <>
-      <Avatar name={user.displayName} />
+      {!isCompact && <Avatar name={user.displayName} />}
       <View accessible style={layout.fill}>
         <Text variant="bodyStrong">{user.displayName}</Text>
         <Text variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
@@ -42,5 +44,5 @@ export function AccountHero(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  numberRow: { justifyContent: 'space-between' },
+  numberRow: { justifyContent: 'space-between', columnGap: 0 },
 });

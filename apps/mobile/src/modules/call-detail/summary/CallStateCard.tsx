@@ -17,12 +17,12 @@ import { ProcessingSteps } from './ProcessingSteps';
 import { useReviewAction } from './useReviewAction';
 
 const FAILURE_MESSAGES: Record<ProcessingError, string> = {
-  uploadFailed: 'The recording could not be uploaded, so there is no summary yet.',
-  invalidAudio: 'The recording could not be read, so there is no summary.',
+  uploadFailed: 'The recording could not be uploaded. Retry to send it again.',
+  invalidAudio: 'The recording is damaged or incomplete, so it could not be read.',
   recordingTooLong: 'Recordings longer than 3 hours cannot be summarized.',
   transcriptionFailed: 'The recording is safe, but it could not be transcribed.',
-  timeout: 'The summary took too long and was stopped.',
-  internal: 'The recording is safe, but the summary could not be written.',
+  timeout: 'The recording took too long to arrive or to process.',
+  internal: 'The recording is safe, but something went wrong while processing it.',
 };
 
 function ProcessingFailure({ call }: { call: Call }): ReactElement {
