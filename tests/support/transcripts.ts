@@ -17,7 +17,7 @@ export function parseScript(script: string): TranscriptTurn[] {
 }
 
 /** Returns the script as a recognizer without punctuation or capitals would write it. */
-export function convertToRawScript(script: string): string {
+function convertToRawScript(script: string): string {
   return script
     .replace(/[.,?!](?!\d)/g, '')
     .replace(/[A-Z](?!: )/g, (letter) => letter.toLowerCase());

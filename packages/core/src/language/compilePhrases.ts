@@ -1,4 +1,5 @@
 import type { Token } from './Token';
+import { createWordFilter, type WordFilter, type WordShape } from './wordFilter';
 import { expandContraction, normalizeWord } from './words';
 
 const MAX_GAP_LENGTH = 6;
@@ -6,55 +7,62 @@ const SYMBOL = /[()[\]|,]|[^\s()[\]|,]+/g;
 
 interface PredicateTransition {
   isMatch(token: Token): boolean;
-  next: PhraseSet;
+  /** The words that can match; null when only numbers can. */
+  shape: WordShape | null;
+  next: State;
 }
 
-/** A state of the automaton that recognizes a set of phrases; the set is its start state. */
-export interface PhraseSet {
-  wordTransitions: Map<string, PhraseSet[]>;
-  /** Transitions on `stem*`, by the first letter of the stem. */
-  prefixTransitions: Map<string, PredicateTransition[]>;
+/** A state of the automaton that recognizes a set of phrases. */
+export interface State {
+  wordTransitions: Map<string, State[]>;
   predicateTransitions: PredicateTransition[];
   /** Transitions that consume no token, allowed only at the first or past the last token. */
-  anchorTransitions: { anchor: '^' | '$'; next: PhraseSet }[];
+  anchorTransitions: { anchor: '^' | '$'; next: State }[];
   isFinal: boolean;
 }
 
-/** Builds the state that matches a part of a pattern and then continues at `next`. */
-type StateBuilder = (next: PhraseSet) => PhraseSet;
+export interface PhraseSet {
+  startState: State;
+  firstWordFilter: WordFilter;
+}
 
-function createState(fields: Partial<PhraseSet> = {}): PhraseSet {
+/** Builds the state that matches a part of a pattern and then continues at `next`. */
+type StateBuilder = (next: State) => State;
+
+function createState(fields: Partial<State> = {}): State {
   return {
     wordTransitions: fields.wordTransitions ?? new Map(),
-    prefixTransitions: fields.prefixTransitions ?? new Map(),
     predicateTransitions: fields.predicateTransitions ?? [],
     anchorTransitions: fields.anchorTransitions ?? [],
     isFinal: fields.isFinal ?? false,
   };
 }
 
-function mergeTransitions<Value>(target: Map<string, Value[]>, source: Map<string, Value[]>): void {
-  for (const [key, values] of source) target.set(key, target.get(key)?.concat(values) ?? values);
-}
-
-function mergeStates(states: PhraseSet[]): PhraseSet {
+function mergeStates(states: State[]): State {
   const merged = createState({ isFinal: states.some((state) => state.isFinal) });
   for (const state of states) {
-    mergeTransitions(merged.wordTransitions, state.wordTransitions);
-    mergeTransitions(merged.prefixTransitions, state.prefixTransitions);
+    for (const [word, targets] of state.wordTransitions) {
+      merged.wordTransitions.set(
+        word,
+        merged.wordTransitions.get(word)?.concat(targets) ?? targets,
+      );
+    }
     merged.predicateTransitions.push(...state.predicateTransitions);
     merged.anchorTransitions.push(...state.anchorTransitions);
   }
   return merged;
 }
 
-function createPredicateBuilder(isMatch: (token: Token) => boolean): StateBuilder {
-  return (next) => createState({ predicateTransitions: [{ isMatch, next }] });
+function createPredicateBuilder(
+  isMatch: (token: Token) => boolean,
+  shape: WordShape | null = { prefix: '', suffix: '' },
+): StateBuilder {
+  return (next) => createState({ predicateTransitions: [{ isMatch, shape, next }] });
 }
 
 const buildAnyToken = createPredicateBuilder(() => true);
 
-function buildGap(next: PhraseSet): PhraseSet {
+function buildGap(next: State): State {
   let state = next;
   for (let length = 0; length < MAX_GAP_LENGTH; length += 1) {
     state = mergeStates([next, buildAnyToken(state)]);
@@ -65,18 +73,21 @@ function buildGap(next: PhraseSet): PhraseSet {
 function parseWildcard(symbol: string): StateBuilder {
   const stem = normalizeWord(symbol.replaceAll('*', ''));
   if (!symbol.startsWith('*')) {
-    const isMatch = ({ word }: Token): boolean => word.startsWith(stem);
-    return (next) =>
-      createState({ prefixTransitions: new Map([[stem.charAt(0), [{ isMatch, next }]]]) });
+    return createPredicateBuilder(({ word }) => word.startsWith(stem), {
+      prefix: stem,
+      suffix: '',
+    });
   }
-  if (!symbol.endsWith('*')) return createPredicateBuilder(({ word }) => word.endsWith(stem));
+  if (!symbol.endsWith('*')) {
+    return createPredicateBuilder(({ word }) => word.endsWith(stem), { prefix: '', suffix: stem });
+  }
   return createPredicateBuilder(({ word }) => word.includes(stem));
 }
 
 function parseTerm(symbol: string): StateBuilder {
   if (symbol === '...') return buildGap;
   if (symbol === '_') return buildAnyToken;
-  if (symbol === '#') return createPredicateBuilder(({ value }) => value !== undefined);
+  if (symbol === '#') return createPredicateBuilder(({ value }) => value !== undefined, null);
   if (symbol === '^' || symbol === '$') {
     return (next) => createState({ anchorTransitions: [{ anchor: symbol, next }] });
   }
@@ -126,5 +137,10 @@ function parseAlternatives(symbols: Iterator<string, undefined>, closer?: string
 export function compilePhrases(patterns: string | readonly string[]): PhraseSet {
   const source = typeof patterns === 'string' ? patterns : patterns.join(',');
   const symbols: string[] = source.match(SYMBOL) ?? [];
-  return parseAlternatives(symbols.values())(createState({ isFinal: true }));
+  const startState = parseAlternatives(symbols.values())(createState({ isFinal: true }));
+  const firstWordFilter = createWordFilter([
+    ...[...startState.wordTransitions.keys()].map((word) => ({ prefix: word, suffix: word })),
+    ...startState.predicateTransitions.flatMap(({ shape }) => shape ?? []),
+  ]);
+  return { startState, firstWordFilter };
 }

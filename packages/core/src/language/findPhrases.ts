@@ -1,8 +1,9 @@
-import type { PhraseSet } from './compilePhrases';
+import type { PhraseSet, State } from './compilePhrases';
 import type { Token, TokenRange } from './Token';
+import { mayContainWord } from './wordFilter';
 
 /** Returns the end index of the longest match from `state` at `index`, or -1. */
-function getMatchEnd(tokens: readonly Token[], state: PhraseSet, index: number): number {
+function getMatchEnd(tokens: readonly Token[], state: State, index: number): number {
   let end = state.isFinal ? index : -1;
   for (const { anchor, next } of state.anchorTransitions) {
     const anchorIndex = anchor === '^' ? 0 : tokens.length;
@@ -13,13 +14,6 @@ function getMatchEnd(tokens: readonly Token[], state: PhraseSet, index: number):
   const targets = state.wordTransitions.get(token.word);
   if (targets) {
     for (const next of targets) end = Math.max(end, getMatchEnd(tokens, next, index + 1));
-  }
-  const prefixed =
-    state.prefixTransitions.size > 0 && state.prefixTransitions.get(token.word.charAt(0));
-  if (prefixed) {
-    for (const { isMatch, next } of prefixed) {
-      if (isMatch(token)) end = Math.max(end, getMatchEnd(tokens, next, index + 1));
-    }
   }
   for (const { isMatch, next } of state.predicateTransitions) {
     if (isMatch(token)) end = Math.max(end, getMatchEnd(tokens, next, index + 1));
@@ -33,8 +27,18 @@ export function matchPhraseAt(
   phrases: PhraseSet,
   start: number,
 ): TokenRange | null {
-  const end = start < 0 ? -1 : getMatchEnd(tokens, phrases, start);
-  return end > start && end > 0 ? { start, end } : null;
+  const token = start >= 0 && start < tokens.length ? tokens[start] : undefined;
+  if (!token) return null;
+  // The filter knows neither numbers nor the phrases behind a start anchor.
+  const isAnchored = start === 0 && phrases.startState.anchorTransitions.length > 0;
+  if (
+    !isAnchored &&
+    token.value === undefined &&
+    !mayContainWord(phrases.firstWordFilter, token.word)
+  )
+    return null;
+  const end = getMatchEnd(tokens, phrases.startState, start);
+  return end > start ? { start, end } : null;
 }
 
 /** Returns the leftmost, longest phrase at or after token `fromIndex`. */

@@ -19,5 +19,7 @@ export function findPhraseTokens(tokens: Token[], phraseSets: PhraseSet[]): Toke
 /** Returns `tokens` with the words of `selectedTokens` blanked, so that no phrase matches them. */
 export function maskTokens(tokens: Token[], selectedTokens: Token[]): Token[] {
   const selection = new Set(selectedTokens);
-  return tokens.map((token) => (selection.has(token) ? { ...token, word: MASKED_WORD } : token));
+  return tokens.map((token) =>
+    selection.has(token) ? { ...token, word: MASKED_WORD, value: undefined } : token,
+  );
 }

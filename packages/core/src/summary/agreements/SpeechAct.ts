@@ -1,7 +1,7 @@
 import type { TokenRange } from '../../language';
 import type { Clause, Side } from '../conversation/Conversation';
 import { getOtherSide } from '../conversation/segments';
-import type { SpeechActKind } from '../vocabulary/frames';
+import type { SpeechActKind } from '../vocabulary/Frame';
 import type { Action } from './parseAction';
 
 /** A promise, offer or request, and the tokens of its clause that express it. */

@@ -1,6 +1,7 @@
 import type { Clause, Conversation, Segment } from '../conversation/Conversation';
 import { getSiblingClause } from '../conversation/segments';
-import { DETERMINER, PREPOSITION, SUBJECT_VERB } from '../vocabulary/grammar';
+import { SUBJECT_VERB } from '../vocabulary/clauseCores';
+import { DETERMINER, PREPOSITION } from '../vocabulary/grammar';
 import {
   ACCESS_MEANS,
   ADJUNCT_LEAD_IN,

@@ -8,7 +8,7 @@ import {
   THING_PRONOUN,
 } from '../vocabulary/actionWords';
 import { START_STATEMENT } from '../vocabulary/availability';
-import type { Frame } from '../vocabulary/frames';
+import type { Frame } from '../vocabulary/Frame';
 import { COLLECTIVE_SUBJECT, DETERMINER } from '../vocabulary/grammar';
 import { MEETING } from '../vocabulary/meetings';
 import { DELIVERABLE, PARTY, WORKED_HOURS } from '../vocabulary/nouns';

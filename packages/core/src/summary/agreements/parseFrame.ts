@@ -8,17 +8,19 @@ import {
 } from '../conversation/segments';
 import { isPastTense } from '../conversation/topics';
 import { COORDINATOR, LISTENER_PRONOUN, THEN, THING_PRONOUN } from '../vocabulary/actionWords';
-import type { Frame } from '../vocabulary/frames';
+import { CONNECTIVE } from '../vocabulary/clauseBoundaries';
 import {
-  CONNECTIVE,
-  DETERMINER,
-  DISCOURSE_MARKER,
-  DUTCH_PARTICLE,
   STATEMENT_INVERSION,
-  SUBJECT_PRONOUN,
   SUBJECT_VERB,
   SUBORDINATING_WORD,
   VERB_SUBJECT,
+} from '../vocabulary/clauseCores';
+import type { Frame } from '../vocabulary/Frame';
+import {
+  DETERMINER,
+  DISCOURSE_MARKER,
+  DUTCH_PARTICLE,
+  SUBJECT_PRONOUN,
 } from '../vocabulary/grammar';
 import { STATIVE_VERB } from '../vocabulary/nonTasks';
 import { DELIVERABLE } from '../vocabulary/nouns';

@@ -4,7 +4,7 @@ import { getSiblingClause, removeRanges, sliceSegment } from '../conversation/se
 import { isCondition } from '../conversation/sentences';
 import { isNegated } from '../conversation/stance';
 import { COORDINATOR, SUBORDINATOR } from '../vocabulary/actionWords';
-import { ONLY } from '../vocabulary/availability';
+import { SUBJECT_VERB } from '../vocabulary/clauseCores';
 import { FRAMES } from '../vocabulary/frames';
 import {
   COLLECTIVE_SUBJECT,
@@ -14,13 +14,13 @@ import {
   INDEFINITE_ARTICLE,
   PREPOSITION,
   REASON_START,
-  SUBJECT_VERB,
 } from '../vocabulary/grammar';
 import { MEETING } from '../vocabulary/meetings';
 import { HABIT, HARMLESS_CONDITION, OPEN_CONDITION, UNCERTAINTY } from '../vocabulary/modality';
 import { CALL_MANAGEMENT, PLEASANTRY, PRIVATE_LIFE, STATIVE_IDIOM } from '../vocabulary/nonTasks';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { FALSE_NEGATION } from '../vocabulary/replies';
+import { ONLY } from '../vocabulary/schedule';
 import {
   BACKGROUND_CLAUSE_START,
   BRINGING,

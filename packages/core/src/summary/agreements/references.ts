@@ -2,7 +2,8 @@ import type { TokenRange } from '../../language';
 import type { Clause, Segment } from '../conversation/Conversation';
 import { isContentWord, sliceSegment } from '../conversation/segments';
 import { SINGULAR_PERSON_PRONOUN } from '../vocabulary/actionWords';
-import { DETERMINER, VERB_SUBJECT } from '../vocabulary/grammar';
+import { VERB_SUBJECT } from '../vocabulary/clauseCores';
+import { DETERMINER } from '../vocabulary/grammar';
 import {
   CARRIER,
   DELIVERABLE,

@@ -1,6 +1,6 @@
 import type { Language, TranscriptTurn } from '../../documents';
 import { tokenize } from '../../language';
-import { BACK_CHANNEL, RESUMED_TURN, UNFINISHED_TURN } from '../vocabulary/replies';
+import { BACK_CHANNEL, RESUMED_TURN, UNFINISHED_TURN } from '../vocabulary/clauseBoundaries';
 import type { Segment, Side, SourceToken, Utterance } from './Conversation';
 
 /** Words that are doubled on purpose, as in "kun je je cv sturen". */

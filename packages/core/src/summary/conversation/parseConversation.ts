@@ -1,6 +1,7 @@
 import { getLocalDate } from '../../dates';
 import { findClockTimes, findDates } from '../../language';
 import type { CallInput, Clause, Conversation, Segment, Sentence } from './Conversation';
+import { detachValues } from './detachValues';
 import { mergeTurns } from './mergeTurns';
 import { listContentWords, overlapsRanges, removeRanges } from './segments';
 import { groupSentences, listQuestionFlags } from './sentences';
@@ -31,7 +32,10 @@ export function parseConversation(input: CallInput): Conversation {
   const clauses: Clause[] = [];
   for (const utterance of utterances) {
     const { side, isPunctuated } = utterance;
-    for (const segments of groupSentences(splitClauses(utterance, isPunctuated), isPunctuated)) {
+    const parts = splitClauses(utterance, isPunctuated).flatMap((part) =>
+      isPunctuated ? part : detachValues(part, today),
+    );
+    for (const segments of groupSentences(parts, isPunctuated)) {
       const tokens = segments.flatMap((segment) => segment.tokens);
       const sentence: Sentence = { tokens, language, clauses: [] };
       const questionFlags = listQuestionFlags(segments);

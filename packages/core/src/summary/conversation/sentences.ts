@@ -1,11 +1,10 @@
+import { CONJUNCTION } from '../vocabulary/clauseBoundaries';
+import { UNMARKED_QUESTION, VERB_SUBJECT } from '../vocabulary/clauseCores';
 import {
-  CONJUNCTION,
   DISCOURSE_MARKER,
   FALSE_QUESTION_START,
   QUESTION_START,
   QUESTION_WORD,
-  UNMARKED_QUESTION,
-  VERB_SUBJECT,
 } from '../vocabulary/grammar';
 import { CONDITION_START } from '../vocabulary/modality';
 import type { Segment } from './Conversation';

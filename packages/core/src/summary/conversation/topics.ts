@@ -1,5 +1,6 @@
 import { CONCLUSION } from '../vocabulary/availability';
-import { CONNECTIVE, SUBJECT_PRONOUN } from '../vocabulary/grammar';
+import { CONNECTIVE } from '../vocabulary/clauseBoundaries';
+import { SUBJECT_PRONOUN } from '../vocabulary/grammar';
 import { MEETING, UNRELATED_MEETING } from '../vocabulary/meetings';
 import { CURRENT_SITUATION, PAST_TENSE, POLITE_PAST, WISH } from '../vocabulary/modality';
 import { DELIVERABLE } from '../vocabulary/nouns';

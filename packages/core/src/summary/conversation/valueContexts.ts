@@ -1,13 +1,13 @@
 import type { TokenRange } from '../../language';
+import { NEGATION } from '../vocabulary/replies';
 import {
   COMPLETE_APPROVAL,
   COMPLETE_REJECTION,
   CONTRAST,
   CONTRAST_START,
-  NEGATION,
   RESTART,
   VALUE_LEAD_IN,
-} from '../vocabulary/replies';
+} from '../vocabulary/valueScopes';
 import type { Segment } from './Conversation';
 import { sliceSegment } from './segments';
 

@@ -14,7 +14,6 @@ import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
 import {
   AWAITED_EVENT,
-  DIRECT_NEGATION,
   END_PREPOSITION,
   EVENT_LEAD_IN,
   NOTICE_PERIOD,
@@ -25,6 +24,7 @@ import {
 } from '../vocabulary/availability';
 import { PREPOSITION } from '../vocabulary/grammar';
 import { DELIVERABLE } from '../vocabulary/nouns';
+import { DIRECT_NEGATION } from '../vocabulary/schedule';
 import { extractSchedule, type ScheduleRule } from './extractSchedule';
 import { extractStart, type StartClaim } from './extractStart';
 

@@ -27,10 +27,12 @@ import {
   UPPER_LIMIT,
   WISH,
 } from '../vocabulary/modality';
-import { CONTRAST_START, CORRECTION, MERE_INTEREST, READ_BACK } from '../vocabulary/replies';
+import { CORRECTION, MERE_INTEREST, READ_BACK } from '../vocabulary/replies';
 import { LOCATION, TOLERANCE, TOLERANCE_QUESTION, TRAVEL_TOPIC } from '../vocabulary/topics';
+import { CONTRAST_START } from '../vocabulary/valueScopes';
 import { selectClaim, type Strength, STRENGTH } from './claims';
 import type { Amount, AmountTopic } from './findAmounts';
+import { isStartStatement } from './rateStartDate';
 
 export interface AmountClaim {
   amount: Amount;
@@ -143,9 +145,11 @@ function rateOwnAmount(amount: Amount, previous: AmountClaim | undefined): Stren
     return STRENGTH.implied;
   const opensUtterance =
     clause === clause.utterance.clauses[0] &&
+    amount.before.tokens.length <= 2 &&
     listContentWords(amount.before).length === 0 &&
     !SUBJECT_PRONOUN.occursIn(amount.before);
-  return amount.hasUnit && (isBare || opensUtterance || topic === 'travel')
+  return amount.hasUnit &&
+    (isBare || opensUtterance || topic === 'travel' || isStartStatement(clause))
     ? STRENGTH.mentioned
     : null;
 }

@@ -12,26 +12,28 @@ import { addValueContexts, type ValueContext } from '../conversation/valueContex
 import { capitalize } from '../text/formatting';
 import { WORDING } from '../text/wording';
 import {
-  ANY_TIME,
   CONCLUSION,
+  OWN_ABILITY,
+  START_PREPOSITION,
+  START_STATEMENT,
+} from '../vocabulary/availability';
+import { MEETING } from '../vocabulary/meetings';
+import { THIRD_PARTY } from '../vocabulary/modality';
+import { FAREWELL } from '../vocabulary/replies';
+import {
+  ANY_TIME,
   DIRECT_NEGATION,
   INABILITY_QUESTION,
   LIST_CONNECTOR,
   NAMED_DAY,
   ONLY,
   OTHER_COMMITMENT,
-  OWN_ABILITY,
   RANGE_CONNECTOR,
-  START_PREPOSITION,
-  START_STATEMENT,
   TIME_LIMIT,
   WORK_PERIODS,
   WORK_STATEMENT,
   WORK_WORD,
-} from '../vocabulary/availability';
-import { MEETING } from '../vocabulary/meetings';
-import { THIRD_PARTY } from '../vocabulary/modality';
-import { FAREWELL } from '../vocabulary/replies';
+} from '../vocabulary/schedule';
 import { HOURS_TOPIC } from '../vocabulary/topics';
 
 /** Days or shifts that the candidate can, can only, or cannot work. */

@@ -18,12 +18,12 @@ import {
   OWN_ABILITY,
   START_PREPOSITION,
   START_STATEMENT,
-  WORK_WORD,
 } from '../vocabulary/availability';
 import { PREPOSITION } from '../vocabulary/grammar';
 import { OWN_PROPOSAL, THIRD_PARTY } from '../vocabulary/modality';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { CORRECTION } from '../vocabulary/replies';
+import { WORK_WORD } from '../vocabulary/schedule';
 import { OTHER_TOPIC, START_TOPIC } from '../vocabulary/topics';
 import { type Strength, STRENGTH } from './claims';
 

@@ -169,6 +169,7 @@ function listOpenQuestions(utterance: Utterance): Clause[] {
   if (utterance.side !== 'remote') return [];
   const questions = listQuestions(utterance);
   if (!reply) return questions.filter((question) => TERMS_OF_WORK.occursIn(question));
+  if (questions.length === 0 && utterance.isPunctuated) return [];
   if (isDeferred(reply))
     return questions.length > 0 ? questions : listUnmarkedQuestions(utterance, reply);
   return questions.slice(-1).filter((question) => isIgnored(question, reply));

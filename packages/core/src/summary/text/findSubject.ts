@@ -10,7 +10,7 @@ import {
   JOB_WORD,
   STAFFING_NEED,
   VACANCY_LEAD_IN,
-} from '../vocabulary/nouns';
+} from '../vocabulary/jobs';
 import { CALL_OUTCOMES } from '../vocabulary/outcomes';
 import { formatDate, formatPhrase, joinList } from './formatting';
 import { isSensitive } from './sensitiveData';

@@ -3,24 +3,38 @@ import { Vocabulary } from './Vocabulary';
 
 /** Starts the part of a clause that a to-do leaves out: reasons, conditions and courtesies. */
 export const TRAILER = new Vocabulary({
-  en: `so, because, and then, (when|once|after|before|as soon as|if|what|that|which|whatever) (i|we), (when|once|after|before|as soon as) (you|it|they), if (possible|that|you (like|want)), after (my|work|lunch|dinner|school|the (shift|break)),
-    thanks, thank you, okay $, ok $, alright $, all right $, yeah, yes, no problem, just (in case|to be), to be (sure|safe), is (no problem|okay|good|fine) $, i promise, bye, no $, no (wait|sorry), (on|in|during) my (lunch|break|way)`,
-  nl: `zodat, want, omdat, dus, en dan, (als|zodra|wanneer|nadat|voordat) _, (wat|die|dat|of) (ik|we), na (mijn|het (werk|eten)|de (lunch|pauze)|school|werktijd), dank, bedankt, oke, ja, geen probleem,
-    is (goed|geen|dat), voor de zekerheid, beloofd, doei, nee`,
+  en: `so, because, and then, (when|once|after|before|as soon as|if|what|that|which|whatever) (i
+    |we), (when|once|after|before|as soon as) (you|it|they), if (possible|that|you (like|want)),
+    after (my|work|lunch|dinner|school|the (shift|break)), thanks, thank you, okay $, ok $,
+    alright $, all right $, yeah, yes, no problem, just (in case|to be), to be (sure|safe),
+    is (no problem|okay|good|fine) $, i promise, bye, no $, no (wait|sorry),
+    (on|in|during) my (lunch|break|way)`,
+  nl: `zodat, want, omdat, dus, en dan, (als|zodra|wanneer|nadat|voordat) _,
+    (wat|die|dat|of) (ik|we), na (mijn|het (werk|eten)|de (lunch|pauze)|school|werktijd), dank,
+    bedankt, oke, ja, geen probleem, is (goed|geen|dat), voor de zekerheid, beloofd, doei, nee`,
 });
 
 /** Words that add nothing to a to-do. */
 export const PADDING = new Vocabulary({
-  en: `just, please, also, too, as well, then, now, quickly, real quick, maybe, perhaps, definitely, actually, really, anyway, still, already, first $, first thing, later [on], shortly, soon, sometime, at some point,
-    at the [very] latest, for sure, of course, myself, yourself, personally, straight, directly, instead $, latest $, though, by then, in the (morning|afternoon|evening|meantime), (for|from) (you|me|us), over $, across $, through $, along $, with (you|me) $`,
-  nl: `even, effe, eventjes, eens, dan, wel, nog, ook, maar, hoor, he, alvast, gewoon, graag, zeker, sowieso, natuurlijk, uiteraard, misschien, anders, toch, echt, eerst, alleen, zelf, persoonlijk, nu, zo, gelijk, snel, later, daarna, meteen, direct,
-    alsjeblieft, alstublieft, uiterlijk, binnenkort, een (keer|keertje), in (ieder|elk) geval, trouwens, weer, netjes, kunnen, willen, moeten, proberen, komen, gaan, krijgen, ontvangen, nodig, er, daar, s (ochtends|middags|avonds), in de (ochtend|middag|avond),
-    (ik heb|heb ik|we hebben|hebben we), ik, we, wij, ^ (daarvoor|daarom|verder|hierna), (je|u) (kunt|kan|mag), al, ^ van ${NL.colleague}, enkel, intussen, ondertussen, ten laatste`,
+  en: `just, please, also, too, as well, then, now, quickly, real quick, maybe, perhaps,
+    definitely, actually, really, anyway, still, already, first $, first thing, later [on],
+    shortly, soon, sometime, at some point, at the [very] latest, for sure, of course, myself,
+    yourself, personally, straight, directly, instead $, latest $, though, by then,
+    in the (morning|afternoon|evening|meantime), (for|from) (you|me|us), over $, across $,
+    through $, along $, with (you|me) $`,
+  nl: `even, effe, eventjes, eens, dan, wel, nog, ook, maar, hoor, he, alvast, gewoon, graag,
+    zeker, sowieso, natuurlijk, uiteraard, misschien, anders, toch, echt, eerst, alleen, zelf,
+    persoonlijk, nu, zo, gelijk, snel, later, daarna, meteen, direct, alsjeblieft, alstublieft,
+    uiterlijk, binnenkort, een (keer|keertje), in (ieder|elk) geval, trouwens, weer, netjes,
+    kunnen, willen, moeten, proberen, komen, gaan, krijgen, ontvangen, nodig, er, daar,
+    s (ochtends|middags|avonds), in de (ochtend|middag|avond),
+    (ik heb|heb ik|we hebben|hebben we), ik, we, wij, ^ (daarvoor|daarom|verder|hierna),
+    (je|u) (kunt|kan|mag), al, ^ van ${NL.colleague}, enkel, intussen, ondertussen, ten laatste`,
 });
 
 /** Says who receives something. Dutch "je" is a possessive when a noun follows. */
 export const BENEFICIARY = new Vocabulary({
-  en: `[over|across|through] to (you|me|us)`,
+  en: '[over|across|through] to (you|me|us)',
   nl: '(voor|van|naar|aan) (je|jou|u|jullie|me|mij|ons) [toe]',
 });
 
@@ -54,7 +68,8 @@ export const FUSED_PRONOUN = /^(?:er|daar|hier)(van|naar|over|voor|op|in|achtera
 /** In a Dutch to-do, these phrases read better after the verb: "Profiel bespreken met de klant". */
 export const POSTVERBAL_START = new Vocabulary({
   en: '',
-  nl: 'met, over, bij, naar, voor, aan, om, via, of, wat, wanneer, hoe, hoeveel, welke, waar, waarom, wie, dat (je|jij|u|hij|ze|het|de|er) _ _',
+  nl: `met, over, bij, naar, voor, aan, om, via, of, wat, wanneer, hoe, hoeveel, welke, waar,
+    waarom, wie, dat (je|jij|u|hij|ze|het|de|er) _ _`,
 });
 
 export const COORDINATOR = new Vocabulary({ en: 'and [then|also]', nl: 'en [dan|daarna]' });
@@ -66,7 +81,8 @@ export const SUBORDINATOR = new Vocabulary({
 
 /** Function words that can follow a determiner: "your hours", "my latest CV". */
 export const NOUN_PHRASE_WORD = new Vocabulary({
-  en: '#, hours, work, day, days, time, latest, other, right, correct, available, best, next, weekly, night, weekend, week',
+  en: `#, hours, work, day, days, time, latest, other, right, correct, available, best, next,
+    weekly, night, weekend, week`,
   nl: '#, uren, werk, dag, dagen, tijd, andere, beste, volgende, week, weekend, voorkeur, pas',
 });
 
@@ -80,56 +96,58 @@ export const PARTY_LEAD_IN = new Vocabulary({
 export const SUBJECT_LEAD_IN = new Vocabulary({ en: 'about, regarding', nl: 'over, naar' });
 
 export const TIME_NOUN = new Vocabulary({
-  en: `morning, afternoon, evening, month`,
-  nl: `middag, avond, maand`,
+  en: 'morning, afternoon, evening, month',
+  nl: 'middag, avond, maand',
 });
 
 export const BACK_REFERENCE = new Vocabulary({
-  en: ``,
-  nl: `er, daar, erop, daarop, erover, ernaar`,
+  en: '',
+  nl: 'er, daar, erop, daarop, erover, ernaar',
 });
 
 export const FINAL_PARTICLE = new Vocabulary({
-  en: `in, out, up, off`,
-  nl: ``,
+  en: 'in, out, up, off',
+  nl: '',
 });
 
 export const DATE_EXPLANATION = new Vocabulary({
-  en: `when, once, after, before, as soon as, during, on my, in my, from (home|my), if, at the latest, first thing, probably, (from|at|via) (the|work|home)`,
-  nl: `als, zodra, na, voor, tijdens, in (mijn|de), uiterlijk, denk ik, op zijn laatst, (vanuit|op|via) (huis|het werk|mijn werk|de)`,
+  en: `when, once, after, before, as soon as, during, on my, in my, from (home|my), if,
+    at the latest, first thing, probably, (from|at|via) (the|work|home)`,
+  nl: `als, zodra, na, voor, tijdens, in (mijn|de), uiterlijk, denk ik, op zijn laatst,
+    (vanuit|op|via) (huis|het werk|mijn werk|de)`,
 });
 
 export const THEN = new Vocabulary({
-  en: `[and|so] then, so i`,
-  nl: `[en|dus] dan`,
+  en: '[and|so] then, so i',
+  nl: '[en|dus] dan',
 });
 
 export const OWN_OCCASION = new Vocabulary({
-  en: `when (i|we), what (i|we) (have|find|hear|know)`,
-  nl: `wat ik (heb|hoor|weet|vind)`,
+  en: 'when (i|we), what (i|we) (have|find|hear|know)',
+  nl: 'wat ik (heb|hoor|weet|vind)',
 });
 
 export const SINGULAR_PERSON_PRONOUN = new Vocabulary({
-  en: `him, her`,
-  nl: `hem, haar`,
+  en: 'him, her',
+  nl: 'hem, haar',
 });
 
 export const DEADLINE_PREPOSITION = new Vocabulary({
-  en: `by, before, at the latest`,
-  nl: `uiterlijk, voor (#|half)`,
+  en: 'by, before, at the latest',
+  nl: 'uiterlijk, voor (#|half)',
 });
 
 export const ELLIPTICAL_OBJECT = new Vocabulary({
-  en: `(a|an|the|another) [_] (one|ones), (a few|some) $`,
-  nl: `er ... een (paar|nieuwe|nieuw|andere|aantal) $, een (nieuwe|nieuw|andere) $`,
+  en: '(a|an|the|another) [_] (one|ones), (a few|some) $',
+  nl: 'er ... een (paar|nieuwe|nieuw|andere|aantal) $, een (nieuwe|nieuw|andere) $',
 });
 
 export const MANNER_ADVERB = new Vocabulary({
-  en: `(online|digitally|properly|manually|anew) $`,
-  nl: `(online|digitaal|handmatig|opnieuw|thuis|schriftelijk) $`,
+  en: '(online|digitally|properly|manually|anew) $',
+  nl: '(online|digitaal|handmatig|opnieuw|thuis|schriftelijk) $',
 });
 
 export const ADDRESSEE = new Vocabulary({
-  en: `you, your`,
-  nl: `je, jou, jouw, u, uw, jullie`,
+  en: 'you, your',
+  nl: 'je, jou, jouw, u, uw, jullie',
 });

@@ -28,37 +28,49 @@ export const HOUR_UNIT = new Vocabulary({
 
 /** Directly after an amount, shows that it is not weekly hours or a travel time. */
 export const OTHER_UNIT = new Vocabulary({
-  en: `(a|per) (month|year), days, day, weeks, months, month, oclock, am, pm, an hour, per hour, ago, late, later, earlier, early, of (them|us|those|the|my),
-    more $, extra, less $, short, thing, things, time $, way $, quarters, (from|to) the (station|bus stop|motorway|highway)`,
-  nl: `(per|in de) (maand|jaar), dagen, dag, weken, maand, maanden, keer, per uur, geleden, te (laat|vroeg|weinig uitbetaald), later, eerder, extra, erbij, minder $, [lopen|fietsen] (van|naar) (het station|de (bushalte|snelweg))`,
+  en: `(a|per) (month|year), days, day, weeks, months, month, oclock, am, pm, an hour, per hour,
+    ago, late, later, earlier, early, of (them|us|those|the|my), more $, extra, less $, short,
+    thing, things, time $, way $, quarters, (from|to) the (station|bus stop|motorway|highway)`,
+  nl: `(per|in de) (maand|jaar), dagen, dag, weken, maand, maanden, keer, per uur, geleden,
+    te (laat|vroeg|weinig uitbetaald), later, eerder, extra, erbij, minder $, [lopen|fietsen] (van
+    |naar) (het station|de (bushalte|snelweg))`,
 });
 
 /** Directly before a number, shows that it is an age, a label or a time of day. */
 export const NON_AMOUNT_LEAD_IN = new Vocabulary({
-  en: `i (am|was) [now|already|almost], (in|from|of|for) week, this, which, other, good, nice, (till|since) [#], (in|until) #`,
-  nl: `ik (ben|was|word) [nu|al|bijna], ben ik, (in|vanaf|van|voor) week, om, sinds, (in|tot) #, (kilometer|kilometertje|km|euro|jaar|jaartje|dag|week|maand|man|graad) of`,
+  en: `i (am|was) [now|already|almost], (in|from|of|for) week, this, which, other, good, nice,
+    (till|since) [#], (in|until) #`,
+  nl: `ik (ben|was|word) [nu|al|bijna], ben ik, (in|vanaf|van|voor) week, om, sinds, (in|tot) #,
+    (kilometer|kilometertje|km|euro|jaar|jaartje|dag|week|maand|man|graad) of`,
 });
 
 /** Makes Dutch "tien uur" a time of day. */
 export const CLOCK_LEAD_IN = new Vocabulary({
   en: '',
-  nl: `om, van, vanaf, tot, na, rond, tegen, tussen, ${NL.day}, s (ochtends|morgens|middags|avonds)`,
+  nl: `om, van, vanaf, tot, na, rond, tegen, tussen, ${NL.day},
+    s (ochtends|morgens|middags|avonds)`,
 });
 
 /** Subjects other than the working week in which hours are counted. */
 export const OTHER_HOURS_SUBJECT = new Vocabulary({
-  en: `overtime, payslip, timesheet, paid, invoice*, billed, missing, holiday hours, leave, course, training, study*, school, lessons, class*, slept, sleep, flight, waited,
-    open, deliver*, (within|in) # hours, notice, in advance, in the car, volunteer*`,
-  nl: `overuren, overwerk*, loonstrook*, urenbrief*, weekstaat, uitbetaald, betaald, factuur, mis, missen, ontbre*, vakantieuren, verlof*, cursus, opleiding, studie, school, les, stage,
-    geslapen, vlucht, gewacht, open, geopend, bezorg*, geleverd, binnen # uur, van tevoren, in de auto, vrijwillig*`,
+  en: `overtime, payslip, timesheet, paid, invoice*, billed, missing, holiday hours, leave,
+    course, training, study*, school, lessons, class*, slept, sleep, flight, waited, open,
+    deliver*, (within|in) # hours, notice, in advance, in the car, volunteer*`,
+  nl: `overuren, overwerk*, loonstrook*, urenbrief*, weekstaat, uitbetaald, betaald, factuur, mis,
+    missen, ontbre*, vakantieuren, verlof*, cursus, opleiding, studie, school, les, stage,
+    geslapen, vlucht, gewacht, open, geopend, bezorg*, geleverd, binnen # uur, van tevoren,
+    in de auto, vrijwillig*`,
 });
 
 /** Subjects other than the commute in which minutes are counted. */
 export const OTHER_MINUTES_SUBJECT = new Vocabulary({
-  en: `break, breaks, lunch, late, delay*, wait*, interview, meeting, test, assessment, call, chat, talk, form, video, deliver*, order, in advance, beforehand, to spare,
-    (i|you) [only] (have|got|have got) [only|about] (#|half|a quarter), (have|got) you [got] #, questions, [at] the station $`,
-  nl: `pauze*, lunch, te laat, vertraging, wacht*, gewacht, gesprek, intake, vergadering, test, toets, bel, bellen, formulier, filmpje, bezorg*, bestelling, van tevoren,
-    (ik heb|heb ik|heb je|heeft u) [maar|nog|even|wel] (#|een) [_] [de] [tijd] $, minuten [de] tijd, vragen`,
+  en: `break, breaks, lunch, late, delay*, wait*, interview, meeting, test, assessment, call,
+    chat, talk, form, video, deliver*, order, in advance, beforehand, to spare, (i|you) [only]
+    (have|got|have got) [only|about] (#|half|a quarter), (have|got) you [got] #, questions,
+    [at] the station $`,
+  nl: `pauze*, lunch, te laat, vertraging, wacht*, gewacht, gesprek, intake, vergadering, test,
+    toets, bel, bellen, formulier, filmpje, bezorg*, bestelling, van tevoren, (ik heb|heb ik|heb
+    je|heeft u) [maar|nog|even|wel] (#|een) [_] [de] [tijd] $, minuten [de] tijd, vragen`,
 });
 
 export const ROUND_TRIP = new Vocabulary({
@@ -86,45 +98,57 @@ export const COMPARATIVE_CHOICE = {
 
 /** Wants to keep the amount that was just called the current one. */
 export const SAME_AMOUNT = new Vocabulary({
-  en: 'the same, same again, keep (it|that|those), stay (at|on|with) that, stay (that way|like that), (want|like) that again',
-  nl: 'hetzelfde, zo (houden|blijven|laten), aanhouden, (wil|zoek) ik [ook] weer, blijven (doen|werken), evenveel',
+  en: `the same, same again, keep (it|that|those), stay (at|on|with) that,
+    stay (that way|like that), (want|like) that again`,
+  nl: `hetzelfde, zo (houden|blijven|laten), aanhouden, (wil|zoek) ik [ook] weer,
+    blijven (doen|werken), evenveel`,
 });
 
 /** Describes how long a journey is, rather than how long it may be. */
 export const DESCRIPTION = new Vocabulary({
-  en: `(it|that|this) (is|takes|would be|will be|would take) [me|you] [only|just|about|around|like|roughly|a good|nearly|barely] [about] (#|half|an|a), i live, (minutes|hour) (away|from), ^ _ is [only|about] (#|half|an hour|a quarter)`,
-  nl: `((het|dat|dit) is|is (het|dat)) [voor (mij|jou|u)] [maar|ongeveer|zon|wel|al gauw|net|ruim] (#|een|anderhalf), ik woon, (doe ik|ik doe) er, vandaan, ^ _ is [maar|ongeveer] (#|een (half|kwartier*|uur*))`,
+  en: `(it|that|this) (is|takes|would be|will be|would take) [me|you] [only|just|about|around|like
+    |roughly|a good|nearly|barely] [about] (#|half|an|a), i live, (minutes|hour) (away|from),
+    ^ _ is [only|about] (#|half|an hour|a quarter)`,
+  nl: `((het|dat|dit) is|is (het|dat)) [voor (mij|jou|u)] [maar|ongeveer|zon|wel|al gauw|net|ruim]
+    (#|een|anderhalf), ik woon, (doe ik|ik doe) er, vandaan,
+    ^ _ is [maar|ongeveer] (#|een (half|kwartier*|uur*))`,
 });
 
 /** Rejects the amount in the clause before it. */
 export const DISMISSAL = new Vocabulary({
-  en: `[and|but|no] (that|which|it) (is|was|would be) [really|just|way|far|a bit] too, no (way|thanks|chance), forget it, [that is] too (far|long|much), i am not doing that`,
-  nl: `[en|maar|nee] dat (is|was|wordt|vind ik) [me|mij] [echt|gewoon|veel|wel] te (veel|ver|lang|zwaar|weinig|gek|druk|krap), [nee] dat (doe|ga|red|trek) ik niet, [veel] te (ver|lang|veel), nee (dank|bedankt), mij niet gezien`,
+  en: `[and|but|no] (that|which|it) (is|was|would be) [really|just|way|far|a bit] too,
+    no (way|thanks|chance), forget it, [that is] too (far|long|much), i am not doing that`,
+  nl: `[en|maar|nee] dat (is|was|wordt|vind ik) [me|mij] [echt|gewoon|veel|wel] te (veel|ver|lang
+    |zwaar|weinig|gek|druk|krap), [nee] dat (doe|ga|red|trek) ik niet, [veel] te (ver|lang|veel),
+    nee (dank|bedankt), mij niet gezien`,
 });
 
 /** After talk of money, a bare number is money too. */
 export const MONEY = new Vocabulary({
-  en: `euro, euros, earn, wage, salary, rate`,
-  nl: `euro, verdien, verdienen, uurloon, salaris, tarief`,
+  en: 'euro, euros, earn, wage, salary, rate',
+  nl: 'euro, verdien, verdienen, uurloon, salaris, tarief',
 });
 
 export const COUNTED_NOUN = new Vocabulary({
-  en: `*s, euro, km, k, percent, year, people, children, thousand, hundred, gross, net, _ *ers, k, kilomet*, mile`,
-  nl: `*s, *en, euro, km, kilometer, procent, jaar, man, duizend, bruto, netto`,
+  en: `*s, euro, km, k, percent, year, people, children, thousand, hundred, gross, net, _ *ers,
+    kilomet*, mile`,
+  nl: '*s, *en, euro, km, kilometer, procent, jaar, man, duizend, bruto, netto',
 });
 
 export const RANGE_END_LEAD_IN = new Vocabulary({
-  en: `^ (to|and) $`,
-  nl: `^ (tot|naar|en) [de] $`,
+  en: '^ (to|and) $',
+  nl: '^ (tot|naar|en) [de] $',
 });
 
 /** A noun that a number after it identifies: "bus 22". */
 export const LABEL_NOUN = new Vocabulary({
-  en: `bus, tram, line, route, number, size, room, gate, code, level, age, turned, aged, *straat, *weg, *laan, street, road, euro`,
-  nl: `bus, tram, lijn, route, nummer, maat, kamer, code, niveau, schaal, groep, *straat, *weg, *laan, *hof, *plein, euro`,
+  en: `bus, tram, line, route, number, size, room, gate, code, level, age, turned, aged, *straat,
+    *weg, *laan, street, road, euro`,
+  nl: `bus, tram, lijn, route, nummer, maat, kamer, code, niveau, schaal, groep, *straat, *weg,
+    *laan, *hof, *plein, euro`,
 });
 
 export const NUMBER_ALTERNATIVE = new Vocabulary({
-  en: `[or|to] #`,
-  nl: `[of|tot|a] #`,
+  en: '[or|to] #',
+  nl: '[of|tot|a] #',
 });

@@ -2,24 +2,49 @@ import { EN, NL } from './fragments';
 import { Vocabulary } from './Vocabulary';
 
 const MEETING_NAMES = {
-  en: `[first|second|final|job|phone|video|online|teams|zoom|intake|introductory|followup|evaluation|review|registration] (interview|interviews|meeting|appointment),
-    intake, (video|teams|zoom|followup|intake|conference) (call|chat), videocall, [site|company|office] visit, tour, walkthrough, walk around, viewing, evaluation, (a|the|annual|yearly|quarterly|performance|portfolio|progress) review,
-    trial [day|shift|run|morning|afternoon|evening], taster (day|shift), test (drive|weld|day), (practical|welding|driving|cooking|skills) (test|assessment|exam),
-    [safety] (induction|briefing), orientation, onboarding, introduction [day], (info|information|training) (session|day), open day, lunch meeting,  kickoff, demo, workshop on, (a|the) session, audition, speed date, safety (training|instruction), catchup, sitdown`,
-  nl: `[eerste|tweede|online|telefonisch|telefonische] (*gesprek|*gesprekje|*afspraak), gesprekken, intake, kennismaking, meeting, *overleg, videocall, teamscall, call, *bezoek, *bezoekje,
-    rondleiding, evaluatie, proefdag, proefdienst, proefrit, proefochtend, proeflas, lasproef, lasproeven, lastest, rijtest, praktijktest, praktijktoets, meeloopdag, meeloopochtend, meeloopdienst, meedraaidag,
-    inwerkdag, introductie*, veiligheidsinstructie, *bijeenkomst, open dag, kennismaken, proefdraaien, meelopen, meedraaien, videobellen, proefkoken, lunchen, kickoff, *sessie, speeddate, selectiedag`,
+  en: `[first|second|final|job|phone|video|online|teams|zoom|intake|introductory|followup
+    |evaluation|review|registration] (interview|interviews|meeting|appointment), intake,
+    (video|teams|zoom|followup|intake|conference) (call|chat), videocall,
+    [site|company|office] visit, tour, walkthrough, walk around, viewing, evaluation, (a|the
+    |annual|yearly|quarterly|performance|portfolio|progress) review,
+    trial [day|shift|run|morning|afternoon|evening], taster (day|shift), test (drive|weld|day),
+    (practical|welding|driving|cooking|skills) (test|assessment|exam),
+    [safety] (induction|briefing), orientation, onboarding, introduction [day],
+    (info|information|training) (session|day), open day, lunch meeting, kickoff, demo,
+    workshop on, (a|the) session, audition, speed date, safety (training|instruction), catchup,
+    sitdown`,
+  nl: `[eerste|tweede|online|telefonisch|telefonische] (*gesprek|*gesprekje|*afspraak),
+    gesprekken, intake, kennismaking, meeting, *overleg, videocall, teamscall, call, *bezoek,
+    *bezoekje, rondleiding, evaluatie, proefdag, proefdienst, proefrit, proefochtend, proeflas,
+    lasproef, lasproeven, lastest, rijtest, praktijktest, praktijktoets, meeloopdag,
+    meeloopochtend, meeloopdienst, meedraaidag, inwerkdag, introductie*, veiligheidsinstructie,
+    *bijeenkomst, open dag, kennismaken, proefdraaien, meelopen, meedraaien, videobellen,
+    proefkoken, lunchen, kickoff, *sessie, speeddate, selectiedag`,
 };
 
 const MEETING_VERBS = {
-  en: `meet, sit down, get together, catch up, come (in|by|over|round|along|here|and see|and meet|for|to (the|our|your|my|us|you|office)|see|at|[on|next] ${EN.day}), (can|could|shall) i come $,
-    (drop|pop|stop|swing) (in|by|over|round), (like|want|wants|love) to see (you|him|her), (be|being) (here|at (the|our) (office|branch)), show you (around|round), (expect|expecting|expects) you,
-    (for|have|grab) a (chat|coffee), (shall|can|could) we (call|talk|speak), let us (call|talk|speak), (schedule|plan|book|set up|have|do) a [quick|short|phone] call, in person, face to face,
-     come and (look|have a look|talk), (go|look) ... together, take you (round|around), go (through|over) ... with you, bring (them|him|her) [both|all] (round|over|along|in) on, (us|we) (have|do|get) lunch, come for lunch`,
-  nl: `langskomen, langs [te] komen, (kom|komt|loop|loopt|wip) ... (langs|binnen), langskom*, afspreken, af te spreken, spreken we ... af, kennis [te] maken, maak ... kennis, ontmoeten, bijpraten, om de tafel,
-    (op|naar) [het|ons|de|onze] (kantoor|vestiging), (hier|bij ons|bij jullie|hierheen) (zijn|komen), (kun|kan|kunt|wil|wilt|zal|zou) (${NL.you}|ik) ... komen, kom (${NL.you}|ik|dan|maar|${NL.day}), komt u, ik kom ${NL.day},
-    (wil|willen) ... (je|jou|u) ... (zien|spreken), (verwacht|verwachten) [ik|we|ze] (je|u), (zullen|kunnen|laten) we ... (bellen|zitten), bellen we, koffie (drinken|doen), mee [te] (lopen|draaien), op proef,
-    (kom|komt|komen) ... (kijken|bekijken|lunchen|praten|kennismaken), met (jou|u|je) (doornemen|doorlopen|zitten), kom (op|om), samen ... (kijken|langs|naar|zitten|doornemen), meedraait, meeloopt, proefdraait, bij (mij|me) (komen|zijn), samenzitten, samen inwerken`,
+  en: `meet, sit down, get together, catch up, come (in|by|over|round|along|here|and see|and meet
+    |for|to (the|our|your|my|us|you|office)|see|at|[on|next] ${EN.day}),
+    (can|could|shall) i come $, (drop|pop|stop|swing) (in|by|over|round),
+    (like|want|wants|love) to see (you|him|her), (be|being) (here|at (the|our) (office|branch)),
+    show you (around|round), (expect|expecting|expects) you, (for|have|grab) a (chat|coffee),
+    (shall|can|could) we (call|talk|speak), let us (call|talk|speak), (schedule|plan|book|set up
+    |have|do) a [quick|short|phone] call, in person, face to face,
+    come and (look|have a look|talk), (go|look) ... together, take you (round|around),
+    go (through|over) ... with you, bring (them|him|her) [both|all] (round|over|along|in) on,
+    (us|we) (have|do|get) lunch, come for lunch`,
+  nl: `langskomen, langs [te] komen, (kom|komt|loop|loopt|wip) ... (langs|binnen), langskom*,
+    afspreken, af te spreken, spreken we ... af, kennis [te] maken, maak ... kennis, ontmoeten,
+    bijpraten, om de tafel, (op|naar) [het|ons|de|onze] (kantoor|vestiging),
+    (hier|bij ons|bij jullie|hierheen) (zijn|komen),
+    (kun|kan|kunt|wil|wilt|zal|zou) (${NL.you}|ik) ... komen,
+    kom (${NL.you}|ik|dan|maar|${NL.day}), komt u, ik kom ${NL.day},
+    (wil|willen) ... (je|jou|u) ... (zien|spreken), (verwacht|verwachten) [ik|we|ze] (je|u),
+    (zullen|kunnen|laten) we ... (bellen|zitten), bellen we, koffie (drinken|doen),
+    mee [te] (lopen|draaien), op proef, (kom|komt|komen) ... (kijken|bekijken|lunchen|praten
+    |kennismaken), met (jou|u|je) (doornemen|doorlopen|zitten), kom (op|om),
+    samen ... (kijken|langs|naar|zitten|doornemen), meedraait, meeloopt, proefdraait,
+    bij (mij|me) (komen|zijn), samenzitten, samen inwerken`,
 };
 
 /** The name of a kind of appointment. */
@@ -32,24 +57,46 @@ export const MEETING = new Vocabulary({
 
 /** A meeting that is not between the parties, or is this call itself. */
 export const UNRELATED_MEETING = new Vocabulary({
-  en: `(in|into|out of|between|to) (a|another) meeting, (another|other|team|staff|board|management) (meeting|appointment|interview|agency|company), elsewhere, somewhere else,
-    (i|we) [already] have [got] (a|an) (meeting|appointment) $, town hall, municipality, embassy, garage, bank, at school, (visit|meet) my, come (back|home), come to (the netherlands|holland|work), nice to meet, how many hours, come to work, come by (car|bus|bike|bicycle|train), i will have a [quick] (chat|talk) with (the|my|their|him|her|them), face interviews, i have [got] (my|a) (driving|theory) (test|exam)`,
-  nl: `(dit|ons|het) gesprek ... (opgenomen|op $), (dit|voor het|fijn|leuk|prettig|goed) gesprek, in (gesprek|overleg), (andere|ander) (afspraak|gesprek|bureau|bedrijf), ergens anders, elders,
-    al een afspraak, gemeente*, ambassade, garage, bank, (op|van) school, op bezoek bij, (krijg|heb) ... bezoek, kom ... (terug|thuis|uit), naar nederland, (hoe|daar) kom, komen werken, werken $, hoeveel uur, kom ... vrij, met de (auto|fiets|bus|trein), (kom|komt) ... beschikbaar, wanneer ... (je|u) [weer] [kunnen] komen $, in dienst komen, wanneer (kun|kan|kunt) (je|u) ... (werken|terug|vrij|over) komen, kom maar ($|door|op), (loop|rij|rijd|fiets|ga) ... bij (de|die|het|dat) ... (binnen|langs), ik overleg, overleg ik`,
+  en: `(in|into|out of|between|to) (a|another) meeting, (another|other|team|staff|board
+    |management) (meeting|appointment|interview|agency|company), elsewhere, somewhere else,
+    (i|we) [already] have [got] (a|an) (meeting|appointment) $, town hall, municipality, embassy,
+    garage, bank, at school, (visit|meet) my, come (back|home),
+    come to (the netherlands|holland|work), nice to meet, how many hours, come to work,
+    come by (car|bus|bike|bicycle|train), i will have a [quick] (chat|talk) with (the|my|their|him
+    |her|them), face interviews, i have [got] (my|a) (driving|theory) (test|exam)`,
+  nl: `(dit|ons|het) gesprek ... (opgenomen|op $), (dit|voor het|fijn|leuk|prettig|goed) gesprek,
+    in (gesprek|overleg), (andere|ander) (afspraak|gesprek|bureau|bedrijf), ergens anders, elders,
+    al een afspraak, gemeente*, ambassade, garage, bank, (op|van) school, op bezoek bij,
+    (krijg|heb) ... bezoek, kom ... (terug|thuis|uit), naar nederland, (hoe|daar) kom,
+    komen werken, werken $, hoeveel uur, kom ... vrij, met de (auto|fiets|bus|trein),
+    (kom|komt) ... beschikbaar, wanneer ... (je|u) [weer] [kunnen] komen $, in dienst komen,
+    wanneer (kun|kan|kunt) (je|u) ... (werken|terug|vrij|over) komen, kom maar ($|door|op), (loop
+    |rij|rijd|fiets|ga) ... bij (de|die|het|dat) ... (binnen|langs), ik overleg, overleg ik`,
 });
 
 /** Puts a meeting forward, as opposed to mentioning one. */
 export const MEETING_PROPOSAL = new Vocabulary({
-  en: `(would|i) (like|love) [you] to, (want|wants) to, let us, invite, we (should|need|can|could|are ... due), i (can offer|suggest|propose), time for, move, reschedule, postpone, (can|could|shall|would|should|will) (you|we|i), (how|what) about, when, are you (free|available|up), fancy, come`,
-  nl: `graag, (wil|willen|wilde), laten we, uitnodigen, nodig ... uit, we (moeten|kunnen), stel ... voor, tijd voor, verzetten, verplaatsen, verschuiven, (kun|kan|kunt|zou|wil|wilt|kom|komt) (je|u|ik), (zullen|kunnen) we, zal ik, wanneer, wat (dacht|vind) je, kom, heb je (tijd|zin)`,
+  en: `(would|i) (like|love) [you] to, (want|wants) to, let us, invite,
+    we (should|need|can|could|are ... due), i (can offer|suggest|propose), time for, move,
+    reschedule, postpone, (can|could|shall|would|should|will) (you|we|i), (how|what) about, when,
+    are you (free|available|up), fancy, come`,
+  nl: `graag, (wil|willen|wilde), laten we, uitnodigen, nodig ... uit, we (moeten|kunnen),
+    stel ... voor, tijd voor, verzetten, verplaatsen, verschuiven,
+    (kun|kan|kunt|zou|wil|wilt|kom|komt) (je|u|ik), (zullen|kunnen) we, zal ik, wanneer,
+    wat (dacht|vind) je, kom, heb je (tijd|zin)`,
 });
 
 /** Puts a meeting in the calendar, or moves it there. */
 export const BOOKING = new Vocabulary({
-  en: `(book|pencil|put|slot|schedule|plan|write|note|have) (you|it|that|us|him|her) (in|down|for), (book|schedule|plan|note) (you|it|that), (move|reschedule|shift|push|change|switch) (it|you|that|to),
-    in (the|my) (calendar|diary|agenda), be there, (move|reschedule|book|schedule|plan|put) (the|your|our) (interview|meeting|appointment|intake)`,
-  nl: `(plan|zet|boek|noteer|schrijf) [ik] (je|u|jou|het|dat|hem|m) ... (om|in $|erin|vast $|op $), noteer, (verzet|verplaats|verschuif|verzetten|verplaatsen|verschuiven),
-    in (de|mijn) agenda, (ben ik|ik ben) [${NL.day}] (er|bij ${NL.you}), prikken, (plan|zet) [ik] (het|de|onze) (gesprek|afspraak|intake)`,
+  en: `(book|pencil|put|slot|schedule|plan|write|note|have) (you|it|that|us|him|her) (in|down
+    |for), (book|schedule|plan|note) (you|it|that),
+    (move|reschedule|shift|push|change|switch) (it|you|that|to),
+    in (the|my) (calendar|diary|agenda), be there, (move|reschedule|book|schedule|plan|put) (the
+    |your|our) (interview|meeting|appointment|intake)`,
+  nl: `(plan|zet|boek|noteer|schrijf) [ik] (je|u|jou|het|dat|hem|m) ... (om|in $|erin|vast $|op
+    $), noteer, (verzet|verplaats|verschuif|verzetten|verplaatsen|verschuiven),
+    in (de|mijn) agenda, (ben ik|ik ben) [${NL.day}] (er|bij ${NL.you}), prikken,
+    (plan|zet) [ik] (het|de|onze) (gesprek|afspraak|intake)`,
 });
 
 export const SEE_YOU = new Vocabulary({
@@ -58,8 +105,10 @@ export const SEE_YOU = new Vocabulary({
 });
 
 export const CANCELLATION = new Vocabulary({
-  en: 'cancel*, call (it|that) off, (is|are) off, not (going ahead|happening|coming), skip, withdraw, take (it|you) (out|off), fell through',
-  nl: 'annuleer, annuleren, geannuleerd, afzeggen, afgezegd, zeg ... af $, niet door, vervalt, vervallen, schrap*, (sla|slaan) ... over, uit de agenda, afblazen',
+  en: `cancel*, call (it|that) off, (is|are) off, not (going ahead|happening|coming), skip,
+    withdraw, take (it|you) (out|off), fell through`,
+  nl: `annuleer, annuleren, geannuleerd, afzeggen, afgezegd, zeg ... af $, niet door, vervalt,
+    vervallen, schrap*, (sla|slaan) ... over, uit de agenda, afblazen`,
 });
 
 export const AT_OFFICE = new Vocabulary({ en: 'office, branch', nl: 'kantoor, vestiging' });
@@ -76,14 +125,18 @@ export const ON_SITE = new Vocabulary({
 
 /** A call that both parties plan, as opposed to one party calling the other. */
 export const SHARED_CALL = new Vocabulary({
-  en: `we (call|talk|speak) (again|on|at), bring (them|him|her) [both|all] (round|over|along|in) on`,
-  nl: `bellen we (dan|weer|even|om|elkaar), elkaar, kom ... met (hem|haar|ze)`,
+  en: `we (call|talk|speak) (again|on|at),
+    bring (them|him|her) [both|all] (round|over|along|in) on`,
+  nl: 'bellen we (dan|weer|even|om|elkaar), elkaar, kom ... met (hem|haar|ze)',
 });
 
 /** Rules out a day without a negative word. */
 export const OCCUPIED = new Vocabulary({
-  en: `i (work|am working|have to work|am (at work|on holiday|abroad)), i have (school|class|an exam|a shift|the kids), i am [still] (in|away)`,
-  nl: `werk ik, ik werk, (moet ik|ik moet) ... werken, (zit ik|ik zit|ben ik|ik ben) ... (school|vakantie|buitenland), (heb ik|ik heb) ... (les|examen|dienst|de kinderen|al iets), (ben|zit) ik [nog] in`,
+  en: `i (work|am working|have to work|am (at work|on holiday|abroad)),
+    i have (school|class|an exam|a shift|the kids), i am [still] (in|away)`,
+  nl: `werk ik, ik werk, (moet ik|ik moet) ... werken, (zit ik|ik zit|ben ik|ik ben) ... (school
+    |vakantie|buitenland), (heb ik|ik heb) ... (les|examen|dienst|de kinderen|al iets),
+    (ben|zit) ik [nog] in`,
 });
 
 export const MEETING_PARTNER_LEAD_IN = new Vocabulary({
@@ -105,22 +158,22 @@ export const MEETING_NOUNS = new Map(
 );
 
 export const SLOT_QUESTION = new Vocabulary({
-  en: `(shall|can|could) we, (can|could) you (do|make|be), are you free, let us, ^ [so|then] come`,
-  nl: `(zullen|kunnen|laten) we, (kun|kan|kunt) (je|u), schikt, ^ [dan] kom`,
+  en: '(shall|can|could) we, (can|could) you (do|make|be), are you free, let us, ^ [so|then] come',
+  nl: '(zullen|kunnen|laten) we, (kun|kan|kunt) (je|u), schikt, ^ [dan] kom',
 });
 
 export const PURPOSE_LEAD_IN = new Vocabulary({
-  en: `a, an, the, that, our, (a|an) # minute, a (quick|short|little), (us|we) (have|do)`,
-  nl: `een, de, het, dat, die, onze`,
+  en: 'a, an, the, that, our, (a|an) # minute, a (quick|short|little), (us|we) (have|do)',
+  nl: 'een, de, het, dat, die, onze',
 });
 
 /** Says how people meet, and not what for. */
 export const MEETING_FORM = new Vocabulary({
-  en: `chat, coffee, face, talk, look`,
-  nl: `kop, koffie, samen, praatje, bakje`,
+  en: 'chat, coffee, face, talk, look',
+  nl: 'kop, koffie, samen, praatje, bakje',
 });
 
 export const JOINT_PROPOSAL = new Vocabulary({
-  en: `shall we`,
-  nl: `zullen we`,
+  en: 'shall we',
+  nl: 'zullen we',
 });

@@ -3,63 +3,90 @@ import { Vocabulary } from './Vocabulary';
 
 /** Without a date, these uses of a task verb happen in the call itself. */
 export const CALL_MANAGEMENT = new Vocabulary({
-  en: `(ask|asking) [you] (a (few|couple|quick|question|little)|something|#|why|what you|how (old|many|long)|anyway),
-    ask (you|away) $, (can|may|could) i [just] (ask|check|confirm), you can ask, (few|some|#|quick|short) questions,
-    tell (me|you|us) (about|what|how|a (bit|little)|more|why|that|this|where|which|when|if|your|my|honestly|the truth|now|$),
-    (tell|say|mention|report) [you] something, (i|we) need to (test|know|ask you|hear),
-    (speak|talk) (up|slower|slowly|more|louder|a (bit|little)|freely|now|$), (speaking|talking) (to|with|$),
-    (can|could|may|to) [i] (speak|talk) (to|with) (a|someone|somebody),
-    (i am|we are) (calling|ringing|phoning|looking|checking|following|returning|working),
-    i [just] (call|ring|phone) [you] (about|for|because|to),
-    (make a|take) note, (write|writing|put|note|mark) (that|it|this|you|me) down, just write (#|down|that),
-    (put|note|add) (it|that) (in|on|to) (your|the|my) (file|notes), (check|confirm|read) (that|it|this) back,
-    confirm (your (name|date)|that (you|i)), (record|end) (this|the) call, (wrap|finish|hang) up, get (going|started),
-    let (me|us) (find (a|an|my)|get (a|my|into|out)|see|think|grab|say|go|do it|put (you|the phone)|turn|switch),
-    after the (tone|beep), leave (a|your) (message|name), need your (help|advice|opinion|permission|consent)`,
-  nl: `(vraag|vragen|vraagje) stellen, stel ... (vraag|vragen), (iets|wat|anders) vragen, (mag ik|wil) ... vragen $, mag ik [even] (vragen|checken),
-    vraag (maar|me ... af), ik vraag het (maar|omdat), (met|naar) (mijn|de) vragen, vragen (doorlopen|doornemen|overlopen),
-    (iets|wat) (doorgeven|melden|zeggen|bespreken|overleggen|vertellen) $,
-    (ik bel|bel ik) [je|u|jullie|iedereen] [even|eigenlijk|alleen|nog|ook|maar] [even] (over|voor|namens|om|omdat|naar aanleiding|in verband|vanwege|met de vraag|gelegen|ongelegen|wakker|uit|$),
-    (daarom|daarvoor) bel ik, (spreek|spreekt|spreken) [ik|je|u|we] met, (iemand|mens|persoon|medewerker) (spreken|praten), (harder|langzamer|vrijuit|rustig) praten,
-    (schrijf|zet) [ik] (het|dat) [even] (op|erbij) $, (schrijf|zet) [dan] maar, notitie, (zet|noteer) [ik] (het|dat) in (je|uw|het) dossier,
-    er [even] bij $, erbij $, op de speaker, (neem|nemen) ... (gesprek|dit) op, (rond|sluit) ... af $, of alles [nog] klopt, na de (toon|piep), bericht (in|achter)`,
+  en: `(ask|asking) [you] (a (few|couple|quick|question|little)|something|#|why|what you|how (old
+    |many|long)|anyway), ask (you|away) $, (can|may|could) i [just] (ask|check|confirm),
+    you can ask, (few|some|#|quick|short) questions, tell (me|you|us) (about|what|how|a (bit
+    |little)|more|why|that|this|where|which|when|if|your|my|honestly|the truth|now|$),
+    (tell|say|mention|report) [you] something, (i|we) need to (test|know|ask you|hear), (speak
+    |talk) (up|slower|slowly|more|louder|a (bit|little)|freely|now|$),
+    (speaking|talking) (to|with|$), (can|could|may|to) [i] (speak|talk) (to|with) (a|someone
+    |somebody), (i am|we are) (calling|ringing|phoning|looking|checking|following|returning
+    |working), i [just] (call|ring|phone) [you] (about|for|because|to), (make a|take) note,
+    (write|writing|put|note|mark) (that|it|this|you|me) down, just write (#|down|that), (put|note
+    |add) (it|that) (in|on|to) (your|the|my) (file|notes),
+    (check|confirm|read) (that|it|this) back, confirm (your (name|date)|that (you|i)),
+    (record|end) (this|the) call, (wrap|finish|hang) up, get (going|started), let (me|us) (find (a
+    |an|my)|get (a|my|into|out)|see|think|grab|say|go|do it|put (you|the phone)|turn|switch),
+    after the (tone|beep), leave (a|your) (message|name),
+    need your (help|advice|opinion|permission|consent)`,
+  nl: `(vraag|vragen|vraagje) stellen, stel ... (vraag|vragen), (iets|wat|anders) vragen,
+    (mag ik|wil) ... vragen $, mag ik [even] (vragen|checken), vraag (maar|me ... af),
+    ik vraag het (maar|omdat), (met|naar) (mijn|de) vragen,
+    vragen (doorlopen|doornemen|overlopen), (iets|wat) (doorgeven|melden|zeggen|bespreken
+    |overleggen|vertellen) $, (ik bel|bel ik) [je|u|jullie|iedereen] [even|eigenlijk|alleen|nog
+    |ook|maar] [even] (over|voor|namens|om|omdat|naar aanleiding|in verband|vanwege|met de vraag
+    |gelegen|ongelegen|wakker|uit|$), (daarom|daarvoor) bel ik,
+    (spreek|spreekt|spreken) [ik|je|u|we] met, (iemand|mens|persoon|medewerker) (spreken|praten),
+    (harder|langzamer|vrijuit|rustig) praten, (schrijf|zet) [ik] (het|dat) [even] (op|erbij) $,
+    (schrijf|zet) [dan] maar, notitie, (zet|noteer) [ik] (het|dat) in (je|uw|het) dossier,
+    er [even] bij $, erbij $, op de speaker, (neem|nemen) ... (gesprek|dit) op,
+    (rond|sluit) ... af $, of alles [nog] klopt, na de (toon|piep), bericht (in|achter)`,
 });
 
 export const PLEASANTRY = new Vocabulary({
-  en: `(speak|talk) (to you|soon|later|then), let you (go|get|finish), leave you to, keep (it|this) (short|brief|quick), keep (you|that|it) in mind,
-    keep (my|an) (eye*|fingers), keep you (posted|updated|informed|on file), (call|ring|contact|reach) (me|us) (any|anytime|whenever|on this|if), feel free,
-    let me know if, (pass on|give|send|tell) ... (regards|love|best|hello|hi), quote you on, hold you to, tell that to, next time, (think|thinking) of you, will look out for, look forward to, spare you`,
-  nl: `(spreek|spreken) [ik|we] (je|u|elkaar), met rust, laat [ik] (je|u) [weer|maar] (gaan|verder), (hou|houd|houden) ... (kort|gedachten|achterhoofd|hoogte|gaten|ogen|bestand),
-    gerust, groeten, groetjes, bedanken, duim*, kijk (eens|maar|aan), kijk ... uit $, maak (je|u) geen, volgende keer`,
+  en: `(speak|talk) (to you|soon|later|then), let you (go|get|finish), leave you to,
+    keep (it|this) (short|brief|quick), keep (you|that|it) in mind, keep (my|an) (eye*|fingers),
+    keep you (posted|updated|informed|on file), (call|ring|contact|reach) (me|us) (any|anytime
+    |whenever|on this|if), feel free, let me know if,
+    (pass on|give|send|tell) ... (regards|love|best|hello|hi), quote you on, hold you to,
+    tell that to, next time, (think|thinking) of you, will look out for, look forward to,
+    spare you`,
+  nl: `(spreek|spreken) [ik|we] (je|u|elkaar), met rust,
+    laat [ik] (je|u) [weer|maar] (gaan|verder), (hou|houd|houden) ... (kort|gedachten|achterhoofd
+    |hoogte|gaten|ogen|bestand), gerust, groeten, groetjes, bedanken, duim*, kijk (eens|maar|aan),
+    kijk ... uit $, maak (je|u) geen, volgende keer`,
 });
 
 export const PRIVATE_LIFE = new Vocabulary({
-  en: `(pick|picking|drop|bring|collect|take) ... (the|my) (kids|children|son|daughter), (tell|ask|call) my (wife|husband|mum|mom|mother|father|dad|girlfriend|boyfriend|family),
-    (move|moving) (house|to), the (dog|cat|match|game|kettle), coffee, biscuits, cake, groceries, shopping, birthday, (in|on) my (calendar|diary|agenda)`,
-  nl: `(de|mijn) kinderen, mijn (zoon|dochter) (op|naar|halen|ophalen), hond, boodschappen, koffie, koken, taart, koekjes, verjaardag, verhuis*, verhuizen, voetbal,
+  en: `(pick|picking|drop|bring|collect|take) ... (the|my) (kids|children|son|daughter), (tell|ask
+    |call) my (wife|husband|mum|mom|mother|father|dad|girlfriend|boyfriend|family),
+    (move|moving) (house|to), the (dog|cat|match|game|kettle), coffee, biscuits, cake, groceries,
+    shopping, birthday, (in|on) my (calendar|diary|agenda)`,
+  nl: `(de|mijn) kinderen, mijn (zoon|dochter) (op|naar|halen|ophalen), hond, boodschappen,
+    koffie, koken, taart, koekjes, verjaardag, verhuis*, verhuizen, voetbal,
     (op|in) (de|mijn) (kalender|agenda)`,
 });
 
 /** A task verb in a phrase that states, asks or supposes something and promises no work. */
 export const STATIVE_IDIOM = new Vocabulary({
-  en: `^ [yes|no|oh|okay|well] [correct|sure] [and|but|so|now|${EN.day}] (i|we) [also|just] (have|get|work|think|see|keep|find|start|go|look|hold|run|handle|leave),
-    i [just] (warn|tell|propose|read|record|try|start|work) (it|that|you|them|we|so) $, i (see|think|suggest), i (have|get|find|keep|take) (it|that|them),
-    ^ [_] [_] (do|have) (i|we|they), ^ [_] [_] (what|which|why|how (many|much|long|often)) ... you, ^ [_] [_] when (can|could|may) i (book|plan|put|schedule|have) you,
-    you work (as|on|in|at|for), speak (dutch|english|german|polish), read (drawings|technical), need (anything|something),
-    (will|do) you pay (my|for|the) (travel|petrol|fuel|parking), make (it|that) (${EN.day}|#|the|next), you make (it|that) $, call it, take it that, do better, (know|hear) it $,
-    (finish|finishing|end|leave|leaving) (my|the|this) [current] (job|contract|shift|studies|school|work), finish (on|at|there|here|work), get back to (work|my),
+  en: `^ [yes|no|oh|okay|well] [correct|sure] [and|but|so|now|${EN.day}] (i|we) [also|just] (have
+    |get|work|think|see|keep|find|start|go|look|hold|run|handle|leave), i [just] (warn|tell
+    |propose|read|record|try|start|work) (it|that|you|them|we|so) $, i (see|think|suggest),
+    i (have|get|find|keep|take) (it|that|them), ^ [_] [_] (do|have) (i|we|they), ^ [_] [_] (what
+    |which|why|how (many|much|long|often)) ... you, ^ [_] [_] when (can|could|may) i (book|plan
+    |put|schedule|have) you, you work (as|on|in|at|for), speak (dutch|english|german|polish),
+    read (drawings|technical), need (anything|something),
+    (will|do) you pay (my|for|the) (travel|petrol|fuel|parking),
+    make (it|that) (${EN.day}|#|the|next), you make (it|that) $, call it, take it that, do better,
+    (know|hear) it $, (finish|finishing|end|leave|leaving) (my|the|this) [current] (job|contract
+    |shift|studies|school|work), finish (on|at|there|here|work), get back to (work|my),
     keep (it|that|them) (here|for now|to myself), can offer [you] (${EN.day}|the #)`,
-  nl: `stel [ik] voor $, (me|mij) [wel|goed|iets bij] voorstellen $, neem [ik] aan, teken ik voor, klaar met, (maak|draai) ... # uur $, tekening* lezen,
-    (spreek|spreekt|spreken) [ik|je|u] (nederlands|engels), ik zoek [nog|wel|ook|nu|eigenlijk] (werk|een baan|iets|#), zoek (je|jij), zoekt u, iemand zoekt,
-    (we zoeken|ik zoek) ... (iemand|mensen|*er|*ers|*eur|*eurs) ($|voor|die|#|in), meld [ik] (me|mij) ziek,
-    (iets|wat) ... nodig, (je|u|jij) (hebt|heeft) ... nodig, (^|en|dan|daarvoor|daar|wat) (heb je|heeft u) ... nodig, nodig gehad,
-    ^ [_] [_] (wat|welke|waarom|hoeveel|hoe lang) ... (je|u), ^ (waar|hoe|wanneer|wat) _ ik, ^ [_] [_] (wanneer|hoe ver) (mag|kan) ik (je|u|zoeken),
+  nl: `stel [ik] voor $, (me|mij) [wel|goed|iets bij] voorstellen $, neem [ik] aan, teken ik voor,
+    klaar met, (maak|draai) ... # uur $, tekening* lezen,
+    (spreek|spreekt|spreken) [ik|je|u] (nederlands|engels),
+    ik zoek [nog|wel|ook|nu|eigenlijk] (werk|een baan|iets|#), zoek (je|jij), zoekt u,
+    iemand zoekt, (we zoeken|ik zoek) ... (iemand|mensen|*er|*ers|*eur|*eurs) ($|voor|die|#|in),
+    meld [ik] (me|mij) ziek, (iets|wat) ... nodig, (je|u|jij) (hebt|heeft) ... nodig,
+    (^|en|dan|daarvoor|daar|wat) (heb je|heeft u) ... nodig, nodig gehad,
+    ^ [_] [_] (wat|welke|waarom|hoeveel|hoe lang) ... (je|u), ^ (waar|hoe|wanneer|wat) _ ik,
+    ^ [_] [_] (wanneer|hoe ver) (mag|kan) ik (je|u|zoeken),
     (hou|houd) ik (hier|zelf|maar|voor me), kan (je|u) (de #|${NL.day}) aanbieden`,
 });
 
 /** First-person verbs that describe a state, so that a date beside them is no deadline. */
 export const STATIVE_VERB = new Vocabulary({
   en: 'be, know, need, want, hear, miss, see, meet, stay, wait, hope, remember, await',
-  nl: `ben, heb, zit, sta, lig, werk, woon, blijf, kan, kun, wil, moet, mag, zou, zal, hoef, zie, weet, krijg, word, was, had, dacht, zei, verwacht, wens, wacht, hoop,
-    snap, begrijp, denk, vind, bedoel, zeg, red, kom, mis, noteer, ontvang, hoor`,
+  nl: `ben, heb, zit, sta, lig, werk, woon, blijf, kan, kun, wil, moet, mag, zou, zal, hoef, zie,
+    weet, krijg, word, was, had, dacht, zei, verwacht, wens, wacht, hoop, snap, begrijp, denk,
+    vind, bedoel, zeg, red, kom, mis, noteer, ontvang, hoor`,
 });

@@ -7,31 +7,42 @@ export const PHRASAL_VERBS: { verbClass: VerbClass; verb?: string; phrases: Voca
     verbClass: 'transfer',
     verb: 'send',
     phrases: new Vocabulary({
-      en: `(get|have) (the|your|my|that|those|it|them) ... (to|with) (you|me|us), (shoot|fire|flick) _, get (me|us) _, pop ... (over|across)`,
+      en: `(get|have) (the|your|my|that|those|it|them) ... (to|with) (you|me|us),
+        (shoot|fire|flick) _, get (me|us) _, pop ... (over|across)`,
       nl: '',
     }),
   },
   {
     verbClass: 'contact',
     phrases: new Vocabulary({
-      en: `(get|come|circle|go) back, let _ [_] [_] [_] know, get (in touch|hold of), touch base, give _ [_] a [quick] (call|ring|bell|buzz|shout|heads), give _ an (answer|update), follow up with, check (in|back), update you, write to,
-        have (someone|somebody|a recruiter|a colleague|my colleague|him|her) (call|ring|phone|contact)`,
+      en: `(get|come|circle|go) back, let _ [_] [_] [_] know, get (in touch|hold of), touch base,
+        give _ [_] a [quick] (call|ring|bell|buzz|shout|heads), give _ an (answer|update),
+        follow up with, check (in|back), update you, write to, have (someone|somebody|a recruiter
+        |a colleague|my colleague|him|her) (call|ring|phone|contact)`,
       nl: '',
     }),
   },
   {
     verbClass: 'inquiry',
     phrases: new Vocabulary({
-      en: `(find|figure) [it|that|this] out, look [it|that|this] (into|up), sound [_] out, bring (it|that|this) up, pin _ down, get on to (the|payroll|them|hr), have a [quick] (word|chat|talk) with, run ... (by|past), take (it|that|this) up, see (if|whether|what), get [you] (a|an|the) [_] answer, put (it|that|this|the question|your question) to,
-        pass (it|that|this|(the|your|that|this) question) (on|along|to), pass on (the|your|that) question`,
+      en: `(find|figure) [it|that|this] out, look [it|that|this] (into|up), sound [_] out,
+        bring (it|that|this) up, pin _ down, get on to (the|payroll|them|hr),
+        have a [quick] (word|chat|talk) with, run ... (by|past), take (it|that|this) up,
+        see (if|whether|what), get [you] (a|an|the) [_] answer,
+        put (it|that|this|the question|your question) to, pass (it|that|this|(the|your|that|this)
+        question) (on|along|to), pass on (the|your|that) question`,
       nl: '',
     }),
   },
   {
     verbClass: 'task',
     phrases: new Vocabulary({
-      en: `make sure, ensure, (put|pop|stick) ... in (the post|the mail|an email|writing), show ... to, put ... forward, put (you|me|him|her) (on|in for), take (you|me|him|her) (off|out), set ... up, (get|have) ... (ready|sorted|fixed|signed|corrected|done|sent|changed|paid|approved|over|to (you|me|us)), go (through|over),
-        (have|take) a look at, think (about it|it over), put in a [good] word, find (someone|somebody|cover)`,
+      en: `make sure, ensure, (put|pop|stick) ... in (the post|the mail|an email|writing),
+        show ... to, put ... forward, put (you|me|him|her) (on|in for),
+        take (you|me|him|her) (off|out), set ... up, (get|have) ... (ready|sorted|fixed|signed
+        |corrected|done|sent|changed|paid|approved|over|to (you|me|us)), go (through|over),
+        (have|take) a look at, think (about it|it over), put in a [good] word,
+        find (someone|somebody|cover)`,
       nl: '',
     }),
   },
