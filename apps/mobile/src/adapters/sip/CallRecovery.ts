@@ -41,8 +41,7 @@ export class CallRecovery {
   restartIce(): void {
     if (this.step !== 'reconnecting' || !this.connection.isRegistered()) return;
     const isSent = this.session.renegotiate({ rtcOfferConstraints: { iceRestart: true } }, () => {
-      if (this.step === 'renegotiating') this.step = 'awaitingMedia';
-      this.finishIfConnected();
+      void this.handleRestartAnswer();
     });
     if (isSent) this.step = 'renegotiating';
     else setTimeout(() => this.restartIce(), RENEGOTIATION_RETRY_DELAY_MS);
@@ -51,6 +50,31 @@ export class CallRecovery {
   stop(): void {
     this.step = 'idle';
     clearTimeout(this.timeoutTimer);
+  }
+
+  private async handleRestartAnswer(): Promise<void> {
+    try {
+      await this.renewCandidatePairs();
+    } catch (error) {
+      if (!this.session.isEnded()) console.warn('Renewing the ICE candidate pairs failed', error);
+    }
+    if (this.step === 'renegotiating') this.step = 'awaitingMedia';
+    this.finishIfConnected();
+  }
+
+  /**
+   * While the re-INVITE is under way, WebRTC selects a new pair that has the gateway's previous ICE
+   * credentials, and it never updates a selected pair. A second restart creates pairs with the new
+   * ones. It needs no signaling, because the gateway is ICE-lite and only answers checks.
+   */
+  private async renewCandidatePairs(): Promise<void> {
+    const peerConnection = this.session.connection;
+    const answer = peerConnection.remoteDescription;
+    if (answer?.type !== 'answer') return;
+    await peerConnection.setLocalDescription(
+      await peerConnection.createOffer({ iceRestart: true }),
+    );
+    await peerConnection.setRemoteDescription(answer);
   }
 
   private finishIfConnected(): void {
