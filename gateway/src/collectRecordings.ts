@@ -1,4 +1,4 @@
-import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { labelChannels } from './labelChannels';
@@ -7,51 +7,64 @@ import type { Uploader } from './uploader';
 
 type RecordingQueue = Pick<Uploader, 'enqueueRecording'>;
 
-const METADATA_FILE_NAME = /^rtpengine-meta-(.+)\.txt$/;
+interface RecordingFiles {
+  metadataPath: string;
+  pcapPath: string;
+}
+
+const METADATA_FILE_NAME = /^rtpengine-meta-(.+)\.(txt|tmp)$/;
+
+/** Even a call on hold writes RTCP more often than this. */
+const INTERRUPTION_TIMEOUT_MS = 15 * 60 * 1000;
+
+async function listRecordings(directory: string, subdirectory: string): Promise<RecordingFiles[]> {
+  const fileNames = await readdir(path.join(directory, subdirectory));
+  return fileNames
+    .filter((fileName) => METADATA_FILE_NAME.test(fileName))
+    .map((fileName) => ({
+      metadataPath: path.join(directory, subdirectory, fileName),
+      pcapPath: path.join(directory, 'pcaps', fileName.replace(METADATA_FILE_NAME, '$1.pcap')),
+    }));
+}
+
+/** rtpengine renames the metadata file to .txt when the call ends, unless it is stopped first. */
+async function hasCallEnded({ metadataPath, pcapPath }: RecordingFiles): Promise<boolean> {
+  if (metadataPath.endsWith('.txt')) return true;
+  return Date.now() - (await stat(pcapPath)).mtimeMs > INTERRUPTION_TIMEOUT_MS;
+}
 
 async function collectRecording(
-  recordingDirectory: string,
-  metadataFileName: string,
+  { metadataPath, pcapPath }: RecordingFiles,
   queue: RecordingQueue,
 ): Promise<void> {
-  const pcapFileName = metadataFileName.replace(METADATA_FILE_NAME, '$1.pcap');
-  const pcapPath = path.join(recordingDirectory, 'pcaps', pcapFileName);
-  const metadataPath = path.join(recordingDirectory, 'metadata', metadataFileName);
-
   const metadata = parseRecordingMetadata(await readFile(metadataPath, 'utf8'));
   if (metadata) {
-    const { memberPorts, audioStartsAtMs, ...callKey } = metadata;
+    const { memberPorts, ...entry } = metadata;
     const pcap = await readFile(pcapPath);
     labelChannels(pcap, memberPorts);
     // The original stays intact until the copy is in the spool, so a crash loses nothing.
     const filePath = `${pcapPath}.labelled`;
     await writeFile(filePath, pcap);
-    await queue.enqueueRecording({
-      ...callKey,
-      format: 'pcap',
-      filePath,
-      // A time after the end of the call discards all of its audio.
-      audioStartsAtMs: audioStartsAtMs ?? Date.now(),
-    });
+    await queue.enqueueRecording({ ...entry, format: 'pcap', filePath });
   }
   await rm(metadataPath);
   await rm(pcapPath, { force: true });
 }
 
 /**
- * Enqueues each recording that rtpengine has finished, which it signals by moving the metadata
- * file into place, and deletes those of unanswered calls. A failed one stays for the next run.
+ * Enqueues the recording of each call that has ended, and deletes those of unanswered calls. A
+ * recording that fails stays for the next run.
  */
-export async function collectRecordings(
-  recordingDirectory: string,
-  queue: RecordingQueue,
-): Promise<void> {
-  const fileNames = await readdir(path.join(recordingDirectory, 'metadata'));
-  for (const fileName of fileNames.filter((name) => METADATA_FILE_NAME.test(name))) {
+export async function collectRecordings(directory: string, queue: RecordingQueue): Promise<void> {
+  const recordings = [
+    ...(await listRecordings(directory, 'metadata')),
+    ...(await listRecordings(directory, 'tmp')),
+  ];
+  for (const recording of recordings) {
     try {
-      await collectRecording(recordingDirectory, fileName, queue);
+      if (await hasCallEnded(recording)) await collectRecording(recording, queue);
     } catch (error) {
-      console.error(`Collecting ${fileName} failed: ${String(error)}`);
+      console.error(`Collecting ${recording.pcapPath} failed: ${String(error)}`);
     }
   }
 }

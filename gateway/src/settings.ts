@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+export const MAX_NOTICE_DURATION_MS = 10_000;
+
 // Values end up in configuration files with three different syntaxes, so each pattern admits only
 // characters that need no escaping.
 const secretSchema = z
@@ -36,13 +38,15 @@ const settingsSchema = z.object({
   NOTICE_FILE_NL: pathSchema,
   RECORDING_DIRECTORY: pathSchema.default('/var/spool/rtpengine'),
 
-  GATEWAY_EVENT_URL: z.url({ protocol: /^https?$/, normalize: true }),
+  GATEWAY_EVENT_URL: z.url({ protocol: /^https$/, normalize: true }),
+  CA_CERTIFICATES_FILE: pathSchema.default('/etc/ssl/certs/ca-certificates.crt'),
   GATEWAY_SECRET: secretSchema,
   SIP_CREDENTIAL_SECRET: secretSchema,
   TURN_SECRET: secretSchema,
 
   SIP_PORT: portSchema.default(5060),
   WEBSOCKET_PORT: portSchema.default(443),
+  KAMAILIO_WEBSOCKET_PORT: portSchema.default(5080),
   TURN_PORT: portSchema.default(3478),
   TURN_TLS_PORT: portSchema.default(5349),
   RTPENGINE_CONTROL_PORT: portSchema.default(2223),
