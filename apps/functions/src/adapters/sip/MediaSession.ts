@@ -50,7 +50,10 @@ export class MediaSession implements SessionDescriptionHandler {
   }
 
   async getDescription(): Promise<BodyAndContentType> {
-    if (this.peerConnection.signalingState === 'have-remote-offer') {
+    const { signalingState } = this.peerConnection;
+    // The first offer exists already. A re-INVITE without SDP asks for another.
+    if (signalingState === 'stable') await this.createOffer();
+    if (signalingState === 'have-remote-offer') {
       await this.peerConnection.setLocalDescription(await this.peerConnection.createAnswer());
     }
     return { body: this.getLocalSdp(), contentType: SDP_CONTENT_TYPE };

@@ -1,0 +1,51 @@
+import { describeCallServiceContract } from '../support/callServiceContract';
+import { createScenario } from './support/createScenario';
+import { test } from './support/fixtures';
+import { createResourceGroup } from './support/resourceGroup';
+import type { RemoteParty } from './support/startRemoteParty';
+import type { TelephonyStack } from './support/startTelephonyStack';
+
+let sharedStack: TelephonyStack;
+
+test.beforeAll(({ stack }) => {
+  sharedStack = stack;
+});
+
+describeCallServiceContract('SipCallService through the gateway', async () => {
+  const resources = createResourceGroup();
+  const scenario = await createScenario(sharedStack, resources);
+  const phone = await scenario.connectPhone();
+  let remoteParty: RemoteParty;
+
+  return {
+    callService: phone,
+    getEvents: phone.getEvents,
+    interruptNetwork: phone.changeNetwork,
+    hangUpRemoteParty: async () => remoteParty.hangUp(),
+    dispose: resources.stop,
+
+    async prepareOutgoingCall(behavior) {
+      const answerMode = behavior === 'answers' ? 'auto' : 'manual';
+      remoteParty = await scenario.startRemoteParty({ answerMode });
+      if (behavior === 'busy')
+        void remoteParty.waitForEvent('CALL_INCOMING').then(remoteParty.hangUp);
+      return scenario.admin.startCall(remoteParty.phoneNumber);
+    },
+
+    async placeIncomingCall() {
+      remoteParty = await scenario.placeIncomingCall();
+      return remoteParty.phoneNumber;
+    },
+
+    async answerAsColleague(callId) {
+      const colleaguePhone = await scenario.connectPhone(await scenario.addMember());
+      await colleaguePhone.waitForEvent('incoming');
+      await colleaguePhone.answerCall(callId);
+    },
+
+    async getReceivedDtmfDigits() {
+      const dtmfEvents = remoteParty.events.filter(({ type }) => type === 'CALL_DTMF_START');
+      return dtmfEvents.map(({ param }) => param).join('');
+    },
+  };
+});
