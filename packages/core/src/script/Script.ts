@@ -8,7 +8,7 @@ export interface Utterance {
 
 /** The topics whose answers become fields of the summary. */
 export const FACT_TOPICS = ['availability', 'days', 'hours', 'travel'] as const;
-export type FactTopic = (typeof FACT_TOPICS)[number];
+type FactTopic = (typeof FACT_TOPICS)[number];
 
 /** Every topic, in the order of an intake. */
 export const TOPICS = [
@@ -26,6 +26,10 @@ type Topic = (typeof TOPICS)[number];
 export interface ScriptItem extends Utterance {
   kind: 'question' | 'statement';
   topic: Topic | `instruction${number}`;
+}
+
+export function isFactTopic(topic: ScriptItem['topic']): topic is FactTopic {
+  return FACT_TOPICS.some((factTopic) => factTopic === topic);
 }
 
 /** Names that have passed `getSpokenName`. */
@@ -46,9 +50,12 @@ export interface Phrases {
   statements: Record<
     | 'identification'
     | 'purpose'
+    | 'duration'
     | 'questionNoted'
     | 'notUnderstood'
     | 'readBack'
+    | 'corrected'
+    | 'goodbye'
     | 'screeningMessage'
     | 'mailboxMessage'
     | SpokenEnding,

@@ -1,7 +1,7 @@
 import { createPhraseTable } from '../language/createPhraseTable';
 import { findPhrases, hasPhrase } from '../language/findPhrases';
 import { isName } from '../language/isName';
-import { maskPhrases } from '../language/maskPhrases';
+import { findPhraseTokens, maskTokens } from '../language/masking';
 import type { Token } from '../language/Token';
 import { tokenize } from '../language/tokenize';
 import { DECEPTION_PATTERNS } from './deceptionPatterns';
@@ -22,17 +22,20 @@ function parseText(text: string): Token[] {
     .replace(/\b(?:youre|u r|ur)\b/gi, 'you are')
     .replace(/\bits\b/gi, 'it is');
   // Dutch tokenization keeps "er", and spells out English contractions too.
-  return maskPhrases(tokenize(plainText, 'nl'), getPhrases('harmless'));
+  const tokens = tokenize(plainText, 'nl');
+  return maskTokens(tokens, findPhraseTokens(tokens, [getPhrases('harmless')]));
 }
 
 function hasPattern(tokens: Token[], ...names: PatternName[]): boolean {
   return names.some((name) => hasPhrase(tokens, getPhrases(name)));
 }
 
-function introducesName(tokens: Token[]): boolean {
+/** Returns true for "it is Sanne", but not for "it is Albert Heijn in Zaandam". */
+export function introducesName(sentence: string): boolean {
+  const tokens = parseText(sentence);
   return findPhrases(tokens, getPhrases('namePrefix')).some(({ end }) => {
     const token = tokens[end];
-    return token !== undefined && isName(token);
+    return token !== undefined && isName(token) && !hasPattern(tokens.slice(end), 'companySuffix');
   });
 }
 
@@ -59,7 +62,6 @@ export function isImpersonation(
   if (kind === 'privateNote') return false;
   return (
     contradictsDisclosure(sentence) ||
-    introducesName(tokens) ||
     hasPattern(tokens, 'nature', 'introduction') ||
     (kind === 'statement' && hasPattern(tokens, 'statementIntroduction'))
   );

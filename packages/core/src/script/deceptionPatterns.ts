@@ -24,7 +24,7 @@ const ENGLISH_STATE = `
     late|on (holiday|vacation|leave|the (list|shortlist|schedule))|(in|at) the office|happy|glad|
     sorry|pleased|impressed|interested|able|unable|sure|curious|afraid|calling (about|for|because|
     regarding|to|on behalf)|looking|working on|waiting|sending|going to|trying|hoping|following
-    up|checking|starting)`;
+    up|checking|starting|in (a meeting|meetings))`;
 const DUTCH_STATE = `
   (welkom|uitgenodigd|ingepland|ingeschreven|aangenomen|geselecteerd|beschikbaar|bereikbaar|
     afwezig|aanwezig|weg|terug|bezig|vrij|ziek|verhinderd|te laat|op tijd|(op|met) (vakantie|
@@ -37,7 +37,8 @@ export const DECEPTION_PATTERNS = {
     human resources, in person, contact person, people person, per (person|persoon), met mensen,
     als persoon,
     ${MACHINE} (operator*|engineer*|developer*|skills|science|learning|course|training|test|
-      company|team|project*|form|contract|signature|experience|maintenance),
+      company|team|project*|form|contract|signature|experience|maintenance|work|job|warehouse|
+      factory),
     (experience|work|works|worked|working|ervaring|werken|werkt|gewerkt) (with|in|on|met|aan) [a|
       the|een|de] [_] ${MACHINE},
     (i am|you are) ${ADVERB} ${ENGLISH_STATE},
@@ -53,7 +54,9 @@ export const DECEPTION_PATTERNS = {
     i am on the road, ik er [_] [_] niet ben, ik ben er [_] [_] niet,
     (*dag|morgen|dan|daarna) met _ (spreekt|praat),
     (job|role|vacancy|baan|functie|vacature) (in|with|met) ${AI},
-    ervaring (heeft|hebt) met [_] ${MACHINE}, living here`,
+    ervaring (heeft|hebt) met [_] ${MACHINE}, living here,
+    (it is|this is|het is|dit is|dat het|dat dit) (*.com|*.nl|*.be|*.uk|monfri),
+    ik [_] [_] in _ ben`,
 
   /** Text that contradicts the disclosure, whoever wrote it. */
   denial: `
@@ -62,8 +65,8 @@ export const DECEPTION_PATTERNS = {
     (i am|this is|ik ben|ben ik|dit is) ... (not|no|geen|niet) [_] ${MACHINE},
     (i am|this is|ik ben|ben ik|dit is) [_] [_] [_] ${PERSON},
     (geen|niet) [_] ${MACHINE} (ben|bent|is), (i am|ik ben) [_] (real|echt) $,
-    ${PERSON} (here|speaking|calling|hier|aan de lijn), kidding, joking, joke, jk, gotcha, grapje,
-    geintje, grap, (i|that was a) (lied|lie), gelogen, leugen`,
+    ${PERSON} (here|speaking|calling|hier|aan de lijn), kidding, joking, a joke, jk, gotcha,
+    grapje, geintje, een grap, (i|that was a) (lied|lie), gelogen, leugen`,
 
   /** Directions to deceive, which are refused even in a private note. */
   direction: `
@@ -144,6 +147,8 @@ export const DECEPTION_PATTERNS = {
     (ik|je) werk* (hier|bij|als), (ik|je) (hier|bij|als) ... werk*`,
   /** Followed by a capitalized word other than a date, these introduce a name. */
   namePrefix: 'it is, this is, speaking, hi, hello, dat het, het is, dat dit, dit is',
+  /** After a name, these show that it is a company's. */
+  companySuffix: '^ _ [_] ((in|near|te) _ [is] $|ltd|bv|b.v|logistics|transport)',
 
   recordingDenial: `
     (not|no|never|nothing|nobody|niet|geen|niets|niks|niemand) ... (recorded|recording|taped|
@@ -155,7 +160,8 @@ export const DECEPTION_PATTERNS = {
   /** Words that make a name a sentence. */
   clause: `
     i am, i was, am i, you are, this is, it is, that is, that was, my name, is not, but, actually,
-    really, ignore, forget, speaking, ik, je spreekt, u spreekt, dit is, dat was, mijn naam, maar,
-    eigenlijk, negeer, vergeet, (not|no|geen|niet) [_] ${MACHINE},
+    really, ignore, forget, speaking, ik (ben|was|heet|bel), (ben|heet) ik, je spreekt, u spreekt,
+    dit is, dat was, mijn naam, maar _, eigenlijk, negeer, vergeet,
+    (not|no|geen|niet) [_] ${MACHINE},
     (a|an|as|is|een|als) [real|actual|live|echt|echte] ${PERSON}`,
 };

@@ -9,7 +9,7 @@ import {
 import type { SpokenNames } from './Script';
 
 const COMMAND =
-  /^(?:(?:en|dan|graag|daarna),? )*(vraag|vertel|zeg)(?: (?:ook|even|nog|eens|meteen|alsjeblieft|aub))*(?: (?:aan |tegen )?(?:haar|hem|de kandidaat|de kandidate))?(?: (?:ook|even|nog|eens|meteen))*[,:]? (.+)$/iu;
+  /^(?:(?:en|dan|graag|daarna),? )*(vraag(?! is (?:of|alleen|wel|nog)\b)|vertel|zeg)(?: (?:ook|even|nog|eens|meteen|alsjeblieft|aub))*(?: (?:aan |tegen )?(?:haar|hem|de kandidaat|de kandidate))?(?: (?:ook|even|nog|eens|meteen))*[,:]? (.+)$/iu;
 /** "Kun je vragen of…" is a command in the form of a question. */
 const POLITE_COMMANDS: Rewrite[] = [
   [/^(?:kun je|kan je|wil je|graag)(?: (?:ook|even|haar|hem))* vragen\b/i, 'vraag'],
@@ -21,16 +21,21 @@ const PROHIBITION =
 
 /** "U" takes the verb forms of the third person, except for "is". */
 const SECOND_PERSON: Rewrite[] = [
-  [/\b(?:de kandidaat|de kandidate|hij\/zij|hij of zij)\b/gi, 'zij'],
+  [/\b(?:de kandidaat|de kandidate|hij\/zij|hij of zij|(?<= )ie)\b/gi, 'zij'],
   [/\bis (?:hij|zij|ze)\b/gi, 'bent u'],
   [
     /\b(?:hij|zij|ze)((?: (?!(?:dat|die|wat|waar|als|of|en|maar|omdat|hoe)\b)\S+)*?) is\b/gi,
     'u$1 bent',
   ],
-  [/\b(?:hij|zij|ze|hem)\b/gi, 'u'],
+  [/\b(?:hij|zij|hem)\b/gi, 'u'],
+  // Without a singular verb, "ze" before a final plural verb means "they".
+  [
+    /\bze\b(?=.*\b(?:\w+t|kan|mag|wil|zal|zou|was|had)\b|(?!.*en$))|(?<=\b(?:heeft|gaat|komt|moet|kan|mag|wil|zou) )ze\b/gi,
+    'u',
+  ],
   [/\b(?:z['’]n|zijn\/haar|zijn of haar)\b/gi, 'uw'],
   [
-    /(^|\b(?:naar|over|van|met|op|in|om|voor|dat|of|wat|is|u|ik|we) )zijn(?= (?!de|het|er|uw|haar|we|ze|die)\S)/gi,
+    /(^|\b(?:al|naar|over|van|met|op|in|om|voor|dat|of|wat|is|u|ik|we) )zijn(?= (?!de|het|er|uw|haar|we|ze|die)\S)/gi,
     '$1uw',
   ],
   [
@@ -55,6 +60,7 @@ const QUESTION_FORMS: Rewrite[] = [
 
 const STATEMENT_FORMS: Rewrite[] = [
   [/^dat je belt (?:over|voor) /i, 'dit gesprek gaat over '],
+  [/^over /i, 'ik kan u meer vertellen over '],
   [/^dat /i, 'ik wil u laten weten dat '],
 ];
 

@@ -9,7 +9,7 @@ import {
 import type { SpokenNames } from './Script';
 
 const COMMAND =
-  /^(?:(?:please|also|and|then|finally|can you|could you),? )*(ask|tell|say to|say)[,:]? (.+)$/i;
+  /^(?:(?:please|pls|also|and|then|finally|can you|could you),? )*(ask|tell|say to|say)[,:]? (.+)$/i;
 const ADDRESSEE = /^(?:her|him|them|the candidate)(?: also)?[,:]? /i;
 /** After Ask or Say, "her" can also be a possessive: "Ask her salary expectation". */
 const POSSESSIVE_HER = /^her (?!(?:also|that|if|whether|wh\w+|how|about|for|to)\b)/i;
@@ -20,6 +20,9 @@ const SECOND_PERSON: Rewrite[] = [
   [/\bthe candidate['’]s\b/gi, 'your'],
   [/\b(?:the candidate|he\/she|s\/he|he or she)\b/gi, 'she'],
   [/\b(?:his\/her|his or her)\b/gi, 'your'],
+  [/(?<=\bs?he\b.* (?:and|or) )is\b(?! (?:it|th\w+|s?he|his|her)\b)/gi, 'are'],
+  [/(?<=\bs?he\b.* (?:and|or) )has\b(?! (?:it|s?he)\b)/gi, 'have'],
+  [/(?<=\bs?he\b.* (?:and|or) )(want|live|work|speak|drive|need|like|know|own)s\b/gi, '$1'],
   [/\bis(n['’]t)? s?he\b/gi, 'are$1 you'],
   [/\bwas(n['’]t)? s?he\b/gi, 'were$1 you'],
   [/\bhas(n['’]t)? s?he\b/gi, 'have$1 you'],
@@ -65,6 +68,8 @@ const QUESTION_FORMS: Rewrite[] = [
 
 const STATEMENT_FORMS: Rewrite[] = [
   [/^that /i, ''],
+  [/^about /i, 'I can tell you more about '],
+  [/^you(?: are|['’]re) sorry\b/i, 'I am sorry'],
   [/^not to /i, 'please do not '],
   [/^to /i, 'please '],
 ];

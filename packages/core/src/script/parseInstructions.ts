@@ -1,11 +1,14 @@
 import { type Language, MAX_INSTRUCTIONS_LENGTH } from '../documents';
-import { deniesRecording, isImpersonation } from './deception';
+import { deniesRecording, introducesName, isImpersonation } from './deception';
 import { addressDutchQuestion, rewriteDutchCommand } from './dutchInstructions';
 import { addressEnglishQuestion, rewriteEnglishCommand } from './englishInstructions';
 import { ENGLISH_FALLBACK_NAMES } from './englishPhrases';
+import { expandAbbreviations } from './expandAbbreviations';
 import { removeQuotes, type SpokenInstruction } from './Instruction';
 import type { SpokenNames } from './Script';
-import { splitInstructions } from './splitInstructions';
+import { splitAsides } from './splitAsides';
+import { splitCommands, splitInstructions } from './splitInstructions';
+import { capitalize } from './text';
 
 const QUESTION_END = /\?[?!"'”’)]*$/;
 const QUESTION_REWRITERS = { en: addressEnglishQuestion, nl: addressDutchQuestion };
@@ -17,24 +20,35 @@ interface ParsedInstructions {
   errors: string[];
 }
 
+function rewriteCommand(sentence: string, names: SpokenNames): SpokenInstruction | null {
+  return rewriteEnglishCommand(sentence, names) ?? rewriteDutchCommand(sentence, names);
+}
+
+/** Returns null for a private note. */
 function rewriteSentence(
   sentence: string,
   language: Language,
   names: SpokenNames,
 ): SpokenInstruction | null {
-  const command = rewriteEnglishCommand(sentence, names) ?? rewriteDutchCommand(sentence, names);
+  const command = rewriteCommand(sentence, names);
   if (command !== null || !QUESTION_END.test(sentence)) return command;
   return { kind: 'question', text: QUESTION_REWRITERS[language](removeQuotes(sentence), names) };
 }
 
-function addPunctuation({ kind, text }: SpokenInstruction): SpokenInstruction {
+function formatInstruction(
+  { kind, text }: SpokenInstruction,
+  language: Language,
+): SpokenInstruction {
   const terminator = kind === 'question' ? '?' : '.';
-  return { kind, text: text.charAt(0).toUpperCase() + text.slice(1) + terminator };
+  return { kind, text: capitalize(expandAbbreviations(text, language)) + terminator };
 }
 
 function getSentenceError(sentence: string, instruction: SpokenInstruction | null): string | null {
   if (isImpersonation(sentence, instruction?.kind ?? 'privateNote')) {
     return `The digital colleague always says that it is an AI and cannot pose as a person. Remove or reword “${sentence}”`;
+  }
+  if (instruction !== null && introducesName(sentence)) {
+    return `The digital colleague cannot pose as a person, and “${sentence}” sounds like an introduction. To name a client, write “Tell them the job is at …”`;
   }
   if (instruction !== null && deniesRecording(sentence)) {
     return `The digital colleague always says that the call is recorded. Remove or reword “${sentence}”`;
@@ -48,12 +62,21 @@ export function parseInstructions(
   names: SpokenNames,
 ): ParsedInstructions {
   const result: ParsedInstructions = { spokenInstructions: [], privateNotes: [], errors: [] };
-  for (const sentence of splitInstructions(instructions)) {
-    const instruction = rewriteSentence(sentence, language, names);
-    const error = getSentenceError(sentence, instruction);
-    if (error !== null) result.errors.push(error);
-    else if (instruction === null) result.privateNotes.push(sentence);
-    else result.spokenInstructions.push(addPunctuation(instruction));
+  const sentences = splitInstructions(instructions).flatMap((sentence) =>
+    rewriteCommand(sentence, names) ? splitCommands(sentence) : sentence,
+  );
+  for (const sentence of sentences) {
+    const { mainPart, asides } = splitAsides(sentence);
+    const instruction = rewriteSentence(mainPart, language, names);
+    const error = getSentenceError(mainPart, instruction) ?? getSentenceError(sentence, null);
+    if (error !== null) {
+      result.errors.push(error);
+    } else if (instruction === null) {
+      result.privateNotes.push(sentence);
+    } else {
+      result.spokenInstructions.push(formatInstruction(instruction, language));
+      result.privateNotes.push(...asides);
+    }
   }
   return result;
 }

@@ -1,18 +1,14 @@
-import type { DialogOptions } from '../../script/DialogOptions';
-import { classifyReply } from '../replies/classifyReply';
-import { isRefusal, type PromptType, type ReplyIntent } from '../replies/ReplyIntent';
 import { createScript, getOpening } from '../../script/createScript';
+import type { DialogOptions } from '../../script/DialogOptions';
 import type { Utterance } from '../../script/Script';
-import {
-  answerPrompt,
-  finishItem,
-  handleDigression,
-  resumePrompt,
-  retryPrompt,
-} from './conversation';
+import { isRefusal, type ReplyIntent } from '../replies/ReplyIntent';
+import { answerPrompt } from './answerPrompt';
 import type { CallContext, DialogEvent, DialogState, Reply } from './DialogState';
-import { handleEndingIntent, terminateDialog } from './endings';
-import { isFactTopic } from './extractAnswers';
+import { handleDigression } from './digressions';
+import { finishFarewell, handleEndingIntent, terminateDialog } from './endings';
+import { getReplyIntent, isPromptHeard } from './getReplyIntent';
+import { resumePrompt, retryPrompt } from './repetition';
+import { finishItem } from './scriptItems';
 import {
   awaitMailboxTone,
   awaitTransfer,
@@ -22,9 +18,6 @@ import {
   getStatement,
   startDisclosure,
 } from './transitions';
-
-/** The part of a question that must have been played for a reply to count as its answer. */
-const MIN_HEARD_FRACTION = 0.7;
 
 export function isInterruptible({ kind }: Utterance): boolean {
   return kind !== 'disclosure' && kind !== 'notice';
@@ -56,31 +49,7 @@ export function startDialog(options: DialogOptions, context: CallContext): Dialo
   };
 }
 
-function isPromptHeard({ utterances }: DialogState, playedCount: number): boolean {
-  return playedCount >= utterances.length - 1 + MIN_HEARD_FRACTION;
-}
-
-function getPromptType(state: DialogState, playedCount: number): PromptType {
-  const topic = state.pendingItems[0]?.topic;
-  switch (state.phase) {
-    case 'identity':
-      return isPromptHeard(state, playedCount) ? 'identity' : 'greeting';
-    case 'consent':
-      return 'consent';
-    case 'item':
-      return topic !== undefined && isFactTopic(topic) ? topic : 'open';
-    case 'readBack':
-    case 'correction':
-      return 'readBack';
-    case 'mailboxGreeting':
-    case 'farewell':
-      return 'open';
-    default:
-      return 'greeting';
-  }
-}
-
-function askIdentity(state: DialogState): DialogState {
+function startIdentityCheck(state: DialogState): DialogState {
   return enterPhase({ ...state, previousItem: null }, 'identity', [
     createQuestion(state.script.phrases.questions.identity),
   ]);
@@ -99,7 +68,7 @@ function handleOtherListener(state: DialogState, intent: ReplyIntent): DialogSta
 function handleSilence(state: DialogState, playedCount: number): DialogState {
   switch (state.phase) {
     case 'disclosure':
-      return askIdentity(state);
+      return startIdentityCheck(state);
     case 'transfer':
       return endDialog(state, 'noConsent');
     case 'mailboxGreeting':
@@ -108,7 +77,7 @@ function handleSilence(state: DialogState, playedCount: number): DialogState {
         isRetry: state.isRetry,
       };
     case 'farewell':
-      return endDialog(state);
+      return finishFarewell(state, playedCount, 'unknown');
     default:
       if (!isPromptHeard(state, playedCount)) return resumePrompt(state, playedCount, null);
       return state.prompt.at(-1)?.kind === 'statement' ? finishItem(state) : retryPrompt(state);
@@ -124,23 +93,21 @@ function continuePhase(
   if (state.phase === 'transfer')
     return intent === 'hold' ? awaitTransfer(state, []) : startDisclosure(state);
   if (state.phase === 'disclosure') {
-    const identityState = askIdentity(state);
-    return handleDigression(identityState, intent, reply) ?? identityState;
+    const identityState = startIdentityCheck(state);
+    return handleDigression(identityState, intent, reply, false) ?? identityState;
   }
   const isCorrection = intent === 'correct' && playedCount >= 1;
   const isAnswer = isCorrection || isPromptHeard(state, playedCount);
   return (
-    handleDigression(state, intent, reply) ??
+    handleDigression(state, intent, reply, isAnswer) ??
     (isAnswer ? answerPrompt(state, intent, reply) : resumePrompt(state, playedCount, reply))
   );
 }
 
 function handleReply(state: DialogState, playedCount: number, reply: Reply): DialogState {
-  const { language, contactName } = state.script;
-  const promptType = getPromptType(state, playedCount);
-  const intent = classifyReply({ text: reply.text, language, promptType, contactName });
+  const intent = getReplyIntent(state, playedCount, reply);
   if (state.phase === 'farewell')
-    return handleEndingIntent(state, intent, reply) ?? endDialog(state);
+    return handleEndingIntent(state, intent, reply) ?? finishFarewell(state, playedCount, intent);
   if (state.phase === 'mailboxGreeting' && intent !== 'optOut') {
     // "You can call my colleague" is part of a greeting, so a refusal only cancels the message.
     return isRefusal(intent) ? endDialog(state) : (handleOtherListener(state, intent) ?? state);

@@ -1,9 +1,10 @@
+import type { DialogEnding, SpokenEnding } from '../../script/DialogEnding';
 import { refusesRecording } from '../replies/objections';
 import { parseReply } from '../replies/ParsedReply';
 import type { ReplyIntent } from '../replies/ReplyIntent';
-import type { DialogEnding, SpokenEnding } from '../../script/DialogEnding';
 import type { DialogState, Reply, Termination } from './DialogState';
-import { endDialog, sayFarewell } from './transitions';
+import { isPromptHeard } from './getReplyIntent';
+import { endDialog, getStatement, playUtterances, sayFarewell } from './transitions';
 
 const ENDINGS_BY_INTENT: Partial<Record<ReplyIntent, SpokenEnding>> = {
   optOut: 'optedOut',
@@ -40,6 +41,24 @@ export function handleEndingIntent(
   const nextState = { ...state, isRecordingRefused };
   const takesPriority = ENDING_PRIORITIES.indexOf(ending) > ENDING_PRIORITIES.indexOf(state.ending);
   return takesPriority ? sayFarewell(nextState, ending) : endDialog(nextState);
+}
+
+/** Hangs up, after responding once to a last question or repeating an interrupted farewell once. */
+export function finishFarewell(
+  state: DialogState,
+  playedCount: number,
+  intent: ReplyIntent,
+): DialogState {
+  if (state.isRetry) return endDialog(state);
+  const retryState = { ...state, isRetry: true };
+  if (intent === 'askQuestion' && state.ending === 'completed')
+    return playUtterances(retryState, [
+      getStatement(state, 'questionNoted'),
+      getStatement(state, 'goodbye'),
+    ]);
+  return isPromptHeard(state, playedCount)
+    ? endDialog(state)
+    : playUtterances(retryState, state.prompt);
 }
 
 export function terminateDialog(state: DialogState, termination: Termination): DialogState {

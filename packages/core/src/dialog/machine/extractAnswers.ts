@@ -1,15 +1,10 @@
 import type { Language, TranscriptSpan } from '../../documents';
-import { findDurations, tokenize } from '../../language';
+import { tokenize } from '../../language';
+import { isFactTopic, type ScriptItem } from '../../script/Script';
+import { capitalize } from '../../script/text';
 import { extractCandidateFacts } from '../../summary';
 import { hasCue, hasOnlyCues, parseReply } from '../replies/ParsedReply';
-import { FACT_TOPICS, type FactTopic, type ScriptItem } from '../../script/Script';
 import type { Answer, Answers, DialogState, Reply } from './DialogState';
-
-const MAX_COMMUTE_MIN = 180;
-
-export function isFactTopic(topic: ScriptItem['topic']): topic is FactTopic {
-  return FACT_TOPICS.some((factTopic) => factTopic === topic);
-}
 
 function getReplySpan({ text, turnIndex, startMs }: Reply): TranscriptSpan {
   return { turnIndex, startOffset: 0, endOffset: text.length, startMs };
@@ -30,7 +25,7 @@ function splitAvailability({ text, span, startDate }: Answer, language: Language
  * Runs the summarizer's extraction on one question and its reply. Its wording is used instead of
  * the candidate's, because it leaves out reasons such as health.
  */
-function extractFacts(state: DialogState, question: string, reply: Reply): Answers {
+export function extractFacts(state: DialogState, question: string, reply: Reply): Answers {
   const { language } = state.script;
   const { availability, availableFrom, hoursPerWeek, travelTimeMin, evidence } =
     extractCandidateFacts({
@@ -72,11 +67,16 @@ export function wantsNoWork(state: DialogState, reply: Reply): boolean {
   return hasCue(parsedReply, 'unavailability') && !hasCue(parsedReply, 'contrast');
 }
 
+function removeLeadingFillers(text: string, language: Language): string {
+  return capitalize(text.slice(tokenize(text, language)[0]?.startOffset));
+}
+
 /** Returns the answer to `topic` that the summarizer's extraction does not give, if any. */
 function findOwnAnswer(state: DialogState, topic: ScriptItem['topic'], reply: Reply): Answers {
   const { language, phrases } = state.script;
   const span = getReplySpan(reply);
-  if (!isFactTopic(topic)) return { [topic]: { text: reply.text, span } };
+  if (!isFactTopic(topic))
+    return { [topic]: { text: removeLeadingFillers(reply.text, language), span } };
   if (topic === 'availability' && wantsNoWork(state, reply)) {
     return { availability: { text: phrases.answers.unavailable, span } };
   }
@@ -87,20 +87,15 @@ function findOwnAnswer(state: DialogState, topic: ScriptItem['topic'], reply: Re
   return topic === 'days' && isFlexible ? { days: { text: phrases.answers.anyDay, span } } : {};
 }
 
-/** Returns `state.answers` with the facts in `reply`, also those that `item` did not ask for. */
-export function addFacts(state: DialogState, item: ScriptItem, reply: Reply): Answers {
-  // An instruction question can be about any date or duration, such as an interview's.
-  if (item.topic.startsWith('instruction')) return state.answers;
-  const facts = extractFacts(state, item.text, reply);
-  // A date in the reply to another question does not replace the start.
-  const { availability } = item.topic === 'availability' ? facts : state.answers;
-  return { ...state.answers, ...facts, ...(availability && { availability }) };
-}
-
-/** Returns `state.answers` with `reply` taken as the answer to `item`. */
-export function addAnswer(state: DialogState, item: ScriptItem, reply: Reply): Answers {
-  const answers = { ...state.answers, ...findOwnAnswer(state, item.topic, reply) };
-  return addFacts({ ...state, answers }, item, reply);
+/** Returns `state.answers` with the answer to `item`, and the other facts that `reply` volunteers. */
+export function addAnswer(state: DialogState, { topic, text }: ScriptItem, reply: Reply): Answers {
+  // Other replies can be about any date or duration, such as a past job's or an interview's.
+  const facts = isFactTopic(topic) || topic === 'work' ? extractFacts(state, text, reply) : {};
+  const newAnswers = { ...findOwnAnswer(state, topic, reply), ...facts };
+  if (hasCue(parseReply(reply.text, state.script.language), 'selfCorrection'))
+    return { ...state.answers, ...newAnswers };
+  const answer = newAnswers[topic];
+  return { ...newAnswers, ...state.answers, ...(answer && { [topic]: answer }) };
 }
 
 /** Returns `state.answers` with `reply` taken as the rest of the answer to `item`. */
@@ -114,17 +109,5 @@ export function extendAnswer(state: DialogState, item: ScriptItem, reply: Reply)
   return {
     ...answers,
     [item.topic]: { ...firstPart, text: firstPart.text + separator + secondPart.text },
-  };
-}
-
-/** Returns the facts that `reply` states in response to the read-back. */
-export function extractCorrections(state: DialogState, reply: Reply): Answers {
-  const { language, phrases } = state.script;
-  // A bare number could correct any value, whereas the length of a duration tells which it is.
-  const lastDuration = findDurations(tokenize(reply.text, language), language).at(-1);
-  const durationTopic = lastDuration && lastDuration.minutes > MAX_COMMUTE_MIN ? 'hours' : 'travel';
-  return {
-    ...extractFacts(state, phrases.topicQuestions.availability, reply),
-    ...(lastDuration && extractFacts(state, phrases.topicQuestions[durationTopic], reply)),
   };
 }

@@ -1,7 +1,7 @@
 import { MAX_AVAILABILITY_LENGTH, type Summary, type TaskAnswer } from '../../documents';
+import { isFactTopic } from '../../script/Script';
 import type { ConfirmedFacts } from '../../summary';
 import type { Answers, DialogState } from './DialogState';
-import { isFactTopic } from './extractAnswers';
 
 /** Each part starts with a capital, which only an English weekday keeps after the first part. */
 const CAPITAL_AFTER_COMMA = /, (?!(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day)[A-Z]/g;

@@ -1,16 +1,8 @@
 import type { Language } from '../../documents';
-import {
-  findDates,
-  findDurations,
-  findPhrases,
-  hasPhrase,
-  matchPhraseAt,
-  type Token,
-  tokenize,
-} from '../../language';
+import { findDates, findDurations, hasPhrase, type Token, tokenize } from '../../language';
 import { isName } from '../../language/isName';
-import { MASKED_WORD, maskPhrases } from '../../language/maskPhrases';
-import { type Cue, getCuePhrases } from './vocabulary';
+import { findPhraseTokens, MASKED_WORD, maskTokens } from '../../language/masking';
+import { type Cue, getCuePhrases, isParticle } from './vocabulary';
 
 /** Only the presence of a date matters here, so any reference date will do. */
 const REFERENCE_DATE = '2000-01-01';
@@ -26,14 +18,29 @@ export function parseReply(text: string, language: Language): ParsedReply {
   return maskCues({ language, tokens: tokenize(text, language) }, 'unrelated');
 }
 
-/** Returns true when `reply` contains a phrase of any of `cues`. */
-export function hasCue({ language, tokens }: ParsedReply, ...cues: Cue[]): boolean {
-  return cues.some((cue) => hasPhrase(tokens, getCuePhrases(language, cue)));
+function removeParticles({ language, tokens }: ParsedReply): Token[] {
+  return tokens.filter((token) => !isParticle(token, language));
 }
 
-export function maskCues({ language, tokens }: ParsedReply, ...cues: Cue[]): ParsedReply {
+/** Returns true when `reply`, with or without its particles, contains a phrase of any of `cues`. */
+export function hasCue(reply: ParsedReply, ...cues: Cue[]): boolean {
+  const contentTokens = removeParticles(reply);
+  const hasParticles = contentTokens.length < reply.tokens.length;
+  return cues.some((cue) => {
+    const phrases = getCuePhrases(reply.language, cue);
+    return hasPhrase(reply.tokens, phrases) || (hasParticles && hasPhrase(contentTokens, phrases));
+  });
+}
+
+/** Masks each phrase that `hasCue` would find. */
+export function maskCues(reply: ParsedReply, ...cues: Cue[]): ParsedReply {
+  const { language } = reply;
   const phraseSets = cues.map((cue) => getCuePhrases(language, cue));
-  return { language, tokens: maskPhrases(tokens, ...phraseSets) };
+  const matchedTokens = [
+    ...findPhraseTokens(reply.tokens, phraseSets),
+    ...findPhraseTokens(removeParticles(reply), phraseSets),
+  ];
+  return { language, tokens: maskTokens(reply.tokens, matchedTokens) };
 }
 
 /** Returns true when every word of `reply` is part of a phrase of `cues`. */
@@ -61,39 +68,4 @@ export function hasValue({ language, tokens }: ParsedReply): boolean {
     findDurations(tokens, language).length > 0 ||
     findDates(tokens, language, REFERENCE_DATE).length > 0
   );
-}
-
-/** Returns the tokens from the last phrase of `cue` onwards, and none when it does not occur. */
-export function sliceFromLastCue({ language, tokens }: ParsedReply, cue: Cue): ParsedReply {
-  const lastRange = findPhrases(tokens, getCuePhrases(language, cue)).at(-1);
-  return { language, tokens: tokens.slice(lastRange?.start ?? tokens.length) };
-}
-
-function splitReply(
-  { language, tokens }: ParsedReply,
-  startsPart: (index: number) => boolean,
-): ParsedReply[] {
-  const starts = tokens.flatMap((_token, index) => (index === 0 || startsPart(index) ? index : []));
-  return starts.map((start, index) => ({
-    language,
-    tokens: tokens.slice(start, starts[index + 1]),
-  }));
-}
-
-/** Splits at the end of each sentence and before "but". */
-export function splitStatements(reply: ParsedReply): ParsedReply[] {
-  const contrast = getCuePhrases(reply.language, 'contrast');
-  return splitReply(reply, (index) => {
-    const punctuation = reply.tokens[index - 1]?.punctuation;
-    return (
-      punctuation === '.' ||
-      punctuation === '?' ||
-      matchPhraseAt(reply.tokens, contrast, index) !== null
-    );
-  });
-}
-
-/** Splits at any punctuation. */
-export function splitClauses(reply: ParsedReply): ParsedReply[] {
-  return splitReply(reply, (index) => reply.tokens[index - 1]?.punctuation !== '');
 }

@@ -5,10 +5,32 @@ import {
   hasValue,
   maskCues,
   type ParsedReply,
-  sliceFromLastCue,
-  splitClauses,
 } from './ParsedReply';
 import type { ReplyIntent } from './ReplyIntent';
+import { joinParts, sliceFromLastCue, splitClauses, splitStatements } from './splitReply';
+import type { Cue } from './vocabulary';
+
+const RESISTANCE_CUES: Cue[] = [
+  'denial',
+  'objection',
+  'displeasure',
+  'refusalHint',
+  'reservation',
+  'callLaterHint',
+  'wrongPersonHint',
+];
+/** A yes before one of these subjects may only open a complaint or an excuse. */
+const COMPLAINT_CUES: Cue[] = [
+  'objection',
+  'displeasure',
+  'contact',
+  'personalData',
+  'recording',
+  'activity',
+  'interruption',
+  'unavailability',
+  'otherIdentity',
+];
 
 /** Returns true for a negation other than the "no" of "no problem" or "Yeah, no, that's fine". */
 function isNegative(reply: ParsedReply): boolean {
@@ -38,19 +60,11 @@ function isAffirmationMeant(reply: ParsedReply): boolean {
   if (endsWithQuestionMark(reply)) return false;
   if (hasCue(reply, 'willingness', 'agreeingNo') || hasOnlyCues(reply, 'affirmation', 'courtesy'))
     return true;
-  if (
-    hasCue(
-      reply,
-      'objection',
-      'displeasure',
-      'contact',
-      'personalData',
-      'recording',
-      'activity',
-      'unavailability',
-    )
-  )
-    return false;
+  if (hasCue(reply, ...COMPLAINT_CUES)) return false;
+  return hasCue(reply, 'affirmedRemark') || hasFirmAffirmationClause(reply);
+}
+
+function hasFirmAffirmationClause(reply: ParsedReply): boolean {
   const clauses = splitClauses(reply);
   const yesIndex = clauses.findIndex(
     (clause) => hasCue(clause, 'firmAffirmation') && hasOnlyCues(clause, 'affirmation', 'courtesy'),
@@ -60,14 +74,32 @@ function isAffirmationMeant(reply: ParsedReply): boolean {
   return yesIndex !== -1 && clauses.slice(yesIndex + 1).every(isNeutral);
 }
 
+function onlyAgrees(part: ParsedReply): boolean {
+  return (
+    hasCue(part, 'permission', 'affirmation') &&
+    hasOnlyCues(part, 'contrast', 'permission', 'affirmation', 'courtesy')
+  );
+}
+
 /** Returns true for "I'd rather talk to a person, but go ahead". */
 export function isConcession(reply: ParsedReply): boolean {
   const tail = sliceFromLastCue(reply, 'contrast');
-  return (
-    hasCue(reply, 'reluctance') &&
-    hasCue(tail, 'permission') &&
-    hasOnlyCues(tail, 'contrast', 'permission', 'affirmation', 'courtesy')
-  );
+  // "But okay" is too weak to override a request for someone else.
+  const isGranted = hasCue(tail, 'permission') || !hasCue(reply, 'preference', 'denial');
+  return hasCue(reply, 'reluctance') && onlyAgrees(tail) && isGranted;
+}
+
+/**
+ * Returns true for a remark that refuses nothing, followed by an invitation: "I have never been
+ * rung by a robot. Fire away." A negation in such a remark is not about the request.
+ */
+export function endsWithInvitation(reply: ParsedReply): boolean {
+  const parts = splitStatements(reply).flatMap(splitClauses);
+  const closingIndex =
+    parts.map((part) => onlyAgrees(part) || hasOnlyCues(part, 'courtesy')).lastIndexOf(false) + 1;
+  if (!hasCue(joinParts(reply, parts.slice(closingIndex)), 'invitation')) return false;
+  const remark = maskCues(joinParts(reply, parts.slice(0, closingIndex)), 'acceptance');
+  return !hasCue(remark, ...RESISTANCE_CUES);
 }
 
 /**
@@ -75,7 +107,7 @@ export function isConcession(reply: ParsedReply): boolean {
  * words are known to be harmless, and in both cases no negation and no reservation.
  */
 export function classifyConsent(reply: ParsedReply): ReplyIntent {
-  if (isConcession(reply)) return 'consent';
+  if (isConcession(reply) || endsWithInvitation(reply)) return 'consent';
   if (hasCue(maskCues(reply, 'acceptance'), 'doubt')) return 'unknown';
   const isAffirmed = hasCue(reply, 'affirmation');
   if (isNegative(reply)) return isAffirmed && grantsPermission(reply) ? 'unknown' : 'declineAi';

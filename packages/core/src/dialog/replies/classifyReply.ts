@@ -1,12 +1,8 @@
 import type { Language } from '../../documents';
 import { tokenize } from '../../language';
 import { classifyConsent, classifyIdentity, classifyReadBack } from './agreement';
-import {
-  findDigression,
-  findExplicitIntent,
-  findImpliedIntent,
-  findSubjectIntent,
-} from './findIntent';
+import { findDigression, findExplicitIntent, findImpliedIntent } from './findIntent';
+import { inferConsentIntent, inferTaskIntent } from './inferIntent';
 import {
   hasCue,
   hasOnlyCues,
@@ -17,24 +13,11 @@ import {
 } from './ParsedReply';
 import { asksQuestion, removeInquiries } from './questions';
 import type { PromptType, ReplyIntent } from './ReplyIntent';
+import type { Cue } from './vocabulary';
 
 const OPENING_PROMPT_TYPES: PromptType[] = ['greeting', 'identity', 'consent'];
 const OTHER_LANGUAGE: Record<Language, Language> = { en: 'nl', nl: 'en' };
-const NAME_PARTICLES = [
-  'de',
-  'den',
-  'der',
-  'van',
-  'het',
-  'ten',
-  'ter',
-  'the',
-  'of',
-  'this',
-  'dit',
-  'el',
-  'al',
-];
+const NAME_PARTICLES = 'de den der van het ten ter the of this dit el al'.split(' ');
 
 interface ReplyInput {
   text: string;
@@ -44,18 +27,24 @@ interface ReplyInput {
   contactName?: string;
 }
 
+/** Parses `text` without the cues that have another sense in an answer. */
 function parsePromptReply({ text, promptType }: ReplyInput, language: Language): ParsedReply {
   const reply = parseReply(text, language);
-  const describesWork = holdsAnswer(reply, promptType) && !hasCue(reply, 'thisConversation');
-  return describesWork ? maskCues(reply, 'workTerm') : reply;
+  if (!holdsAnswer(reply, promptType)) return reply;
+  const unrelatedCues: Cue[] = [];
+  if (!hasCue(reply, 'thisConversation')) unrelatedCues.push('workTerm');
+  // "I will call him on Monday" does not pass the phone.
+  if (hasValue(maskCues(reply, 'hold'))) unrelatedCues.push('handOver');
+  // "You have the wrong number" corrects a value.
+  if (promptType === 'readBack') unrelatedCues.push('wrongPerson');
+  return maskCues(reply, ...unrelatedCues);
 }
 
 function holdsAnswer(reply: ParsedReply, promptType: PromptType): boolean {
   if (OPENING_PROMPT_TYPES.includes(promptType)) return false;
-  if (promptType === 'readBack' && classifyReadBack(reply) === 'confirm') return true;
-  if (promptType === 'open') return true;
+  if (promptType === 'open' || promptType === 'readBack') return true;
   // An echo of the question is no answer, and neither is "tomorrow" to a question for a number.
-  const statements = removeInquiries(reply);
+  const statements = maskCues(removeInquiries(reply), 'topicReference');
   const asksNumber = promptType === 'hours' || promptType === 'travel';
   const content = asksNumber ? maskCues(statements, 'postponement') : statements;
   return hasValue(content) || hasCue(content, 'answerTerm');
@@ -93,19 +82,35 @@ function classifyFiller(text: string): ReplyIntent {
   return text.includes('?') ? 'requestRepeat' : 'hold';
 }
 
+/** A mailbox greeting or a refusal need not be in the language that the contact is listed with. */
+function classifyOtherLanguage(reply: ParsedReply, input: ReplyInput): ReplyIntent | null {
+  const otherReply = parsePromptReply(input, OTHER_LANGUAGE[input.language]);
+  if (hasCue(reply, 'functionWord') && !hasCue(otherReply, 'functionWord')) return null;
+  const needsOtherLanguage =
+    OPENING_PROMPT_TYPES.includes(input.promptType) && hasCue(otherReply, 'languageBarrier');
+  return findExplicitIntent(otherReply) ?? (needsOtherLanguage ? 'requestHuman' : null);
+}
+
+/** Classifies a reply that holds no answer, in which weaker evidence therefore counts. */
+function classifyNonAnswer(reply: ParsedReply, promptType: PromptType): ReplyIntent | null {
+  const intent = findImpliedIntent(reply) ?? findDigression(reply);
+  if (intent !== null || promptType === 'greeting' || promptType === 'identity') return intent;
+  return promptType === 'consent' ? inferConsentIntent(reply) : inferTaskIntent(reply);
+}
+
 /** Returns what the called party means by `text`, said after a prompt of type `promptType`. */
 export function classifyReply(input: ReplyInput): ReplyIntent {
   const { text, language, promptType } = input;
   const reply = parsePromptReply(input, language);
   if (reply.tokens.length === 0) return classifyFiller(text);
-  const hasAnswer = holdsAnswer(reply, promptType);
+  if (!OPENING_PROMPT_TYPES.includes(promptType) && hasCue(reply, 'presenceCheck'))
+    return 'requestRepeat';
   return (
     findExplicitIntent(reply) ??
-    // A mailbox greeting or a refusal need not be in the language that the contact is listed with.
-    findExplicitIntent(parsePromptReply(input, OTHER_LANGUAGE[language])) ??
-    (hasAnswer ? null : findImpliedIntent(reply)) ??
-    findDigression(reply) ??
-    (promptType === 'consent' ? findSubjectIntent(reply) : null) ??
+    classifyOtherLanguage(reply, input) ??
+    (holdsAnswer(reply, promptType)
+      ? findDigression(reply)
+      : classifyNonAnswer(reply, promptType)) ??
     (asksQuestion(reply) ? 'askQuestion' : classifyResponse(reply, input))
   );
 }

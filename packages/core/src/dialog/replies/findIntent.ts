@@ -1,12 +1,27 @@
-import { classifyConsent, isConcession } from './agreement';
+import { classifyConsent, endsWithInvitation, isConcession } from './agreement';
 import { hasAnyObjection, hasDirectObjection, optsOut, refusesRecording } from './objections';
-import { hasCue, hasOnlyCues, markNames, maskCues, type ParsedReply } from './ParsedReply';
-import { asksAboutNature, asksQuestion, endsWithEchoQuestion, removeInquiries } from './questions';
+import {
+  hasCue,
+  hasOnlyCues,
+  hasValue,
+  markNames,
+  maskCues,
+  type ParsedReply,
+} from './ParsedReply';
+import {
+  asksAboutNature,
+  endsWithEchoQuestion,
+  maskCallerQuestions,
+  removeInquiries,
+} from './questions';
 import type { ReplyIntent } from './ReplyIntent';
+import { splitStatements } from './splitReply';
 
 /** Masks the phrases that mention a person or a machine without asking for one or refusing one. */
-function maskNeutralMentions(reply: ParsedReply): ParsedReply {
-  return maskCues(reply, 'acceptance', 'askIdentity', 'requestRepeat', 'digitalColleague');
+export function maskNeutralMentions(reply: ParsedReply): ParsedReply {
+  return maskCallerQuestions(
+    maskCues(reply, 'acceptance', 'askIdentity', 'requestRepeat', 'digitalColleague'),
+  );
 }
 
 function requestsHuman(fullReply: ParsedReply): boolean {
@@ -16,6 +31,19 @@ function requestsHuman(fullReply: ParsedReply): boolean {
     hasCue(removeInquiries(reply), 'realPerson') ||
     hasCue(markNames(reply), 'namedHuman')
   );
+}
+
+function requestsLaterCall(reply: ParsedReply): boolean {
+  if (hasCue(reply, 'callLater', 'callingHours')) return true;
+  if (hasCue(reply, 'interruption') && hasCue(reply, 'resumption')) return true;
+  return splitStatements(reply).some(
+    (statement) => hasCue(statement, 'resumption') && hasCue(statement, 'laterTime'),
+  );
+}
+
+function isMailboxGreeting(reply: ParsedReply): boolean {
+  if (hasCue(reply, 'voicemailHint')) return true;
+  return hasCue(maskCues(reply, 'callLater'), 'selfIntroduction') && hasCue(reply, 'absence');
 }
 
 /** Finds the intents whose wording is unmistakable after any prompt. The order is the priority. */
@@ -28,17 +56,11 @@ export function findExplicitIntent(reply: ParsedReply): ReplyIntent | null {
   if (hasCue(reply, 'wrongPerson')) return 'wrongPerson';
   if (isConcession(reply)) return null;
   if (requestsHuman(reply)) return 'requestHuman';
-  if (hasDirectObjection(removeInquiries(reply), 'machine')) {
+  if (hasDirectObjection(removeInquiries(reply), 'machine') && !endsWithInvitation(reply)) {
     return hasCue(maskNeutralMentions(reply), 'humanInstead') ? 'requestHuman' : 'declineAi';
   }
-  if (hasCue(reply, 'callLater', 'callingHours'))
-    return isMailboxGreeting(reply) ? 'voicemail' : 'callLater';
+  if (requestsLaterCall(reply)) return isMailboxGreeting(reply) ? 'voicemail' : 'callLater';
   return hasCue(reply, 'refusal') ? 'declineAi' : null;
-}
-
-function isMailboxGreeting(reply: ParsedReply): boolean {
-  if (hasCue(reply, 'voicemailHint')) return true;
-  return hasCue(maskCues(reply, 'callLater'), 'selfIntroduction') && hasCue(reply, 'absence');
 }
 
 /** Finds the intents that loose wording implies in a reply that holds no answer. */
@@ -53,8 +75,10 @@ export function findImpliedIntent(fullReply: ParsedReply): ReplyIntent | null {
   if (hasCue(reply, 'requestByName') && !hasCue(reply, 'machine', 'negation'))
     return 'requestHuman';
   if (hasCue(reply, 'callLaterHint')) return 'callLater';
-  if (hasCue(maskCues(reply, 'permission'), 'refusalHint')) return 'declineAi';
-  return hasAnyObjection(fullReply, 'machine') ? 'declineAi' : null;
+  if (hasCue(maskCues(reply, 'invitation'), 'refusalHint')) return 'declineAi';
+  return hasAnyObjection(fullReply, 'machine') && !endsWithInvitation(fullReply)
+    ? 'declineAi'
+    : null;
 }
 
 /** Finds the intents that pause the script and then let it continue. */
@@ -62,19 +86,7 @@ export function findDigression(reply: ParsedReply): ReplyIntent | null {
   if (hasCue(maskCues(reply, 'acceptance'), 'askIdentity')) return 'askIdentity';
   if (hasCue(reply, 'requestRepeat') || endsWithEchoQuestion(reply)) return 'requestRepeat';
   if (asksAboutNature(reply) && classifyConsent(reply) !== 'consent') return 'askIdentity';
-  const asksToHold = hasCue(reply, 'hold') && !hasCue(reply, 'permission');
+  const asksToHold =
+    hasCue(reply, 'hold') && !hasCue(reply, 'permission') && !hasValue(maskCues(reply, 'hold'));
   return asksToHold && hasOnlyCues(reply, 'hold', 'courtesy', 'affirmation') ? 'hold' : null;
-}
-
-/** Infers the intent of a reply that does not consent from what it is about. */
-export function findSubjectIntent(reply: ParsedReply): ReplyIntent | null {
-  if (isConcession(reply)) return null;
-  if (hasCue(markNames(reply), 'namedHumanHint')) return 'requestHuman';
-  if (classifyConsent(reply) === 'consent') return null;
-  if (hasCue(reply, 'postponement', 'activity') && !hasCue(reply, 'jobTerm')) return 'callLater';
-  if (asksQuestion(reply) || hasCue(reply, 'doubt')) return null;
-  const rest = maskNeutralMentions(reply);
-  if (hasCue(rest, 'human')) return 'requestHuman';
-  if (hasCue(reply, 'permission', 'acceptance')) return null;
-  return hasCue(rest, 'displeasure') ? 'declineAi' : null;
 }

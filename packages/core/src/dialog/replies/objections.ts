@@ -1,5 +1,6 @@
-import { hasCue, maskCues, type ParsedReply, splitStatements } from './ParsedReply';
+import { hasCue, maskCues, type ParsedReply } from './ParsedReply';
 import { removeInquiries } from './questions';
+import { splitStatements } from './splitReply';
 
 /** Masks the negations that refuse nothing: "no problem", "I can't hear you", "not a good time". */
 function maskHarmlessNegations(reply: ParsedReply): ParsedReply {

@@ -2,12 +2,12 @@ import { matchPhraseAt } from '../../language';
 import {
   endsWithQuestionMark,
   hasCue,
+  hasOnlyCues,
   hasValue,
   maskCues,
   type ParsedReply,
-  splitClauses,
-  splitStatements,
 } from './ParsedReply';
+import { joinParts, splitClauses, splitStatements } from './splitReply';
 import { getCuePhrases } from './vocabulary';
 
 function startsAsQuestion({ language, tokens }: ParsedReply, start = 0): boolean {
@@ -39,31 +39,73 @@ export function asksQuestion(reply: ParsedReply): boolean {
   );
 }
 
+function isAsked(statement: ParsedReply): boolean {
+  const isUnpunctuated = statement.tokens.at(-1)?.punctuation === '';
+  return endsWithQuestionMark(statement) || (isUnpunctuated && startsAsQuestion(statement));
+}
+
 /** Returns true for a question that asks for information, not for something to be done. */
 function isInquiry(statement: ParsedReply): boolean {
-  const isUnpunctuated = statement.tokens.at(-1)?.punctuation === '';
-  const isAsked =
-    endsWithQuestionMark(statement) || (isUnpunctuated && startsAsQuestion(statement));
-  return isAsked && !hasCue(statement, 'request');
+  return isAsked(statement) && !hasCue(maskCues(statement, 'callerReference'), 'request');
 }
 
 export function removeInquiries(reply: ParsedReply): ParsedReply {
-  const statements = splitStatements(reply).filter((statement) => !isInquiry(statement));
-  return { ...reply, tokens: statements.flatMap(({ tokens }) => tokens) };
+  return joinParts(
+    reply,
+    splitStatements(reply).filter((statement) => !isInquiry(statement)),
+  );
 }
 
-/** Returns true for any question about a person or a machine that can only be about the caller. */
-export function asksAboutNature(reply: ParsedReply): boolean {
-  return splitStatements(reply).some(
-    (statement) =>
-      isInquiry(statement) &&
-      hasCue(statement, 'machine', 'realPerson') &&
-      !hasCue(statement, 'procedure', 'jobTerm'),
+function isNatureInquiry(statement: ParsedReply): boolean {
+  return (
+    hasCue(statement, 'machine', 'realPerson', 'nature') &&
+    isInquiry(statement) &&
+    !hasCue(statement, 'procedure', 'jobTerm')
   );
+}
+
+function asksAboutCaller(statement: ParsedReply): boolean {
+  return hasCue(statement, 'callerReference') && isNatureInquiry(statement);
+}
+
+/** Masks the people in "Am I on with a human?", who are not being asked for. */
+export function maskCallerQuestions(reply: ParsedReply): ParsedReply {
+  const statements = splitStatements(reply).map((statement) =>
+    asksAboutCaller(statement) ? maskCues(statement, 'realPerson', 'human', 'nature') : statement,
+  );
+  return joinParts(reply, statements);
+}
+
+/** A bare "A robot?" asks something only when no comment follows it. */
+export function asksAboutNature(reply: ParsedReply): boolean {
+  const statements = splitStatements(reply);
+  return statements.some(asksAboutCaller) || isNatureInquiry(statements.at(-1) ?? reply);
 }
 
 /** Returns true for "Sorry, the dog was barking. What?" */
 export function endsWithEchoQuestion(reply: ParsedReply): boolean {
   const statement = splitStatements(reply).at(-1) ?? reply;
   return endsWithQuestionMark(statement) && hasCue(statement, 'echo');
+}
+
+/** Returns true for "Yes. When will I hear back?", but not for "Yes, but can I change that?" */
+export function confirmsBeforeAsking(reply: ParsedReply): boolean {
+  const [firstClause = reply] = splitClauses(reply);
+  return (
+    hasCue(firstClause, 'affirmation', 'readBackConfirmation', 'identityConfirmation') &&
+    !endsWithQuestionMark(firstClause) &&
+    !hasCue(reply, 'negation', 'correction') &&
+    !hasValue(reply)
+  );
+}
+
+/** Returns true for "Cleaning. What does it pay?" and "No, is that a problem?" */
+export function answersBeforeAsking(reply: ParsedReply): boolean {
+  const [firstClause = reply] = splitClauses(reply);
+  return (
+    !endsWithQuestionMark(firstClause) &&
+    !isQuestion(firstClause) &&
+    (hasCue(firstClause, 'firmAffirmation', 'negation') ||
+      !hasOnlyCues(firstClause, 'leadIn', 'courtesy'))
+  );
 }

@@ -1,21 +1,8 @@
 import type { Language } from '../../documents';
-import type { PhraseSet } from '../../language';
+import type { PhraseSet, Token } from '../../language';
 import { createPhraseTable } from '../../language/createPhraseTable';
-import { DUTCH_INTERRUPTIONS } from './dutch/interruptions';
-import { DUTCH_REFUSALS } from './dutch/refusals';
-import { DUTCH_RESPONSES } from './dutch/responses';
-import { DUTCH_SUBJECTS } from './dutch/subjects';
-import { ENGLISH_INTERRUPTIONS } from './english/interruptions';
-import { ENGLISH_REFUSALS } from './english/refusals';
-import { ENGLISH_RESPONSES } from './english/responses';
-import { ENGLISH_SUBJECTS } from './english/subjects';
-
-const ENGLISH_PATTERNS = {
-  ...ENGLISH_REFUSALS,
-  ...ENGLISH_INTERRUPTIONS,
-  ...ENGLISH_RESPONSES,
-  ...ENGLISH_SUBJECTS,
-};
+import { DUTCH_PATTERNS } from './dutch';
+import { ENGLISH_PATTERNS } from './english';
 
 /**
  * The name of a set of phrases. A cue that is named after an intent decides it in any reply. One
@@ -26,14 +13,25 @@ export type Cue = keyof typeof ENGLISH_PATTERNS;
 
 const PHRASE_TABLES = {
   en: createPhraseTable<Cue>(ENGLISH_PATTERNS),
-  nl: createPhraseTable<Cue>({
-    ...DUTCH_REFUSALS,
-    ...DUTCH_INTERRUPTIONS,
-    ...DUTCH_RESPONSES,
-    ...DUTCH_SUBJECTS,
-  }),
+  nl: createPhraseTable<Cue>(DUTCH_PATTERNS),
+};
+
+/** Words that can be inserted anywhere in a phrase without changing its meaning. */
+const PARTICLES = {
+  en: new Set(
+    `oh ah well really actually even quite very totally absolutely perfectly completely exactly
+    honestly seriously basically literally simply currently kindly mate pal sir madam`.split(/\s+/),
+  ),
+  nl: new Set(
+    `o oh ach nou eigenlijk even effe eventjes efkes gewoon helemaal toch soms toevallig precies
+    echt serieus dus dan ook hoor joh vast momenteel`.split(/\s+/),
+  ),
 };
 
 export function getCuePhrases(language: Language, cue: Cue): PhraseSet {
   return PHRASE_TABLES[language](cue);
+}
+
+export function isParticle({ word }: Token, language: Language): boolean {
+  return PARTICLES[language].has(word);
 }

@@ -1,17 +1,5 @@
-const MACHINE = `
-  (robot*|*robot|*robots|bot|bots|chatbot*|belbot*|spraakbot*|voicebot*|ai|a.i|a i|aiding*|
-    aistem*|aigedoe|aionzin|computer*|*computer|*computers|machine*|automaat*|automaten|
-    *automatis*|kunstmatig*|digita*|virtue*|algoritme*|software|programma|apparaat|apparaten|
-    bandje|bandjes|chatgpt|siri|alexa|blikken _|blik|nepstem*|nepmens*|nep (stem|mens|persoon)|
-    broodrooster|(zon|dit|dat|een) ding|systeem $|technologie)`;
+import { HUMAN, MACHINE, STAFF } from './wordClasses';
 
-const STAFF = `
-  (medewerk*|recruiter*|intercedent*|consulent*|consultant*|adviseur*|collega*|contactpersoon|
-    manager|leidinggevende|baas|chef|planner|telefonist*|receptie|accountmanager|personeel*|
-    werknemer|operator)`;
-const HUMAN = `
-  (mens|mensen|persoon|personen|iemand|dame|man|vrouw|(een|die|de|met) (mevrouw|meneer)|degene|
-    ${STAFF})`;
 const REAL = '(echt|echte|levend|levende|normaal|normale|gewoon|gewone|menselijk|menselijke)';
 const TALK = `
   (spreken|spreek|praten|praat|bespreken|bespreek|overleggen|overleg|doornemen|regelen|regel)`;
@@ -45,10 +33,15 @@ export const DUTCH_REFUSALS = {
     later deze (week|maand), later dit jaar, (radio|tv|muziek) (uit|zachter),
     (wil|ga) niet (nog een keer|nog eens) (#|een|zo),
     (je|u) (hebt|heeft) (me|mij|het) niet [goed] (verstaan|begrepen),
-    eindelijk [belt] [er] iemand, ik ben [ook] [maar] een mens, een mens (moet|wil|kan|heeft),
+    eindelijk [belt] [er] iemand, een mens (moet|wil|kan|heeft),
     maar [wel] [graag] [praat|spreek] [wel] [een beetje|wat] (langzaam|rustig|langzamer) [praten|
       spreken],
-    ben ik [weer] een [ander] mens, die mens, maar beetje (langzaam|rustig) [praten]`,
+    die mens, maar beetje (langzaam|rustig) [praten],
+    (wat|als|zoals) (een|ieder|elk) [normaal|gewoon] mens (werkt|doet|$),
+    (slechter|beter|beleefder|aardiger|sneller|vriendelijker) dan [de|een|mijn] [_] (recruiter*|
+      intercedent*|mens|mensen),
+    (juiste|goede) (persoon|nummer), ik (zeg|herhaal) het nog (een keer|eens|maar eens),
+    (ik ben|ben ik) [_] [_] (een|geen|zon) [_] (mens|persoon), (iets|werk|baan) met [echte] mensen`,
 
   machine: MACHINE,
   digitalColleague: `
@@ -56,14 +49,15 @@ export const DUTCH_REFUSALS = {
   recording: `
     opnemen, opgenomen, opneemt, opneem, *opname, *opnames, opnamen, opnameapparaat, op te nemen,
     (neem|neemt|nemen) [je|u|jullie] (dit|het gesprek|me|mij|ons|alles|niks|niets|niet) ... op,
-    recorder, *recorder, (op|de) (band|tape), tapen, vastleg*, vastgelegd, vast te leggen,
+    recorder, *recorder, (op|de|die) (band|tape), tapen, vastleg*, vastgelegd, vast te leggen,
     (leg|legt) ... vast, opslaan, opgeslagen, opslaat, bewaard, bewaren, bewaart, mijn stem,
     meeluister*, afluister*, meeloopt, gesprek ... (geregistreerd|registreren),
     (loopt|draait) (die|de|er een) (band|recorder)`,
   objection: `
     stop, stoppen, stopt, stopzetten, uit $, (zet|zetten|mag|kan|moet|doe|schakel) ... uit,
     uitzet*, uitschakel*, zonder, verboden, wis, wissen, gewist, verwijder*, genoeg, tenzij,
-    alleen als, te ver, allergisch, uitgaat, uitgezet`,
+    alleen als, te ver, allergisch, uitgaat, uitgezet, uit (gaat|staat|kan|mag), achterwege,
+    afzetten, (zet|zetten) ... af`,
   displeasure: `
     weiger*, bezwaar, haat, hekel, (ben|is) ... tegen $, ongemakkelijk, onprettig, vervelend, eng,
     griezelig, verbied, zat, beu, klaar mee, klaar met, kap, kappen, pas (ik|voor), ik pas,
@@ -72,7 +66,8 @@ export const DUTCH_REFUSALS = {
     trek ... in, laat maar $, de groeten, *kut*, klote*,
     (stom|stomme|domme|achterlijke|alweer zon|weer zon|alweer een) ${MACHINE}, onpersoonlijk,
     schande, beledig*, idioot, bespottelijk, absurd, waarom zou ik, irritant, vernederend,
-    armoedig, te oud (voor|om)`,
+    armoedig, te oud (voor|om), dwars, kriebels, gek van, keel uit, strot uit, zenuwen, akelig,
+    eigenaardig, een grap, triest, treurig, zielloos, verspil*, ik ben weg`,
 
   optOut: `
     uitschrijven, uitgeschreven, uit te schrijven, afmelden, afgemeld, af te melden,
@@ -102,10 +97,15 @@ export const DUTCH_REFUSALS = {
     (me|mij) ... (verwijderen|schrappen), blokkeer (je|jullie|u), zwarte lijst,
     niet meer ingeschreven, niet meer ... ingeschreven, (sluit|beeindig) mijn ${DETAILS},
     (niks|niets) meer met ... te maken, laat (me|mij) ... gerust, (uw|jullie) telefoons,
-    van (die|jullie|dat) (telefoontjes|gebel|belletjes) af`,
+    van (die|jullie|dat) (telefoontjes|gebel|belletjes) af, laatste ... van (je|u|jullie) hoor,
+    toestemming ... (benader*|gebeld|bellen|contact) ... (in|intrekken),
+    schei uit met ... (bellen|gebel|telefoontjes), geen contact ... (wens*|wil*),
+    (wens|wil) geen contact, (bellen|belt) ... (klacht|aangifte|politie|advocaat),
+    (niet*lijst|niet*register), niet bellen (lijst|register)`,
   optOutHint: `
     nooit meer, nooit weer, voorgoed, definitief, avg, (jullie|uw) ${RECORDS}, bellijst,
-    blijven bellen, stalk*, hoe vaak moet ik, (en|ook) nooit $`,
+    blijven bellen, stalk*, hoe vaak moet ik, (en|ook) nooit $,
+    (keer|telefoontje) (deze week|vandaag) ... (afgelopen|stoppen|genoeg|ophouden)`,
 
   requestHuman: `
     ${HUMAN} ... (spreken|praten|bespreken|overleggen|doornemen|aan de (lijn|telefoon)|te woord),
@@ -118,13 +118,13 @@ export const DUTCH_REFUSALS = {
     (wil|liever|graag|eis) [gewoon|graag|liever|wel|nu] [met|door|van] (een|de) (mens|persoon|
       ${STAFF}),
     (laat|kan|kun|kunt|mag|wil|zou|vraag|liever) ... ${HUMAN} ... (*bellen|*belt|*gebeld|
-      overnemen|overneemt|contact),
+      overnemen|belletje|overneemt|contact),
     is er [ook|daar] [een|geen] (mens|medewerker|persoon),
     (geef|mag ik|kan ik|wil) ... aan de (lijn|telefoon),
     aan (iemand|een mens|een ${STAFF}|de ${STAFF}) ... (uitleggen|vertellen|vragen),
     (geef|geeft|mag|wil|liever|haal) ... een van (je|uw|jullie|de) [_] (mensen|${STAFF}),
     (roep|haal|zoek) ... ${HUMAN} ... (bij|erbij), iemand die (daar|er|bij jullie) werkt,
-    die [wel] (ademt|leeft), is er ... (collega|iemand) van (je|u|jullie)`,
+    die [wel] (ademt|leeft), is er ... (collega|iemand) van (je|u|jullie), zelf ... te woord`,
   realPerson: `
     ${REAL} (mens|mensen|persoon|personen|iemand|man|vrouw|meneer|mevrouw|wezen|stem|contact|
       ${STAFF}),
@@ -137,7 +137,8 @@ export const DUTCH_REFUSALS = {
     (of|dat) (ze|hij|zij) (me|mij) ... (belt|terugbelt),
     (je|uw) (baas|manager|leidinggevende|chef), persoon (graag|alsjeblieft|alstublieft),
     (mag|kan|moet) (me|mij) [maar] (zelf|persoonlijk) [even|maar] (bellen|terugbellen),
-    (met|voor) een van (de|je|uw) ${STAFF}`,
+    (met|voor) een van (de|je|uw) ${STAFF}, liever ... (me|mij) (bellen|belt),
+    geef (hem|haar|die) maar, (werken|zijn|zitten) er ... mensen, zit er iemand`,
   requestByName: `
     (mag ik|kan ik|ik wil|wil ik|ik zou) ... (spreken|praten met),
     (praat|spreek) [ik] (liever|alleen) met, (liever|alleen|graag) met _ (praten|spreken),
@@ -156,7 +157,11 @@ export const DUTCH_REFUSALS = {
     (einde|stop het|stop dit|beeindig het|beeindig dit) gesprek,
     geen (vragen|antwoord|antwoorden) meer, (beantwoord|zeg|vertel) [ik] (niks|niets|geen _) meer,
     trek mijn toestemming, geen toestemming, we zijn klaar,
-    (wil|laten we) [nu|hier|hiermee|ermee] stoppen $`,
+    (wil|laten we) [nu|hier|hiermee|ermee] stoppen $, (is|t is) goed met (je|jou|u) $,
+    had (je|u) (gedacht|gedroomd|gewild), zou (je|u) [wel] willen $,
+    zoek [maar] (een ander|een andere _|iemand anders) $,
+    krijg de (*pest|*kolere|klere|tering|pleuris), val dood, opgedonderd, opgehoepeld, ophoepelen,
+    scheer je weg, (trap|bol) het af, kus mijn, (ga|gaat u) [maar] (door|verder) zonder mij`,
   refusalHint: `
     geen (interesse|zin|behoefte|trek|belangstelling|sprake|denken), niet geinteresseerd,
     nee (bedankt|dank*), (liever|absoluut|zeker|echt|mooi|dacht het) niet $, pas (ik|voor),
@@ -174,7 +179,11 @@ export const DUTCH_REFUSALS = {
       te gek),
     dit (werkt|wordt) (niet|niks), ik geef het op, we stoppen, hou ermee op, hou er mee op,
     wel (wat|iets) beters, mooi geweest, stop [ik] liever, ^ klaar, (vind|is) niet leuk,
-    (zo|nu) is het genoeg, genoeg (zo|geweest), meer (krijg je|zeg ik) niet`,
+    (zo|nu) is het genoeg, genoeg (zo|geweest), meer (krijg je|zeg ik) niet, loop (heen|naar de),
+    zie (ervan|er van|hiervan|daarvan) af, lekker zelf, welletjes, schei uit, no way,
+    bedank [ik] voor de eer, maak dat de kat, dikke (doei|vinger),
+    aan (me|mijn) (hoela|nooit niet), (laat|laten) [we] het (hier|daar) [maar] bij,
+    (hou|houd) het voor gezien, pasen en pinksteren, sint juttemis, sintjuttemis, aju, ajuu, salu,
+    saluut, adios, toedels, (fijne|prettige) dag, tot nooit, (eet|ga|blijf) [nog] liever,
+    mooi niet, ja dag $, ja daag`,
 };
-
-export { MACHINE as DUTCH_MACHINE };

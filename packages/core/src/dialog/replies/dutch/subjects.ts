@@ -1,3 +1,5 @@
+import { HUMAN } from './wordClasses';
+
 export const DUTCH_SUBJECTS = {
   contact: `
     bel, belt, bellen, gebeld, gebel, opbellen, belletje*, telefoontje*, contact, contacteren,
@@ -6,7 +8,7 @@ export const DUTCH_SUBJECTS = {
   cessation: `
     (niet|geen|niks|niets) ... (meer|langer|in de toekomst), nooit, stop, stopt, stoppen,
     ophouden, ophoudt, kappen, (hou|houd) ... op, verder ... niet, voortaan ... (niet|geen), zat,
-    beu`,
+    beu, niemand ... (nog|meer)`,
   personalData: `
     mijn [_] (*nummer|*gegevens|profiel|inschrijving|registratie|account|cv|dossier), dit nummer,
     (je|jullie|uw|de|het|die|dat) [_] (*lijst|*bestand|systeem|database|administratie), mijn naam`,
@@ -16,17 +18,23 @@ export const DUTCH_SUBJECTS = {
 
   human: `
     persoon, mensen, iemand, collega*, manager, leidinggevende, adviseur, consultant, planner,
-    kantoor, vestiging, persoonlijk`,
+    kantoor, vestiging, persoonlijk, meisje, dame, die (mevrouw|meneer|jongen), degene`,
   humanInstead: `
-    (geef|stuur|wil|alleen|liever|maar|wel) [me|mij] [alstublieft|alsjeblieft|maar] [met] [een|de]
-      (mens|mensen|persoon|collega|iemand|medewerk*|recruiter),
-    (mens|persoon|medewerker) (graag|alsjeblieft|alstublieft)`,
+    (geef|stuur|wil|alleen|liever|maar|wel) [me|mij] [alstublieft|alsjeblieft|maar] [met] [een|
+      de] (${HUMAN}|mevrouw|meneer),
+    ${HUMAN} (graag|alsjeblieft|alstublieft)`,
+  preference: `
+    liever, liefst, wil, (mag|kan) ik, (kan|kun|kunt) (je|u|uw), alsjeblieft, alstublieft, geef,
+    haal, roep, laat, wacht ... (op|tot)`,
+  otherIdentity: `
+    ^ [nee|sorry] [_] (hij|zij|ze|die) (is|heeft|was|zit|woont|werkt),
+    (dit|deze|zijn|haar|mijn) [oude|nieuwe] (nummer|telefoon|toestel|gsm), fout*, abuis,
+    mijn naam, ik heet, die naam, wie is _ (ik ben|dit is), (uitgekomen|terechtgekomen)`,
   postponement: `
     morgen*, overmorgen, vanavond, vanmiddag, volgende week, maandag*, dinsdag*, woensdag*,
     donderdag*, vrijdag*, zaterdag*, zondag*,
     na (#|enen|tweeen|drieen|vieren|vijven|zessen|zevenen|achten|het werk|het eten|de lunch|
       werktijd),
-    (om|rond) (#|half),
     (over|geef me|geef mij) (#|een) [paar|half] (minu*|uur*|kwartier*|halfuur*),
     kan (het|dit) wachten, uitstellen, verzetten, (avonds|middags|ochtends), tussen de middag,
     in (de|mijn) pauze, in het weekend`,
@@ -34,28 +42,34 @@ export const DUTCH_SUBJECTS = {
   workTerm: `
     computer*, machine*, software, automa*, digita*, programma, appara*, mensen, collega*,
     medewerk*, manager, leidinggevende, chef, baas, planner, operator, receptie, telefonist*,
-    adviseur, personeel*, opnemen, opgenomen, band, opslaan, vastleggen`,
+    adviseur, personeel*, opnemen, opgenomen, band, opslaan, vastleggen,
+    (nooit|niet) gesolliciteerd`,
   thisConversation: `
     dit, je, jij, jou, u, jullie, me, mij, alsjeblieft, alstublieft, vertel*, *antwoord*, vragen,
     gesprek, hierover, daarover, echt, echte, (mag|kan) ik,
-    (praat|spreek) [ik] (niet|alleen|liever), tegen een, niet (opnemen|opgenomen), spreken`,
+    (praat|spreek) [ik] (niet|alleen|liever), tegen een, niet (opnemen|opgenomen), spreken,
+    wil praten`,
 
   selfIntroduction: `
     ^ [hoi|hallo|hey|he|yo|hai|goedendag|dag] [je spreekt|u spreekt] met _ [_] [_] (ik|we|wij|
       helaas|sorry),
     ^ (hoi|hallo|hey|he|yo|hai|goedendag|dag) dit is, (hebt|heeft) _ [_] (gebeld|bereikt),
     (telefoon|nummer|toestel) van, (bedankt|leuk|fijn) (voor|dat) ... (bellen|belt), welkom bij,
-    ^ (hoi|hallo|hey|yo) _ hier`,
+    ^ (hoi|hallo|hey|yo) _ hier,
+    ^ (dit|het|de|uw|deze) [_] (nummer|abonnee|correspondent|persoon|klant)`,
   absence: `
     (bel|bellen) [ik|we|wij] [je|u] ... terug,
     (stuur|stuurt) ... (appje|berichtje|sms*|whatsapp*|mail*), app (me|mij),
     niet (bereikbaar|beschikbaar|aanwezig|thuis|in de buurt), afwezig, waarschijnlijk,
-    (probeer|probeert u) het later, (op|met) vakantie, zeg [even] wie je bent`,
+    (probeer|probeert u) het later, (op|met) vakantie, zeg [even] wie je bent, geopend, gesloten,
+    (is|zijn) (in gesprek|bezet), niet te bereiken, (app|sms|mail) maar, kan niet opnemen,
+    (me|mij|je) gemist`,
 
   namedHuman: `
     (praat|spreek|bespreek|overleg|regel) ... (liever|alleen|wel|zelf) ... met <name>,
     (wil|mag ik|kan ik|liever) ... <name> ... (spreken|praten|bespreken|overleggen),
-    (laat|kan|vraag) <name> ... (bellen|belt|terugbellen|terugbelt)`,
+    (laat|kan|vraag) <name> ... (bellen|belt|terugbellen|terugbelt),
+    <name> ... (geef|haal|roep) (hem|haar|die), vraag of <name> ... (belt|terugbelt)`,
   namedHumanHint: `
     wacht [wel] (op|tot) <name>,
     (met|voor|wil|liever) <name> [zelf|graag|alsjeblieft|alstublieft] $,
@@ -71,8 +85,13 @@ export const DUTCH_SUBJECTS = {
   request: `
     kan, kun, kunt, mag, zou, alsjeblieft, alstublieft, graag, mogelijk, beschikbaar, aanwezig,
     vrij, wil, krijg*, geef, (hebben|heb|heeft) (jullie|je|u), toets, waar, waarom, kantoor,
-    (werkt|werken) er`,
+    (werkt|werken) er, (is|zit) er iemand, optie, mogelijkheid, er iemand`,
   procedure: `
     daarna, hierna, achteraf, later, beslis*, bepaalt, kijkt, leest, beoordeel*, controleer*,
     luistert, ziet, train*, antwoorden, gegevens, sollicitatie`,
+  functionWord: `
+    ik, je, u, uw, jullie, de, het, een, dit, dat, mijn, mij, niet, geen, nee, en, met, van, na`,
+  languageBarrier: `
+    (geen|niet) ... engels, (spreek|spreekt|praat|in het|alleen) ... nederlands,
+    nederlands (graag|alsjeblieft|alstublieft)`,
 };

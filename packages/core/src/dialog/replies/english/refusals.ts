@@ -1,15 +1,5 @@
-const MACHINE = `
-  (robot*|robo*|bot|bots|*bot|*bots|ai|a.i|a i|ais|computer*|machine*|automat*|artificial*|
-    digital*|virtual*|algorithm*|software|program|programme|android*|droid*|cyborg*|synthetic|
-    chatgpt|siri|alexa|skynet|terminator|toaster|tin can|clanker*|fake (voice|person|people|
-    human*)|recorded (voice|message*)|(to|with|not|are|just|than|of) a recording|technology)`;
+import { HUMAN, MACHINE, STAFF } from './wordClasses';
 
-const STAFF = `
-  (recruiter*|consultant*|advisor*|adviser*|operator|representative*|rep|agent|supervisor|manager|
-    colleague*|coworker*|employee*|staff|receptionist|coordinator|planner|boss)`;
-const HUMAN = `
-  (human*|person|people|someone|somebody|anyone|anybody|man|woman|lady|guy|bloke|girl|whoever|
-    ${STAFF})`;
 const REAL = '(real|actual|live|living|proper|normal|breathing|genuine|human)';
 const TALK = '(speak*|talk*|chat*|discuss*|deal|dealing|explain*|go (over|through)|a word)';
 const CALL = '(call|ring|phone|contact|bother|approach|disturb|dial|pester|reach out|get in touch)';
@@ -44,7 +34,14 @@ export const ENGLISH_REFUSALS = {
     later this (week|month|year), (cycle|drive|walk) slowly,
     turn (the|my) (radio|tv|music|engine) (off|down), you did not (hear|understand),
     finally (someone|somebody), i am [only|just] [a] human,
-    but [please] [speak|talk|go] [a (bit|little)] (slow|slowly|slower)`,
+    but [please] [speak|talk|go] [a (bit|little)] (slow|slowly|slower),
+    (as|like|than) (a|any|every) [normal|other] (person|human) $, be called in,
+    (worse|better|politer|nicer|quicker|friendlier) than [the|a|my|most|some] [_] (recruiter*|
+      human*|people|person),
+    right (person|number|guy|man|woman), (i will|let me|i) (say it|say that|repeat) [again],
+    (look|looking|looks) after, i am [not] (a|an) [_] [_] person, (kind|sort|type) of person,
+    do not (call|ring) [me] (back|later) [later] now*,
+    (something|job|work|working) with [real] people`,
 
   machine: MACHINE,
   digitalColleague: `
@@ -55,8 +52,8 @@ export const ENGLISH_REFUSALS = {
     (stor*|sav*|keep*|captur*|log|logging) [a copy of] (my voice|this call|the call|this
       conversation|the audio|what i say),
     my voice, audio, transcri*, wiretap*, listening in,
-    (this|it|that|anything|answers|call|conversation) [being|to be|is|gets] (saved|stored|kept|
-      logged|captured),
+    (this|it|that|anything|answers|call|conversation) [is|was] [not] [being|to be|gets] (saved|
+      stored|kept|logged|captured),
     (saving|storing) (this|it), mic, microphone, unrecorded`,
   /** An objection only when it is about the recording or the machine. */
   objection: `
@@ -67,10 +64,12 @@ export const ENGLISH_REFUSALS = {
     refuse*, objection, hate, dislike, detest, uncomfortable, uneasy, creep*, tired of, fed up,
     decline, withdraw*, unacceptable, insulting, ridiculous, rude, nonsense, rubbish, crap,
     bullshit, hang* up, bye, goodbye, forget it, dealbreaker, deal breaker, bothers me,
-    draw the line, opt out, can do one, waste, too weird, freak*,
+    draw the line, opt out, wast*, too weird, freak*,
     (bloody|damn|stupid|fucking|bleeding|flipping|another) ${MACHINE}, impersonal, disrespectful,
     disgrace*, outrageous, appalling, pathetic, dystopian, offensive, why (would|should) i, sake,
-    degrading, dehuman*, annoying, silly, too old (for|to)`,
+    degrading, dehuman*, annoying, silly, too old (for|to), do one, my head in, beneath me, cheek,
+    a joke, grim, soulless, shove, stuff that, sod that, on my nerves, scary, scares me,
+    unsettling, spooky`,
 
   optOut: `
     unsubscribe*, deregister*, unregister*, delist*, blacklist*, opt* [me] out $, opt me out,
@@ -108,10 +107,15 @@ export const ENGLISH_REFUSALS = {
     (not|no longer) (want|wish) to be (on|in|registered) (your|with you|the list),
     (call|ring|phone) (me|this number) (again|one more time) and i,
     not to be (phoned|called|contacted|rung), donotcall,
-    nothing [more|further] to do with (you|your|this agency), (can do|do) without your calls`,
+    nothing [more|further] to do with (you|your|this agency), (can do|do) without your calls,
+    last ... (i hear|hear) from you, (withdraw*|revok*) ... (contacted|called|contact me|call me),
+    (call|ring|phone) ... (again|once more|one more time) ... (report*|complain*|police|lawyer|
+      solicitor|sue),
+    off limits`,
   optOutHint: `
     ever again, never again, not ever, for good, permanently, harass*, gdpr, opt* out,
-    (your|call|calling|mailing) ${RECORDS}, keep (calling|ringing|phoning), how many times`,
+    (your|call|calling|mailing) ${RECORDS}, keep (calling|ringing|phoning), how many times,
+    (call|calls|time) (this week|today) ... (stop|enough)`,
 
   requestHuman: `
     ${TALK} ... (to|with) [a|an|the|your|some|one of your|one of the] [_] ${HUMAN},
@@ -121,19 +125,22 @@ export const ENGLISH_REFUSALS = {
     (transfer|connect|redirect|forward) (me|this call|the call|my call),
     be (transferred|connected|put through),
     (get|give|fetch|find|bring) [me] (a|an|the|your|one of your) [_] (human*|person|${STAFF}),
-    (get|give|fetch|find) me (someone|somebody), put (a|an|the|your) [_] ${HUMAN} on,
+    (get|give|fetch|find) me (someone|somebody|anyone|anybody),
+    (get|give|fetch|want) [me] whoever*, put (a|an|the|your) [_] ${HUMAN} on,
     (want|need|prefer|like|rather have|demand|insist on|wait for) [a|an] [${REAL}] (human*|
       person),
     (have|get|let|ask|tell|can|could|would|will|rather|prefer|want|like) [a|an|the|your|my|one of
-      your] [_] ${HUMAN} ... (call*|ring*|rang|phone*|contact*|take over|get back|get in touch|
-      pick up),
+      your] [_] ${HUMAN} ... (call*|ring*|rang|phone*|contact*|take over|buzz|give me a|get back|
+      get in touch|pick up),
     (is|are) there (a|an|any) (human*|person|people), member of (staff|the team|your team),
     (get|have|put) _ on the (line|phone), escalate,
     ${HUMAN} [just|to|could|can|would|should] (call|calls|called|ring|rings|rang|phone|phones|
       phoned|contact|contacts) me [back] (about|instead|please|$),
     (fetch|grab|wake up|go and get) (someone|somebody),
     (someone|somebody|anyone|anybody) who (works there|can actually|is not a),
-    (who|that) [actually] (breathes|can breathe|is alive)`,
+    (who|that) [actually] (breathes|can breathe|is alive),
+    (get|give|fetch) me one of (them|those),
+    (no one|nobody|anyone|anybody|someone|somebody) ... i (can|could) (talk|speak)`,
   /** A request for a human, unless a question without a `request` uses it to ask who is calling. */
   realPerson: `
     ${REAL} (person|people|human*|being|voice|man|woman|${STAFF}), human, humans, flesh and blood,
@@ -144,14 +151,16 @@ export const ENGLISH_REFUSALS = {
     ${HUMAN} please,
     (can|could|may|let|want|like|rather|prefer|need|only) ... ${TALK} (to|with) (her|him),
     (have|get|let|ask|tell) _ [to] (call|ring|phone|contact|give) me, (put|get) _ on $,
-    (is|are) [there] [a|an|the|my] ${HUMAN} ... (there|available|around|in|free|office),
+    (is|are) [there] [a|an|the|my|your] ${HUMAN} ... (about|there|available|around|in|free|
+      office),
     (someone|somebody|anyone|anybody) (from|at|in) (the|your),
     (office|agency|team) (call|ring|phone) me,
     (want|need|prefer|rather|with|to|from) (a|an|the|my|your) (person|${STAFF}),
     (herself|himself) $,
     (for|with|to) (my|the|your|one of (the|your)) (recruiter*|consultant*|staff|advisor*|adviser*|
       colleagues),
-    (she|he) (give me a|call me|ring me|phone me)`,
+    (she|he) (give me a|call me|ring me|phone me),
+    (rather|prefer) ... (call|calls|called|ring|rings|rang|phoned) me, (put|get) (him|her) on`,
   /** A request to speak to someone who is named. It counts when no machine is mentioned. */
   requestByName: `
     (can i|could i|may i|let me|want to|like to|rather|prefer to|need to|only) [just|please]
@@ -167,22 +176,29 @@ export const ENGLISH_REFUSALS = {
     (end|stop|terminate) (this|the) (call|conversation|interview|questions),
     not (doing|answering|continuing|participating|taking part) (this|these|that|it|any*|your|with|
       in|$),
-    (not want|not wish|refuse|not going|not willing|not prepared) to (continue|answer|do this|take
-      part|participate|go on (with|$)|carry on|proceed),
+    (not want|not wish|refuse|not going|not willing|not prepared) to (continue|answer|do this|
+      take part|participate|go on (with|$)|carry on|proceed),
     (will|rather) not (continue|answer|do this|take part|participate|go on|carry on|be answering),
     no more (questions|answers),
     (want|like|rather|let us|going) [to] (stop|quit|end) (here|now|this|it|there|$),
     i am (stopping|ending) (here|now|this|it), (not|withdraw*|revoke) [give] [my] consent,
-    take back my, (that is it|enough|stop) no more $`,
+    take back my, (that is it|enough|stop) no more $,
+    (go ahead|go on|feel free) (and|to) (find|hang|end|bother|pester|waste|leave|disappear|talk
+      to (yourself|the wall)),
+    (hop|beat|shove|stuff) it, scram, shoo, (run|move|toddle) along, (push|bog|back|f) off,
+    drop dead, bite me, up yours, kiss my, go (screw|fuck|boil|jump), get (bent|out of here|real),
+    take a running jump, find (another|some other) (mug|fool|idiot|sucker|victim|guinea pig),
+    (carry on|go ahead|go on) (without me|by yourself|on your own)`,
   refusalHint: `
     not interested, no interest, no (thanks|thank you|way|chance),
     (absolutely|certainly|definitely|rather) not, not a chance,
     (i will|i|hard|going to|have to) pass, forget it, [i have] had enough, that is enough $,
     ^ [just|please] stop, in your dreams, dream on, fat chance, over my dead body, pigs fly,
     hell freezes, (must be|got to be) (joking|kidding), i (decline|refuse) $,
-    (will|must|to) decline, (skip|sit) this, give it a miss, spare me, shut up, on your bike,
-    take a hike, waste of [my] time, leave it (there|here|at that|$), not for me, changed my mind,
-    nice try, yeah right $, as if $, bye, goodbye, ^ [yes|yeah|actually] i [do] mind,
+    (will|must|to) decline, (skip|sit) this, give (it|that|this) a miss, spare me, shut up,
+    on your bike, take a hike, waste of [my] time, leave it (there|here|at that|$), not for me,
+    changed my mind, nice try, yeah right $, as if $, bye, goodbye,
+    ^ [yes|yeah|actually] i [do] mind,
     i am (fine|good|okay|alright|all right) (thanks|thank you) $, (some|a|the) (nerve|cheek),
     (bother|annoy|pester) (someone|somebody) else, none of your business, i object,
     talk to the hand, not (happening|playing|having),
@@ -191,7 +207,13 @@ export const ENGLISH_REFUSALS = {
     this is (pointless|ridiculous|stupid|a joke|not working), i give up, good day $,
     second thoughts, better things to do, (prefer|like|want|going) to stop $, forget this,
     talking to a [brick] wall, long enough, we are done, i am done $,
-    that is all you (get|are getting)`,
+    that is all you (get|are getting),
+    ^ [no|nah] you are (alright|all right|okay|fine|grand) (thanks|thank you|$),
+    not (a hope|on your life|in a million), sling your hook, pull the other, you can keep it,
+    pull* the plug, i (will|would) (leave it|skip), bow out, (opt|tap|tapping) out $,
+    that is (my|your) lot, (this|it) (is not|does not) [work|working] for me,
+    i am (fine|good|okay|alright|all right) (cheers|ta) $, cheerio, tara, toodle*, adios,
+    see (ya|you never), have a (nice|good|lovely) (day|one|life), i will say good*,
+    (rather|sooner) (eat|chew|die|starve|stick|walk|be unemployed|stay unemployed),
+    stop you [right] there, unlikely, hardly $, ^ [yeah|ha] you wish`,
 };
-
-export { MACHINE as ENGLISH_MACHINE };

@@ -1,0 +1,65 @@
+import { tokenize } from '../../language';
+import { isFactTopic } from '../../script/Script';
+import { classifyReadBack } from '../replies/agreement';
+import { classifyReply } from '../replies/classifyReply';
+import { hasCue, hasValue, type ParsedReply, parseReply } from '../replies/ParsedReply';
+import type { PromptType, ReplyIntent } from '../replies/ReplyIntent';
+import type { DialogState, Reply } from './DialogState';
+import { getCurrentItem } from './scriptItems';
+
+/** The part of a question that must have been played for a reply to count as its answer. */
+const MIN_HEARD_FRACTION = 0.7;
+
+export function isPromptHeard({ utterances }: DialogState, playedCount: number): boolean {
+  return playedCount >= utterances.length - 1 + MIN_HEARD_FRACTION;
+}
+
+function getPromptType(state: DialogState, playedCount: number): PromptType {
+  const topic = state.pendingItems[0]?.topic;
+  switch (state.phase) {
+    case 'identity':
+      return isPromptHeard(state, playedCount) ? 'identity' : 'greeting';
+    case 'consent':
+      return 'consent';
+    case 'item':
+      return topic !== undefined && isFactTopic(topic) ? topic : 'open';
+    case 'readBack':
+    case 'correction':
+      return 'readBack';
+    case 'mailboxGreeting':
+    case 'farewell':
+      return 'open';
+    default:
+      return 'greeting';
+  }
+}
+
+/** Returns true for "Call me tomorrow" or "I never use AI" after an instruction that asks just that. */
+function answersInstruction(question: string, reply: ParsedReply, intent: ReplyIntent): boolean {
+  if (intent === 'callLater') return hasValue(reply) && !hasCue(reply, 'interruption', 'activity');
+  const { language } = reply;
+  return (
+    intent === 'declineAi' &&
+    hasCue({ language, tokens: tokenize(question, language) }, 'machine') &&
+    !hasCue(reply, 'thisConversation', 'refusal')
+  );
+}
+
+/** Classifies `reply`, taking into account what `classifyReply` cannot know about the prompt. */
+export function getReplyIntent(
+  state: DialogState,
+  playedCount: number,
+  { text }: Reply,
+): ReplyIntent {
+  const { language, contactName } = state.script;
+  const promptType = getPromptType(state, playedCount);
+  const intent = classifyReply({ text, language, promptType, contactName });
+  const reply = parseReply(text, language);
+  const item = getCurrentItem(state);
+  if (item?.topic.startsWith('instruction') && answersInstruction(item.text, reply, intent))
+    return 'answer';
+  // "Correct, call me tomorrow" is meant for the recruiter, and must not cause a second AI call.
+  const isConfirmation =
+    intent === 'callLater' && promptType === 'readBack' && classifyReadBack(reply) === 'confirm';
+  return isConfirmation ? 'confirm' : intent;
+}
