@@ -1,6 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
 import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../theme';
@@ -56,10 +58,12 @@ export function CardList<Item extends { id: string }>({
   onEndReached,
 }: CardListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const spareHeight = Math.max(0, useWindowDimensions().height - MIN_WINDOW_HEIGHT);
-  const emptyStateOffset = header ? 0 : spareHeight / 3;
+  const emptyStateOffset = header || isKeyboardVisible ? 0 : spareHeight / 3;
   const cells = useMemo(() => sections.flatMap(createCells), [sections]);
   const listRef = useRef<FlashListRef<Cell<Item>>>(null);
+  useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filterKey]);
 
   const renderCell = useCallback(

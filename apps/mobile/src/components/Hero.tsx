@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NOT_DISCUSSED_TEXT } from '../formatting/text';
 import { useIsCompact } from '../hooks/useIsCompact';
 import { radii, spacing, useColors } from '../theme';
 import { Card } from './Card';
@@ -59,7 +60,7 @@ export function HeroFigure({ label, value, onPress }: HeroFigureProps): ReactEle
         variant={value === null ? 'caption' : 'heading'}
         color={value === null ? 'heroMuted' : 'heroText'}
       >
-        {value ?? 'Not discussed'}
+        {value ?? NOT_DISCUSSED_TEXT}
       </Text>
     </>
   );

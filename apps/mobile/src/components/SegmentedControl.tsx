@@ -13,12 +13,12 @@ export function SegmentedControl<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const colors = useColors();
-  const selectedStyle = { backgroundColor: colors.surface, boxShadow: SOFT_SHADOW };
+  const selectedStyle = { backgroundColor: colors.segmentThumb, boxShadow: SOFT_SHADOW };
   return (
     <View
       role="tablist"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.border }]}
+      style={[styles.track, { backgroundColor: colors.segmentTrack }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

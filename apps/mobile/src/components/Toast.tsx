@@ -18,8 +18,8 @@ import { Text } from './Text';
 import { TextButton } from './TextButton';
 
 const TOAST_DURATION_MS = 6000;
-/** Clears the tab bar and the recording player. */
-const BOTTOM_OFFSET = 88;
+/** The offsets clear a screen's header, and the tab bar or the recording player. */
+const OFFSETS = { top: 64, bottom: 88 };
 
 interface Toast {
   message: string;
@@ -38,7 +38,7 @@ function hideToast(): void {
 }
 
 /** Renders the latest `showToast` message. */
-export function ToastHost(): ReactElement | null {
+export function ToastHost({ position }: { position: 'top' | 'bottom' }): ReactElement | null {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
@@ -53,7 +53,9 @@ export function ToastHost(): ReactElement | null {
   if (toast === null) return null;
   const { message, action } = toast;
   return (
-    <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      style={[styles.container, { [position]: insets[position] + OFFSETS[position] }]}
+    >
       <Animated.View
         key={message}
         entering={FadeInDown.duration(TRANSITION_DURATION_MS)}

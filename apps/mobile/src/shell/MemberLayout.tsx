@@ -6,6 +6,7 @@ import { LocaleProvider } from '../modules/organization/LocaleContext';
 import { SyncProvider } from '../sync';
 import { MemberGate } from './MemberGate';
 import { MemberStack } from './MemberStack';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 export function MemberLayout(): ReactElement | null {
   const state = useSessionState();
@@ -14,11 +15,13 @@ export function MemberLayout(): ReactElement | null {
   return (
     <SyncProvider key={userId} orgId={orgId} userId={userId}>
       <CallProvider orgId={orgId} userId={userId}>
-        <MemberGate>
-          <LocaleProvider>
-            <MemberStack />
-          </LocaleProvider>
-        </MemberGate>
+        <ScreenErrorBoundary>
+          <MemberGate>
+            <LocaleProvider>
+              <MemberStack />
+            </LocaleProvider>
+          </MemberGate>
+        </ScreenErrorBoundary>
       </CallProvider>
     </SyncProvider>
   );

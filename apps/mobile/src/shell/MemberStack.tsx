@@ -1,8 +1,9 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { CallBlockedDialog } from '../modules/dialer/CallBlockedDialog';
+import { MicrophoneBlockedDialog } from '../modules/dialer/MicrophoneBlockedDialog';
 import { useCallNavigation } from '../modules/dialer/useCallNavigation';
+import { useMissedCallReview } from '../modules/dialer/useMissedCallReview';
 import { PushEffects } from '../modules/push/PushEffects';
 import { StatusBanners } from './StatusBanners';
 import { useRefusedEditToast } from './useRefusedEditToast';
@@ -13,6 +14,7 @@ const SLIDE_UP_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false
 export function MemberStack(): ReactElement {
   const stackOptions = useStackOptions();
   useCallNavigation();
+  useMissedCallReview();
   useRefusedEditToast();
   return (
     <StatusBanners>
@@ -24,7 +26,7 @@ export function MemberStack(): ReactElement {
         <Stack.Screen name="contact/[contactId]/edit" options={SLIDE_UP_OPTIONS} />
         <Stack.Screen name="task/new" options={SLIDE_UP_OPTIONS} />
       </Stack>
-      <CallBlockedDialog />
+      <MicrophoneBlockedDialog />
       <PushEffects />
     </StatusBanners>
   );

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -6,14 +6,17 @@ import { type ReactElement, useEffect } from 'react';
 
 import { ToastHost } from '../components';
 import { useSessionState } from '../modules/auth/SessionProvider';
+import { usePushTokenRelease } from '../modules/push/usePushTokenRelease';
 import { useColors } from '../theme';
 import { useStackOptions } from './useStackOptions';
 
 export function RootLayout(): ReactElement {
   const { status } = useSessionState();
+  const hasCallControls = ['/dial-pad', '/in-call'].includes(usePathname());
   const colors = useColors();
   const stackOptions = useStackOptions();
 
+  usePushTokenRelease(status === 'signedOut');
   useEffect(() => void hideAsync(), []);
   useEffect(() => void setBackgroundColorAsync(colors.background), [colors]);
 
@@ -33,7 +36,7 @@ export function RootLayout(): ReactElement {
         </Stack.Protected>
       </Stack>
       {/* The key discards a toast from before sign-in or sign-out. */}
-      <ToastHost key={status} />
+      <ToastHost key={status} position={hasCallControls ? 'top' : 'bottom'} />
     </>
   );
 }

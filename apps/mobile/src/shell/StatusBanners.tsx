@@ -5,7 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { Icon, type IconName, layout, Text } from '../components';
 import { formatCount } from '../formatting/text';
-import { useCallState } from '../modules/dialer/CallProvider';
+import { useLiveCallState } from '../modules/dialer/CallProvider';
 import { MinimizedCallBar } from '../modules/dialer/MinimizedCallBar';
 import { useIsOnline } from '../services/useIsOnline';
 import { useMember, usePendingEditCount } from '../sync';
@@ -44,7 +44,7 @@ export function StatusBanners({ children }: { children: ReactNode }): ReactEleme
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const { subscriptionActive } = useMember().organization;
-  const currentCall = useCallState((state) => state.currentCall);
+  const currentCall = useLiveCallState((state) => state.currentCall);
   const isCallScreenOpen = usePathname() === '/in-call';
 
   const hasBanner = !isCallScreenOpen && (currentCall !== null || !isOnline || !subscriptionActive);

@@ -26,11 +26,21 @@ function TabBadge({ count }: { count: number }): ReactElement {
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const returnedTaskCount = useWorkList().returned.length;
-  const selectedRouteName = state.routes[state.index]?.name;
+  const selectedRoute = state.routes[state.index];
+
+  function selectTab(routeName: string, hasBadge: boolean): void {
+    if (routeName === selectedRoute?.name) {
+      // Lists scroll to the top on this event.
+      navigation.emit({ type: 'tabPress', target: selectedRoute.key, canPreventDefault: true });
+    } else {
+      navigation.navigate(routeName, hasBadge ? { selection: 'returned' } : undefined);
+    }
+  }
+
   return (
     <BottomPanel role="tablist" style={styles.bar}>
       {TABS.map(({ routeName, label, icon }) => {
-        const isSelected = routeName === selectedRouteName;
+        const isSelected = routeName === selectedRoute?.name;
         const color = isSelected ? 'accent' : 'textMuted';
         const badgeCount = routeName === 'work-list' ? returnedTaskCount : 0;
         return (
@@ -39,10 +49,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
             role="tab"
             aria-label={badgeCount > 0 ? `${label}, ${badgeCount} returned` : label}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => selectTab(routeName, badgeCount > 0)}
             style={styles.tab}
           >
-            <Icon name={icon} color={color} size={24} weight={isSelected ? 'fill' : 'regular'} />
+            <Icon name={icon} color={color} size={24} weight={isSelected ? 'fill' : undefined} />
             <Text
               variant={isSelected ? 'captionStrong' : 'captionMedium'}
               color={color}

@@ -8,7 +8,6 @@ import { EditQueue } from './queue/EditQueue';
 import type { DocumentKey } from './queue/QueuedEdit';
 import { replayEdits } from './queue/replayEdits';
 import { CallHistory } from './server/CallHistory';
-import { clearPushTokens } from './server/clearPushTokens';
 import { hasErrorCode, isAuthenticated } from './server/firestoreAccess';
 import { followNetwork } from './server/followNetwork';
 import { loadTranscript } from './server/loadTranscript';
@@ -73,10 +72,7 @@ export class SyncEngine {
   }
 
   async prepareSignOut(): Promise<void> {
-    // Stopping first keeps a queued savePushTokens from restoring the tokens.
     this.stop();
-    const hasAccess = this.store.getState().failure !== 'accessRevoked';
-    if (hasAccess && this.context.networkService.isOnline()) await clearPushTokens(this.context);
     await Promise.all([this.cache.deleteAll(), this.queue.deleteAll()]);
   }
 

@@ -26,6 +26,8 @@ const PAGE_BACKGROUNDS = ['background', 'backgroundEnd', 'surface'];
 
 const TEXT_PAIRS = [
   ...Object.values(tones),
+  { foreground: 'textMuted', background: 'segmentTrack' },
+  { foreground: 'text', background: 'segmentThumb' },
   ...createPairs(['text', 'textMuted', 'accent', 'warning', 'ai', 'danger'], PAGE_BACKGROUNDS),
   ...createPairs(['text', 'textMuted', 'ai'], ['accentSoft']),
   ...createPairs(['heroText', 'heroMuted', 'heroAccent', 'heroWarning'], ['hero', 'heroTile']),

@@ -24,6 +24,8 @@ const callRequestSchema = z.object({ callId: idSchema });
 export const callableRequestSchemas = {
   requestCode: z.object({ email: emailSchema }),
   verifyCode: z.object({ email: emailSchema, code: signInCodeSchema }),
+  /** Needs no sign-in: only the device that holds a token can know it. */
+  releasePushTokens: z.object({ tokens: z.array(z.string().min(1).max(1024)).max(2) }),
   updateCallingWindow: z.object({ callingWindow: callingWindowSchema, timeZone: timeZoneSchema }),
   getSipCredentials: z.object({}),
   startCall: callRequestSchema.extend({
@@ -70,6 +72,7 @@ export interface RecordingPlayback {
 export interface CallableResponses {
   requestCode: RequestCodeResponse;
   verifyCode: VerifyCodeResponse;
+  releasePushTokens: void;
   updateCallingWindow: void;
   getSipCredentials: SipCredentials;
   startCall: { status: 'started' } | { status: 'dailyLimitReached'; outgoingCallCount: number };

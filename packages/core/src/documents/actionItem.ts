@@ -23,3 +23,7 @@ export const actionItemSchema = baseDocumentSchema.extend({
   updatedAt: dateTimeSchema.nullable(),
 });
 export type ActionItem = z.infer<typeof actionItemSchema>;
+
+export function isActionItemOpen(item: ActionItem): boolean {
+  return !item.done && item.deletedAt === null;
+}

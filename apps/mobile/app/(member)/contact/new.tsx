@@ -4,6 +4,6 @@ import type { ReactElement } from 'react';
 import { NewContactScreen } from '../../../src/modules/contacts/NewContactScreen';
 
 export default function NewContactRoute(): ReactElement {
-  const { phoneNumber } = useLocalSearchParams<{ phoneNumber?: string }>();
-  return <NewContactScreen phoneNumber={phoneNumber} />;
+  const { name, phoneNumber } = useLocalSearchParams<{ name?: string; phoneNumber?: string }>();
+  return <NewContactScreen name={name} phoneNumber={phoneNumber} />;
 }

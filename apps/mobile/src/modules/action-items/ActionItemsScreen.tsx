@@ -1,8 +1,8 @@
 import type { ActionItem } from '@callega/core/documents';
-import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 
 import { CardList, EmptyState, Screen, ScreenHeader } from '../../components';
+import { MAKE_CALL_ACTION } from '../dialer/makeCallAction';
 import { useLocale } from '../organization/LocaleContext';
 import { SyncGate } from '../organization/SyncGate';
 import { isActionItemOverdue } from './actionItemSelectors';
@@ -44,11 +44,7 @@ export function ActionItemsScreen(): ReactElement {
               illustration="checklist"
               title="No open action items"
               message="What you agree on in a call becomes an action item here."
-              action={{
-                label: 'Make a call',
-                icon: 'phone',
-                onPress: () => router.navigate('/dial-pad'),
-              }}
+              action={MAKE_CALL_ACTION}
             />
           }
         />

@@ -1,8 +1,4 @@
-import type { ActionItem } from '@callega/core/documents';
-
-export function isActionItemOpen(item: ActionItem): boolean {
-  return !item.done && item.deletedAt === null;
-}
+import { type ActionItem, isActionItemOpen } from '@callega/core/documents';
 
 export function isActionItemDue(item: ActionItem, today: string): boolean {
   return item.dueDate !== null && item.dueDate <= today;

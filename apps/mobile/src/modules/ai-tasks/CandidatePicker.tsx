@@ -9,7 +9,8 @@ import { ContactAvatar } from '../contacts/ContactAvatar';
 import { getContactSubtitle } from '../contacts/contactDescriptions';
 import { useContactSearch } from '../contacts/useContactSearch';
 import { useLocale } from '../organization/LocaleContext';
-import { useOpenTask, useOptedOutNumbers } from './useTaskBlockers';
+import { useOpenTask } from './useOpenTask';
+import { useOptedOutNumbers } from './useOptedOutNumbers';
 
 function CandidateRow({ contact, onPress }: { contact: Contact; onPress(): void }): ReactElement {
   const { defaultCountry } = useLocale();

@@ -49,7 +49,7 @@ function DateTimeButtons({
       />
       <SelectButton
         label="Start time"
-        text={parts.time}
+        text={formatTime(value, timeZone)}
         icon="clock"
         onPress={() => setPickerMode('time')}
       />

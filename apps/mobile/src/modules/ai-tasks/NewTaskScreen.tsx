@@ -31,7 +31,8 @@ import { EarliestStartField } from './EarliestStartField';
 import { ExpectedCallTime } from './ExpectedCallTime';
 import { ScriptPreview } from './ScriptPreview';
 import { TASK_TYPE_LABELS } from './taskDescriptions';
-import { useOpenTask, useOptedOutNumbers } from './useTaskBlockers';
+import { useOpenTask } from './useOpenTask';
+import { useOptedOutNumbers } from './useOptedOutNumbers';
 
 const TYPE_OPTIONS = aiTaskTypeSchema.options.map((value) => ({
   value,

@@ -8,7 +8,7 @@ import { callFunction } from '../../services/callFunction';
 import { useServices } from '../../services/ServicesContext';
 import { showRequestError } from '../../services/showErrors';
 import { useMember } from '../../sync';
-import { useOptedOutNumbers } from './useTaskBlockers';
+import { useOptedOutNumbers } from './useOptedOutNumbers';
 
 export function OptOutNotice({ contact }: { contact: Contact }): ReactElement | null {
   const { functions } = useServices();

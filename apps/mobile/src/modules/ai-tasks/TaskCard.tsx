@@ -14,7 +14,7 @@ import { useNow } from '../../hooks/useNow';
 import { useDocument } from '../../sync';
 import { MIN_TARGET_SIZE, spacing } from '../../theme';
 import { ATTENTION_DESCRIPTIONS, getMainAttentionReason } from '../calls/attentionReasons';
-import { getCorrectedSummary } from '../calls/callDescriptions';
+import { getCallResultText } from '../calls/callDescriptions';
 import { useCallParty } from '../calls/useCallParty';
 import { ContactAvatar } from '../contacts/ContactAvatar';
 import { useLocale } from '../organization/LocaleContext';
@@ -61,7 +61,7 @@ function getResultLine(task: AiTask, call: Call | undefined): StatusLine {
     };
   const { label } = getOutcomeDescription(task);
   if (task.outcome !== 'reached') return { icon: 'missedCall', text: label };
-  return { icon: 'check', text: (call && getCorrectedSummary(call)?.text) ?? label };
+  return { icon: 'check', text: call ? getCallResultText(call) : label };
 }
 
 function StatusPill({ status }: Pick<AiTask, 'status'>): ReactElement {

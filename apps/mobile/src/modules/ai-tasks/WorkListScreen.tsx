@@ -15,7 +15,7 @@ import {
 import { GUTTER, radii, spacing } from '../../theme';
 import { SyncGate } from '../organization/SyncGate';
 import { useSubscriptionGuard } from '../organization/useSubscriptionGuard';
-import { DutyHero } from './DutyHero';
+import { CallingWindowHero } from './CallingWindowHero';
 import { TaskCard } from './TaskCard';
 import { WORK_LIST_SEGMENTS, type WorkListSegment } from './taskSelectors';
 import { useWorkList } from './useWorkList';
@@ -83,7 +83,7 @@ export function WorkListScreen({ selection }: WorkListScreenProps): ReactElement
           contentContainerStyle={styles.listContent}
           ListHeaderComponent={
             <View style={[layout.column, styles.cell]}>
-              <DutyHero />
+              <CallingWindowHero />
               <SegmentedControl
                 label="Task status"
                 options={segmentOptions}

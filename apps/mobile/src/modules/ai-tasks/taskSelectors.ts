@@ -1,4 +1,4 @@
-import type { AiTask } from '@callega/core/documents';
+import type { AiTask, Call } from '@callega/core/documents';
 
 export const WORK_LIST_SEGMENTS = ['ready', 'underway', 'returned'] as const;
 export type WorkListSegment = (typeof WORK_LIST_SEGMENTS)[number];
@@ -11,6 +11,11 @@ export function isTaskReturned(task: AiTask): boolean {
 
 export function isTaskFinished(task: AiTask): boolean {
   return isTaskReturned(task) || task.status === 'reviewed';
+}
+
+/** Returns true when `call` is the attempt with which `task` finished. */
+export function isTaskResult(task: AiTask, call: Call): boolean {
+  return task.lastCallId === call.id && isTaskFinished(task);
 }
 
 const getDueTimeMs = (task: AiTask): number => (task.nextAttemptAt ?? task.notBefore).getTime();

@@ -46,7 +46,6 @@ export function CodeInput({ code, hasError, isDisabled, onChange }: CodeInputPro
         onChangeText={changeText}
         editable={!isDisabled}
         autoFocus
-        caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
         style={[StyleSheet.absoluteFill, styles.input]}

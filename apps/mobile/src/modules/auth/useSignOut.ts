@@ -4,7 +4,7 @@ import { showRequestError } from '../../services/showErrors';
 import { useSyncControls } from '../../sync';
 import { useSessionController } from './SessionProvider';
 
-/** Clears the push tokens, the cache, the write queue and the badge, then ends the session. */
+/** Clears the cache, the write queue and the badge, then ends the session. */
 export function useSignOut(): AsyncAction<[]> {
   const { pushService } = useServices();
   const { prepareSignOut } = useSyncControls();

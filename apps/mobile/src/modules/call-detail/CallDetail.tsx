@@ -10,7 +10,7 @@ import { useDocument, useTranscript } from '../../sync';
 import { GUTTER, spacing } from '../../theme';
 import { DecisionPanel } from '../ai-tasks/DecisionPanel';
 import { getOutcomeDescription, TASK_TYPE_LABELS } from '../ai-tasks/taskDescriptions';
-import { isTaskFinished } from '../ai-tasks/taskSelectors';
+import { isTaskFinished, isTaskResult } from '../ai-tasks/taskSelectors';
 import { getCallDurationText, getCorrectedSummary } from '../calls/callDescriptions';
 import { useCallParty } from '../calls/useCallParty';
 import { type Locale, useLocale } from '../organization/LocaleContext';
@@ -41,10 +41,9 @@ function getSubtitle(
       !isCompact && getCallDurationText(call),
     );
   }
-  const isTaskResult = task.lastCallId === call.id && isTaskFinished(task);
   return joinDetails(
     TASK_TYPE_LABELS[task.type],
-    isTaskResult && getOutcomeDescription(task).label,
+    isTaskResult(task, call) && getOutcomeDescription(task).label,
     formatRecentTime(call.startedAt, locale),
   );
 }

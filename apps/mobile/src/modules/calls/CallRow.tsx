@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconTile, ListRow, Text } from '../../components';
 import { formatTime } from '../../formatting/dates';
+import { CallButton } from '../dialer/CallButton';
 import { useLocale } from '../organization/LocaleContext';
 import { useOwnership } from '../organization/useOwnership';
 import { getCallDurationText, getCallIcon, getCallResultText } from './callDescriptions';
-import { isMissedIncomingCall } from './callSelectors';
+import { isCallUnanswered, isMissedIncomingCall } from './callSelectors';
 import { useCallParty } from './useCallParty';
 
 export const CallRow = memo(function CallRow({ call }: { call: Call }): ReactElement {
@@ -35,6 +36,11 @@ export const CallRow = memo(function CallRow({ call }: { call: Call }): ReactEle
             </Text>
           )}
         </View>
+      }
+      trailingControl={
+        isCallUnanswered(call) && (
+          <CallButton contactId={call.contactId} remoteNumber={call.remoteNumber} />
+        )
       }
       onPress={() => router.navigate(`/call/${call.id}`)}
     />

@@ -1,5 +1,4 @@
 import type { Call } from '@callega/core/documents';
-import { router } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
@@ -14,6 +13,7 @@ import {
 } from '../../components';
 import { formatDay } from '../../formatting/dates';
 import { useMember, useOlderCalls } from '../../sync';
+import { MAKE_CALL_ACTION } from '../dialer/makeCallAction';
 import { useLocale } from '../organization/LocaleContext';
 import { SyncGate } from '../organization/SyncGate';
 import { CallRow } from './CallRow';
@@ -45,7 +45,6 @@ function matchesFilter(call: Call, filter: CallFilter, userId: string): boolean 
   return filter === 'all' || call.userId === userId;
 }
 
-const openDialPad = (): void => router.navigate('/dial-pad');
 const renderRow = (call: Call): ReactElement => <CallRow call={call} />;
 
 export function CallsScreen(): ReactElement {
@@ -72,7 +71,7 @@ export function CallsScreen(): ReactElement {
           icon="keypad"
           tone="primary"
 
-          onPress={openDialPad}
+          onPress={MAKE_CALL_ACTION.onPress}
         />
       </TabHeader>
       <View style={layout.gutter}>
@@ -86,11 +85,7 @@ export function CallsScreen(): ReactElement {
           onEndReached={olderCalls.loadMore}
           footer={<OlderCallsFooter olderCalls={olderCalls} />}
           emptyState={
-            <EmptyState
-              illustration="speech"
-              action={{ label: 'Make a call', icon: 'phone', onPress: openDialPad }}
-              {...EMPTY_TEXTS[filter]}
-            />
+            <EmptyState illustration="speech" action={MAKE_CALL_ACTION} {...EMPTY_TEXTS[filter]} />
           }
         />
       </SyncGate>

@@ -3,7 +3,9 @@ import type { Call, Summary } from '@callega/core/documents';
 
 import type { IconTileProps } from '../../components';
 import { formatDuration } from '../../formatting/durations';
-import { isMissedIncomingCall } from './callSelectors';
+import { joinDetails } from '../../formatting/text';
+import { isCallUnanswered, isMissedIncomingCall } from './callSelectors';
+import { formatAmounts } from './summaryFields';
 
 export function getCorrectedSummary(call: Call): Summary | null {
   return call.summary && applyCorrections(call.summary, call.summaryCorrections);
@@ -12,10 +14,9 @@ export function getCorrectedSummary(call: Call): Summary | null {
 export function getCallIcon(call: Call): IconTileProps {
   if (call.agent === 'ai') return { icon: 'ai', tone: 'ai' };
   if (isMissedIncomingCall(call)) return { icon: 'missedCall', tone: 'warning' };
-  const wasUnanswered = call.status === 'missed' || call.status === 'failed';
   return {
     icon: call.direction === 'in' ? 'incomingCall' : 'outgoingCall',
-    tone: wasUnanswered ? 'neutral' : 'accent',
+    tone: isCallUnanswered(call) ? 'neutral' : 'accent',
   };
 }
 
@@ -23,7 +24,7 @@ export function getCallDurationText(call: Call): string | null {
   return call.status === 'completed' ? formatDuration(call.durationSec) : null;
 }
 
-/** Returns the summary, or the reason why the call has none. */
+/** Returns a one-line summary, or the reason why the call has none. */
 export function getCallResultText(call: Call): string {
   if (call.status === 'ringing') return 'Ringing…';
   if (call.status === 'active') return 'Call in progress';
@@ -32,7 +33,7 @@ export function getCallResultText(call: Call): string {
   if (call.status === 'missed') return call.endReason === 'busy' ? 'Line busy' : 'No answer';
 
   const summary = getCorrectedSummary(call);
-  if (summary) return summary.text;
+  if (summary) return joinDetails(formatAmounts(summary), summary.availability) || summary.text;
   if (call.recordingDeletedAt !== null) return 'Recording deleted';
   if (call.processing === 'failed') return 'Processing failed';
   return call.processing === 'done' ? 'No speech recorded' : 'Writing the summary…';

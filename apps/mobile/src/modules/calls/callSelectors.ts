@@ -11,6 +11,10 @@ export function isMissedIncomingCall(call: Call): boolean {
   return call.direction === 'in' && call.status === 'missed';
 }
 
+export function isCallUnanswered(call: Call): boolean {
+  return call.status === 'missed' || call.status === 'failed';
+}
+
 export function isCallProcessing(call: Call): boolean {
   return call.status === 'completed' && call.processing !== 'done' && call.processing !== 'failed';
 }

@@ -1,6 +1,8 @@
 import type { CandidateFacts } from '@callega/core/documents';
 import type { CorrectionField } from '@callega/core/forms';
 
+import { joinDetails } from '../../formatting/text';
+
 export const FACT_FIELDS = ['availability', 'hoursPerWeek', 'travelTimeMin'] as const;
 export type FactField = (typeof FACT_FIELDS)[number];
 
@@ -11,11 +13,17 @@ export const SUMMARY_FIELD_LABELS: Record<CorrectionField, string> = {
   text: 'Summary',
 };
 
-export const NOT_DISCUSSED_TEXT = 'Not discussed';
-
 /** Returns null when the fact was not discussed. */
 export function formatFact(facts: CandidateFacts, field: FactField): string | null {
   const value = facts[field];
   if (value === null) return null;
   return field === 'travelTimeMin' ? `${value} min` : String(value);
+}
+
+/** Returns "32 h · 40 min", without the amounts that were not discussed. */
+export function formatAmounts({ hoursPerWeek, travelTimeMin }: CandidateFacts): string {
+  return joinDetails(
+    hoursPerWeek !== null && `${hoursPerWeek} h`,
+    travelTimeMin !== null && `${travelTimeMin} min`,
+  );
 }

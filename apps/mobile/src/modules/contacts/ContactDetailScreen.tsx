@@ -19,14 +19,14 @@ import { useDocument, useOlderCalls } from '../../sync';
 import { spacing } from '../../theme';
 import { OptOutNotice } from '../ai-tasks/OptOutNotice';
 import { TaskCard } from '../ai-tasks/TaskCard';
-import { useOpenTask } from '../ai-tasks/useTaskBlockers';
+import { useOpenTask } from '../ai-tasks/useOpenTask';
 import { OlderCallsFooter } from '../calls/OlderCallsFooter';
 import { useSortedCalls } from '../calls/useSortedCalls';
 import { ColleagueNotice } from '../organization/ColleagueNotice';
 import { useOwnership } from '../organization/useOwnership';
 import { ContactActions } from './ContactActions';
 import { ContactCallRow } from './ContactCallRow';
-import { ContactDetails } from './ContactDetails';
+import { ContactFieldList } from './ContactFieldList';
 import { ContactHero } from './ContactHero';
 import { MissingContactScreen } from './MissingContactScreen';
 
@@ -77,7 +77,7 @@ function ContactDetail({ contact }: { contact: Contact }): ReactElement {
             />
           </RowCard>
         )}
-        <ContactDetails contact={contact} />
+        <ContactFieldList contact={contact} />
       </View>
     </>
   );

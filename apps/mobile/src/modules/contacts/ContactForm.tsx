@@ -108,6 +108,7 @@ export function ContactForm({
           autoCapitalize="words"
           autoCorrect={false}
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => setFocus('phones.0.input')}
         />
         <PhoneNumberFields control={control} contactId={contactId} />
@@ -118,6 +119,7 @@ export function ContactForm({
           detail="Optional"
           autoCapitalize="words"
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => setFocus('email')}
         />
         <FormTextField
@@ -130,6 +132,7 @@ export function ContactForm({
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => setFocus('notes')}
         />
         <FormTextField control={control} name="notes" label="Notes" detail="Optional" multiline />

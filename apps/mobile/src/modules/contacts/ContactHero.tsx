@@ -15,8 +15,9 @@ import { CONTACT_KIND_LABELS } from './contactDescriptions';
 function LatestFacts({ facts }: { facts: CandidateFacts }): ReactElement {
   const { today } = useLocale();
   const { availability, availableFrom } = facts;
-  // A date fits in a tile; other availability is a phrase that needs the full width.
-  const isAvailabilityPhrase = availableFrom === null && availability !== null;
+  // A start date alone fits in a tile; a list such as "From 1 March, no weekends" does not.
+  const isAvailabilityPhrase =
+    availability !== null && (availableFrom === null || availability.includes(','));
   return (
     <>
       <View>

@@ -2,8 +2,8 @@ import type { Contact } from '@callega/core/documents';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
-import { IconButton, ListRow } from '../../components';
-import { usePlaceCall } from '../dialer/usePlaceCall';
+import { ListRow } from '../../components';
+import { CallButton } from '../dialer/CallButton';
 import { useLocale } from '../organization/LocaleContext';
 import { PendingSyncIcon } from '../organization/PendingSyncIcon';
 import { ContactAvatar } from './ContactAvatar';
@@ -15,7 +15,6 @@ export const ContactRow = memo(function ContactRow({
   contact: Contact;
 }): ReactElement {
   const { defaultCountry } = useLocale();
-  const placeCall = usePlaceCall();
   return (
     <ListRow
       title={contact.name}
@@ -23,15 +22,7 @@ export const ContactRow = memo(function ContactRow({
       maxLineCount={1}
       leading={<ContactAvatar contact={contact} />}
       trailing={<PendingSyncIcon collectionName="contacts" documentId={contact.id} />}
-      trailingControl={
-        <IconButton
-          label={`Call ${contact.name}`}
-          icon="phone"
-          tone="accent"
-          weight="fill"
-          onPress={() => placeCall(contact.phones[0], contact)}
-        />
-      }
+      trailingControl={<CallButton contactId={contact.id} remoteNumber={contact.phones[0]} />}
       onPress={() => router.navigate(`/contact/${contact.id}`)}
     />
   );

@@ -31,7 +31,14 @@ export function ContactsScreen(): ReactElement {
   const [kind, setKind] = useState<ContactKind | null>(null);
   const contacts = useContactSearch(query, kind);
   const sections = useMemo(() => [{ key: 'contacts', items: contacts }], [contacts]);
-  const addContact = useSubscriptionGuard(() => router.navigate('/contact/new'));
+  // A search without a result fills in the new contact's number or name.
+  const unmatchedQuery = contacts.length === 0 ? query.trim() : '';
+  const params = /\p{L}/u.test(unmatchedQuery)
+    ? { name: unmatchedQuery }
+    : { phoneNumber: unmatchedQuery };
+  const addContact = useSubscriptionGuard(() =>
+    router.navigate({ pathname: '/contact/new', params }),
+  );
   const addAction = { label: 'Add contact', icon: 'addContact', onPress: addContact } as const;
 
   const emptyState =

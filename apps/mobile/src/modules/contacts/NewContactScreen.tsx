@@ -6,7 +6,15 @@ import { useEdits } from '../../sync';
 import { useLocale } from '../organization/LocaleContext';
 import { ContactForm } from './ContactForm';
 
-export function NewContactScreen({ phoneNumber = '' }: { phoneNumber?: string }): ReactElement {
+interface NewContactScreenProps {
+  name?: string;
+  phoneNumber?: string;
+}
+
+export function NewContactScreen({
+  name = '',
+  phoneNumber = '',
+}: NewContactScreenProps): ReactElement {
   const { createContact } = useEdits();
   const { defaultCountry } = useLocale();
   return (
@@ -14,7 +22,7 @@ export function NewContactScreen({ phoneNumber = '' }: { phoneNumber?: string })
       title="New contact"
       contactId={null}
       defaultValues={{
-        name: '',
+        name,
         kind: 'candidate',
         company: '',
         phones: [{ input: formatPhoneNumber(phoneNumber, defaultCountry) }],

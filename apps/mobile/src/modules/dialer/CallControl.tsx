@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton, type IconName, type IconWeight, Text } from '../../components';
 import { spacing, type Tone } from '../../theme';
-import { useKeySize } from './Keypad';
+import { useControlSize } from './useControlSize';
 
 interface CallControlProps {
   label: string;
@@ -19,7 +19,7 @@ export function CallControl({
   tone = 'heroControl',
   ...buttonProps
 }: CallControlProps): ReactElement {
-  const size = useKeySize();
+  const size = useControlSize();
   return (
     <View style={styles.control}>
       <IconButton

@@ -5,9 +5,9 @@ import { Avatar, Pulse, Text } from '../../components';
 import { useIsShort } from '../../hooks/useIsShort';
 import { radii, spacing, useColors } from '../../theme';
 import type { CallParty } from '../calls/useCallParty';
-import { useKeySize } from './Keypad';
+import { useControlSize } from './useControlSize';
 
-const AVATAR_TO_KEY_SIZE = 1.25;
+const AVATAR_TO_CONTROL_SIZE = 1.25;
 
 interface CallPartyHeadingProps {
   party: CallParty;
@@ -21,7 +21,7 @@ export function CallPartyHeading({
   children,
 }: CallPartyHeadingProps): ReactElement {
   const colors = useColors();
-  const avatarSize = Math.round(useKeySize() * AVATAR_TO_KEY_SIZE);
+  const avatarSize = Math.round(useControlSize() * AVATAR_TO_CONTROL_SIZE);
   // On a short screen, a contact's last call needs the space.
   const hasAvatar = !useIsShort() || party.contact === undefined;
   const Ring = isRinging ? Pulse : View;

@@ -40,6 +40,6 @@ export function useCallController(): CallController {
   return controller;
 }
 
-export function useCallState<Value>(selector: (state: CallState) => Value): Value {
+export function useLiveCallState<Value>(selector: (state: CallState) => Value): Value {
   return useStore(useCallController().store, selector);
 }

@@ -15,7 +15,8 @@ import { findContactByNumber } from '../contacts/findContactByNumber';
 import { useLocale } from '../organization/LocaleContext';
 import { useBusinessNumber } from '../organization/useBusinessNumber';
 import { DialPadMatch } from './DialPadMatch';
-import { Keypad, useKeySize } from './Keypad';
+import { Keypad } from './Keypad';
+import { useControlSize } from './useControlSize';
 import { usePlaceCall } from './usePlaceCall';
 
 /** An international prefix and the 15 digits of E.164. */
@@ -28,7 +29,7 @@ function showEmptyClipboardError(): void {
 
 export function DialPadScreen(): ReactElement {
   const insets = useSafeAreaInsets();
-  const keySize = useKeySize();
+  const keySize = useControlSize();
   const { defaultCountry } = useLocale();
   const businessNumber = useBusinessNumber();
   const contacts = useDocuments('contacts');

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../components';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { spacing, useColors } from '../../theme';
-import { useCallController, useCallState } from './CallProvider';
+import { useCallController, useLiveCallState } from './CallProvider';
 import { CurrentCallView } from './CurrentCallView';
 import { InCallHeader } from './InCallHeader';
 import { IncomingCallView } from './IncomingCallView';
@@ -19,8 +19,8 @@ export function InCallScreen(): ReactElement {
   const isFocused = useIsFocused();
   const closeScreen = useCloseScreen();
   const controller = useCallController();
-  const currentCall = useCallState((state) => state.currentCall);
-  const incomingCall = useCallState((state) => state.incomingCall);
+  const currentCall = useLiveCallState((state) => state.currentCall);
+  const incomingCall = useLiveCallState((state) => state.incomingCall);
   const hasCall = currentCall !== null || incomingCall !== null;
 
   useEffect(() => {

@@ -1,9 +1,11 @@
 import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ScalePressable, Text } from '../../components';
+import { useIsShort } from '../../hooks/useIsShort';
 import { radii, spacing, type Tone, tones, typography, useColors } from '../../theme';
+import { useControlSize } from './useControlSize';
 
 const KEY_ROWS = [
   ['1', '2', '3'],
@@ -24,17 +26,6 @@ const KEY_LETTERS: Record<string, string> = {
   0: '+',
 };
 
-const MAX_KEY_SIZE = 76;
-const KEY_SIZE_TO_WINDOW_HEIGHT = 0.098;
-
-/** Returns the diameter at which four rows of keys and a call button fit the screen. */
-export function useKeySize(): number {
-  return Math.min(
-    MAX_KEY_SIZE,
-    Math.round(useWindowDimensions().height * KEY_SIZE_TO_WINDOW_HEIGHT),
-  );
-}
-
 interface KeypadProps {
   tone: Tone;
   onKey(key: string): void;
@@ -43,7 +34,8 @@ interface KeypadProps {
 
 export function Keypad({ tone, onKey, onLongPressZero }: KeypadProps): ReactElement {
   const colors = useColors();
-  const keySize = useKeySize();
+  const isShort = useIsShort();
+  const keySize = useControlSize();
   const { background, foreground } = tones[tone];
   const keyStyle = { width: keySize, height: keySize, backgroundColor: colors[background] };
 
@@ -53,7 +45,7 @@ export function Keypad({ tone, onKey, onLongPressZero }: KeypadProps): ReactElem
   }
 
   return (
-    <View style={{ gap: keySize === MAX_KEY_SIZE ? spacing.md : spacing.sm }}>
+    <View style={{ gap: isShort ? spacing.sm : spacing.md }}>
       {KEY_ROWS.map((keys) => (
         <View key={keys[0]} style={styles.row}>
           {keys.map((key) => (

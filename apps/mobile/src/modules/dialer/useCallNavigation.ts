@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
 
 import { showToast } from '../../components';
-import { useCallController, useCallState } from './CallProvider';
+import { useCallController, useLiveCallState } from './CallProvider';
 import type { CurrentCall } from './callState';
 import { getEndReasonText } from './getCallStatusText';
 
@@ -16,10 +16,15 @@ export function useCallNavigation(): void {
   const controller = useCallController();
   const pathname = usePathname();
   const isCallScreenOpen = pathname === '/in-call';
-  const newestCallId = useCallState((state) => (state.incomingCall ?? state.currentCall)?.callId);
-  const endedCall = useCallState(({ currentCall }) =>
+  const newestCallId = useLiveCallState(
+    (state) => (state.incomingCall ?? state.currentCall)?.callId,
+  );
+  const endedCall = useLiveCallState(({ currentCall }) =>
     currentCall?.phase === 'ended' ? currentCall : null,
   );
+
+  const isRinging = useLiveCallState((state) => state.incomingCall !== null);
+  const isConfirming = useLiveCallState((state) => state.currentCall?.phase === 'confirming');
 
   const openCallScreen = useEffectEvent(() => {
     void impactAsync();
@@ -45,6 +50,14 @@ export function useCallNavigation(): void {
   useEffect(() => {
     if (newestCallId !== undefined) openCallScreen();
   }, [newestCallId]);
+
+  // A ringing call or a pending question cannot be minimized, also not with Android's back button.
+  const reopenCallScreen = useEffectEvent(() => {
+    if (isRinging || isConfirming) openCallScreen();
+  });
+  useEffect(() => {
+    if (!isCallScreenOpen) reopenCallScreen();
+  }, [isCallScreenOpen, isConfirming]);
 
   useEffect(() => {
     if (endedCall === null) return;

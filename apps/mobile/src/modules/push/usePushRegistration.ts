@@ -3,11 +3,15 @@ import { useEffect } from 'react';
 import { showToast } from '../../components';
 import { useServices } from '../../services/ServicesContext';
 import { useIsOnline } from '../../services/useIsOnline';
-import { useEdits } from '../../sync';
+import { useEdits, useMember } from '../../sync';
+import { registerDeviceTokens } from './deviceTokens';
 
 /** Asks for the permissions that incoming calls need, and stores this device's push tokens. */
 export function usePushRegistration(): void {
-  const { permissionService, pushService } = useServices();
+  const services = useServices();
+  const { permissionService, pushService } = services;
+  // The release of an earlier sign-out can reach the server after this sign-in.
+  const isRegistered = useMember().user.deviceCallToken !== null;
   const { savePushTokens } = useEdits();
   const isOnline = useIsOnline();
 
@@ -27,13 +31,7 @@ export function usePushRegistration(): void {
 
     async function registerDevice(): Promise<void> {
       try {
-        const deviceCallToken = await pushService.register();
-        const notificationToken = await pushService.getNotificationToken();
-        await savePushTokens({
-          deviceCallToken,
-          notificationToken,
-          platform: pushService.platform,
-        });
+        await savePushTokens(await registerDeviceTokens(services));
       } catch {
         showToast('Incoming calls may not ring on this phone.', {
           label: 'Retry',
@@ -43,5 +41,5 @@ export function usePushRegistration(): void {
     }
     void registerDevice();
     return pushService.onTokenChange(registerDevice);
-  }, [isOnline, pushService, savePushTokens]);
+  }, [isOnline, isRegistered, pushService, savePushTokens, services]);
 }

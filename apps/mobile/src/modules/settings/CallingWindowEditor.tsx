@@ -1,7 +1,8 @@
+import { timeZoneSchema } from '@callega/core/dates';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RowCard, Section, Text } from '../../components';
+import { RowCard, Section, showToast, Text } from '../../components';
 import { useMember } from '../../sync';
 import { spacing } from '../../theme';
 import { CallingWindowRow } from './CallingWindowRow';
@@ -20,6 +21,14 @@ export function CallingWindowEditor({ draft }: { draft: CallingWindowDraft }): R
     accessibilityLabel: `Time zone: ${timeZone}`,
     onPress: () => setIsPickerOpen(true),
   };
+
+  function selectTimeZone(newTimeZone: string): void {
+    setIsPickerOpen(false);
+    // The phone's own time zone database can be older than the list.
+    if (timeZoneSchema.safeParse(newTimeZone).success)
+      draft.updateSettings({ timeZone: newTimeZone });
+    else showToast('This phone does not know that time zone. Choose a nearby city.');
+  }
 
   return (
     <Section
@@ -54,10 +63,7 @@ export function CallingWindowEditor({ draft }: { draft: CallingWindowDraft }): R
       {isPickerOpen && (
         <TimeZonePicker
           value={timeZone}
-          onSelect={(selectedTimeZone) => {
-            setIsPickerOpen(false);
-            draft.updateSettings({ timeZone: selectedTimeZone });
-          }}
+          onSelect={selectTimeZone}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

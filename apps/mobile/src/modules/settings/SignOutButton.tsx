@@ -4,13 +4,13 @@ import { Button, ConfirmDialog, showToast } from '../../components';
 import { formatCount } from '../../formatting/text';
 import { usePendingEditCount } from '../../sync';
 import { useSignOut } from '../auth/useSignOut';
-import { useCallState } from '../dialer/CallProvider';
+import { useLiveCallState } from '../dialer/CallProvider';
 import { hasLiveCall } from '../dialer/callState';
 
 export function SignOutButton(): ReactElement {
   const signOut = useSignOut();
   const pendingEditCount = usePendingEditCount();
-  const isCallLive = useCallState(hasLiveCall);
+  const isCallLive = useLiveCallState(hasLiveCall);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function requestSignOut(): void {

@@ -9,6 +9,7 @@ import { GUTTER, spacing } from '../../theme';
 import { isActionItemDue } from '../action-items/actionItemSelectors';
 import { OpenActionItemRow } from '../action-items/OpenActionItemRow';
 import { useOpenActionItems } from '../action-items/useOpenActionItems';
+import { MAKE_CALL_ACTION } from '../dialer/makeCallAction';
 import { useLocale } from '../organization/LocaleContext';
 import { SyncGate } from '../organization/SyncGate';
 import { AttentionRow } from './AttentionRow';
@@ -75,11 +76,7 @@ export function TodayScreen(): ReactElement {
               illustration="checklist"
               title="Nothing waiting for you"
               message="Calls that need you and action items that are due will show up here."
-              action={{
-                label: 'Make a call',
-                icon: 'phone',
-                onPress: () => router.navigate('/dial-pad'),
-              }}
+              action={MAKE_CALL_ACTION}
             />
           }
         />

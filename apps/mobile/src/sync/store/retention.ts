@@ -1,4 +1,4 @@
-import type { ActionItem, AiTask, DocumentsByCollection } from '@callega/core/documents';
+import { type AiTask, type DocumentsByCollection, isActionItemOpen } from '@callega/core/documents';
 
 import {
   type DocumentMaps,
@@ -20,13 +20,9 @@ interface RetentionPolicy<Document> {
   isPinned(document: Document): boolean;
 }
 
-function isOpen(item: ActionItem): boolean {
-  return !item.done && item.deletedAt === null;
-}
-
 export function getOpenActionItemCallIds(documents: DocumentMaps, userId: string): Set<string> {
   const openItems = [...documents.actionItems.values()].filter(
-    (item) => item.ownerId === userId && isOpen(item),
+    (item) => item.ownerId === userId && isActionItemOpen(item),
   );
   return new Set(openItems.map((item) => item.callId));
 }
@@ -82,7 +78,7 @@ export function getRetainedReplicas(
     actionItems: truncateReplica(replicas.actionItems, {
       recentLimit: RECENT_ACTION_ITEM_LIMIT,
       getTime: (item) => item.serverUpdatedAt,
-      isPinned: (item) => isOpen(item) || documents.actionItems.get(item.id) !== item,
+      isPinned: (item) => isActionItemOpen(item) || documents.actionItems.get(item.id) !== item,
     }),
   };
 }

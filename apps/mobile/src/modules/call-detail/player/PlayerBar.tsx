@@ -1,4 +1,5 @@
 import { useAudioPlayerStatus } from 'expo-audio';
+import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,9 +15,15 @@ const PLAYBACK_RATES = [1, 1.5, 2];
 const END_TOLERANCE_MS = 300;
 const NO_PEAKS: number[] = [];
 
+/** Playback pauses when the screen locks. */
+function KeepAwake(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
 /** `callDurationSec` is shown until the recording's own duration is known. */
 export function PlayerBar({ callDurationSec }: { callDurationSec: number }): ReactElement {
-  const { player, playback, playFrom } = useRecordingPlayer();
+  const { player, playback, seekTo, playFrom } = useRecordingPlayer();
   const { playing: isPlaying, currentTime } = useAudioPlayerStatus(player);
   const [playbackRate, setPlaybackRate] = useState(1);
   const [scrubProgress, setScrubProgress] = useState<number | null>(null);
@@ -30,12 +37,12 @@ export function PlayerBar({ callDurationSec }: { callDurationSec: number }): Rea
     else void playFrom(durationMs - positionMs < END_TOLERANCE_MS ? 0 : positionMs);
   }
 
-  function seekTo(targetMs: number): void {
-    if (playback) void player.seekTo(Math.min(durationMs, Math.max(0, targetMs)) / 1000);
+  function movePosition(targetMs: number): void {
+    if (playback) void seekTo(Math.min(durationMs, Math.max(0, targetMs)));
   }
 
   function skipInterval(direction: 1 | -1): void {
-    seekTo(positionMs + direction * SKIP_DURATION_SEC * 1000);
+    movePosition(positionMs + direction * SKIP_DURATION_SEC * 1000);
   }
 
   function selectNextRate(): void {
@@ -46,6 +53,7 @@ export function PlayerBar({ callDurationSec }: { callDurationSec: number }): Rea
 
   return (
     <View style={styles.bar}>
+      {isPlaying && <KeepAwake />}
       <IconButton
         label={isPlaying ? 'Pause recording' : 'Play recording'}
         icon={isPlaying ? 'pause' : 'play'}
@@ -59,7 +67,7 @@ export function PlayerBar({ callDurationSec }: { callDurationSec: number }): Rea
           progress={durationMs > 0 ? positionMs / durationMs : 0}
           positionText={`${formatTimer(positionMs)} of ${formatTimer(durationMs)}`}
           onScrub={setScrubProgress}
-          onSeek={(progress) => seekTo(progress * durationMs)}
+          onSeek={(progress) => movePosition(progress * durationMs)}
           onSkip={skipInterval}
         />
         <View aria-hidden style={styles.times}>

@@ -2,34 +2,26 @@ import type { RecordingPlayback } from '@callega/core/api';
 import type { Call } from '@callega/core/documents';
 import { type AudioPlayer, setAudioModeAsync, useAudioPlayer } from 'expo-audio';
 import { useIsFocused } from 'expo-router';
-import {
-  createContext,
-  type ReactElement,
-  type ReactNode,
-  use,
-  useCallback,
-  useEffect,
-  useMemo,
-  useState,
-} from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useMemo } from 'react';
 
 import { showToast } from '../../../components';
-import { callFunction } from '../../../services/callFunction';
-import { useServices } from '../../../services/ServicesContext';
 import { showRequestError } from '../../../services/showErrors';
 import { useIsOnline } from '../../../services/useIsOnline';
-import { useCallState } from '../../dialer/CallProvider';
+import { useLiveCallState } from '../../dialer/CallProvider';
 import { hasLiveCall } from '../../dialer/callState';
+import { useForcedPause } from './useForcedPause';
+import { useRecordingSource } from './useRecordingSource';
 
 /** expo-audio deactivates the audio session on pause, which would silence a call that starts. */
 const PLAYER_OPTIONS = { updateInterval: 200, keepAudioSessionActive: true };
-const URL_RENEWAL_MARGIN_MS = 60_000;
+/** The default tolerance on iOS is unbounded. */
+const SEEK_TOLERANCE_MS = 0;
 
 interface RecordingPlayer {
   player: AudioPlayer;
-  /** Null until the signed URL has been loaded. */
   playback: RecordingPlayback | null;
   hasRecording: boolean;
+  seekTo(positionMs: number): Promise<void>;
   playFrom(positionMs: number): Promise<void>;
 }
 
@@ -42,51 +34,43 @@ export function PlayerProvider({
   call: Call;
   children: ReactNode;
 }): ReactElement {
-  const { functions, clock } = useServices();
   const player = useAudioPlayer(null, PLAYER_OPTIONS);
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const isCallLive = useCallState(hasLiveCall);
-  const [playback, setPlayback] = useState<RecordingPlayback | null>(null);
+  const isCallLive = useLiveCallState(hasLiveCall);
   const hasRecording = call.recordingUrl !== null && call.recordingDeletedAt === null;
-
-  const loadRecording = useCallback(
-    () =>
-      callFunction(functions, 'getRecordingUrl', { callId: call.id }).then((loadedPlayback) => {
-        player.replace({ uri: loadedPlayback.url });
-        setPlayback(loadedPlayback);
-      }),
-    [call.id, functions, player],
-  );
+  const { playback, loadSource } = useRecordingSource(call.id, player);
+  const canPlayRef = useForcedPause(player, isCallLive || !isFocused || !hasRecording);
 
   const shouldPreload = hasRecording && isOnline && playback === null;
   useEffect(() => {
     // playFrom repeats a failed request and reports its error.
-    if (shouldPreload) loadRecording().catch(() => undefined);
-  }, [loadRecording, shouldPreload]);
-
-  const mustPause = isCallLive || !isFocused || !hasRecording;
-  useEffect(() => {
-    if (mustPause && player.playing) player.pause();
-  }, [mustPause, player]);
+    if (shouldPreload) loadSource().catch(() => undefined);
+  }, [loadSource, shouldPreload]);
 
   const recordingPlayer = useMemo(() => {
+    function seekTo(positionMs: number): Promise<void> {
+      return player.seekTo(positionMs / 1000, SEEK_TOLERANCE_MS, SEEK_TOLERANCE_MS);
+    }
+
     async function playFrom(positionMs: number): Promise<void> {
       if (isCallLive) return showToast('You can play this recording after your call.');
       if (!isOnline) return showToast('No connection – recordings need internet');
       if (!hasRecording) return showToast('The recording is not ready yet.');
       try {
-        const remainingMs = playback ? Date.parse(playback.expiresAt) - clock.now().getTime() : 0;
-        if (remainingMs < URL_RENEWAL_MARGIN_MS) await loadRecording();
-        await setAudioModeAsync({ playsInSilentMode: true });
-        await player.seekTo(positionMs / 1000);
-        player.play();
+        await loadSource();
+        // Changing the audio mode during a call would turn its microphone off.
+        if (!canPlayRef.current) return;
+        await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
+        await seekTo(positionMs);
+        if (canPlayRef.current) player.play();
       } catch (error) {
-        showRequestError(error);
+        if (canPlayRef.current) showRequestError(error);
       }
     }
-    return { player, playback, hasRecording, playFrom };
-  }, [clock, hasRecording, isCallLive, isOnline, loadRecording, playback, player]);
+
+    return { player, playback, hasRecording, seekTo, playFrom };
+  }, [canPlayRef, hasRecording, isCallLive, isOnline, loadSource, playback, player]);
 
   return <PlayerContext value={recordingPlayer}>{children}</PlayerContext>;
 }

@@ -49,7 +49,7 @@ export function Waveform({
     <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label="Recording position"
         aria-valuetext={positionText}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

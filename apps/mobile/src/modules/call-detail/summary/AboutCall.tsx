@@ -1,12 +1,16 @@
+import { formatPhoneNumber } from '@callega/core/contacts';
 import type { Call } from '@callega/core/documents';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Chevron, IconTile, ListRow, RowCard, Section } from '../../../components';
+import { IconTile, ListRow, RowCard, Section } from '../../../components';
 import { formatDayAndTime } from '../../../formatting/dates';
+import { joinDetails } from '../../../formatting/text';
 import { useMember } from '../../../sync';
 import { useCallParty } from '../../calls/useCallParty';
-import { ContactRow } from '../../contacts/ContactRow';
+import { ContactAvatar } from '../../contacts/ContactAvatar';
+import { CONTACT_KIND_LABELS } from '../../contacts/contactDescriptions';
+import { CallButton } from '../../dialer/CallButton';
 import { useLocale } from '../../organization/LocaleContext';
 import { useOwnership } from '../../organization/useOwnership';
 import { DeleteRecordingRow } from './DeleteRecordingRow';
@@ -24,16 +28,28 @@ export function AboutCall({ call }: { call: Call }): ReactElement | null {
   if (!contact && !canCreateContact && !canDeleteRecording && recordingDeletedAt === null)
     return null;
 
+  const callButton = <CallButton contactId={call.contactId} remoteNumber={phoneNumber} />;
   return (
     <Section title="This call">
       <RowCard>
-        {contact && <ContactRow contact={contact} />}
+        {contact && (
+          <ListRow
+            title={name}
+            subtitle={joinDetails(
+              CONTACT_KIND_LABELS[contact.kind],
+              phoneNumber && formatPhoneNumber(phoneNumber, locale.defaultCountry),
+            )}
+            leading={<ContactAvatar contact={contact} />}
+            trailingControl={callButton}
+            onPress={() => router.navigate(`/contact/${contact.id}`)}
+          />
+        )}
         {canCreateContact && (
           <ListRow
             title="Create contact"
-            subtitle={`Saves ${name} with its earlier calls`}
+            subtitle={name}
             leading={<IconTile icon="addContact" />}
-            trailing={<Chevron />}
+            trailingControl={callButton}
             onPress={() => router.navigate({ pathname: '/contact/new', params: { phoneNumber } })}
           />
         )}

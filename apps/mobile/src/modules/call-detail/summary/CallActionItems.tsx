@@ -1,4 +1,4 @@
-import type { ActionItem, Call } from '@callega/core/documents';
+import { type ActionItem, type Call, isActionItemOpen } from '@callega/core/documents';
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +6,7 @@ import { IconButton, IconTile, ListRow, RowCard, Section } from '../../../compon
 import { useDocuments, useMember } from '../../../sync';
 import { spacing } from '../../../theme';
 import { ActionItemRow } from '../../action-items/ActionItemRow';
-import { isActionItemOpen, selectCallActionItems } from '../../action-items/actionItemSelectors';
+import { selectCallActionItems } from '../../action-items/actionItemSelectors';
 import { ActionItemSheet } from '../../action-items/ActionItemSheet';
 import { useAssigneeNames } from '../../action-items/useAssigneeNames';
 import { useOwnership } from '../../organization/useOwnership';

@@ -3,13 +3,9 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Hero, HeroTile, HeroTiles, Icon, layout, Pill, Text } from '../../../components';
+import { NOT_DISCUSSED_TEXT } from '../../../formatting/text';
 import { spacing, typography } from '../../../theme';
-import {
-  type FactField,
-  formatFact,
-  NOT_DISCUSSED_TEXT,
-  SUMMARY_FIELD_LABELS,
-} from '../../calls/summaryFields';
+import { type FactField, formatFact, SUMMARY_FIELD_LABELS } from '../../calls/summaryFields';
 import { SeekPill } from '../player/SeekPill';
 
 interface FactsHeroProps {

@@ -5,7 +5,7 @@ import { ScrollContent, Skeleton } from '../../../components';
 import { TaskAnswers } from '../../ai-tasks/TaskAnswers';
 import { TaskDetails } from '../../ai-tasks/TaskDetails';
 import { TaskOutcomeHero } from '../../ai-tasks/TaskOutcomeHero';
-import { isTaskFinished } from '../../ai-tasks/taskSelectors';
+import { isTaskResult } from '../../ai-tasks/taskSelectors';
 import { getCorrectedSummary } from '../../calls/callDescriptions';
 import { isCallProcessing } from '../../calls/callSelectors';
 import { FACT_FIELDS } from '../../calls/summaryFields';
@@ -27,8 +27,7 @@ interface SummaryTabProps {
 function CallOverview({ call, task }: SummaryTabProps): ReactElement {
   const summary = getCorrectedSummary(call);
   const hasFacts = summary !== null && FACT_FIELDS.some((field) => summary[field] !== null);
-  const isTaskResult = task?.lastCallId === call.id && isTaskFinished(task);
-  if (isTaskResult && task.outcome !== 'reached' && !hasFacts)
+  if (task && isTaskResult(task, call) && task.outcome !== 'reached' && !hasFacts)
     return <TaskOutcomeHero task={task} />;
   return summary ? (
     <SummaryOverview call={call} summary={summary} />

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '../../components';
 import { useServices } from '../../services/ServicesContext';
-import { useCallController, useCallState } from './CallProvider';
+import { useCallController, useLiveCallState } from './CallProvider';
 
-export function CallBlockedDialog(): ReactElement | null {
+export function MicrophoneBlockedDialog(): ReactElement | null {
   const { permissionService } = useServices();
   const { dismissMicrophoneDialog } = useCallController();
-  const isMicrophoneBlocked = useCallState((state) => state.isMicrophoneBlocked);
+  const isMicrophoneBlocked = useLiveCallState((state) => state.isMicrophoneBlocked);
 
   if (!isMicrophoneBlocked) return null;
   return (

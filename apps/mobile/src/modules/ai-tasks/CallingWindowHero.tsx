@@ -12,7 +12,7 @@ import { useLocale } from '../organization/LocaleContext';
 
 const STATUS_INTERVAL_MS = 5000;
 
-function getDutyTexts(
+function getWindowStatusTexts(
   organization: Organization,
   now: Date,
   dateContext: DateContext,
@@ -34,8 +34,8 @@ function getDutyTexts(
   };
 }
 
-export function DutyHero(): ReactElement {
-  const { state, detail } = getDutyTexts(
+export function CallingWindowHero(): ReactElement {
+  const { state, detail } = getWindowStatusTexts(
     useMember().organization,
     useNow(STATUS_INTERVAL_MS),
     useLocale(),

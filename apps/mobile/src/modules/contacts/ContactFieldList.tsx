@@ -12,12 +12,17 @@ function composeMail(email: string): void {
   openURL(`mailto:${email}`).catch(() => showToast('No mail app is set up on this phone.'));
 }
 
-export function ContactDetails({ contact }: { contact: Contact }): ReactElement {
+export function ContactFieldList({ contact }: { contact: Contact }): ReactElement {
   const { defaultCountry } = useLocale();
   const placeCall = usePlaceCall();
   const { phones, email, company, language, notes } = contact;
   return (
     <>
+      {notes !== '' && (
+        <Section title="Notes">
+          <TextCard text={notes} />
+        </Section>
+      )}
       <Section title="Details">
         <RowCard>
           {phones.map((phoneNumber) => (
@@ -49,11 +54,6 @@ export function ContactDetails({ contact }: { contact: Contact }): ReactElement 
           )}
         </RowCard>
       </Section>
-      {notes !== '' && (
-        <Section title="Notes">
-          <TextCard text={notes} />
-        </Section>
-      )}
     </>
   );
 }
