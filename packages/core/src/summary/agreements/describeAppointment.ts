@@ -12,6 +12,7 @@ import {
   MEETING_NAME,
   MEETING_NOUNS,
   MEETING_PARTNER_LEAD_IN,
+  MEETING_PROPOSAL,
   ON_SITE,
   PURPOSE_LEAD_IN,
 } from '../vocabulary/meetings';
@@ -59,7 +60,9 @@ function findPurpose(proposal: Clause, conversation: Conversation): Segment | un
     ...listPrecedingClauses(conversation.clauses, proposal).slice(0, INTRODUCTION_CLAUSE_COUNT),
   ].filter(
     (clause) =>
-      (clause.utterance === proposal.utterance || clause.isQuestion) &&
+      (clause.utterance === proposal.utterance ||
+        clause.isQuestion ||
+        MEETING_PROPOSAL.occursIn(clause)) &&
       (clause.sentence === proposal.sentence ||
         !clause.utterance.isPunctuated ||
         !DIRECT_ANSWER.matchAt(clause.sentence, 0)) &&

@@ -8,6 +8,7 @@ import { addValueContexts } from '../conversation/valueContexts';
 import { DEADLINE_LEAD_IN, LISTENER_PRONOUN, OWN_OCCASION, THEN } from '../vocabulary/actionWords';
 import { DISCOURSE_MARKER, EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { MEETING_NAME } from '../vocabulary/meetings';
+import { NEGATION } from '../vocabulary/replies';
 import { LACK, NEXT_MORNING, SHORTLY, SUBJECT_DATE_LEAD_IN } from '../vocabulary/speechActs';
 import { hasPronounObject } from './parseAction';
 import type { SpeechAct } from './SpeechAct';
@@ -15,6 +16,11 @@ import type { SpeechAct } from './SpeechAct';
 /** Returns true for a date that says what a task is about: "the roster for next week". */
 export function isSubjectDate(segment: Segment, date: DateMention): boolean {
   return date.kind === 'past' || SUBJECT_DATE_LEAD_IN.matchBefore(segment, date.start) !== null;
+}
+
+/** Returns true for the last words of "I'll find out which desk it is | on Thursday". */
+export function isFinalDeadline(segment: Segment, date: DateMention): boolean {
+  return segment.language === 'en' && date.end === segment.tokens.length;
 }
 
 /** Splits the days in a clause into those that it puts forward and those that it rules out. */
@@ -74,9 +80,13 @@ export function findDueDate(act: SpeechAct, today: string): DateMention | null {
   const embedded = EMBEDDED_QUESTION_START.findFirst(clause, act.start + 3);
   const embeddedStart =
     embedded && !OWN_OCCASION.matchAt(clause, embedded.start) ? embedded.start : act.end;
-  const dates = partitionDates(clause).proposed.filter(
+  const dates = clause.dates.filter(
     (date) =>
-      overlapsRanges(date, [act]) && date.start < embeddedStart && !isSubjectDate(clause, date),
+      date.dueDate !== null &&
+      overlapsRanges(date, [act]) &&
+      (date.start < embeddedStart || isFinalDeadline(clause, date)) &&
+      !isSubjectDate(clause, date) &&
+      !NEGATION.matchBefore(clause, date.start),
   );
   const date =
     // "By close of play tomorrow" is tomorrow.

@@ -3,6 +3,7 @@ import { getSiblingClause, isContentWord, listContentWords } from '../conversati
 import { isAsked } from '../conversation/topics';
 import {
   BACK_REFERENCE,
+  ELLIPTICAL_OBJECT,
   LISTENER_PRONOUN,
   SPEAKER_PRONOUN,
   THING_PRONOUN,
@@ -93,6 +94,7 @@ function isLightVerbTask(act: SpeechAct, frame: Frame): boolean {
     isPassive ||
     DELIVERABLE.occursIn(complement) ||
     WORKED_HOURS.occursIn(complement) ||
+    ELLIPTICAL_OBJECT.occursIn(complement) ||
     hasPronounObject(act)
   )
     return true;

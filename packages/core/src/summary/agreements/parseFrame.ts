@@ -129,7 +129,7 @@ function parseFramedAction(
   marker: TokenRange,
   end: number,
 ): Action | null {
-  const fronted = getFrontedPhrase(clause, marker);
+  const fronted = frame.verbClasses ? sliceSegment(clause, 0, 0) : getFrontedPhrase(clause, marker);
   const rest = sliceSegment(clause, marker.end, end);
   if (frame.verb === 'following') {
     const predicate = concatSegments(fronted, rest);

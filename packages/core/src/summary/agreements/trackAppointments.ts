@@ -191,7 +191,9 @@ export function trackAppointment(
     appointment.clauses.push(clause);
   } else {
     const isProposal =
-      clause.dates.length > 0 || isNegated(clause) || MEETING_PROPOSAL.occursIn(clause);
+      clause.dates.length > 0 ||
+      (isNegated(clause) && MEETING_NAME.occursIn(clause)) ||
+      MEETING_PROPOSAL.occursIn(clause);
     const isOpened = isMention ? isProposal : proposesSlot(conversation, clause, focus);
     // "Can you pick them up?" "I'll swing by tomorrow."
     const datesTask =

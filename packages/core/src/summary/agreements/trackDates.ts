@@ -9,10 +9,11 @@ import {
   precedesOtherQuestion,
 } from '../conversation/stance';
 import { isAsked } from '../conversation/topics';
-import { DATE_EXPLANATION } from '../vocabulary/actionWords';
+import { DATE_EXPLANATION, POSSESSIVE } from '../vocabulary/actionWords';
 import { COMPARATIVE_CHOICE } from '../vocabulary/amounts';
 import { DATE_INTERROGATIVE } from '../vocabulary/grammar';
 import { MEETING, OCCUPIED } from '../vocabulary/meetings';
+import { CARRIER } from '../vocabulary/nouns';
 import { FAREWELL, NEGATION } from '../vocabulary/replies';
 import {
   type Agreement,
@@ -97,6 +98,11 @@ function findDatedAgreement(agreements: Agreement[], clause: Clause): Agreement 
   const explanation = DATE_EXPLANATION.matchAt(clause, clause.dates[0]?.end ?? -1);
   const core = sliceSegment(clause, 0, explanation?.start);
   const keywords = listKeywords(removeRanges(core, MEETING.findAll(core)));
+  if (
+    keywords.length === 0 &&
+    CARRIER.findAll(core).some(({ start }) => POSSESSIVE.matchBefore(core, start))
+  )
+    return undefined;
   const days = clause.dates.map(({ dueDate }) => dueDate);
   const isRejection = NEGATION.occursIn(clause) || OCCUPIED.occursIn(clause);
   if (keywords.length > 0 && !isRejection) {

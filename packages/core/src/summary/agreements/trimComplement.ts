@@ -11,7 +11,7 @@ import { formatDate } from '../text/formatting';
 import { WORDING } from '../text/wording';
 import { BENEFICIARY, DEADLINE_LEAD_IN, PADDING, TRAILER } from '../vocabulary/actionWords';
 import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
-import { isSubjectDate } from './findDueDate';
+import { isFinalDeadline, isSubjectDate } from './findDueDate';
 import type { Action } from './parseAction';
 
 function includeLeadIn(segment: Segment, { start, end }: TokenRange): TokenRange {
@@ -25,7 +25,7 @@ function rewriteDate(segment: Segment, date: DateMention): Segment {
   const isEmbedded = EMBEDDED_QUESTION_START.occursIn(
     sliceSegment(segment, 0, Math.max(0, date.start - 1)),
   );
-  if (!isEmbedded && !isSubjectDate(segment, date)) {
+  if ((!isEmbedded || isFinalDeadline(segment, date)) && !isSubjectDate(segment, date)) {
     return date.kind === 'month' ? segment : removeRanges(segment, [includeLeadIn(segment, date)]);
   }
   if (!date.startDate || !date.dueDate) return segment;

@@ -19,13 +19,13 @@ import {
   START_PREPOSITION,
   START_STATEMENT,
 } from '../vocabulary/availability';
-import { PREPOSITION } from '../vocabulary/grammar';
+import { PREPOSITION, SUBJECT_PRONOUN } from '../vocabulary/grammar';
 import { OWN_PROPOSAL, THIRD_PARTY } from '../vocabulary/modality';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { CORRECTION } from '../vocabulary/replies';
 import { WORK_WORD } from '../vocabulary/schedule';
 import { OTHER_TOPIC, START_TOPIC } from '../vocabulary/topics';
-import { type Strength, STRENGTH } from './claims';
+import { STRENGTH, type Strength } from './claims';
 
 export interface StartRating {
   /** The candidate can start on the date, at an unnamed time after it, or not before it. */
@@ -121,6 +121,12 @@ export function rateOwnDate(
   // "After the holidays, 16 August."
   const followsEvent = AFTER_PREPOSITION.occursIn(before) && !PREPOSITION.matchBefore(before);
   if (isBare || followsEvent || endsCorrection || OWN_ABILITY.occursIn(scope)) return STATED_START;
+  if (
+    date.kind === 'weekday' &&
+    SUBJECT_PRONOUN.occursIn(scope) &&
+    clause !== clause.utterance.clauses[0]
+  )
+    return null;
   return ABSENCE.occursIn(scope) || isSensitive(scope) ? MENTIONED_END : MENTIONED_START;
 }
 

@@ -139,7 +139,7 @@ export const DEADLINE_PREPOSITION = new Vocabulary({
 
 export const ELLIPTICAL_OBJECT = new Vocabulary({
   en: '(a|an|the|another) [_] (one|ones), (a few|some) $',
-  nl: 'er ... een (paar|nieuwe|nieuw|andere|aantal) $, een (nieuwe|nieuw|andere) $',
+  nl: `er ... een (paar|nieuwe|nieuw|andere|aantal) $, een (nieuwe|nieuw|andere) $, er ... (een|eentje) $`,
 });
 
 export const MANNER_ADVERB = new Vocabulary({

@@ -134,7 +134,7 @@ export const JOB_ENDING = new Vocabulary({
 export const ABSENCE = new Vocabulary({
   en: `holiday*, vacation, away, abroad, exam*, wedding, married, moving, move, flight, fly, trip,
     i am [still] (in|at), busy`,
-  nl: `*vakantie, weg, buitenland, *examen*, tentamen*, bruiloft, trouw*, verhui*, vlieg*,
+  nl: `*vakantie, (ben ik|ik ben|we zijn|zijn we) [nog] weg, buitenland, *examen*, tentamen*, bruiloft, trouw*, verhui*, vlieg*,
     (zit|ben) ik [nog] (in|op|bij), ik (zit|ben) [nog] (in|op|bij), bezet`,
 });
 

@@ -63,7 +63,7 @@ export const STATEMENT_INVERSION = new Vocabulary({
 export const QUESTION_INVERSION = new Vocabulary({
   en: '',
   nl: `(krijg|word|moet|mag|hoef) ik, (word|moet|mag|kun|kan|wil|weet|ben) je, _ (jullie|er|ze),
-    krijg je (ook|daar|bij|dan)`,
+    krijg je (ook|daar|bij|dan), heb je (aan|daar|ook|dan|bij)`,
 });
 
 /** A question even before a period. */

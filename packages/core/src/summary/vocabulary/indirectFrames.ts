@@ -57,9 +57,9 @@ export const INDIRECT_FRAMES: Frame[] = [
       en: `(i|we) [will|do|would|just|only|still|also|really] [just|only|still|also] (need
         |require) [[from you] [now] is], (i am|we are) [still|only|just] (missing|waiting for)
         [[now] is], (i|we) would (like|love) [to (see|have|receive)],
-        would (help|be (useful|helpful|handy)) $`,
+        would (help|be (useful|helpful|handy)) $, (they|client) [will|would|also|still] (need|needs|want|wants|like|(have|has) asked for|(are|is) asking for) [to see]`,
       nl: `(ik mis|mis ik|we missen|missen we), (ik ontvang|ontvang ik) graag,
-        (zou|wil) ik graag (hebben|ontvangen|zien), nodig, zou (helpen|handig zijn)`,
+        (zou|wil) ik graag (hebben|ontvangen|zien), nodig, zou (helpen|handig zijn), (ze vragen|de klant vraagt) [wel|nog] om`,
     }),
   },
   // "A photo of it would be great."
@@ -122,16 +122,6 @@ export const INDIRECT_FRAMES: Frame[] = [
     marker: new Vocabulary({
       en: 'i _',
       nl: `ik _, (dan|dat|die|daar|${NL.day}) _ ik`,
-    }),
-  },
-  // "I ask my employer for it."
-  {
-    kind: 'mention',
-    verb: 'inside',
-    verbClasses: ['transfer', 'contact', 'inquiry', 'task'],
-    marker: new Vocabulary({
-      en: `i ${enBase}, ^ ${enGerund}`,
-      nl: `ik ${nlStem}, ${nlStem} ik`,
     }),
   },
 ];

@@ -32,7 +32,7 @@ const MEETING_VERBS = {
     |have|do) a [quick|short|phone] call, in person, face to face,
     come and (look|have a look|talk), (go|look) ... together, take you (round|around),
     go (through|over) ... with you, bring (them|him|her) [both|all] (round|over|along|in) on,
-    (us|we) (have|do|get) lunch, come for lunch`,
+    (us|we) (have|do|get) lunch, come for lunch, come and ... at (our|the) (office|branch)`,
   nl: `langskomen, langs [te] komen, (kom|komt|loop|loopt|wip) ... (langs|binnen), langskom*,
     afspreken, af te spreken, spreken we ... af, kennis [te] maken, maak ... kennis, ontmoeten,
     bijpraten, om de tafel, (op|naar) [het|ons|de|onze] (kantoor|vestiging),
@@ -63,7 +63,7 @@ export const UNRELATED_MEETING = new Vocabulary({
     garage, bank, at school, (visit|meet) my, come (back|home),
     come to (the netherlands|holland|work), nice to meet, how many hours, come to work,
     come by (car|bus|bike|bicycle|train), i will have a [quick] (chat|talk) with (the|my|their|him
-    |her|them), face interviews, i have [got] (my|a) (driving|theory) (test|exam)`,
+    |her|them), face interviews, i have [got] (my|a) (driving|theory) (test|exam), (he|she) is ... at the office`,
   nl: `(dit|ons|het) gesprek ... (opgenomen|op $), (dit|voor het|fijn|leuk|prettig|goed) gesprek,
     in (gesprek|overleg), (andere|ander) (afspraak|gesprek|bureau|bedrijf), ergens anders, elders,
     al een afspraak, gemeente*, ambassade, garage, bank, (op|van) school, op bezoek bij,
@@ -71,18 +71,18 @@ export const UNRELATED_MEETING = new Vocabulary({
     komen werken, werken $, hoeveel uur, kom ... vrij, met de (auto|fiets|bus|trein),
     (kom|komt) ... beschikbaar, wanneer ... (je|u) [weer] [kunnen] komen $, in dienst komen,
     wanneer (kun|kan|kunt) (je|u) ... (werken|terug|vrij|over) komen, kom maar ($|door|op), (loop
-    |rij|rijd|fiets|ga) ... bij (de|die|het|dat) ... (binnen|langs), ik overleg, overleg ik`,
+    |rij|rijd|fiets|ga) ... bij (de|die|het|dat) ... (binnen|langs), ik overleg, overleg ik, (ze|hij|zij) is ... op kantoor`,
 });
 
 /** Puts a meeting forward, as opposed to mentioning one. */
 export const MEETING_PROPOSAL = new Vocabulary({
   en: `(would|i) (like|love) [you] to, (want|wants) to, let us, invite,
     we (should|need|can|could|are ... due), i (can offer|suggest|propose), time for, move,
-    reschedule, postpone, (can|could|shall|would|should|will) (you|we|i), (how|what) about, when,
+    reschedule, postpone, (can|could|shall|would|should|will) (you|we|i), (how|what) about, when ... (you|we|suit*),
     are you (free|available|up), fancy, come`,
   nl: `graag, (wil|willen|wilde), laten we, uitnodigen, nodig ... uit, we (moeten|kunnen),
     stel ... voor, tijd voor, verzetten, verplaatsen, verschuiven,
-    (kun|kan|kunt|zou|wil|wilt|kom|komt) (je|u|ik), (zullen|kunnen) we, zal ik, wanneer,
+    (kun|kan|kunt|zou|wil|wilt|kom|komt) (je|u|ik), (zullen|kunnen) we, zal ik, wanneer ... (je|u|we|schikt|past),
     wat (dacht|vind) je, kom, heb je (tijd|zin)`,
 });
 

@@ -30,7 +30,7 @@ export const UNCERTAINTY = new Vocabulary({
 export const HABIT = new Vocabulary({
   en: `always, usually, normally, often, sometimes, generally, mostly, never, (every|each) _,
     automatically, all day, in my [current|last] (job|work)`,
-  nl: `altijd, meestal, normaal, vaak, soms, doorgaans, vooral, nooit, (elke|iedere|elk) _,
+  nl: `altijd, meestal, normaal, vaak, soms, doorgaans, vooral, nooit, (elke|iedere) _, elk (jaar|weekend|kwartaal),
     automatisch, standaard, wekelijks, maandelijks, de hele dag, zoal, in mijn werk`,
 });
 
@@ -48,9 +48,9 @@ export const PAST_TENSE = new Vocabulary({
 export const POLITE_PAST = new Vocabulary({
   en: `(was|were|had been) (thinking|hoping|wondering|looking for|aiming), had ... in mind,
     had hoped, if it (was|were) up to me, (had|would) thought, did you say,
-    had (said|asked|told|put), would have, told you`,
+    had (said|asked|told|put), would have, told you, we (had|said) ... (down|booked|planned|for the)`,
   nl: `(zat|had) ... (denken|gedacht|gedachten|gehoopt|hoofd), had [ik] graag, zei (je|u),
-    had ... (gezegd|aangegeven|gevraagd|opgegeven|willen|kunnen)`,
+    had ... (gezegd|aangegeven|gevraagd|opgegeven|willen|kunnen), hadden ... (staan|gepland|afgesproken)`,
 });
 
 export const WISH = new Vocabulary({

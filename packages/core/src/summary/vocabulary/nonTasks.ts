@@ -20,7 +20,7 @@ export const CALL_MANAGEMENT = new Vocabulary({
     after the (tone|beep), leave (a|your) (message|name),
     need your (help|advice|opinion|permission|consent)`,
   nl: `(vraag|vragen|vraagje) stellen, stel ... (vraag|vragen), (iets|wat|anders) vragen,
-    (mag ik|wil) ... vragen $, mag ik [even] (vragen|checken), vraag (maar|me ... af),
+    (mag ik|kan ik|wil) ... vragen $, mag ik [even] (vragen|checken), vraag (maar|me ... af),
     ik vraag het (maar|omdat), (met|naar) (mijn|de) vragen,
     vragen (doorlopen|doornemen|overlopen), (iets|wat) (doorgeven|melden|zeggen|bespreken
     |overleggen|vertellen) $, (ik bel|bel ik) [je|u|jullie|iedereen] [even|eigenlijk|alleen|nog

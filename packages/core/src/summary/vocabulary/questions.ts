@@ -143,7 +143,7 @@ export const KNOWLEDGE = new Vocabulary({
   nl: `ik ... (weet|weten|durf|zeggen|gehoord|gevraagd), (weet|durf) ik,
     ze ... (zeggen|gezegd|vertellen|verteld), (die|dat) heb ik, (heb|hebben|heeft) (ik|ze|hij|de
     _) ... (niet|nooit|niks|niets) ... (ge*|*gegeven|vermeld), (ken|kan) ik ... (niet $|beoordelen
-    |opmaken|overzien|inschatten), ik kan ... (beoordelen|opmaken|inschatten)`,
+    |opmaken|overzien|inschatten), ik kan ... (beoordelen|opmaken|inschatten), ik ken ... niet`,
 });
 
 export const DIRECT_ANSWER = new Vocabulary({

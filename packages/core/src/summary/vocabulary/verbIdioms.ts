@@ -7,7 +7,7 @@ export const PHRASAL_VERBS: { verbClass: VerbClass; verb?: string; phrases: Voca
     verbClass: 'transfer',
     verb: 'send',
     phrases: new Vocabulary({
-      en: `(get|have) (the|your|my|that|those|it|them) ... (to|with) (you|me|us),
+      en: `(get|have) (the|your|my|our|their|that|those|it|them|a|an|some) ... (to|with) (you|me|us),
         (shoot|fire|flick) _, get (me|us) _, pop ... (over|across)`,
       nl: '',
     }),
