@@ -5,6 +5,7 @@ import { handleGatewayRequest } from '@callega/functions/src/modules/gateway/han
 import { getOrganizations } from '@callega/functions/src/platform/firestore';
 import type { Dependencies } from '@callega/functions/src/services/Dependencies';
 import type { PushSender } from '@callega/functions/src/services/PushSender';
+import { onTestFinished } from 'vitest';
 
 import { createTestBackend } from './backend';
 import { buildContact } from './documents';
@@ -27,10 +28,13 @@ function createRecordingPushSender(pushes: string[]): PushSender {
 }
 
 /** A test backend with one contact. Each member's push tokens equal their user id. */
-export async function createCallBackend(services: Partial<Dependencies> = {}) {
+export async function createCallBackend(
+  services: Partial<Dependencies> = {},
+  registerCleanup = onTestFinished,
+) {
   const pushes: string[] = [];
   const pushSender = createRecordingPushSender(pushes);
-  const backend = await createTestBackend({ pushSender, ...services });
+  const backend = await createTestBackend({ pushSender, ...services }, {}, registerCleanup);
   const { dependencies, member, colleague } = backend;
 
   const users = [member, colleague].map(({ user }) => ({

@@ -4,7 +4,8 @@ import { createAiTask } from '@callega/functions/src/modules/ai-tasks/createAiTa
 import { dispatchDueTasks } from '@callega/functions/src/modules/ai-tasks/dispatchDueTasks';
 import { runAiCall } from '@callega/functions/src/modules/ai-tasks/runAiCall';
 import type { AiCallDialer } from '@callega/functions/src/services/AiCallDialer';
-import { assert, vi } from 'vitest';
+import type { Dependencies } from '@callega/functions/src/services/Dependencies';
+import { assert, onTestFinished, vi } from 'vitest';
 
 import { createNoise } from './audioSignals';
 import { CONTACT_NUMBER, createCallBackend } from './callBackend';
@@ -23,9 +24,9 @@ export function buildOptOut(overrides: Partial<OptOut> = {}): OptOut {
 }
 
 /** A call backend whose helpers act on `task-1`. Nobody answers an AI call. */
-export async function createTaskBackend() {
+export async function createTaskBackend(registerCleanup = onTestFinished) {
   const dial = vi.fn<AiCallDialer['dial']>(async () => ({ status: 'unanswered' }));
-  const backend = await createCallBackend({
+  const services: Partial<Dependencies> = {
     aiCallDialer: { dial },
     speechSynthesizer: { synthesizeSpeech: async (text) => createNoise(text.length * 30) },
     recordingStore: {
@@ -35,7 +36,8 @@ export async function createTaskBackend() {
       writeObject: vi.fn(),
       deleteObject: vi.fn(),
     },
-  });
+  };
+  const backend = await createCallBackend(services, registerCleanup);
   const { dependencies, member } = backend;
 
   function createTask(overrides: Partial<CallableRequest<'createAiTask'>> = {}) {

@@ -42,6 +42,7 @@ export const {
   clearOptOut,
   dispatchDueTasks,
   runAiCall,
+  releasePushTokens,
   removeDuplicatePushTokens,
   failTimedOutJobs,
 } = createFunctions(getDependencies, { secrets, memory: '512MiB' });

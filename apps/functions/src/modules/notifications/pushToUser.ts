@@ -4,8 +4,7 @@ import * as logger from 'firebase-functions/logger';
 
 import { getCollection, SERVER_UPDATED_AT } from '../../platform/firestore';
 import type { PushResult, PushTarget } from '../../services/PushSender';
-
-export type TokenField = 'deviceCallToken' | 'notificationToken';
+import type { TokenField } from './pushTokens';
 
 interface PushRecipient {
   orgId: string;

@@ -2,12 +2,8 @@ import type { User } from '@callega/core/documents';
 import { compareDesc } from 'date-fns/compareDesc';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { getCollectionGroup, SERVER_UPDATED_AT } from '../../platform/firestore';
 import type { Dependencies } from '../../services/Dependencies';
-import type { TokenField } from './pushToUser';
-
-const TOKEN_FIELDS: TokenField[] = ['deviceCallToken', 'notificationToken'];
-const NO_DEVICE = { deviceCallToken: null, notificationToken: null, platform: null };
+import { clearPushTokens, queryUsersByToken, TOKEN_FIELDS, type TokenField } from './pushTokens';
 
 /** Compares the stored users, so the result does not depend on the order of trigger deliveries. */
 function keepLatestRegistration(
@@ -15,14 +11,12 @@ function keepLatestRegistration(
   tokenField: TokenField,
   token: string,
 ): Promise<void> {
-  const query = getCollectionGroup(firestore, 'users').where(tokenField, '==', token);
+  const query = queryUsersByToken(firestore, tokenField, token);
   return firestore.runTransaction(async (transaction) => {
     const [, ...earlierUsers] = (await transaction.get(query)).docs.toSorted((left, right) =>
       compareDesc(left.data().serverUpdatedAt, right.data().serverUpdatedAt),
     );
-    for (const { ref } of earlierUsers) {
-      transaction.update(ref, { ...NO_DEVICE, ...SERVER_UPDATED_AT });
-    }
+    clearPushTokens(transaction, earlierUsers);
   });
 }
 

@@ -1,23 +1,17 @@
-import type { ProvisioningRequest } from '@callega/core/api';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 
-import { createTestBackend } from '../../../../../tests/support/backend';
 import {
-  buildActionItem,
   buildAiTask,
-  buildCall,
   buildContact,
   buildUser,
   TEST_TIME,
 } from '../../../../../tests/support/documents';
 import {
   ADMIN,
-  buildProvisioningRequest,
+  createProvisioningBackend,
   RECRUITER,
 } from '../../../../../tests/support/provisioning';
-import { getOrganizations } from '../../platform/firestore';
-import { provisionOrganization } from './provisionOrganization';
-import { saveOrganization } from './saveOrganization';
+import { updateCallingWindow } from './updateCallingWindow';
 
 const SECOND_ORGANIZATION = {
   orgId: 'org-2',
@@ -26,25 +20,8 @@ const SECOND_ORGANIZATION = {
   members: [{ email: 'eva@example.com', displayName: 'Eva Smit', isAdmin: true }],
 };
 
-async function createBackend(organizationOverrides = {}) {
-  const backend = await createTestBackend({}, organizationOverrides);
-  const { firestore, auth } = backend.dependencies;
-  return {
-    ...backend,
-    auth,
-    sendRequest: (overrides: Partial<ProvisioningRequest> = {}) =>
-      provisionOrganization(
-        backend.dependencies,
-        buildProvisioningRequest(overrides),
-        TEST_TIME.getTime(),
-      ),
-    readOrganization: async (orgId: string) =>
-      (await getOrganizations(firestore).doc(orgId).get()).data(),
-  };
-}
-
 test('creates an organization that calls Monday to Friday, 09:00 to 17:00', async () => {
-  const backend = await createBackend();
+  const backend = await createProvisioningBackend();
 
   const { userIds } = await backend.sendRequest(SECOND_ORGANIZATION);
 
@@ -62,7 +39,7 @@ test('creates an organization that calls Monday to Friday, 09:00 to 17:00', asyn
 });
 
 test('creates one Auth user with claims when a request is repeated', async () => {
-  const backend = await createBackend();
+  const backend = await createProvisioningBackend();
 
   const { userIds } = await backend.sendRequest(SECOND_ORGANIZATION);
   await backend.sendRequest(SECOND_ORGANIZATION);
@@ -74,15 +51,29 @@ test('creates one Auth user with claims when a request is repeated', async () =>
 
 test("keeps the admin's calling window", async () => {
   const callingWindow = [{ weekday: 6, start: '10:00', end: '12:00' }];
-  const backend = await createBackend({ callingWindow });
+  const backend = await createProvisioningBackend({ callingWindow });
 
   await backend.sendRequest({ name: 'Renamed' });
 
   expect(await backend.readOrganization('org-1')).toMatchObject({ name: 'Renamed', callingWindow });
 });
 
+test.each([
+  ["keeps the admin's time zone when timeZone is repeated", 'Europe/Amsterdam', 'Europe/London'],
+  ["replaces the admin's time zone when timeZone changes", 'Europe/Lisbon', 'Europe/Lisbon'],
+])('%s', async (_name, timeZone, expectedTimeZone) => {
+  const backend = await createProvisioningBackend();
+  await backend.sendRequest();
+  const edit = { callingWindow: [], timeZone: 'Europe/London' };
+  await updateCallingWindow(backend.dependencies, backend.member, edit);
+
+  await backend.sendRequest({ timeZone, subscriptionActive: false });
+
+  expect(await backend.readOrganization('org-1')).toMatchObject({ timeZone: expectedTimeZone });
+});
+
 test("keeps a member's push tokens", async () => {
-  const backend = await createBackend();
+  const backend = await createProvisioningBackend();
   const tokens = { deviceCallToken: 'voip', notificationToken: 'alert', platform: 'ios' } as const;
   await backend.writeDocuments('users', buildUser(tokens));
 
@@ -92,7 +83,7 @@ test("keeps a member's push tokens", async () => {
 });
 
 test('applies a change of role to the User document and the claims', async () => {
-  const backend = await createBackend();
+  const backend = await createProvisioningBackend();
   await backend.sendRequest();
 
   await backend.sendRequest({
@@ -115,7 +106,7 @@ test.each([
 ])(
   'refuses $conflict of another organization and writes nothing',
   async ({ conflict, overrides }) => {
-    const backend = await createBackend();
+    const backend = await createProvisioningBackend();
 
     await expect(backend.sendRequest({ ...SECOND_ORGANIZATION, ...overrides })).rejects.toThrow(
       `${conflict} belongs to another organization`,
@@ -126,7 +117,7 @@ test.each([
 );
 
 test('gives an address to only one of two concurrent requests', async () => {
-  const { sendRequest } = await createBackend();
+  const { sendRequest } = await createProvisioningBackend();
 
   const results = await Promise.allSettled([
     sendRequest(SECOND_ORGANIZATION),
@@ -136,81 +127,8 @@ test('gives an address to only one of two concurrent requests', async () => {
   expect(results.map(({ status }) => status).toSorted()).toEqual(['fulfilled', 'rejected']);
 });
 
-test("deletes a removed member's User document, name and Auth user", async () => {
-  const backend = await createBackend();
-  await backend.sendRequest();
-
-  await backend.sendRequest({ members: [ADMIN] });
-
-  expect(await backend.readDocument('users', 'user-2')).toBeUndefined();
-  expect((await backend.readOrganization('org-1'))?.memberNames).toEqual({
-    'user-1': 'Sanne Verhoeven',
-  });
-  expect((await backend.auth.listUsers()).users).toMatchObject([{ uid: 'user-1' }]);
-});
-
-test.each([
-  { collectionName: 'contacts', ownerField: 'ownerId', buildDocument: buildContact },
-  { collectionName: 'calls', ownerField: 'userId', buildDocument: buildCall },
-  { collectionName: 'actionItems', ownerField: 'ownerId', buildDocument: buildActionItem },
-  { collectionName: 'aiTasks', ownerField: 'createdBy', buildDocument: buildAiTask },
-] as const)("transfers a removed member's $collectionName to an admin", async (testCase) => {
-  const { collectionName, ownerField, buildDocument } = testCase;
-  const backend = await createBackend();
-  const document = buildDocument({ [ownerField]: 'user-2' });
-  await backend.writeDocuments(collectionName, document);
-
-  await backend.sendRequest({ members: [{ ...RECRUITER, email: 'new@example.com' }, ADMIN] });
-
-  const transferredDocument = await backend.readDocument(collectionName, document.id);
-  expect(transferredDocument).toMatchObject({
-    [ownerField]: 'user-1',
-    updatedAt: document.updatedAt,
-  });
-  expect(transferredDocument?.serverUpdatedAt).not.toEqual(TEST_TIME);
-});
-
-test('transfers more documents than one batch holds', async () => {
-  const backend = await createBackend();
-  const items = Array.from({ length: 501 }, (_, index) =>
-    buildActionItem({ id: `item-${index}`, ownerId: 'user-2' }),
-  );
-  await backend.writeDocuments('actionItems', ...items);
-
-  await backend.sendRequest({ members: [ADMIN] });
-
-  const transferredItems = await backend.readCollection('actionItems');
-  expect(transferredItems.filter((item) => item.ownerId === 'user-1')).toHaveLength(501);
-});
-
-test('completes an interrupted removal when the request is repeated', async () => {
-  const backend = await createBackend();
-  await backend.writeDocuments('contacts', buildContact({ ownerId: 'user-2' }));
-  vi.spyOn(backend.auth, 'deleteUser').mockRejectedValueOnce(new Error('unavailable'));
-  await expect(backend.sendRequest({ members: [ADMIN] })).rejects.toThrow('unavailable');
-
-  await backend.sendRequest({ members: [ADMIN] });
-
-  expect(await backend.readDocument('contacts', 'contact-1')).toMatchObject({ ownerId: 'user-1' });
-});
-
-test('transfers to a current admin when another request replaces the admin meanwhile', async () => {
-  const backend = await createBackend();
-  await backend.writeDocuments('contacts', buildContact({ ownerId: 'user-2' }));
-  const newAdmin = { ...ADMIN, email: 'new@example.com' };
-  vi.spyOn(backend.auth, 'deleteUser').mockImplementationOnce(async () => {
-    const request = buildProvisioningRequest({ members: [newAdmin] });
-    await saveOrganization(backend.dependencies.firestore, request, TEST_TIME.getTime());
-  });
-
-  await backend.sendRequest({ members: [ADMIN] });
-
-  const [{ id: ownerId }] = await backend.readCollection('users');
-  expect(await backend.readDocument('contacts', 'contact-1')).toMatchObject({ ownerId });
-});
-
 test('lets a removed member join another organization under a new user id', async () => {
-  const { sendRequest } = await createBackend();
+  const { sendRequest } = await createProvisioningBackend();
   await sendRequest({ members: [ADMIN] });
 
   const { userIds } = await sendRequest({
@@ -222,7 +140,7 @@ test('lets a removed member join another organization under a new user id', asyn
 });
 
 test('pauses Ready tasks during a subscription lapse', async () => {
-  const backend = await createBackend();
+  const backend = await createProvisioningBackend();
   await backend.writeDocuments('contacts', buildContact());
   await backend.writeDocuments('aiTasks', buildAiTask());
 
@@ -236,7 +154,7 @@ test('pauses Ready tasks during a subscription lapse', async () => {
 });
 
 test('reschedules Ready tasks in a new time zone', async () => {
-  const backend = await createBackend();
+  const backend = await createProvisioningBackend();
   await backend.writeDocuments('contacts', buildContact());
   await backend.writeDocuments('aiTasks', buildAiTask());
 

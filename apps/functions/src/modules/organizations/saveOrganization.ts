@@ -41,14 +41,18 @@ export function saveOrganization(
     const currentOrganization = (await transaction.get(organizationReference)).data();
     await assertNumberAvailable(firestore, transaction, request);
     const users = await saveMembers(firestore, transaction, request);
+    // An admin can edit the time zone too, so only a changed `timeZone` replaces the current one.
+    const isTimeZoneRepeated = request.timeZone === latestRequest.get('timeZone');
+    const keptTimeZone = isTimeZoneRepeated ? currentOrganization?.timeZone : undefined;
     transaction.set(organizationReference, {
       ...organizationFields,
       id: orgId,
+      timeZone: keptTimeZone ?? request.timeZone,
       callingWindow: currentOrganization?.callingWindow ?? DEFAULT_CALLING_WINDOW,
       memberNames: Object.fromEntries(users.map((user) => [user.id, user.displayName])),
       ...SERVER_UPDATED_AT,
     });
-    transaction.set(latestRequestReference, { signedAtMs });
+    transaction.set(latestRequestReference, { signedAtMs, timeZone: request.timeZone });
     return users;
   });
 }

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 
 import { createTestBackend } from '../../../../../tests/support/backend';
 import { buildUser, TEST_TIME } from '../../../../../tests/support/documents';
+import { releasePushTokens } from './releasePushTokens';
 import { removeDuplicatePushTokens } from './removeDuplicatePushTokens';
 
 const DEVICE = { platform: 'ios', deviceCallToken: 'voip', notificationToken: 'alert' } as const;
@@ -40,4 +41,18 @@ test('keeps the tokens of another phone', async () => {
   await removeDuplicatePushTokens(dependencies, { ...otherUser, ...NO_DEVICE }, otherUser);
 
   expect(await readCollection('users')).toEqual([PREVIOUS_USER, otherUser]);
+});
+
+test.each([
+  { tokens: ['voip', 'alert'], expectedFields: NO_DEVICE },
+  { tokens: ['alert'], expectedFields: NO_DEVICE },
+  { tokens: ['another-token'], expectedFields: DEVICE },
+  { tokens: [], expectedFields: DEVICE },
+])('releasing $tokens leaves $expectedFields', async ({ tokens, expectedFields }) => {
+  const { dependencies, writeDocuments, readDocument } = await createTestBackend();
+  await writeDocuments('users', PREVIOUS_USER);
+
+  await releasePushTokens(dependencies, { tokens });
+
+  expect(await readDocument('users', 'user-1')).toMatchObject(expectedFields);
 });
