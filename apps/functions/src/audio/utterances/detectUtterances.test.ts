@@ -38,6 +38,14 @@ function getHum(timeSec) {
   return 2000 * getSine(50, timeSec) + 800 * getSine(150, timeSec) + 400 * getSine(250, timeSec);
 }
 
+function createRingback(lowHz, highHz) {
+  const audio = createSignal(
+    2000,
+    (timeSec) => 4000 * (getSine(lowHz, timeSec) + getSine(highHz, timeSec)),
+  );
+  return mixAudio([{ startMs: 1000, audio }], 5000);
+}
+
 test.each([
   ['digital silence', mixAudio([], 10_000)],
   ['loud hiss', createNoise(10_000, 8000)],
@@ -48,6 +56,9 @@ test.each([
   ['bursts of noise', repeatEverySecond(createNoise(400, 8000))],
   ['clicks', repeatEverySecond(createNoise(5, 30_000))],
   ['a busy tone', repeatEverySecond(createTone(500, 425))],
+  ['North American ringback', createRingback(440, 480)],
+  ['British ringback', createRingback(400, 450)],
+  ['Australian ringback', createRingback(400, 425)],
 ])('finds no utterance in %s', async (_, audio) => {
   expect(await detectRanges(audio)).toEqual([]);
 });
