@@ -14,15 +14,22 @@ export function isPromptHeard({ utterances }: DialogState, playedCount: number):
   return playedCount >= utterances.length - 1 + MIN_HEARD_FRACTION;
 }
 
+function getItemPromptType(state: DialogState, playedCount: number): PromptType {
+  // "Yes… no" interrupts the first question, and withdraws the consent.
+  const followsConsent = state.previousItem === null && state.readBackCount === 0;
+  if (followsConsent && !isPromptHeard(state, playedCount)) return 'greeting';
+  const topic = getCurrentItem(state)?.topic;
+  return topic !== undefined && isFactTopic(topic) ? topic : 'open';
+}
+
 function getPromptType(state: DialogState, playedCount: number): PromptType {
-  const topic = state.pendingItems[0]?.topic;
   switch (state.phase) {
     case 'identity':
       return isPromptHeard(state, playedCount) ? 'identity' : 'greeting';
     case 'consent':
       return 'consent';
     case 'item':
-      return topic !== undefined && isFactTopic(topic) ? topic : 'open';
+      return getItemPromptType(state, playedCount);
     case 'readBack':
     case 'correction':
       return 'readBack';

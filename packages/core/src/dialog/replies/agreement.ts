@@ -10,12 +10,22 @@ import type { ReplyIntent } from './ReplyIntent';
 import { joinParts, sliceFromLastCue, splitClauses, splitStatements } from './splitReply';
 import type { Cue } from './vocabulary';
 
+/** A reply that raises one of these without accepting it is not consent, whatever else it says. */
+const RESERVATION_CUES: Cue[] = [
+  'reservation',
+  'displeasure',
+  'postponement',
+  'human',
+  'personalData',
+  'deletion',
+  'withdrawal',
+  'complaint',
+];
 const RESISTANCE_CUES: Cue[] = [
+  ...RESERVATION_CUES,
   'denial',
   'objection',
-  'displeasure',
   'refusalHint',
-  'reservation',
   'callLaterHint',
   'wrongPersonHint',
 ];
@@ -34,7 +44,12 @@ const COMPLAINT_CUES: Cue[] = [
 
 /** Returns true for a negation other than the "no" of "no problem" or "Yeah, no, that's fine". */
 function isNegative(reply: ParsedReply): boolean {
-  return hasCue(maskCues(reply, 'acceptance', 'agreeingNo'), 'negation');
+  // "No, you are not disturbing me. Go ahead."
+  const deniesOnlyObjections =
+    hasCue(reply, 'acceptance') &&
+    hasCue(reply, 'invitation') &&
+    hasOnlyCues(reply, 'leadingNo', 'acceptance', 'permission', 'courtesy');
+  return !deniesOnlyObjections && hasCue(maskCues(reply, 'acceptance', 'agreeingNo'), 'negation');
 }
 
 function grantsPermission(reply: ParsedReply): boolean {
@@ -43,21 +58,16 @@ function grantsPermission(reply: ParsedReply): boolean {
 
 /** Returns true for a known reservation, and for any "but" that is followed by unknown wording. */
 function hasReservation(reply: ParsedReply): boolean {
-  if (
-    hasCue(
-      maskCues(reply, 'acceptance', 'permission', 'digitalColleague'),
-      'reservation',
-      'postponement',
-    )
-  )
-    return true;
+  const rest = maskCues(reply, 'acceptance', 'permission', 'digitalColleague');
+  if (hasCue(rest, ...RESERVATION_CUES) || hasCue(reply, 'departure')) return true;
+  if (!hasCue(maskCues(reply, 'acceptance'), 'contrast')) return false;
   const tail = sliceFromLastCue(reply, 'contrast');
   return !grantsPermission(tail) && !hasOnlyCues(tail, 'contrast', 'affirmation', 'courtesy');
 }
 
 /** Returns true for a plain yes, alone or before a neutral remark: "Sure, I am on the train anyway". */
 function isAffirmationMeant(reply: ParsedReply): boolean {
-  if (endsWithQuestionMark(reply)) return false;
+  if (!hasCue(reply, 'affirmation') || endsWithQuestionMark(reply)) return false;
   if (hasCue(reply, 'willingness', 'agreeingNo') || hasOnlyCues(reply, 'affirmation', 'courtesy'))
     return true;
   if (hasCue(reply, ...COMPLAINT_CUES)) return false;
@@ -99,7 +109,13 @@ export function endsWithInvitation(reply: ParsedReply): boolean {
     parts.map((part) => onlyAgrees(part) || hasOnlyCues(part, 'courtesy')).lastIndexOf(false) + 1;
   if (!hasCue(joinParts(reply, parts.slice(closingIndex)), 'invitation')) return false;
   const remark = maskCues(joinParts(reply, parts.slice(0, closingIndex)), 'acceptance');
-  return !hasCue(remark, ...RESISTANCE_CUES);
+  return !hasCue(remark, ...RESISTANCE_CUES) && !hasCue(reply, 'departure');
+}
+
+/** Returns true when a negative reply also agrees, so that it is neither consent nor a refusal. */
+function isMixed(reply: ParsedReply): boolean {
+  if (grantsPermission(reply)) return hasCue(reply, 'affirmation') || !hasCue(reply, 'denial');
+  return hasCue(reply, 'firmAffirmation') && !hasCue(reply, 'denial');
 }
 
 /**
@@ -109,12 +125,9 @@ export function endsWithInvitation(reply: ParsedReply): boolean {
 export function classifyConsent(reply: ParsedReply): ReplyIntent {
   if (isConcession(reply) || endsWithInvitation(reply)) return 'consent';
   if (hasCue(maskCues(reply, 'acceptance'), 'doubt')) return 'unknown';
-  const isAffirmed = hasCue(reply, 'affirmation');
-  if (isNegative(reply)) return isAffirmed && grantsPermission(reply) ? 'unknown' : 'declineAi';
+  if (isNegative(reply)) return isMixed(reply) ? 'unknown' : 'declineAi';
   if (hasReservation(reply)) return 'unknown';
-  return grantsPermission(reply) || (isAffirmed && isAffirmationMeant(reply))
-    ? 'consent'
-    : 'unknown';
+  return grantsPermission(reply) || isAffirmationMeant(reply) ? 'consent' : 'unknown';
 }
 
 export function classifyIdentity(reply: ParsedReply, mentionsContact: boolean): ReplyIntent {

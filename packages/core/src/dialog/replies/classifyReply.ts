@@ -44,7 +44,7 @@ function holdsAnswer(reply: ParsedReply, promptType: PromptType): boolean {
   if (OPENING_PROMPT_TYPES.includes(promptType)) return false;
   if (promptType === 'open' || promptType === 'readBack') return true;
   // An echo of the question is no answer, and neither is "tomorrow" to a question for a number.
-  const statements = maskCues(removeInquiries(reply), 'topicReference');
+  const statements = maskCues(removeInquiries(reply), 'topicReference', 'laterToday');
   const asksNumber = promptType === 'hours' || promptType === 'travel';
   const content = asksNumber ? maskCues(statements, 'postponement') : statements;
   return hasValue(content) || hasCue(content, 'answerTerm');

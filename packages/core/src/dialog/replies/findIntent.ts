@@ -1,4 +1,5 @@
 import { classifyConsent, endsWithInvitation, isConcession } from './agreement';
+import { hasCombination } from './combinations';
 import { hasAnyObjection, hasDirectObjection, optsOut, refusesRecording } from './objections';
 import {
   hasCue,
@@ -15,7 +16,6 @@ import {
   removeInquiries,
 } from './questions';
 import type { ReplyIntent } from './ReplyIntent';
-import { splitStatements } from './splitReply';
 
 /** Masks the phrases that mention a person or a machine without asking for one or refusing one. */
 export function maskNeutralMentions(reply: ParsedReply): ParsedReply {
@@ -36,9 +36,7 @@ function requestsHuman(fullReply: ParsedReply): boolean {
 function requestsLaterCall(reply: ParsedReply): boolean {
   if (hasCue(reply, 'callLater', 'callingHours')) return true;
   if (hasCue(reply, 'interruption') && hasCue(reply, 'resumption')) return true;
-  return splitStatements(reply).some(
-    (statement) => hasCue(statement, 'resumption') && hasCue(statement, 'laterTime'),
-  );
+  return hasCombination(reply, 'callLater');
 }
 
 function isMailboxGreeting(reply: ParsedReply): boolean {
@@ -53,7 +51,7 @@ export function findExplicitIntent(reply: ParsedReply): ReplyIntent | null {
   if (optsOut(reply)) return 'optOut';
   if (refusesRecording(reply)) return 'refuseRecording';
   if (hasCue(reply, 'handOver')) return 'handOver';
-  if (hasCue(reply, 'wrongPerson')) return 'wrongPerson';
+  if (hasCue(reply, 'wrongPerson') || hasCue(markNames(reply), 'deniedName')) return 'wrongPerson';
   if (isConcession(reply)) return null;
   if (requestsHuman(reply)) return 'requestHuman';
   if (hasDirectObjection(removeInquiries(reply), 'machine') && !endsWithInvitation(reply)) {

@@ -1,16 +1,17 @@
 // The last resort for a reply without a known phrase: its intent follows from what it is about.
 
 import { classifyConsent, isConcession } from './agreement';
+import { hasCombination } from './combinations';
 import { maskNeutralMentions } from './findIntent';
 import { hasCue, hasOnlyCues, markNames, type ParsedReply } from './ParsedReply';
 import { asksQuestion } from './questions';
 import type { ReplyIntent } from './ReplyIntent';
 
-function prefersHuman(reply: ParsedReply): boolean {
-  const rest = maskNeutralMentions(reply);
-  return (
-    hasCue(rest, 'human') && hasCue(rest, 'preference') && !hasCue(rest, 'procedure', 'jobTerm')
-  );
+const INFERABLE_INTENTS = ['requestHuman', 'requestRepeat'] as const;
+
+function findCombinedIntent(reply: ParsedReply): ReplyIntent | null {
+  const rest = markNames(maskNeutralMentions(reply));
+  return INFERABLE_INTENTS.find((intent) => hasCombination(rest, intent)) ?? null;
 }
 
 /** Returns true for a comment on the machine, but not for a mere "Oh, a robot". */
@@ -22,10 +23,23 @@ function commentsOnMachine(reply: ParsedReply): boolean {
 
 /** Infers the intent of a reply to a task question that holds no answer. */
 export function inferTaskIntent(reply: ParsedReply): ReplyIntent | null {
-  if (prefersHuman(reply)) return 'requestHuman';
+  // "I would rather wait until someone replaces me" is an answer, although it holds no value.
+  const intent = hasCue(reply, 'thisQuestion') ? findCombinedIntent(reply) : null;
+  if (intent !== null) return intent;
   if (hasCue(reply, 'requestRepeatHint')) return 'requestRepeat';
   if (hasCue(reply, 'interruption') && hasCue(reply, 'apology', 'laterTime')) return 'callLater';
   return commentsOnMachine(reply) && !asksQuestion(reply) ? 'declineAi' : null;
+}
+
+/** Infers why a statement that neither agrees nor asks anything withholds consent. */
+function inferReason(reply: ParsedReply): ReplyIntent | null {
+  if (hasCue(maskNeutralMentions(reply), 'displeasure')) return 'declineAi';
+  if (hasCue(reply, 'firmAffirmation', 'willingness')) return null;
+  if (commentsOnMachine(reply)) return 'declineAi';
+  if (hasCue(reply, 'otherIdentity')) return 'wrongPerson';
+  const isOccupied =
+    hasCue(reply, 'whereabouts') && !hasCue(reply, 'negation', 'objection', 'hold');
+  return isOccupied ? 'callLater' : null;
 }
 
 /** Infers the intent of a reply to the request for consent, unless it consents. */
@@ -33,23 +47,16 @@ export function inferConsentIntent(reply: ParsedReply): ReplyIntent | null {
   if (isConcession(reply)) return null;
   if (hasCue(markNames(reply), 'namedHumanHint')) return 'requestHuman';
   if (classifyConsent(reply) === 'consent') return null;
-  if (prefersHuman(reply)) return 'requestHuman';
-  if (
-    hasCue(reply, 'postponement', 'laterTime', 'activity', 'interruption') &&
-    !hasCue(reply, 'jobTerm')
-  )
-    return 'callLater';
+  if (hasCombination(markNames(reply), 'wrongPerson')) return 'wrongPerson';
+  const intent = findCombinedIntent(reply);
+  if (intent !== null) return intent;
+  const isBadTime = hasCue(reply, 'postponement', 'laterTime', 'activity', 'interruption');
+  if (isBadTime && !hasCue(reply, 'jobTerm', 'purposeQuestion')) return 'callLater';
   if (hasCue(reply, 'requestRepeatHint')) return 'requestRepeat';
   if (asksQuestion(reply) || hasCue(reply, 'doubt')) return null;
   const rest = maskNeutralMentions(reply);
   if (hasCue(rest, 'human') && !hasCue(rest, 'machine')) return 'requestHuman';
+  if (hasCue(reply, 'departure')) return 'declineAi';
   // A reply that partly agrees is unclear, so the request is repeated.
-  if (hasCue(reply, 'permission', 'acceptance')) return null;
-  if (hasCue(rest, 'displeasure')) return 'declineAi';
-  if (hasCue(reply, 'firmAffirmation', 'willingness')) return null;
-  if (commentsOnMachine(reply)) return 'declineAi';
-  if (hasCue(reply, 'otherIdentity')) return 'wrongPerson';
-  return hasCue(reply, 'whereabouts') && !hasCue(reply, 'negation', 'objection', 'hold')
-    ? 'callLater'
-    : null;
+  return hasCue(reply, 'permission', 'acceptance') ? null : inferReason(reply);
 }

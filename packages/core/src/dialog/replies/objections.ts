@@ -1,3 +1,4 @@
+import { hasCombination } from './combinations';
 import { hasCue, maskCues, type ParsedReply } from './ParsedReply';
 import { removeInquiries } from './questions';
 import { splitStatements } from './splitReply';
@@ -44,13 +45,8 @@ export function refusesRecording(reply: ParsedReply): boolean {
 
 export function optsOut(fullReply: ParsedReply): boolean {
   const reply = maskCues(fullReply, 'callingHours');
-  if (hasCue(reply, 'optOut')) return true;
-  return splitStatements(maskHarmlessNegations(maskCues(reply, 'refusal'))).some((statement) => {
-    if (hasCue(statement, 'recording')) return false;
-    const endsContact = hasCue(statement, 'contact') && hasCue(statement, 'cessation');
-    return (
-      (endsContact && !hasCue(statement, 'postponement', 'human', 'thisCall')) ||
-      (hasCue(statement, 'personalData') && hasCue(statement, 'deletion'))
-    );
-  });
+  return (
+    hasCue(reply, 'optOut') ||
+    hasCombination(maskHarmlessNegations(maskCues(reply, 'refusal')), 'optOut')
+  );
 }

@@ -21,7 +21,10 @@ function isQuestion(clause: ParsedReply): boolean {
   const punctuation = clause.tokens.at(-1)?.punctuation;
   // Dutch inverts a main clause after a condition: "Als het moet, kan ik morgen beginnen."
   if (startsAsQuestion(clause)) return punctuation !== '.';
-  return punctuation === '?' && hasCue(clause, 'jobTerm', 'recording', 'procedure', 'questionWord');
+  if (punctuation !== '?') return false;
+  // "Monday or Tuesday?" and "Could I start in March?" are tentative answers.
+  const isOpenQuestion = hasCue(clause, 'questionHint') && !hasValue(clause);
+  return isOpenQuestion || hasCue(clause, 'jobTerm', 'recording', 'procedure', 'questionWord');
 }
 
 /** Returns true when `reply` asks something and does not go on to answer that itself. */

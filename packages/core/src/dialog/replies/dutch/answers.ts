@@ -10,7 +10,7 @@ export const DUTCH_ANSWERS = {
     niet meer geinteresseerd`,
   topicReference: `
     over [de|mijn|die] (uren|beschikbaarheid|startdatum|reistijd|reizen|afstand),
-    # (vragen|keer|procent)`,
+    # (vragen|keer|procent), gaat [me|mij] te ver`,
   selfCorrection: 'ik (zei|bedoelde), maak er, toch, correctie, wacht, sorry',
   dayChange: `
     ook, erbij, plus, eraf, ^ [ja|nee] en, (niet|geen|behalve|zonder) ... (*dag|*dagen|weekend*),
@@ -33,6 +33,6 @@ export const DUTCH_ANSWERS = {
     start*, *datum, beschikbaar*, begin*, (vanaf|per|volgende|aanstaande) [week] *dag, vandaag`,
   days: '*dag, *dagen, weekend*',
   hours: 'uur, uren',
-  transport: '*vervoer, auto, fiets, bus, trein, scooter, ov',
+  transport: '*vervoer, auto, fiets, bus, trein, scooter, ov, meerijden, carpool*',
   travel: 'reis*, reizen, minuten, afstand',
 };

@@ -1,12 +1,15 @@
 import { MACHINE, YOU } from './wordClasses';
 
+const LATER_TODAY = `
+  (vanavond|vanmiddag|straks|strakjes|dadelijk|zometeen|tussen de middag|na (het eten|de lunch|
+    werktijd))`;
 const LATER = `
-  (later|straks|strakjes|morgen*|overmorgen|vanavond|vanmiddag|(andere|ander|beter) (keer|keertje|
-    dag|moment|tijdstip)|volgende week|na (#|*en|het|mijn|de|half)|over (#|een) ... (minu*|uur*|
-    kwartier*|halfuur*|dag*)|over een (uur*|kwartier*|halfuur*)|maandag*|dinsdag*|woensdag*|
-    donderdag*|vrijdag*|zaterdag*|(om|rond) (#|half)|zo meteen|zometeen|dadelijk|eind van de|(als|
-    zodra|wanneer) ik ... (ben|sta|heb|zit)|zo (terug|weer|verder|oppakken|opnieuw)|in (de|mijn)
-    pauze|tussen de middag|deze (namiddag|avond)|seffens|subiet)`;
+  (later|${LATER_TODAY}|morgen*|overmorgen|(andere|ander|beter) (keer|keertje|dag|moment|
+    tijdstip)|volgende week|na (#|*en|het|mijn|de|half)|over (#|een) ... (minu*|uur*|kwartier*|
+    halfuur*|dag*)|over een (uur*|kwartier*|halfuur*)|maandag*|dinsdag*|woensdag*|donderdag*|
+    vrijdag*|zaterdag*|(om|rond) (#|half|*en)|zo meteen|eind van de|(als|zodra|wanneer) ik ...
+    (ben|sta|heb|zit)|zo (terug|weer|verder|oppakken|opnieuw)|in (de|mijn) pauze|deze (namiddag|
+    avond)|seffens|subiet)`;
 const PARTICLE = '[nu|wel|hier]';
 const BEING = `(${MACHINE}|mens|persoon|echt|iemand|opname|menselijk|nep)`;
 const A_BEING = `
@@ -26,8 +29,9 @@ export const DUTCH_INTERRUPTIONS = {
     (bel|belt) ... terug, ${LATER} [even|maar|nog eens|opnieuw|weer] (bellen|proberen),
     (kunnen we|zullen we|laten we|kan dit|kan de rest|mag dit|mag de rest|doen we) ... (later|
       straks|vanavond|vanmiddag|(andere|ander) (keer|keertje|moment)),
-    ${LATER} ... (afmaken|verdergaan|verder gaan|verder praten|afronden $),
-    (we|dit) ... ${LATER} (verder|doen $), (komt|schikt) ... (niet|slecht) [zo] [goed|lekker] uit,
+    (we|gesprek) ... ${LATER} ... afmaken,
+    ${LATER} ... (verdergaan|verder gaan|verder praten|afronden $),
+    (we|dit) ... ${LATER} (verder|doen) $, (komt|schikt) ... (niet|slecht) [zo] [goed|lekker] uit,
     schikt [het|me|mij] [nu] niet, ongelegen, niet gelegen,
     (geen|niet het|niet zon) (goed|goede|handig|beste|geschikt|juiste) (moment|tijdstip),
     (slecht|slechte|verkeerd|onhandig) (moment|timing|tijdstip),
@@ -39,13 +43,15 @@ export const DUTCH_INTERRUPTIONS = {
     (krijg|heb) een (ander gesprek|wisselgesprek|andere lijn),
     (doe|doen we|vraag|mag|kan) de rest ... ${LATER}, word ... (*geroepen|gebeld op),
     (rij|ga) ... (tunnel|vergadering) in, ${LATER} (nog eens|nog een keer|opnieuw|terug) $,
-    ^ [sorry] nu (ik kan niet|kan niet)`,
+    ^ [sorry] nu (ik kan niet|kan niet),
+    moet (die|hem|dit|deze) (nemen|aannemen|opnemen|pakken) $, ^ ... morgen verder $,
+    moet (de|mijn) (bus|trein) halen $, ${LATER_TODAY} verder`,
   callLaterHint: `
     (nu|vandaag|momenteel|op dit moment) [even|echt|liever] niet, niet (nu|vandaag|op dit moment),
-    later, straks, (andere|ander) (keer|keertje|moment|tijdstip), geen tijd, handen vol,
-    (andere lijn|ander gesprek|wisselgesprek), pauze is (voorbij|om|afgelopen),
+    later, (^|liever|maar|graag) straks, (andere|ander) (keer|keertje|moment|tijdstip), geen tijd,
+    handen vol, (andere lijn|ander gesprek|wisselgesprek), pauze is (voorbij|om|afgelopen),
     ${LATER} ... (beter|wel tijd|handiger), moet [nu|echt] (gaan|weg|ophangen),
-    niet goed (moment|tijd)`,
+    niet goed (moment|tijd), nu (lukt|gaat|kan) het niet`,
   callingHours: `
     bel (me|mij) niet [meer] (nu|op mijn werk|op het werk|tijdens|onder|zo vroeg|zo laat|overdag)`,
   activity: `
@@ -58,23 +64,30 @@ export const DUTCH_INTERRUPTIONS = {
     onderweg, (net|lag te) (wakker|slapen), op het punt, aan tafel, ophalen,
     (op|bij|in) (een|de|het) (begrafenis|uitvaart|bruiloft|ziekenhuis|afspraak|heftruck|snelweg|
       wc|toilet|steiger|wachtkamer),
-    slapen, sliep, in bed, nachtdienst`,
+    slapen, sliep, in bed, nachtdienst, visite, bezoek,
+    (kinderen|zoon*|dochter*) ... (halen|brengen), belt (ongelukkig|ongelegen|me wakker)`,
 
   interruption: `
     (voor|aan) de deur, (deurbel|bel) gaat, aangebeld, (andere|ander) (lijn|gesprek|telefoon),
     wisselgesprek, batterij, accu, tunnel, mijn (halte|beurt), aan de beurt, noodgeval,
     (iets|wat) tussen,
-    (baas|chef|leidinggevende|klant*|patient|baby|kleine|kind*|dochter*|zoon*|dokter|taxi|trein|
-      bus|bezorger|pakket*|eten|pan|vergadering|les|dienst|pauze) [is|wordt] [net|zo] (komt|wacht|
-      te wachten|roept|huilt|wakker|binnen|kookt|brandt|begint|voorbij|om),
+    (baas|chef|voorman|teamleider|leidinggevende|klant*|patient|baby|kleine|kind*|dochter*|zoon*|
+      dokter|taxi|trein|bus|bezorger|pakket*|eten|pan|vergadering|les|dienst|pauze) [is|wordt]
+      [net|zo] (komt|kijkt|wacht|te wachten|roept|huilt|wakker|binnen|kookt|brandt|begint|voorbij|
+      om),
     is er net,
-    (moet|ga) [nu] (gaan|weg|terug|ophangen|uitstappen|instappen|rennen|naar binnen|weer aan)`,
+    (moet|ga) [nu] (gaan|weg|terug|ophangen|uitstappen|instappen|rennen|naar binnen|weer aan),
+    beltegoed, moet zo`,
   resumption: `
     (bel|belt) (me|mij|u|maar), terugbellen, (je|u|jullie) [me|mij] bellen,
-    (een|n) (belletje|seintje), probeer het, probeert u, oppakken, hervatten,
-    (dit|gesprek|rest) ... (afmaken|doen|voortzetten),
-    (we|ons) ... (verder|verdergaan|verderpraten), (kunnen|zullen) we dit`,
+    (een|n) (belletje|seintje), probeer het, probeert u, hervatten,
+    (gesprek|vragen) ... (afmaken|voortzetten), rest (doen|maken) we,
+    (kunnen|zullen|gaan|praten|laten) we ... (verder|verdergaan|verderpraten),
+    (kunnen|zullen) we dit, (je|u) _ (belt|terugbelt)`,
   laterTime: LATER,
+  laterToday: LATER_TODAY,
+  shortDelay: `
+    ${LATER_TODAY}, (over|na|om) (#|een|half) [paar|half] (minu*|uur*|kwartier*)`,
   apology: 'sorry, oei, oeps, excuseer, excuses, wacht',
   whereabouts: `
     (ik|we|wij) (sta|staan|zit|zitten|lig|loop|rij|rijd|fiets|stap), (ik|we|wij) _ net,
@@ -109,7 +122,8 @@ export const DUTCH_INTERRUPTIONS = {
     voor (welk|welke) (bedrijf|bureau|organisatie) (bel|belt|belde|werk|werkt) ${YOU},
     wie (mag|moet) ${YOU} [wel] (zijn|voorstellen), hoe (is|was) (je|uw|de) naam,
     (je|uw) naam (alweer|herhalen), (mens|persoon) ... of ... ${MACHINE},
-    ^ [sorry] _ van (waar|wie)`,
+    ^ [sorry] _ van (waar|wie), (leef|leeft) ${YOU} $, wie spreekt,
+    ^ dus ik (praat|spreek) [nu] [niet] (met|tegen) ${A_BEING} $, wat voor _ (ben|bent) ${YOU}`,
 
   requestRepeat: `
     herhaal*, herhalen, pardon, wablief*, watte,
@@ -134,12 +148,14 @@ export const DUTCH_INTERRUPTIONS = {
     (makkelijker|eenvoudiger|simpeler|anders) zeggen, (je|u) was weg,
     (hoeveel|hoe lang|hoe ver|wanneer|of) ik wat, (per|een|kan|wil|over|voor) wat $, geruis,
     gekraak, gehoorapparaat, slechthorend, hardhorend, beetje doof, ^ [sorry] (zei|vroeg) ${YOU},
-    was er niet (bij|helemaal bij)`,
+    was er niet (bij|helemaal bij), (begin|begint u) [eens|maar] (opnieuw|overnieuw), van voren af`,
   presenceCheck: `
     ^ [hallo] [hallo] hallo $, ^ [hallo] (ben je|bent u) er [nog] $,
     ^ [oke|zo|ja|sorry] (ik ben er|daar ben ik) weer $`,
   requestRepeatHint: `
-    (snap*|begrijp*|begreep|volg) ... (niet|niks), (je|u|draad) kwijt, lawaai, herrie, blaf*,
-    sirene*, echo*, mompel*, *doorheen, (klinkt|klonk) ... (ver|zacht|dof|blikkerig),
-    langs (me|mij) heen, (de|deze) verbinding, storing, ontging, ontgaan, hoe (zei|was) (je|u|dat)`,
+    (je|u|draad) kwijt, lawaai, herrie, blaf*, sirene*, echo*, mompel*, *doorheen,
+    (klinkt|klonk) ... (ver|zacht|dof|blikkerig), langs (me|mij) heen, (de|deze) verbinding,
+    storing, ontging, ontgaan, hoe (zei|was) (je|u|dat),
+    (vrachtwagen|brommer|motor|trein|vliegtuig|ambulance) (langs|voorbij|over), ving ... op,
+    ^ excuseer $`,
 };

@@ -1,9 +1,5 @@
-import { YOU } from './wordClasses';
+import { RELATIVE, YOU } from './wordClasses';
 
-const RELATIVE = `
-  (vrouw|man|partner|moeder|vader|zoon|dochter|broer*|zus*|vriend|vriendin|huisgeno*|collega|baas|
-    buur*|oom|tante|neef|nicht|oma|opa|echtgeno*|assistent*|secretaresse|ex|*broer|*zus|
-    naamgenoot|voorganger|verloofde|schoon*|mama|papa)`;
 const TONE = '(piep|piepje|toon|pieptoon|signaal|biep|beep)';
 
 export const DUTCH_LISTENERS = {
@@ -20,12 +16,12 @@ export const DUTCH_LISTENERS = {
     (bericht*|boodschap|iets|wat) (inspreken|in te spreken|achterlaten|achter te laten|inspreekt|
       achterlaat),
     laat ... (bericht*|boodschap|naam|nummer|wat|iets) ... achter,
-    (persoon|nummer|abonnee|klant|toestel|degene) (die|dat) ${YOU} (probeert|belt|heeft|hebt|
-      gebeld),
+    (persoon|nummer|abonnee|klant|toestel|degene|*telefoon|mobiel|gebruiker|correspondent) (die|
+      dat) ${YOU} (probeert|belt|heeft|hebt|gebeld),
     (gekozen|gebelde) (nummer|abonnee|persoon), (toets|druk op) (#|een|hekje|sterretje),
     spreek [maar|even] in, (oproep|gesprek) ... niet ... (beantwoord*|aannemen), berichtendienst,
     niemand ... (oproep|telefoon) ... (beantwoord*|aannemen|opnemen), berichtenbox, inbox is vol,
-    laat ... (bericht*|boodschap) na`,
+    laat ... (bericht*|boodschap) na, ^ (de|het) _ [_] (die|dat) ${YOU} (probeert|belt)`,
   voicemailHint: `
     (is|ben|zijn) [momenteel|op dit moment|tijdelijk|nu|helaas] [telefonisch] (niet bereikbaar|
       onbereikbaar|gesloten),
@@ -35,13 +31,14 @@ export const DUTCH_LISTENERS = {
     je weet wat je moet doen, openingstijden, (is|met) (het|mijn|ons) antwoordapparaat, piep,
     (wij|we) zijn [nu|momenteel] niet (thuis|aanwezig), uitgeschakeld,
     (lijnen|medewerkers) zijn (bezet|in gesprek), berichten (worden|kunnen),
-    je weet hoe het (werkt|gaat)`,
+    je weet hoe het (werkt|gaat), (oproep|verbinding) kan niet, ^ toestel, inspreken`,
 
   wrongPerson: `
     (verkeerd|verkeerde|fout|foute) (nummer|telefoonnummer|persoon|verbonden|gebeld|gedraaid|man|
       vrouw|naam|voor),
     (hebt|heeft|belt) de verkeerde, (verwart|verwar|verwisselt) (me|mij),
-    (in de war|door elkaar) met, (vorige|oude|vroegere) (eigenaar|eigenares*|gebruiker),
+    (in de war|door elkaar) met,
+    (vorige|oude|vroegere) (eigenaar|eigenares*|gebruiker|bewoner|bewoonster),
     niemand [hier] (met die naam|die zo heet),
     (u spreekt met|je spreekt met|ik ben|dit is|^ [nee] met) (zijn|haar|er) [_] ${RELATIVE},
     niet [meer] (van hem|van haar|zijn nummer|haar nummer), (zijn|haar) (oude nummer|nummer niet),
@@ -52,7 +49,12 @@ export const DUTCH_LISTENERS = {
     [oude] (telefoon|nummer|mobiel|gsm) van (mama|papa|mijn ${RELATIVE}),
     (nooit|nergens) (gesolliciteerd|ingeschreven), dat ben ik niet ik,
     (u|je) (bent|zit|belt) verkeerd, (nooit|nergens|niet) [op|voor|bij (u|jullie)] gesolliciteerd,
-    (een andere|een ander|iemand anders) [_] [_] (zoekt|bedoelt|moet hebben|nodig heeft)`,
+    (een andere|een ander|iemand anders) [_] [_] (zoekt|bedoelt|moet hebben|nodig heeft),
+    (je|u) moet (een andere _|mijn ${RELATIVE}) hebben,
+    voor (mijn ${RELATIVE}|iemand anders) bedoeld,
+    niet de _ die (je|u) (zoekt|bedoelt|denkt|moet), (u|je) mijn ${RELATIVE} (zoekt|bedoelt|moet),
+    ik ben niet (die|de juiste|de goede) (persoon|man|vrouw|meneer|mevrouw),
+    (mensen|ons|namen|nummers) door elkaar`,
   wrongPersonHint: `
     (woont|werkt|is) hier (geen|niet|niemand), hier (woont|werkt|is) (geen|niemand),
     hier [al _] niet meer, nooit van gehoord, ken [ik] (geen|niemand), (die|hem|haar) ken ik niet,
@@ -73,7 +75,8 @@ export const DUTCH_LISTENERS = {
     (ken|kennen) (deze|die) (man|vrouw|meneer|mevrouw|persoon|naam) niet, ^ wie nee,
     geen idee wie (dat|hij|zij|u bedoelt|je bedoelt), ik ben (*tachtig|*negentig),
     (andere|ander) (man|vrouw|naam|nummer), ik niet ken*, ben niet _ $, wie (denkt u|denk je) dat,
-    wie (zoekt|zoek|moet|moest) (u|je)`,
+    wie (zoekt|zoek|moet|moest) (u|je), die (meneer|mevrouw|man|vrouw) (is|woont|werkt|ken),
+    ^ wie _ nee`,
 
   handOver: `
     ik (geef|haal|roep|pak) (hem|haar|m|er|ze) [wel] (even|erbij|$),

@@ -33,7 +33,7 @@ export const DUTCH_REFUSALS = {
     later deze (week|maand), later dit jaar, (radio|tv|muziek) (uit|zachter),
     (wil|ga) niet (nog een keer|nog eens) (#|een|zo),
     (je|u) (hebt|heeft) (me|mij|het) niet [goed] (verstaan|begrepen),
-    eindelijk [belt] [er] iemand, een mens (moet|wil|kan|heeft),
+    een mens (moet|wil|kan|heeft),
     maar [wel] [graag] [praat|spreek] [wel] [een beetje|wat] (langzaam|rustig|langzamer) [praten|
       spreken],
     die mens, maar beetje (langzaam|rustig) [praten],
@@ -41,7 +41,9 @@ export const DUTCH_REFUSALS = {
     (slechter|beter|beleefder|aardiger|sneller|vriendelijker) dan [de|een|mijn] [_] (recruiter*|
       intercedent*|mens|mensen),
     (juiste|goede) (persoon|nummer), ik (zeg|herhaal) het nog (een keer|eens|maar eens),
-    (ik ben|ben ik) [_] [_] (een|geen|zon) [_] (mens|persoon), (iets|werk|baan) met [echte] mensen`,
+    (ik ben|ben ik) [_] [_] (een|geen|zon) [_] (mens|persoon),
+    (iets|werk|baan) met [echte] mensen, de rest van (de|het) (week|maand|jaar|tijd|dagen),
+    ^ [he] eindelijk [belt] [er] iemand`,
 
   machine: MACHINE,
   digitalColleague: `
@@ -52,12 +54,14 @@ export const DUTCH_REFUSALS = {
     recorder, *recorder, (op|de|die) (band|tape), tapen, vastleg*, vastgelegd, vast te leggen,
     (leg|legt) ... vast, opslaan, opgeslagen, opslaat, bewaard, bewaren, bewaart, mijn stem,
     meeluister*, afluister*, meeloopt, gesprek ... (geregistreerd|registreren),
-    (loopt|draait) (die|de|er een) (band|recorder)`,
+    (loopt|draait) (die|de|er een) (band|recorder), op een server, dit geregistreerd, meedraait,
+    (draait|loopt) mee`,
   objection: `
     stop, stoppen, stopt, stopzetten, uit $, (zet|zetten|mag|kan|moet|doe|schakel) ... uit,
     uitzet*, uitschakel*, zonder, verboden, wis, wissen, gewist, verwijder*, genoeg, tenzij,
     alleen als, te ver, allergisch, uitgaat, uitgezet, uit (gaat|staat|kan|mag), achterwege,
-    afzetten, (zet|zetten) ... af`,
+    afzetten, (zet|zetten) ... af, op pauze, pauzeren, behalve, op ... na $, laat ... weg,
+    weglaten, overslaan`,
   displeasure: `
     weiger*, bezwaar, haat, hekel, (ben|is) ... tegen $, ongemakkelijk, onprettig, vervelend, eng,
     griezelig, verbied, zat, beu, klaar mee, klaar met, kap, kappen, pas (ik|voor), ik pas,
@@ -67,7 +71,8 @@ export const DUTCH_REFUSALS = {
     (stom|stomme|domme|achterlijke|alweer zon|weer zon|alweer een) ${MACHINE}, onpersoonlijk,
     schande, beledig*, idioot, bespottelijk, absurd, waarom zou ik, irritant, vernederend,
     armoedig, te oud (voor|om), dwars, kriebels, gek van, keel uit, strot uit, zenuwen, akelig,
-    eigenaardig, een grap, triest, treurig, zielloos, verspil*, ik ben weg`,
+    eigenaardig, een grap, triest, treurig, zielloos, verspil*, ik ben weg,
+    (naar|slecht|raar|onbehaaglijk) gevoel, voelt (nep|verkeerd|fout), kriegel`,
 
   optOut: `
     uitschrijven, uitgeschreven, uit te schrijven, afmelden, afgemeld, af te melden,
@@ -98,10 +103,11 @@ export const DUTCH_REFUSALS = {
     niet meer ingeschreven, niet meer ... ingeschreven, (sluit|beeindig) mijn ${DETAILS},
     (niks|niets) meer met ... te maken, laat (me|mij) ... gerust, (uw|jullie) telefoons,
     van (die|jullie|dat) (telefoontjes|gebel|belletjes) af, laatste ... van (je|u|jullie) hoor,
-    toestemming ... (benader*|gebeld|bellen|contact) ... (in|intrekken),
     schei uit met ... (bellen|gebel|telefoontjes), geen contact ... (wens*|wil*),
     (wens|wil) geen contact, (bellen|belt) ... (klacht|aangifte|politie|advocaat),
-    (niet*lijst|niet*register), niet bellen (lijst|register)`,
+    niet bellen (lijst|register), nietbel*, nietmeerbel*, recht van verzet,
+    laatste (belletje|telefoontje), vergeet dat ik besta,
+    (gevraagd|wil) ... (verwijderd|geschrapt) [te] worden`,
   optOutHint: `
     nooit meer, nooit weer, voorgoed, definitief, avg, (jullie|uw) ${RECORDS}, bellijst,
     blijven bellen, stalk*, hoe vaak moet ik, (en|ook) nooit $,
@@ -124,9 +130,11 @@ export const DUTCH_REFUSALS = {
     aan (iemand|een mens|een ${STAFF}|de ${STAFF}) ... (uitleggen|vertellen|vragen),
     (geef|geeft|mag|wil|liever|haal) ... een van (je|uw|jullie|de) [_] (mensen|${STAFF}),
     (roep|haal|zoek) ... ${HUMAN} ... (bij|erbij), iemand die (daar|er|bij jullie) werkt,
-    die [wel] (ademt|leeft), is er ... (collega|iemand) van (je|u|jullie), zelf ... te woord`,
+    die [wel] (ademt|leeft), is er ... (collega|iemand) van (je|u|jullie), zelf ... te woord,
+    doorgezet, doorgeschakeld, ${HUMAN} die (niet|geen) ${MACHINE} is, in contact (brengen|komen),
+    (mag|wil) ik degene`,
   realPerson: `
-    ${REAL} (mens|mensen|persoon|personen|iemand|man|vrouw|meneer|mevrouw|wezen|stem|contact|
+    ${REAL} (mens|mensen|persoon|personen|iemand|man|vrouw|meneer|mevrouw|wezen|ziel|stem|contact|
       ${STAFF}),
     mens, vlees en bloed, (een|met) (hartslag|polsslag|kloppend hart)`,
   requestHumanHint: `
@@ -156,22 +164,24 @@ export const DUTCH_REFUSALS = {
     (gesprek|dit) (is|hier) ... (afgelopen|beeindigen|stoppen),
     (einde|stop het|stop dit|beeindig het|beeindig dit) gesprek,
     geen (vragen|antwoord|antwoorden) meer, (beantwoord|zeg|vertel) [ik] (niks|niets|geen _) meer,
-    trek mijn toestemming, geen toestemming, we zijn klaar,
+    trek mijn toestemming [weer] in $, geen toestemming, we zijn klaar,
     (wil|laten we) [nu|hier|hiermee|ermee] stoppen $, (is|t is) goed met (je|jou|u) $,
     had (je|u) (gedacht|gedroomd|gewild), zou (je|u) [wel] willen $,
     zoek [maar] (een ander|een andere _|iemand anders) $,
     krijg de (*pest|*kolere|klere|tering|pleuris), val dood, opgedonderd, opgehoepeld, ophoepelen,
-    scheer je weg, (trap|bol) het af, kus mijn, (ga|gaat u) [maar] (door|verder) zonder mij`,
+    scheer je weg, (trap|bol) het af, kus mijn, (ga|gaat u) [maar] (door|verder) zonder mij,
+    verbreek, breek (dit|het) [gesprek] [nu|hier] af, (hou|houd|laat) het hierbij,
+    bespaar (je|u|me|mij), op je buik, (we|ik) (houden|hou|houd) ermee op $`,
   refusalHint: `
-    geen (interesse|zin|behoefte|trek|belangstelling|sprake|denken), niet geinteresseerd,
-    nee (bedankt|dank*), (liever|absoluut|zeker|echt|mooi|dacht het) niet $, pas (ik|voor),
-    ik pas, ik bedank, bedank ik, laat maar (dan|hoor|ik|joh|$), laat ... zitten, vergeet het,
-    ammehoela, (me|mij) niet gezien, ben je (gek|mal|belazerd|bedonderd), in je dromen,
-    droom lekker, over mijn lijk, ik weiger, (sla|slaan) ... over, de groeten, ^ stop,
-    (kap|stop) [ik] (ermee|hiermee), klaar mee, (hou|houd) [toch|maar|eens] op,
+    geen (interesse|zin (meer|in $|$)|behoefte|trek|belangstelling|sprake|denken),
+    niet geinteresseerd, nee (bedankt|dank*), (liever|absoluut|zeker|echt|mooi|dacht het) niet $,
+    pas (ik|voor), ik pas, ik bedank, bedank ik, laat maar (dan|hoor|ik|joh|$), laat ... zitten,
+    vergeet het, ammehoela, (me|mij) niet gezien, ben je (gek|mal|belazerd|bedonderd),
+    in je dromen, droom lekker, over mijn lijk, ik weiger, (sla|slaan) ... over, de groeten,
+    ^ stop, (kap|stop) [ik] (ermee|hiermee), klaar mee, (hou|houd) [toch|maar|eens] op,
     zoek het [maar|lekker] uit, ga [toch] (weg|fietsen), je kan me wat, de (pot op|boom in),
-    zonde van mijn tijd, (niks|niets) voor mij, hoeft [van mij|voor mij] niet, me bedacht, doei,
-    doeg, dahag, tot ziens, houdoe, ajuus, toedeloe, hierbij laten,
+    zonde van mijn tijd, (niks|niets) voor mij, hoeft [van mij|voor mij] niet [meer] $,
+    me bedacht, doei, doeg, dahag, tot ziens, houdoe, ajuus, toedeloe, hierbij laten,
     wel (bezwaar|erg|een probleem), iemand anders (lastig*|vervelen|pesten), voor een ander,
     gaat (je|u) (niks|niets|geen), het lef, moet niet gekker, slaat nergens op,
     wil (dit|het) [toch] niet [meer] $, geen goed gevoel,
@@ -185,5 +195,6 @@ export const DUTCH_REFUSALS = {
     aan (me|mijn) (hoela|nooit niet), (laat|laten) [we] het (hier|daar) [maar] bij,
     (hou|houd) het voor gezien, pasen en pinksteren, sint juttemis, sintjuttemis, aju, ajuu, salu,
     saluut, adios, toedels, (fijne|prettige) dag, tot nooit, (eet|ga|blijf) [nog] liever,
-    mooi niet, ja dag $, ja daag`,
+    mooi niet, ja dag $, ja daag, doe normaal, zet jezelf, trek mijn toestemming, kom op zeg,
+    kom nou, laat (me|mij) ... buiten`,
 };

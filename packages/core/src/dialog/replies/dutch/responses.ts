@@ -3,17 +3,21 @@ import { HUMAN, MACHINE } from './wordClasses';
 const FINE = '(goed|prima|oke|ok|okay|best|akkoord|top|in orde|uitstekend)';
 const INVITATION = `
   (ga|gaat) [u] [gerust|maar] (je|uw) gang,
-  (vraag|vraagt|doe|doet|begin|begint|zeg|zegt|vertel|vertelt|kom|komt|stel|stelt|ga|gaat|toe|
-    start|roep|probeer) [u] [het|ze|je vragen|uw vragen] (maar|gerust|raak),
+  (vraag|vraagt|begin|begint|zeg|zegt|vertel|vertelt|kom|komt|stel|stelt|toe|start|roep|probeer)
+    [u] [het|ze|je vragen|uw vragen] (maar|gerust|raak),
   (brand|brandt) [u] [maar] los, shoot, laat maar (horen|komen), vooruit, ik luister,
   laten we (beginnen|het doen|het proberen|maar), wat (wil|wilt) (je|u) weten,
   (zeg|zegt u|vertel|vertelt u) [het] eens, ga ervoor, barst los, vraag [maar] wat (je|u),
   (gooi|schiet|knal|steek|spreek|praat|vuur|laat (ze|die vragen)) [ze|het] maar,
-  doe (je|uw) (ding|best), kom op, laat (horen|komen),
-  (stel|stelt u) (je|uw|de|die) (vraag|vragen),
+  doe (je|uw) (ding|best), laat (horen|komen), (stel|stelt u) (je|uw|de|die) (vraag|vragen),
   (ga|gaat) [u] [gerust|maar] (verder|door|van start|los), begint u,
   (steekt u|steek) [maar] van wal, gaan met die banaan,
-  (je|u) (mag|kan|kunt) (beginnen|vragen|starten), hup, hop, huppakee, daar gaan we, aan de slag`;
+  (je|u) (mag|kan|kunt) (beginnen|vragen|starten), hup, hop, huppakee, daar gaan we, aan de slag,
+  (ga|gaat u) maar $, laten we ... (wagen|gokken|starten|van start), moet (je|u) doen $,
+  kom op (met|dan|maar|$),
+  (doe|doet) [u] [het] (maar|gerust) ($|ja|ik|het|dat|als|maar|want|snel|kort|voort|(je|uw)
+    (vragen|ding)|vragen|meneer|mevrouw|jongen|kind|he),
+  dus ja $, doe maar op`;
 
 export const DUTCH_RESPONSES = {
   acceptance: `
@@ -29,7 +33,7 @@ export const DUTCH_RESPONSES = {
     (zie|heb) [er] geen (kwaad|reden), wie ben ik om nee te zeggen, (me|mij) om het even,
     niet (moeilijk|bang), geen (enkele moeite|verschil), niet (vervelend|bezwaarlijk),
     ga nergens heen, (maakt|boeit) [me|mij] niet [uit] (dat|of) (je|u|het|dit) [een] _ (bent|is),
-    ook niet (tegen|met) (de opname|het opnemen|ai), geen probleem mee, kan niet slechter,
+    geen probleem mee, kan niet slechter,
     (niks|niets) (gepland|omhanden|om handen|op de planning),
     geen (plannen|ramp|zorgen|last|probleempje), niet aan het (rijden|werk),
     niet (dood|minder|slechter) van, (voor|van) mij niet gelaten,
@@ -41,7 +45,13 @@ export const DUTCH_RESPONSES = {
     ${MACHINE} of mens ... (maakt|boeit|worst|om het even|prima|allebei),
     niet [zo] veel te (vertellen|doen|melden), hoeft niet terug te bellen, worst wezen,
     niet (slecht|gek) voor,
-    (rij|rijd|aan het rijden|in de auto) ... (handsfree|carkit|speaker|geparkeerd|stil)`,
+    (rij|rijd|aan het rijden|in de auto) ... (handsfree|carkit|speaker|geparkeerd|stil),
+    (niks|niets) (belangrijks|bijzonders|spannends|dringends), doe [nu] (niks|niets) $,
+    ^ (ja|prima|oke|goed) al _ ik (over|om|tot|maar) # [minu*|uur],
+    zie (het|de) (probleem|bezwaar) niet, (schrikt|houdt) (me|mij) niet (af|tegen),
+    (hindert|deert|stoort) niet, of (je|u) [een] _ bent of niet (vraag|maakt|begin|ga|kom),
+    geen [enkel] (probleem|bezwaar) ook niet, niet te (moeilijk*|veel|persoonlijk*|ingewikkeld),
+    waarom zou (dat|ik|het) niet, ik bijt niet, (je|u) stoort [me|mij] niet`,
   agreeingNo: `
     ^ ja nee [dat] [is] (${FINE}|tuurlijk|natuurlijk|zeker|absoluut), ^ [ja] nee [dat] klopt,
     ^ [ja] nee [dat] [is] (${FINE}|geen probleem|geen bezwaar|tuurlijk|natuurlijk) (vraag maar|ga
@@ -50,6 +60,7 @@ export const DUTCH_RESPONSES = {
     ^ nee [dat] (vind ik|is) (niet (erg|vervelend|bezwaarlijk)|geen (probleem|bezwaar|punt)),
     ^ nee [nee] (ga je gang|gaat u uw gang|vraag maar|kom maar op|begin maar) $,
     ^ nee [hoor|joh] geen (probleem|bezwaar|punt), ^ nee [dat] vind ik ${FINE}`,
+  leadingNo: '^ nee [nee]',
   doubt: 'weet [ik] [het] [nog|eigenlijk] niet, geen idee, niet zeker, over nadenken',
   negation: 'nee, neen, neu, nope, no, niet, geen, nooit, niks, niets, nergens, niemand, noch',
   denial: `
@@ -61,14 +72,16 @@ export const DUTCH_RESPONSES = {
       spreken|mee),
     geen (robot*|bot*|ai|computer*|machine*|opname*)`,
   contrast: `
-    maar (ik|dat|dit|die|het|de|niet|geen|met|dan|een|zonder|wel|alleen|goed|vooruit|oke|ok|prima|
-      doe|vraag|ga|toe|kom),
-    echter, behalve, maar (ach|ja|eigenlijk|nou)`,
+    maar (ik|dat|dit|die|het|de|niet|geen|met|dan|een (mens|robot|computer|ai)|zonder|wel|alleen|
+      goed|vooruit|oke|ok|prima|doe|vraag|ga|toe|kom),
+    echter, behalve, maar (ach|ja|eigenlijk|nou), maar (begin|zeg|stel|vertel)`,
 
   invitation: INVITATION,
   permission: `
     ${INVITATION}, schiet [maar] op, (een en al|ben) oor, (dat|het|van mij) (mag|kan),
-    mag (wel|hoor|best|gerust|zeker), ^ [ja] mag $, (je|u) mag,
+    mag (wel|hoor|best|gerust|zeker), ^ [ja] mag $,
+    (je|u) mag [me|mij] (alles|ze|het|dat|je vragen|uw vragen|wat|gerust|best|opnemen|van mij|
+      hoor|$),
     (is|vind ik|vind het|lijkt me|klinkt|mij) [helemaal|wel|allemaal|ook|hartstikke] ${FINE},
     helemaal ${FINE},
     (heb|heb ik) [nu|wel] [wel] [even|alle] (tijd|een (paar|momentje|minuutje)|# minu*),
@@ -88,20 +101,25 @@ export const DUTCH_RESPONSES = {
     mag ook $, hebben we (dat|het) [maar|weer] gehad, lijkt me wel,
     (ben|sta) [er|daar] (voor in|open voor|voor open), sta tot (je|uw) beschikking,
     zeeen van tijd, tijd (zat|genoeg), kan (ik|er) (mee|wel) (door|af),
-    ik wil [best|wel|graag] (meewerken|meedoen|antwoorden|helpen)`,
+    ik wil [best|wel|graag] (meewerken|meedoen|antwoorden|helpen), moet (dan|het) maar,
+    is (chill|cool|top), van mijn kant ${FINE}, mits het (kort|snel), ik kan [wel] praten,
+    heb maar tot, ^ ja [meneer|mevrouw] ik ben klaar $, vind alles ${FINE},
+    sta (ervoor|daarvoor|hiervoor) open, komt [wel|nu] (mooi|prima|perfect) uit,
+    als het maar een paar, zeg [ik] ja, geef (je|u) [mijn] toestemming, in de haak,
+    moet [wel] lukken, mag altijd, altijd tijd, ben het ermee eens, (het|dat) moet maar`,
   affirmation: `
     ja, jawel, jazeker, jahoor, jaja, jep, jup, yes, joa, oke, ok, okay, okee, okido, prima, goed,
     best, zeker, natuurlijk, tuurlijk, uiteraard, absoluut, graag, top, vanzelfsprekend, mhm,
     uhhuh, zekers, sure, in orde, uitstekend, welja, sowieso, jawohl, vooruit, okidoki, jazekers,
     ca va, allicht, welzeker, jaa, jao, joe, jo, oki, deal, zeker weten, gerust, mja, mmhm, jaah,
     jazekertje, okeej, okie, # procent, ik (denk|geloof) (het wel|van wel), super, perfect,
-    geweldig, dik in orde`,
+    geweldig, dik in orde, dolgraag, vanzelf`,
   firmAffirmation: `
     ja hoor, ja $, jazeker, jawel, natuurlijk, tuurlijk, uiteraard, prima, zeker, ^ [is] goed,
     absoluut, graag, ^ best, sowieso`,
   remarkStart: `
-    ^ (ik|het|dat|nu|we|de|mijn|(je|u) (treft|klinkt|belt)|zolang|alles|altijd|scheelt|beter dan|
-      heb|zit|ben)`,
+    ^ (ik|het|dat|nu|we|ze|er|de|mijn|(je|u) (treft|klinkt|belt)|zolang|alles|altijd|scheelt|
+      beter dan|heb|zit|ben)`,
   affirmedRemark: `
     ^ [ja|oke] (ja|jazeker|jawel|natuurlijk|tuurlijk|prima|zeker) ik (ben|heb|zit|sta|was|kan|had|
       zoek)`,
@@ -117,26 +135,37 @@ export const DUTCH_RESPONSES = {
     eigenlijk, zelfs, vlot, vlug, rap, awel, allee, amai, goh, hè, juffrouw, computer, eventjes,
     beetje, ook, eens, af, zeker, # minu*, minuutje, heb, hebt, heeft, tijd, hier, er, met, we,
     op, voor, mij, me, mijn, vandaag, helpen, vast, te pakken, de goede, knap, modern, nieuw, die,
-    kind, al, nog, vraagjes`,
+    kind, al, nog, vraagjes, jongen, meid, meisje, vriend, baas, de luxe`,
   willingness: `
     ik kan [wel|nu] [even] (praten|bellen), (heb|zit in mijn) [net|toch|nu] pauze,
     (ben|zit) [toch|gewoon|nu] thuis, (zit|sta|lig|ben) toch, verwachtte, hoopte, te wachten,
     benieuwd, nieuwsgierig, blij, (zoek|wil|aan) [graag] [een] (werk|baan), helpt, makkelijk*,
     handig, sneller, (lijkt me|wat|wel) (leuk|grappig|interessant|modern), spannend,
-    ik (begrijp|snap) het, wilde ... bellen`,
+    ik (begrijp|snap) het, wilde ... bellen, dat (je|u|jullie) (zou|zouden) bellen,
+    (wacht|wachtte) ... (telefoontje|belletje), daarvoor (heb|ben) ik`,
   reluctance: `
     liever, liefst, voorkeur, geen [grote] fan,
     niet [zo] (dol|gek|leuk|fijn|prettig|ideaal|gewend|van), raar, vreemd, gek, apart, wennen,
     (niet|weinig) ... (lang|tijd), had ... (verwacht|gehoopt), verwachtte,
     (wou|wilde) [eerst|eigenlijk|net] ... (zeggen|ophangen|weigeren), beetje (eng|onpersoonlijk),
-    over # ... (afspraak|vergadering|weg|bus|trein), ik (rij|rijd|zit in de auto|ben aan het _)`,
+    over # ... (afspraak|vergadering|weg|bus|trein), ik (rij|rijd|zit in de auto|ben aan het _),
+    eerst (dacht|wou|wilde), (dacht|wou|wilde) eerst, normaal [gesproken]`,
+  departure: `
+    ergens anders, elders, (ander|andere) (bureau|uitzendbureau), weg jij, dat was het,
+    ik wacht wel, (toch|evengoed) bedankt, (is|was) [al|wel] goed zo $, zo is het [wel] goed,
+    dag $, ook dat nog, blokkeer*, klacht`,
+  complaint: `
+    (heb|had) ... (gevraagd|doorgegeven|aangegeven), (heb|had) ... al ... gezegd,
+    # keer (vandaag|deze|al|dat), alweer, eens en voor altijd, nog steeds, dit keer, deze keer`,
   reservation: `
-    liever, liefst, voorkeur, in plaats, tenzij, mits, alleen (als|met|wanneer), misschien,
-    hangt ... af, ligt eraan, twijfel*, stop, stoppen, verwijder*, ophangen, persoon, mensen,
-    iemand, mail*, email, app, appje, whatsapp, sms, schriftelijk, oplicht*, spam*, advocaat,
-    politie, morgen, vanavond, volgende week, haat, hekel, weiger, zonder mij, ja dag, ja daag,
+    liever, liefst, voorkeur, in plaats, tenzij, mits (een|ik|je|u|er), alleen (als|met|wanneer),
+    misschien, hangt ... af, ligt eraan, twijfel*, stop, stoppen, mail*, email, app, appje,
+    whatsapp, sms, schriftelijk, oplicht*, spam*, advocaat, politie, ja dag, ja daag,
     (een|aan een) ander, ^ [nou] ja maar $, ^ nou ja $, ^ ja (hallo|hoi) $,
-    ^ (geweldig|super|perfect|top) [weer] een ${MACHINE}`,
+    ^ (geweldig|super|perfect|top) [weer] een ${MACHINE},
+    (om|rond|tegen|na) (half|# uur|enen|tweeen|drieen|vieren|vijven|zessen|zevenen|achten),
+    en ik ben (de|sinterklaas), zonder, op ... na $, afgezien van, een probleem, vergeten $,
+    aan je _ $, ^ [ja] hallo zeg, dat zal wel $`,
 
   identityConfirmation: `
     (daar|die) (spreek|spreekt) (je|u) mee, daarmee, spreekt u mee, spreek je mee,

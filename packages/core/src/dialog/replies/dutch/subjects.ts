@@ -1,4 +1,4 @@
-import { HUMAN } from './wordClasses';
+import { HUMAN, RELATIVE } from './wordClasses';
 
 export const DUTCH_SUBJECTS = {
   contact: `
@@ -9,12 +9,15 @@ export const DUTCH_SUBJECTS = {
     (niet|geen|niks|niets) ... (meer|langer|in de toekomst), nooit, stop, stopt, stoppen,
     ophouden, ophoudt, kappen, (hou|houd) ... op, verder ... niet, voortaan ... (niet|geen), zat,
     beu, niemand ... (nog|meer)`,
+  withdrawal: 'trek ... in, intrekken, ingetrokken, verbied*',
   personalData: `
     mijn [_] (*nummer|*gegevens|profiel|inschrijving|registratie|account|cv|dossier), dit nummer,
     (je|jullie|uw|de|het|die|dat) [_] (*lijst|*bestand|systeem|database|administratie), mijn naam`,
   deletion: `
-    verwijder*, wis, wissen, gewist, *schrap*, vernietig*, gooi*, weggooien, weghalen, haal,
-    halen, gehaald, eruit, eraf, af $, annule*, stopzetten, beeindig*`,
+    verwijder*, wis, wissen, gewist, *schrap*, vernietig*, weggooien, weghalen, gehaald, eruit,
+    eraf, annule*, stopzetten, beeindig*, verscheur*, opheffen, opzeggen, deactiv*, archiveren,
+    zeg ... op $, (haal|gooi*) ... (uit|van|weg|af), (uit|van) ... (halen|gooien|af $),
+    (sluit|sluiten) (mijn|$)`,
 
   human: `
     persoon, mensen, iemand, collega*, manager, leidinggevende, adviseur, consultant, planner,
@@ -25,11 +28,22 @@ export const DUTCH_SUBJECTS = {
     ${HUMAN} (graag|alsjeblieft|alstublieft)`,
   preference: `
     liever, liefst, wil, (mag|kan) ik, (kan|kun|kunt) (je|u|uw), alsjeblieft, alstublieft, geef,
-    haal, roep, laat, wacht ... (op|tot)`,
+    haal, roep, wacht ... (op|tot), ^ laat`,
   otherIdentity: `
     ^ [nee|sorry] [_] (hij|zij|ze|die) (is|heeft|was|zit|woont|werkt),
     (dit|deze|zijn|haar|mijn) [oude|nieuwe] (nummer|telefoon|toestel|gsm), fout*, abuis,
-    mijn naam, ik heet, die naam, wie is _ (ik ben|dit is), (uitgekomen|terechtgekomen)`,
+    mijn naam, ik heet, die naam, wie is _ (ik ben|dit is), (uitgekomen|terechtgekomen),
+    werktelefoon, zakelijk nummer, (oud|verouderd) nummer, is mijn ${RELATIVE}, verhuisd,
+    overleden, geemigreerd, vaste lijn, *school`,
+  transfer: `
+    roep, roepen, halen, erbij, (geef|geeft) (me|mij|u), doorgeven, aan de (lijn|telefoon),
+    spreken, te woord, overnemen, afhandelen, (praat|spreek|praten) met`,
+  identityVerb: 'ben, is, ken, kennen, heet, woont, hier, naam, gehoord',
+  perception: 'versta*, verstond, hoorde, snap*, begrijp*, begreep, begrepen, volg, volgen',
+  callVerb: 'bel, belt, bellen, terugbel*',
+  otherCall: `
+    (bel|bellen) [ik] (mijn|ze|hem|haar), (mijn _|ze|hem|haar) [nog] bellen,
+    (ze|hij|zij) (belt|bellen)`,
   postponement: `
     morgen*, overmorgen, vanavond, vanmiddag, volgende week, maandag*, dinsdag*, woensdag*,
     donderdag*, vrijdag*, zaterdag*, zondag*,
@@ -44,6 +58,9 @@ export const DUTCH_SUBJECTS = {
     medewerk*, manager, leidinggevende, chef, baas, planner, operator, receptie, telefonist*,
     adviseur, personeel*, opnemen, opgenomen, band, opslaan, vastleggen,
     (nooit|niet) gesolliciteerd`,
+  thisQuestion: `
+    dit, dat, hierover, daarover, hiervoor, daarvoor, je, uw, jullie, vraag, ^ sorry,
+    persoon nodig, ^ (kan|kun|kunt|mag|zou), alsjeblieft, alstublieft`,
   thisConversation: `
     dit, je, jij, jou, u, jullie, me, mij, alsjeblieft, alstublieft, vertel*, *antwoord*, vragen,
     gesprek, hierover, daarover, echt, echte, (mag|kan) ik,
@@ -63,13 +80,15 @@ export const DUTCH_SUBJECTS = {
     niet (bereikbaar|beschikbaar|aanwezig|thuis|in de buurt), afwezig, waarschijnlijk,
     (probeer|probeert u) het later, (op|met) vakantie, zeg [even] wie je bent, geopend, gesloten,
     (is|zijn) (in gesprek|bezet), niet te bereiken, (app|sms|mail) maar, kan niet opnemen,
-    (me|mij|je) gemist`,
+    (me|mij|je) gemist, je kent het wel, luister ... af, buiten bereik`,
 
+  name: '<name>',
   namedHuman: `
     (praat|spreek|bespreek|overleg|regel) ... (liever|alleen|wel|zelf) ... met <name>,
     (wil|mag ik|kan ik|liever) ... <name> ... (spreken|praten|bespreken|overleggen),
-    (laat|kan|vraag) <name> ... (bellen|belt|terugbellen|terugbelt),
-    <name> ... (geef|haal|roep) (hem|haar|die), vraag of <name> ... (belt|terugbelt)`,
+    (laat|kan|vraag|zou|wil) [de heer|meneer|mevrouw] <name> ... (bellen|belt|terugbellen|
+      terugbelt),
+    <name> ... (geef|haal|roep|mag ik|kan ik) (hem|haar|die), vraag of <name> ... (belt|terugbelt)`,
   namedHumanHint: `
     wacht [wel] (op|tot) <name>,
     (met|voor|wil|liever) <name> [zelf|graag|alsjeblieft|alstublieft] $,
@@ -77,10 +96,11 @@ export const DUTCH_SUBJECTS = {
       terugbelt),
     (praat|spreek|bespreek|overleg|regel) ... met <name>, is <name> (er|daar|aanwezig|op kantoor),
     (laat|vraag|(geef|doe) [me|mij] [maar]|mag ik|haal|roep|kan) <name>, waar is <name>`,
+  deniedName: 'ik (ben|heet) (geen|niet) [de|die] <name>, ik ben <name> niet',
   otherName: `
     (ben|heet|is) (geen|niet) <name>, (ben|ken) <name> niet, (wie is|geen) <name>,
     (nee|wie) (u spreekt met|je spreekt met|met|dit is|ik ben|ik heet|mijn naam is) <name>,
-    <name> niet <name>`,
+    <name> niet <name>, klink ik als [een] <name>`,
 
   request: `
     kan, kun, kunt, mag, zou, alsjeblieft, alstublieft, graag, mogelijk, beschikbaar, aanwezig,

@@ -12,7 +12,7 @@ export const ENGLISH_ANSWERS = {
   /** Names the topic of the question without answering it. */
   topicReference: `
     (about|discuss|sort|over|through) [the|my] (hours|availability|start date|distance),
-    # (questions|times|percent)`,
+    # (questions|times|percent), (goes|going|gone) too far`,
   /** Lets a reply replace the answer to an earlier question. */
   selfCorrection: 'i (said|meant), make (it|that), actually, correction, wait, sorry',
   /** Adds or removes a day, and so does not list all working days. */
@@ -39,6 +39,6 @@ export const ENGLISH_ANSWERS = {
   availability: 'start*, date, availab*, begin*, (from|next) *day, today',
   days: '*day, *days, weekend*',
   hours: 'hours',
-  transport: 'transport*, car, bike, bicycle, bus, train, scooter',
+  transport: 'transport*, car, bike, bicycle, bus, train, scooter, lift, carpool*',
   travel: 'travel*, commut*, minutes, distance',
 };

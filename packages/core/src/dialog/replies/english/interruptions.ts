@@ -1,11 +1,13 @@
 import { MACHINE } from './wordClasses';
 
+const LATER_TODAY = `
+  (tonight|this (afternoon|evening)|later today|lunchtime|teatime|after (lunch|dinner|tea|work))`;
 const LATER = `
-  (later|tomorrow|tonight|(another|other|better|different) (time|day|moment)|next week|this
-    (afternoon|evening|weekend)|in the (morning|afternoon|evening)|after (#|work|lunch|dinner|my|
-    the)|in [about|like] (#|a|an|half) ... (minute*|mins|hour*|bit|while|day*)|[on] *day|(at|
-    around) (#|half|noon)|shortly|in # $|in a (sec|mo|minute|few)|(when|once|after) (i am|i have|
-    i get|i finish|my shift)|lunchtime|teatime|(on|during) my (break|lunch))`;
+  (later|tomorrow|${LATER_TODAY}|(another|other|better|different) (time|day|moment)|next week|
+    this weekend|in the (morning|afternoon|evening)|after (#|my|the)|in [about|like] (#|a|an|
+    half) ... (minute*|mins|hour*|bit|while|day*)|[on] (monday|tuesday|wednesday|thursday|friday|
+    saturday|sunday)|(at|around) (#|half|noon)|shortly|in # $|in a (sec|mo|minute|few)|(when|once|
+    after) (i am|i have|i get|i finish|my shift)|(on|during) my (break|lunch))`;
 const BEING = `
   (${MACHINE}|human*|person|real|alive|live|a recording|prerecorded|actual|someone real)`;
 
@@ -35,15 +37,18 @@ export const ENGLISH_INTERRUPTIONS = {
     battery is (dying|about to|nearly|almost|low), ask [me] again ${LATER},
     (and|then|please|just) (call|ring|phone|try) [me] (again|back),
     (someone|somebody) is at the door, someones at the door,
-    (another|other) call (coming|waiting), (the rest|remaining questions|the others) ... ${LATER},
+    (another|other) call (coming|waiting), (remaining|other) questions ... ${LATER},
     (being|getting) called (in|away), (going|heading) into a (tunnel|meeting),
-    (pick|take) (this|it) up ... ${LATER}, ^ [sorry] now i can not`,
+    (pick|take) (this|it) up ... ${LATER}, ^ [sorry] now i can not, can the rest wait,
+    (need|have|got) to (take|answer|get) (it|this|that) [call] $,
+    (have|got|need|must) [to] (run|dash)`,
   callLaterHint: `
     not (now|right now|just now|today|at the moment|at this moment), later,
     (another|other) (time|day), no time, not have [the|any] time, not got time, hands full,
     tied up, (another|other) call, break is (over|finished|up|ending),
     ${LATER} (is|would be|works|suits) [me] (better|best|easier), try again,
-    (have|got|need) to (go|run|dash), boss is (coming|calling|looking), not good (moment|time)`,
+    (have|got|need) to (go|run|dash), boss is (coming|calling|looking), not good (moment|time),
+    can not now`,
   /** Limits when to call, which is no opt-out. */
   callingHours: `
     not (call|ring|phone) [me] (now|right now|at work|during|while|before|after|so early|so late|
@@ -66,21 +71,27 @@ export const ENGLISH_INTERRUPTIONS = {
   interruption: `
     (at|get|answer) the door, doorbell, (other|another) (line|call|phone), battery, tunnel,
     my (stop|turn), emergency, something has come up,
-    (boss|manager|supervisor|chef|customer*|client|patient|baby|kid*|child|toddler|little one|
-      doctor|nurse|teacher|taxi|train|bus|delivery|dinner|pan|meeting|class|shift|break) [is|are|
-      has|have] [just] (here|coming|waiting|calling|crying|screaming|awake|woken|woke|arrived|
-      arriving|pulling|walk*|boiling|burning|starting|about to|over),
+    (boss|manager|supervisor|chef|foreman*|customer*|client|patient|baby|kid*|child|toddler|
+      little one|doctor|nurse|teacher|taxi|train|bus|delivery|dinner|pan|meeting|class|shift*|
+      break*|school) [is|are|has|have] [just] (here|coming|looking|glaring|watching|waiting|
+      calling|ringing|crying|screaming|awake|woken|woke|arrived|arriving|pulling|walk*|boiling|
+      burning|starting|about to|over),
     just (arrived|turned up|walked in),
     (have|got|need|must) [to] (go|run|dash|get back|head) (now|back|in|off|sorry|$),
     i am (driving|boarding) [right] now`,
   /** Proposes to continue, which with `laterTime` asks for another call. */
   resumption: `
     (call|ring|phone|try|catch|buzz) (me|us|back|again),
-    give (me|us) a (call|ring|bell|buzz|shout), you [could|can] (call|ring|phone|try),
-    (finish|continue|resume|do|leave|move) (this|the rest), pick (this|it) up,
+    give (me|us) a (call|ring|bell|buzz|shout),
+    (can|could|would|will|chance) you [could] (call|ring|phone|try),
+    (finish|do|leave|save|ask) the rest, pick (this|it) up,
     (we|us) (finish|continue|carry on|talk|speak|chat), get back to me,
     (can|could|shall) (we|you) _ (this|it)`,
   laterTime: LATER,
+  /** Unlike other dates, these never answer a task question. */
+  laterToday: LATER_TODAY,
+  shortDelay: `
+    ${LATER_TODAY}, (in|after) [about] (#|a|an|half an|a few) (min*|hour*), (after|at) #`,
   apology: 'sorry, oops, excuse me, hang on, hold on',
   /** Says where the speaker is or what they are doing. */
   whereabouts: '(i am|we are) [just] (on|in|at|up|with|out|halfway|mid*|*ing), caught me',
@@ -106,7 +117,7 @@ export const ENGLISH_INTERRUPTIONS = {
     (what|which) (company|agency|organisation|organization|firm) (is this $|are you|did you say|
       is calling|was that|you|is this again),
     where are you (calling|ringing) from,
-    what (is|does|do you mean) [by] [a|an] (digital colleague|ai), a digital what,
+    what (is|does|do you mean) [by] [a|an] (digital colleague|ai),
     (human|person|real) or [a|an] ${BEING}, ${MACHINE} or [a] [real] (human|person),
     where ... you [are|were] [calling] from, ^ [sorry] and you are $,
     digital colleague what (is|does), ^ [sorry] who [sorry] $,
@@ -120,16 +131,18 @@ export const ENGLISH_INTERRUPTIONS = {
     (say|repeat) your name, your name (again|is $|was $),
     (bot|robot|ai|computer|machine) (are you|is it|right) [not] $,
     [is there a] (person|human) ... or ... ${MACHINE}, ^ [sorry] _ from where,
-    (no|not a) (real|actual) (person|human) [there] (right|is there|then) $`,
+    (no|not a) (real|actual) (person|human) [there] (right|is there|then) $,
+    is there (anyone|anybody|someone|somebody) in there, digital what,
+    ^ so i am [not] (talking|speaking) (to|with) [a|an] [real] ${BEING} [here|then|right|now] $`,
 
   requestRepeat: `
-    repeat*, rephrase, pardon, come again, say again, say what,
+    repeat, (mind|try) repeating, rephrase, pardon, come again, say again, say what $,
     (say|ask|read|run) ... (again|one more time|once more), one more time, once more,
     ^ [sorry|please] again, again please,
     what (was that|did you [just] (say|ask)|was the [last] (question|bit|part)|were you saying|
       you say|do you mean),
-    (not|hardly|barely) (hear|catch|understand|follow|make out|get (that|it|the question|the last|
-      any of)) [you],
+    (not|hardly|barely) (hear|catch (that|it|you|the|a (word|thing)|what|any*|all|$)|understand|
+      follow|make out|get (that|it|the question|the last|any of)) [you],
     (missed|lost) (that|you|the [last|first] (question|bit|part|end|start|beginning)|what you),
     (breaking|broke|break) up, (cut|cutting|dropped|dropping) out,
     (bad|poor|terrible|awful|crackly) (line|connection|signal|reception),
@@ -146,14 +159,16 @@ export const ENGLISH_INTERRUPTIONS = {
     what (does|is) _ mean, what means, more (easy|simple|clear*), (simpler|easier|other) words,
     what now $, once again, crackl*, whats $, hearing aid*, hard of hearing, static,
     how (many|much|long) what, ^ [sorry] did you [just] (say|ask), ^ [sorry] was that _ or,
-    you (cut|were cut|got cut) off`,
+    you (cut|were cut|got cut) off, (start|begin) (again|over) (i|please|sorry|the|$),
+    from the (top|beginning) $`,
   /** Once the call is underway, these ask for the question again. */
   presenceCheck: `
     ^ [hello] [hello] hello $, ^ [hello] are you [still] there $,
     ^ [okay|ok|right|yes|sorry] i am back [now] $`,
   requestRepeatHint: `
-    (not|no|never|nothing) ... (hear*|catch|caught|underst*), (missed|lost) (it|all|most|half),
-    noise, noisy, racket, drowned, bark*, siren*, echo*, mumbl*, far away $, underwater,
-    over (you|my head), (the|this) (signal|connection), (the|this) line (is|was|went|keeps),
-    glitch*`,
+    (missed|lost) (it|all|most|half), noise, noisy, racket, drowned, bark*, siren*, echo*, mumbl*,
+    far away $, underwater, over (you|my head), (the|this) (signal|connection),
+    (the|this) line (is|was|went|keeps), glitch*,
+    (lorry|truck|motorbike|train|plane|ambulance) [just] (went|drove|going|passed|passing),
+    only (heard|caught), windy`,
 };

@@ -1,8 +1,5 @@
-const RELATIVE = `
-  (wife|husband|partner|mother|mum|mom|father|dad|son|daughter|brother|sister|friend|flatmate|
-    roommate|housemate|girlfriend|boyfriend|colleague|boss|neighbour|neighbor|aunt|uncle|cousin|
-    grand*|assistant|secretary|ex|twin|namesake|niece|nephew|missus|fiance*|lodger|tenant|
-    landlord|predecessor|carer)`;
+import { RELATIVE } from './wordClasses';
+
 const TONE = '(beep|tone|signal|bleep|peep)';
 
 /** Signs that someone or something other than the contact is on the line. */
@@ -36,12 +33,14 @@ export const ENGLISH_LISTENERS = {
     is (currently|temporarily) unavailable, beep, (talk|speak) after the,
     all (our|of our) (lines|agents|operators), messages (left|will),
     we are (out|away) (so|at the moment|right now|$), so (talk to|tell) the machine,
-    (accept|take|receive|check) [any|new|my] messages, speak now, we are not (in|home)`,
+    (accept|take|receive|check) [any|new|my] messages, speak now, we are not (in|home),
+    (back|return*) on the #, extension #`,
 
   wrongPerson: `
     wrong [phone] (number|person|guy|man|woman|lady|girl|bloke|name|house|one),
     (mixed|mixing) me up, (confus*|mistak*) me, me (confused|mixed up|mistaken),
-    (previous|old|former|last) (owner|user|holder), (no one|nobody) [here] (by|of|with) that name,
+    (previous|old|former|last) (owner|user|holder|tenant|occupant),
+    (no one|nobody) [here] (by|of|with) that name,
     (no one|nobody|anyone|anybody) [here] (called|named), no such person,
     (this is|i am|it is|speaking (to|with)|talking to|you have got) (his|her|their) [_]
       ${RELATIVE},
@@ -54,7 +53,11 @@ export const ENGLISH_LISTENERS = {
       else|a different _ $|another _ $),
     (this is|it is) my *s [old] (phone|number|mobile),
     (got|have|dialled|dialed|rung|called) the wrong, never (applied|registered|signed up),
-    (that is|it is) not (me|my name) (i am|my name|$)`,
+    (that is|it is) not (me|my name) (i am|my name|$), misdial*, meant for (my|someone|somebody),
+    not the _ you (think|want|are after|are looking|need),
+    (thinking of|mistaking me for) (my|someone|somebody),
+    (people|us|names|numbers) (muddled|mixed|confused),
+    i am not (that|the right) (person|guy|man|woman)`,
   wrongPersonHint: `
     there is no _ [_] (here|at this|on this), ^ [sorry|no] no _ here,
     never heard of (him|her|them|that (name|person)|_ $),
@@ -67,7 +70,7 @@ export const ENGLISH_LISTENERS = {
       moved|passed away|died|went|has gone|has a new|changed|no longer),
     is not (here|home|at home|in $), (his|her) (${RELATIVE}|phone|number|mobile),
     (this is|i am) *s ${RELATIVE}, (just|only|recently) (got|had|have) this (number|phone|sim),
-    this number (belongs|used to|is new|was), misdial*, (mix up|mixup),
+    this number (belongs|used to|is new|was), (mix up|mixup),
     (this is|you have (called|rung|got)|you are calling) (a|an|the) [_] (restaurant|pizzeria|
       takeaway|shop|store|garage|bakery|salon|dentist*|surgery|pharmacy|hotel|school|business|
       landline|bar|pub|cafe|florist*|practice),
@@ -79,7 +82,7 @@ export const ENGLISH_LISTENERS = {
     (bought|inherited|given) this (number|phone|sim),
     (other|different|another) (man|woman|name|number), not me $,
     (mum*|mom*|dad*) [is] (not|out|at), who do you think (this is|i am),
-    who (are|were) you (trying|after|looking)`,
+    who (are|were) you (trying|after|looking), ^ who _ no, no _ here`,
 
   handOver: `
     (i will|let me|i will just|i will go) [and] (get|fetch|grab|call|find) (him|her),

@@ -28,7 +28,7 @@ export const ENGLISH_QUESTIONS = {
     (how many|how much|what|which) _ (is|are) (on offer|available|there|needed|required|possible|
       going|open),
     (company|agency|you|they) (give|pay|have|provide) ... or (no|not) $,
-    ^ (they|company) (pay|pays|give|gives|provide*) (for|the)`,
+    ^ (they|company) (pay|pays|give|gives|provide*) (for|the), how much [it] is $`,
   /** Question forms that ask for no information. */
   rhetoricalQuestion: `
     (is|would|does|will) (that|this|it) [be] (okay|ok|alright|all right|enough|fine|work|possible|
@@ -37,9 +37,12 @@ export const ENGLISH_QUESTIONS = {
     what (is it|day is it) [today|now] (#|$), who knows, you know $, is it not, is not it,
     shall we say, can we say, (could|can) i (do|say|have) #, _ which (is|was|would),
     (is|would|does|will) ([the] #|*day|next|tomorrow|an hour|half) ... (okay|ok|alright|enough|
-      fine|work|possible|suit|sound|too _|reasonable) [for you] $`,
-  questionWord: `
-    what, where, which, who, whose, why, how, they, ^ ${AUXILIARY}`,
+      fine|work|possible|suit|sound|too _|reasonable) [for you] $,
+    or (so|something|thereabouts) $, (could|can) i (start|begin) (in|on|next|after|tomorrow),
+    what (is|does) that [make|come to] #`,
+  questionWord: 'what, where, which, who, whose, why, how, they',
+  questionHint: `
+    ^ ${AUXILIARY}, _ or _`,
   echo: '^ [sorry|you] (what|huh|sorry) [love|mate|dear|sorry] $',
   /** Points a question at whoever is calling. */
   callerReference: `
@@ -58,5 +61,6 @@ export const ENGLISH_QUESTIONS = {
   durationQuestion: 'how long (will|does|is) (this|it|that) [call] [going to] take $',
   purposeQuestion: `
     what is (this|it|this call|the call) (about|regarding|for|concerning),
-    why are you (calling|ringing), what do you want`,
+    why are you (calling|ringing), what do you want,
+    is (this|it) (about|regarding|to do with|because)`,
 };

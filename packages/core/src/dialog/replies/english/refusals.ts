@@ -41,7 +41,10 @@ export const ENGLISH_REFUSALS = {
     right (person|number|guy|man|woman), (i will|let me|i) (say it|say that|repeat) [again],
     (look|looking|looks) after, i am [not] (a|an) [_] [_] person, (kind|sort|type) of person,
     do not (call|ring) [me] (back|later) [later] now*,
-    (something|job|work|working) with [real] people`,
+    (something|job|work|working) with [real] people, the rest of the (week|month|year|time|days),
+    if you (call|ring) me with,
+    (friendly|nice|polite|harmless|human|real|good|easy|clear|simple|happy|soon|close) enough,
+    (waiting|wait) to hear, if you (call|ring) [me] today, not bother (with|leaving)`,
 
   machine: MACHINE,
   digitalColleague: `
@@ -54,12 +57,12 @@ export const ENGLISH_REFUSALS = {
     my voice, audio, transcri*, wiretap*, listening in,
     (this|it|that|anything|answers|call|conversation) [is|was] [not] [being|to be|gets] (saved|
       stored|kept|logged|captured),
-    (saving|storing) (this|it), mic, microphone, unrecorded`,
+    (saving|storing) (this|it), mic, microphone, unrecorded, records me, (on|to) a server`,
   /** An objection only when it is about the recording or the machine. */
   objection: `
     stop, stopped, off, without, object, against, illegal, delete*, erase*, wipe*, disable, pause,
     kill, cut, quit, cease, enough, sick, had it, done, pass, unless, only if, a problem, over it,
-    allergic, lose the, unrecorded`,
+    allergic, lose the, unrecorded, minus, skip, apart from, except`,
   displeasure: `
     refuse*, objection, hate, dislike, detest, uncomfortable, uneasy, creep*, tired of, fed up,
     decline, withdraw*, unacceptable, insulting, ridiculous, rude, nonsense, rubbish, crap,
@@ -69,7 +72,8 @@ export const ENGLISH_REFUSALS = {
     disgrace*, outrageous, appalling, pathetic, dystopian, offensive, why (would|should) i, sake,
     degrading, dehuman*, annoying, silly, too old (for|to), do one, my head in, beneath me, cheek,
     a joke, grim, soulless, shove, stuff that, sod that, on my nerves, scary, scares me,
-    unsettling, spooky`,
+    unsettling, spooky, bad (feeling|vibe*), feels (fake|wrong|off), come off it,
+    (goes|going|gone) too far`,
 
   optOut: `
     unsubscribe*, deregister*, unregister*, delist*, blacklist*, opt* [me] out $, opt me out,
@@ -108,10 +112,10 @@ export const ENGLISH_REFUSALS = {
     (call|ring|phone) (me|this number) (again|one more time) and i,
     not to be (phoned|called|contacted|rung), donotcall,
     nothing [more|further] to do with (you|your|this agency), (can do|do) without your calls,
-    last ... (i hear|hear) from you, (withdraw*|revok*) ... (contacted|called|contact me|call me),
+    last ... (i hear|hear) from you,
     (call|ring|phone) ... (again|once more|one more time) ... (report*|complain*|police|lawyer|
       solicitor|sue),
-    off limits`,
+    off limits, (asked|want|like|need|told you) ... be (removed|deleted|taken off|unsubscribed)`,
   optOutHint: `
     ever again, never again, not ever, for good, permanently, harass*, gdpr, opt* out,
     (your|call|calling|mailing) ${RECORDS}, keep (calling|ringing|phoning), how many times,
@@ -140,11 +144,12 @@ export const ENGLISH_REFUSALS = {
     (someone|somebody|anyone|anybody) who (works there|can actually|is not a),
     (who|that) [actually] (breathes|can breathe|is alive),
     (get|give|fetch) me one of (them|those),
-    (no one|nobody|anyone|anybody|someone|somebody) ... i (can|could) (talk|speak)`,
+    (no one|nobody|anyone|anybody|someone|somebody) ... i (can|could) (talk|speak),
+    ${HUMAN} (who|that) (is|are) not [a|an] ${MACHINE}`,
   /** A request for a human, unless a question without a `request` uses it to ask who is calling. */
   realPerson: `
-    ${REAL} (person|people|human*|being|voice|man|woman|${STAFF}), human, humans, flesh and blood,
-    (a|with) (pulse|heartbeat)`,
+    ${REAL} (person|people|human*|being|soul|body|voice|man|woman|${STAFF}), human, humans,
+    flesh and blood, (a|with) (pulse|heartbeat)`,
   requestHumanHint: `
     operator, representative, customer (service|support),
     ^ [a|the|just a] (agent|person|recruiter|manager|supervisor|consultant|employee),
@@ -174,21 +179,23 @@ export const ENGLISH_REFUSALS = {
     (we are|i am) (done|finished|through) (here|with this|with you|talking|answering|$),
     i am out $, count me out, (conversation|call|interview) is over,
     (end|stop|terminate) (this|the) (call|conversation|interview|questions),
-    not (doing|answering|continuing|participating|taking part) (this|these|that|it|any*|your|with|
-      in|$),
+    not (doing|answering|continuing|participating|taking part) (this|these|that|it|any|anymore|
+      your|with|in|$),
     (not want|not wish|refuse|not going|not willing|not prepared) to (continue|answer|do this|
       take part|participate|go on (with|$)|carry on|proceed),
     (will|rather) not (continue|answer|do this|take part|participate|go on|carry on|be answering),
     no more (questions|answers),
     (want|like|rather|let us|going) [to] (stop|quit|end) (here|now|this|it|there|$),
-    i am (stopping|ending) (here|now|this|it), (not|withdraw*|revoke) [give] [my] consent,
-    take back my, (that is it|enough|stop) no more $,
+    i am (stopping|ending) (here|now|this|it), not [give] [my] consent,
+    (withdraw*|revoke) [my] consent $, take back my, (that is it|enough|stop) no more $,
     (go ahead|go on|feel free) (and|to) (find|hang|end|bother|pester|waste|leave|disappear|talk
       to (yourself|the wall)),
     (hop|beat|shove|stuff) it, scram, shoo, (run|move|toddle) along, (push|bog|back|f) off,
     drop dead, bite me, up yours, kiss my, go (screw|fuck|boil|jump), get (bent|out of here|real),
     take a running jump, find (another|some other) (mug|fool|idiot|sucker|victim|guinea pig),
-    (carry on|go ahead|go on) (without me|by yourself|on your own)`,
+    (carry on|go ahead|go on) (without me|by yourself|on your own),
+    i am (disconnecting|signing off|logging off|stopping $), (cut*|break*) (this|it) (short|off),
+    call it (a day|quits), save your breath`,
   refusalHint: `
     not interested, no interest, no (thanks|thank you|way|chance),
     (absolutely|certainly|definitely|rather) not, not a chance,
@@ -215,5 +222,6 @@ export const ENGLISH_REFUSALS = {
     i am (fine|good|okay|alright|all right) (cheers|ta) $, cheerio, tara, toodle*, adios,
     see (ya|you never), have a (nice|good|lovely) (day|one|life), i will say good*,
     (rather|sooner) (eat|chew|die|starve|stick|walk|be unemployed|stay unemployed),
-    stop you [right] there, unlikely, hardly $, ^ [yeah|ha] you wish`,
+    stop you [right] there, unlikely, hardly $, ^ [yeah|ha] you wish,
+    (withdraw*|revoke) [my] consent, this is (weird|creepy|stupid|silly), never mind $`,
 };

@@ -4,16 +4,18 @@ const FINE = '(fine|okay|ok|alright|all right|good|great|cool|grand|perfect)';
 const INVITATION = `
   go (ahead|for it), go on, carry on, fire away, ask away, crack on, bring it on, be my guest,
   by all means, feel free, knock yourself out,
-  let us (go|do (it|this|that)|hear|start|begin|get|try|give|have|see), get on with it,
-  you (may|can) (ask|start|go ahead|begin|proceed|continue|$), please do,
-  ask [me] (your|the|them|what*|anything), give it a (go|try|shot), over to you, lay it on me,
-  take it away, off you go, get (started|going|cracking), (record|talk) away,
+  let us (go|do (it|this|that)|hear|start|begin|get (on|it|this|to|started|going|cracking)|try|
+    give|have|see),
+  get on with it, you (may|can) (ask|start|go ahead|begin|proceed|continue|$), please do $,
+  ask [me] ((your|the) [_] question*|them|what*|anything), give it a (go|try|shot), over to you,
+  lay it on me, take it away, off you go, get (started|going|cracking), (record|talk) away,
   do your (thing|worst|stuff|job|best), floor is yours, impress me, on you go, away you go,
   (work|bash|batter|blast) away, fill your boots, go nuts, go right ahead, have at it, hit it,
   what (do you (want|need)|would you like) to know, let us (roll|rock|crack|talk|chat),
   give it a (whirl|bash|crack), (shoot|chat|quiz|question) away, hit me, shoot $,
   lead (on|the way), (press|push|plough) (on|ahead), spit it out, out with it, try me $,
-  roll the tape, let it rip, (start|begin) (when*|asking)`;
+  roll the tape, let it rip, (start|begin) (when*|asking),
+  let us (risk|chance|make a start|kick off|dive), so (yes|sure) $, get a move on`;
 
 export const ENGLISH_RESPONSES = {
   /** Negations that express agreement. */
@@ -30,8 +32,7 @@ export const ENGLISH_RESPONSES = {
     english [is] not [so|very|too|that|the] (good|great|perfect|best),
     (not|does not) take [too|very] long, not too long, (ai|robot|human|bot) or not,
     not see (any|the|a) (harm|problem|issue|reason), who am i to (say no|refuse|argue),
-    all the same to me $, (do|does|will) not (hurt|scare me|faze me), no skin off,
-    not going anywhere, no complaints, nothing wrong with,
+    all the same to me $, no skin off, not going anywhere, no complaints, nothing wrong with,
     not (care|mind|matter) (if|that|whether) (you are|it is|this is) [a|an|being] _ [or not],
     (not|nor) (with|about|to) the (recording|ai) either,
     not (doing much|up to much|driving|working (today|now)), (will|would) not (kill|hurt) me,
@@ -45,7 +46,15 @@ export const ENGLISH_RESPONSES = {
     ${MACHINE} or [a] (human|person) ... (not (care|mind)|same|fine),
     not [got|have] (much|a lot) (to (tell|say|do)|on), no need to (call|ring) back,
     not [too|so] bad,
-    (driving|in the car) ... (handsfree|hands free|speaker|bluetooth|parked|pulled over)`,
+    (driving|in the car) ... (handsfree|hands free|speaker|bluetooth|parked|pulled over),
+    no hardship, why (would|should) not i, not have anything against,
+    (does not matter|do not (care|mind)) [to me] who is (asking|calling),
+    ^ (yes|yeah|sure|okay|fine) (though|although) i ... (in|at|till|until) # [min*],
+    (does|do|will|would) not (put me off|scare|frighten|faze|trouble|concern|upset) [me],
+    no reason to (say no|refuse|object), (does|will) not hurt,
+    (not|nothing) too (hard|difficult|tricky|many|personal), why ever not, i do not bite,
+    nae bother, what is the (worst|harm) [that (can|could) happen],
+    not (disturbing|interrupting|bothering) [me|anything]`,
   agreeingNo: `
     ^ (yeah|yes) no (that is|it is) [totally|absolutely|perfectly|completely|all] ${FINE},
     ^ (yeah|yes) no (sure|of course|go ahead|go on|go for it|definitely|absolutely),
@@ -55,6 +64,7 @@ export const ENGLISH_RESPONSES = {
     ^ no [no] (that is|it is|i have) (no|not a) (trouble|bother|problem|issue|objection*),
     ^ no [no] (go ahead|go on|fire away|carry on|go for it) $,
     ^ no [no] (that is|it is) ${FINE} (by|with) me, ^ no [no] i am (happy|fine) (to|with)`,
+  leadingNo: '^ no [no]',
   doubt: 'not [really|so|too|quite] (sure|certain), do not know, no idea, (have|need) to think',
   negation: 'no, not, never, nope, nah, naw, negative, nothing, none, neither, nor, nobody, noway',
   /** A negation of taking part, unlike the one in "I cannot promise much". */
@@ -101,7 +111,13 @@ export const ENGLISH_RESPONSES = {
     i (will|can) (do|manage) (that|it), (more than|quite|perfectly) happy,
     (is|are) [more than] (acceptable|welcome),
     i have (ages|all day|plenty|loads of time|all the time), up for (it|that),
-    at your (service|disposal)`,
+    at your (service|disposal), (would|will) (love|like) to $, you (would|had) better $,
+    ready (and|to go|$), (provided|providing) it is (quick|short|brief),
+    you can (make|do) [the|your] question*, [have] only got (until|till|#|a few),
+    open to (it|that), (is|be) a yes, (give|grant) [you] [my] (permission|consent|the go),
+    ^ [yes|yeah|sure] can do, ^ you are on $,
+    (happy to|glad to|i can|fine to|i will) (talk|speak|chat) (to|with) (you|${MACHINE}) $,
+    (be|is) doable, i want to (answer|help)`,
   affirmation: `
     yes, yeah, yea, yep, yup, ya, yah, aye, sure, okay, ok, okey, alright, all right, alrighty,
     fine, certainly, absolutely, definitely, of course, course, gladly, naturally, mhm, mmhmm,
@@ -116,8 +132,9 @@ export const ENGLISH_RESPONSES = {
     yes, sure, of course, certainly, absolutely, definitely, alright, all right, fine, yep, yup,
     aye, ^ course, gladly, you bet, grand`,
   remarkStart: `
-    ^ (i|it|that|now|we|the|my|you (have|caught|sound)|as long as|anything|always|beats|saves|
-      better than)`,
+    ^ (i|it|that|now|we|they|there|the|my|you (have|caught|sound)|as long as|anything|always|
+      beats|saves|better than),
+    ^ let me [just] (step|sit|pull|find|turn|park|shut|close|grab|put|move)`,
   /** A firm yes and a remark that no punctuation separates. */
   affirmedRemark: `
     ^ [yes|yeah|okay|ok] (yes|sure|of course|certainly|absolutely|yep|alright) [please] (i (am|
@@ -136,14 +153,17 @@ export const ENGLISH_RESPONSES = {
     computer, bot, be, all, one, will, # (min*|seconds), minute, mind $, have, got, time, here,
     with, are, we, on, in, some, couple, of, bit, little, today, as, too, also, my, at, help,
     answer, job, chat, talk, there, like, only, fast, brief, clever, fancy, exciting, fun, new,
-    modern`,
+    modern, mister`,
   /** Remarks that show an affirmation to be meant. */
   willingness: `
-    i can (talk|speak|chat|answer), on (my|a) [lunch] break, (at|sitting at) home, i am free,
+    i can (talk|speak|chat|answer) [to you|with you] [now|a bit|freely] $,
+    on (my|a) [lunch] break, (at|sitting at) home, i am free,
     (hoping|expecting|waiting for) (you|your|this|a call), curious, glad, excited, keen,
     (need|want|looking for|gets me|get me|finds me|find me|find) [a|the|some] (job|work), helps,
     easier, quicker, (sounds|could be|how|what) (fun|interesting|clever|modern), i understand,
-    (about|going) to (call|ring|phone) you`,
+    (about|going) to (call|ring|phone) you, (expect|said) (your call|you would (call|ring)),
+    prefer this, whatever (gets|it takes|you need|you want), (waiting|hoping) ... (call|to hear),
+    (that is|it is) (why|what) i (signed|applied|registered|am here)`,
   /** A dislike that "but go ahead" overrides. */
   reluctance: `
     rather, prefer*, not [_] (like|love|keen|thrilled|crazy|wild|ideal|used to),
@@ -151,19 +171,31 @@ export const ENGLISH_RESPONSES = {
     (not|no) ... (long|much time), was (expecting|hoping for), expected,
     was (going|about) to (say|hang up|refuse), bit (mad|creepy|daft|impersonal),
     (meeting|appointment|bus|train|leave|leaving) ... (in|at) #,
-    i am (driving|at work|busy|cooking|in the car)`,
+    i am (driving|at work|busy|cooking|in the car), at first, normally, usually`,
+  /** Takes leave, which makes "that's fine" a polite refusal. */
+  departure: `
+    elsewhere, somewhere else, (another|other|different) (agency|agencies),
+    i am (leaving|off|going|sorted) $, want out, away with you, i will wait, (this|it) is over,
+    that is all (from|$), (thanks|thank you) (anyway|all the same), as i am $, report* (this|you),
+    block*, go on now $`,
+  /** Refers to an earlier request or to repeated calls. */
+  complaint: `
+    i (asked|told|have (asked|told|said)|already (asked|told|said)|keep),
+    (# time|again) (today|this week|this month|now|you), once and for all, not again, you again,
+    still (calling|ringing), this time $`,
   /** Wording that makes an affirmation conditional or doubtful. */
   reservation: `
-    rather, prefer*, instead, unless, only (if|with|to|when), maybe, perhaps, depends, unsure,
-    doubt*, stop, remove, delete, hang* up, person, people, someone, somebody, recruiter, email,
-    mail, text me, whatsapp, in writing, scam*, spam*, lawyer, police, tomorrow, tonight,
-    next week, hate, refuse, uncomfortable, against, ask (him|her|your mother|yourself),
-    without me, i am (fine|good|okay|alright|all right) (thanks|thank you) $, i [do] mind,
-    (have|let|get) _ do it, as long as (it is|you are) (a|an), i am the (king|queen|pope), but $,
-    ^ (yes|yeah) (hello|hi) $,
+    rather, prefer* (a|an|to|not|if|you|that|it|someone|$), instead, unless,
+    only (if|with|to|when), maybe, perhaps, depends, unsure, doubt*, stop, email, mail, text me,
+    whatsapp, in writing, scam*, spam*, lawyer, police, against,
+    ask (him|her|your mother|yourself),
+    i am (fine|good|okay|alright|all right) (thanks|thank you) $, i [do] mind,
+    (have|let|get) _ do it, as long as (it is|you are) (a|an), but $, ^ (yes|yeah) (hello|hi) $,
     ^ [oh] (great|wonderful|brilliant|lovely|perfect|super|excellent|awesome|splendid) (a|an|
       another) ${MACHINE},
-    just what i, you can go $`,
+    just what i, you can go $, and i am (the|a|father|santa), sooner, without, apart from,
+    aside from, minus, other than, transfer, a problem, ^ yeah right sure,
+    (speak|talk) (to|with) _ $, wait for _ $`,
 
   identityConfirmation: `
     speaking, (that is|it is|this is|that would be) (me|him|her|he|she|i|right|correct), correct,
