@@ -6,14 +6,9 @@ import { normalizeSearchText } from './searchKey';
 /** A phone number or a part of one, with the separators that people type between digits. */
 const PHONE_NUMBER_PATTERN = /\+?\d[\d\s().-]*/g;
 
-/** Returns the forms in which a typed part of a number can occur in a search key. */
-function getNumberVariants(input: string, defaultCountry: CountryCode): string[] {
-  const digits = input.replace('(0)', '').replace(/[^+\d]/g, '');
-  if (digits.startsWith('00')) return [digits, `+${digits.slice(2)}`];
-  if (digits.startsWith('0')) {
-    return [digits, `+${getCountryCallingCode(defaultCountry)}${digits.slice(1)}`];
-  }
-  return [digits];
+/** Replaces a leading "00" or "0" with the start of the E.164 form that search keys hold. */
+function convertToInternational(digits: string, defaultCountry: CountryCode): string {
+  return digits.replace(/^00/, '+').replace(/^0/, `+${getCountryCallingCode(defaultCountry)}`);
 }
 
 /** Returns the contacts whose name, company or numbers contain every term of `query`. */
@@ -21,13 +16,18 @@ export function searchContacts<Item extends Pick<Contact, 'searchKey'>>(
   contacts: readonly Item[],
   query: string,
   defaultCountry: CountryCode,
-): Item[] {
-  const words = normalizeSearchText(query.replace(PHONE_NUMBER_PATTERN, ' ')).split(' ');
-  const numbers = (query.match(PHONE_NUMBER_PATTERN) ?? []).map((input) =>
-    getNumberVariants(input, defaultCountry),
-  );
-  return contacts.filter(({ searchKey }) => {
-    const isInKey = (term: string): boolean => searchKey.includes(term);
-    return words.every(isInKey) && numbers.every((variants) => variants.some(isInKey));
-  });
+): readonly Item[] {
+  const words = normalizeSearchText(query.replace(PHONE_NUMBER_PATTERN, ' ')).match(/\S+/g) ?? [];
+  let matches = contacts;
+  for (const word of words) {
+    matches = matches.filter(({ searchKey }) => searchKey.includes(word));
+  }
+  for (const input of query.match(PHONE_NUMBER_PATTERN) ?? []) {
+    const digits = input.replace('(0)', '').replace(/[^+\d]/g, '');
+    const internationalDigits = convertToInternational(digits, defaultCountry);
+    matches = matches.filter(
+      ({ searchKey }) => searchKey.includes(internationalDigits) || searchKey.includes(digits),
+    );
+  }
+  return matches;
 }
