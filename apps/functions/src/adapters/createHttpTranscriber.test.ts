@@ -110,3 +110,14 @@ test('stops without a retry when the caller aborts', async () => {
   await expect(result).rejects.toMatchObject({ name: 'AbortError' });
   expect(forms).toHaveLength(1);
 });
+
+test('keeps recognized speech out of the error for a response without segments', async () => {
+  const { transcriber } = await startTranscriber([
+    (response) => response.end('{"text":"Ik ben ziek"}'),
+  ]);
+
+  const error = await transcriber.transcribeAudio(REQUEST).catch(String);
+
+  expect(error).toContain('returned no segments');
+  expect(error).not.toContain('ziek');
+});

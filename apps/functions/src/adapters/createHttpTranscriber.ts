@@ -45,9 +45,13 @@ function createForm({ audio, language }: TranscriptionRequest): FormData {
 }
 
 function parseTranscription(body: string): Transcription {
-  // whisper.cpp reports some failures as status 200 with an `error` field.
-  const result = responseSchema.safeParse(JSON.parse(body));
-  if (!result.success) throw new Error(`The transcriber returned no segments: ${body}`);
+  const response = JSON.parse(body) as { error?: unknown } | null;
+  const result = responseSchema.safeParse(response);
+  if (!result.success) {
+    // whisper.cpp reports some failures as status 200 with `error`. Other fields can hold speech.
+    const detail = JSON.stringify(response?.error) ?? z.prettifyError(result.error);
+    throw new Error(`The transcriber returned no segments: ${detail}`);
+  }
   const segments = result.data.segments
     .map(({ start, end, text }) => ({
       startMs: Math.round(start * 1000),
