@@ -19,6 +19,7 @@ import {
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { DIRECT_ANSWER } from '../vocabulary/questions';
 import type { Agreement } from './Agreement';
+import { mentionsMeeting } from './proposesSlot';
 import {
   expandNounPhrase,
   findNounPhrase,
@@ -26,7 +27,6 @@ import {
   listKeywords,
   listPrecedingClauses,
 } from './references';
-import { mentionsMeeting } from './trackAppointments';
 
 const MAX_PARTNER_WORD_COUNT = 2;
 /** The reason for a meeting is given at most this many clauses before its proposal. */

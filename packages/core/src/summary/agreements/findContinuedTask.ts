@@ -1,5 +1,6 @@
 import type { DateMention } from '../../language';
 import { getUtteranceDistance, sliceSegment } from '../conversation/segments';
+import { getStance } from '../conversation/stance';
 import { LISTENER_PRONOUN, PERSON_PRONOUN } from '../vocabulary/actionWords';
 import { DELIVERABLE, GENERIC_DELIVERABLE } from '../vocabulary/nouns';
 import { ADDITION } from '../vocabulary/speechActs';
@@ -62,18 +63,9 @@ function namesOtherDeliverable(task: Agreement, { act }: TaskMention): boolean {
 /** "Can you enrol me?" "Sure, I'll sign you up with the school tomorrow." */
 function answersRequest(task: Agreement, mention: TaskMention): boolean {
   const { kind, clause } = mention.act;
-  if (
-    isPromised(task) ||
-    getDistance(task, mention) > 1 ||
-    (kind !== 'commitment' && kind !== 'offer')
-  )
-    return false;
-  if (
-    task.clauses[0].side === clause.side ||
-    ADDITION.occursIn(clause) ||
-    namesOtherDeliverable(task, mention)
-  )
-    return false;
+  const isReply = task.clauses[0].side !== clause.side && getDistance(task, mention) <= 1;
+  if (!isReply || isPromised(task) || (kind !== 'commitment' && kind !== 'offer')) return false;
+  if (ADDITION.occursIn(clause) || namesOtherDeliverable(task, mention)) return false;
   return task.isAgreed || hasPronounObject(mention.act);
 }
 
@@ -99,32 +91,33 @@ function reportsOutcome(task: Agreement, mention: TaskMention): boolean {
 /** "I'll go through the vacancies | and mail you a selection on Thursday" is one task. */
 function completesPreparation({ acts, date }: Agreement, { act }: TaskMention): boolean {
   const first = acts.at(-1);
+  if (first?.clause !== act.clause) return false;
   // "I'll ring the garage | and tell them."
-  if (first?.clause === act.clause && !takesThing(act) && PERSON_PRONOUN.matchAt(act.complement, 0))
-    return true;
-  return (
-    first?.clause === act.clause &&
-    date === null &&
-    first.verbClass !== 'transfer' &&
-    first.verbClass !== 'contact'
-  );
+  if (!takesThing(act) && PERSON_PRONOUN.matchAt(act.complement, 0)) return true;
+  return date === null && first.verbClass !== 'transfer' && first.verbClass !== 'contact';
+}
+
+/** A later "so I'll ask on Monday" repeats the inquiry with that verb and day. */
+function recapsInquiry(task: Agreement, mention: TaskMention): boolean {
+  const { act, date } = mention;
+  if (act.verbClass !== 'inquiry' || !date || getDistance(task, mention) <= 1) return false;
+  return date.dueDate === task.date?.dueDate && task.acts.some(({ verb }) => verb === act.verb);
 }
 
 function sharesSubject(task: Agreement, mention: TaskMention): boolean {
   const { keywords, date } = mention;
-  const isAdjacent = getDistance(task, mention) <= 1;
-  if (task.keywords.length === 0)
-    return isAdjacent && isSameWork(task, mention) && !isOtherDay(task, mention);
+  const followsDirectly = getDistance(task, mention) <= 1 && !isOtherDay(task, mention);
+  if (task.keywords.length === 0) return followsDirectly && isSameWork(task, mention);
+  if (recapsInquiry(task, mention)) return true;
   const sharedCount = countSharedKeywords(keywords, task.keywords);
   if (sharedCount === 0 || namesOtherDeliverable(task, mention)) return false;
-  if (isAdjacent && !isOtherDay(task, mention)) return true;
+  if (followsDirectly) return true;
   const isSameSubject =
     sharedCount >= Math.min(keywords.length, task.keywords.length) ||
     countSharedKeywords(keywords.slice(0, 1), task.keywords) > 0;
   const isSameDay = date !== null && !isOtherDay(task, mention);
-  return isSameSubject
-    ? isSameWork(task, mention) || isSameDay
-    : isSameWork(task, mention) && isSameDay;
+  // Two of subject, work and day have to agree.
+  return [isSameSubject, isSameWork(task, mention), isSameDay].filter(Boolean).length >= 2;
 }
 
 /** Returns true when "it" means something that came up after the task was last discussed. */
@@ -136,24 +129,24 @@ function refersToNewerSubject(task: Agreement, { referent, act }: TaskMention): 
   return referent.clause.utterance !== getLastClause(task).utterance && !isOwnAside;
 }
 
+/** "I'll introduce you" has a person as its object, so it continues only the same work. */
+function hasListenerObject(act: SpeechAct): boolean {
+  return (
+    act.verbClass === 'task' && !hasPronounObject(act) && LISTENER_PRONOUN.occursIn(act.complement)
+  );
+}
+
 function isPronounTarget(task: Agreement, mention: TaskMention): boolean {
   const { verbClass } = mention.act;
   const distance = getDistance(task, mention);
-  if (verbClass === 'contact')
-    return isSameWork(task, mention) && !isOtherDay(task, mention) && !task.acts.every(takesThing);
-  // "I'll introduce you" has a person as its object, so it continues only the same work.
-  const isAboutPerson =
-    verbClass === 'task' &&
-    !hasPronounObject(mention.act) &&
-    LISTENER_PRONOUN.occursIn(mention.act.complement);
-  if (isAboutPerson) return task.acts.some(({ verb }) => verb === mention.act.verb);
+  const isCompatible = isSameWork(task, mention) && !isOtherDay(task, mention);
+  if (verbClass === 'contact') return isCompatible && !task.acts.every(takesThing);
+  if (hasListenerObject(mention.act))
+    return task.acts.some(({ verb }) => verb === mention.act.verb);
   if (distance > MAX_PRONOUN_DISTANCE)
-    return (
-      mention.date !== null &&
-      !isOtherDay(task, mention) &&
-      isSameWork(task, mention) &&
-      !refersToNewerSubject(task, mention)
-    );
+    return isCompatible && mention.date !== null && !refersToNewerSubject(task, mention);
+  const isRefused = !task.isAgreed && getStance(task.clauses[0].utterance.next) === 'refused';
+  if (isRefused && distance > 1 && mention.date === null) return false;
   if (verbClass === 'inquiry') return !task.acts.every(takesThing) || distance === 0;
   return !refersToNewerSubject(task, mention);
 }

@@ -1,5 +1,5 @@
 import type { Clause } from '../conversation/Conversation';
-import { getSiblingClause, isContentWord, listContentWords } from '../conversation/segments';
+import { isContentWord, listContentWords, listSiblingClauses } from '../conversation/segments';
 import { isAsked } from '../conversation/topics';
 import {
   BACK_REFERENCE,
@@ -24,12 +24,13 @@ import {
   SHORTLY,
   SPOKEN_DETAIL,
 } from '../vocabulary/speechActs';
-import { isSubjectDate } from './findDueDate';
+import { hasDeadline } from './findDueDate';
 import { type Action, hasPronounObject } from './parseAction';
 import { listKeywords } from './references';
 import type { SpeechAct } from './SpeechAct';
 
 const DO_VERBS = ['do', 'doen'];
+const TASK_OBJECTS = [DELIVERABLE, WORKED_HOURS, ELLIPTICAL_OBJECT];
 const WORK_CUES = [
   DELIVERABLE,
   WORKED_HOURS,
@@ -52,25 +53,23 @@ function hasFutureDate({ dates }: Clause): boolean {
   return dates.some(({ kind }) => kind !== 'past');
 }
 
+/** A recruiter seldom describes their routine, so a weak cue makes their present tense a promise. */
+function isPresentTensePromise(act: SpeechAct): boolean {
+  const { clause, verbClass } = act;
+  if (FUTURE_CUE.occursIn(clause) || CREATION.occursIn(clause)) return true;
+  return clause.language === 'nl' && verbClass !== 'light' && isAboutWork(act);
+}
+
 /** Returns true when a present-tense clause is about work that is still to be done. */
 function pointsToFuture(act: SpeechAct, frame: Frame): boolean {
   const { clause, verbClass } = act;
   if (hasFutureDate(clause)) return true;
   if (frame.verb === 'following') return verbClass !== 'light' && verbClass !== 'task';
   if (frame.verb !== 'inside') return DELIVERY_CUE.occursIn(clause);
-  // A recruiter seldom describes their routine, and a candidate often does.
-  if (clause.side === 'user' && act.kind === 'commitment') {
-    return (
-      FUTURE_CUE.occursIn(clause) ||
-      CREATION.occursIn(clause) ||
-      (clause.language === 'nl' && verbClass !== 'light' && isAboutWork(act))
-    );
-  }
-  return (
-    FUTURE_CUE.occursIn(clause) &&
-    ((verbClass === 'transfer' && !BRINGING.occursIn(clause)) ||
-      (isAboutWork(act) && !INDEFINITE_OBJECT.matchBefore(clause)))
-  );
+  if (clause.side === 'user' && act.kind === 'commitment') return isPresentTensePromise(act);
+  if (!FUTURE_CUE.occursIn(clause)) return false;
+  if (verbClass === 'transfer' && !BRINGING.occursIn(clause)) return true;
+  return isAboutWork(act) && !INDEFINITE_OBJECT.matchBefore(clause);
 }
 
 /** Returns true when the speaker looks something up, or asks for a detail, during the call. */
@@ -78,12 +77,29 @@ function happensInCall({ clause, verbClass, complement }: SpeechAct): boolean {
   if (clause.dates.length > 0 || verbClass === 'transfer' || PARTY.occursIn(complement))
     return false;
   if (SPOKEN_DETAIL.occursIn(clause)) return true;
-  const neighbors = [-1, 0, 1].flatMap((offset) => getSiblingClause(clause, offset) ?? []);
+  if (verbClass === 'task' || verbClass === 'contact') return false;
+  return listSiblingClauses(clause, -1, 1).some((sibling) => LOOKUP.occursIn(sibling));
+}
+
+/** Returns true for "can you do the online test?", and false for "can you do nights?". */
+function requestsNamedThing({ kind, clause, complement }: SpeechAct): boolean {
+  if (kind !== 'request' || !clause.isQuestion) return false;
+  const isAboutAvailability =
+    clause.clockTimes.length > 0 || clause.utterance.prompt.topics.length > 0;
   return (
-    verbClass !== 'task' &&
-    verbClass !== 'contact' &&
-    neighbors.some((neighbor) => LOOKUP.occursIn(neighbor))
+    !isAboutAvailability && DETERMINER.occursIn(complement) && listKeywords(complement).length > 0
   );
+}
+
+/** Dutch drops the pronoun of "I'll do it": "doe ik meteen". */
+function isBareDo({ verb, complement }: SpeechAct): boolean {
+  return DO_VERBS.includes(verb) && complement.tokens.every(({ value }) => value === undefined);
+}
+
+function isDatedWork(clause: Clause): boolean {
+  if (START_STATEMENT.occursIn(clause) || MEETING.occursIn(clause)) return false;
+  if (hasDeadline(clause)) return true;
+  return clause.side === 'user' && (SHORTLY.occursIn(clause) || CREATION.occursIn(clause));
 }
 
 /** A verb such as "do" or "get", or an unlisted one, is a task through its object or its deadline. */
@@ -92,79 +108,64 @@ function isLightVerbTask(act: SpeechAct, frame: Frame): boolean {
   const isPassive = kind === 'need' && frame.verb === 'inside';
   if (
     isPassive ||
-    DELIVERABLE.occursIn(complement) ||
-    WORKED_HOURS.occursIn(complement) ||
-    ELLIPTICAL_OBJECT.occursIn(complement) ||
-    hasPronounObject(act)
+    hasPronounObject(act) ||
+    TASK_OBJECTS.some((object) => object.occursIn(complement))
   )
     return true;
   if (COLLECTIVE_SUBJECT.occursIn(clause)) return false;
-  const isWorkQuestion =
-    clause.clockTimes.length > 0 ||
-    clause.utterance.prompt.topics.length > 0 ||
-    !DETERMINER.occursIn(complement);
-  if (
-    kind !== 'commitment' &&
-    (kind !== 'request' ||
-      !clause.isQuestion ||
-      isWorkQuestion ||
-      listKeywords(complement).length === 0)
-  )
-    return false;
-  // Dutch drops the pronoun: "doe ik meteen".
-  if (clause.contentWords.length === 0)
-    return (
-      DO_VERBS.includes(act.verb) && complement.tokens.every(({ value }) => value === undefined)
-    );
-  const hasDeadline =
-    clause.dates.some((date) => date.dueDate && !isSubjectDate(clause, date)) ||
-    (clause.side === 'user' && (SHORTLY.occursIn(clause) || CREATION.occursIn(clause)));
-  return hasDeadline && !START_STATEMENT.occursIn(clause) && !MEETING.occursIn(clause);
+  if (kind !== 'commitment' && !requestsNamedThing(act)) return false;
+  return clause.contentWords.length === 0 ? isBareDo(act) : isDatedWork(clause);
+}
+
+/** A document noun is no object when it modifies the next noun: "contract hours". */
+function hasDeliverableObject({ clause, complement }: SpeechAct): boolean {
+  const canBeModifier = clause.utterance.isPunctuated && clause.dates.length === 0;
+  return DELIVERABLE.findAll(complement).some(
+    ({ end }) => !canBeModifier || !isContentWord(complement, end),
+  );
 }
 
 /** "You'll get" and "I need" are tasks when their object is something to hand over. */
 function isHandover(act: SpeechAct): boolean {
   const { clause, complement } = act;
-  if (
-    DELIVERABLE.findAll(complement).some(
-      ({ end }) =>
-        !isContentWord(complement, end) ||
-        !clause.utterance.isPunctuated ||
-        clause.dates.length > 0,
-    )
-  )
-    return true;
-  if (hasPronounObject(act) || (clause.dates.length > 0 && THING_PRONOUN.matchAt(clause, 0)))
-    return listKeywords(complement).length === 0 || clause.dates.length > 0;
+  if (hasDeliverableObject(act)) return true;
+  const hasDate = clause.dates.length > 0;
+  const hasKeywords = listKeywords(complement).length > 0;
+  if (hasPronounObject(act)) return hasDate || !hasKeywords;
+  if (hasDate && THING_PRONOUN.matchAt(clause, 0)) return true;
+  return hasKeywords && HANDOVER_CUE.occursIn(clause) && !MEETING.occursIn(clause);
+}
+
+/** Returns false when `frame` is limited to another speaker or to other verbs. */
+function fitsFrame(
+  { clause, verbClass, complement }: SpeechAct,
+  { side, verbClasses }: Frame,
+): boolean {
+  if (side && side !== clause.side) return false;
   return (
-    HANDOVER_CUE.occursIn(clause) &&
-    listKeywords(complement).length > 0 &&
-    !MEETING.occursIn(clause)
+    !verbClasses || (verbClasses.includes(verbClass) && !SPEAKER_PRONOUN.matchAt(complement, 0))
   );
+}
+
+/** "When could you move over?" asks for a start date. */
+function asksForStartDate(act: SpeechAct): boolean {
+  if (act.kind !== 'request' || act.verbClass !== 'task' || !isAsked(act.clause, 'start'))
+    return false;
+  return listKeywords(act.complement).length === 0 && !hasPronounObject(act);
+}
+
+/** "You have to scan the boxes" describes a job. */
+function describesJobDuty(act: SpeechAct, frame: Frame): boolean {
+  const isInstruction =
+    act.kind === 'request' && !act.clause.isQuestion && frame.verb === 'following';
+  return isInstruction && !hasFutureDate(act.clause) && !isAboutWork(act);
 }
 
 /** Returns true when the words describe a piece of work, or refer to one with a pronoun. */
 export function isTask(act: SpeechAct, frame: Frame): boolean {
-  if ((frame.isAmbiguous && !pointsToFuture(act, frame)) || happensInCall(act)) return false;
-  if (frame.side && frame.side !== act.clause.side) return false;
-  if (
-    frame.verbClasses &&
-    (!frame.verbClasses.includes(act.verbClass) || SPEAKER_PRONOUN.matchAt(act.complement, 0))
-  )
-    return false;
-  if (typeof frame.verb !== 'string' && act.verbClass === 'transfer') return isHandover(act);
-  // "When could you move over?" asks for a start date.
-  if (
-    act.kind === 'request' &&
-    isAsked(act.clause, 'start') &&
-    act.verbClass === 'task' &&
-    listKeywords(act.complement).length === 0 &&
-    !hasPronounObject(act)
-  )
-    return false;
-  if (act.verbClass === 'light') return isLightVerbTask(act, frame);
-  // "You have to scan the boxes" describes a job.
-  const isInstruction =
-    act.kind === 'request' && !act.clause.isQuestion && frame.verb === 'following';
-  return !isInstruction || hasFutureDate(act.clause) || isAboutWork(act);
+  if (!fitsFrame(act, frame) || happensInCall(act) || asksForStartDate(act)) return false;
+  if (frame.isAmbiguous && !pointsToFuture(act, frame)) return false;
+  const hasImpliedVerb = typeof frame.verb !== 'string';
+  if (hasImpliedVerb && act.verbClass === 'transfer') return isHandover(act);
+  return act.verbClass === 'light' ? isLightVerbTask(act, frame) : !describesJobDuty(act, frame);
 }

@@ -1,16 +1,8 @@
-import type { Clause, Conversation } from '../conversation/Conversation';
-import { refineDate } from '../conversation/refineDate';
+import type { Clause, Conversation, Segment } from '../conversation/Conversation';
 import { getUtteranceDistance, removeRanges, sliceSegment } from '../conversation/segments';
-import {
-  getStance,
-  isNegated,
-  isNegative,
-  isPositive,
-  precedesOtherQuestion,
-} from '../conversation/stance';
+import { isNegated } from '../conversation/stance';
 import { isAsked } from '../conversation/topics';
 import { DATE_EXPLANATION, POSSESSIVE } from '../vocabulary/actionWords';
-import { COMPARATIVE_CHOICE } from '../vocabulary/amounts';
 import { DATE_INTERROGATIVE } from '../vocabulary/grammar';
 import { MEETING, OCCUPIED } from '../vocabulary/meetings';
 import { CARRIER } from '../vocabulary/nouns';
@@ -21,111 +13,83 @@ import {
   listRecentAgreements,
   MAX_FOLLOW_UP_DISTANCE,
 } from './Agreement';
+import { applyDates } from './applyDates';
 import { createImpliedTask } from './createImpliedTask';
 import { isPromised } from './findContinuedTask';
-import { isSubjectDate, partitionDates } from './findDueDate';
+import { hasDeadline, isSubjectDate } from './findDueDate';
 import { countSharedKeywords, listKeywords } from './references';
 
-/** Returns true when the date that `clause` puts forward stands after the reply to it. */
-function isDateAccepted(agreement: Agreement, clause: Clause): boolean {
-  const reply = clause.utterance.next;
-  const stance = getStance(reply);
-  if (agreement.assignee === clause.side && !clause.isQuestion) return true;
-  if (agreement.assignee !== 'both')
-    return isPositive(stance) || (agreement.isAgreed && !agreement.date);
-  const isAnswer = agreement.clauses[0].utterance !== clause.utterance;
-  if (!reply) return isAnswer && !clause.isQuestion;
-  return !isNegative(stance) || precedesOtherQuestion(clause);
+function isAvailabilityAnswer(clause: Clause): boolean {
+  return isAsked(clause, 'start') || isAsked(clause, 'schedule');
 }
 
-/** Updates an agreement with the days and times that a clause about it proposes or rules out. */
-export function applyDates(agreement: Agreement, clause: Clause): void {
-  const { proposed: options, rejected } = partitionDates(clause);
-  // "Monday or Tuesday?" "The first one."
-  const reply = clause.utterance.next?.clauses[0];
-  const picksFirst =
-    options.length > 1 && reply !== undefined && COMPARATIVE_CHOICE.first.occursIn(reply);
-  const proposed = picksFirst ? options.slice(0, 1) : options;
-  const isOccupied = OCCUPIED.occursIn(clause);
-  const isCurrentDay = (mention: (typeof proposed)[number]): boolean =>
-    refineDate(agreement.date, mention).dueDate === agreement.date?.dueDate;
-  if ((isOccupied ? proposed : rejected).some(isCurrentDay)) {
-    if (agreement.assignee === 'both') agreement.isAgreed = false;
-    else if (countSharedKeywords(listKeywords(clause), agreement.keywords) === 0)
-      agreement.date = null;
-  }
-  if (isOccupied) return;
-  const mention =
-    proposed
-      .filter(({ kind }) => kind !== 'immediate')
-      .reduce<Agreement['date']>(refineDate, null) ?? (agreement.date ? undefined : proposed[0]);
-  const time = clause.clockTimes.at(picksFirst ? 0 : -1)?.time;
-  const isNewTime = time !== undefined && rejected.length === 0 && !NEGATION.occursIn(clause);
-  if (!mention && !(isNewTime && agreement.date)) return;
-  const isRepeated = agreement.isAgreed && (!mention || isCurrentDay(mention));
-  const isAccepted = isRepeated || isDateAccepted(agreement, clause);
-  if (!isAccepted && agreement.isAgreed) return;
-  if (mention) agreement.date = refineDate(agreement.date, mention);
-  agreement.time = time ?? agreement.time;
-  agreement.isAgreed = isAccepted;
+/** "And when do you need it back?" asks for another date than the one that is settled. */
+function answersNewDateQuestion(agreement: Agreement, clause: Clause): boolean {
+  const question = clause.utterance.previous?.clauses.at(-1);
+  if (!question?.isQuestion || !DATE_INTERROGATIVE.occursIn(question)) return false;
+  return agreement.date !== null && isPromised(agreement);
 }
 
 /** Returns false once the conversation has turned to another subject. */
 function isUnderDiscussion(agreement: Agreement, clause: Clause): boolean {
+  const { acts, assignee } = agreement;
   const distance = getUtteranceDistance(getLastClause(agreement), clause);
-  if (
-    agreement.acts.length > 0 &&
-    agreement.acts.every(({ kind }) => kind === 'mention') &&
-    distance === 0
-  )
-    return false;
-  if (distance === 0) return true;
-  // "And when do you need it back?" asks for another date than the one that is settled.
-  const question = clause.utterance.previous?.clauses.at(-1);
-  if (
-    agreement.date &&
-    isPromised(agreement) &&
-    question?.isQuestion &&
-    DATE_INTERROGATIVE.occursIn(question)
-  )
-    return false;
-  if (isAsked(clause, 'start') || isAsked(clause, 'schedule')) return false;
-  return distance === 1 || clause.contentWords.length === 0 || agreement.assignee === 'both';
+  if (distance === 0) return acts.length === 0 || acts.some(({ kind }) => kind !== 'mention');
+  if (answersNewDateQuestion(agreement, clause) || isAvailabilityAnswer(clause)) return false;
+  return distance === 1 || clause.contentWords.length === 0 || assignee === 'both';
+}
+
+function listDiscussedAgreements(agreements: Agreement[], clause: Clause): Agreement[] {
+  return listRecentAgreements(agreements, clause, MAX_FOLLOW_UP_DISTANCE).filter((agreement) =>
+    isUnderDiscussion(agreement, clause),
+  );
+}
+
+/** In "yes, tonight when the kids sleep", the words after the date only explain it. */
+function removeDateExplanation(clause: Clause): Segment {
+  const explanation = DATE_EXPLANATION.matchAt(clause, clause.dates[0]?.end ?? -1);
+  return sliceSegment(clause, 0, explanation?.start);
+}
+
+/** "Your e-mail on Monday" dates a message that was already sent. */
+function namesSentMessage(words: Segment): boolean {
+  return CARRIER.findAll(words).some(({ start }) => POSSESSIVE.matchBefore(words, start));
+}
+
+/** A recap such as "the CV on Friday" dates the task that it names. */
+function findAgreementByKeywords(
+  agreements: Agreement[],
+  clause: Clause,
+  keywords: string[],
+): Agreement | undefined {
+  const [named, ...others] = listRecentAgreements(agreements, clause).filter(
+    (agreement) => countSharedKeywords(keywords, agreement.keywords) === keywords.length,
+  );
+  if (named?.isAgreed && others.length === 0 && clause.dates.length === 1) return named;
+  if (clause.clockTimes.length === 0) return undefined;
+  const appointment = listDiscussedAgreements(agreements, clause).find(
+    ({ assignee }) => assignee === 'both',
+  );
+  return appointment?.isAgreed ? undefined : appointment;
 }
 
 function findDatedAgreement(agreements: Agreement[], clause: Clause): Agreement | undefined {
-  // In "yes, tonight when the kids sleep", the words after the date only explain it.
-  const explanation = DATE_EXPLANATION.matchAt(clause, clause.dates[0]?.end ?? -1);
-  const core = sliceSegment(clause, 0, explanation?.start);
-  const keywords = listKeywords(removeRanges(core, MEETING.findAll(core)));
-  if (
-    keywords.length === 0 &&
-    CARRIER.findAll(core).some(({ start }) => POSSESSIVE.matchBefore(core, start))
-  )
-    return undefined;
-  const days = clause.dates.map(({ dueDate }) => dueDate);
+  const words = removeDateExplanation(clause);
+  const keywords = listKeywords(removeRanges(words, MEETING.findAll(words)));
   const isRejection = NEGATION.occursIn(clause) || OCCUPIED.occursIn(clause);
-  if (keywords.length > 0 && !isRejection) {
-    // A recap such as "the CV on Friday" dates the task that it names.
-    const named = listRecentAgreements(agreements, clause).filter(
-      (agreement) => countSharedKeywords(keywords, agreement.keywords) === keywords.length,
-    );
-    if (named.length === 1 && days.length === 1 && named[0]?.isAgreed) return named[0];
-    if (clause.clockTimes.length === 0) return undefined;
-  }
-  const recent = listRecentAgreements(agreements, clause, MAX_FOLLOW_UP_DISTANCE).filter(
-    (agreement) => isUnderDiscussion(agreement, clause),
-  );
-  const appointment = recent.find(({ assignee }) => assignee === 'both');
-  if (keywords.length > 0 && !isRejection) return appointment?.isAgreed ? undefined : appointment;
-  const sameDay = recent.find(
-    (agreement) =>
-      agreement.date &&
-      days.includes(agreement.date.dueDate) &&
-      (!isRejection || agreement === recent[0] || agreement.assignee === 'both'),
-  );
+  if (keywords.length === 0 && namesSentMessage(words)) return undefined;
+  if (keywords.length > 0 && !isRejection)
+    return findAgreementByKeywords(agreements, clause, keywords);
+
+  const discussed = listDiscussedAgreements(agreements, clause);
+  // A rejected day concerns the latest agreement or an appointment, and no earlier task.
+  const sameDay = discussed
+    .filter(({ assignee }, index) => !isRejection || index === 0 || assignee === 'both')
+    .find(({ date }) => date && clause.dates.some(({ dueDate }) => dueDate === date.dueDate));
   if (keywords.length > 1) return sameDay;
-  return (clause.clockTimes.length > 0 ? appointment : undefined) ?? sameDay ?? recent[0];
+  const appointment = discussed.find(({ assignee }) => assignee === 'both');
+  if (appointment && clause.clockTimes.length > 0) return appointment;
+  return sameDay ?? discussed[0];
 }
 
 function addImpliedTask(
@@ -133,20 +97,30 @@ function addImpliedTask(
   agreements: Agreement[],
   clause: Clause,
 ): Agreement | null {
-  const isBareDate =
-    clause.contentWords.length === 0 &&
-    clause.dates.some((date) => date.dueDate && !isSubjectDate(clause, date));
-  if (!isBareDate || isAsked(clause, 'start') || isAsked(clause, 'schedule')) return null;
+  const isBareDate = clause.contentWords.length === 0 && hasDeadline(clause);
+  if (!isBareDate || isAvailabilityAnswer(clause)) return null;
   const task = createImpliedTask(conversation, clause);
+  if (!task) return null;
   const isKnown = listRecentAgreements(agreements, clause).some(
-    ({ keywords }) => countSharedKeywords(task?.keywords ?? [], keywords) > 0,
+    ({ keywords }) => countSharedKeywords(task.keywords, keywords) > 0,
   );
-  if (!task || isKnown) return null;
+  if (isKnown) return null;
   agreements.push(task);
   return task;
 }
 
-/** Applies a clause such as "Tuesday is fine" or "no, not tomorrow" to the agreement that it is about. */
+/** "I'll know in five minutes" does not move a meeting. */
+function isRemarkAboutToday(clause: Clause): boolean {
+  if (clause.isQuestion || clause.clockTimes.length > 0 || isNegated(clause)) return false;
+  return clause.dates.every(({ kind }) => kind === 'today');
+}
+
+function canChangeDate({ assignee, isAgreed }: Agreement, clause: Clause): boolean {
+  if (assignee === 'both') return !isAgreed || !isRemarkAboutToday(clause);
+  return clause.dates.some((date) => !isSubjectDate(clause, date));
+}
+
+/** Applies a clause such as "Tuesday is fine" or "no, not tomorrow" to the agreement it is about. */
 export function trackDates(
   conversation: Conversation,
   agreements: Agreement[],
@@ -155,16 +129,7 @@ export function trackDates(
   if (clause.dates.length + clause.clockTimes.length === 0 || FAREWELL.occursIn(clause)) return;
   const agreement =
     findDatedAgreement(agreements, clause) ?? addImpliedTask(conversation, agreements, clause);
-  if (!agreement) return;
-  if (agreement.assignee !== 'both' && clause.dates.every((date) => isSubjectDate(clause, date)))
-    return;
-  // "I'll know in five minutes" does not move a meeting.
-  const isPassingRemark =
-    clause.clockTimes.length === 0 &&
-    clause.dates.every(({ kind }) => kind === 'today') &&
-    !clause.isQuestion &&
-    !isNegated(clause);
-  if (agreement.assignee === 'both' && agreement.isAgreed && isPassingRemark) return;
+  if (!agreement || !canChangeDate(agreement, clause)) return;
   applyDates(agreement, clause);
   agreement.clauses.push(clause);
 }

@@ -1,10 +1,16 @@
 import type { TranscriptSpan } from '../../documents';
 import type { TokenRange } from '../../language';
 import { FUNCTION_WORD } from '../vocabulary/functionWords';
-import type { Clause, Segment, Side } from './Conversation';
+import type { Clause, Segment, Side, Utterance } from './Conversation';
+
+const EDGE_CLAUSE_COUNT = 4;
 
 export function sliceSegment({ tokens, language }: Segment, start: number, end?: number): Segment {
   return { tokens: tokens.slice(start, end), language };
+}
+
+export function concatSegments(...segments: [Segment, ...Segment[]]): Segment {
+  return { language: segments[0].language, tokens: segments.flatMap(({ tokens }) => tokens) };
 }
 
 export function isInRanges(index: number, ranges: TokenRange[]): boolean {
@@ -33,8 +39,28 @@ export function joinTokens({ tokens }: Segment): string {
 
 /** Returns the clause `offset` positions away in the same utterance. */
 export function getSiblingClause(clause: Clause, offset: number): Clause | undefined {
+  return listSiblingClauses(clause, offset, offset)[0];
+}
+
+/** Returns the clauses of the same utterance from `firstOffset` to `lastOffset`, both included. */
+export function listSiblingClauses(
+  clause: Clause,
+  firstOffset: number,
+  lastOffset: number,
+): Clause[] {
   const { clauses } = clause.utterance;
-  return clauses[clause.index - (clauses[0]?.index ?? 0) + offset];
+  const position = clause.index - (clauses[0]?.index ?? 0);
+  return clauses.slice(Math.max(0, position + firstOffset), Math.max(0, position + lastOffset + 1));
+}
+
+/** Returns the clauses in which an utterance responds to the one before it. */
+export function listOpeningClauses(utterance: Utterance | undefined): Clause[] {
+  return utterance?.clauses.slice(0, EDGE_CLAUSE_COUNT) ?? [];
+}
+
+/** Returns the clauses of an utterance that the next one responds to. */
+export function listClosingClauses(utterance: Utterance | undefined): Clause[] {
+  return utterance?.clauses.slice(-EDGE_CLAUSE_COUNT) ?? [];
 }
 
 /** Returns the span of the sentence around token `tokenIndex`, limited to that token's turn. */

@@ -14,13 +14,11 @@ import {
 } from '../vocabulary/replies';
 import { FOLLOW_UP_QUESTION } from '../vocabulary/topics';
 import type { Clause, Segment, Utterance } from './Conversation';
-import { removeRanges, sliceSegment } from './segments';
+import { listOpeningClauses, removeRanges, sliceSegment } from './segments';
 
 /** How a reply receives what was said: "fine", "yes", "okay", "maybe", "no", or none of these. */
 export type Stance = 'approved' | 'affirmed' | 'acknowledged' | 'undecided' | 'refused' | 'none';
 
-/** A reply states its stance in its opening clauses. */
-const OPENING_CLAUSE_COUNT = 4;
 /** "Yes" and "no" count within this many tokens from the start of a clause. */
 const OPENING_TOKEN_COUNT = 2;
 /** A clause with more content words is about something else than the proposal. */
@@ -52,7 +50,7 @@ function getClauseStance(clause: Clause): Stance | 'denied' {
 /** Returns the stances of the opening clauses, up to where the reply turns to another subject. */
 function listOpeningStances(reply: Utterance): (Stance | 'denied')[] {
   const stances: (Stance | 'denied')[] = [];
-  for (const clause of reply.clauses.slice(0, OPENING_CLAUSE_COUNT)) {
+  for (const clause of listOpeningClauses(reply)) {
     const isDecided = stances.includes('approved') || stances.includes('affirmed');
     if (isDecided && clause.contentWords.length > MAX_CONTENT_WORD_COUNT) break;
     const stance = getClauseStance(clause);
@@ -71,7 +69,7 @@ function isNegativeQuestion(clause: Clause): boolean {
 
 /** People refuse with a negation or a reservation, so "that is right up my street" agrees. */
 function isUnreservedComment(reply: Utterance): boolean {
-  const opening = reply.clauses.slice(0, OPENING_CLAUSE_COUNT);
+  const opening = listOpeningClauses(reply);
   return (
     COMMENT_START.matchAt(reply, 0) !== null &&
     !opening.some(

@@ -1,22 +1,17 @@
-import { type DateMention, scanTokens, type TokenRange } from '../../language';
-import type { Clause } from '../conversation/Conversation';
+import type { Clause, Segment } from '../conversation/Conversation';
 import {
   joinTokens,
   listContentWords,
+  listOpeningClauses,
   overlapsRanges,
+  removeRanges,
   sliceSegment,
 } from '../conversation/segments';
 import { getStance, isNegated } from '../conversation/stance';
 import { describesCurrentJob, isAsked } from '../conversation/topics';
-import { addValueContexts, type ValueContext } from '../conversation/valueContexts';
-import { capitalize } from '../text/formatting';
+import type { ValueContext } from '../conversation/valueContexts';
 import { WORDING } from '../text/wording';
-import {
-  CONCLUSION,
-  OWN_ABILITY,
-  START_PREPOSITION,
-  START_STATEMENT,
-} from '../vocabulary/availability';
+import { OWN_ABILITY } from '../vocabulary/availability';
 import { MEETING } from '../vocabulary/meetings';
 import { THIRD_PARTY } from '../vocabulary/modality';
 import { FAREWELL } from '../vocabulary/replies';
@@ -24,133 +19,87 @@ import {
   ANY_TIME,
   DIRECT_NEGATION,
   INABILITY_QUESTION,
-  LIST_CONNECTOR,
-  NAMED_DAY,
   ONLY,
   OTHER_COMMITMENT,
-  RANGE_CONNECTOR,
+  PART_OF_DAY,
   TIME_LIMIT,
-  WORK_PERIODS,
   WORK_STATEMENT,
   WORK_WORD,
 } from '../vocabulary/schedule';
 import { HOURS_TOPIC } from '../vocabulary/topics';
+import {
+  findRecurringPeriods,
+  findWorkingTimes,
+  isScheduleAsked,
+  MAX_SPOKEN_CLOCK_HOUR,
+} from './findPeriods';
+
+type Polarity = 'can' | 'only' | 'cannot';
 
 /** Days or shifts that the candidate can, can only, or cannot work. */
 export interface ScheduleRule {
   clause: Clause;
   /** Display names, such as "weekends" or "Monday to Thursday". */
   periods: string[];
-  polarity: 'can' | 'only' | 'cannot';
+  polarity: Polarity;
 }
 
-interface PeriodList extends TokenRange {
-  periods: string[];
+function followsWorkQuestion(clause: Clause): boolean {
+  const { topics } = clause.utterance.prompt;
+  return isScheduleAsked(clause) || topics.includes('start') || topics.includes('hours');
 }
 
-function isScheduleAsked({ utterance }: Clause): boolean {
-  return utterance.prompt.topics.includes('schedule') && !utterance.prompt.isAboutCurrentJob;
+/** Outside an answer about work, "Friday I can't" is about an appointment or a deadline. */
+function statesWorkingDays(clause: Clause): boolean {
+  if (!WORK_STATEMENT.occursIn(clause)) return false;
+  return followsWorkQuestion(clause) || clause.dates.length !== 1 || WORK_WORD.occursIn(clause);
 }
 
-/** Returns true when a weekday means every such day ("Monday to Friday") and not the next one. */
-export function isRecurringDay(clause: Clause, date: DateMention): boolean {
-  if (date.kind !== 'weekday' || !NAMED_DAY.matchAt(clause, date.start)) return false;
-  if (
-    findPeriodLists(clause).some(
-      (list) => overlapsRanges(date, [list]) && list.end - list.start > date.end - date.start,
-    )
-  )
-    return true;
-  if (START_PREPOSITION.matchBefore(clause, date.start)) return false;
-  if (ONLY.occursIn(clause) && !START_STATEMENT.occursIn(clause)) return true;
-  const isAboutStart =
-    isAsked(clause, 'start') ||
-    START_STATEMENT.occursIn(clause) ||
-    (CONCLUSION.matchAt(clause, 0) && !isNegated(clause) && !isScheduleAsked(clause));
-  return !isAboutStart || (isScheduleAsked(clause) && isNegated(clause));
+/** Returns true for an answer that consists of periods, such as "evenings and weekends". */
+function isBareAnswer(clause: Clause, { before, after }: ValueContext): boolean {
+  if (!followsWorkQuestion(clause) || hasWordsBesideTimes(before)) return false;
+  const { isPunctuated, clauses } = clause.utterance;
+  // Without punctuation, anything can follow the periods that open an answer.
+  const opensRawAnswer = !isPunctuated && clause === clauses[0] && clause.dates.length !== 1;
+  return opensRawAnswer || !hasWordsBesideTimes(after);
 }
 
-function matchPeriodAt(clause: Clause, start: number): PeriodList | null {
-  const { language } = clause;
-  const day = NAMED_DAY.matchAt(clause, start);
-  if (day) {
-    const name = joinTokens(sliceSegment(clause, start, day.end)).toLowerCase();
-    return { ...day, periods: [language === 'en' ? capitalize(name) : name] };
-  }
-  for (const { name, words } of WORK_PERIODS) {
-    const match = words.matchAt(clause, start);
-    if (match) return { ...match, periods: [name[language]] };
-  }
-  return null;
+function hasWordsBesideTimes(words: Segment): boolean {
+  const times = [TIME_LIMIT, PART_OF_DAY].flatMap((time) => time.findAll(words));
+  return listContentWords(removeRanges(words, times)).length > 0;
 }
 
-/** Finds the periods in a clause, and joins those that form a list or a range. */
-function findPeriodLists(clause: Clause): PeriodList[] {
-  const lists: PeriodList[] = [];
-  for (const match of scanTokens(clause.tokens, (start) => matchPeriodAt(clause, start))) {
-    const list = lists.at(-1);
-    const gap = sliceSegment(clause, list?.end ?? 0, match.start);
-    if (list && RANGE_CONNECTOR.occursIn(gap)) {
-      list.periods.push(
-        [list.periods.pop(), ...match.periods].join(WORDING[clause.language].rangeSeparator),
-      );
-      list.end = match.end;
-    } else if (list && LIST_CONNECTOR.skipForward(gap, 0) === gap.tokens.length) {
-      list.periods.push(...match.periods);
-      list.end = match.end;
-    } else {
-      lists.push(match);
-    }
-  }
-  return lists;
+/** Returns true for "Sundays" after "which days can't you work?". */
+function answersInabilityQuestion(clause: Clause, { after }: ValueContext): boolean {
+  const { utterance, sentence } = clause;
+  const isFragment = after.tokens.length === 0 && !WORK_STATEMENT.occursIn(clause);
+  if (!isFragment || !INABILITY_QUESTION.occursIn(utterance.prompt.question)) return false;
+  // In "Weekends I can't. Monday to Friday, any shift.", the first sentence is the answer.
+  return !listOpeningClauses(utterance).some(
+    (earlier) =>
+      earlier.index < clause.index && earlier.sentence !== sentence && isNegated(earlier),
+  );
 }
 
-function findRecurringPeriods(clause: Clause): (PeriodList & ValueContext)[] {
-  const singleDates = clause.dates.filter((date) => !isRecurringDay(clause, date));
-  const lists = findPeriodLists(clause).filter((list) => !overlapsRanges(list, singleDates));
-  return addValueContexts(clause, lists);
+/** Reads an answer that gives a reason: "on Wednesdays I have class". */
+function readImpliedPolarity({ before, scope }: ValueContext): Polarity | null {
+  if (isNegated(scope)) return 'cannot';
+  if (ONLY.occursIn(before)) return 'only';
+  return OTHER_COMMITMENT.occursIn(scope) ? 'cannot' : null;
 }
 
-function readOwnPolarity(
-  clause: Clause,
-  { before, after, scope }: ValueContext,
-): ScheduleRule['polarity'] | null {
-  const { topics, question } = clause.utterance.prompt;
-  const isBare =
-    listContentWords(before).length === 0 &&
-    ((!clause.utterance.isPunctuated &&
-      clause.dates.length !== 1 &&
-      clause === clause.utterance.clauses[0]) ||
-      listContentWords(after).length === 0);
-  const isAnswer = isScheduleAsked(clause) || topics.includes('start') || topics.includes('hours');
-  // Outside an answer about work, "Friday I can't" is about an appointment or a deadline.
-  const isStatement =
-    WORK_STATEMENT.occursIn(clause) &&
-    (isAnswer || clause.dates.length !== 1 || WORK_WORD.occursIn(clause));
-  if (!isStatement && !(isAnswer && isBare)) {
-    if (!isScheduleAsked(clause)) return null;
-    if (ONLY.occursIn(before) && !isNegated(scope)) return 'only';
-    return OTHER_COMMITMENT.occursIn(scope) || isNegated(scope) ? 'cannot' : null;
-  }
+function readOwnPolarity(clause: Clause, context: ValueContext): Polarity | null {
+  const { before, scope } = context;
+  const isStatement = statesWorkingDays(clause);
+  if (!isStatement && !isBareAnswer(clause, context))
+    return isScheduleAsked(clause) ? readImpliedPolarity(context) : null;
   if (isNegated(scope) || DIRECT_NEGATION.matchBefore(before)) return 'cannot';
   if (!isStatement && OTHER_COMMITMENT.occursIn(scope)) return 'cannot';
   if (ONLY.occursIn(scope)) return 'only';
-  // "Weekends I can't. Monday to Friday, any shift." has already answered which days do not work.
-  const isFirstSentence = clause.utterance.clauses
-    .slice(0, 3)
-    .every(
-      (other) =>
-        other.sentence === clause.sentence || other.index > clause.index || !isNegated(other),
-    );
-  const isFragment =
-    isFirstSentence && after.tokens.length === 0 && !WORK_STATEMENT.occursIn(clause);
-  return isFragment && INABILITY_QUESTION.occursIn(question) ? 'cannot' : 'can';
+  return answersInabilityQuestion(clause, context) ? 'cannot' : 'can';
 }
 
-function readProposedPolarity(
-  clause: Clause,
-  { before, scope }: ValueContext,
-): ScheduleRule['polarity'] | null {
+function readProposedPolarity(clause: Clause, { before, scope }: ValueContext): Polarity | null {
   if (!clause.isQuestion || !isScheduleAsked(clause)) return null;
   const stance = getStance(clause.utterance.next);
   const isNegative = isNegated(scope) || DIRECT_NEGATION.matchBefore(before) !== null;
@@ -159,22 +108,17 @@ function readProposedPolarity(
   return stance === 'refused' && !isNegative ? 'cannot' : null;
 }
 
-/** Finds "from nine to two". A range that runs downward passes noon, so it is no amount. */
-export function findWorkingTimes(clause: Clause): TokenRange[] {
-  return TIME_LIMIT.findAll(clause).filter(({ start, end }) => {
-    const [from, to] = clause.tokens.slice(start, end).flatMap(({ value }) => value ?? []);
-    return from !== undefined && to !== undefined && to < from && from <= 12;
-  });
+function statesWorkingTimes(clause: Clause): boolean {
+  const isAboutOwnHours = isAsked(clause, 'hours') || OWN_ABILITY.occursIn(clause);
+  if (isAboutOwnHours && findWorkingTimes(clause).length > 0) return true;
+  return WORK_STATEMENT.occursIn(clause) && (WORK_WORD.occursIn(clause) || ONLY.occursIn(clause));
 }
 
 /** Reads a schedule that names no day or shift: "any day", "only after three o'clock". */
 function readUnnamedRule(clause: Clause): ScheduleRule[] {
-  const isStatement =
-    ((isAsked(clause, 'hours') || OWN_ABILITY.occursIn(clause)) &&
-      findWorkingTimes(clause).length > 0) ||
-    (WORK_STATEMENT.occursIn(clause) && (WORK_WORD.occursIn(clause) || ONLY.occursIn(clause)));
-  if (clause.side === 'user' || clause.isQuestion || (!isScheduleAsked(clause) && !isStatement))
-    return [];
+  if (clause.side === 'user' || clause.isQuestion) return [];
+  const isStatement = statesWorkingTimes(clause);
+  if (!isStatement && !isScheduleAsked(clause)) return [];
   const polarity = isNegated(clause) ? 'cannot' : 'can';
   if (ANY_TIME.occursIn(clause) && polarity === 'can') {
     return [{ clause, periods: [WORDING[clause.language].anyTime], polarity }];
@@ -184,7 +128,7 @@ function readUnnamedRule(clause: Clause): ScheduleRule[] {
     return [];
   const phrase = sliceSegment(clause, limit.start, limit.end);
   const isClockTime =
-    phrase.tokens.every(({ value = 0 }) => value <= 12) &&
+    phrase.tokens.every(({ value = 0 }) => value <= MAX_SPOKEN_CLOCK_HOUR) &&
     (isStatement || !isAsked(clause, 'hours'));
   return isClockTime ? [{ clause, periods: [joinTokens(phrase).toLowerCase()], polarity }] : [];
 }

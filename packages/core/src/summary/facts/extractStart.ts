@@ -1,6 +1,6 @@
 import type { DateMention } from '../../language';
 import type { Clause } from '../conversation/Conversation';
-import { createDayMention, getNextDay } from '../conversation/impliedDates';
+import { createDayMention, getNextDay } from '../conversation/days';
 import { refineDate } from '../conversation/refineDate';
 import { getSiblingClause, getUtteranceDistance, removeRanges } from '../conversation/segments';
 import { getStance, isAgreement, isNegated } from '../conversation/stance';
@@ -27,7 +27,7 @@ import {
   START_TOPIC,
 } from '../vocabulary/topics';
 import { selectClaim, STRENGTH } from './claims';
-import { isRecurringDay } from './extractSchedule';
+import { isRecurringDay } from './findPeriods';
 import {
   type ContextualDate,
   isStartStatement,

@@ -1,11 +1,11 @@
 import type { Clause, Utterance } from '../conversation/Conversation';
-import { getSiblingClause, listContentWords } from '../conversation/segments';
+import { getSiblingClause, listClosingClauses, listContentWords } from '../conversation/segments';
 import { isReadBack } from '../conversation/topics';
 import type { ValueContext } from '../conversation/valueContexts';
 import { MONEY, RANGE_END_LEAD_IN } from '../vocabulary/amounts';
 import { WISH } from '../vocabulary/modality';
 import { HOURS_TOPIC, OTHER_AMOUNT_QUESTION, TRAVEL_TOPIC } from '../vocabulary/topics';
-import type { Amount, AmountTopic } from './findAmounts';
+import type { Amount, AmountTopic } from './Amount';
 
 /** Hours or travel stay the subject for this many utterances after their last mention. */
 const MAX_TOPIC_DISTANCE = 3;
@@ -26,7 +26,10 @@ export function findLingeringTopic(
   earlier: Amount[],
 ): AmountTopic | null {
   const { topics, question } = utterance.prompt;
-  if (topics.length > 0 || asksOtherAmount(utterance)) return null;
+  const followsTime = listClosingClauses(utterance.previous).some(
+    ({ clockTimes }) => clockTimes.length > 0,
+  );
+  if (followsTime || topics.length > 0 || asksOtherAmount(utterance)) return null;
   const asksOtherSubject =
     utterance.side === 'remote' &&
     utterance.previous?.clauses.at(-1)?.isQuestion &&

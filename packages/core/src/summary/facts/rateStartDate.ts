@@ -1,6 +1,6 @@
 import type { DateMention } from '../../language';
 import type { Clause } from '../conversation/Conversation';
-import { getSiblingClause } from '../conversation/segments';
+import { getSiblingClause, listSiblingClauses } from '../conversation/segments';
 import { isCondition } from '../conversation/sentences';
 import { getStance, isAgreement, isNegated, precedesOtherQuestion } from '../conversation/stance';
 import { isAsked, isPastTense, isReadBack } from '../conversation/topics';
@@ -25,7 +25,7 @@ import { DELIVERABLE } from '../vocabulary/nouns';
 import { CORRECTION } from '../vocabulary/replies';
 import { WORK_WORD } from '../vocabulary/schedule';
 import { OTHER_TOPIC, START_TOPIC } from '../vocabulary/topics';
-import { STRENGTH, type Strength } from './claims';
+import { type Strength, STRENGTH } from './claims';
 
 export interface StartRating {
   /** The candidate can start on the date, at an unnamed time after it, or not before it. */
@@ -51,38 +51,62 @@ function hasEndPreposition(clause: Clause, { before, start }: ContextualDate): b
   return (END_PREPOSITION.matchBefore(before) ?? END_PREPOSITION.matchAt(clause, start)) !== null;
 }
 
+/** A candidate has few other reasons to name a calendar day on its own. */
+function isStandaloneDay(clause: Clause, date: ContextualDate): boolean {
+  if (date.kind !== 'calendarDay' && date.kind !== 'dayOfMonth') return false;
+  if (clause.contentWords.length > 0 || CALENDAR_REMARK.occursIn(clause)) return false;
+  const context = [clause.utterance.prompt.question, getSiblingClause(clause, -1) ?? clause];
+  return (
+    !hasEndPreposition(clause, date) && !context.some((words) => OTHER_DATE_SUBJECT.occursIn(words))
+  );
+}
+
 /** Returns true when the candidate brings up a start date without being asked. */
 function isVolunteered(clause: Clause, date: ContextualDate): boolean {
   if (isStartStatement(clause)) return true;
   if (clause.isQuestion || clause.clockTimes.length > 0 || OTHER_START.occursIn(clause))
     return false;
+  if (isStandaloneDay(clause, date)) return true;
   const isAboutSelf = OWN_ABILITY.occursIn(clause);
-  // A candidate has few other reasons to name a calendar day on its own.
-  const isBareDay =
-    !CALENDAR_REMARK.occursIn(clause) &&
-    (date.kind === 'calendarDay' || date.kind === 'dayOfMonth') &&
-    clause.contentWords.length === 0;
-  const context = [clause.utterance.prompt.question, getSiblingClause(clause, -1) ?? clause];
-  if (
-    isBareDay &&
-    !hasEndPreposition(clause, date) &&
-    !context.some((words) => OTHER_DATE_SUBJECT.occursIn(words))
-  )
-    return true;
   if (hasStartPreposition(date)) {
     const { question } = clause.utterance.prompt;
     return isAboutSelf || (clause.contentWords.length === 0 && !OTHER_TOPIC.occursIn(question));
   }
-  if (hasEndPreposition(clause, date))
-    return isAboutSelf && isNegated(date.scope) && date.kind !== 'weekday';
-  const isConclusion = CONCLUSION.matchAt(clause, 0) !== null;
+  if (!isAboutSelf) return false;
+  if (hasEndPreposition(clause, date)) return isNegated(date.scope) && date.kind !== 'weekday';
+  const isDistantDay = date.kind === 'calendarDay' || date.kind === 'weeksAhead';
+  return isDistantDay || WORK_WORD.occursIn(clause) || CONCLUSION.matchAt(clause, 0) !== null;
+}
+
+/** Returns true for the first date in the answer to "when does your contract end?". */
+function answersEndingQuestion(clause: Clause, date: ContextualDate): boolean {
+  const { prompt, clauses } = clause.utterance;
+  if (!ENDING.occursIn(prompt.question) || CONCLUSION.matchAt(clause, 0)) return false;
   return (
-    isAboutSelf &&
-    (isConclusion ||
-      WORK_WORD.occursIn(clause) ||
-      date.kind === 'calendarDay' ||
-      date.kind === 'weeksAhead')
+    clause === clauses.find(({ dates }) => dates.length > 0) &&
+    date.start === clause.dates[0]?.start
   );
+}
+
+/** Returns true for "after the holidays 16 August" and "no wait i am away then the 19th". */
+function concludesRemark(clause: Clause, { before, after }: ContextualDate): boolean {
+  if (PREPOSITION.matchBefore(before)) return false;
+  if (AFTER_PREPOSITION.occursIn(before)) return true;
+  const followsCorrection = listSiblingClauses(clause, -2, 0).some((sibling) =>
+    CORRECTION.occursIn(sibling),
+  );
+  return followsCorrection && after.tokens.length === 0;
+}
+
+/** Rates a date that has no preposition or verb to say that it is a start. */
+function rateUnmarkedDate(clause: Clause, date: ContextualDate): StartRating | null {
+  const { scope, kind } = date;
+  if (ENDING.occursIn(scope) || answersEndingQuestion(clause, date)) return MENTIONED_END;
+  const isBare = clause.contentWords.length === 0;
+  if (isBare || concludesRemark(clause, date) || OWN_ABILITY.occursIn(scope)) return STATED_START;
+  const isAside = SUBJECT_PRONOUN.occursIn(scope) && clause !== clause.utterance.clauses[0];
+  if (kind === 'weekday' && isAside) return null;
+  return ABSENCE.occursIn(scope) || isSensitive(scope) ? MENTIONED_END : MENTIONED_START;
 }
 
 /** Rates a date that the candidate names. `isOnTopic` says that their start is under discussion. */
@@ -92,9 +116,8 @@ export function rateOwnDate(
   isOnTopic: boolean,
 ): StartRating | null {
   const { before, scope } = date;
-  const isStatement = isStartStatement(clause);
-  const isBare = clause.contentWords.length === 0;
-  if (clause.isQuestion && !isBare && !OWN_PROPOSAL.occursIn(clause)) return null;
+  if (clause.isQuestion && clause.contentWords.length > 0 && !OWN_PROPOSAL.occursIn(clause))
+    return null;
   if (THIRD_PARTY.occursIn(before) || !(isOnTopic || isVolunteered(clause, date))) return null;
   if (hasEndPreposition(clause, date)) {
     // "Not before 1 March" starts on that day; "I am away until 1 March" leaves the day open.
@@ -105,29 +128,31 @@ export function rateOwnDate(
   if (AFTER_PREPOSITION.matchBefore(before))
     return { relation: 'after', strength: STRENGTH.implied };
   if (hasStartPreposition(date) && !ABSENCE.occursIn(scope)) return STATED_START;
-  if (isStatement || date.kind === 'immediate') return STATED_START;
-  const { question } = clause.utterance.prompt;
-  const answersEnding =
-    ENDING.occursIn(question) &&
-    !CONCLUSION.matchAt(clause, 0) &&
-    clause === clause.utterance.clauses.find(({ dates }) => dates.length > 0);
-  if (ENDING.occursIn(scope) || (answersEnding && date.start === clause.dates[0]?.start))
-    return MENTIONED_END;
-  // Without punctuation: "no wait i am away then the 19th".
-  const endsCorrection =
-    date.after.tokens.length === 0 &&
-    !PREPOSITION.matchBefore(before) &&
-    [-2, -1, 0].some((offset) => CORRECTION.occursIn(getSiblingClause(clause, offset) ?? before));
-  // "After the holidays, 16 August."
-  const followsEvent = AFTER_PREPOSITION.occursIn(before) && !PREPOSITION.matchBefore(before);
-  if (isBare || followsEvent || endsCorrection || OWN_ABILITY.occursIn(scope)) return STATED_START;
-  if (
-    date.kind === 'weekday' &&
-    SUBJECT_PRONOUN.occursIn(scope) &&
-    clause !== clause.utterance.clauses[0]
-  )
-    return null;
-  return ABSENCE.occursIn(scope) || isSensitive(scope) ? MENTIONED_END : MENTIONED_START;
+  if (isStartStatement(clause) || date.kind === 'immediate') return STATED_START;
+  return rateUnmarkedDate(clause, date);
+}
+
+function isBareDay({ contentWords, clockTimes }: Clause): boolean {
+  return contentWords.length === 0 && clockTimes.length === 0;
+}
+
+function isStartReadBack(clause: Clause): boolean {
+  if (!isBareDay(clause) || !isReadBack(clause, 'start') || isNegated(clause)) return false;
+  return !ENDING.occursIn(clause.utterance.previous?.prompt.question ?? clause);
+}
+
+/** "They were thinking of 4 October." */
+function suggestsStart(clause: Clause, { kind }: ContextualDate): boolean {
+  const { contentWords, clockTimes, sentence } = clause;
+  if (kind !== 'calendarDay' || contentWords.length > 1 || clockTimes.length > 0) return false;
+  return !ABSENCE.occursIn(clause) && !DELIVERABLE.occursIn(sentence);
+}
+
+/** Returns false when a "yes" after the clause would not be about this date. */
+function isOpenToAgreement(clause: Clause, date: ContextualDate): boolean {
+  if (isNegated(date.scope) || hasEndPreposition(clause, date)) return false;
+  if (clause.sentence.clauses.some(isCondition) && !clause.isQuestion) return false;
+  return !precedesOtherQuestion(clause) || isAsked(clause, 'start');
 }
 
 /** A date that the user names counts only when the candidate agrees to it. */
@@ -136,29 +161,12 @@ export function rateProposedDate(
   date: ContextualDate,
   isOnTopic: boolean,
 ): StartRating | null {
-  const isBare = clause.contentWords.length === 0 && clause.clockTimes.length === 0;
-  if (
-    isBare &&
-    isReadBack(clause, 'start') &&
-    !isNegated(clause) &&
-    !ENDING.occursIn(clause.utterance.previous?.prompt.question ?? clause)
-  )
-    return STATED_START;
-  const isProposal =
-    isStartStatement(clause) ||
-    (isOnTopic && (isBare || hasStartPreposition(date) || START_TOPIC.occursIn(clause)));
-  // "They were thinking of 4 October."
-  const isHint =
-    date.kind === 'calendarDay' &&
-    clause.contentWords.length <= 1 &&
-    clause.clockTimes.length === 0 &&
-    !ABSENCE.occursIn(clause) &&
-    !DELIVERABLE.occursIn(clause.sentence);
-  if (!(isProposal || isHint) || isNegated(date.scope) || hasEndPreposition(clause, date))
-    return null;
-  if (clause.sentence.clauses.some(isCondition) && !clause.isQuestion) return null;
-  if (precedesOtherQuestion(clause) && !isAsked(clause, 'start')) return null;
+  if (isStartReadBack(clause)) return STATED_START;
+  if (!isOpenToAgreement(clause, date)) return null;
   const stance = getStance(clause.utterance.next);
-  if (!isProposal) return stance === 'approved' ? MENTIONED_START : null;
-  return isAgreement(stance) ? STATED_START : null;
+  const hasStartCue =
+    isBareDay(clause) || hasStartPreposition(date) || START_TOPIC.occursIn(clause);
+  if (isStartStatement(clause) || (isOnTopic && hasStartCue))
+    return isAgreement(stance) ? STATED_START : null;
+  return stance === 'approved' && suggestsStart(clause, date) ? MENTIONED_START : null;
 }

@@ -21,7 +21,7 @@ export const PADDING = new Vocabulary({
     shortly, soon, sometime, at some point, at the [very] latest, for sure, of course, myself,
     yourself, personally, straight, directly, instead $, latest $, though, by then,
     in the (morning|afternoon|evening|meantime), (for|from) (you|me|us), over $, across $,
-    through $, along $, with (you|me) $`,
+    through $, along $, with (you|me) $, for now`,
   nl: `even, effe, eventjes, eens, dan, wel, nog, ook, maar, hoor, he, alvast, gewoon, graag,
     zeker, sowieso, natuurlijk, uiteraard, misschien, anders, toch, echt, eerst, alleen, zelf,
     persoonlijk, nu, zo, gelijk, snel, later, daarna, meteen, direct, alsjeblieft, alstublieft,

@@ -7,12 +7,12 @@ export const START_STATEMENT = new Vocabulary({
     (am|are|will be|would be|can be|become) [_] (available|free from|free as of|ready to|ready
     from), ^ [so|and|but] (available|starting|free from), (i|you) (can|could) [_] (work|come back
     |be back) (from|again|as of|after), back (to|at) work, start date,
-    earliest [for me|i can do] (is|would be), first [working] day, first shift`,
+    earliest [for me|i can do] (is|would be), first [working] day, first shift, is the (soonest|earliest)`,
   nl: `(kan|kun|kunt|zou|wil|mag|ga) ... (beginnen|starten|aan de slag|aan het werk),
     (begin|start) ik, ik (begin|start), (ben|bent|kom) ... (beschikbaar|inzetbaar),
     ^ [dus|en|maar] beschikbaar, (vanaf|per) ... (beschikbaar|vrij|werken|kan ik),
     ik kan [pas|al|weer] (vanaf|per), startdatum, eerste werkdag, op zijn vroegst, eerste dienst,
-    (kan|zou) ... instromen`,
+    (kan|zou) ... instromen, is het vroegst*`,
 });
 
 /** Starting something other than the job under discussion. */
@@ -76,11 +76,11 @@ export const UNAVAILABILITY = new Vocabulary({
   en: `i (am|will) ... (not|no longer) [be] [_] available, i am ... unavailable, i (can|will|am)
     not [be] [able to|allowed to] (work|start|take on), ^ not available, i am not (free|looking)
     (until|before|for now|at the moment|anymore|any more),
-    ^ not for (a while|now|the time being|some time), i can not take [any|more|other]`,
+    ^ not for (a while|now|the time being|some time), i can not take [any|more|other], i am [fully] booked (solid|until|till|for)`,
   nl: `(ik ben|ben ik) ... niet [meer] (beschikbaar|inzetbaar), (ik (kan|mag)|(kan|mag) ik) ...
     niet [meer] [komen] (werken|beginnen|starten|aan de slag), ^ [voorlopig] niet beschikbaar,
     ^ voorlopig [nog] [even] niet, werken zit er ... niet in, zit er voorlopig niet in,
-    ik ... niet (kan werken|beschikbaar ben)`,
+    ik ... niet (kan werken|beschikbaar ben), ik (zit|ben) ... (vol|volgeboekt) $, kan er (niets|niks) bij hebben`,
 });
 
 export const UNAVAILABLE_PERIOD = new Vocabulary({

@@ -13,6 +13,7 @@ const IRREGULAR_STEMS = new Map(
     handelen: 'handel',
     verzamelen: 'verzamel',
     leveren: 'lever',
+    openen: 'open',
     verwijderen: 'verwijder',
     benaderen: 'benader',
     herinneren: 'herinner',

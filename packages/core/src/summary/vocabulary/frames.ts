@@ -36,7 +36,7 @@ export const FRAMES: Frame[] = [
         (do|did) i (need|have) to, (am|was) i (supposed|meant) to, i must,
         i would (like|love|be happy) to, i want to`,
       nl: `(zal|kan|mag|moet|moest|zou) ik, ik (kan|wil), ik zou [je|u] [graag|eventueel] graag,
-        (wil|wilt) (je|u) dat ik, het (goed|oke|akkoord|handig) (als|dat) ik, dan wil ik`,
+        (wil|wilt) (je|u) dat (ik|we), het (goed|oke|akkoord|handig) (als|dat) ik, dan wil ik`,
     }),
   },
   // "Can you sign the form?"

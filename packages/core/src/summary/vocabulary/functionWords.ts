@@ -23,7 +23,7 @@ export const FUNCTION_WORD = new Vocabulary({
     deal, agreed, noted, correct, promise, promised, convenient, fair, work, works, suit, suits,
     fit, fits, sound, sounds, seems, manage, able, free, available, ready, try, want, wanted,
     like, love, prefer, preferably, ideally, rather, need, hope, hoping, looking, think, thinking,
-    guess, suppose, reckon, say, said, mean, meant, know, see, mind, instead, scratch, correction,
+    guess, suppose, reckon, say, said, mean, meant, know, see, mind, instead, scratch, correction, call it,
     thought, thoughts, just, only, also, too, still, already, again, even, really, very, quite,
     actually, honestly, basically, anyway, maybe, perhaps, probably, roughly, approximately,
     somewhere, sometime, ish, bit, little, lot, yet, else, otherwise, more, most, less, least,

@@ -12,14 +12,14 @@ const MEETING_NAMES = {
     [safety] (induction|briefing), orientation, onboarding, introduction [day],
     (info|information|training) (session|day), open day, lunch meeting, kickoff, demo,
     workshop on, (a|the) session, audition, speed date, safety (training|instruction), catchup,
-    sitdown`,
+    sitdown, open evening, (info|information) evening`,
   nl: `[eerste|tweede|online|telefonisch|telefonische] (*gesprek|*gesprekje|*afspraak),
     gesprekken, intake, kennismaking, meeting, *overleg, videocall, teamscall, call, *bezoek,
     *bezoekje, rondleiding, evaluatie, proefdag, proefdienst, proefrit, proefochtend, proeflas,
     lasproef, lasproeven, lastest, rijtest, praktijktest, praktijktoets, meeloopdag,
     meeloopochtend, meeloopdienst, meedraaidag, inwerkdag, introductie*, veiligheidsinstructie,
     *bijeenkomst, open dag, kennismaken, proefdraaien, meelopen, meedraaien, videobellen,
-    proefkoken, lunchen, kickoff, *sessie, speeddate, selectiedag`,
+    proefkoken, lunchen, kickoff, *sessie, speeddate, selectiedag, voorlichtingsavond, informatieavond, open avond, voorlichting`,
 };
 
 const MEETING_VERBS = {

@@ -63,7 +63,7 @@ export const WISH = new Vocabulary({
     |nice|best|better|okay|ok|right|lovely), suit, suits, works for me, will do, put me down,
     give me, for me, sooner, (drop|down|up|back) to, picturing, counting on, settle for,
     (my|the) (maximum|max|limit), please, what (would|do) you, sign for, cut back, step (up|down),
-    (realistic|manageable|sensible|smarter|wiser), i (said|asked for), told you`,
+    (realistic|manageable|sensible|smarter|wiser), i (said|asked for), told you, if i (can|could), (would|will) (they|you) (consider|allow|accept|agree to)`,
   nl: `wil, wilt, willen, wilde, graag, liefst, liever, voorkeur, zoek, zoekt, zocht, op zoek,
     hoop, ideaal, idealiter, mik, streef, nodig, (dacht|denk|denken) [ik|je|zelf] aan,
     in gedachten, (terug|omhoog|omlaag) naar, ga [ik] voor, (hou|houd) [ik] het (op|bij),
@@ -72,7 +72,7 @@ export const WISH = new Vocabulary({
     zou ... (mooi|fijn|perfect|ideaal|prima|top), voor mij, maximum, doe [dan|toch] maar,
     uitbreiden, minderen, naar # $, teken ik voor, wat (lijkt|zou), realistisch*, slimmer,
     verstandiger, zeg #, ik zeg, had ... (gezegd|aangegeven|gevraagd|opgegeven), blijf ... bij,
-    # dus $, haalbaar`,
+    # dus $, haalbaar, als ik ... (kan|kon|mag|mocht|zou kunnen), (zouden|staan) (ze|jullie) ... (open|akkoord|goed)`,
 });
 
 export const UPPER_LIMIT = new Vocabulary({
@@ -147,9 +147,9 @@ export const PREFERENCE = new Vocabulary({
 export const OWN_PROPOSAL = new Vocabulary({
   en: `(can|could|may) i, possible, (shall|can) we say, (what|how) about, ^ [maybe|about|around
     |like|say|from] [the] (#|half|an hour) ... (maybe|or so|i think|i guess),
-    ^ (maybe|about|around|like|say), ^ [and|so|but] i (would|want|can|could)`,
+    ^ (maybe|about|around|like|say), ^ [and|so|but] i (would|want|can|could), (would|will) (they|you) (consider|allow|accept|agree to)`,
   nl: `(kan|mag|zou) ik, mogelijk, (kan|mag) (dat|het), zullen we zeggen,
-    ^ (misschien|ongeveer|zeg|een uur of|een uurtje), of zo, ^ [en|dus|maar] ik (wil|zou|kan)`,
+    ^ (misschien|ongeveer|zeg|een uur of|een uurtje), of zo, ^ [en|dus|maar] ik (wil|zou|kan), (zouden|staan) (ze|jullie) ... (open|akkoord|goed)`,
 });
 
 /** What the speaker would be forced to do, which is not what they accept. */
@@ -167,4 +167,9 @@ export const OPEN_CONDITION = new Vocabulary({
 export const OTHERWISE = new Vocabulary({
   en: 'otherwise, or else',
   nl: 'anders',
+});
+
+export const REPORTED_QUESTION = new Vocabulary({
+  en: `^ (if|whether) i (want|would), ^ whether i (can|could)`,
+  nl: `of ik ... (wil|wilde|kan|kon) [werken|gaan] $`,
 });

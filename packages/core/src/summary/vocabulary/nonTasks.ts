@@ -70,7 +70,7 @@ export const STATIVE_IDIOM = new Vocabulary({
     make (it|that) (${EN.day}|#|the|next), you make (it|that) $, call it, take it that, do better,
     (know|hear) it $, (finish|finishing|end|leave|leaving) (my|the|this) [current] (job|contract
     |shift|studies|school|work), finish (on|at|there|here|work), get back to (work|my),
-    keep (it|that|them) (here|for now|to myself), can offer [you] (${EN.day}|the #)`,
+    keep (it|that|them) (here|for now|to myself), can offer [you] (${EN.day}|the #), finish (early|late), ^ [so|and] (pass|list|copy|quote|invoice|schedule|order|report|post|review|roster|plan|scan|photograph|shortlist|offer) (application|${EN.day}|on ${EN.day})`,
   nl: `stel [ik] voor $, (me|mij) [wel|goed|iets bij] voorstellen $, neem [ik] aan, teken ik voor,
     klaar met, (maak|draai) ... # uur $, tekening* lezen,
     (spreek|spreekt|spreken) [ik|je|u] (nederlands|engels),
@@ -80,7 +80,7 @@ export const STATIVE_IDIOM = new Vocabulary({
     (^|en|dan|daarvoor|daar|wat) (heb je|heeft u) ... nodig, nodig gehad,
     ^ [_] [_] (wat|welke|waarom|hoeveel|hoe lang) ... (je|u), ^ (waar|hoe|wanneer|wat) _ ik,
     ^ [_] [_] (wanneer|hoe ver) (mag|kan) ik (je|u|zoeken),
-    (hou|houd) ik (hier|zelf|maar|voor me), kan (je|u) (de #|${NL.day}) aanbieden`,
+    (hou|houd) ik (hier|zelf|maar|voor me), kan (je|u) (de #|${NL.day}) aanbieden, (kun|kunt) (je|u) praten`,
 });
 
 /** First-person verbs that describe a state, so that a date beside them is no deadline. */

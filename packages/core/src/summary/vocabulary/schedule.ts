@@ -131,3 +131,8 @@ export const WORK_PERIODS = [
     }),
   },
 ];
+
+export const PART_OF_DAY = new Vocabulary({
+  en: `all day, the whole day, (after|until) # oclock`,
+  nl: `[de] hele dag, (na|tot) # uur`,
+});

@@ -36,22 +36,22 @@ export const RETRACTION = new Vocabulary({
     (have|got) (it|that|them|one) (already|here), (found|here) it [is], false alarm,
     problem solved, stand down, i (am|will) not [going to] ${enBase},
     ^ [no|actually] [please] do not $, (would|i) rather you did not, stay out of it,
-    ^ [oh] [i would] rather not $`,
+    ^ [oh] [i would] rather not $, no point`,
   nl: `(hoeft|hoef|hoeven) ... (niet|niks|niets|geen), niet [meer] nodig, laat ... maar $,
     laat [dat|het|die|dan] maar, laat ... zitten, vergeet (het|dat|die|de|wat), schrap,
     toch [maar] niet, (doe|stuur) [ik] ... (maar|nog) niet, (slaan|sla) (we|ik) ... over,
     (heb|hebben) [ik|we] (m|hem|het|die|ze|dat) [hier|toch] al, (die|dat) (heb ik|hebben we) al,
     (zit|staat) [er] al in, wacht [daar|er] [nog] [maar] [even] mee, overbodig, laat maar,
     vals alarm, ${VERB_PATTERNS.nlStem} ik niet, [alsjeblieft|liever] [nog] niet doen,
-    doe maar niet, ^ [o|nou] liever niet $`,
+    doe maar niet, ^ [o|nou] liever niet $, heeft geen zin`,
 });
 
 /** Words that a retraction can hold without naming what it withdraws. */
 export const RETRACTION_WORD = new Vocabulary({
   en: `necessary, needed, required, bother, forget, scrap, skip, cancel, ignore, leave, found,
-    system, file, mistake, false, alarm, solved`,
+    system, file, mistake, false, alarm, solved, point`,
   nl: `hoeft, hoef, hoeven, zitten, vergeet, schrap, slaan, sla, overbodig, systeem, dossier,
-    fout, vals, alarm`,
+    fout, vals, alarm, zin`,
 });
 
 /** Says that something is lacking, so that "I'll do it" has something to refer to. */
@@ -80,7 +80,7 @@ export const SHORTLY = new Vocabulary({
 
 /** Makes the next date the subject of a task rather than its deadline: "the roster for Monday". */
 export const SUBJECT_DATE_LEAD_IN = new Vocabulary({
-  en: `(for|of|from|about|until|starting|to) [the], (interview|meeting|appointment|(a|the) shift
+  en: `(for|of|about|until|starting|to) [the], from [the], (interview|meeting|appointment|(a|the) shift
     |start|available|free|come|(can|to) work|(day|be|are) off) [on]`,
   nl: `van, vanaf, per, over, tot, naar, (*gesprek|afspraak|dienst) op, (*rooster|planning|*dienst
     |*diensten|vervanger|vervanging|iemand|mensen|in|af|vrij) voor`,
@@ -181,4 +181,10 @@ export const INSTEAD = new Vocabulary({
 export const NEXT_MORNING = new Vocabulary({
   en: 'in the morning $',
   nl: '',
+});
+
+/** Ends a phrase, and so does not govern the date after it. */
+export const STRANDED_PREPOSITION = new Vocabulary({
+  en: `to (choose|pick|select) from, (asked|asking|looking|waiting) for, (talked|spoke|asked) about`,
+  nl: `(er|daar) [nog] over`,
 });

@@ -9,7 +9,7 @@ export const HOURS_TOPIC = new Vocabulary({
     a (big|small|full) week, ^ [_] [and] how (many|much) [then|roughly] $, how (many|much) (do
     |would|can|could|are) you (want|like|do|need|after|thinking|looking), your week,
     how much ... (give|offer) (us|me), # hours ... (which|choose|prefer), what amount,
-    you are on #, how (large|big) a, how much of your week, (work|do) (more|less) $`,
+    you are on #, how (large|big) a, how much of your week, (work|do) (more|less) $, (stay on|drop to|cut back to) #`,
   nl: `(hoeveel|aantal|^ #|(voor|is|je|u|van|naar|dus|ook|en|heb|zou|met|of|dan|het|dat|wel|oke
     |excuses) #) uur, uren, urenaantal, fulltime, parttime, voltijd*, deeltijd, werkweek,
     contractomvang, omvang, hoeveel ... (werken|draaien), hoe groot ... (contract|baan),
@@ -17,7 +17,7 @@ export const HOURS_TOPIC = new Vocabulary({
     hoeveel (dagen|wil je|wilt u), # keer #, uurtjes, hoeveel [dan|ongeveer] $,
     hoeveel (sta|werk|draai|maak|doe|zou|zoek|kun|had) je, je week,
     (bieden|biedt|zoeken|vragen|geven) [je|u] # uur, # uur ... (welke|kies), hoeveel erbij,
-    je (staat|zit) [nu] op #, (meer|minder) [gaan] werken`,
+    je (staat|zit) [nu] op #, (meer|minder) [gaan] werken, (zakken|minderen) naar #`,
 });
 
 export const TRAVEL_TOPIC = new Vocabulary({

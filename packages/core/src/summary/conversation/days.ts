@@ -1,5 +1,7 @@
 import { addDays, formatISO, parseISO } from 'date-fns';
+
 import type { DateMention } from '../../language';
+import type { Clause } from './Conversation';
 
 /** Creates a mention of a day that the words imply without naming it. */
 export function createDayMention(kind: DateMention['kind'], day: string): DateMention {
@@ -8,4 +10,9 @@ export function createDayMention(kind: DateMention['kind'], day: string): DateMe
 
 export function getNextDay(day: string): string {
   return formatISO(addDays(parseISO(day), 1), { representation: 'date' });
+}
+
+/** Returns true when `clause` names the day of `date`. */
+export function namesDay(clause: Clause, date: DateMention | null): boolean {
+  return clause.dates.some(({ dueDate }) => dueDate !== null && dueDate === date?.dueDate);
 }

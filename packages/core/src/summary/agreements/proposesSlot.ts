@@ -1,0 +1,101 @@
+import type { Clause, Conversation } from '../conversation/Conversation';
+import { namesDay } from '../conversation/days';
+import { listOpeningClauses, listSiblingClauses } from '../conversation/segments';
+import { isAsked, isPastTense } from '../conversation/topics';
+import { isSensitive } from '../text/sensitiveData';
+import { DEADLINE_PREPOSITION, LISTENER_PRONOUN } from '../vocabulary/actionWords';
+import { START_STATEMENT } from '../vocabulary/availability';
+import {
+  BOOKING,
+  JOINT_PROPOSAL,
+  MEETING,
+  SEE_YOU,
+  SLOT_QUESTION,
+  UNRELATED_MEETING,
+} from '../vocabulary/meetings';
+import { HABIT } from '../vocabulary/modality';
+import { WORKING } from '../vocabulary/topics';
+import { type Agreement, getLastClause } from './Agreement';
+import { takesThing } from './parseAction';
+import { listPrecedingClauses } from './references';
+
+/** Returns true when a clause speaks of a meeting between the two parties. */
+export function mentionsMeeting(clause: Clause): boolean {
+  return (
+    MEETING.occursIn(clause) &&
+    !UNRELATED_MEETING.occursIn(clause) &&
+    !isSensitive(clause) &&
+    !HABIT.occursIn(clause)
+  );
+}
+
+export function hasClockTime({ sentence }: Clause): boolean {
+  return sentence.clauses.some(({ clockTimes }) => clockTimes.length > 0);
+}
+
+function booksSlot(clause: Clause): boolean {
+  return BOOKING.occursIn(clause) || SEE_YOU.occursIn(clause);
+}
+
+/** Returns true when the day is a working day, a routine, a past event or a private appointment. */
+function hasOtherOccasion(clause: Clause): boolean {
+  if (isPastTense(clause) || HABIT.occursIn(clause) || START_STATEMENT.occursIn(clause.sentence))
+    return true;
+  if (UNRELATED_MEETING.occursIn(clause) || isSensitive(clause)) return true;
+  if (WORKING.occursIn(clause.sentence) && !SLOT_QUESTION.occursIn(clause)) return true;
+  return !booksSlot(clause) && (isAsked(clause, 'start') || isAsked(clause, 'schedule'));
+}
+
+/** Returns true when the other side names the same day, and it is not the due date of `task`. */
+function isSharedDay(clause: Clause, task: Agreement | undefined): boolean {
+  const { previous, next } = clause.utterance;
+  if (task && (!task.date || namesDay(clause, task.date) || !task.acts.every(takesThing)))
+    return false;
+  return [previous, next]
+    .flatMap(listOpeningClauses)
+    .some(({ dates }) => dates.some((date) => namesDay(clause, date)));
+}
+
+/** Returns true when a day and a time say when `task` is due: "I'll call you." "Friday at three?" */
+function isTaskDeadline(clause: Clause, task: Agreement): boolean {
+  if (DEADLINE_PREPOSITION.occursIn(clause)) return true;
+  const awaitsTime =
+    task.acts.some(({ verbClass }) => verbClass === 'contact') ||
+    (!task.date && !SLOT_QUESTION.occursIn(clause));
+  if (!awaitsTime) return false;
+  const followsNewQuestion = listSiblingClauses(clause, -3, -1).some(
+    ({ isQuestion, contentWords }) => isQuestion && contentWords.length > 0,
+  );
+  return (
+    getLastClause(task).utterance === clause.utterance ||
+    (clause.contentWords.length === 0 && !followsNewQuestion)
+  );
+}
+
+function isAddressedToListener(clause: Clause): boolean {
+  const { side, isQuestion, contentWords } = clause;
+  if ([LISTENER_PRONOUN, SLOT_QUESTION, BOOKING].some((cue) => cue.occursIn(clause))) return true;
+  return isQuestion ? contentWords.length <= 1 : side === 'user' && contentWords.length === 0;
+}
+
+/**
+ * Returns true when a clause that names no meeting proposes one: "How about Tuesday at ten?".
+ * `task` is the task under discussion, if any.
+ */
+export function proposesSlot(
+  { clauses }: Conversation,
+  clause: Clause,
+  task: Agreement | undefined,
+): boolean {
+  if (!clause.dates.some(({ dueDate }) => dueDate) || hasOtherOccasion(clause)) return false;
+  const mention = listPrecedingClauses(clauses, clause).find(mentionsMeeting);
+  const followsMeeting =
+    mention !== undefined && (!task || getLastClause(task).index <= mention.index);
+  if (!hasClockTime(clause)) {
+    const isJointPlan = JOINT_PROPOSAL.occursIn(clause) && clause.contentWords.length > 0;
+    return isJointPlan || (followsMeeting && booksSlot(clause));
+  }
+  if (isSharedDay(clause, task)) return true;
+  if (followsMeeting) return clause.side === 'user' || clause.contentWords.length <= 1;
+  return !(task && isTaskDeadline(clause, task)) && isAddressedToListener(clause);
+}

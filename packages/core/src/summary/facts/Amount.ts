@@ -1,0 +1,21 @@
+import type { TokenRange } from '../../language';
+import type { Clause } from '../conversation/Conversation';
+import type { ValueContext } from '../conversation/valueContexts';
+import type { Strength } from './claims';
+
+export type AmountTopic = 'hours' | 'travel';
+
+/** A number that can be weekly hours or a travel time in minutes. */
+export interface Amount extends TokenRange, ValueContext {
+  topic: AmountTopic;
+  value: number;
+  hasUnit: boolean;
+  /** The topic was asked about, or is still under discussion. */
+  isPrompted: boolean;
+  clause: Clause;
+}
+
+export interface AmountClaim {
+  amount: Amount;
+  strength: Strength;
+}

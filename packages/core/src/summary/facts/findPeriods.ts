@@ -1,0 +1,98 @@
+import { type DateMention, scanTokens, type TokenRange } from '../../language';
+import type { Clause } from '../conversation/Conversation';
+import { joinTokens, overlapsRanges, sliceSegment } from '../conversation/segments';
+import { isNegated } from '../conversation/stance';
+import { isAsked } from '../conversation/topics';
+import { addValueContexts, type ValueContext } from '../conversation/valueContexts';
+import { capitalize } from '../text/formatting';
+import { WORDING } from '../text/wording';
+import { CONCLUSION, START_PREPOSITION, START_STATEMENT } from '../vocabulary/availability';
+import {
+  LIST_CONNECTOR,
+  NAMED_DAY,
+  ONLY,
+  PART_OF_DAY,
+  RANGE_CONNECTOR,
+  TIME_LIMIT,
+  WORK_PERIODS,
+} from '../vocabulary/schedule';
+
+interface PeriodList extends TokenRange {
+  periods: string[];
+}
+
+export const MAX_SPOKEN_CLOCK_HOUR = 12;
+
+export function isScheduleAsked({ utterance }: Clause): boolean {
+  return utterance.prompt.topics.includes('schedule') && !utterance.prompt.isAboutCurrentJob;
+}
+
+function isInPeriodList(clause: Clause, date: DateMention): boolean {
+  return findPeriodLists(clause).some(
+    (list) => overlapsRanges(date, [list]) && list.end - list.start > date.end - date.start,
+  );
+}
+
+function isAboutStart(clause: Clause): boolean {
+  if (isAsked(clause, 'start') || START_STATEMENT.occursIn(clause)) return true;
+  return CONCLUSION.matchAt(clause, 0) !== null && !isNegated(clause) && !isScheduleAsked(clause);
+}
+
+/** Returns true when a weekday means every such day ("Monday to Friday") and not the next one. */
+export function isRecurringDay(clause: Clause, date: DateMention): boolean {
+  if (date.kind !== 'weekday' || !NAMED_DAY.matchAt(clause, date.start)) return false;
+  if (isInPeriodList(clause, date)) return true;
+  if (START_PREPOSITION.matchBefore(clause, date.start)) return false;
+  if ((ONLY.occursIn(clause) || PART_OF_DAY.occursIn(clause)) && !START_STATEMENT.occursIn(clause))
+    return true;
+  return !isAboutStart(clause) || (isScheduleAsked(clause) && isNegated(clause));
+}
+
+function matchPeriodAt(clause: Clause, start: number): PeriodList | null {
+  const { language } = clause;
+  const day = NAMED_DAY.matchAt(clause, start);
+  if (day) {
+    const name = joinTokens(sliceSegment(clause, start, day.end)).toLowerCase();
+    return { ...day, periods: [language === 'en' ? capitalize(name) : name] };
+  }
+  for (const { name, words } of WORK_PERIODS) {
+    const match = words.matchAt(clause, start);
+    if (match) return { ...match, periods: [name[language]] };
+  }
+  return null;
+}
+
+/** Finds the periods in a clause, and joins those that form a list or a range. */
+function findPeriodLists(clause: Clause): PeriodList[] {
+  const lists: PeriodList[] = [];
+  for (const match of scanTokens(clause.tokens, (start) => matchPeriodAt(clause, start))) {
+    const list = lists.at(-1);
+    const gap = sliceSegment(clause, list?.end ?? 0, match.start);
+    if (list && RANGE_CONNECTOR.occursIn(gap)) {
+      list.periods.push(
+        [list.periods.pop(), ...match.periods].join(WORDING[clause.language].rangeSeparator),
+      );
+      list.end = match.end;
+    } else if (list && LIST_CONNECTOR.skipForward(gap, 0) === gap.tokens.length) {
+      list.periods.push(...match.periods);
+      list.end = match.end;
+    } else {
+      lists.push(match);
+    }
+  }
+  return lists;
+}
+
+export function findRecurringPeriods(clause: Clause): (PeriodList & ValueContext)[] {
+  const singleDates = clause.dates.filter((date) => !isRecurringDay(clause, date));
+  const lists = findPeriodLists(clause).filter((list) => !overlapsRanges(list, singleDates));
+  return addValueContexts(clause, lists);
+}
+
+/** Finds "from nine to two". A range that runs downward passes noon, so it is no amount. */
+export function findWorkingTimes(clause: Clause): TokenRange[] {
+  return TIME_LIMIT.findAll(clause).filter(({ start, end }) => {
+    const [from, to] = clause.tokens.slice(start, end).flatMap(({ value }) => value ?? []);
+    return from !== undefined && to !== undefined && to < from && from <= MAX_SPOKEN_CLOCK_HOUR;
+  });
+}

@@ -1,0 +1,145 @@
+import {
+  getUtteranceDistance,
+  listContentWords,
+  listSiblingClauses,
+  removeRanges,
+} from '../conversation/segments';
+import { isCondition } from '../conversation/sentences';
+import { isNegated } from '../conversation/stance';
+import { describesCurrentJob, isAsked, isPastTense } from '../conversation/topics';
+import { DESCRIPTION, RANGE_END_LEAD_IN } from '../vocabulary/amounts';
+import { SUBJECT_VERB, VERB_SUBJECT } from '../vocabulary/clauseCores';
+import { PREPOSITION } from '../vocabulary/grammar';
+import {
+  CONCESSION,
+  EXCEEDING,
+  LOWER_LIMIT,
+  OBLIGATION,
+  OWN_PROPOSAL,
+  REPORTED_QUESTION,
+  THIRD_PARTY,
+  UPPER_LIMIT,
+  WISH,
+} from '../vocabulary/modality';
+import { CORRECTION, HESITATION } from '../vocabulary/replies';
+import { TRAVEL_TOPIC } from '../vocabulary/topics';
+import { CONTRAST_START } from '../vocabulary/valueScopes';
+import type { Amount, AmountClaim } from './Amount';
+import { isBareAmount, isKept, isRelevantAmount, isRuledOut } from './amountCues';
+import { type Strength, STRENGTH } from './claims';
+import { isStartStatement } from './rateStartDate';
+
+/** A limit refines a claim made at most this many utterances ago. */
+const MAX_REFINEMENT_DISTANCE = 2;
+
+function statesWish({ scope }: Amount): boolean {
+  return WISH.occursIn(scope) && !isPastTense(scope);
+}
+
+function statesLimit({ scope, before }: Amount): boolean {
+  return UPPER_LIMIT.occursIn(scope) || (EXCEEDING.occursIn(before) && isNegated(scope));
+}
+
+function isCorrection({ clause, before, after, scope }: Amount): boolean {
+  const isBare = listContentWords(removeRanges(scope, TRAVEL_TOPIC.findAll(scope))).length === 0;
+  const endsRawClause =
+    !clause.utterance.isPunctuated && after.tokens.length === 0 && !PREPOSITION.matchBefore(before);
+  if (!(isBare || endsRawClause) || describesCurrentJob(scope)) return false;
+  return [before, ...listSiblingClauses(clause, -3, -1)].some((words) =>
+    CORRECTION.occursIn(words),
+  );
+}
+
+/** "From 40 to 32" and "between 24 and 32" end on the value that counts. */
+function endsRange(amount: Amount, previous: Amount): boolean {
+  return (
+    previous.clause === amount.clause &&
+    RANGE_END_LEAD_IN.occursIn(amount.before) &&
+    isBareAmount(amount)
+  );
+}
+
+/** "I'd love forty, but childcare only allows 32." */
+function qualifiesAnswer({ clause }: Amount, previous: Amount): boolean {
+  return (
+    previous.clause.sentence === clause.sentence &&
+    isAsked(clause, 'hours') &&
+    CONTRAST_START.matchAt(clause, 0) !== null
+  );
+}
+
+/** Returns true for "at least 24" and for "if it is busy, 40". */
+function isConcession({ topic, scope, clause }: Amount): boolean {
+  if (topic !== 'hours') return false;
+  const conditions = listSiblingClauses(clause, -1, -1).filter(isCondition);
+  return (
+    LOWER_LIMIT.occursIn(scope) ||
+    [scope, ...conditions].some((words) => CONCESSION.occursIn(words))
+  );
+}
+
+/** Returns false for an amount that is denied, asked about, reported or somebody else's. */
+function isAsserted(amount: Amount): boolean {
+  const { clause, scope, topic } = amount;
+  if (
+    isRuledOut(amount) ||
+    [THIRD_PARTY, OBLIGATION, REPORTED_QUESTION].some((cue) => cue.occursIn(scope))
+  )
+    return false;
+  const isTentativeAnswer =
+    isAsked(clause, topic) &&
+    scope.tokens.length === amount.end - amount.start &&
+    !clause.utterance.previous?.tokens.some(({ value }) => value === amount.value);
+  return !clause.isQuestion || isTentativeAnswer || OWN_PROPOSAL.occursIn(clause);
+}
+
+function isCurrentAmount({ scope, isPrompted, clause }: Amount): boolean {
+  return describesCurrentJob(scope) || (isPrompted && clause.utterance.prompt.isAboutCurrentJob);
+}
+
+/** Returns true for "32 hours" offered without a question, and false for hours inside a story. */
+function isVolunteeredAmount(amount: Amount): boolean {
+  const { clause, before, after, topic, hasUnit } = amount;
+  if (!hasUnit) return false;
+  if (topic === 'travel' || isStartStatement(clause)) return true;
+  if (clause.isQuestion && isBareAmount(amount)) return true;
+  const isFragment =
+    listContentWords(before).length === 0 &&
+    !SUBJECT_VERB.occursIn(before) &&
+    !VERB_SUBJECT.occursIn(before);
+  const opensUtterance = clause === clause.utterance.clauses[0] && before.tokens.length <= 2;
+  const isUndecided = [after, ...listSiblingClauses(clause, 1, 1)].some((words) =>
+    HESITATION.occursIn(words),
+  );
+  return isFragment && (isBareAmount(amount) || opensUtterance) && !isUndecided;
+}
+
+/** Rates an amount without a word of wish or limit by the question that it follows. */
+function rateByPrompt(amount: Amount): Strength | null {
+  const { clause, scope, topic, isPrompted } = amount;
+  if (isPrompted && isBareAmount(amount) && !DESCRIPTION.occursIn(scope)) return STRENGTH.stated;
+  const answersWishQuestion = isPrompted && WISH.occursIn(clause.utterance.prompt.question);
+  if (isAsked(clause, topic) || answersWishQuestion) return STRENGTH.implied;
+  return isVolunteeredAmount(amount) ? STRENGTH.mentioned : null;
+}
+
+/** Rates an amount that the candidate names. `previous` is the latest claim on the same topic. */
+export function rateOwnAmount(amount: Amount, previous: AmountClaim | undefined): Strength | null {
+  if (!isAsserted(amount)) return null;
+  if (previous && isCorrection(amount)) return STRENGTH.stated;
+  if (previous && endsRange(amount, previous.amount)) return previous.strength;
+
+  const isWish = statesWish(amount);
+  const isLimit = statesLimit(amount);
+  const isRefinement =
+    previous &&
+    isLimit &&
+    getUtteranceDistance(previous.amount.clause, amount.clause) <= MAX_REFINEMENT_DISTANCE;
+  if (!isRefinement && !isRelevantAmount(amount)) return null;
+  if (isCurrentAmount(amount) && !isWish) return isKept(amount) ? STRENGTH.stated : null;
+  if (isConcession(amount)) return amount.isPrompted || isWish ? STRENGTH.implied : null;
+  if (isLimit || (isWish && !DESCRIPTION.occursIn(amount.scope))) return STRENGTH.stated;
+  return previous && qualifiesAnswer(amount, previous.amount)
+    ? STRENGTH.stated
+    : rateByPrompt(amount);
+}
