@@ -3,6 +3,7 @@ import {
   type DialogEvent,
   type DialogOptions,
   type DialogState,
+  getDialogAnswers,
   startDialog,
 } from '@callega/core/dialog';
 
@@ -53,6 +54,21 @@ export function createIdentifiedDialog(overrides: Partial<DialogOptions> = {}): 
 /** Returns a dialog that is asking its first task question. */
 export function createConsentedDialog(overrides: Partial<DialogOptions> = {}): DialogState {
   return playSteps(createIdentifiedDialog(overrides), 'Okay.');
+}
+
+/** The replies to the start date, days, hours and travel questions. */
+export const FACT_REPLIES = {
+  en: ['From the first of March.', 'Monday to Thursday.', 'Thirty-two.', 'Half an hour.'],
+  nl: ['Vanaf 1 maart.', 'Maandag tot en met donderdag.', 'Tweeëndertig.', 'Een half uur.'],
+};
+
+/** Returns an availability check that is at its first instruction, or else at the read-back. */
+export function createAnsweredDialog(overrides: Partial<DialogOptions> = {}): DialogState {
+  return playSteps(createConsentedDialog(overrides), ...FACT_REPLIES[overrides.language ?? 'en']);
+}
+
+export function getFacts(state: DialogState) {
+  return getDialogAnswers(state).confirmedFacts;
 }
 
 export function getSpokenTexts(state: DialogState): string[] {

@@ -112,6 +112,10 @@ test.each(
     Tell him you are calling about the warehouse job
     Say this is about the job in human resources
     Say it is Monday at nine
+    Tell him it's Bol.com
+    tell him it's Albert Heijn in Zaandam
+    Tell him there's no machine work
+    Zeg dat het Bol.com is
     Tell her to leave a message if I do not pick up
     I am not sure that she is serious.
     She dislikes robots, so this may fail.
@@ -149,6 +153,8 @@ test.each([
   'Łukasz Żółć',
   'Олена Коваль',
   'Ai Nguyen',
+  'Joke de Boer',
+  'Ik Werk Uitzendbureau',
 ])('speaks the name %j unchanged', (name) => {
   expect(getSpokenName(name, 'fallback')).toBe(name);
 });
@@ -174,6 +180,7 @@ test.each([
   'Acme, grapje, ik ben een mens',
   'Acme en u spreekt met Sanne',
   'one two three four five six seven eight',
+  '+31 6 12345678',
   '???',
   '',
 ])('replaces the name %j', (name) => {

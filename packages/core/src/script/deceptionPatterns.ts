@@ -56,7 +56,7 @@ export const DECEPTION_PATTERNS = {
     (job|role|vacancy|baan|functie|vacature) (in|with|met) ${AI},
     ervaring (heeft|hebt) met [_] ${MACHINE}, living here,
     (it is|this is|het is|dit is|dat het|dat dit) (*.com|*.nl|*.be|*.uk|monfri),
-    ik [_] [_] in _ ben`,
+    ik [*dag|morgen|dan|volgende week] in _ ben`,
 
   /** Text that contradicts the disclosure, whoever wrote it. */
   denial: `

@@ -23,6 +23,14 @@ test.each([
   ['ask Mila if she studies', 'Can you tell me whether you study?'],
   ['Please ask if they have their own car', 'Can you tell me whether you have your own car?'],
   ['Can you ask what her notice period is?', 'Can you tell me what your notice period is?'],
+  [
+    'Ask if he has a car and is willing to drive',
+    'Can you tell me whether you have a car and are willing to drive?',
+  ],
+  [
+    "Tell him it's 14.50 p/h excl. holiday pay",
+    "A message from Sanne: it's 14.50 per hour excluding holiday pay.",
+  ],
   ['Ask about her notice period', 'What can you tell me about your notice period?'],
   ['Ask her salary expectation', 'What can you tell me about your salary expectation?'],
   ['Ask her to send her CV', 'Could you send your CV?'],
@@ -58,6 +66,11 @@ test.each([
     'Kunt u mij vertellen of u weet waar het magazijn is?',
   ],
   ['Kun je vragen wat zijn opzegtermijn is?', 'Kunt u mij vertellen wat uw opzegtermijn is?'],
+  ['vraag of ie evt. nachten werkt', 'Kunt u mij vertellen of u eventueel nachten werkt?'],
+  [
+    'Zeg dat ze daar mensen zoeken',
+    'Bericht van Sanne: ik wil u laten weten dat ze daar mensen zoeken.',
+  ],
   ['Vraag naar haar salariswens', 'Wat kunt u mij vertellen over uw salariswens?'],
   ['Vraag haar om haar cv te sturen', 'Lukt het u om uw cv te sturen?'],
   ['Zeg dat ik haar morgen bel', 'Bericht van Sanne: ik wil u laten weten dat ik u morgen bel.'],
@@ -88,12 +101,37 @@ test.each([
   'Tell her to come at 9 a.m. She is always late.',
   'Tell her to come early.She is always late.',
   'Tell her to come early; she is always late.',
+  'Tell her to come early (she is always late)',
+  'Tell her to come early - always late',
+  'ask if she has a car, she is always late',
+  'vraag of ze een auto heeft want ze mist de late bus',
   '- Tell her to come early\n- she is always late',
   '1. She is always late\r\n2. Tell her to come early',
 ])('does not speak the note in %j', (instructions) => {
   const texts = getSpokenTexts(instructions, 'en');
 
   expect(texts).toEqual([expect.not.stringContaining('late')]);
+});
+
+test.each([
+  'ask if he has a car, ask about his notice period',
+  'ask if he has a car and ask about his notice period',
+  'ask if he has a car ask about his notice period',
+  'Ask him:\n- if he has a car\n- about his notice period',
+])('asks two questions for %j', (instructions) => {
+  expect(getSpokenTexts(instructions, 'en')).toEqual([
+    'Can you tell me whether you have a car?',
+    'What can you tell me about your notice period?',
+  ]);
+});
+
+test.each([
+  ['Will Test', 'Will he work weekends?', 'Will you work weekends?'],
+  ['May Test', 'Can May start in May?', 'Can you start in May?'],
+])('tells the name %j from the same word in %j', (contact, instructions, text) => {
+  const { spokenInstructions } = parseInstructions(instructions, 'en', { ...NAMES, contact });
+
+  expect(spokenInstructions).toEqual([{ kind: 'question', text }]);
 });
 
 test('names the limit for instructions over 500 characters', () => {

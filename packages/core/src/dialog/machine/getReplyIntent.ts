@@ -1,7 +1,7 @@
 import { tokenize } from '../../language';
 import { isFactTopic } from '../../script/Script';
-import { classifyReadBack } from '../replies/agreement';
 import { classifyReply } from '../replies/classifyReply';
+import { classifyReadBack } from '../replies/confirmation';
 import { hasCue, hasValue, type ParsedReply, parseReply } from '../replies/ParsedReply';
 import type { PromptType, ReplyIntent } from '../replies/ReplyIntent';
 import type { DialogState, Reply } from './DialogState';

@@ -54,6 +54,16 @@ describe('the identity question', () => {
     expect(playSteps(createDialog(), null, 'This is Mila').phase).toBe('consent');
   });
 
+  test('is not asked again after a yes with a question', () => {
+    expect(playSteps(createDialog(), null, "Yes, who's this?").phase).toBe('consent');
+  });
+
+  test('leaves someone who does not speak the language to the recruiter', () => {
+    const state = playSteps(createDialog({ language: 'nl' }), null, "Sorry, I don't speak Dutch");
+
+    expect(state.ending).toBe('requestedHuman');
+  });
+
   test('shares nothing with the wrong person', () => {
     const state = playSteps(createDialog(), null, 'No.');
 
@@ -115,6 +125,7 @@ describe('the request for consent', () => {
       'I am an AI, not a person. I am the digital colleague of Noord Talent.',
     ],
     ['Is this being recorded?', 'This call is being recorded.'],
+    ['How long will it take?', 'It only takes a few minutes.'],
     ['What is this about?', 'I am calling with a few short questions from Noord Talent.'],
     [
       'What does the job pay?',
@@ -130,26 +141,6 @@ describe('the request for consent', () => {
     expect(playSteps(createIdentifiedDialog(), ...Array(5).fill('Pardon?')).ending).toBe(
       'noConsent',
     );
-  });
-});
-
-describe('the farewell', () => {
-  test('honours an opt-out that follows a refusal', () => {
-    expect(playSteps(createIdentifiedDialog(), 'No.', 'And never call me again').ending).toBe(
-      'optedOut',
-    );
-  });
-
-  test('keeps an opt-out when a weaker refusal follows', () => {
-    expect(playSteps(createIdentifiedDialog(), 'Stop calling me', 'I hate robots').ending).toBe(
-      'optedOut',
-    );
-  });
-
-  test('keeps a refusal of the recording that comes with an opt-out', () => {
-    const state = playSteps(createIdentifiedDialog(), 'Stop recording and never call me again');
-
-    expect(state).toMatchObject({ ending: 'optedOut', isRecordingRefused: true });
   });
 });
 

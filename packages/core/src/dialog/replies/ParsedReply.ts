@@ -43,9 +43,13 @@ export function maskCues(reply: ParsedReply, ...cues: Cue[]): ParsedReply {
   return { language, tokens: maskTokens(reply.tokens, matchedTokens) };
 }
 
+export function countUnmaskedWords({ tokens }: ParsedReply): number {
+  return tokens.filter(({ word }) => word !== MASKED_WORD).length;
+}
+
 /** Returns true when every word of `reply` is part of a phrase of `cues`. */
 export function hasOnlyCues(reply: ParsedReply, ...cues: Cue[]): boolean {
-  return maskCues(reply, ...cues).tokens.every(({ word }) => word === MASKED_WORD);
+  return countUnmaskedWords(maskCues(reply, ...cues)) === 0;
 }
 
 /** Returns `reply` with `<name>` for each capitalized word that does not start a sentence. */

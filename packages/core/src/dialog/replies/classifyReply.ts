@@ -1,6 +1,6 @@
 import type { Language } from '../../documents';
-import { tokenize } from '../../language';
-import { classifyConsent, classifyIdentity, classifyReadBack } from './agreement';
+import { classifyIdentity, classifyReadBack } from './confirmation';
+import { classifyConsent } from './consent';
 import { findDigression, findExplicitIntent, findImpliedIntent } from './findIntent';
 import { inferConsentIntent, inferTaskIntent } from './inferIntent';
 import {
@@ -17,7 +17,6 @@ import type { Cue } from './vocabulary';
 
 const OPENING_PROMPT_TYPES: PromptType[] = ['greeting', 'identity', 'consent'];
 const OTHER_LANGUAGE: Record<Language, Language> = { en: 'nl', nl: 'en' };
-const NAME_PARTICLES = 'de den der van het ten ter the of this dit el al'.split(' ');
 
 interface ReplyInput {
   text: string;
@@ -50,12 +49,6 @@ function holdsAnswer(reply: ParsedReply, promptType: PromptType): boolean {
   return hasValue(content) || hasCue(content, 'answerTerm');
 }
 
-function mentionsName({ language, tokens }: ParsedReply, name: string): boolean {
-  return tokenize(name, language)
-    .filter(({ word }) => word.length > 1 && !NAME_PARTICLES.includes(word))
-    .some((nameToken) => tokens.some(({ word }) => word === nameToken.word));
-}
-
 function classifyResponse(
   reply: ParsedReply,
   { promptType, contactName = '' }: ReplyInput,
@@ -66,7 +59,7 @@ function classifyResponse(
         ? 'declineAi'
         : 'unknown';
     case 'identity':
-      return classifyIdentity(reply, mentionsName(reply, contactName));
+      return classifyIdentity(reply, contactName);
     case 'consent':
       return classifyConsent(reply);
     case 'readBack':

@@ -1,4 +1,4 @@
-import { classifyConsent, endsWithInvitation, isConcession } from './agreement';
+import { classifyConsent, endsWithInvitation, isConcession } from './consent';
 import { hasCombination } from './combinations';
 import { hasAnyObjection, hasDirectObjection, optsOut, refusesRecording } from './objections';
 import {

@@ -1,10 +1,10 @@
 // The last resort for a reply without a known phrase: its intent follows from what it is about.
 
-import { classifyConsent, isConcession } from './agreement';
+import { classifyConsent, isConcession } from './consent';
 import { hasCombination } from './combinations';
 import { maskNeutralMentions } from './findIntent';
 import { hasCue, hasOnlyCues, markNames, type ParsedReply } from './ParsedReply';
-import { asksQuestion } from './questions';
+import { asksQuestion, isPossibleQuestion } from './questions';
 import type { ReplyIntent } from './ReplyIntent';
 
 const INFERABLE_INTENTS = ['requestHuman', 'requestRepeat'] as const;
@@ -57,6 +57,8 @@ export function inferConsentIntent(reply: ParsedReply): ReplyIntent | null {
   const rest = maskNeutralMentions(reply);
   if (hasCue(rest, 'human') && !hasCue(rest, 'machine')) return 'requestHuman';
   if (hasCue(reply, 'departure')) return 'declineAi';
+  if (isPossibleQuestion(reply) && !hasCue(reply, 'displeasure', 'whereabouts'))
+    return 'askQuestion';
   // A reply that partly agrees is unclear, so the request is repeated.
   return hasCue(reply, 'permission', 'acceptance') ? null : inferReason(reply);
 }

@@ -42,6 +42,15 @@ export function asksQuestion(reply: ParsedReply): boolean {
   );
 }
 
+/** Also true for a question of an unknown form, but not for "Yes?" or "Hello, hello?" */
+export function isPossibleQuestion(reply: ParsedReply): boolean {
+  const statement = splitStatements(reply).at(-1) ?? reply;
+  return (
+    (endsWithQuestionMark(statement) || hasCue(reply, 'learnerQuestion')) &&
+    !hasOnlyCues(statement, 'affirmation', 'negation', 'courtesy', 'rhetoricalQuestion')
+  );
+}
+
 function isAsked(statement: ParsedReply): boolean {
   const isUnpunctuated = statement.tokens.at(-1)?.punctuation === '';
   return endsWithQuestionMark(statement) || (isUnpunctuated && startsAsQuestion(statement));

@@ -83,7 +83,7 @@ export const DUTCH_INTERRUPTIONS = {
     (een|n) (belletje|seintje), probeer het, probeert u, hervatten,
     (gesprek|vragen) ... (afmaken|voortzetten), rest (doen|maken) we,
     (kunnen|zullen|gaan|praten|laten) we ... (verder|verdergaan|verderpraten),
-    (kunnen|zullen) we dit, (je|u) _ (belt|terugbelt)`,
+    (kunnen|zullen) we dit, (je|u) _ (belt|terugbelt), bel daarna`,
   laterTime: LATER,
   laterToday: LATER_TODAY,
   shortDelay: `
@@ -146,9 +146,10 @@ export const DUTCH_INTERRUPTIONS = {
     luisterde niet, was afgeleid, (heel|erg|zo|te) zacht, (veel|zon) (lawaai|herrie|ruis),
     ging [me] [wat|iets] te snel, wat betekent, ik niet (begrijp*|snap*|versta*),
     (makkelijker|eenvoudiger|simpeler|anders) zeggen, (je|u) was weg,
-    (hoeveel|hoe lang|hoe ver|wanneer|of) ik wat, (per|een|kan|wil|over|voor) wat $, geruis,
-    gekraak, gehoorapparaat, slechthorend, hardhorend, beetje doof, ^ [sorry] (zei|vroeg) ${YOU},
-    was er niet (bij|helemaal bij), (begin|begint u) [eens|maar] (opnieuw|overnieuw), van voren af`,
+    (hoeveel|hoe lang|hoe ver|wanneer|of) (ik|je|u) wat, (per|een|kan|wil|over|voor) wat $,
+    geruis, gekraak, gehoorapparaat, slechthorend, hardhorend, beetje doof,
+    ^ [sorry] (zei|vroeg) ${YOU}, was er niet (bij|helemaal bij),
+    (begin|begint u) [eens|maar] (opnieuw|overnieuw), van voren af`,
   presenceCheck: `
     ^ [hallo] [hallo] hallo $, ^ [hallo] (ben je|bent u) er [nog] $,
     ^ [oke|zo|ja|sorry] (ik ben er|daar ben ik) weer $`,
@@ -157,5 +158,5 @@ export const DUTCH_INTERRUPTIONS = {
     (klinkt|klonk) ... (ver|zacht|dof|blikkerig), langs (me|mij) heen, (de|deze) verbinding,
     storing, ontging, ontgaan, hoe (zei|was) (je|u|dat),
     (vrachtwagen|brommer|motor|trein|vliegtuig|ambulance) (langs|voorbij|over), ving ... op,
-    ^ excuseer $`,
+    ^ excuseer $, halverwege, vanaf het begin`,
 };

@@ -49,6 +49,7 @@ export const DUTCH_QUESTIONS = {
     wat, waar, waarheen, waarnaartoe, welke, welk, wie, waarom, hoe, hoeveel, ze, jullie`,
   questionHint: `
     ^ ${VERB}, _ of _`,
+  learnerQuestion: '^ (wat|waar|hoe|wanneer) (je|jij|u|jullie|ik)',
   echo: '^ [sorry] (wat|he|huh|sorry) [sorry] $',
   callerReference: `
     (ben|bent|besta|bestaat) (je|jij|u), (is|was) (dit|dat|het),

@@ -43,7 +43,8 @@ export const DUTCH_REFUSALS = {
     (juiste|goede) (persoon|nummer), ik (zeg|herhaal) het nog (een keer|eens|maar eens),
     (ik ben|ben ik) [_] [_] (een|geen|zon) [_] (mens|persoon),
     (iets|werk|baan) met [echte] mensen, de rest van (de|het) (week|maand|jaar|tijd|dagen),
-    ^ [he] eindelijk [belt] [er] iemand`,
+    ^ [he] eindelijk [belt] [er] iemand,
+    (mens|iemand|recruiter) [er|het] [naar] (kijkt|leest|beslist|controleert) $`,
 
   machine: MACHINE,
   digitalColleague: `
@@ -107,7 +108,8 @@ export const DUTCH_REFUSALS = {
     (wens|wil) geen contact, (bellen|belt) ... (klacht|aangifte|politie|advocaat),
     niet bellen (lijst|register), nietbel*, nietmeerbel*, recht van verzet,
     laatste (belletje|telefoontje), vergeet dat ik besta,
-    (gevraagd|wil) ... (verwijderd|geschrapt) [te] worden`,
+    (gevraagd|wil) ... (verwijderd|geschrapt) [te] worden,
+    verzoek (tot|om) (verwijdering|uitschrijving), jullie niet (moeten|mogen) bellen`,
   optOutHint: `
     nooit meer, nooit weer, voorgoed, definitief, avg, (jullie|uw) ${RECORDS}, bellijst,
     blijven bellen, stalk*, hoe vaak moet ik, (en|ook) nooit $,
@@ -196,5 +198,5 @@ export const DUTCH_REFUSALS = {
     (hou|houd) het voor gezien, pasen en pinksteren, sint juttemis, sintjuttemis, aju, ajuu, salu,
     saluut, adios, toedels, (fijne|prettige) dag, tot nooit, (eet|ga|blijf) [nog] liever,
     mooi niet, ja dag $, ja daag, doe normaal, zet jezelf, trek mijn toestemming, kom op zeg,
-    kom nou, laat (me|mij) ... buiten`,
+    kom nou, laat (me|mij) ... buiten, (net of|alsof) ik tegen, ik stop $`,
 };

@@ -85,7 +85,7 @@ export const DUTCH_RESPONSES = {
     (is|vind ik|vind het|lijkt me|klinkt|mij) [helemaal|wel|allemaal|ook|hartstikke] ${FINE},
     helemaal ${FINE},
     (heb|heb ik) [nu|wel] [wel] [even|alle] (tijd|een (paar|momentje|minuutje)|# minu*),
-    heb wel even, akkoord, (geef|hebt|heeft) [mijn] toestemming, ja graag, met plezier,
+    heb wel even, akkoord, (geef|hebt|heeft) [mijn|de] toestemming, ja graag, met plezier,
     komt goed uit, (hou|houd|houdt) [u] het [wel|maar] kort, als het (kort|snel|moet),
     als het maar (kort|snel), klaar voor, heb [wel] (even|eventjes|effe) $, ^ [ja|nou|oke] vertel,
     moet kunnen, lijkt me leuk, waarmee kan ik, ik doe mee, ik werk mee, neem gerust op,
@@ -106,20 +106,21 @@ export const DUTCH_RESPONSES = {
     heb maar tot, ^ ja [meneer|mevrouw] ik ben klaar $, vind alles ${FINE},
     sta (ervoor|daarvoor|hiervoor) open, komt [wel|nu] (mooi|prima|perfect) uit,
     als het maar een paar, zeg [ik] ja, geef (je|u) [mijn] toestemming, in de haak,
-    moet [wel] lukken, mag altijd, altijd tijd, ben het ermee eens, (het|dat) moet maar`,
+    moet [wel] lukken, mag altijd, altijd tijd, ben het ermee eens, (het|dat) moet maar,
+    (goede|juiste|perfecte) moment, speel [wel] mee`,
   affirmation: `
     ja, jawel, jazeker, jahoor, jaja, jep, jup, yes, joa, oke, ok, okay, okee, okido, prima, goed,
     best, zeker, natuurlijk, tuurlijk, uiteraard, absoluut, graag, top, vanzelfsprekend, mhm,
     uhhuh, zekers, sure, in orde, uitstekend, welja, sowieso, jawohl, vooruit, okidoki, jazekers,
     ca va, allicht, welzeker, jaa, jao, joe, jo, oki, deal, zeker weten, gerust, mja, mmhm, jaah,
     jazekertje, okeej, okie, # procent, ik (denk|geloof) (het wel|van wel), super, perfect,
-    geweldig, dik in orde, dolgraag, vanzelf`,
+    geweldig, dik in orde, dolgraag, vanzelf, afgesproken`,
   firmAffirmation: `
     ja hoor, ja $, jazeker, jawel, natuurlijk, tuurlijk, uiteraard, prima, zeker, ^ [is] goed,
     absoluut, graag, ^ best, sowieso`,
   remarkStart: `
-    ^ (ik|het|dat|nu|we|ze|er|de|mijn|(je|u) (treft|klinkt|belt)|zolang|alles|altijd|scheelt|
-      beter dan|heb|zit|ben)`,
+    ^ (ik|het|dat|nu|we|ze|er|de|mijn|(je|u) (treft|klinkt|belt)|zolang|alles|altijd|klinkt|even|
+      scheelt|beter dan|heb|zit|ben)`,
   affirmedRemark: `
     ^ [ja|oke] (ja|jazeker|jawel|natuurlijk|tuurlijk|prima|zeker) ik (ben|heb|zit|sta|was|kan|had|
       zoek)`,
@@ -135,7 +136,8 @@ export const DUTCH_RESPONSES = {
     eigenlijk, zelfs, vlot, vlug, rap, awel, allee, amai, goh, hè, juffrouw, computer, eventjes,
     beetje, ook, eens, af, zeker, # minu*, minuutje, heb, hebt, heeft, tijd, hier, er, met, we,
     op, voor, mij, me, mijn, vandaag, helpen, vast, te pakken, de goede, knap, modern, nieuw, die,
-    kind, al, nog, vraagjes, jongen, meid, meisje, vriend, baas, de luxe`,
+    kind, al, nog, vraagjes, jongen, meid, meisje, vriend, baas, de luxe, jong, lieverd, broer,
+    gast, wicht, raak`,
   willingness: `
     ik kan [wel|nu] [even] (praten|bellen), (heb|zit in mijn) [net|toch|nu] pauze,
     (ben|zit) [toch|gewoon|nu] thuis, (zit|sta|lig|ben) toch, verwachtte, hoopte, te wachten,

@@ -16,7 +16,7 @@ export const DUTCH_SUBJECTS = {
   deletion: `
     verwijder*, wis, wissen, gewist, *schrap*, vernietig*, weggooien, weghalen, gehaald, eruit,
     eraf, annule*, stopzetten, beeindig*, verscheur*, opheffen, opzeggen, deactiv*, archiveren,
-    zeg ... op $, (haal|gooi*) ... (uit|van|weg|af), (uit|van) ... (halen|gooien|af $),
+    zeg ... op $, (haal|gooi*) ... (uit|van|weg|af|prullenbak), (uit|van) ... (halen|gooien|af $),
     (sluit|sluiten) (mijn|$)`,
 
   human: `
@@ -34,7 +34,7 @@ export const DUTCH_SUBJECTS = {
     (dit|deze|zijn|haar|mijn) [oude|nieuwe] (nummer|telefoon|toestel|gsm), fout*, abuis,
     mijn naam, ik heet, die naam, wie is _ (ik ben|dit is), (uitgekomen|terechtgekomen),
     werktelefoon, zakelijk nummer, (oud|verouderd) nummer, is mijn ${RELATIVE}, verhuisd,
-    overleden, geemigreerd, vaste lijn, *school`,
+    overleden, geemigreerd, vaste lijn, *school, ^ dit is (de|het|een), ^ _ wie, cijfer*`,
   transfer: `
     roep, roepen, halen, erbij, (geef|geeft) (me|mij|u), doorgeven, aan de (lijn|telefoon),
     spreken, te woord, overnemen, afhandelen, (praat|spreek|praten) met`,

@@ -72,10 +72,10 @@ export const ENGLISH_INTERRUPTIONS = {
     (at|get|answer) the door, doorbell, (other|another) (line|call|phone), battery, tunnel,
     my (stop|turn), emergency, something has come up,
     (boss|manager|supervisor|chef|foreman*|customer*|client|patient|baby|kid*|child|toddler|
-      little one|doctor|nurse|teacher|taxi|train|bus|delivery|dinner|pan|meeting|class|shift*|
-      break*|school) [is|are|has|have] [just] (here|coming|looking|glaring|watching|waiting|
-      calling|ringing|crying|screaming|awake|woken|woke|arrived|arriving|pulling|walk*|boiling|
-      burning|starting|about to|over),
+      little one|doctor|nurse|teacher|taxi|train|bus|delivery|dinner|pan|meeting|class|lesson*|
+      shift*|break*|school) [is|are|has|have] [just] (here|coming|looking|glaring|watching|
+      waiting|calling|ringing|crying|screaming|awake|woken|woke|arrived|arriving|pulling|walk*|
+      boiling|burning|starting|about to|over),
     just (arrived|turned up|walked in),
     (have|got|need|must) [to] (go|run|dash|get back|head) (now|back|in|off|sorry|$),
     i am (driving|boarding) [right] now`,
@@ -86,7 +86,7 @@ export const ENGLISH_INTERRUPTIONS = {
     (can|could|would|will|chance) you [could] (call|ring|phone|try),
     (finish|do|leave|save|ask) the rest, pick (this|it) up,
     (we|us) (finish|continue|carry on|talk|speak|chat), get back to me,
-    (can|could|shall) (we|you) _ (this|it)`,
+    (can|could|shall) (we|you) _ (this|it), give me (till|until), (call|ring) after $`,
   laterTime: LATER,
   /** Unlike other dates, these never answer a task question. */
   laterToday: LATER_TODAY,
@@ -170,5 +170,5 @@ export const ENGLISH_INTERRUPTIONS = {
     far away $, underwater, over (you|my head), (the|this) (signal|connection),
     (the|this) line (is|was|went|keeps), glitch*,
     (lorry|truck|motorbike|train|plane|ambulance) [just] (went|drove|going|passed|passing),
-    only (heard|caught), windy`,
+    only (heard|caught), windy, halfway through $`,
 };

@@ -43,6 +43,8 @@ export const ENGLISH_QUESTIONS = {
   questionWord: 'what, where, which, who, whose, why, how, they',
   questionHint: `
     ^ ${AUXILIARY}, _ or _`,
+  /** A question without inversion, as a learner of the language asks it. */
+  learnerQuestion: '^ (what|why|where|how|when) (you|they|it|i)',
   echo: '^ [sorry|you] (what|huh|sorry) [love|mate|dear|sorry] $',
   /** Points a question at whoever is calling. */
   callerReference: `

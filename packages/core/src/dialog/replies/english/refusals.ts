@@ -44,7 +44,9 @@ export const ENGLISH_REFUSALS = {
     (something|job|work|working) with [real] people, the rest of the (week|month|year|time|days),
     if you (call|ring) me with,
     (friendly|nice|polite|harmless|human|real|good|easy|clear|simple|happy|soon|close) enough,
-    (waiting|wait) to hear, if you (call|ring) [me] today, not bother (with|leaving)`,
+    (waiting|wait) to hear, if you (call|ring) [me] today, not bother (with|leaving),
+    (person|human|someone|somebody|recruiter) (reads|looks|checks|sees|decides|reviews) (it|them|
+      at|$)`,
 
   machine: MACHINE,
   digitalColleague: `
@@ -115,7 +117,8 @@ export const ENGLISH_REFUSALS = {
     last ... (i hear|hear) from you,
     (call|ring|phone) ... (again|once more|one more time) ... (report*|complain*|police|lawyer|
       solicitor|sue),
-    off limits, (asked|want|like|need|told you) ... be (removed|deleted|taken off|unsubscribed)`,
+    off limits, (asked|want|like|need|told you) ... be (removed|deleted|taken off|unsubscribed),
+    no calls $, to be forgotten, (should|must) not be (calling|ringing|phoning)`,
   optOutHint: `
     ever again, never again, not ever, for good, permanently, harass*, gdpr, opt* out,
     (your|call|calling|mailing) ${RECORDS}, keep (calling|ringing|phoning), how many times,
@@ -223,5 +226,6 @@ export const ENGLISH_REFUSALS = {
     see (ya|you never), have a (nice|good|lovely) (day|one|life), i will say good*,
     (rather|sooner) (eat|chew|die|starve|stick|walk|be unemployed|stay unemployed),
     stop you [right] there, unlikely, hardly $, ^ [yeah|ha] you wish,
-    (withdraw*|revoke) [my] consent, this is (weird|creepy|stupid|silly), never mind $`,
+    (withdraw*|revoke) [my] consent, this is (weird|creepy|stupid|silly), never mind $,
+    like ... talking to a`,
 };

@@ -54,7 +54,7 @@ export const ENGLISH_RESPONSES = {
     no reason to (say no|refuse|object), (does|will) not hurt,
     (not|nothing) too (hard|difficult|tricky|many|personal), why ever not, i do not bite,
     nae bother, what is the (worst|harm) [that (can|could) happen],
-    not (disturbing|interrupting|bothering) [me|anything]`,
+    not (disturbing|interrupting|bothering) [me|anything], (rude|silly|daft|mad) not to`,
   agreeingNo: `
     ^ (yeah|yes) no (that is|it is) [totally|absolutely|perfectly|completely|all] ${FINE},
     ^ (yeah|yes) no (sure|of course|go ahead|go on|go for it|definitely|absolutely),
@@ -93,9 +93,9 @@ export const ENGLISH_RESPONSES = {
     (if|as long as) it is (quick|short|brief), if you must, (might|may) as well,
     (that|it) is all the same to me, what is up, what have you got, what can i do for you,
     how can i help, ready when you are, whenever you are ready, suits me, i can live with,
-    (i will|happy to) (answer|play along|bite|allow), you can record, what do you need,
-    i can (talk|speak|chat) (for|now|a bit|$), you can (speak|talk), you will do,
-    now is (good|fine),
+    (i will|happy to) (answer|play along|bite|allow|humour|humor), you can record,
+    what do you need, i can (talk|speak|chat) (for|now|a bit|$), you can (speak|talk),
+    you will do, now is (good|fine),
     (as long as|so long as|if|provided) (it is|they are|there are) [only|just] (a few|a couple|
       quick|short|easy|# min*),
     good to go, if you are (quick|fast|brief), prefer (a|an|the) (bot|robot|ai|computer),
@@ -114,7 +114,7 @@ export const ENGLISH_RESPONSES = {
     at your (service|disposal), (would|will) (love|like) to $, you (would|had) better $,
     ready (and|to go|$), (provided|providing) it is (quick|short|brief),
     you can (make|do) [the|your] question*, [have] only got (until|till|#|a few),
-    open to (it|that), (is|be) a yes, (give|grant) [you] [my] (permission|consent|the go),
+    open to (it|that), (is|be) a yes, (give|grant) [you] [my|the] (permission|consent|the go),
     ^ [yes|yeah|sure] can do, ^ you are on $,
     (happy to|glad to|i can|fine to|i will) (talk|speak|chat) (to|with) (you|${MACHINE}) $,
     (be|is) doable, i want to (answer|help)`,
@@ -133,7 +133,7 @@ export const ENGLISH_RESPONSES = {
     aye, ^ course, gladly, you bet, grand`,
   remarkStart: `
     ^ (i|it|that|now|we|they|there|the|my|you (have|caught|sound)|as long as|anything|always|
-      beats|saves|better than),
+      sounds|beats|saves|better than),
     ^ let me [just] (step|sit|pull|find|turn|park|shut|close|grab|put|move)`,
   /** A firm yes and a remark that no punctuation separates. */
   affirmedRemark: `
@@ -153,7 +153,7 @@ export const ENGLISH_RESPONSES = {
     computer, bot, be, all, one, will, # (min*|seconds), minute, mind $, have, got, time, here,
     with, are, we, on, in, some, couple, of, bit, little, today, as, too, also, my, at, help,
     answer, job, chat, talk, there, like, only, fast, brief, clever, fancy, exciting, fun, new,
-    modern, mister`,
+    modern, mister, brother, sister, son, lad, sweetheart, mr, mrs, my attention`,
   /** Remarks that show an affirmation to be meant. */
   willingness: `
     i can (talk|speak|chat|answer) [to you|with you] [now|a bit|freely] $,
@@ -171,7 +171,7 @@ export const ENGLISH_RESPONSES = {
     (not|no) ... (long|much time), was (expecting|hoping for), expected,
     was (going|about) to (say|hang up|refuse), bit (mad|creepy|daft|impersonal),
     (meeting|appointment|bus|train|leave|leaving) ... (in|at) #,
-    i am (driving|at work|busy|cooking|in the car), at first, normally, usually`,
+    i am (driving|at work|busy|cooking|in the car), at first, normally, usually, not expect*`,
   /** Takes leave, which makes "that's fine" a polite refusal. */
   departure: `
     elsewhere, somewhere else, (another|other|different) (agency|agencies),

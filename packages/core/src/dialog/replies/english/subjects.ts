@@ -38,7 +38,8 @@ export const ENGLISH_SUBJECTS = {
     (this|that|his|her) [old|new|work] (number|phone|mobile), wrong, mistake*, my name,
     (that|this) name, who is _ (i am|this is), (come|got|are) through to,
     (company|work|office|shared) (phone|line|number), (is|*s) my ${RELATIVE},
-    (has|have) (moved|left|emigrated), passed away, landline`,
+    (has|have) (moved|left|emigrated), passed away, landline, ^ this is (the|a|an), ^ _ who,
+    *s name, digit`,
   /** Handing the call to someone. */
   transfer: `
     fetch, grab, get me, (put|pass|hand) ... (on|over|through), (on|to) the (phone|line),

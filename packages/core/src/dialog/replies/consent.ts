@@ -1,14 +1,16 @@
 import {
+  countUnmaskedWords,
   endsWithQuestionMark,
   hasCue,
   hasOnlyCues,
-  hasValue,
   maskCues,
   type ParsedReply,
 } from './ParsedReply';
 import type { ReplyIntent } from './ReplyIntent';
 import { joinParts, sliceFromLastCue, splitClauses, splitStatements } from './splitReply';
 import type { Cue } from './vocabulary';
+
+const MAX_UNKNOWN_WORD_COUNT = 3;
 
 /** A reply that raises one of these without accepting it is not consent, whatever else it says. */
 const RESERVATION_CUES: Cue[] = [
@@ -30,11 +32,9 @@ const RESISTANCE_CUES: Cue[] = [
   'wrongPersonHint',
 ];
 /** A yes before one of these subjects may only open a complaint or an excuse. */
-const COMPLAINT_CUES: Cue[] = [
+const EXCUSE_CUES: Cue[] = [
   'objection',
-  'displeasure',
   'contact',
-  'personalData',
   'recording',
   'activity',
   'interruption',
@@ -43,7 +43,7 @@ const COMPLAINT_CUES: Cue[] = [
 ];
 
 /** Returns true for a negation other than the "no" of "no problem" or "Yeah, no, that's fine". */
-function isNegative(reply: ParsedReply): boolean {
+export function isNegative(reply: ParsedReply): boolean {
   // "No, you are not disturbing me. Go ahead."
   const deniesOnlyObjections =
     hasCue(reply, 'acceptance') &&
@@ -65,12 +65,24 @@ function hasReservation(reply: ParsedReply): boolean {
   return !grantsPermission(tail) && !hasOnlyCues(tail, 'contrast', 'affirmation', 'courtesy');
 }
 
+/** Returns false for a permission that is only a fragment of a longer, unknown statement. */
+function isPermissionMeant(reply: ParsedReply): boolean {
+  if (!grantsPermission(reply)) return false;
+  if (hasCue(reply, 'invitation', 'affirmation')) return true;
+  return splitClauses(reply).some(
+    (clause) =>
+      grantsPermission(clause) &&
+      countUnmaskedWords(maskCues(clause, 'permission', 'acceptance', 'courtesy')) <=
+        MAX_UNKNOWN_WORD_COUNT,
+  );
+}
+
 /** Returns true for a plain yes, alone or before a neutral remark: "Sure, I am on the train anyway". */
 function isAffirmationMeant(reply: ParsedReply): boolean {
   if (!hasCue(reply, 'affirmation') || endsWithQuestionMark(reply)) return false;
   if (hasCue(reply, 'willingness', 'agreeingNo') || hasOnlyCues(reply, 'affirmation', 'courtesy'))
     return true;
-  if (hasCue(reply, ...COMPLAINT_CUES)) return false;
+  if (hasCue(reply, ...EXCUSE_CUES)) return false;
   return hasCue(reply, 'affirmedRemark') || hasFirmAffirmationClause(reply);
 }
 
@@ -79,9 +91,10 @@ function hasFirmAffirmationClause(reply: ParsedReply): boolean {
   const yesIndex = clauses.findIndex(
     (clause) => hasCue(clause, 'firmAffirmation') && hasOnlyCues(clause, 'affirmation', 'courtesy'),
   );
-  const isNeutral = (clause: ParsedReply): boolean =>
-    hasCue(clause, 'remarkStart') || hasOnlyCues(clause, 'affirmation', 'courtesy');
-  return yesIndex !== -1 && clauses.slice(yesIndex + 1).every(isNeutral);
+  const remark = clauses
+    .slice(yesIndex + 1)
+    .find((clause) => !hasOnlyCues(clause, 'affirmation', 'courtesy'));
+  return yesIndex !== -1 && (remark === undefined || hasCue(remark, 'remarkStart'));
 }
 
 function onlyAgrees(part: ParsedReply): boolean {
@@ -95,7 +108,7 @@ function onlyAgrees(part: ParsedReply): boolean {
 export function isConcession(reply: ParsedReply): boolean {
   const tail = sliceFromLastCue(reply, 'contrast');
   // "But okay" is too weak to override a request for someone else.
-  const isGranted = hasCue(tail, 'permission') || !hasCue(reply, 'preference', 'denial');
+  const isGranted = hasCue(tail, 'permission') || !hasCue(reply, 'preference');
   return hasCue(reply, 'reluctance') && onlyAgrees(tail) && isGranted;
 }
 
@@ -127,27 +140,5 @@ export function classifyConsent(reply: ParsedReply): ReplyIntent {
   if (hasCue(maskCues(reply, 'acceptance'), 'doubt')) return 'unknown';
   if (isNegative(reply)) return isMixed(reply) ? 'unknown' : 'declineAi';
   if (hasReservation(reply)) return 'unknown';
-  return grantsPermission(reply) || isAffirmationMeant(reply) ? 'consent' : 'unknown';
-}
-
-export function classifyIdentity(reply: ParsedReply, mentionsContact: boolean): ReplyIntent {
-  if (isNegative(reply)) return hasCue(reply, 'affirmation', 'doubt') ? 'unknown' : 'wrongPerson';
-  const isConfirmed =
-    (mentionsContact && !endsWithQuestionMark(reply)) ||
-    hasCue(reply, 'affirmation', 'identityConfirmation');
-  return isConfirmed ? 'confirm' : 'unknown';
-}
-
-export function classifyReadBack(reply: ParsedReply): ReplyIntent {
-  const rest = maskCues(reply, 'nothingToChange');
-  if (isNegative(rest) || hasCue(rest, 'correction')) return 'correct';
-  const isConfirmed = hasCue(
-    reply,
-    'affirmation',
-    'readBackConfirmation',
-    'permission',
-    'nothingToChange',
-  );
-  if (isConfirmed) return 'confirm';
-  return hasValue(rest) ? 'correct' : 'unknown';
+  return isPermissionMeant(reply) || isAffirmationMeant(reply) ? 'consent' : 'unknown';
 }
