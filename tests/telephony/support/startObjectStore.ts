@@ -41,7 +41,7 @@ export async function startObjectStore(parentDirectory: string) {
     command: [
       ...['weed', 'server', `-dir=${directory}`, '-ip=127.0.0.1', '-ip.bind=127.0.0.1'],
       ...['-master.telemetry=false', '-master.volumeSizeLimitMB=64', '-volume.max=32'],
-      ...['-master.electionTimeout=1s', '-volume.minFreeSpace=0'],
+      ...['-master.peers=none', '-volume.minFreeSpace=0'],
       ...['-s3', `-s3.config=${directory}/s3.json`, '-s3.port.iceberg=0', ...portOptions],
     ],
     logPath: path.join(directory, 'weed.log'),
