@@ -13,7 +13,7 @@ import { followNetwork } from './server/followNetwork';
 import { loadTranscript } from './server/loadTranscript';
 import { syncCollection } from './server/syncCollection';
 import { syncMember } from './server/syncMember';
-import { syncReferencedCalls } from './server/syncReferencedCalls';
+import { syncReferencedDocuments } from './server/syncReferencedDocuments';
 import { SyncCache } from './storage/SyncCache';
 import { SYNCED_COLLECTION_NAMES } from './store/collections';
 import { SyncStore } from './store/SyncStore';
@@ -105,7 +105,7 @@ export class SyncEngine {
     syncMember(connection, () => this.revokeAccess());
     const loads = SYNCED_COLLECTION_NAMES.map((name) => syncCollection(connection, name));
     await Promise.all([
-      Promise.all(loads).then(() => syncReferencedCalls(connection)),
+      Promise.all(loads).then(() => syncReferencedDocuments(connection)),
       replayEdits(connection, this.queue, (refusal) => this.refusals.emit(refusal)),
     ]);
   }

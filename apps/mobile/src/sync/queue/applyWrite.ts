@@ -1,5 +1,6 @@
 import { createSearchKey } from '@callega/core/contacts';
 import { documentSchemas } from '@callega/core/documents';
+import { ZodError } from 'zod';
 
 import { setFieldValue } from './fieldPaths';
 import type { CreateWrite, DocumentWrite, EditableDocument, UpdateWrite } from './QueuedEdit';
@@ -23,10 +24,16 @@ export function applyUpdate(document: EditableDocument, write: UpdateWrite): Edi
     : updatedDocument;
 }
 
+/** Skips a write that an earlier app version queued and the schema rejects. Replay reports it. */
 export function applyWrite(
   document: EditableDocument | undefined,
   write: DocumentWrite,
 ): EditableDocument | undefined {
-  if (write.type === 'create') return document ?? applyCreate(write);
-  return document && applyUpdate(document, write);
+  try {
+    if (write.type === 'create') return document ?? applyCreate(write);
+    return document && applyUpdate(document, write);
+  } catch (error) {
+    if (error instanceof ZodError) return document;
+    throw error;
+  }
 }

@@ -58,6 +58,19 @@ describe('an offline edit', () => {
     expect(await readServerNotes()).toBe('Has a car');
   });
 
+  test('survives another queue entry that the schema rejects', async () => {
+    const { phone, readServerNotes } = await setUpOfflineEdit();
+    const documentId = await phone.edits.createContact(CONTACT_FIELDS);
+    const [, key] = phone.storage.findKeys('queue');
+    phone.storage.values.set(key, phone.storage.values.get(key).replace('candidate', 'supplier'));
+
+    await phone.restartApp();
+    await phone.drainQueue();
+
+    expect(await readServerNotes()).toBe('Has a car');
+    expect(phone.refusals).toEqual([{ collectionName: 'contacts', documentId }]);
+  });
+
   test('keeps its object identity while other documents are edited', async () => {
     const { phone } = await setUpOfflineEdit();
     const contact = phone.documents.contacts.get('contact-1');

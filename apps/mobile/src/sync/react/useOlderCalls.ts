@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
+import { isTruncated } from '../store/collections';
 import { useSyncEngine, useSyncState } from './SyncEngineContext';
 
 interface OlderCalls {
@@ -13,16 +14,14 @@ interface OlderCalls {
 /** Pages older calls into the store: those of `contactId`, or all calls when it is null. */
 export function useOlderCalls(contactId: string | null): OlderCalls {
   const { callHistory } = useSyncEngine();
-  const isTruncated = useSyncState(
-    ({ replicas }) => typeof replicas.calls?.truncatedAtMs === 'number',
-  );
+  const hasOlderCalls = useSyncState(({ replicas }) => isTruncated(replicas.calls));
   const status = useStore(callHistory.paginations, (state) => state.get(contactId)?.status);
   const loadMore = useCallback(
     () => void callHistory.loadNextPage(contactId),
     [callHistory, contactId],
   );
   return {
-    hasMore: isTruncated && status !== 'complete',
+    hasMore: hasOlderCalls && status !== 'complete',
     isLoading: status === 'loading',
     hasFailed: status === 'failed',
     loadMore,

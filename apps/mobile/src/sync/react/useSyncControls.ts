@@ -7,7 +7,7 @@ import { useSyncEngine } from './SyncEngineContext';
 interface SyncControls {
   retry(): void;
   onEditRefused(listener: (refusal: DocumentKey) => void): Unsubscribe;
-  /** Stops syncing, clears the push tokens when online, and deletes the cache and the queue. */
+  /** Stops syncing, and deletes the cache and the queue. */
   prepareSignOut(): Promise<void>;
 }
 

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { SyncContext } from '../SyncOptions';
 import { fetchDocuments } from './firestoreAccess';
+import { loadCallTasks } from './loadCallTasks';
 
 export const CALL_PAGE_SIZE = 50;
 
@@ -23,7 +24,7 @@ export class CallHistory {
   async loadCall(callId: string): Promise<void> {
     if (!idSchema.safeParse(callId).success) return;
     const calls = await fetchDocuments(this.context, 'calls', where(documentId(), '==', callId));
-    this.context.store.mergeFetchedDocuments('calls', calls);
+    await this.addCalls(calls);
   }
 
   async loadActionItems(callId: string): Promise<void> {
@@ -48,12 +49,18 @@ export class CallHistory {
         lastCall ? startAfter(lastCall.startedAt, lastCall.id) : startAt(new Date(truncatedAtMs)),
         limit(CALL_PAGE_SIZE),
       );
-      store.mergeFetchedDocuments('calls', calls);
+      await this.addCalls(calls);
       const nextStatus = calls.length < CALL_PAGE_SIZE ? 'complete' : 'idle';
       this.setPagination(contactId, { status: nextStatus, lastCall: calls.at(-1) });
     } catch {
       this.setPagination(contactId, { status: 'failed', lastCall });
     }
+  }
+
+  /** Loads the tasks first, so that an AI call never shows without its result and decision. */
+  private async addCalls(calls: Call[]): Promise<void> {
+    await loadCallTasks(this.context, calls);
+    this.context.store.mergeFetchedDocuments('calls', calls);
   }
 
   private setPagination(contactId: string | null, pagination: Pagination): void {

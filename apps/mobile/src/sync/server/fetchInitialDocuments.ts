@@ -1,7 +1,12 @@
 import { limit, orderBy, where } from 'firebase/firestore';
 
 import { indexById, type Replica, type SyncedCollectionName } from '../store/collections';
-import { RECENT_ACTION_ITEM_LIMIT, RECENT_CALL_LIMIT } from '../store/retention';
+import { UNREVIEWED_TASK_STATUSES } from '../store/retention';
+import {
+  RECENT_ACTION_ITEM_LIMIT,
+  RECENT_CALL_LIMIT,
+  RECENT_TASK_LIMIT,
+} from '../store/retentionLimits';
 import type { SyncOptions } from '../SyncOptions';
 import { fetchDocuments } from './firestoreAccess';
 
@@ -36,12 +41,25 @@ async function fetchInitialActionItems(options: SyncOptions): Promise<InitialDoc
   };
 }
 
-/** Calls and action items grow with every call, so only their recent and pinned part is loaded. */
+async function fetchInitialTasks(options: SyncOptions): Promise<InitialDocuments> {
+  const newestFirst = orderBy('serverUpdatedAt', 'desc');
+  const [recentTasks, unreviewedTasks] = await Promise.all([
+    fetchDocuments(options, 'aiTasks', newestFirst, limit(RECENT_TASK_LIMIT)),
+    fetchDocuments(options, 'aiTasks', where('status', 'in', UNREVIEWED_TASK_STATUSES)),
+  ]);
+  return {
+    documents: indexById([...recentTasks, ...unreviewedTasks]),
+    truncatedAtMs: recentTasks[RECENT_TASK_LIMIT - 1]?.serverUpdatedAt.getTime() ?? null,
+  };
+}
+
+/** Of the collections that grow with every call, only the recent and pinned part is loaded. */
 export async function fetchInitialDocuments(
   options: SyncOptions,
   name: SyncedCollectionName,
 ): Promise<InitialDocuments> {
   if (name === 'calls') return fetchInitialCalls(options);
   if (name === 'actionItems') return fetchInitialActionItems(options);
+  if (name === 'aiTasks') return fetchInitialTasks(options);
   return { documents: indexById(await fetchDocuments(options, name)), truncatedAtMs: null };
 }

@@ -8,14 +8,19 @@ import {
   collection,
   type CollectionReference,
   type DocumentSnapshot,
+  type FieldPath,
   type FirestoreErrorCode,
   getDocsFromServer,
   query,
   type QueryConstraint,
+  where,
 } from 'firebase/firestore';
 import type { z } from 'zod';
 
 import type { SyncOptions } from '../SyncOptions';
+
+/** Firestore's limit for the values of an `in` filter. */
+const MAX_IN_FILTER_VALUES = 30;
 
 export function getCollectionReference(
   { firestore, orgId }: SyncOptions,
@@ -45,6 +50,21 @@ export async function fetchDocuments<Name extends CollectionName>(
   const reference = getCollectionReference(options, name);
   const snapshot = await getDocsFromServer(query(reference, ...constraints));
   return parseSnapshots(documentSchemas[name], snapshot.docs);
+}
+
+/** Fetches the documents whose `field` is one of `ids`. */
+export async function fetchDocumentsByIds<Name extends CollectionName>(
+  options: SyncOptions,
+  name: Name,
+  field: FieldPath | string,
+  ids: string[],
+): Promise<DocumentsByCollection[Name][]> {
+  const requests: Promise<DocumentsByCollection[Name][]>[] = [];
+  for (let offset = 0; offset < ids.length; offset += MAX_IN_FILTER_VALUES) {
+    const filter = where(field, 'in', ids.slice(offset, offset + MAX_IN_FILTER_VALUES));
+    requests.push(fetchDocuments(options, name, filter));
+  }
+  return (await Promise.all(requests)).flatMap((documents) => documents);
 }
 
 export function hasErrorCode(error: unknown, ...codes: FirestoreErrorCode[]): boolean {

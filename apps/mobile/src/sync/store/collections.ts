@@ -26,6 +26,10 @@ export interface Replica<Name extends SyncedCollectionName = SyncedCollectionNam
 }
 export type Replicas = { [Name in SyncedCollectionName]?: Replica<Name> };
 
+export function isTruncated(replica: Replica | undefined): boolean {
+  return replica !== undefined && replica.truncatedAtMs !== null;
+}
+
 export function indexById<Document extends { id: string }>(
   documents: readonly Document[],
 ): Map<string, Document> {

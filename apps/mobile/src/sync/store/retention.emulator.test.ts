@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { buildActionItem, buildAiTask, buildCall } from '../../../../../tests/support/documents';
 import {
@@ -12,10 +12,18 @@ import type { TestPhone } from '../../../../../tests/support/sync/TestPhone';
 import { useCall } from '../react/useCall';
 import { useOlderCalls } from '../react/useOlderCalls';
 import { CALL_PAGE_SIZE } from '../server/CallHistory';
-import { RECENT_ACTION_ITEM_LIMIT, RECENT_CALL_LIMIT } from './retention';
+import { RECENT_ACTION_ITEM_LIMIT, RECENT_CALL_LIMIT, RECENT_TASK_LIMIT } from './retentionLimits';
+
+// `npm run bench -- sync` runs with the real limits.
+vi.mock('./retentionLimits', () => ({
+  RECENT_CALL_LIMIT: 10,
+  RECENT_ACTION_ITEM_LIMIT: 20,
+  RECENT_TASK_LIMIT: 5,
+}));
 
 const OLD_TIME = new Date('2019-01-01');
 const OLD_CALL_COUNT = CALL_PAGE_SIZE + 10;
+const TASK_STATUSES = ['ready', 'underway', 'returned', 'failed', 'reviewed', 'cancelled'] as const;
 
 function buildList<Item>(length: number, buildItem: (index: number) => Item) {
   return Array.from({ length }, (_, index) => buildItem(index));
@@ -24,11 +32,16 @@ function buildList<Item>(length: number, buildItem: (index: number) => Item) {
 const SEED = {
   calls: [
     buildCall({ id: 'needs-attention', startedAt: OLD_TIME, needsAttention: true }),
-    buildCall({ id: 'has-open-item', startedAt: OLD_TIME }),
-    buildCall({ id: 'has-returned-task', startedAt: OLD_TIME, taskId: 'task-1' }),
+    buildCall({ id: 'has-open-item', startedAt: OLD_TIME, taskId: 'has-cached-call' }),
+    buildCall({ id: 'has-returned-task', startedAt: OLD_TIME, taskId: 'own-returned' }),
     // Equal start times put a tie on the page boundary.
     ...buildList(OLD_CALL_COUNT, (index) =>
-      buildCall({ id: `old-${index}`, startedAt: OLD_TIME, contactId: 'contact-2' }),
+      buildCall({
+        id: `old-${index}`,
+        startedAt: OLD_TIME,
+        contactId: 'contact-2',
+        taskId: `old-task-${index}`,
+      }),
     ),
     ...buildList(RECENT_CALL_LIMIT, (index) =>
       buildCall({ id: `recent-${index}`, startedAt: new Date(Date.UTC(2026, 0, 1, 0, index)) }),
@@ -41,7 +54,20 @@ const SEED = {
       buildActionItem({ id: `recent-${index}`, done: true }),
     ),
   ],
-  aiTasks: [buildAiTask({ status: 'returned', attemptCount: 1 })],
+  aiTasks: [
+    buildAiTask({ id: 'own-returned', status: 'returned', attemptCount: 1 }),
+    buildAiTask({ id: 'own-failed', status: 'failed' }),
+    buildAiTask({ id: 'has-cached-call', status: 'reviewed' }),
+    ...TASK_STATUSES.map((status) =>
+      buildAiTask({ id: `colleague-${status}`, createdBy: 'user-2', status }),
+    ),
+    ...buildList(OLD_CALL_COUNT, (index) =>
+      buildAiTask({ id: `old-task-${index}`, status: 'reviewed' }),
+    ),
+    ...buildList(RECENT_TASK_LIMIT, (index) =>
+      buildAiTask({ id: `recent-${index}`, status: 'reviewed' }),
+    ),
+  ],
 };
 
 let project: SyncProject;
@@ -51,7 +77,10 @@ let initialCacheValues: Map<string, string>;
 beforeAll(async () => {
   project = await createSyncProject(SEED);
   phone = await project.startPhone();
-  await phone.waitUntil(({ documents }) => documents.calls.has('has-returned-task'));
+  await phone.waitUntil(
+    ({ documents }) =>
+      documents.calls.has('has-returned-task') && documents.aiTasks.has('has-cached-call'),
+  );
   await phone.flushStorage();
   initialCacheValues = new Map(phone.storage.values);
 });
@@ -62,7 +91,7 @@ beforeEach(async () => {
 });
 afterAll(() => project.dispose());
 
-function getOldIds(name: 'calls' | 'actionItems') {
+function getOldIds(name: 'calls' | 'actionItems' | 'aiTasks') {
   return [...phone.documents[name].keys()].filter((id) => !id.startsWith('recent-')).sort();
 }
 
@@ -87,6 +116,45 @@ describe('the initial load caches', () => {
     expect(getOldIds('actionItems')).toEqual(['old-open']);
     expect(phone.documents.actionItems.size).toBe(RECENT_ACTION_ITEM_LIMIT + 1);
   });
+
+  test('the recent tasks, the open and undecided ones, and those of cached calls', () => {
+    expect(getOldIds('aiTasks')).toEqual([
+      'colleague-failed',
+      'colleague-ready',
+      'colleague-returned',
+      'colleague-underway',
+      'has-cached-call',
+      'own-failed',
+      'own-returned',
+    ]);
+    expect(phone.documents.aiTasks.size).toBe(RECENT_TASK_LIMIT + 7);
+  });
+});
+
+test('an old task stays cached while its decision is queued', async () => {
+  await phone.edits.decideTask('own-failed', 'decline');
+
+  await phone.restartApp();
+
+  expect(phone.documents.aiTasks.get('own-failed')?.decision).toBe('decline');
+});
+
+test.each([
+  ['paged in', () => loadAllPages(null)],
+  ['fetched singly', () => phone.engine.callHistory.loadCall('old-0')],
+])('a call that is %s is never in the store without its task', async (_, loadCalls) => {
+  const missingTaskIds = new Set<string>();
+  phone.engine.store.api.subscribe(({ documents }) => {
+    for (const { taskId } of documents.calls.values()) {
+      if (taskId !== null && !documents.aiTasks.has(taskId)) missingTaskIds.add(taskId);
+    }
+  });
+  phone.setOnline(true);
+
+  await loadCalls();
+
+  expect(getOldIds('aiTasks')).toContain('old-task-0');
+  expect([...missingTaskIds]).toEqual([]);
 });
 
 describe('useOlderCalls', () => {
@@ -107,13 +175,13 @@ describe('useOlderCalls', () => {
     expect(phone.documents.calls.size - initialCount).toBe(callCount);
   });
 
-  test('does not grow the cache', async () => {
-    const initialCount = phone.documents.calls.size;
+  test.each(['calls', 'aiTasks'] as const)('does not grow the cached %s', async (name) => {
+    const initialCount = phone.documents[name].size;
     await loadAllPages(null);
 
     await phone.restartApp();
 
-    expect(phone.documents.calls.size).toBe(initialCount);
+    expect(phone.documents[name].size).toBe(initialCount);
   });
 
   test('reports a failure offline', async () => {

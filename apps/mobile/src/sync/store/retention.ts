@@ -1,4 +1,9 @@
-import { type AiTask, type DocumentsByCollection, isActionItemOpen } from '@callega/core/documents';
+import {
+  type AiTask,
+  type Call,
+  type DocumentsByCollection,
+  isActionItemOpen,
+} from '@callega/core/documents';
 
 import {
   type DocumentMaps,
@@ -7,11 +12,15 @@ import {
   type Replicas,
   type SyncedCollectionName,
 } from './collections';
+import { RECENT_ACTION_ITEM_LIMIT, RECENT_CALL_LIMIT, RECENT_TASK_LIMIT } from './retentionLimits';
 
-/** The number of most recently started calls in the initial load and in the cache. */
-export const RECENT_CALL_LIMIT = 1000;
-/** The number of most recently written action items in the initial load and in the cache. */
-export const RECENT_ACTION_ITEM_LIMIT = 2000;
+/** The statuses of a task that is open or waits for its owner's decision. */
+export const UNREVIEWED_TASK_STATUSES: AiTask['status'][] = [
+  'ready',
+  'underway',
+  'returned',
+  'failed',
+];
 
 interface RetentionPolicy<Document> {
   recentLimit: number;
@@ -29,9 +38,12 @@ export function getOpenActionItemCallIds(documents: DocumentMaps, userId: string
 
 export function getUnreviewedTasks(documents: DocumentMaps, userId: string): AiTask[] {
   return [...documents.aiTasks.values()].filter(
-    (task) =>
-      task.createdBy === userId && task.status !== 'reviewed' && task.status !== 'cancelled',
+    (task) => task.createdBy === userId && UNREVIEWED_TASK_STATUSES.includes(task.status),
   );
+}
+
+export function getTaskIds(calls: Iterable<Call>): Set<string> {
+  return new Set([...calls].flatMap((call) => call.taskId ?? []));
 }
 
 function truncateReplica<Name extends SyncedCollectionName>(
@@ -54,8 +66,9 @@ function truncateReplica<Name extends SyncedCollectionName>(
 }
 
 /**
- * Returns the part of `replicas` to cache: recent documents, those that still need the user's
- * action, and those with a queued edit, which differ by identity from their entry in `documents`.
+ * Returns the part of `replicas` to cache: recent documents, those that still need action, the
+ * tasks of retained calls, and documents with a queued edit, which differ by identity from their
+ * entry in `documents`.
  */
 export function getRetainedReplicas(
   replicas: Replicas,
@@ -64,21 +77,25 @@ export function getRetainedReplicas(
 ): Replicas {
   const actionItemCallIds = getOpenActionItemCallIds(documents, userId);
   const unreviewedTasks = indexById(getUnreviewedTasks(documents, userId));
-  return {
-    ...replicas,
-    calls: truncateReplica(replicas.calls, {
-      recentLimit: RECENT_CALL_LIMIT,
-      getTime: (call) => call.startedAt,
-      isPinned: (call) =>
-        (call.needsAttention && call.userId === userId) ||
-        actionItemCallIds.has(call.id) ||
-        (call.taskId !== null && unreviewedTasks.has(call.taskId)) ||
-        documents.calls.get(call.id) !== call,
-    }),
-    actionItems: truncateReplica(replicas.actionItems, {
-      recentLimit: RECENT_ACTION_ITEM_LIMIT,
-      getTime: (item) => item.serverUpdatedAt,
-      isPinned: (item) => isActionItemOpen(item) || documents.actionItems.get(item.id) !== item,
-    }),
-  };
+  const calls = truncateReplica(replicas.calls, {
+    recentLimit: RECENT_CALL_LIMIT,
+    getTime: (call) => call.startedAt,
+    isPinned: (call) =>
+      (call.needsAttention && call.userId === userId) ||
+      actionItemCallIds.has(call.id) ||
+      (call.taskId !== null && unreviewedTasks.has(call.taskId)) ||
+      documents.calls.get(call.id) !== call,
+  });
+  const actionItems = truncateReplica(replicas.actionItems, {
+    recentLimit: RECENT_ACTION_ITEM_LIMIT,
+    getTime: (item) => item.serverUpdatedAt,
+    isPinned: (item) => isActionItemOpen(item) || documents.actionItems.get(item.id) !== item,
+  });
+  const callTaskIds = getTaskIds(calls?.documents.values() ?? []);
+  const aiTasks = truncateReplica(replicas.aiTasks, {
+    recentLimit: RECENT_TASK_LIMIT,
+    getTime: (task) => task.serverUpdatedAt,
+    isPinned: (task) => UNREVIEWED_TASK_STATUSES.includes(task.status) || callTaskIds.has(task.id),
+  });
+  return { ...replicas, calls, actionItems, aiTasks };
 }

@@ -1,13 +1,11 @@
-import { documentId, type FieldPath, where } from 'firebase/firestore';
+import { documentId, type FieldPath } from 'firebase/firestore';
 
-import type { DocumentMaps } from '../store/collections';
+import { type DocumentMaps, isTruncated } from '../store/collections';
 import { getOpenActionItemCallIds, getUnreviewedTasks } from '../store/retention';
 import { waitForState } from '../store/waitForState';
 import type { Connection } from '../SyncOptions';
-import { fetchDocuments } from './firestoreAccess';
-
-/** Firestore's limit for the values of an `in` filter. */
-const MAX_IN_FILTER_VALUES = 30;
+import { fetchDocumentsByIds } from './firestoreAccess';
+import { loadCallTasks } from './loadCallTasks';
 
 function getMissingCallIds(documents: DocumentMaps, userId: string): string[] {
   return [...getOpenActionItemCallIds(documents, userId)].filter((id) => !documents.calls.has(id));
@@ -23,34 +21,37 @@ function getTaskIdsWithMissingCalls(documents: DocumentMaps, userId: string): st
     .map((task) => task.id);
 }
 
-/** Fetches the older calls of open action items and unreviewed tasks until the connection closes. */
-export async function syncReferencedCalls(connection: Connection): Promise<void> {
+/**
+ * Until the connection closes, fetches the older documents that stored ones refer to: the calls of
+ * open action items and unreviewed tasks, and the task of each call.
+ */
+export async function syncReferencedDocuments(connection: Connection): Promise<void> {
   const { store, signal, userId } = connection;
   const requestedIds = new Set<string>();
   let checkedDocuments: DocumentMaps | undefined;
 
-  async function fetchCalls(field: FieldPath | string, ids: string[]): Promise<void> {
+  async function loadCalls(field: FieldPath | string, ids: string[]): Promise<void> {
     const newIds = ids.filter((id) => !requestedIds.has(id));
     for (const id of newIds) requestedIds.add(id);
-    while (newIds.length > 0 && !signal.aborted) {
-      const filter = where(field, 'in', newIds.splice(0, MAX_IN_FILTER_VALUES));
-      const calls = await fetchDocuments(connection, 'calls', filter);
-      if (!signal.aborted) store.mergeFetchedDocuments('calls', calls);
-    }
+    const calls = await fetchDocumentsByIds(connection, 'calls', field, newIds);
+    if (!signal.aborted) store.mergeFetchedDocuments('calls', calls);
   }
 
   for (;;) {
     await waitForState(
       connection,
       ({ replicas, documents }) =>
-        typeof replicas.calls?.truncatedAtMs === 'number' &&
+        (isTruncated(replicas.calls) || isTruncated(replicas.aiTasks)) &&
         (documents.actionItems !== checkedDocuments?.actionItems ||
           documents.aiTasks !== checkedDocuments.aiTasks ||
           documents.calls !== checkedDocuments.calls),
     );
     if (signal.aborted) return;
     checkedDocuments = store.getState().documents;
-    await fetchCalls(documentId(), getMissingCallIds(checkedDocuments, userId));
-    await fetchCalls('taskId', getTaskIdsWithMissingCalls(checkedDocuments, userId));
+    await Promise.all([
+      loadCalls(documentId(), getMissingCallIds(checkedDocuments, userId)),
+      loadCalls('taskId', getTaskIdsWithMissingCalls(checkedDocuments, userId)),
+      loadCallTasks(connection, checkedDocuments.calls.values()),
+    ]);
   }
 }
