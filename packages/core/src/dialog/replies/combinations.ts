@@ -27,7 +27,9 @@ const COMBINATIONS = {
     { required: ['name', 'transfer'], excluded: [] },
   ],
   wrongPerson: [{ required: ['name', 'identityVerb', 'negation'], excluded: [] }],
-  requestRepeat: [{ required: ['perception', 'negation'], excluded: ['machine', 'doubt'] }],
+  requestRepeat: [
+    { required: ['perception', 'negation'], excluded: ['machine', 'doubt', 'affirmation'] },
+  ],
 } satisfies Record<string, Combination[]>;
 
 export function hasCombination(reply: ParsedReply, intent: keyof typeof COMBINATIONS): boolean {

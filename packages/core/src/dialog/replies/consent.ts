@@ -19,7 +19,6 @@ const RESERVATION_CUES: Cue[] = [
   'postponement',
   'human',
   'personalData',
-  'deletion',
   'withdrawal',
   'complaint',
 ];
@@ -56,6 +55,19 @@ function grantsPermission(reply: ParsedReply): boolean {
   return hasCue(reply, 'permission', 'acceptance');
 }
 
+/** Returns true for "I don't mind the AI, the recording is another matter". */
+function acceptsOnlyInPart(reply: ParsedReply): boolean {
+  const clauses = splitStatements(reply).flatMap(splitClauses);
+  const permissionIndex = clauses.findIndex(grantsPermission);
+  return clauses.some((clause, index) => {
+    const followsPermission = permissionIndex !== -1 && index > permissionIndex;
+    const raisesSubject =
+      (hasCue(clause, 'recording') && !endsWithQuestionMark(clause)) ||
+      (followsPermission && hasCue(clause, 'machine') && !hasCue(reply, 'invitation'));
+    return raisesSubject && !hasCue(clause, 'permission', 'acceptance', 'willingness', 'inclusion');
+  });
+}
+
 /** Returns true for a known reservation, and for any "but" that is followed by unknown wording. */
 function hasReservation(reply: ParsedReply): boolean {
   const rest = maskCues(reply, 'acceptance', 'permission', 'digitalColleague');
@@ -65,15 +77,14 @@ function hasReservation(reply: ParsedReply): boolean {
   return !grantsPermission(tail) && !hasOnlyCues(tail, 'contrast', 'affirmation', 'courtesy');
 }
 
-/** Returns false for a permission that is only a fragment of a longer, unknown statement. */
+/** "That's fine" can open a polite refusal, so without a yes it must be nearly the whole reply. */
 function isPermissionMeant(reply: ParsedReply): boolean {
   if (!grantsPermission(reply)) return false;
-  if (hasCue(reply, 'invitation', 'affirmation')) return true;
-  return splitClauses(reply).some(
-    (clause) =>
-      grantsPermission(clause) &&
-      countUnmaskedWords(maskCues(clause, 'permission', 'acceptance', 'courtesy')) <=
-        MAX_UNKNOWN_WORD_COUNT,
+  if (hasCue(reply, 'invitation', 'willingness')) return true;
+  const rest = maskCues(reply, 'permission', 'acceptance');
+  return (
+    hasCue(rest, 'affirmation') ||
+    countUnmaskedWords(maskCues(rest, 'courtesy', 'recording')) <= MAX_UNKNOWN_WORD_COUNT
   );
 }
 
@@ -139,6 +150,6 @@ export function classifyConsent(reply: ParsedReply): ReplyIntent {
   if (isConcession(reply) || endsWithInvitation(reply)) return 'consent';
   if (hasCue(maskCues(reply, 'acceptance'), 'doubt')) return 'unknown';
   if (isNegative(reply)) return isMixed(reply) ? 'unknown' : 'declineAi';
-  if (hasReservation(reply)) return 'unknown';
+  if (hasReservation(reply) || acceptsOnlyInPart(reply)) return 'unknown';
   return isPermissionMeant(reply) || isAffirmationMeant(reply) ? 'consent' : 'unknown';
 }

@@ -47,6 +47,6 @@ export function optsOut(fullReply: ParsedReply): boolean {
   const reply = maskCues(fullReply, 'callingHours');
   return (
     hasCue(reply, 'optOut') ||
-    hasCombination(maskHarmlessNegations(maskCues(reply, 'refusal')), 'optOut')
+    hasCombination(maskHarmlessNegations(maskCues(reply, 'refusal', 'wrongPerson')), 'optOut')
   );
 }

@@ -158,5 +158,5 @@ export const DUTCH_INTERRUPTIONS = {
     (klinkt|klonk) ... (ver|zacht|dof|blikkerig), langs (me|mij) heen, (de|deze) verbinding,
     storing, ontging, ontgaan, hoe (zei|was) (je|u|dat),
     (vrachtwagen|brommer|motor|trein|vliegtuig|ambulance) (langs|voorbij|over), ving ... op,
-    ^ excuseer $, halverwege, vanaf het begin`,
+    ^ excuseer $, halverwege, vanaf het begin, (maximale|maximaal|de|het) wat $`,
 };

@@ -54,7 +54,7 @@ export const DUTCH_LISTENERS = {
     voor (mijn ${RELATIVE}|iemand anders) bedoeld,
     niet de _ die (je|u) (zoekt|bedoelt|denkt|moet), (u|je) mijn ${RELATIVE} (zoekt|bedoelt|moet),
     ik ben niet (die|de juiste|de goede) (persoon|man|vrouw|meneer|mevrouw),
-    (mensen|ons|namen|nummers) door elkaar`,
+    (mensen|ons|namen|nummers) door elkaar, naamgenoot, (sta|ben) niet bij (jullie|u) ingeschreven`,
   wrongPersonHint: `
     (woont|werkt|is) hier (geen|niet|niemand), hier (woont|werkt|is) (geen|niemand),
     hier [al _] niet meer, nooit van gehoord, ken [ik] (geen|niemand), (die|hem|haar) ken ik niet,

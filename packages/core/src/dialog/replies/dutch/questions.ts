@@ -3,7 +3,8 @@ const VERB = `
     worden|word|gaat|ga|zit|zitten|ligt|betaalt|betalen|verdien|verdient|duurt|begint|kom|komt|
     komen|zou|doen|doe|gebeurt|houdt|bel|belt|bellen|zoeken|staat|schuift|geldt|werkt|moest|mogen|
     zullen|zal|zouden|krijgen|bieden|biedt|gaan|blijft|blijven|wisselen|wisselt|regelen|regelt|
-    bewaren|bewaart|kijkt|leest|vragen|zoekt|geven|geeft|rijdt|liggen|hoort|bedoel|bedoelt|telt)`;
+    bewaren|bewaart|kijkt|leest|vragen|zoekt|geven|geeft|rijdt|liggen|hoort|bedoel|bedoelt|telt|
+    ben|bent)`;
 const SUBJECT = '(ik|je|jij|u|jullie|we|ze|het|dat|dit|er|de|die|mijn|daar|t)';
 
 export const DUTCH_QUESTIONS = {
@@ -19,7 +20,8 @@ export const DUTCH_QUESTIONS = {
     waarom, hoezo, (rijdt|stopt|bestaat|valt|klopt|telt|vergoedt|maakt|scheelt) (daar|er|dat|de),
     kost (dit|dat|het), (tellen|telt|gelden|geldt) _ [_] (mee|als|ook), (worden|wordt|zijn) *en _,
     wat (gebeurt|als), wie (krijgt|ziet|hoort|leest|luistert|beslist|betaalt), waar ergens,
-    hoe (zit|kom*), (wil|wilt|willen|werken|werk|rijden|beginnen|start) (je|u|jullie|ze|we)`,
+    hoe (zit|kom*), (wil|wilt|willen|werken|werk|rijden|beginnen|start) (je|u|jullie|ze|we),
+    is (parkeren|vervoer|ervaring|reistijd|overwerk|lunch) _`,
   question: `
     (wat|waar|wanneer|waarom|waarover|waarvoor|hoe|hoeveel|hoelang|wie) [precies|lang|ver|snel|
       vaak|laat] ${VERB} ${SUBJECT},
@@ -44,7 +46,8 @@ export const DUTCH_QUESTIONS = {
     (is|kan|mag|zou|lukt) ([de] #|*dag|volgende|morgen|een uur|een half) ... (goed|oke|genoeg|
       mogelijk|kunnen|ook|te _|redelijk) $,
     (kan|mag) (#|*dag|morgen) [uur] $, ^ (wil|kan|doe|mag) ik (wel|best), of (zo|zoiets) $,
-    (wat|hoeveel) is dat #`,
+    (wat|hoeveel) is dat #,
+    ^ [een|de] (opgenomen|opname|opnemen) (geen probleem|prima|is goed|dat is|oke)`,
   questionWord: `
     wat, waar, waarheen, waarnaartoe, welke, welk, wie, waarom, hoe, hoeveel, ze, jullie`,
   questionHint: `

@@ -51,7 +51,8 @@ export const DUTCH_RESPONSES = {
     zie (het|de) (probleem|bezwaar) niet, (schrikt|houdt) (me|mij) niet (af|tegen),
     (hindert|deert|stoort) niet, of (je|u) [een] _ bent of niet (vraag|maakt|begin|ga|kom),
     geen [enkel] (probleem|bezwaar) ook niet, niet te (moeilijk*|veel|persoonlijk*|ingewikkeld),
-    waarom zou (dat|ik|het) niet, ik bijt niet, (je|u) stoort [me|mij] niet`,
+    waarom zou (dat|ik|het) niet, ik bijt niet, (je|u) stoort [me|mij] niet,
+    ^ of (je|u) [een] _ bent of niet _`,
   agreeingNo: `
     ^ ja nee [dat] [is] (${FINE}|tuurlijk|natuurlijk|zeker|absoluut), ^ [ja] nee [dat] klopt,
     ^ [ja] nee [dat] [is] (${FINE}|geen probleem|geen bezwaar|tuurlijk|natuurlijk) (vraag maar|ga
@@ -74,11 +75,13 @@ export const DUTCH_RESPONSES = {
   contrast: `
     maar (ik|dat|dit|die|het|de|niet|geen|met|dan|een (mens|robot|computer|ai)|zonder|wel|alleen|
       goed|vooruit|oke|ok|prima|doe|vraag|ga|toe|kom),
-    echter, behalve, maar (ach|ja|eigenlijk|nou), maar (begin|zeg|stel|vertel)`,
+    echter, behalve, maar (ach|ja|eigenlijk|nou), maar (begin|zeg|stel|vertel), maar nee`,
 
   invitation: INVITATION,
   permission: `
-    ${INVITATION}, schiet [maar] op, (een en al|ben) oor, (dat|het|van mij) (mag|kan),
+    ${INVITATION}, schiet [maar] op, (een en al|ben) oor,
+    (dat|het|van mij) (mag|kan) ($|je|u|het|dat|wel|best|zeker|gerust|altijd|ja|ik|als|maar|
+      natuurlijk|prima|nu),
     mag (wel|hoor|best|gerust|zeker), ^ [ja] mag $,
     (je|u) mag [me|mij] (alles|ze|het|dat|je vragen|uw vragen|wat|gerust|best|opnemen|van mij|
       hoor|$),
@@ -114,7 +117,7 @@ export const DUTCH_RESPONSES = {
     uhhuh, zekers, sure, in orde, uitstekend, welja, sowieso, jawohl, vooruit, okidoki, jazekers,
     ca va, allicht, welzeker, jaa, jao, joe, jo, oki, deal, zeker weten, gerust, mja, mmhm, jaah,
     jazekertje, okeej, okie, # procent, ik (denk|geloof) (het wel|van wel), super, perfect,
-    geweldig, dik in orde, dolgraag, vanzelf, afgesproken`,
+    geweldig, dik in orde, dolgraag, vanzelf, afgesproken, denk (het|van) wel`,
   firmAffirmation: `
     ja hoor, ja $, jazeker, jawel, natuurlijk, tuurlijk, uiteraard, prima, zeker, ^ [is] goed,
     absoluut, graag, ^ best, sowieso`,
@@ -152,22 +155,27 @@ export const DUTCH_RESPONSES = {
     (wou|wilde) [eerst|eigenlijk|net] ... (zeggen|ophangen|weigeren), beetje (eng|onpersoonlijk),
     over # ... (afspraak|vergadering|weg|bus|trein), ik (rij|rijd|zit in de auto|ben aan het _),
     eerst (dacht|wou|wilde), (dacht|wou|wilde) eerst, normaal [gesproken]`,
+  inclusion: `
+    ook, inclusief, en al, ^ [een] ${MACHINE} $`,
   departure: `
     ergens anders, elders, (ander|andere) (bureau|uitzendbureau), weg jij, dat was het,
     ik wacht wel, (toch|evengoed) bedankt, (is|was) [al|wel] goed zo $, zo is het [wel] goed,
-    dag $, ook dat nog, blokkeer*, klacht`,
+    dag $, ook dat nog, blokkeer*, klacht, (niks|niets) tegen (jou|u), wel best zo $`,
   complaint: `
     (heb|had) ... (gevraagd|doorgegeven|aangegeven), (heb|had) ... al ... gezegd,
-    # keer (vandaag|deze|al|dat), alweer, eens en voor altijd, nog steeds, dit keer, deze keer`,
+    # keer (vandaag|deze|al|dat), alweer, eens en voor altijd, dit keer, deze keer,
+    nog steeds (gebeld|bellen), (bellen jullie|belt u) nog steeds`,
   reservation: `
-    liever, liefst, voorkeur, in plaats, tenzij, mits (een|ik|je|u|er), alleen (als|met|wanneer),
-    misschien, hangt ... af, ligt eraan, twijfel*, stop, stoppen, mail*, email, app, appje,
-    whatsapp, sms, schriftelijk, oplicht*, spam*, advocaat, politie, ja dag, ja daag,
-    (een|aan een) ander, ^ [nou] ja maar $, ^ nou ja $, ^ ja (hallo|hoi) $,
+    liever, liefst, voorkeur, in plaats, tenzij, mits, alleen (als|met|wanneer), misschien,
+    hangt ... af, ligt eraan, twijfel*, stop, stoppen, mail*, email, app, appje, whatsapp, sms,
+    schriftelijk, oplicht*, spam*, advocaat, politie, ja dag, ja daag, (een|aan een) ander,
+    ^ [nou] ja maar $, ^ nou ja $, ^ ja (hallo|hoi) $,
     ^ (geweldig|super|perfect|top) [weer] een ${MACHINE},
     (om|rond|tegen|na) (half|# uur|enen|tweeen|drieen|vieren|vijven|zessen|zevenen|achten),
     en ik ben (de|sinterklaas), zonder, op ... na $, afgezien van, een probleem, vergeten $,
-    aan je _ $, ^ [ja] hallo zeg, dat zal wel $`,
+    aan je _ $, ^ [ja] hallo zeg, dat zal wel $, verwijder*, wis, wissen, gewist, *schrap*, eruit,
+    eraf, op [een] voorwaarde, zodra, voor (anderen|sommigen|de jeugd|jongeren), onder vier ogen,
+    zwijg*, (hou|houd) mijn mond, (tegen|met|aan) (jezelf|uzelf|de muur|de kat), jij (vindt|denkt)`,
 
   identityConfirmation: `
     (daar|die) (spreek|spreekt) (je|u) mee, daarmee, spreekt u mee, spreek je mee,

@@ -7,8 +7,8 @@ export const DUTCH_SUBJECTS = {
   thisCall: 'dit (telefoontje|belletje), (kan|mag) [ik] [nu|hier] niet (meer|langer) bellen',
   cessation: `
     (niet|geen|niks|niets) ... (meer|langer|in de toekomst), nooit, stop, stopt, stoppen,
-    ophouden, ophoudt, kappen, (hou|houd) ... op, verder ... niet, voortaan ... (niet|geen), zat,
-    beu, niemand ... (nog|meer)`,
+    ophouden, ophoudt, kappen, (hou|houd) ... op, verder ... niet, voortaan ... (niet|geen), beu,
+    niemand ... (nog|meer), (ben|word|zijn) ... *zat`,
   withdrawal: 'trek ... in, intrekken, ingetrokken, verbied*',
   personalData: `
     mijn [_] (*nummer|*gegevens|profiel|inschrijving|registratie|account|cv|dossier), dit nummer,
@@ -95,7 +95,8 @@ export const DUTCH_SUBJECTS = {
     <name> ... (spreken|praten|bespreken|overleggen|regelen|doornemen|bellen|belt|terugbellen|
       terugbelt),
     (praat|spreek|bespreek|overleg|regel) ... met <name>, is <name> (er|daar|aanwezig|op kantoor),
-    (laat|vraag|(geef|doe) [me|mij] [maar]|mag ik|haal|roep|kan) <name>, waar is <name>`,
+    (laat|vraag|(geef|doe) [me|mij] [maar]|mag ik|haal|roep|kan) <name>, waar is <name>,
+    (mag|moet) <name>`,
   deniedName: 'ik (ben|heet) (geen|niet) [de|die] <name>, ik ben <name> niet',
   otherName: `
     (ben|heet|is) (geen|niet) <name>, (ben|ken) <name> niet, (wie is|geen) <name>,

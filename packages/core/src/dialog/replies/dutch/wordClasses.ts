@@ -1,10 +1,10 @@
 export const MACHINE = `
-  (robot*|*robot|*robots|bot|bots|chatbot*|belbot*|spraakbot*|voicebot*|ai|a.i|a i|aiding*|
-    aistem*|aigedoe|aionzin|computer*|*computer|*computers|machine*|automaat*|automaten|
-    *automatis*|kunstmatig*|digita*|virtue*|algoritme*|software|programma|apparaat|apparaten|
-    bandje|bandjes|chatgpt|siri|alexa|blikken _|blik|nepstem*|nepmens*|nep (stem|mens|persoon)|
-    broodrooster|(zon|dit|dat|een) ding|systeem $|technologie|artificie*|taalmodel*|rekenmachine*|
-    sprekende klok|(met|tegen|aan) een (app|script|server|toestel)|spraakassistent*)`;
+  (robot*|*robot|*robots|bot|bots|chatbot*|belbot*|spraakbot*|voicebot*|ai*|a.i|a i|computer*|
+    *computer|*computers|machine*|automaat*|automaten|*automatis*|kunstmatig*|digita*|virtue*|
+    algoritme*|software|programma|apparaat|apparaten|bandje|bandjes|chatgpt|siri|alexa|blikken _|
+    blik|nepstem*|nepmens*|nep (stem|mens|persoon)|broodrooster|(zon|dit|dat|een) ding|systeem $|
+    technologie|artificie*|taalmodel*|rekenmachine*|sprekende klok|(met|tegen|aan) een (app|
+    script|server|toestel)|spraakassistent*)`;
 
 export const STAFF = `
   (medewerk*|recruiter*|intercedent*|consulent*|consultant*|adviseur*|collega*|contactpersoon|

@@ -170,5 +170,5 @@ export const ENGLISH_INTERRUPTIONS = {
     far away $, underwater, over (you|my head), (the|this) (signal|connection),
     (the|this) line (is|was|went|keeps), glitch*,
     (lorry|truck|motorbike|train|plane|ambulance) [just] (went|drove|going|passed|passing),
-    only (heard|caught), windy, halfway through $`,
+    only (heard|caught), windy, halfway through $, _ what $`,
 };

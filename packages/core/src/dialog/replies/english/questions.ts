@@ -14,7 +14,8 @@ export const ENGLISH_QUESTIONS = {
     how much, (what|how) about (the|my|pay|parking|travel*|overtime), why,
     (do|does|will|would) _ [_] (count|get paid|come with|apply|matter), (are|do|can|will) *s _,
     whereabouts, what (happens|if), who (gets|sees|hears|reads|listens|decides|pays),
-    how (come|did|does), any (chance|idea)`,
+    how (come|did|does), any (chance|idea),
+    is (*ing|lunch|overtime|transport|travel|work|experience|pay|salary|food|accommodation) _`,
   question: `
     (what|where|when|why|how|which|who) [exactly|much|many|long|far|soon|often|time|else]
       ${AUXILIARY} (i|you|we|they|it|this|that|there|the|my|your),
@@ -39,7 +40,7 @@ export const ENGLISH_QUESTIONS = {
     (is|would|does|will) ([the] #|*day|next|tomorrow|an hour|half) ... (okay|ok|alright|enough|
       fine|work|possible|suit|sound|too _|reasonable) [for you] $,
     or (so|something|thereabouts) $, (could|can) i (start|begin) (in|on|next|after|tomorrow),
-    what (is|does) that [make|come to] #`,
+    what (is|does) that [make|come to] #, ^ [the] record* (that is|no problem|fine|okay|sure)`,
   questionWord: 'what, where, which, who, whose, why, how, they',
   questionHint: `
     ^ ${AUXILIARY}, _ or _`,

@@ -14,7 +14,7 @@ const RECORDS = `
 
 export const ENGLISH_REFUSALS = {
   unrelated: `
-    human resources, people person, in person, (morning|night|evening|outdoor) person,
+    human resources, people person, (morning|night|evening|outdoor) person,
     (recording|record) (studio|engineer|label|shop|store|company|artist),
     (criminal|track|driving|clean|for the) record, red tape, tape measure,
     (machine|forklift|crane|cnc|process|production|plant|switchboard|robot|computer|line)
@@ -37,7 +37,7 @@ export const ENGLISH_REFUSALS = {
     but [please] [speak|talk|go] [a (bit|little)] (slow|slowly|slower),
     (as|like|than) (a|any|every) [normal|other] (person|human) $, be called in,
     (worse|better|politer|nicer|quicker|friendlier) than [the|a|my|most|some] [_] (recruiter*|
-      human*|people|person),
+      human*|people|person) [who (call|ring|phone) me],
     right (person|number|guy|man|woman), (i will|let me|i) (say it|say that|repeat) [again],
     (look|looking|looks) after, i am [not] (a|an) [_] [_] person, (kind|sort|type) of person,
     do not (call|ring) [me] (back|later) [later] now*,
@@ -46,7 +46,9 @@ export const ENGLISH_REFUSALS = {
     (friendly|nice|polite|harmless|human|real|good|easy|clear|simple|happy|soon|close) enough,
     (waiting|wait) to hear, if you (call|ring) [me] today, not bother (with|leaving),
     (person|human|someone|somebody|recruiter) (reads|looks|checks|sees|decides|reviews) (it|them|
-      at|$)`,
+      at|$),
+    (interview*|meet*|come|work*) ... in person,
+    i (put|gave|wrote|typed|said|entered|filled in) [down|you] the wrong _`,
 
   machine: MACHINE,
   digitalColleague: `
@@ -64,7 +66,10 @@ export const ENGLISH_REFUSALS = {
   objection: `
     stop, stopped, off, without, object, against, illegal, delete*, erase*, wipe*, disable, pause,
     kill, cut, quit, cease, enough, sick, had it, done, pass, unless, only if, a problem, over it,
-    allergic, lose the, unrecorded, minus, skip, apart from, except`,
+    allergic, lose the, unrecorded, minus, skip, apart from, except,
+    (${MACHINE}|record*|taping) [bit|part] (is|does|i do|i mind|i do mind|less so) $,
+    it is (the|being) (${MACHINE}|record*) [bit|part] (i|that),
+    (another|a different) (matter|story)`,
   displeasure: `
     refuse*, objection, hate, dislike, detest, uncomfortable, uneasy, creep*, tired of, fed up,
     decline, withdraw*, unacceptable, insulting, ridiculous, rude, nonsense, rubbish, crap,
@@ -72,8 +77,8 @@ export const ENGLISH_REFUSALS = {
     draw the line, opt out, wast*, too weird, freak*,
     (bloody|damn|stupid|fucking|bleeding|flipping|another) ${MACHINE}, impersonal, disrespectful,
     disgrace*, outrageous, appalling, pathetic, dystopian, offensive, why (would|should) i, sake,
-    degrading, dehuman*, annoying, silly, too old (for|to), do one, my head in, beneath me, cheek,
-    a joke, grim, soulless, shove, stuff that, sod that, on my nerves, scary, scares me,
+    degrading, dehuman*, annoying, silly, too old (for|to), do one $, my head in, beneath me,
+    cheek, a joke, grim, soulless, shove, stuff that, sod that, on my nerves, scary, scares me,
     unsettling, spooky, bad (feeling|vibe*), feels (fake|wrong|off), come off it,
     (goes|going|gone) too far`,
 

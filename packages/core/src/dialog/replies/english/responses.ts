@@ -15,7 +15,8 @@ const INVITATION = `
   give it a (whirl|bash|crack), (shoot|chat|quiz|question) away, hit me, shoot $,
   lead (on|the way), (press|push|plough) (on|ahead), spit it out, out with it, try me $,
   roll the tape, let it rip, (start|begin) (when*|asking),
-  let us (risk|chance|make a start|kick off|dive), so (yes|sure) $, get a move on`;
+  let us (risk|chance|make a start|kick off|dive), so (yes|sure) $, get a move on,
+  record (whatever|what|all|as much), what is (first|next|the first question) $`;
 
 export const ENGLISH_RESPONSES = {
   /** Negations that express agreement. */
@@ -26,7 +27,7 @@ export const ENGLISH_RESPONSES = {
     [(do|can) not see] why [the hell] not, (does not|not) (bother me|matter|worry me),
     not (fussed|bothered|busy|too busy|doing anything|in a (rush|hurry)),
     makes no (difference|odds), nothing (against|to hide|better|else|to do|to lose|on),
-    no reason not to, can not (hurt|wait), (would|can) not say no,
+    no reason not to, can not (hurt [can it]|wait), (would|can) not say no,
     never (talked|spoken|spoke|done|had|been|chatted) ... (before|but),
     (is|am) not [so|very|too|that] (good|great|perfect) (in|at|with) english,
     english [is] not [so|very|too|that|the] (good|great|perfect|best),
@@ -117,7 +118,7 @@ export const ENGLISH_RESPONSES = {
     open to (it|that), (is|be) a yes, (give|grant) [you] [my|the] (permission|consent|the go),
     ^ [yes|yeah|sure] can do, ^ you are on $,
     (happy to|glad to|i can|fine to|i will) (talk|speak|chat) (to|with) (you|${MACHINE}) $,
-    (be|is) doable, i want to (answer|help)`,
+    (be|is) doable, i want to (answer|help), but no now* [is] ${FINE}`,
   affirmation: `
     yes, yeah, yea, yep, yup, ya, yah, aye, sure, okay, ok, okey, alright, all right, alrighty,
     fine, certainly, absolutely, definitely, of course, course, gladly, naturally, mhm, mmhmm,
@@ -163,7 +164,7 @@ export const ENGLISH_RESPONSES = {
     easier, quicker, (sounds|could be|how|what) (fun|interesting|clever|modern), i understand,
     (about|going) to (call|ring|phone) you, (expect|said) (your call|you would (call|ring)),
     prefer this, whatever (gets|it takes|you need|you want), (waiting|hoping) ... (call|to hear),
-    (that is|it is) (why|what) i (signed|applied|registered|am here)`,
+    (that is|it is) (why|what) i (signed|applied|registered|am here), i (like|love) ${MACHINE}`,
   /** A dislike that "but go ahead" overrides. */
   reluctance: `
     rather, prefer*, not [_] (like|love|keen|thrilled|crazy|wild|ideal|used to),
@@ -172,12 +173,15 @@ export const ENGLISH_RESPONSES = {
     was (going|about) to (say|hang up|refuse), bit (mad|creepy|daft|impersonal),
     (meeting|appointment|bus|train|leave|leaving) ... (in|at) #,
     i am (driving|at work|busy|cooking|in the car), at first, normally, usually, not expect*`,
+  /** Extends an agreement to a further subject. */
+  inclusion: `
+    too $, as well, also, either, and all, includ*, ^ [a|an] ${MACHINE} $`,
   /** Takes leave, which makes "that's fine" a polite refusal. */
   departure: `
     elsewhere, somewhere else, (another|other|different) (agency|agencies),
     i am (leaving|off|going|sorted) $, want out, away with you, i will wait, (this|it) is over,
     that is all (from|$), (thanks|thank you) (anyway|all the same), as i am $, report* (this|you),
-    block*, go on now $`,
+    block*, go on now $, nothing against you`,
   /** Refers to an earlier request or to repeated calls. */
   complaint: `
     i (asked|told|have (asked|told|said)|already (asked|told|said)|keep),
@@ -195,7 +199,12 @@ export const ENGLISH_RESPONSES = {
       another) ${MACHINE},
     just what i, you can go $, and i am (the|a|father|santa), sooner, without, apart from,
     aside from, minus, other than, transfer, a problem, ^ yeah right sure,
-    (speak|talk) (to|with) _ $, wait for _ $`,
+    (speak|talk) (to|with) _ $, wait for _ $, remov*, delet*, eras*, wipe*,
+    (take|taken|cross|strike) [me|it] (off|out), provided, providing, on [one] condition,
+    as soon as, less so, for (some|others|youngsters|the young|young people|kids), face to face,
+    in person, just (great|perfect|wonderful|brilliant|lovely), you (think|reckon|lot),
+    (see|watch) (how far|what happens|if i), (to|with|by) yourself, i am good [man] $,
+    (hoped for|expected|deserve) better`,
 
   identityConfirmation: `
     speaking, (that is|it is|this is|that would be) (me|him|her|he|she|i|right|correct), correct,

@@ -66,7 +66,7 @@ export const ENGLISH_SUBJECTS = {
     computer*, machine*, software, technology, automat*, digital*, program*, people, colleagues,
     staff, manager, supervisor, operator, receptionist, planner, coordinator, representative,
     agent, boss, record, records, tape, audio, transcri*, voicemail,
-    never (applied|registered|signed up), got the wrong`,
+    never (applied|registered|signed up), got the wrong, in person`,
   /** Refers to the question or to the agency that asks it. */
   thisQuestion: `
     this, that, your, question, ^ sorry, a (person|persons), ^ (can|could|may|would|please), real`,
