@@ -28,6 +28,7 @@ export default defineConfig(
       'import-x/resolver-next': [createTypeScriptImportResolver()],
     },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       '@typescript-eslint/no-invalid-void-type': 'off',
@@ -41,6 +42,23 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'import-x/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+    },
+  },
+  {
+    // Metro does not remove unused exports from the phone's bundle.
+    files: ['{apps/mobile,packages}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          paths: ['date-fns', 'phosphor-react-native'].map((name) => ({
+            name,
+            allowTypeImports: true,
+            message: 'Import the single function or icon by its subpath.',
+          })),
+        },
+      ],
     },
   },
   {

@@ -30,7 +30,7 @@ test('sign-in', async ({ app, captureScreen }) => {
   await captureScreen('code');
 
   await app.pressButton('No e-mail? Send it again');
-  await app.waitForText(/Try again in/);
+  await app.waitForText(/ask for a new code in/);
   await captureScreen('code-rate-limited');
 
   for (const remainingCount of [4, 3, 2, 1]) {

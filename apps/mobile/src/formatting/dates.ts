@@ -1,13 +1,11 @@
 import { getLocalDate } from '@callega/core/dates';
 import { tz } from '@date-fns/tz';
-import {
-  addDays,
-  differenceInCalendarDays,
-  format,
-  formatISO,
-  isSameYear,
-  parseISO,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
 
 export interface DateContext {
   timeZone: string;

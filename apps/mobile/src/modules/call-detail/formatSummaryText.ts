@@ -1,5 +1,6 @@
 import type { ActionItem, Assignee, Summary } from '@callega/core/documents';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import { FACT_FIELDS, formatFact, SUMMARY_FIELD_LABELS } from '../calls/summaryFields';
 
