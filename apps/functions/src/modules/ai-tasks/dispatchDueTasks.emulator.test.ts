@@ -122,6 +122,17 @@ test('claims only the three oldest tasks of an organization', async () => {
   expect(await readUnderwayTaskIds(backend)).toEqual(['task-1', 'task-2', 'task-3']);
 });
 
+test('concurrent dispatchers fill the capacity', async () => {
+  const backend = await createBackendWithBacklog();
+
+  await Promise.all([
+    dispatchDueTasks(backend.dependencies),
+    dispatchDueTasks(backend.dependencies),
+  ]);
+
+  expect(await readUnderwayTaskIds(backend)).toEqual(['task-1', 'task-2', 'task-3']);
+});
+
 test('claims the next task as soon as a call ends', async () => {
   const backend = await createBackendWithBacklog();
   await dispatchDueTasks(backend.dependencies);

@@ -5,6 +5,7 @@ import { getCollection, getCollectionGroup, listDocuments } from '../../platform
 import type { Dependencies } from '../../services/Dependencies';
 import { runIsolatedJobs } from '../../platform/runIsolatedJobs';
 import { claimTask, hasCallCapacity } from './claimTask';
+import { runWithDispatchLease } from './runWithDispatchLease';
 
 function filterDueTasks(tasks: Query<AiTask, AiTask>, now: Date): Query<AiTask, AiTask> {
   return tasks
@@ -19,7 +20,11 @@ async function claimDueTasks(dependencies: Dependencies, orgId: string): Promise
   while (await hasCallCapacity(firestore, orgId)) {
     const [oldestTask] = (await filterDueTasks(tasks, clock.now()).limit(1).get()).docs;
     if (oldestTask === undefined) return;
-    await claimTask(dependencies, { orgId, taskId: oldestTask.id });
+    const hasRun = await runWithDispatchLease(firestore, orgId, () =>
+      claimTask(dependencies, { orgId, taskId: oldestTask.id }),
+    );
+    // The lease's holder queries again after its claim, so it takes the remaining tasks.
+    if (!hasRun) return;
   }
 }
 

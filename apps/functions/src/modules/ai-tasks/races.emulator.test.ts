@@ -121,3 +121,12 @@ test.concurrent(
     expect(await backend.readCollection('calls')).toHaveLength(1);
   },
 );
+
+test.concurrent('two claims of one task at once create one call', async ({ onTestFinished }) => {
+  const { dependencies, writeDocuments, readCollection } = await createTaskBackend(onTestFinished);
+  await writeDocuments('aiTasks', buildAiTask());
+
+  await Promise.all([claimTask(dependencies, TASK_KEY), claimTask(dependencies, TASK_KEY)]);
+
+  expect(await readCollection('calls')).toHaveLength(1);
+});
