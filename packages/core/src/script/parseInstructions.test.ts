@@ -138,6 +138,10 @@ test('names the limit for instructions over 500 characters', () => {
   expect(getInstructionsError('a'.repeat(501))).toBe('Instructions can be at most 500 characters');
 });
 
+test('accepts a long run of conjunctions', () => {
+  expect(getInstructionsError(`Ask about this${', and'.repeat(90)} that`)).toBeNull();
+});
+
 test('accepts empty instructions', () => {
   expect(getInstructionsError(' \n')).toBeNull();
 });

@@ -14,7 +14,7 @@ const SENTENCE_END = /[.?!;…]+["'”’)]*\s+|[?!;](?=\p{L})|\p{Ll}{2}\.(?=\p{
 
 /** "Ask if he has a car and tell him parking is free". */
 const COMMAND_CONJUNCTION =
-  /(?:,|,? (?:and|then|also|en|dan))+ (?=(?:ask|tell|say|vraag|zeg|vertel) (?:him|her|them|if|whether|about|that|wh\w+|how|hem|haar|of|naar|dat|ook|wa\w+|hoe\w*)\b)/i;
+  /(?:,| (?:and|then|also|en|dan)){1,3} (?=(?:ask|tell|say|vraag|zeg|vertel) (?:him|her|them|if|whether|about|that|wh\w+|how|hem|haar|of|naar|dat|ook|wa\w+|hoe\w*)\b)/i;
 /** "Ask if he has a car ask about his notice", but not "Tell him to ask about parking". */
 const UNMARKED_COMMAND_START =
   /(?<!\b(?:to|can|will|should|must|not|please|pls|also|and|then|you|i|we|they|de|een|en|dan|ik)|['’](?:t|ll)) (?=(?:ask (?:if|whether|about)|tell (?:him|her)|vraag (?:of|naar)|zeg dat)\b)/i;
