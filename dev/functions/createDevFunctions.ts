@@ -24,6 +24,12 @@ export function createDevFunctions(
     return dependencies;
   }
 
+  // Set in a function's own process, not during discovery. Connecting to Firestore now keeps that
+  // delay out of the first request after a warm-up.
+  if (process.env.FUNCTION_TARGET !== undefined) {
+    getDependencies().firestore.doc('warmUp/connection').get().catch(console.error);
+  }
+
   const functions = createFunctions(getDependencies);
   return {
     ...functions,

@@ -1,6 +1,3 @@
-import path from 'node:path';
-
-import { AGENCY, EMPTY_ORGANIZATION } from '../seed/organizations';
 import { provisionSeedOrganizations, seedAgency } from '../seed/seedBackend';
 import type { SignInCode } from '../shared/devApi';
 import { getPorts } from '../shared/ports';
@@ -11,17 +8,13 @@ import { readBasePort } from '../stack/readBasePort';
 import { type Backend, startBackend } from '../stack/startBackend';
 import { type Expo, startExpo } from '../stack/startExpo';
 import { StartupError } from '../stack/StartupError';
+import { warmBackend } from '../stack/warmBackend';
 import { watchFunctions } from '../stack/watchFunctions';
+import { printInstructions } from './printInstructions';
 import { runScript } from './runScript';
 
-/** In the order in which a first session needs them. */
-const WARMED_FUNCTIONS = [
-  'requestCode',
-  'verifyCode',
-  'startCall',
-  'handleGatewayEvent',
-  'getRecordingUrl',
-];
+/** Without the optimizing compiler, the Firestore emulator starts with less CPU time. */
+const JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1';
 
 function readLanHost(): string | undefined {
   const options = process.argv.slice(2);
@@ -36,27 +29,6 @@ function printSignInCode({ email, code }: SignInCode): void {
   console.log(`Sign-in code for ${email}: ${code}`);
 }
 
-function printInstructions(expo: Expo, backend: Backend): void {
-  const logins = [AGENCY, EMPTY_ORGANIZATION].flatMap((organization) => {
-    const { admin, recruiters, name } = organization;
-    const content = organization === AGENCY ? 'with sample calls' : 'empty';
-    return [admin, ...recruiters].map((member) => {
-      const role = member === admin ? 'admin' : 'recruiter';
-      return `  ${member.email.padEnd(28)}${role} at ${name}, ${content}`;
-    });
-  });
-  const expoGoHint = expo.expoGoUrl === null ? '' : `, and in Expo Go at ${expo.expoGoUrl}`;
-  console.log(`
-Callega is running at ${expo.webUrl}${expoGoHint}
-
-Test logins (each sign-in code is printed here):
-${logins.join('\n')}
-
-Functions log to ${path.relative('.', backend.logPath)}
-Ctrl-C stops everything and keeps the data.
-`);
-}
-
 /** The listeners stay, so that a second signal cannot end the process during the export. */
 function waitForStopSignal(): Promise<void> {
   return new Promise((resolve) => {
@@ -68,12 +40,12 @@ async function serveApp(expo: Expo, backend: Backend, signal: AbortSignal): Prom
   watchFunctions(backend, signal);
   await provisionSeedOrganizations(backend);
   await expo.webBundleBuilt;
-  printInstructions(expo, backend);
+  printInstructions(expo, backend.logPath);
   seedAgency(backend, signal).catch(() => {
     if (!signal.aborted)
       console.error('The sample data is incomplete; the next start continues it.');
   });
-  await backend.warmFunctions(WARMED_FUNCTIONS);
+  await warmBackend(backend);
   await backend.exited;
   throw new StartupError(`The emulators exited unexpectedly (see ${backend.logPath}).`);
 }
@@ -93,6 +65,7 @@ await runScript(async () => {
     basePort,
     dataDirectory,
     lanHost,
+    env: { JAVA_TOOL_OPTIONS },
     onSignInCode: printSignInCode,
   });
   try {

@@ -9,13 +9,11 @@ import { createDevGatewayClient } from '../functions/createDevGatewayClient';
 import { initializeEmulatorApp } from '../functions/initializeEmulatorApp';
 import { AGENCY } from '../seed/organizations';
 import { createDevClient } from '../shared/devClient';
-import { getPorts, LOOPBACK_HOST } from '../shared/ports';
+import { getEmulatorEnv } from '../shared/ports';
 import { DEV_PROJECT_ID } from '../shared/settings';
 
 export function connectFirestore(basePort: number): Firestore {
-  const ports = getPorts(basePort);
-  process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.firestore}`;
-  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.auth}`;
+  Object.assign(process.env, getEmulatorEnv(basePort));
   return getFirestore(initializeEmulatorApp(DEV_PROJECT_ID));
 }
 

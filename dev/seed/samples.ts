@@ -33,7 +33,9 @@ export interface SampleTask {
   decision?: TaskDecision;
 }
 
+/** A task without an attempt. */
 export interface QueuedTask {
+  taskId: string;
   type: AiTaskType;
   contactId: SampleContactId;
   instructions: string;
@@ -128,13 +130,18 @@ export const SAMPLES: Record<string, Sample> = {
   },
 };
 
-/** Tasks without an attempt, by task id. Zoë's waits because she was called twice today. */
-export const QUEUED_TASKS: Record<string, QueuedTask> = {
-  'zoe-intake': { type: 'intake', contactId: 'zoe', instructions: '' },
-  'femke-intake': {
-    type: 'intake',
-    contactId: 'femke',
-    instructions: 'Kun je in ploegendienst werken?',
-    getEarliestStart: onNextWorkday(10),
-  },
+export const SCHEDULED_TASK: QueuedTask = {
+  taskId: 'femke-intake',
+  type: 'intake',
+  contactId: 'femke',
+  instructions: 'Kun je in ploegendienst werken?',
+  getEarliestStart: onNextWorkday(10),
+};
+
+/** Waits because SAMPLES calls Zoë twice today, so it must be created after them. */
+export const DAILY_LIMIT_TASK: QueuedTask = {
+  taskId: 'zoe-intake',
+  type: 'intake',
+  contactId: 'zoe',
+  instructions: '',
 };

@@ -11,9 +11,9 @@ import type { WriteBatch } from 'firebase-admin/firestore';
 import { createDevDependencies } from '../functions/createDevDependencies';
 import { AGENCY } from './organizations';
 import { SAMPLE_CONTACTS, type SampleContact, type SampleContactId } from './sampleContacts';
-import { QUEUED_TASKS, SAMPLES } from './samples';
+import { DAILY_LIMIT_TASK, type QueuedTask, SAMPLES, SCHEDULED_TASK } from './samples';
 import { seedSample } from './seedSample';
-import { warmProcessCall } from './warmProcessCall';
+import { warmTriggers } from './warmTriggers';
 
 // The app is already in use while the seed runs.
 setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
@@ -64,6 +64,14 @@ async function runStepOnce(stepId: string, runStep: (batch: WriteBatch) => unkno
   await batch.commit();
 }
 
+function seedQueuedTask({ getEarliestStart, ...task }: QueuedTask): Promise<void> {
+  return runStepOnce(task.taskId, async () => {
+    const member = await loadOwner(createContact(task.contactId));
+    const notBefore = getEarliestStart?.(now).toISOString() ?? null;
+    await createAiTask(dependencies, member, { ...task, notBefore });
+  });
+}
+
 for (const contactId of Object.keys(SAMPLE_CONTACTS) as SampleContactId[]) {
   const reference = getCollection(firestore, orgId, 'contacts').doc(contactId);
   await runStepOnce(contactId, (batch) =>
@@ -71,7 +79,8 @@ for (const contactId of Object.keys(SAMPLE_CONTACTS) as SampleContactId[]) {
   );
 }
 
-await warmProcessCall(firestore);
+await seedQueuedTask(SCHEDULED_TASK);
+await warmTriggers(firestore, orgId);
 
 for (const [sampleId, sample] of Object.entries(SAMPLES)) {
   await runStepOnce(sampleId, async (batch) => {
@@ -86,12 +95,5 @@ for (const [sampleId, sample] of Object.entries(SAMPLES)) {
   });
 }
 
-for (const [taskId, { getEarliestStart, ...task }] of Object.entries(QUEUED_TASKS)) {
-  await runStepOnce(taskId, async () => {
-    const member = await loadOwner(createContact(task.contactId));
-    const notBefore = getEarliestStart?.(now).toISOString() ?? null;
-    await createAiTask(dependencies, member, { ...task, taskId, notBefore });
-  });
-}
-
+await seedQueuedTask(DAILY_LIMIT_TASK);
 await firestore.terminate();

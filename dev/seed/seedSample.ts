@@ -2,12 +2,12 @@ import { getCollection } from '@callega/functions/src/platform/firestore';
 import type { Dependencies } from '@callega/functions/src/services/Dependencies';
 import type { WriteBatch } from 'firebase-admin/firestore';
 
+import { copyCreatedDocuments } from './copyCreatedDocuments';
 import { runSampleCall } from './runSampleCall';
 import { runSampleTask } from './runSampleTask';
 import type { Sample } from './samples';
 import {
   closeStagingProject,
-  copyCreatedDocuments,
   createStagingProject,
   type SampleContext,
   type StagingProject,

@@ -3,17 +3,13 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import type { GatewayEvent } from '@callega/core/api';
-import { type Contact, getOrganizationPath } from '@callega/core/documents';
+import type { Contact } from '@callega/core/documents';
 import { handleGatewayEvent } from '@callega/functions/src/modules/gateway/handleGatewayEvent';
-import {
-  getCollection,
-  getOrganizations,
-  SERVER_UPDATED_AT,
-} from '@callega/functions/src/platform/firestore';
+import { getCollection, getOrganizations } from '@callega/functions/src/platform/firestore';
 import type { Member } from '@callega/functions/src/platform/membership';
 import type { Dependencies } from '@callega/functions/src/services/Dependencies';
 import type { GatewayClient } from '@callega/gateway/src/gatewayClient';
-import { type Firestore, getFirestore, type WriteBatch } from 'firebase-admin/firestore';
+import { getFirestore } from 'firebase-admin/firestore';
 
 import { createFakeAiCallServices } from '../fakes/functions/createFakeAiCallServices';
 import { FakeTranscriber } from '../fakes/functions/FakeTranscriber';
@@ -23,9 +19,6 @@ import {
   type CandidateScenarioName,
   DEFAULT_CANDIDATE_SCENARIO,
 } from '../shared/candidateScenarios';
-
-/** The collections that a staging project receives from the dev project. */
-const INPUT_COLLECTIONS = ['organizations', 'users', 'contacts'];
 
 export interface SampleContext {
   sampleId: string;
@@ -76,26 +69,6 @@ export async function createStagingProject(
     transcriber: new FakeTranscriber({ dataDirectory }),
   };
   return { ...context, dependencies, gatewayClient, dataDirectory };
-}
-
-/** Adds every document that the handlers created to `batch`, which belongs to `target`. */
-export async function copyCreatedDocuments(
-  project: StagingProject,
-  target: Firestore,
-  batch: WriteBatch,
-): Promise<void> {
-  const { firestore } = project.dependencies;
-  const organization = firestore.doc(getOrganizationPath(project.member.organization.id));
-  const collections = [
-    ...(await firestore.listCollections()),
-    ...(await organization.listCollections()),
-  ];
-
-  for (const collection of collections.filter(({ id }) => !INPUT_COLLECTIONS.includes(id))) {
-    for (const snapshot of (await collection.get()).docs) {
-      batch.set(target.doc(snapshot.ref.path), { ...snapshot.data(), ...SERVER_UPDATED_AT });
-    }
-  }
 }
 
 export async function closeStagingProject(project: StagingProject): Promise<void> {

@@ -1,4 +1,5 @@
 import type { FileClock } from '../fakes/functions/FileClock';
+import { DEFAULT_CALL_CONTROLS } from '../shared/callControls';
 import type {
   DevMethodName,
   DevOrganization,
@@ -10,6 +11,7 @@ import type { DevState } from './DevState';
 import type { EventLog } from './EventLog';
 import { createOrganizationFields, sendProvisioningRequest } from './provisioning';
 import type { MailInbox } from './startMailInbox';
+import type { Recorder } from './telephony/startRecorder';
 import type { TelephonySimulator } from './telephony/TelephonySimulator';
 
 export type ApiHandlers = {
@@ -24,12 +26,14 @@ interface ApiServices {
   clock: FileClock;
   eventLog: EventLog;
   inbox: MailInbox;
+  recorder: Recorder;
   simulator: TelephonySimulator;
   runScheduledJobs(): Promise<void>;
 }
 
 export function createApiHandlers(services: ApiServices): ApiHandlers {
-  const { basePort, state, clock, eventLog, inbox, simulator, runScheduledJobs } = services;
+  const { basePort, state, clock, eventLog, inbox, recorder, simulator, runScheduledJobs } =
+    services;
 
   async function provisionOrganization(fields: OrganizationFields): Promise<DevOrganization> {
     const organization = await sendProvisioningRequest(basePort, fields);
@@ -62,6 +66,9 @@ export function createApiHandlers(services: ApiServices): ApiHandlers {
     setClock,
     runScheduledJobs,
 
+    async warmRecorder() {
+      await recorder.prepareRecording(DEFAULT_CALL_CONTROLS);
+    },
     getCallControls: ({ orgId }) => state.getCallControls(orgId),
     setCallControls: ({ orgId, ...changes }) => state.setCallControls(orgId, changes),
     listCalls: ({ orgId }) => simulator.listCalls().filter((call) => call.orgId === orgId),

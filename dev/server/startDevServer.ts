@@ -54,7 +54,16 @@ export async function startDevServer(options: DevServerOptions): Promise<() => P
   }
   const timer = setInterval(() => runScheduledJobs().catch(reportError), SCHEDULE_INTERVAL_MS);
 
-  const services = { basePort, state, clock, eventLog, inbox, simulator, runScheduledJobs };
+  const services = {
+    basePort,
+    state,
+    clock,
+    eventLog,
+    inbox,
+    recorder,
+    simulator,
+    runScheduledJobs,
+  };
   const app = createHttpApp(createApiHandlers(services), dataDirectory);
   const httpServer = app.listen(ports.devServer, listenHost);
   await once(httpServer, 'listening');

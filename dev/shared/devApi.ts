@@ -55,6 +55,8 @@ export const devRequestSchemas = {
   setClock: z.object({ time: z.iso.datetime({ offset: true }).nullable() }),
   runScheduledJobs: z.object({}),
 
+  /** Synthesizes the default script, so that the first call does not wait for it. */
+  warmRecorder: z.object({}),
   getCallControls: organizationRequestSchema,
   setCallControls: callControlsSchema.partial().extend(organizationRequestSchema.shape),
   listCalls: organizationRequestSchema,
@@ -68,7 +70,7 @@ export const devRequestSchemas = {
   }),
   answerCall: memberCallRequestSchema,
   declineCall: memberCallRequestSchema,
-  /** Either party hangs up, or the caller gives up before an answer. */
+  /** Either party hangs up. Before an answer, this cancels the call. */
   hangUpCall: callRequestSchema,
 
   relayNotification: z.object({ token: z.string(), notification: notificationSchema }),
@@ -105,6 +107,7 @@ export interface DevResponses {
   getLatestSignInCode: SignInCode | null;
   setClock: void;
   runScheduledJobs: void;
+  warmRecorder: void;
   getCallControls: CallControls;
   setCallControls: void;
   listCalls: SimulatedCallRecord[];

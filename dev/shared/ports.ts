@@ -26,6 +26,16 @@ export function getPorts(basePort: number): Ports {
   return Object.fromEntries(PORT_NAMES.map((name, index) => [name, basePort + index])) as Ports;
 }
 
+/** Returns the variables that point the Admin SDK and the rules tests at the emulators. */
+export function getEmulatorEnv(basePort: number): Record<string, string> {
+  const ports = getPorts(basePort);
+  return {
+    FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
+    FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
+    METADATA_SERVER_DETECTION: 'none',
+  };
+}
+
 export function getFunctionUrl(basePort: number, functionName: string): string {
   const origin = `http://${LOOPBACK_HOST}:${getPorts(basePort).functions}`;
   return `${origin}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}/${functionName}`;

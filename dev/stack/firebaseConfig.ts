@@ -1,22 +1,27 @@
+import { mkdir, realpath, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { LOOPBACK_HOST, type Ports } from '../shared/ports';
+import { getPorts, LOOPBACK_HOST } from '../shared/ports';
 import { REPOSITORY_DIRECTORY } from './paths';
 
-interface FirebaseConfigOptions {
-  ports: Ports;
-  /** The address on which the emulators that the app uses listen. */
-  listenHost: string;
-  /** The Functions bundle, relative to firebase.json. */
-  functionsSource: string | undefined;
+export interface FirebaseConfigOptions {
+  basePort: number;
+  /** A Functions bundle to serve beside Auth and Firestore. */
+  functionsDirectory?: string;
+  listenHost?: string;
 }
 
-/** Returns the content of a firebase.json for one set of emulators. */
-export function createFirebaseConfig(options: FirebaseConfigOptions): object {
-  const { ports, listenHost, functionsSource } = options;
-  return {
+export async function writeFirebaseConfig(
+  directory: string,
+  { basePort, functionsDirectory, listenHost = LOOPBACK_HOST }: FirebaseConfigOptions,
+): Promise<void> {
+  await mkdir(directory, { recursive: true });
+  const ports = getPorts(basePort);
+  const config = {
     firestore: { rules: path.join(REPOSITORY_DIRECTORY, 'firestore.rules') },
-    functions: functionsSource === undefined ? undefined : { source: functionsSource },
+    functions: functionsDirectory && {
+      source: path.relative(await realpath(directory), functionsDirectory),
+    },
     emulators: {
       auth: { host: listenHost, port: ports.auth },
       firestore: {
@@ -34,4 +39,15 @@ export function createFirebaseConfig(options: FirebaseConfigOptions): object {
       singleProjectMode: false,
     },
   };
+  await writeFile(path.join(directory, 'firebase.json'), JSON.stringify(config, null, 2));
+}
+
+/**
+ * Gives the CLI settings of its own: no login, no usage reporting, and a message of the day that
+ * counts as fetched, so that it does not request one from Firebase.
+ */
+export async function writeCliSettings(configHome: string): Promise<void> {
+  const settingsPath = path.join(configHome, 'configstore', 'firebase-tools.json');
+  await mkdir(path.dirname(settingsPath));
+  await writeFile(settingsPath, JSON.stringify({ motd: { fetched: Date.now() } }));
 }

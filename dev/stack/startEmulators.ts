@@ -1,13 +1,17 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir, mkdtemp, open, readFile, realpath, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, open, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { getPorts, LOOPBACK_HOST, type Ports } from '../shared/ports';
+import { getEmulatorEnv, getPorts, type Ports } from '../shared/ports';
 import { DEV_PROJECT_ID } from '../shared/settings';
-import { createFirebaseConfig } from './firebaseConfig';
+import {
+  type FirebaseConfigOptions,
+  writeCliSettings,
+  writeFirebaseConfig,
+} from './firebaseConfig';
 import { assertPortsFree, assertToolsInstalled } from './prerequisites';
 import { StartupError } from './StartupError';
 
@@ -21,20 +25,16 @@ const FAILURE_LINE = /^Error: .*|Failed to load function definition.*/m;
  */
 const KEEP_ALIVE_SCRIPT = 'echo emulators-ready && cat';
 
-export interface EmulatorOptions {
-  basePort: number;
+export interface EmulatorOptions extends FirebaseConfigOptions {
   /** Keeps firebase.json, the logs and the data between runs. Without it nothing is kept. */
   dataDirectory?: string;
-  /** A Functions bundle to serve beside Auth and Firestore. */
-  functionsDirectory?: string;
-  listenHost?: string;
   /** Additional variables for the Functions processes. */
   env?: Record<string, string>;
 }
 
 export interface Emulators {
   ports: Ports;
-  /** The variables that point the Admin SDK and the rules tests at these emulators. */
+  /** The variables for a process that uses these emulators. */
   env: Record<string, string>;
   logPath: string;
   /** Resolves when the emulators have exited, for any reason. */
@@ -50,25 +50,6 @@ function getFirebaseArguments({ dataDirectory, functionsDirectory }: EmulatorOpt
     ...(dataDirectory === undefined ? [] : ['--import=export', '--export-on-exit=export']),
     KEEP_ALIVE_SCRIPT,
   ];
-}
-
-async function writeFirebaseConfig(directory: string, options: EmulatorOptions): Promise<void> {
-  const { basePort, functionsDirectory, listenHost = LOOPBACK_HOST } = options;
-  await mkdir(directory, { recursive: true });
-  const functionsSource =
-    functionsDirectory && path.relative(await realpath(directory), functionsDirectory);
-  const config = createFirebaseConfig({ ports: getPorts(basePort), listenHost, functionsSource });
-  await writeFile(path.join(directory, 'firebase.json'), JSON.stringify(config, null, 2));
-}
-
-/**
- * Gives the CLI settings of its own: no login, no usage reporting, and a message of the day that
- * counts as fetched, so that it does not request one from Firebase.
- */
-async function writeCliSettings(configHome: string): Promise<void> {
-  const settingsPath = path.join(configHome, 'configstore', 'firebase-tools.json');
-  await mkdir(path.dirname(settingsPath));
-  await writeFile(settingsPath, JSON.stringify({ motd: { fetched: Date.now() } }));
 }
 
 async function waitUntilReady(firebase: ChildProcess, logPath: string): Promise<void> {
@@ -127,11 +108,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
 
   return {
     ports,
-    env: {
-      FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
-      FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
-      METADATA_SERVER_DETECTION: 'none',
-    },
+    env: getEmulatorEnv(options.basePort),
     logPath,
     exited,
     async stop() {

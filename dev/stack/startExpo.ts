@@ -35,7 +35,7 @@ async function buildWebBundle(webUrl: string): Promise<void> {
   await (await fetch(new URL(bundlePath, webUrl))).arrayBuffer();
 }
 
-/** Serves the dev entry point. With `lanHost`, Expo also shows its QR code for Expo Go. */
+/** Serves the dev entry point. With `lanHost`, it also serves Expo Go and prints the phone's log. */
 export function startExpo(basePort: number, lanHost: string | undefined): Expo {
   const port = getPorts(basePort).expo;
   const webUrl = `http://localhost:${port}`;
@@ -49,13 +49,13 @@ export function startExpo(basePort: number, lanHost: string | undefined): Expo {
   ];
   const expo = spawn('expo', ['start', ...options], {
     cwd: path.join(REPOSITORY_DIRECTORY, 'dev'),
-    stdio: isLan ? 'inherit' : ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', isLan ? 'inherit' : 'ignore', 'inherit'],
     env: {
       ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      // Headless, Expo downloads no debugger at startup, but it also shows no QR code.
-      EXPO_UNSTABLE_HEADLESS: isLan ? '0' : '1',
+      // Otherwise Expo downloads its debugger at startup and announces itself over Bonjour.
+      EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PUBLIC_BASE_PORT: String(basePort),
       REACT_NATIVE_PACKAGER_HOSTNAME: lanHost,
     },

@@ -9,6 +9,7 @@ import { Emitter } from '@callega/mobile/src/adapters/Emitter';
 import { vi } from 'vitest';
 
 export const BUSINESS_NUMBER = '+31201234567';
+export const RECORDING_DURATION_MS = 31_000;
 
 function getGatewayResponse(event: GatewayEvent) {
   if (event.type === 'authorizeCall') return { callerId: BUSINESS_NUMBER };
@@ -22,17 +23,23 @@ export function createSimulatedTelephony(remoteBehavior: RemoteBehavior = 'answe
   const controls = { ...DEFAULT_CALL_CONTROLS, remoteBehavior };
   const callServices: FakeCallService[] = [];
   const gatewayEvents: string[] = [];
+  const eventTimesMs: Record<string, number> = {};
   const uploadRecording = vi.fn(async () => undefined);
 
   async function sendEvent(event: GatewayEvent) {
     gatewayEvents.push(event.type === 'ended' ? `ended:${event.endReason}` : event.type);
+    if ('occurredAtMs' in event) eventTimesMs[event.type] = event.occurredAtMs;
     return getGatewayResponse(event);
   }
 
   const simulator = new TelephonySimulator(
     {
       gatewayClient: { sendEvent } as GatewayClient,
-      recorder: { prepareRecording: vi.fn().mockResolvedValue({}), uploadRecording, stop: vi.fn() },
+      recorder: {
+        prepareRecording: vi.fn().mockResolvedValue({ durationMs: RECORDING_DURATION_MS }),
+        uploadRecording,
+        stop: vi.fn(),
+      },
       clock: systemClock,
       reportError: (error) => {
         throw error;
@@ -67,5 +74,5 @@ export function createSimulatedTelephony(remoteBehavior: RemoteBehavior = 'answe
     return { callService, events, onlineChanges };
   }
 
-  return { simulator, controls, connectPhone, gatewayEvents, uploadRecording };
+  return { simulator, controls, connectPhone, gatewayEvents, eventTimesMs, uploadRecording };
 }

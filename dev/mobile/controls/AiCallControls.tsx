@@ -19,7 +19,6 @@ export function AiCallControls({ services, orgId }: OrganizationControlProps): R
   if (controls === undefined) return null;
   return (
     <>
-      {/* An AI call starts inside the calling window only, so trying one often needs the clock. */}
       <ClockControl services={services} />
       <ChipsField
         label="The candidate"

@@ -1,22 +1,18 @@
-import { useNow } from '@callega/mobile/src/hooks/useNow';
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 
-import { DEV_TIME_ZONE } from '../../shared/settings';
 import type { DevServices } from '../createDevServices';
 import { ChipsField } from './ChipsField';
-import { CLOCK_PRESETS, getPresetTime } from './clockPresets';
+import { CLOCK_PRESETS, formatClockTime, getPresetTime } from './clockPresets';
+import { useDevTime } from './useDevTime';
 import { showRequestError } from './useRequest';
 
-const REFRESH_INTERVAL_MS = 250;
 const CLOCK_OPTIONS = [
   { value: 'realTime', label: 'Real time' },
   ...CLOCK_PRESETS.map(({ label }) => ({ value: label, label })),
 ];
 
 export function ClockControl({ services }: { services: DevServices }): ReactElement {
-  const now = useNow(REFRESH_INTERVAL_MS);
+  const now = useDevTime();
 
   function setClock(selectedValue: string): void {
     const preset = CLOCK_PRESETS.find(({ label }) => label === selectedValue);
@@ -27,7 +23,7 @@ export function ClockControl({ services }: { services: DevServices }): ReactElem
   return (
     <ChipsField
       label="Clock"
-      detail={format(now, 'EEEE d MMMM, HH:mm', { in: tz(DEV_TIME_ZONE) })}
+      detail={formatClockTime(now)}
       options={CLOCK_OPTIONS}
       value={services.clock.offsetMs === 0 ? 'realTime' : ''}
       onChange={setClock}

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { DevServices } from '../createDevServices';
 import { AiCallControls } from './AiCallControls';
+import { CallingWindowNotice } from './CallingWindowNotice';
 import { ClockControl } from './ClockControl';
 import { DeviceControls } from './DeviceControls';
 import { HumanCallControls } from './HumanCallControls';
@@ -45,6 +46,7 @@ export function DevControlsSheet({
   return (
     <Sheet title="Dev controls" hasList onClose={onClose}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {orgId && <CallingWindowNotice services={services} orgId={orgId} onSkip={onClose} />}
         {orgId && (
           <SegmentedControl label="Controls" options={TABS} value={tab} onChange={setSelectedTab} />
         )}
@@ -55,7 +57,7 @@ export function DevControlsSheet({
         {orgId && tab === 'ai' && <AiCallControls services={services} orgId={orgId} />}
         {tab === 'system' && (
           <>
-            <SignInCodeNotice services={services} />
+            {orgId === null && <SignInCodeNotice services={services} />}
             <ClockControl services={services} />
             {orgId && <SubscriptionControl services={services} orgId={orgId} />}
             <DeviceControls deviceSettings={services.deviceSettings} />

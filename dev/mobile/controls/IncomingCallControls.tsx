@@ -22,7 +22,7 @@ const OTHER_CALLERS: Caller[] = [
 ];
 const OUTCOME_OPTIONS: ChoiceOption<RingOutcome>[] = [
   { value: 'keepsRinging', label: 'Keeps ringing' },
-  { value: 'callerGivesUp', label: 'The caller gives up' },
+  { value: 'callerHangsUp', label: 'The caller hangs up' },
   { value: 'colleagueAnswers', label: 'A colleague answers' },
 ];
 

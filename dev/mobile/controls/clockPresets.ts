@@ -1,13 +1,12 @@
 import { TZDate } from '@date-fns/tz';
-import {
-  addDays,
-  addHours,
-  addMinutes,
-  nextMonday,
-  nextSaturday,
-  setHours,
-  startOfDay,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+import { format } from 'date-fns/format';
+import { nextMonday } from 'date-fns/nextMonday';
+import { nextSaturday } from 'date-fns/nextSaturday';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import { DEV_TIME_ZONE } from '../../shared/settings';
 
@@ -27,4 +26,8 @@ export const CLOCK_PRESETS: ClockPreset[] = [
 /** Returns the time that `preset` sets, as ISO 8601. It is always later than `now`. */
 export function getPresetTime(preset: ClockPreset, now: Date): string {
   return preset.moveTime(new TZDate(now, DEV_TIME_ZONE)).toISOString();
+}
+
+export function formatClockTime(time: Date): string {
+  return format(new TZDate(time, DEV_TIME_ZONE), 'EEEE d MMMM, HH:mm');
 }

@@ -2,7 +2,7 @@ import type { DevClient } from '../../shared/devClient';
 
 const STEP_DELAY_MS = 5000;
 
-export type RingOutcome = 'keepsRinging' | 'callerGivesUp' | 'colleagueAnswers';
+export type RingOutcome = 'keepsRinging' | 'callerHangsUp' | 'colleagueAnswers';
 
 interface IncomingCallPlan {
   orgId: string;

@@ -3,6 +3,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import {
   BUSINESS_NUMBER,
   createSimulatedTelephony,
+  RECORDING_DURATION_MS,
 } from '../../../tests/support/simulatedTelephony';
 import type { RemoteBehavior } from '../../shared/callControls';
 
@@ -38,6 +39,14 @@ test("reports an answered call in the gateway's order", async () => {
   await callService.hangUp();
 
   expect(gatewayEvents).toEqual(['authorizeCall', 'ringing', 'answered', 'ended:hangUp']);
+});
+
+test('reports the duration of the recording for a call that is hung up earlier', async () => {
+  const { callService, eventTimesMs } = await dialAndWait('answers');
+
+  await callService.hangUp();
+
+  expect(eventTimesMs.ended - eventTimesMs.answered).toBe(RECORDING_DURATION_MS);
 });
 
 test('records the caller ID that Functions authorized', async () => {

@@ -33,6 +33,8 @@ export class SimulatedCall {
   protected userIds: string[] = [];
   protected readonly callKey: CallKey;
   private timers: NodeJS.Timeout[] = [];
+  /** Set once the call is answered and its script is synthesized. */
+  private recordingEndsAtMs: number | undefined;
   private readonly runSerially = pLimit(1);
 
   constructor(
@@ -63,8 +65,10 @@ export class SimulatedCall {
     if (userIds.length > 0) this.services.publishEvent({ type: 'call', userIds, callEvent });
   }
 
-  protected reportProgress(event: ProgressEvent): Promise<void> {
-    const occurredAtMs = this.services.clock.now().getTime();
+  protected reportProgress(
+    event: ProgressEvent,
+    occurredAtMs = this.services.clock.now().getTime(),
+  ): Promise<void> {
     const gatewayEvent = { ...event, ...this.callKey, occurredAtMs };
     return this.runSerially(() => this.services.gatewayClient.sendEvent(gatewayEvent));
   }
@@ -73,7 +77,7 @@ export class SimulatedCall {
     this.cancelSteps();
     this.record.status = 'active';
     this.notifyApps({ type: 'active', callId: this.record.callId });
-    this.services.recorder.prepareRecording(this.controls).catch(this.services.reportError);
+    this.prepareRecording().catch(this.services.reportError);
     this.scheduleRemoteBehavior();
     await this.reportProgress({ type: 'answered', userId: answeringUserId });
   }
@@ -84,11 +88,18 @@ export class SimulatedCall {
     this.cancelSteps();
     this.record.status = 'ended';
     this.notifyApps({ type: 'ended', callId: this.record.callId, reason: endReason });
-    await this.reportProgress({ type: 'ended', endReason });
+    // The recording holds the whole script whenever the user hangs up, so it sets the duration.
+    await this.reportProgress({ type: 'ended', endReason }, this.recordingEndsAtMs);
     if (previousStatus === 'active') {
       const { recorder, reportError } = this.services;
       recorder.uploadRecording(this.callKey, this.controls).catch(reportError);
     }
+  }
+
+  private async prepareRecording(): Promise<void> {
+    const answeredAtMs = this.services.clock.now().getTime();
+    const { durationMs } = await this.services.recorder.prepareRecording(this.controls);
+    this.recordingEndsAtMs = answeredAtMs + durationMs;
   }
 
   private scheduleRemoteBehavior(): void {
