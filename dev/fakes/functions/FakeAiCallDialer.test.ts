@@ -74,11 +74,12 @@ async function runScenario(
       onDisclosed: async () => {},
     },
   );
-  if (result.turns.length > 0)
+  if (result.turns.length > 0) {
     await vi.waitUntil(() => events.at(-1)?.type === 'requestUpload', {
       interval: 2,
       timeout: 10_000,
     });
+  }
   const readRecording = async () =>
     decodeWav(
       await readFile(getAudioPath(path.join(dataDirectory, 'ai-call-spool'), DIAL_REQUEST)),

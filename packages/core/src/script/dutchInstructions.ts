@@ -88,8 +88,9 @@ export function rewriteDutchCommand(
   if (verb === undefined || quotedContent === undefined) return null;
   const content = removeQuotes(quotedContent);
   if (PROHIBITION.test(content)) return null;
-  if (verb.toLowerCase() !== 'vraag')
+  if (verb.toLowerCase() !== 'vraag') {
     return { kind: 'statement', text: rewriteStatement(content, names) };
+  }
   return {
     kind: 'question',
     text: applyFirstRewrite(addressDutchQuestion(content, names), QUESTION_FORMS),

@@ -103,8 +103,9 @@ export function rewriteEnglishCommand(
   const hasAddressee = /^(?:tell|say to)$/i.test(verb) || !POSSESSIVE_HER.test(object);
   const content = removeQuotes(hasAddressee ? object.replace(ADDRESSEE, '') : object);
   if (PROHIBITION.test(content)) return null;
-  if (verb.toLowerCase() !== 'ask')
+  if (verb.toLowerCase() !== 'ask') {
     return { kind: 'statement', text: rewriteStatement(content, names) };
+  }
   return {
     kind: 'question',
     text: applyFirstRewrite(addressEnglishQuestion(content, names), QUESTION_FORMS),

@@ -45,8 +45,9 @@ export class CallListener {
     this.startRecognition(this.segmenter.pushFrame(frame.samples));
     // The farewell at the time limit is played even over someone who does not stop talking.
     if (this.segmenter.isSpeaking && this.termination === null) this.bargeIn.abort();
-    if (this.positionMs >= MAX_AI_CALL_DURATION_MS - FAREWELL_RESERVE_MS)
+    if (this.positionMs >= MAX_AI_CALL_DURATION_MS - FAREWELL_RESERVE_MS) {
       this.terminate('timeLimit');
+    }
     this.changes.emit('change');
   }
 

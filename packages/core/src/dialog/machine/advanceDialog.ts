@@ -60,8 +60,9 @@ function handleOtherListener(state: DialogState, intent: ReplyIntent): DialogSta
   if (intent === 'handOver') return awaitTransfer(state, []);
   // No mailbox answers a question, so after an answer "leave a message" is the candidate talking.
   if (Object.keys(state.answers).length > 0) return null;
-  if (intent === 'screening')
+  if (intent === 'screening') {
     return awaitTransfer(state, [getStatement(state, 'screeningMessage')]);
+  }
   return intent === 'voicemail' ? awaitMailboxTone(state) : null;
 }
 
@@ -90,8 +91,9 @@ function continuePhase(
   intent: ReplyIntent,
   reply: Reply,
 ): DialogState {
-  if (state.phase === 'transfer')
+  if (state.phase === 'transfer') {
     return intent === 'hold' ? awaitTransfer(state, []) : startDisclosure(state);
+  }
   if (state.phase === 'disclosure') {
     const identityState = startIdentityCheck(state);
     return handleDigression(identityState, intent, reply, false) ?? identityState;
@@ -106,8 +108,9 @@ function continuePhase(
 
 function handleReply(state: DialogState, playedCount: number, reply: Reply): DialogState {
   const intent = getReplyIntent(state, playedCount, reply);
-  if (state.phase === 'farewell')
+  if (state.phase === 'farewell') {
     return handleEndingIntent(state, intent, reply) ?? finishFarewell(state, playedCount, intent);
+  }
   if (state.phase === 'mailboxGreeting' && intent !== 'optOut') {
     // "You can call my colleague" is part of a greeting, so a refusal only cancels the message.
     return isRefusal(intent) ? endDialog(state) : (handleOtherListener(state, intent) ?? state);
@@ -140,8 +143,9 @@ function handleEvent(
 /** Every transition passes through here, so nothing is said to anyone before the disclosure. */
 function prependDisclosure(state: DialogState): DialogState {
   const [firstUtterance] = state.utterances;
-  if (state.isDisclosed || firstUtterance === undefined || firstUtterance.kind === 'disclosure')
+  if (state.isDisclosed || firstUtterance === undefined || firstUtterance.kind === 'disclosure') {
     return state;
+  }
   return { ...state, utterances: [...getOpening(state.script), ...state.utterances] };
 }
 

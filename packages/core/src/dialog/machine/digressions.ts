@@ -13,8 +13,9 @@ import { getStatement } from './transitions';
 /** The script knows why it calls, for how long and that it records; other questions are passed on. */
 function getQuestionResponse(state: DialogState, reply: Reply): Utterance {
   const question = parseReply(reply.text, state.script.language);
-  if (hasCue(question, 'recordingQuestion'))
+  if (hasCue(question, 'recordingQuestion')) {
     return { kind: 'statement', text: state.script.phrases.notice };
+  }
   if (hasCue(question, 'durationQuestion')) return getStatement(state, 'duration');
   return getStatement(state, hasCue(question, 'purposeQuestion') ? 'purpose' : 'questionNoted');
 }

@@ -51,11 +51,12 @@ export function finishFarewell(
 ): DialogState {
   if (state.isRetry) return endDialog(state);
   const retryState = { ...state, isRetry: true };
-  if (intent === 'askQuestion' && state.ending === 'completed')
+  if (intent === 'askQuestion' && state.ending === 'completed') {
     return playUtterances(retryState, [
       getStatement(state, 'questionNoted'),
       getStatement(state, 'goodbye'),
     ]);
+  }
   return isPromptHeard(state, playedCount)
     ? endDialog(state)
     : playUtterances(retryState, state.prompt);

@@ -13,8 +13,9 @@ function getReplySpan({ text, turnIndex, startMs }: Reply): TranscriptSpan {
 /** Splits the summary's "From 1 March, no weekends" into the two answers that the dialog asks for. */
 function splitAvailability({ text, span, startDate }: Answer, language: Language): Answers {
   const [firstPart = '', ...otherParts] = text.split(', ');
-  if (!startDate && hasCue(parseReply(firstPart, language), 'workingDays'))
+  if (!startDate && hasCue(parseReply(firstPart, language), 'workingDays')) {
     return { days: { text, span } };
+  }
   const availability = { text: firstPart, span, startDate };
   return otherParts.length === 0
     ? { availability }
@@ -75,8 +76,9 @@ function removeLeadingFillers(text: string, language: Language): string {
 function findOwnAnswer(state: DialogState, topic: ScriptItem['topic'], reply: Reply): Answers {
   const { language, phrases } = state.script;
   const span = getReplySpan(reply);
-  if (!isFactTopic(topic))
+  if (!isFactTopic(topic)) {
     return { [topic]: { text: removeLeadingFillers(reply.text, language), span } };
+  }
   if (topic === 'availability' && wantsNoWork(state, reply)) {
     return { availability: { text: phrases.answers.unavailable, span } };
   }
@@ -92,8 +94,9 @@ export function addAnswer(state: DialogState, { topic, text }: ScriptItem, reply
   // Other replies can be about any date or duration, such as a past job's or an interview's.
   const facts = isFactTopic(topic) || topic === 'work' ? extractFacts(state, text, reply) : {};
   const newAnswers = { ...findOwnAnswer(state, topic, reply), ...facts };
-  if (hasCue(parseReply(reply.text, state.script.language), 'selfCorrection'))
+  if (hasCue(parseReply(reply.text, state.script.language), 'selfCorrection')) {
     return { ...state.answers, ...newAnswers };
+  }
   const answer = newAnswers[topic];
   return { ...newAnswers, ...state.answers, ...(answer && { [topic]: answer }) };
 }

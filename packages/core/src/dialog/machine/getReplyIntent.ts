@@ -63,8 +63,9 @@ export function getReplyIntent(
   const intent = classifyReply({ text, language, promptType, contactName });
   const reply = parseReply(text, language);
   const item = getCurrentItem(state);
-  if (item?.topic.startsWith('instruction') && answersInstruction(item.text, reply, intent))
+  if (item?.topic.startsWith('instruction') && answersInstruction(item.text, reply, intent)) {
     return 'answer';
+  }
   // "Correct, call me tomorrow" is meant for the recruiter, and must not cause a second AI call.
   const isConfirmation =
     intent === 'callLater' && promptType === 'readBack' && classifyReadBack(reply) === 'confirm';

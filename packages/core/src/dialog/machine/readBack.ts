@@ -30,8 +30,9 @@ function getReadBackLines({ script, answers, readBackAnswers }: DialogState): Ut
 
 export function startReadBack(state: DialogState): DialogState {
   const lines = getReadBackLines(state);
-  if (lines.length === 0 || state.readBackCount >= MAX_READ_BACK_COUNT)
+  if (lines.length === 0 || state.readBackCount >= MAX_READ_BACK_COUNT) {
     return sayFarewell(state, 'completed');
+  }
   const isCorrected = Object.keys(state.readBackAnswers).length > 0;
   return enterPhase(
     { ...state, readBackAnswers: state.answers, readBackCount: state.readBackCount + 1 },

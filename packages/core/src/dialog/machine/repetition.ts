@@ -48,8 +48,9 @@ export function resumePrompt(
   const nextState = isContinuation
     ? { ...state, answers: extendAnswer(state, previousItem, reply) }
     : state;
-  if (isContinuation && state.phase === 'readBack')
+  if (isContinuation && state.phase === 'readBack') {
     return startNextItem({ ...nextState, readBackAnswers: {} });
+  }
   const item = getCurrentItem(nextState);
   if (item && nextState.answers[item.topic]) return finishItem(nextState);
   return playDigression(nextState, state.utterances.slice(Math.floor(playedCount)));

@@ -96,8 +96,9 @@ export function classifyReply(input: ReplyInput): ReplyIntent {
   const { text, language, promptType } = input;
   const reply = parsePromptReply(input, language);
   if (reply.tokens.length === 0) return classifyFiller(text);
-  if (!OPENING_PROMPT_TYPES.includes(promptType) && hasCue(reply, 'presenceCheck'))
+  if (!OPENING_PROMPT_TYPES.includes(promptType) && hasCue(reply, 'presenceCheck')) {
     return 'requestRepeat';
+  }
   return (
     findExplicitIntent(reply) ??
     classifyOtherLanguage(reply, input) ??

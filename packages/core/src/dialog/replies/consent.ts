@@ -91,8 +91,9 @@ function isPermissionMeant(reply: ParsedReply): boolean {
 /** Returns true for a plain yes, alone or before a neutral remark: "Sure, I am on the train anyway". */
 function isAffirmationMeant(reply: ParsedReply): boolean {
   if (!hasCue(reply, 'affirmation') || endsWithQuestionMark(reply)) return false;
-  if (hasCue(reply, 'willingness', 'agreeingNo') || hasOnlyCues(reply, 'affirmation', 'courtesy'))
+  if (hasCue(reply, 'willingness', 'agreeingNo') || hasOnlyCues(reply, 'affirmation', 'courtesy')) {
     return true;
+  }
   if (hasCue(reply, ...EXCUSE_CUES)) return false;
   return hasCue(reply, 'affirmedRemark') || hasFirmAffirmationClause(reply);
 }

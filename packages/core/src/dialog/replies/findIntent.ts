@@ -67,11 +67,13 @@ export function findImpliedIntent(fullReply: ParsedReply): ReplyIntent | null {
   const reply = maskNeutralMentions(fullReply);
   if (isMailboxGreeting(fullReply)) return 'voicemail';
   if (hasCue(reply, 'optOutHint')) return 'optOut';
-  if (hasCue(reply, 'wrongPersonHint') || hasCue(markNames(fullReply), 'otherName'))
+  if (hasCue(reply, 'wrongPersonHint') || hasCue(markNames(fullReply), 'otherName')) {
     return 'wrongPerson';
+  }
   if (hasCue(reply, 'requestHumanHint')) return 'requestHuman';
-  if (hasCue(reply, 'requestByName') && !hasCue(reply, 'machine', 'negation'))
+  if (hasCue(reply, 'requestByName') && !hasCue(reply, 'machine', 'negation')) {
     return 'requestHuman';
+  }
   if (hasCue(reply, 'callLaterHint')) return 'callLater';
   if (hasCue(maskCues(reply, 'invitation'), 'refusalHint')) return 'declineAi';
   return hasAnyObjection(fullReply, 'machine') && !endsWithInvitation(fullReply)

@@ -57,8 +57,9 @@ export function inferConsentIntent(reply: ParsedReply): ReplyIntent | null {
   const rest = maskNeutralMentions(reply);
   if (hasCue(rest, 'human') && !hasCue(rest, 'machine')) return 'requestHuman';
   if (hasCue(reply, 'departure')) return 'declineAi';
-  if (isPossibleQuestion(reply) && !hasCue(reply, 'displeasure', 'whereabouts'))
+  if (isPossibleQuestion(reply) && !hasCue(reply, 'displeasure', 'whereabouts')) {
     return 'askQuestion';
+  }
   // A reply that partly agrees is unclear, so the request is repeated.
   return hasCue(reply, 'permission', 'acceptance') ? null : inferReason(reply);
 }
