@@ -1,4 +1,4 @@
-// Usage: tests/run.ts [suite name] [arguments for that suite's test runner]
+// Usage: tests/run.ts [SUITE [FILE_NAME] [RUNNER_OPTIONS]], such as: acceptance calls -t 'check 4'
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
@@ -16,24 +16,16 @@ import { StartupError } from '@callega/dev/stack/StartupError';
 /** Differs from the default of `npm run dev`, so that both can run at once. */
 const TEST_BASE_PORT = 9100;
 
+const UNIT_COMMAND = ['vitest', 'run', '--reporter=dot', '--project=unit'];
+const EMULATOR_COMMAND = ['vitest', 'run', '--reporter=dot', '--project=emulator'];
+
+/** The Jest suites differ only in their path filter, so that they share one transform cache. */
 const SUITES = {
-  unit: { runner: 'vitest', args: ['run', '--project=unit'], needsBackend: false },
-  emulator: { runner: 'vitest', args: ['run', '--project=emulator'], needsBackend: true },
-  rules: {
-    runner: 'vitest',
-    args: ['run', '--project=emulator', '--exclude={apps,dev}/**'],
-    needsBackend: true,
-  },
-  components: {
-    runner: 'jest',
-    args: ['--testPathIgnorePatterns=/tests/acceptance/'],
-    needsBackend: false,
-  },
-  acceptance: {
-    runner: 'jest',
-    args: ['--testPathIgnorePatterns=/apps/mobile/'],
-    needsBackend: true,
-  },
+  unit: { command: UNIT_COMMAND, pathPrefix: '', needsBackend: false },
+  emulator: { command: EMULATOR_COMMAND, pathPrefix: '', needsBackend: true },
+  rules: { command: EMULATOR_COMMAND, pathPrefix: 'tests/rules/', needsBackend: true },
+  components: { command: ['jest'], pathPrefix: 'apps/mobile/.*', needsBackend: false },
+  acceptance: { command: ['jest'], pathPrefix: 'tests/acceptance/', needsBackend: true },
 };
 type SuiteName = keyof typeof SUITES;
 
@@ -43,7 +35,8 @@ const ALL_SEQUENCES: SuiteName[][] = [
   ['components', 'acceptance'],
 ];
 
-const [selectedName, ...filterArgs] = process.argv.slice(2);
+const [selectedName, ...runnerOptions] = process.argv.slice(2);
+const fileName = runnerOptions[0]?.startsWith('-') === false ? runnerOptions.shift() : '';
 const abortController = new AbortController();
 
 function getSequences(): SuiteName[][] {
@@ -53,25 +46,31 @@ function getSequences(): SuiteName[][] {
   throw new StartupError(`The suite must be one of ${suiteNames}, received ${selectedName}`);
 }
 
-/** Returns true when the suite passed. Concurrent suites print their output when they end. */
+/** Returns true when the suite passed. */
 async function runSuite(name: SuiteName, backend: Backend | undefined): Promise<boolean> {
-  const { runner, args } = SUITES[name];
-  const command = path.join(REPOSITORY_DIRECTORY, 'node_modules/.bin', runner);
+  const { command, pathPrefix } = SUITES[name];
+  const [runner, ...args] = [...command, pathPrefix + fileName, ...runnerOptions].filter(Boolean);
   console.log(`Running the ${name} tests...`);
-  const child = spawn(command, [...args, ...filterArgs], {
+  const child = spawn(path.join(REPOSITORY_DIRECTORY, 'node_modules/.bin', runner), args, {
     cwd: REPOSITORY_DIRECTORY,
     env: { ...process.env, ...backend?.env },
     stdio: selectedName === undefined ? 'pipe' : 'inherit',
     signal: abortController.signal,
   });
-  const outputChunks: Buffer[] = [];
-  child.stdout?.on('data', (chunk) => outputChunks.push(chunk));
-  child.stderr?.on('data', (chunk) => outputChunks.push(chunk));
-  const [exitCode] = await once(child, 'close');
+  // Jest reports each file in one block. Vitest's dots are held back, so that the two do not mix.
+  const heldChunks: Buffer[] = [];
+  for (const stream of [child.stdout, child.stderr]) {
+    if (runner === 'jest') stream?.pipe(process.stdout);
+    else stream?.on('data', (chunk) => heldChunks.push(chunk));
+  }
+  const [exitCode] = await once(child, 'close').catch((error: Error) => {
+    throw new StartupError(`The ${name} tests did not finish: ${error.message}`);
+  });
+  const hasPassed = exitCode === 0;
   console.log(
-    `${Buffer.concat(outputChunks)}The ${name} tests ${exitCode === 0 ? 'passed' : 'failed'}.\n`,
+    `${Buffer.concat(heldChunks)}The ${name} tests ${hasPassed ? 'passed' : 'failed'}.\n`,
   );
-  return exitCode === 0;
+  return hasPassed;
 }
 
 async function runSequences(

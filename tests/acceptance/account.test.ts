@@ -4,6 +4,7 @@ import { screen } from '@testing-library/react-native';
 import {
   addContact,
   devClient,
+  expectPushTokenCount,
   expectText,
   fillField,
   findButton,
@@ -11,7 +12,6 @@ import {
   organization,
   pressButton,
   queryButton,
-  readCallTokens,
   readMailedCode,
   requestCode,
   restartApp,
@@ -21,7 +21,6 @@ import {
   setSubscriptionActive,
   signIn,
   submitCredentials,
-  waitForPushRegistration,
 } from './support';
 
 function enterWrongCode(correctCode: string, offset: number) {
@@ -76,7 +75,7 @@ describe('sign-in', () => {
 
     await pressButton('No e-mail? Send it again');
 
-    await expectText(/^Too many attempts. Try again in \d+ seconds/);
+    await expectText(/^You can ask for a new code in \d+ seconds/);
   });
 
   test('an unreachable server shows an error and keeps the address', async () => {
@@ -141,13 +140,26 @@ describe('Subscription required', () => {
 describe('end of the session', () => {
   test('sign-out returns to sign-in and clears the push tokens', async () => {
     await signIn();
-    await waitForPushRegistration();
+    await expectPushTokenCount(1);
 
     await pressButton('Settings');
     await pressButton('Sign out');
 
     await findButton('Send code');
-    expect(await readCallTokens()).toEqual([]);
+    await expectPushTokenCount(0);
+  });
+
+  test('an offline sign-out clears the push tokens on reconnect', async () => {
+    await signIn();
+    await expectPushTokenCount(1);
+    await setDeviceSettings({ isOnline: false });
+    await pressButton('Settings');
+    await pressButton('Sign out');
+    await findButton('Send code');
+
+    await setDeviceSettings({ isOnline: true });
+
+    await expectPushTokenCount(0);
   });
 
   test('sign-out warns about an unsynced edit, which the next user does not get', async () => {

@@ -149,6 +149,19 @@ describe('action items', () => {
     ]);
   });
 
+  test('Discard closes the sheet without saving the typed item', async () => {
+    await seedCall();
+    await openSeededCall();
+    await pressButton('Add action item');
+    await fillField('What needs to be done?', 'Check references');
+
+    await pressButton('Close New action item');
+    await pressButton('Discard');
+
+    await expectNoText(/^(New action item|Discard your changes)/);
+    await expectText('No action items');
+  });
+
   test('Undo restores a deleted item', async () => {
     await seedCall();
     await seedActionItem();

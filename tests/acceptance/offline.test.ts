@@ -1,4 +1,4 @@
-import { beforeEach, expect, jest, test } from '@jest/globals';
+import { beforeEach, expect, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -109,8 +109,6 @@ test.each([
 );
 
 test('a refused edit shows an error and is undone', async () => {
-  // The Firestore SDK logs the refused commit.
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   await setDeviceSettings({ isOnline: false });
   await pressControl('checkbox', 'Send the job description');
   await expectText('Nothing waiting for you');

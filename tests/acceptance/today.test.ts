@@ -4,6 +4,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   expectNoText,
+  expectPushTokenCount,
   expectText,
   listGatewayCalls,
   missCall,
@@ -25,7 +26,6 @@ import {
   setDeviceSettings,
   setSubscriptionActive,
   signIn,
-  waitForPushRegistration,
 } from './support';
 
 describe('Today', () => {
@@ -72,7 +72,7 @@ describe('notifications', () => {
 
   test('a missed call’s notification opens that call', async () => {
     await signIn();
-    await waitForPushRegistration();
+    await expectPushTokenCount(1);
     const notificationPromise = waitForNotification();
     await missCall('+31612345678');
 
@@ -86,7 +86,7 @@ describe('notifications', () => {
     await seedTask();
     await setCallControls({ candidateScenario: 'declinesAi' });
     await signIn();
-    await waitForPushRegistration();
+    await expectPushTokenCount(1);
     const notificationPromise = waitForNotification();
     await setClock('2027-01-12T14:00:00+01:00');
 

@@ -3,8 +3,15 @@ const { Agent } = require('node:http');
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const NodeXMLHttpRequest = require('xhr2');
 
-// The emulator closes connections that Node would reuse, after which Firestore backs off for 5-15 s.
+// Neither client reuses a connection. Node does not retry a request on a socket that the server has
+// just closed, which fails a fetch and makes Firestore back off for up to 15 s.
 NodeXMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
+
+function fetch(url, options) {
+  const headers = new Headers(options?.headers);
+  headers.set('Connection', 'close');
+  return globalThis.fetch(url, { ...options, headers });
+}
 
 /** Firestore passes an empty string as the body of a GET request, about which xhr2 warns. */
 class XMLHttpRequest extends NodeXMLHttpRequest {

@@ -10,6 +10,10 @@ class FakeAudioPlayer {
     return this.statusStore.getState().playing;
   }
 
+  addListener(_eventName: 'playbackStatusUpdate', listener: (status: object) => void) {
+    return { remove: this.statusStore.subscribe(listener) };
+  }
+
   replace(source: { uri: string }) {
     this.source = source;
   }

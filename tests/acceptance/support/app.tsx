@@ -10,11 +10,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup, render } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import { getReactNativePersistence } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
 
 import { findButton } from '../../jest/userActions';
 import { basePort, organization, setUpOrganization, tearDownOrganization } from './backend';
 
 const ROUTES_DIRECTORY = path.join(__dirname, '../../../apps/mobile/app');
+
+// The SDK warns about each refused commit, including one that is in flight when the app quits.
+setLogLevel('error');
 
 /** The services of the running app, with the controls of the simulated phone. */
 export let services: DevServices;

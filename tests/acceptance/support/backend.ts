@@ -89,13 +89,14 @@ export function expectDocuments(collectionName: CollectionName, expectedDocument
   );
 }
 
-export async function readCallTokens() {
+async function readCallTokens() {
   const users = await readDocuments('users');
   return users.flatMap((user) => user.deviceCallToken ?? []);
 }
 
-export function waitForPushRegistration() {
-  return waitFor(async () => expect(await readCallTokens()).toHaveLength(1), {
+/** Waits until the server holds the push token of `tokenCount` members. */
+export function expectPushTokenCount(tokenCount: number) {
+  return waitFor(async () => expect(await readCallTokens()).toHaveLength(tokenCount), {
     interval: POLL_INTERVAL_MS,
   });
 }

@@ -39,7 +39,9 @@ test('a seek pill plays from its position', async () => {
   await pressButton('Play from 0:55: Travel time');
 
   await findButton('Pause recording');
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '0:55 of 1:00' });
+  expect(screen.getByLabelText('Recording position')).toHaveAccessibilityValue({
+    text: '0:55 of 1:00',
+  });
 });
 
 test('the back button moves the position by 10 seconds', async () => {
@@ -48,7 +50,9 @@ test('the back button moves the position by 10 seconds', async () => {
 
   await pressButton('Back 10 seconds');
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '0:45 of 1:00' });
+  expect(screen.getByLabelText('Recording position')).toHaveAccessibilityValue({
+    text: '0:45 of 1:00',
+  });
 });
 
 test('an incoming call pauses playback', async () => {
