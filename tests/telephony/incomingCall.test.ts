@@ -44,7 +44,7 @@ test('an incoming call pushes, waits for the phone to register and connects', as
   });
 });
 
-test("a caller hears the notice in the organization's language, also with PCMU", async ({
+test("a caller first hears the notice in the organization's language, also with PCMU", async ({
   scenario,
 }) => {
   await scenario.update({ language: 'nl' });
@@ -54,7 +54,9 @@ test("a caller hears the notice in the organization's language, also with PCMU",
   await phone.answerCall((await phone.waitForEvent('incoming')).callId);
 
   const audio = await waitForTone(caller, 'member');
-  expect(measureTone(audio, 'dutchNotice').durationMs).toBeGreaterThan(1000);
+  const notice = measureTone(audio, 'dutchNotice');
+  expect(notice.durationMs).toBeGreaterThan(1000);
+  expect(measureTone(audio, 'member').startMs).toBeGreaterThanOrEqual(notice.endMs);
 });
 
 test('no message of an incoming call identifies the phone to the trunk', async ({
