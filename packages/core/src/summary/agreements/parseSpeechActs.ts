@@ -1,10 +1,16 @@
 import type { TokenRange } from '../../language';
 import type { Clause } from '../conversation/Conversation';
-import { getSiblingClause, removeRanges, sliceSegment } from '../conversation/segments';
+import {
+  getSiblingClause,
+  listSiblingClauses,
+  removeRanges,
+  sliceSegment,
+} from '../conversation/segments';
 import { isCondition } from '../conversation/sentences';
 import { isNegated } from '../conversation/stance';
 import { COORDINATOR, SUBORDINATOR } from '../vocabulary/actionWords';
 import { SUBJECT_VERB } from '../vocabulary/clauseCores';
+import type { Frame } from '../vocabulary/Frame';
 import { FRAMES } from '../vocabulary/frames';
 import {
   COLLECTIVE_SUBJECT,
@@ -28,6 +34,7 @@ import {
   VERB_NEGATION,
 } from '../vocabulary/speechActs';
 import { IMPLIED_VERBS } from '../vocabulary/verbIdioms';
+import { isSubjectDate } from './findDueDate';
 import { isTask } from './isTask';
 import { hasPronounObject } from './parseAction';
 import { parseFrame } from './parseFrame';
@@ -47,15 +54,10 @@ function isDenied(clause: Clause, marker: TokenRange): boolean {
 function isRoutine(clause: Clause): boolean {
   if (HABIT.occursIn(clause)) return true;
   const previous = getSiblingClause(clause, -1);
+  if (!previous || clause.dates.length > 0 || clause.isQuestion) return false;
   const isCoordinated =
-    COORDINATOR.matchAt(clause, 0) && previous?.tokens.at(-1)?.punctuation === '';
-  return (
-    Boolean(isCoordinated) &&
-    clause.dates.length === 0 &&
-    !clause.isQuestion &&
-    previous !== undefined &&
-    HABIT.occursIn(previous)
-  );
+    COORDINATOR.matchAt(clause, 0) !== null && previous.tokens.at(-1)?.punctuation === '';
+  return isCoordinated && HABIT.occursIn(previous);
 }
 
 export function isHypothetical(clause: Clause): boolean {
@@ -79,8 +81,9 @@ function isIdiom({ clause, start, end }: SpeechAct): boolean {
   const words = sliceSegment(clause, start, end);
   // "I'm calling you today | because you applied" gives the reason for this call.
   const next = getSiblingClause(clause, 1);
+  const givesReason = next !== undefined && REASON_START.matchAt(next, 0) !== null;
   const isDated = clause.dates.some(
-    ({ kind }) => kind !== 'today' || !next || !REASON_START.matchAt(next, 0),
+    (date) => !isSubjectDate(clause, date) && !(date.kind === 'today' && givesReason),
   );
   if (!isDated && CALL_MANAGEMENT.occursIn(removeRanges(clause, clause.dates))) return true;
   return [PLEASANTRY, PRIVATE_LIFE, STATIVE_IDIOM].some((idiom) => idiom.occursIn(words));
@@ -113,35 +116,31 @@ function parseEllipticalRequest(clause: Clause): SpeechAct[] {
   ];
 }
 
+/** In "come at nine, and we'll go through it", the second clause is the meeting's agenda. */
+function isMeetingAgenda(clause: Clause): boolean {
+  if (clause.dates.length > 0 || !COLLECTIVE_SUBJECT.occursIn(clause)) return false;
+  return listSiblingClauses(clause, -2, -1).some((earlier) => MEETING.occursIn(earlier));
+}
+
+/** In "I'll put an album together and share it", the first act names what the second hands over. */
+function suppliesObject(act: SpeechAct, next: SpeechAct | undefined, frame: Frame): boolean {
+  if (!next || !isTask(next, frame)) return false;
+  if (!hasPronounObject(next) && !PREPOSITION.matchAt(next.complement, 0)) return false;
+  return (
+    INDEFINITE_ARTICLE.matchAt(act.complement, 0) !== null || DELIVERABLE.occursIn(act.complement)
+  );
+}
+
 /** Returns the promises, offers and requests in a clause. */
 export function parseSpeechActs(clause: Clause): SpeechAct[] {
-  if (BACKGROUND_CLAUSE_START.matchAt(clause, 0)) return [];
-  // In "come at nine, and we'll go through it", the second clause is the meeting's agenda.
-  if (
-    COLLECTIVE_SUBJECT.occursIn(clause) &&
-    clause.dates.length === 0 &&
-    [-1, -2].some((offset) =>
-      MEETING.occursIn(getSiblingClause(clause, offset) ?? sliceSegment(clause, 0, 0)),
-    )
-  )
-    return [];
+  if (BACKGROUND_CLAUSE_START.matchAt(clause, 0) || isMeetingAgenda(clause)) return [];
   for (const frame of FRAMES) {
     const marker = frame.marker.findFirst(clause);
-    const parsedActs = marker ? parseFrame(clause, frame, marker) : [];
-    // In "I'll put an album together and share it", the first act names what the second hands over.
-    const isObjectShared = parsedActs
-      .slice(1)
-      .some(
-        (act) =>
-          (hasPronounObject(act) || PREPOSITION.matchAt(act.complement, 0)) && isTask(act, frame),
-      );
-    const acts = parsedActs.filter(
-      (act) =>
-        isTask(act, frame) ||
-        (isObjectShared &&
-          (INDEFINITE_ARTICLE.matchAt(act.complement, 0) ?? DELIVERABLE.occursIn(act.complement))),
+    if (!marker) continue;
+    const acts = parseFrame(clause, frame, marker).filter(
+      (act, index, allActs) => isTask(act, frame) || suppliesObject(act, allActs[index + 1], frame),
     );
-    if (!marker || acts.length === 0) continue;
+    if (acts.length === 0) continue;
     if (isDenied(clause, marker) || isHypothetical(clause) || isRoutine(clause)) return [];
     return acts.filter((act) => !isIdiom(act));
   }

@@ -19,3 +19,14 @@ export interface AmountClaim {
   amount: Amount;
   strength: Strength;
 }
+
+const TYPICAL_RANGES: Record<AmountTopic, { min: number; max: number }> = {
+  hours: { min: 12, max: 48 },
+  travel: { min: 10, max: 90 },
+};
+
+/** Returns true for a value that most candidates could give as their week or their commute. */
+export function isTypicalValue(topic: AmountTopic, value: number): boolean {
+  const { min, max } = TYPICAL_RANGES[topic];
+  return Number.isInteger(value) && value >= min && value <= max;
+}

@@ -31,7 +31,13 @@ export function isRuledOut({ scope, before, clause }: Amount): boolean {
 }
 
 /** Returns true for the hours on a payslip or the minutes of a break. */
-function hasOtherSubject({ topic, clause, scope, before, isPrompted }: Amount): boolean {
+export function measuresOtherSubject({
+  topic,
+  clause,
+  scope,
+  before,
+  isPrompted,
+}: Amount): boolean {
   const isAnswer = isAsked(clause, topic);
   const isWish = WISH.occursIn(before);
   if (!isAnswer && !isWish && OTHER_SUBJECTS[topic].occursIn(clause.utterance.prompt.question))
@@ -56,7 +62,7 @@ function isAboutJourney(clause: Clause): boolean {
 
 /** Returns true when the amount measures the working week or the commute. */
 export function isRelevantAmount(amount: Amount): boolean {
-  if (hasOtherSubject(amount)) return false;
+  if (measuresOtherSubject(amount)) return false;
   return amount.topic === 'hours' || amount.isPrompted || isAboutJourney(amount.clause);
 }
 

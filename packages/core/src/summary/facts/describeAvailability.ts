@@ -26,7 +26,7 @@ import { PREPOSITION } from '../vocabulary/grammar';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { DIRECT_NEGATION } from '../vocabulary/schedule';
 import { extractSchedule, type ScheduleRule } from './extractSchedule';
-import { extractStart, type StartClaim } from './extractStart';
+import type { StartClaim } from './extractStart';
 
 export interface Availability {
   /** A short display phrase, such as "From 1 February, no weekends". */
@@ -143,8 +143,11 @@ function describeUndatedStart(
 }
 
 /** Returns when the candidate can or cannot work, or null when the call does not say. */
-export function describeAvailability(clauses: Clause[], today: string): Availability | null {
-  const start = extractStart(clauses, today);
+export function describeAvailability(
+  clauses: Clause[],
+  start: StartClaim | null,
+  today: string,
+): Availability | null {
   const rules = extractSchedule(clauses);
   const startPart = start ? describeStart(start, today) : describeUndatedStart(clauses, rules);
   // Exclusions come last, so that their "no" does not seem to cover the rest.

@@ -1,10 +1,10 @@
 import { isAsked } from '../conversation/topics';
-import { ONE_WAY } from '../vocabulary/amounts';
-import { PREFERENCE, UPPER_LIMIT } from '../vocabulary/modality';
+import { ONE_WAY, RANGE_END_LEAD_IN } from '../vocabulary/amounts';
+import { PREFERENCE, UPPER_LIMIT, WISH } from '../vocabulary/modality';
 import { CORRECTION } from '../vocabulary/replies';
-import type { Amount, AmountClaim, AmountTopic } from './Amount';
+import { type Amount, type AmountClaim, type AmountTopic, isTypicalValue } from './Amount';
 import { isBareAmount } from './amountCues';
-import { selectClaim, STRENGTH } from './claims';
+import { selectClaim, type Strength, STRENGTH } from './claims';
 import { rateOwnAmount } from './rateOwnAmount';
 import { rateProposedAmount } from './rateProposedAmount';
 
@@ -13,7 +13,7 @@ function isWithinAcceptedTravelTime(amount: Amount, previous: AmountClaim): bool
   const { topic, value, clause, scope } = amount;
   if (
     topic !== 'travel' ||
-    previous.strength === STRENGTH.mentioned ||
+    previous.strength <= STRENGTH.mentioned ||
     value >= previous.amount.value
   )
     return false;
@@ -30,24 +30,46 @@ function isEchoedAmount({ clause, value }: Amount, previous: AmountClaim): boole
   return clause.side === 'user' && value === previous.amount.value;
 }
 
+/** A first number without a unit or a question must not outweigh a later answer. */
+function getMaxStrength({ hasUnit, clause, topic, scope, before }: Amount): Strength {
+  if (hasUnit || isAsked(clause, topic)) return STRENGTH.stated;
+  const isWish = [scope, clause.utterance.prompt.question].some((words) => WISH.occursIn(words));
+  return isWish || RANGE_END_LEAD_IN.occursIn(before) ? STRENGTH.implied : STRENGTH.possible;
+}
+
+/** `neighbors` holds the amount with those on the same topic directly before and after it. */
+function rateAmount(
+  amount: Amount,
+  neighbors: Amount[],
+  previous: AmountClaim | undefined,
+): Strength | null {
+  if (
+    previous &&
+    (isEchoedAmount(amount, previous) || isWithinAcceptedTravelTime(amount, previous))
+  )
+    return null;
+  const strength =
+    amount.clause.side === 'remote'
+      ? rateOwnAmount(amount, previous)
+      : rateProposedAmount(amount, neighbors);
+  const maxStrength = previous ? STRENGTH.stated : getMaxStrength(amount);
+  return strength && strength > maxStrength ? maxStrength : strength;
+}
+
 /** Returns the candidate's weekly hours or travel time, or null when the call gives none. */
 export function extractAmount(allAmounts: Amount[], topic: AmountTopic): AmountClaim | null {
   const amounts = allAmounts.filter((amount) => amount.topic === topic);
   const claims: AmountClaim[] = [];
+  const possibleClaims: AmountClaim[] = [];
   amounts.forEach((amount, index) => {
-    const previous = claims.at(-1);
-    if (
-      previous &&
-      (isEchoedAmount(amount, previous) || isWithinAcceptedTravelTime(amount, previous))
-    )
-      return;
-    const strength =
-      amount.clause.side === 'remote'
-        ? rateOwnAmount(amount, previous)
-        : rateProposedAmount(amount, amounts.slice(Math.max(0, index - 1), index + 2));
-    // A first number without a unit or a question must not outweigh a later answer.
-    const isInferred = !previous && !amount.hasUnit && !isAsked(amount.clause, topic);
-    if (strength) claims.push({ amount, strength: isInferred ? STRENGTH.implied : strength });
+    const strength = rateAmount(
+      amount,
+      amounts.slice(Math.max(0, index - 1), index + 2),
+      claims.at(-1),
+    );
+    if (!strength) return;
+    if (strength > STRENGTH.possible) claims.push({ amount, strength });
+    else if (isTypicalValue(topic, amount.value)) possibleClaims.push({ amount, strength });
   });
-  return selectClaim(claims);
+  return selectClaim([...possibleClaims, ...claims]);
 }

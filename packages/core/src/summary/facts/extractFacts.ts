@@ -4,8 +4,10 @@ import { trackAgreements } from '../agreements/trackAgreements';
 import type { CallInput, Conversation } from '../conversation/Conversation';
 import { parseConversation } from '../conversation/parseConversation';
 import { getSentenceSpan } from '../conversation/segments';
+import { STRENGTH } from './claims';
 import { describeAvailability } from './describeAvailability';
 import { extractAmount } from './extractAmount';
+import { extractStart } from './extractStart';
 import { findAmounts } from './findAmounts';
 import { isStartStatement } from './rateStartDate';
 
@@ -23,9 +25,17 @@ export function extractFacts(conversation: Conversation, agreements: Agreement[]
       !agreementClauses.has(clause) || (clause.side === 'remote' && isStartStatement(clause)),
   );
   const amounts = findAmounts(conversation.utterances);
-  const hours = extractAmount(amounts, 'hours')?.amount;
-  const travel = extractAmount(amounts, 'travel')?.amount;
-  const availability = describeAvailability(clauses, conversation.today);
+  const amountClaims = [extractAmount(amounts, 'hours'), extractAmount(amounts, 'travel')];
+  const start = extractStart(clauses, conversation.today);
+  const isScreening = [start, ...amountClaims].some(
+    (claim) => claim && claim.strength > STRENGTH.possible,
+  );
+  const [hours, travel] = isScreening ? amountClaims.map((claim) => claim?.amount) : [];
+  const availability = describeAvailability(
+    clauses,
+    isScreening ? start : null,
+    conversation.today,
+  );
   return {
     availability: availability?.text ?? null,
     availableFrom: availability?.startDate ?? null,

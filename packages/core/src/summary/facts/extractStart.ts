@@ -152,9 +152,23 @@ function listStartDates(clause: Clause): ContextualDate[] {
   });
 }
 
+function rateDate(clause: Clause, date: ContextualDate, isOnTopic: boolean): StartRating | null {
+  return clause.side === 'remote'
+    ? rateOwnDate(clause, date, isOnTopic)
+    : rateProposedDate(clause, date, isOnTopic);
+}
+
+/** Returns true for a date that would be the start if the question before it had asked for one. */
+function isPossibleStart(clause: Clause, date: ContextualDate, today: string): boolean {
+  if (!date.startDate || date.startDate === today) return false;
+  if (NEAR_DATE_KINDS.includes(date.kind) || clause.clockTimes.length > 0) return false;
+  return rateDate(clause, date, true) === STATED_START;
+}
+
 /** Returns when the candidate can start, or null when the call does not say. */
 export function extractStart(clauses: Clause[], today: string): StartClaim | null {
   const claims: StartClaim[] = [];
+  const possibleClaims: StartClaim[] = [];
   let discussedDate: DateMention | null = null;
   for (const clause of clauses) {
     const undatedClaim = readUndatedStart(clause, today, claims.at(-1));
@@ -166,7 +180,6 @@ export function extractStart(clauses: Clause[], today: string): StartClaim | nul
         continuesClaim(clause, previous) ||
         concludesFromEnding(clause) ||
         answersWithDate(clause);
-      const rateDate = clause.side === 'remote' ? rateOwnDate : rateProposedDate;
       const rating = rateDate(clause, mention, isOnTopic);
       const date = refineDate(discussedDate, mention);
       if (isOnTopic || rating || date.monthStart) discussedDate = date;
@@ -175,7 +188,9 @@ export function extractStart(clauses: Clause[], today: string): StartClaim | nul
         previous?.relation === 'from' &&
         [null, previous.date.startDate].includes(date.startDate);
       if (rating && !isEcho) claims.push({ clause, date, ...rating });
+      if (!rating && isPossibleStart(clause, mention, today))
+        possibleClaims.push({ clause, date, relation: 'from', strength: STRENGTH.possible });
     }
   }
-  return selectClaim(claims);
+  return selectClaim([...possibleClaims, ...claims]);
 }

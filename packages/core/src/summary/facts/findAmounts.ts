@@ -9,6 +9,7 @@ import {
   DAY_COUNT,
   DAY_LENGTH_LEAD_IN,
   HOUR_UNIT,
+  MONEY,
   ONE_WAY,
   OTHER_UNIT,
   PER_DAY,
@@ -44,8 +45,10 @@ function multiplyByDayCount({ sentence }: Clause, hoursPerDay: number): Reading 
 }
 
 function readDuration(clause: Clause, duration: Duration & ValueContext): Reading | null {
-  const { start, end, minutes, scope } = duration;
+  const { start, end, minutes, scope, before } = duration;
   if (OTHER_UNIT.matchAt(clause, end) && !PER_DAY.matchAt(clause, end)) return null;
+  const isHourlyRate = minutes === 60 && MONEY.occursIn(before);
+  if (isHourlyRate) return null;
   const hours = minutes / 60;
   const isInHours = HOUR_UNIT.occursIn(sliceSegment(clause, start, end));
   if (isInHours && PER_WEEK.matchAt(clause, end)) return { topic: 'hours', value: hours };

@@ -2,15 +2,13 @@ import type { Clause, Utterance } from '../conversation/Conversation';
 import { getSiblingClause, listClosingClauses, listContentWords } from '../conversation/segments';
 import { isReadBack } from '../conversation/topics';
 import type { ValueContext } from '../conversation/valueContexts';
-import { MONEY, RANGE_END_LEAD_IN } from '../vocabulary/amounts';
+import { MONEY } from '../vocabulary/amounts';
 import { WISH } from '../vocabulary/modality';
 import { HOURS_TOPIC, OTHER_AMOUNT_QUESTION, TRAVEL_TOPIC } from '../vocabulary/topics';
-import type { Amount, AmountTopic } from './Amount';
+import { type Amount, type AmountTopic, isTypicalValue } from './Amount';
 
 /** Hours or travel stay the subject for this many utterances after their last mention. */
 const MAX_TOPIC_DISTANCE = 3;
-/** A wish for a bare number in this range is for weekly hours, even if nobody says "hours". */
-const TYPICAL_HOURS = { min: 12, max: 48 };
 
 function listAmountTopics({ prompt }: Utterance): AmountTopic[] {
   return prompt.topics.filter((topic) => topic === 'hours' || topic === 'travel');
@@ -77,13 +75,7 @@ export function inferAmountTopic(
   if (latest?.clause.utterance === clause.utterance) return latest.topic;
   const topic = findAskedTopic(clause, value, earlier) ?? findLingeringTopic(clause, earlier);
   if (topic) return topic;
-  const isTypical =
-    Number.isInteger(value) && value >= TYPICAL_HOURS.min && value <= TYPICAL_HOURS.max;
-  const isWish =
-    clause.side === 'remote' &&
-    (WISH.occursIn(scope) ||
-      WISH.occursIn(clause.utterance.prompt.question) ||
-      RANGE_END_LEAD_IN.occursIn(before)) &&
-    !asksOtherAmount(clause.utterance);
-  return isTypical && isWish ? 'hours' : null;
+  // People name a working week without its unit, and a travel time with it.
+  const isOwnNumber = clause.side === 'remote' && !asksOtherAmount(clause.utterance);
+  return isOwnNumber && isTypicalValue('hours', value) ? 'hours' : null;
 }

@@ -25,7 +25,13 @@ import { CORRECTION, HESITATION } from '../vocabulary/replies';
 import { TRAVEL_TOPIC } from '../vocabulary/topics';
 import { CONTRAST_START } from '../vocabulary/valueScopes';
 import type { Amount, AmountClaim } from './Amount';
-import { isBareAmount, isKept, isRelevantAmount, isRuledOut } from './amountCues';
+import {
+  isBareAmount,
+  isKept,
+  isRelevantAmount,
+  isRuledOut,
+  measuresOtherSubject,
+} from './amountCues';
 import { type Strength, STRENGTH } from './claims';
 import { isStartStatement } from './rateStartDate';
 
@@ -114,13 +120,18 @@ function isVolunteeredAmount(amount: Amount): boolean {
   return isFragment && (isBareAmount(amount) || opensUtterance) && !isUndecided;
 }
 
+function rateUnclaimedAmount(amount: Amount): Strength | null {
+  const isExcluded = measuresOtherSubject(amount) || isCurrentAmount(amount);
+  return amount.hasUnit && !isExcluded ? STRENGTH.possible : null;
+}
+
 /** Rates an amount without a word of wish or limit by the question that it follows. */
 function rateByPrompt(amount: Amount): Strength | null {
   const { clause, scope, topic, isPrompted } = amount;
   if (isPrompted && isBareAmount(amount) && !DESCRIPTION.occursIn(scope)) return STRENGTH.stated;
   const answersWishQuestion = isPrompted && WISH.occursIn(clause.utterance.prompt.question);
   if (isAsked(clause, topic) || answersWishQuestion) return STRENGTH.implied;
-  return isVolunteeredAmount(amount) ? STRENGTH.mentioned : null;
+  return isVolunteeredAmount(amount) ? STRENGTH.mentioned : rateUnclaimedAmount(amount);
 }
 
 /** Rates an amount that the candidate names. `previous` is the latest claim on the same topic. */
@@ -135,7 +146,7 @@ export function rateOwnAmount(amount: Amount, previous: AmountClaim | undefined)
     previous &&
     isLimit &&
     getUtteranceDistance(previous.amount.clause, amount.clause) <= MAX_REFINEMENT_DISTANCE;
-  if (!isRefinement && !isRelevantAmount(amount)) return null;
+  if (!isRefinement && !isRelevantAmount(amount)) return rateUnclaimedAmount(amount);
   if (isCurrentAmount(amount) && !isWish) return isKept(amount) ? STRENGTH.stated : null;
   if (isConcession(amount)) return amount.isPrompted || isWish ? STRENGTH.implied : null;
   if (isLimit || (isWish && !DESCRIPTION.occursIn(amount.scope))) return STRENGTH.stated;

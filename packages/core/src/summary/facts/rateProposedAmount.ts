@@ -1,6 +1,12 @@
 import type { Utterance } from '../conversation/Conversation';
 import { listContentWords, listOpeningClauses } from '../conversation/segments';
-import { getStance, isAgreement, isNegated, precedesOtherQuestion } from '../conversation/stance';
+import {
+  getStance,
+  isAgreement,
+  isNegated,
+  isNegative,
+  precedesOtherQuestion,
+} from '../conversation/stance';
 import { describesCurrentJob, isAsked, isReadBack } from '../conversation/topics';
 import { COMPARATIVE_CHOICE, DESCRIPTION } from '../vocabulary/amounts';
 import { UNCERTAINTY, WISH } from '../vocabulary/modality';
@@ -45,9 +51,10 @@ function invitesConfirmation({ clause, start, scope }: Amount): boolean {
 function rateByReply(amount: Amount, reply: Utterance): Strength | null {
   const { clause, topic, scope } = amount;
   const stance = getStance(reply);
-  if (!isAgreement(stance) || (precedesOtherQuestion(clause) && !isAsked(clause, topic)))
-    return null;
-  if (clause.utterance.clauses.at(-1)?.isQuestion) return STRENGTH.stated;
+  if (isNegative(stance) || (precedesOtherQuestion(clause) && !isAsked(clause, topic))) return null;
+  if (clause.utterance.clauses.at(-1)?.isQuestion)
+    return isAgreement(stance) ? STRENGTH.stated : STRENGTH.possible;
+  if (!isAgreement(stance)) return null;
   if (MERE_INTEREST.matchAt(reply, 0) || (stance === 'affirmed' && !invitesConfirmation(amount)))
     return null;
   return topic === 'travel' && DESCRIPTION.occursIn(scope) ? STRENGTH.mentioned : STRENGTH.implied;

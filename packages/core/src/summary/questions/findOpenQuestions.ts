@@ -1,13 +1,8 @@
 import { parseSpeechActs } from '../agreements/parseSpeechActs';
 import { countSharedKeywords } from '../agreements/references';
 import type { Clause, Conversation, Utterance } from '../conversation/Conversation';
-import { getSiblingClause, removeRanges, sliceSegment } from '../conversation/segments';
-import { isCondition } from '../conversation/sentences';
 import { isNegated } from '../conversation/stance';
-import { capitalize, formatPhrase, truncateText } from '../text/formatting';
-import { isSensitive } from '../text/sensitiveData';
-import { WORDING } from '../text/wording';
-import { DISCOURSE_MARKER } from '../vocabulary/grammar';
+import { DISCOURSE_MARKER, QUESTION_WORD } from '../vocabulary/grammar';
 import {
   CONFIRMATION_QUESTION,
   DEFERRAL,
@@ -17,19 +12,17 @@ import {
   IGNORANCE,
   KNOWLEDGE,
   QUESTION_HINT,
-  QUESTION_PADDING,
-  QUESTION_PREAMBLE,
   SOCIAL_QUESTION,
   TERMS_OF_WORK,
 } from '../vocabulary/questions';
 import { AFFIRMATION, APPROVAL, DENIAL } from '../vocabulary/replies';
+import { describeQuestion } from './describeQuestion';
 
 export interface OpenQuestion {
   text: string;
   clause: Clause;
 }
 
-const MAX_QUESTION_LENGTH = 200;
 /** A reply deals with the question within this many clauses. */
 const REPLY_CLAUSE_COUNT = 5;
 
@@ -95,73 +88,37 @@ function postponesAnswer(clause: Clause): boolean {
 
 function isDeferred(reply: Utterance): boolean {
   const ignorance = IGNORANCE.findFirst(reply);
-  if (
-    !ignorance &&
-    (opensWithAnswer(reply) || !reply.clauses.slice(0, REPLY_CLAUSE_COUNT).some(postponesAnswer))
-  )
-    return false;
-  if (DISCOVERY.findFirst(reply, ignorance?.end)) return false;
+  const isPostponed =
+    !opensWithAnswer(reply) && reply.clauses.slice(0, REPLY_CLAUSE_COUNT).some(postponesAnswer);
+  if (!ignorance && !isPostponed) return false;
+  // "Oh, it says here" answers after all, and "I forget what it says" does not.
+  const discovery = DISCOVERY.findFirst(reply, ignorance?.end);
+  if (discovery && !QUESTION_WORD.matchBefore(reply, discovery.start)) return false;
   const followUp = reply.next?.next;
   return !followUp || !DISCOVERY.occursIn(followUp);
 }
 
-/** Returns true when the reply goes straight on to the next screening question. */
-function isIgnored(question: Clause, reply: Utterance): boolean {
-  const isFinal = question.sentence === question.utterance.clauses.at(-1)?.sentence;
-  if (
-    !isFinal ||
-    !(question.sentence.tokens.at(-1)?.punctuation === '?' || TERMS_OF_WORK.occursIn(question))
-  )
-    return false;
-  const statements = reply.clauses.filter(
-    ({ isQuestion, dates }) => !isQuestion || dates.length > 0,
-  );
-  const isAnswered = statements.some(
-    (clause) =>
-      clause.contentWords.length > 0 ||
-      clause.dates.length + clause.clockTimes.length > 0 ||
-      clause.tokens.some(({ value }) => value !== undefined) ||
-      DISCOURSE_MARKER.skipForward(clause, 0) < clause.tokens.length ||
-      [AFFIRMATION, APPROVAL, DENIAL].some((answer) => answer.occursIn(clause)),
-  );
-  const isCounterQuestion =
-    countSharedKeywords(
-      question.contentWords,
-      reply.clauses.flatMap(({ contentWords }) => contentWords),
-    ) > 0;
-  return (
-    !isAnswered &&
-    !isCounterQuestion &&
-    question.contentWords.length > 0 &&
-    reply.prompt.topics.length > 0 &&
-    statements.length < reply.clauses.length
-  );
+/** Returns false for a clause of nothing but "okay" or "thank you", and for a question back. */
+function canBeAnswer(clause: Clause): boolean {
+  if (clause.isQuestion) return clause.dates.length > 0;
+  if (DISCOURSE_MARKER.skipForward(clause, 0) < clause.tokens.length) return true;
+  return [AFFIRMATION, APPROVAL, DENIAL].some((answer) => answer.occursIn(clause));
 }
 
-function describeQuestion(clause: Clause): string {
-  const { sentence, language } = clause;
-  const rumor = CONFIRMATION_QUESTION.matchBefore(clause)
-    ? getSiblingClause(clause, -1)
-    : undefined;
-  const prefix =
-    rumor && !isSensitive(rumor)
-      ? `${formatPhrase(sliceSegment(rumor, DISCOURSE_MARKER.skipForward(rumor, 0)))},`
-      : '';
-  const clauses = sentence.clauses.slice(sentence.clauses.indexOf(clause));
-  if (isSensitive(clause)) return WORDING[language].personalQuestion;
-  const parts = clauses
-    .filter(
-      (part) => (part === clause || part.isQuestion || isCondition(part)) && !isSensitive(part),
-    )
-    .map((part, index) => {
-      const start =
-        index > 0 ? 0 : QUESTION_PREAMBLE.skipForward(part, DISCOURSE_MARKER.skipForward(part, 0));
-      const words = sliceSegment(part, start);
-      const comma = part.tokens.at(-1)?.punctuation === ',' ? ',' : '';
-      const text = formatPhrase(removeRanges(words, QUESTION_PADDING.findAll(words)));
-      return text && text + comma;
-    });
-  return `${truncateText(capitalize([prefix, ...parts].filter(Boolean).join(' ').replace(/,$/, '')), MAX_QUESTION_LENGTH)}?`;
+function expectsAnswer(question: Clause): boolean {
+  const { sentence, utterance, contentWords } = question;
+  if (contentWords.length === 0 || sentence !== utterance.clauses.at(-1)?.sentence) return false;
+  return sentence.tokens.at(-1)?.punctuation === '?' || TERMS_OF_WORK.occursIn(question);
+}
+
+/** Returns true when the reply goes straight on to the next screening question. */
+function isIgnored(question: Clause, { clauses, prompt }: Utterance): boolean {
+  if (!expectsAnswer(question) || clauses.some(canBeAnswer)) return false;
+  const replyWords = clauses.flatMap(({ contentWords }) => contentWords);
+  const isCounterQuestion = countSharedKeywords(question.contentWords, replyWords) > 0;
+  return (
+    !isCounterQuestion && prompt.topics.length > 0 && clauses.some(({ isQuestion }) => isQuestion)
+  );
 }
 
 function listOpenQuestions(utterance: Utterance): Clause[] {

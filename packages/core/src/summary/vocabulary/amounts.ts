@@ -99,9 +99,9 @@ export const COMPARATIVE_CHOICE = {
 /** Wants to keep the amount that was just called the current one. */
 export const SAME_AMOUNT = new Vocabulary({
   en: `the same, same again, keep (it|that|those), stay (at|on|with) that,
-    stay (that way|like that), (want|like) that again`,
+    stay (that way|like that), (want|like) that again, still (want|like|happy with) (that|those|it), (is|does) that still`,
   nl: `hetzelfde, zo (houden|blijven|laten), aanhouden, (wil|zoek) ik [ook] weer,
-    blijven (doen|werken), evenveel`,
+    blijven (doen|werken), evenveel, (wil|wilt) (je|u) (dat|die) nog, (is|klopt|geldt) dat nog`,
 });
 
 /** Describes how long a journey is, rather than how long it may be. */

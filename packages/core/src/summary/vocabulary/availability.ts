@@ -39,7 +39,7 @@ export const AFTER_PREPOSITION = new Vocabulary({ en: 'after [the]', nl: 'na [de
 export const ENDING = new Vocabulary({
   en: `ends, ending, finish*, expires, runs (out|until|to), stops, last (day|shift|working),
     (am|come|get|be|fly) back, arrive, graduat*, closes, last (trip|night|week), stopped, ended`,
-  nl: `eindigt, loopt, afgelopen, stopt, stop, laatste (dag|werkdag|dienst), klaar, terug,
+  nl: `eindigt, loopt, afgelopen, stopt, stop, laatste (dag|werkdag|dienst), (ben|bent|is|zijn) ... klaar, terug,
     verloopt, afstuderen, sluit, gestopt, geeindigd`,
 });
 
@@ -76,11 +76,11 @@ export const UNAVAILABILITY = new Vocabulary({
   en: `i (am|will) ... (not|no longer) [be] [_] available, i am ... unavailable, i (can|will|am)
     not [be] [able to|allowed to] (work|start|take on), ^ not available, i am not (free|looking)
     (until|before|for now|at the moment|anymore|any more),
-    ^ not for (a while|now|the time being|some time), i can not take [any|more|other], i am [fully] booked (solid|until|till|for)`,
+    ^ not for (a while|now|the time being|some time), i can not take [any|more|other], i am [fully] booked (solid|until|till|for), ^ not (until|till|before) [the] [late|early|mid] (spring|summer|autumn|winter|new year|christmas|easter)`,
   nl: `(ik ben|ben ik) ... niet [meer] (beschikbaar|inzetbaar), (ik (kan|mag)|(kan|mag) ik) ...
     niet [meer] [komen] (werken|beginnen|starten|aan de slag), ^ [voorlopig] niet beschikbaar,
     ^ voorlopig [nog] [even] niet, werken zit er ... niet in, zit er voorlopig niet in,
-    ik ... niet (kan werken|beschikbaar ben), ik (zit|ben) ... (vol|volgeboekt) $, kan er (niets|niks) bij hebben`,
+    ik ... niet (kan werken|beschikbaar ben), ik (zit|ben) ... (vol|volgeboekt) $, kan er (niets|niks) bij hebben, ^ (niet voor|pas (in|na)) (de|het) (lente|voorjaar|zomer|herfst|najaar|winter|nieuwe jaar|kerst)`,
 });
 
 export const UNAVAILABLE_PERIOD = new Vocabulary({
@@ -112,11 +112,11 @@ export const AVAILABLE_NOW_QUESTION = new Vocabulary({
 export const OWN_ABILITY = new Vocabulary({
   en: `i (can|could), i (am|will be) [not] (yours|free|ready|available|all yours|back),
     (have|count on|use|put|plan) me, (works|fine|okay|good|possible) for me,
-    i have (nothing|no work)`,
+    i have (nothing|no work), i (am|will be) (there|good to go|set)`,
   nl: `(kan|zou) ik, ik (kan|zou), (ben ik|ik ben) [weer|niet|pas|helemaal] (vrij|van jullie|er
     weer), op (mij|me) rekenen, (me|mij) (inplannen|inzetten|hebben),
     (heb ik|ik heb) (niks|niets|geen werk), (zit ik|ik zit) (thuis|zonder),
-    (ik ben|ben ik) er ... klaar voor`,
+    (ik ben|ben ik) er ... klaar voor, (sta ik|ik sta) ... (klaar|paraat), (ben ik|ik ben) (er|van de partij) $`,
 });
 
 export const CONCLUSION = new Vocabulary({

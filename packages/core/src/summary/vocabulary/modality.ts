@@ -48,9 +48,9 @@ export const PAST_TENSE = new Vocabulary({
 export const POLITE_PAST = new Vocabulary({
   en: `(was|were|had been) (thinking|hoping|wondering|looking for|aiming), had ... in mind,
     had hoped, if it (was|were) up to me, (had|would) thought, did you say,
-    had (said|asked|told|put), would have, told you, we (had|said) ... (down|booked|planned|for the)`,
+    had (said|asked|told|put), would have, told you, we (had|said) ... (down|booked|planned|for the), `,
   nl: `(zat|had) ... (denken|gedacht|gedachten|gehoopt|hoofd), had [ik] graag, zei (je|u),
-    had ... (gezegd|aangegeven|gevraagd|opgegeven|willen|kunnen), hadden ... (staan|gepland|afgesproken)`,
+    had ... (gezegd|aangegeven|gevraagd|opgegeven|willen|kunnen), hadden ... (staan|gepland|afgesproken), (is|zijn) [wel|echt|meer dan] zat`,
 });
 
 export const WISH = new Vocabulary({
@@ -63,7 +63,7 @@ export const WISH = new Vocabulary({
     |nice|best|better|okay|ok|right|lovely), suit, suits, works for me, will do, put me down,
     give me, for me, sooner, (drop|down|up|back) to, picturing, counting on, settle for,
     (my|the) (maximum|max|limit), please, what (would|do) you, sign for, cut back, step (up|down),
-    (realistic|manageable|sensible|smarter|wiser), i (said|asked for), told you, if i (can|could), (would|will) (they|you) (consider|allow|accept|agree to)`,
+    (realistic|manageable|sensible|smarter|wiser), i (said|asked for), told you, if i (can|could), (would|will) (they|you) (consider|allow|accept|agree to), (cap|limit|keep|hold) (it|that|the _) (at|to|under|within|below)`,
   nl: `wil, wilt, willen, wilde, graag, liefst, liever, voorkeur, zoek, zoekt, zocht, op zoek,
     hoop, ideaal, idealiter, mik, streef, nodig, (dacht|denk|denken) [ik|je|zelf] aan,
     in gedachten, (terug|omhoog|omlaag) naar, ga [ik] voor, (hou|houd) [ik] het (op|bij),
@@ -72,7 +72,7 @@ export const WISH = new Vocabulary({
     zou ... (mooi|fijn|perfect|ideaal|prima|top), voor mij, maximum, doe [dan|toch] maar,
     uitbreiden, minderen, naar # $, teken ik voor, wat (lijkt|zou), realistisch*, slimmer,
     verstandiger, zeg #, ik zeg, had ... (gezegd|aangegeven|gevraagd|opgegeven), blijf ... bij,
-    # dus $, haalbaar, als ik ... (kan|kon|mag|mocht|zou kunnen), (zouden|staan) (ze|jullie) ... (open|akkoord|goed)`,
+    # dus $, haalbaar, als ik ... (kan|kon|mag|mocht|zou kunnen), (zouden|staan) (ze|jullie) ... (open|akkoord|goed), (beperken|terugbrengen) (tot|naar), is (zat|genoeg|voldoende)`,
 });
 
 export const UPPER_LIMIT = new Vocabulary({

@@ -18,7 +18,7 @@ export const CALL_MANAGEMENT = new Vocabulary({
     (record|end) (this|the) call, (wrap|finish|hang) up, get (going|started), let (me|us) (find (a
     |an|my)|get (a|my|into|out)|see|think|grab|say|go|do it|put (you|the phone)|turn|switch),
     after the (tone|beep), leave (a|your) (message|name),
-    need your (help|advice|opinion|permission|consent)`,
+    need your (help|advice|opinion|permission|consent), give me (one|a|an|the) [single|exact|rough] (number|figure|date|idea|estimate|moment|second|minute) $, (go|run|walk) (through|over) (your|the|a few) (application|details|answers|form) [with you] $`,
   nl: `(vraag|vragen|vraagje) stellen, stel ... (vraag|vragen), (iets|wat|anders) vragen,
     (mag ik|kan ik|wil) ... vragen $, mag ik [even] (vragen|checken), vraag (maar|me ... af),
     ik vraag het (maar|omdat), (met|naar) (mijn|de) vragen,
@@ -30,7 +30,7 @@ export const CALL_MANAGEMENT = new Vocabulary({
     (harder|langzamer|vrijuit|rustig) praten, (schrijf|zet) [ik] (het|dat) [even] (op|erbij) $,
     (schrijf|zet) [dan] maar, notitie, (zet|noteer) [ik] (het|dat) in (je|uw|het) dossier,
     er [even] bij $, erbij $, op de speaker, (neem|nemen) ... (gesprek|dit) op,
-    (rond|sluit) ... af $, of alles [nog] klopt, na de (toon|piep), bericht (in|achter)`,
+    (rond|sluit) ... af $, of alles [nog] klopt, na de (toon|piep), bericht (in|achter), (mag|kan) ik ... (sollicitatie|gegevens|antwoorden|inschrijving|profiel) ... (doornemen|doorlopen|checken|controleren), ik dacht ... bel, ik bel [maar] gewoon [even] $`,
 });
 
 export const PLEASANTRY = new Vocabulary({
@@ -70,7 +70,7 @@ export const STATIVE_IDIOM = new Vocabulary({
     make (it|that) (${EN.day}|#|the|next), you make (it|that) $, call it, take it that, do better,
     (know|hear) it $, (finish|finishing|end|leave|leaving) (my|the|this) [current] (job|contract
     |shift|studies|school|work), finish (on|at|there|here|work), get back to (work|my),
-    keep (it|that|them) (here|for now|to myself), can offer [you] (${EN.day}|the #), finish (early|late), ^ [so|and] (pass|list|copy|quote|invoice|schedule|order|report|post|review|roster|plan|scan|photograph|shortlist|offer) (application|${EN.day}|on ${EN.day})`,
+    keep (it|that|them) (here|for now|to myself), can offer [you] (${EN.day}|the #), finish (early|late), ^ [so|and] (pass|list|copy|quote|invoice|schedule|order|report|post|review|roster|plan|scan|photograph|shortlist|offer) (application|${EN.day}|on ${EN.day}), ^ [then|so|okay] let us, i have ... since, hand in my (kit|uniform|keys|badge|laptop)`,
   nl: `stel [ik] voor $, (me|mij) [wel|goed|iets bij] voorstellen $, neem [ik] aan, teken ik voor,
     klaar met, (maak|draai) ... # uur $, tekening* lezen,
     (spreek|spreekt|spreken) [ik|je|u] (nederlands|engels),
@@ -80,7 +80,7 @@ export const STATIVE_IDIOM = new Vocabulary({
     (^|en|dan|daarvoor|daar|wat) (heb je|heeft u) ... nodig, nodig gehad,
     ^ [_] [_] (wat|welke|waarom|hoeveel|hoe lang) ... (je|u), ^ (waar|hoe|wanneer|wat) _ ik,
     ^ [_] [_] (wanneer|hoe ver) (mag|kan) ik (je|u|zoeken),
-    (hou|houd) ik (hier|zelf|maar|voor me), kan (je|u) (de #|${NL.day}) aanbieden, (kun|kunt) (je|u) praten`,
+    (hou|houd) ik (hier|zelf|maar|voor me), kan (je|u) (de #|${NL.day}) aanbieden, (kun|kunt) (je|u) praten, rekening mee, ik hoor (je|u) (prima|goed|slecht|niet|nauwelijks|weer|wel), (af en toe|soms) hoor je, ter sprake, gaan ... (open|dicht) $`,
 });
 
 /** First-person verbs that describe a state, so that a date beside them is no deadline. */
