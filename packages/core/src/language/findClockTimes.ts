@@ -49,7 +49,7 @@ const HOUR_AFTER_DAY = {
   nl: compilePhrases('(*dag|*morgen|*ochtend|*avond) (#|een) uur'),
 };
 const OTHER_UNIT =
-  compilePhrases(`hour*, minut*, day, days, week*, euro*, percent, people, kilomet*,
+  compilePhrases(`hour*, minut*, quarters, day, days, week*, euro*, percent, people, kilomet*,
   (a|per|in de) week, dagen, weken, jaar, procent`);
 const MORNING = compilePhrases('(#|*:*) am, morning, *ochtend*, morgens, start*, begin*');
 const EVENING = compilePhrases('pm, evening, tonight, *avond*');

@@ -5,7 +5,7 @@ import { LISTENER_PRONOUN, POSSESSIVE, THEN } from '../vocabulary/actionWords';
 import { CONNECTIVE } from '../vocabulary/clauseBoundaries';
 import { VERB_SUBJECT } from '../vocabulary/clauseCores';
 import type { Frame } from '../vocabulary/Frame';
-import { REASON_START, SUBJECT_PRONOUN } from '../vocabulary/grammar';
+import { COPULA, REASON_START, SUBJECT_PRONOUN } from '../vocabulary/grammar';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { hasDeadline } from './findDueDate';
 
@@ -54,6 +54,7 @@ export function isFalseMarker(clause: Clause, frame: Frame, marker: TokenRange):
   if (VERB_SUBJECT.matchAt(clause, marker.start - 1)) return true;
   if (frame.verbClasses && hasOtherSubject(clause, marker)) return true;
   if (frame.kind === 'commitment') return isInvertedQuestion(clause);
-  if (frame.verb === 'inside' && isEnglishAuxiliary(clause, marker)) return true;
+  const isNoun = COPULA.matchAt(clause, marker.end) !== null;
+  if (frame.verb === 'inside' && (isNoun || isEnglishAuxiliary(clause, marker))) return true;
   return frame.kind === 'request' && followsSubject(clause, marker);
 }

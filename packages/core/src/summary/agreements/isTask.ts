@@ -50,7 +50,7 @@ export function isAboutWork(action: Action): boolean {
 }
 
 function hasFutureDate({ dates }: Clause): boolean {
-  return dates.some(({ kind }) => kind !== 'past');
+  return dates.some(({ kind }) => kind !== 'past' && kind !== 'month');
 }
 
 /** A recruiter seldom describes their routine, so a weak cue makes their present tense a promise. */

@@ -1,17 +1,39 @@
-import type { CandidateFacts, Summary } from '../../documents';
+import type { CandidateFacts, Summary, TranscriptSpan } from '../../documents';
 import type { Agreement } from '../agreements/Agreement';
 import { trackAgreements } from '../agreements/trackAgreements';
 import type { CallInput, Conversation } from '../conversation/Conversation';
 import { parseConversation } from '../conversation/parseConversation';
 import { getSentenceSpan } from '../conversation/segments';
+import { VACANCY } from '../vocabulary/jobs';
+import type { AmountClaim } from './Amount';
 import { STRENGTH } from './claims';
 import { describeAvailability } from './describeAvailability';
 import { extractAmount } from './extractAmount';
-import { extractStart } from './extractStart';
+import { extractStart, type StartClaim } from './extractStart';
 import { findAmounts } from './findAmounts';
 import { isStartStatement } from './rateStartDate';
 
 export type ConfirmedFacts = CandidateFacts & { evidence: Summary['evidence'] };
+
+interface Claims {
+  hours: AmountClaim | null;
+  travel: AmountClaim | null;
+  start: StartClaim | null;
+}
+
+const NO_CLAIMS: Claims = { hours: null, travel: null, start: null };
+
+/** Returns false when the call holds nothing but a passing mention of hours, minutes or a day. */
+function isAboutPlacement({ utterances }: Conversation, { hours, travel, start }: Claims): boolean {
+  if ([hours, start].some((claim) => claim && claim.strength > STRENGTH.possible)) return true;
+  if (!travel || travel.strength === STRENGTH.possible) return false;
+  if (travel.strength > STRENGTH.mentioned) return true;
+  return utterances.some((utterance) => utterance.side === 'user' && VACANCY.occursIn(utterance));
+}
+
+function getAmountSpan({ amount }: AmountClaim): TranscriptSpan {
+  return getSentenceSpan(amount.clause, amount.start);
+}
 
 export function extractFacts(conversation: Conversation, agreements: Agreement[]): ConfirmedFacts {
   // The date of a task or an appointment, agreed or not, says nothing about availability.
@@ -25,27 +47,23 @@ export function extractFacts(conversation: Conversation, agreements: Agreement[]
       !agreementClauses.has(clause) || (clause.side === 'remote' && isStartStatement(clause)),
   );
   const amounts = findAmounts(conversation.utterances);
-  const amountClaims = [extractAmount(amounts, 'hours'), extractAmount(amounts, 'travel')];
-  const start = extractStart(clauses, conversation.today);
-  const isScreening = [start, ...amountClaims].some(
-    (claim) => claim && claim.strength > STRENGTH.possible,
-  );
-  const [hours, travel] = isScreening ? amountClaims.map((claim) => claim?.amount) : [];
-  const availability = describeAvailability(
-    clauses,
-    isScreening ? start : null,
-    conversation.today,
-  );
+  const claims = {
+    hours: extractAmount(amounts, 'hours'),
+    travel: extractAmount(amounts, 'travel'),
+    start: extractStart(clauses, conversation.today),
+  };
+  const { hours, travel, start } = isAboutPlacement(conversation, claims) ? claims : NO_CLAIMS;
+  const availability = describeAvailability(clauses, start, conversation.today);
   return {
     availability: availability?.text ?? null,
     availableFrom: availability?.startDate ?? null,
-    hoursPerWeek: hours?.value ?? null,
-    travelTimeMin: travel?.value ?? null,
+    hoursPerWeek: hours?.amount.value ?? null,
+    travelTimeMin: travel?.amount.value ?? null,
     // Firestore refuses undefined, so a field without evidence has no key.
     evidence: {
       ...(availability && { availability: availability.evidence }),
-      ...(hours && { hoursPerWeek: getSentenceSpan(hours.clause, hours.start) }),
-      ...(travel && { travelTimeMin: getSentenceSpan(travel.clause, travel.start) }),
+      ...(hours && { hoursPerWeek: getAmountSpan(hours) }),
+      ...(travel && { travelTimeMin: getAmountSpan(travel) }),
     },
   };
 }

@@ -65,7 +65,9 @@ function isBareAnswer(clause: Clause, { before, after }: ValueContext): boolean 
 }
 
 function hasWordsBesideTimes(words: Segment): boolean {
-  const times = [TIME_LIMIT, PART_OF_DAY].flatMap((time) => time.findAll(words));
+  const times = [TIME_LIMIT, PART_OF_DAY, ANY_TIME, DIRECT_NEGATION].flatMap((time) =>
+    time.findAll(words),
+  );
   return listContentWords(removeRanges(words, times)).length > 0;
 }
 

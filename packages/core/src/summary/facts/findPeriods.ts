@@ -13,6 +13,7 @@ import {
   ONLY,
   PART_OF_DAY,
   RANGE_CONNECTOR,
+  RECURRENCE_LEAD_IN,
   TIME_LIMIT,
   WORK_PERIODS,
 } from '../vocabulary/schedule';
@@ -33,6 +34,11 @@ function isInPeriodList(clause: Clause, date: DateMention): boolean {
   );
 }
 
+function hasRecurrenceCue(clause: Clause, date: DateMention): boolean {
+  if (ONLY.occursIn(clause) || PART_OF_DAY.occursIn(clause)) return true;
+  return isScheduleAsked(clause) && RECURRENCE_LEAD_IN.matchBefore(clause, date.start) !== null;
+}
+
 function isAboutStart(clause: Clause): boolean {
   if (isAsked(clause, 'start') || START_STATEMENT.occursIn(clause)) return true;
   return CONCLUSION.matchAt(clause, 0) !== null && !isNegated(clause) && !isScheduleAsked(clause);
@@ -43,8 +49,7 @@ export function isRecurringDay(clause: Clause, date: DateMention): boolean {
   if (date.kind !== 'weekday' || !NAMED_DAY.matchAt(clause, date.start)) return false;
   if (isInPeriodList(clause, date)) return true;
   if (START_PREPOSITION.matchBefore(clause, date.start)) return false;
-  if ((ONLY.occursIn(clause) || PART_OF_DAY.occursIn(clause)) && !START_STATEMENT.occursIn(clause))
-    return true;
+  if (hasRecurrenceCue(clause, date) && !START_STATEMENT.occursIn(clause)) return true;
   return !isAboutStart(clause) || (isScheduleAsked(clause) && isNegated(clause));
 }
 

@@ -51,11 +51,14 @@ function findAskedTopic(
   earlier: Amount[],
 ): AmountTopic | undefined {
   const asked = listAmountTopics(utterance);
+  const named = earlier.filter((amount) => amount.clause.utterance === utterance.previous);
+  const isAmbiguous =
+    asked.length > 1 || (asked.length === 0 && new Set(named.map(({ topic }) => topic)).size > 1);
   // After a read-back of both amounts, "no, 36" corrects the one that it is closest to.
-  const [closest] = earlier
-    .filter((amount) => amount.clause.utterance === utterance.previous)
-    .sort((left, right) => Math.abs(left.value - value) - Math.abs(right.value - value));
-  return asked.length > 1 ? (closest?.topic ?? asked[0]) : asked[0];
+  const [closest] = named.sort(
+    (left, right) => Math.abs(left.value - value) - Math.abs(right.value - value),
+  );
+  return isAmbiguous && closest ? closest.topic : asked[0];
 }
 
 /** Returns what a number without a unit measures. `earlier` holds the latest amounts before it. */

@@ -32,7 +32,7 @@ import {
   isRuledOut,
   measuresOtherSubject,
 } from './amountCues';
-import { type Strength, STRENGTH } from './claims';
+import { STRENGTH, type Strength } from './claims';
 import { isStartStatement } from './rateStartDate';
 
 /** A limit refines a claim made at most this many utterances ago. */
@@ -122,7 +122,7 @@ function isVolunteeredAmount(amount: Amount): boolean {
 
 function rateUnclaimedAmount(amount: Amount): Strength | null {
   const isExcluded = measuresOtherSubject(amount) || isCurrentAmount(amount);
-  return amount.hasUnit && !isExcluded ? STRENGTH.possible : null;
+  return (amount.hasUnit || statesLimit(amount)) && !isExcluded ? STRENGTH.possible : null;
 }
 
 /** Rates an amount without a word of wish or limit by the question that it follows. */

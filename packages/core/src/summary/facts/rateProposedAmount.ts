@@ -9,11 +9,11 @@ import {
 } from '../conversation/stance';
 import { describesCurrentJob, isAsked, isReadBack } from '../conversation/topics';
 import { COMPARATIVE_CHOICE, DESCRIPTION } from '../vocabulary/amounts';
-import { UNCERTAINTY, WISH } from '../vocabulary/modality';
+import { OTHER_PERSON, UNCERTAINTY, WISH } from '../vocabulary/modality';
 import { MERE_INTEREST, READ_BACK } from '../vocabulary/replies';
 import type { Amount } from './Amount';
 import { isKept, isRelevantAmount, isRuledOut } from './amountCues';
-import { type Strength, STRENGTH } from './claims';
+import { STRENGTH, type Strength } from './claims';
 
 /** Returns the option that a reply such as "the bigger one" or "the one in Soest" picks. */
 function findChosenOption(options: Amount[], reply: Utterance): Amount | undefined {
@@ -67,7 +67,7 @@ function rateByReply(amount: Amount, reply: Utterance): Strength | null {
 export function rateProposedAmount(amount: Amount, neighbors: Amount[]): Strength | null {
   const { clause, scope, topic } = amount;
   const reply = clause.utterance.next;
-  if (isRuledOut(amount)) return null;
+  if (isRuledOut(amount) || OTHER_PERSON.occursIn(scope)) return null;
   if (isReadBack(clause, topic) && !DESCRIPTION.occursIn(scope)) return STRENGTH.stated;
   if (!reply || !isRelevantAmount(amount) || (UNCERTAINTY.occursIn(clause) && !clause.isQuestion))
     return null;

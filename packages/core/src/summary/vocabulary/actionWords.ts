@@ -54,7 +54,7 @@ export const DEMONSTRATIVE = new Vocabulary({
   nl: 'die, dat, deze, dit',
 });
 export const THING_PRONOUN = new Vocabulary({
-  en: 'it, that, this, them, those, these, one, both, everything, him, her',
+  en: 'it, that, this, them, those, these, one, both ($|of them|to|by|on|over|today|tonight|tomorrow|this), everything, him, her',
   nl: 'het, t, dat, dit, die, deze, m, hem, ze, allebei, alles, eentje',
 });
 export const PERSON_PRONOUN = new Vocabulary({

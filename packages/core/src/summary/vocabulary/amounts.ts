@@ -30,10 +30,10 @@ export const HOUR_UNIT = new Vocabulary({
 export const OTHER_UNIT = new Vocabulary({
   en: `(a|per) (month|year), days, day, weeks, months, month, oclock, am, pm, an hour, per hour,
     ago, late, later, earlier, early, of (them|us|those|the|my), more $, extra, less $, short,
-    thing, things, time $, way $, quarters, (from|to) the (station|bus stop|motorway|highway)`,
+    thing, things, time $, way $, quarters, (from|to) the (station|bus stop|motorway|highway), long $, straight $, in a row`,
   nl: `(per|in de) (maand|jaar), dagen, dag, weken, maand, maanden, keer, per uur, geleden,
     te (laat|vroeg|weinig uitbetaald), later, eerder, extra, erbij, minder $, [lopen|fietsen] (van
-    |naar) (het station|de (bushalte|snelweg))`,
+    |naar) (het station|de (bushalte|snelweg)), lang $, achter elkaar`,
 });
 
 /** Directly before a number, shows that it is an age, a label or a time of day. */

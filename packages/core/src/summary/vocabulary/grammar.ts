@@ -112,3 +112,9 @@ export const REASON_START = new Vocabulary({
   en: 'because',
   nl: 'omdat, want',
 });
+
+/** After a word that can be a verb, shows that it is a noun: "email is better". */
+export const COPULA = new Vocabulary({
+  en: `is, was, would be, works`,
+  nl: `is, was`,
+});

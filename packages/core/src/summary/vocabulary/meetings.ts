@@ -15,7 +15,7 @@ const MEETING_NAMES = {
     sitdown, open evening, (info|information) evening`,
   nl: `[eerste|tweede|online|telefonisch|telefonische] (*gesprek|*gesprekje|*afspraak),
     gesprekken, intake, kennismaking, meeting, *overleg, videocall, teamscall, call, *bezoek,
-    *bezoekje, rondleiding, evaluatie, proefdag, proefdienst, proefrit, proefochtend, proeflas,
+    *bezoekje, rondleiding, evaluatie, proefdag, proefdienst, proefrit, proefronde, rondgang, proefochtend, proeflas,
     lasproef, lasproeven, lastest, rijtest, praktijktest, praktijktoets, meeloopdag,
     meeloopochtend, meeloopdienst, meedraaidag, inwerkdag, introductie*, veiligheidsinstructie,
     *bijeenkomst, open dag, kennismaken, proefdraaien, meelopen, meedraaien, videobellen,
@@ -30,12 +30,12 @@ const MEETING_VERBS = {
     show you (around|round), (expect|expecting|expects) you, (for|have|grab) a (chat|coffee),
     (shall|can|could) we (call|talk|speak), let us (call|talk|speak), (schedule|plan|book|set up
     |have|do) a [quick|short|phone] call, in person, face to face,
-    come and (look|have a look|talk), (go|look) ... together, take you (round|around),
+    come and (look|have a look|talk), (go|look|walk|sit|run|practise|practice|do) ... together, take you (round|around),
     go (through|over) ... with you, bring (them|him|her) [both|all] (round|over|along|in) on,
     (us|we) (have|do|get) lunch, come for lunch, come and ... at (our|the) (office|branch)`,
   nl: `langskomen, langs [te] komen, (kom|komt|loop|loopt|wip) ... (langs|binnen), langskom*,
     afspreken, af te spreken, spreken we ... af, kennis [te] maken, maak ... kennis, ontmoeten,
-    bijpraten, om de tafel, (op|naar) [het|ons|de|onze] (kantoor|vestiging),
+    bijpraten, praten (we|wij) ... bij, om de tafel, (op|naar) [het|ons|de|onze] (kantoor|vestiging),
     (hier|bij ons|bij jullie|hierheen) (zijn|komen),
     (kun|kan|kunt|wil|wilt|zal|zou) (${NL.you}|ik) ... komen,
     kom (${NL.you}|ik|dan|maar|${NL.day}), komt u, ik kom ${NL.day},
@@ -63,7 +63,7 @@ export const UNRELATED_MEETING = new Vocabulary({
     garage, bank, at school, (visit|meet) my, come (back|home),
     come to (the netherlands|holland|work), nice to meet, how many hours, come to work,
     come by (car|bus|bike|bicycle|train), i will have a [quick] (chat|talk) with (the|my|their|him
-    |her|them), face interviews, i have [got] (my|a) (driving|theory) (test|exam), (he|she) is ... at the office`,
+    |her|them), face interviews, i have [got] (my|a) (driving|theory) (test|exam), (he|she) is ... at the office, come (across|up with|down with)`,
   nl: `(dit|ons|het) gesprek ... (opgenomen|op $), (dit|voor het|fijn|leuk|prettig|goed) gesprek,
     in (gesprek|overleg), (andere|ander) (afspraak|gesprek|bureau|bedrijf), ergens anders, elders,
     al een afspraak, gemeente*, ambassade, garage, bank, (op|van) school, op bezoek bij,
@@ -71,7 +71,7 @@ export const UNRELATED_MEETING = new Vocabulary({
     komen werken, werken $, hoeveel uur, kom ... vrij, met de (auto|fiets|bus|trein),
     (kom|komt) ... beschikbaar, wanneer ... (je|u) [weer] [kunnen] komen $, in dienst komen,
     wanneer (kun|kan|kunt) (je|u) ... (werken|terug|vrij|over) komen, kom maar ($|door|op), (loop
-    |rij|rijd|fiets|ga) ... bij (de|die|het|dat) ... (binnen|langs), ik overleg, overleg ik, (ze|hij|zij) is ... op kantoor`,
+    |rij|rijd|fiets|ga) ... bij (de|die|het|dat) ... (binnen|langs), ik overleg, overleg ik, (ze|hij|zij) is ... op kantoor, tekort, kom ... (tegen $|rond $|erachter)`,
 });
 
 /** Puts a meeting forward, as opposed to mentioning one. */

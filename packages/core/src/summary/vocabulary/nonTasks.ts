@@ -40,11 +40,11 @@ export const PLEASANTRY = new Vocabulary({
     |whenever|on this|if), feel free, let me know if,
     (pass on|give|send|tell) ... (regards|love|best|hello|hi), quote you on, hold you to,
     tell that to, next time, (think|thinking) of you, will look out for, look forward to,
-    spare you`,
+    spare you, (pass on|give|send) ... (apologies|thanks|congratulations|condolences)`,
   nl: `(spreek|spreken) [ik|we] (je|u|elkaar), met rust,
     laat [ik] (je|u) [weer|maar] (gaan|verder), (hou|houd|houden) ... (kort|gedachten|achterhoofd
     |hoogte|gaten|ogen|bestand), gerust, groeten, groetjes, bedanken, duim*, kijk (eens|maar|aan),
-    kijk ... uit $, maak (je|u) geen, volgende keer`,
+    kijk ... uit $, maak (je|u) geen, volgende keer, `,
 });
 
 export const PRIVATE_LIFE = new Vocabulary({

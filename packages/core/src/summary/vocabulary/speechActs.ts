@@ -72,10 +72,10 @@ export const VERB_NEGATION = new Vocabulary({
 export const SHORTLY = new Vocabulary({
   en: `now, shortly, (when|once|as soon as) i (am|get) (home|back at my desk),
     (after|before|by) (lunch|lunchtime|noon|dinner), (on|in|during) my [lunch] break,
-    after (this $|work|my shift), (minute|moment|second) we hang up, later $, later on`,
+    after (this $|work|my shift), (minute|moment|second) we hang up, later $, later on, `,
   nl: `nu, gelijk, zo (even|terug|een|de|het|je|nog|door|op|naar|voor|in|na|mijn|wel|toe|$),
     (als|zodra) ik thuis, (na|voor|rond) (de lunch|het eten|de middag), tussen de middag,
-    in (de|mijn) pauze, na (mijn (werk|dienst)|het werk|werktijd), zo (foto|mijn|wat)`,
+    in (de|mijn) pauze, na (mijn (werk|dienst)|het werk|werktijd), zo (foto|mijn|wat), zo (opnieuw|alsnog|weer|over|aan|af|uit|per|via)`,
 });
 
 /** Makes the next date the subject of a task rather than its deadline: "the roster for Monday". */
@@ -89,10 +89,10 @@ export const SUBJECT_DATE_LEAD_IN = new Vocabulary({
 /** Tells "you will get the form from me" from "you will get safety shoes". */
 export const DELIVERY_CUE = new Vocabulary({
   en: `from (me|us|you), email*, mail, text, whatsapp, message, post, link, invit*, confirmation,
-    (can|could|may) (i|we), shortly, soon, later, (can|could|may) i`,
+    (can|could|may) (i|we), shortly, soon, later, (can|could|may) i, ^ [and|so] when (do|will)`,
   nl: `van (me|mij|ons|jou|jullie), *mail*, app, appje, whatsapp, sms, bericht*, post, *link*,
     uitnodiging, *bevestiging, toegestuurd, thuisgestuurd, opgestuurd, zo, nog, binnenkort,
-    ontvangen, krijgen $, hebben $, die (heb je|heeft u)`,
+    ontvangen, krijgen $, hebben $, die (heb je|heeft u), ^ [en] wanneer (krijg|ontvang)`,
 });
 
 /** Marks a promise as separate from the request before it. */

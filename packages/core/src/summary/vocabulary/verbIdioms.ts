@@ -17,7 +17,7 @@ export const PHRASAL_VERBS: { verbClass: VerbClass; verb?: string; phrases: Voca
     phrases: new Vocabulary({
       en: `(get|come|circle|go) back, let _ [_] [_] [_] know, get (in touch|hold of), touch base,
         give _ [_] a [quick] (call|ring|bell|buzz|shout|heads), give _ an (answer|update),
-        follow up with, check (in|back), update you, write to, have (someone|somebody|a recruiter
+        follow up with, check (in|back), update you, write to (you|me), have (someone|somebody|a recruiter
         |a colleague|my colleague|him|her) (call|ring|phone|contact)`,
       nl: '',
     }),

@@ -15,7 +15,7 @@ const VERBS: Record<Language, Record<VerbClass, string>> = {
   en: {
     transfer: `send resend email mail forward upload reupload whatsapp app text message post bring
       drop deliver return share submit scan attach provide supply hand pass transfer ping sms`,
-    contact: `call phone ring contact inform notify remind chase tell report reply respond reach
+    contact: `call phone telephone ring contact inform notify remind chase tell report reply respond reach
       answer invite brief warn approach`,
     inquiry: `ask check doublecheck verify investigate discuss enquire inquire consult raise speak
       talk query`,
