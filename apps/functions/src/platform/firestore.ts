@@ -13,9 +13,12 @@ import {
   type Firestore,
   type FirestoreDataConverter,
   type Query,
+  type Transaction,
   type WithFieldValue,
 } from 'firebase-admin/firestore';
 import type { z } from 'zod';
+
+const MAX_IN_FILTER_LENGTH = 30;
 
 /** Spread into every write to a document that phones listen to. */
 export const SERVER_UPDATED_AT = { serverUpdatedAt: FieldValue.serverTimestamp() };
@@ -59,4 +62,30 @@ export function getCollectionGroup<Name extends CollectionName>(
 export async function listDocuments<Document>(query: Query<Document>): Promise<Document[]> {
   const snapshot = await query.get();
   return snapshot.docs.map((document) => document.data());
+}
+
+/** Applies an `in` filter with any number of `values`. */
+export async function listDocumentsWhereIn<Document>(
+  query: Query<Document>,
+  field: string,
+  values: string[],
+): Promise<Document[]> {
+  const uniqueValues = [...new Set(values)];
+  const documents: Document[] = [];
+  for (let index = 0; index < uniqueValues.length; index += MAX_IN_FILTER_LENGTH) {
+    const batch = uniqueValues.slice(index, index + MAX_IN_FILTER_LENGTH);
+    documents.push(...(await listDocuments(query.where(field, 'in', batch))));
+  }
+  return documents;
+}
+
+/** Returns those documents with `ids` that exist. */
+export async function loadDocuments<Document>(
+  transaction: Transaction,
+  collection: CollectionReference<Document>,
+  ids: string[],
+): Promise<Document[]> {
+  if (ids.length === 0) return [];
+  const snapshots = await transaction.getAll(...ids.map((id) => collection.doc(id)));
+  return snapshots.map((snapshot) => snapshot.data()).filter((document) => document !== undefined);
 }

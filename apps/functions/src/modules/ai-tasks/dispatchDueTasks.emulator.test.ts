@@ -184,6 +184,34 @@ test('rescheduling keeps the queue position of a task that stays due', async () 
   expect(await backend.readTask()).toEqual(buildAiTask());
 });
 
+test("rescheduling applies a contact's call and opt-out to that contact's task only", async () => {
+  const backend = await createBackendWithBacklog();
+  await backend.writeDocuments('calls', buildCall({ remoteNumber: '+31612345671' }));
+  await backend.writeDocuments('optOuts', buildOptOut({ id: '+31612345672' }));
+  const unaffectedTasks = (await backend.readCollection('aiTasks')).slice(2);
+
+  await rescheduleReadyTasks(backend.dependencies, 'org-1');
+
+  expect(await backend.readCollection('aiTasks')).toMatchObject([
+    { nextAttemptAt: addMinutes(TEST_TIME, 1) },
+    { status: 'cancelled' },
+    ...unaffectedTasks,
+  ]);
+});
+
+test('rescheduling covers more tasks than one batch holds', async () => {
+  const backend = await createTaskBackend();
+  const tasks = Array.from({ length: 61 }, (_, index) => buildAiTask({ id: `task-${index}` }));
+  await backend.writeDocuments('aiTasks', ...tasks);
+  await backend.updateOrganization({ subscriptionActive: false });
+
+  await rescheduleReadyTasks(backend.dependencies, 'org-1');
+
+  expect(await backend.readCollection('aiTasks')).toMatchObject(
+    tasks.map(() => ({ nextAttemptAt: null })),
+  );
+});
+
 test('cancelOpenTasks stops a claimed task before it dials', async () => {
   const backend = await createTaskBackend();
   await backend.createTask();

@@ -1,29 +1,35 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import pLimit from 'p-limit';
-
-import { getCollection, SERVER_UPDATED_AT } from '../../platform/firestore';
+import { getCollection, loadDocuments, SERVER_UPDATED_AT } from '../../platform/firestore';
 import type { Dependencies } from '../../services/Dependencies';
 import { findContactsByNumber } from '../calls/findContactsByNumber';
-import { loadTaskContext } from './loadTaskContext';
-import { isDue, scheduleTask } from './scheduleTask';
-import { getTaskReference, type TaskKey } from './taskReference';
+import { loadRecentCalls } from '../calls/loadRecentCalls';
+import { getTaskContext, loadContextDocuments } from './loadTaskContext';
+import { getTaskSchedule, isDue } from './scheduleTask';
 
-const MAX_CONCURRENT_TRANSACTIONS = 10;
+const BATCH_SIZE = 60;
 
-async function rescheduleTask({ firestore, clock }: Dependencies, taskKey: TaskKey): Promise<void> {
-  const taskReference = getTaskReference(firestore, taskKey);
+async function rescheduleBatch(
+  { firestore, clock }: Dependencies,
+  orgId: string,
+  taskIds: string[],
+): Promise<void> {
+  const collection = getCollection(firestore, orgId, 'aiTasks');
   await firestore.runTransaction(async (transaction) => {
-    const task = (await transaction.get(taskReference)).data();
-    if (task?.status !== 'ready') return;
-
-    const context = await loadTaskContext(firestore, transaction, task);
+    const tasks = await loadDocuments(transaction, collection, taskIds);
+    const contactIds = tasks.map((task) => task.contactId);
+    const documents = await loadContextDocuments(firestore, transaction, orgId, contactIds);
     const now = clock.now();
-    const schedule = await scheduleTask(firestore, task, context, now);
-    // A task that stays due keeps its `nextAttemptAt`, which is its position in the queue.
-    const isStillDue = isDue(task, now) && isDue(schedule, now);
-    if (isStillDue || isDeepStrictEqual(task, { ...task, ...schedule })) return;
-    transaction.update(taskReference, { ...schedule, ...SERVER_UPDATED_AT });
+    const phones = documents.contacts.flatMap((contact) => contact.phones);
+    const calls = await loadRecentCalls(firestore, orgId, phones, now);
+
+    for (const task of tasks.filter(({ status }) => status === 'ready')) {
+      const schedule = getTaskSchedule(task, getTaskContext(documents, task.contactId), calls, now);
+      // A task that stays due keeps its `nextAttemptAt`, which is its position in the queue.
+      const isStillDue = isDue(task, now) && isDue(schedule, now);
+      if (isStillDue || isDeepStrictEqual(task, { ...task, ...schedule })) continue;
+      transaction.update(collection.doc(task.id), { ...schedule, ...SERVER_UPDATED_AT });
+    }
   });
 }
 
@@ -33,16 +39,13 @@ export async function rescheduleReadyTasks(
   orgId: string,
   contactId?: string,
 ): Promise<void> {
-  let query = getCollection(dependencies.firestore, orgId, 'aiTasks').where(
-    'status',
-    '==',
-    'ready',
-  );
+  const tasks = getCollection(dependencies.firestore, orgId, 'aiTasks');
+  let query = tasks.where('status', '==', 'ready');
   if (contactId !== undefined) query = query.where('contactId', '==', contactId);
-  const snapshot = await query.get();
-  await pLimit(MAX_CONCURRENT_TRANSACTIONS).map(snapshot.docs, ({ id }) =>
-    rescheduleTask(dependencies, { orgId, taskId: id }),
-  );
+  const taskIds = (await query.select().get()).docs.map(({ id }) => id);
+  for (let index = 0; index < taskIds.length; index += BATCH_SIZE) {
+    await rescheduleBatch(dependencies, orgId, taskIds.slice(index, index + BATCH_SIZE));
+  }
 }
 
 /** Reschedules for every contact with `phoneNumber`, after its call count or opt-out changed. */

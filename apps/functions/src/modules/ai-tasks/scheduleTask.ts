@@ -1,4 +1,4 @@
-import type { AiTask } from '@callega/core/documents';
+import type { AiTask, Call } from '@callega/core/documents';
 import { countOutgoingCallsToday, getNextAttempt } from '@callega/core/scheduling';
 import { addMinutes } from 'date-fns/addMinutes';
 import { addSeconds } from 'date-fns/addSeconds';
@@ -12,6 +12,7 @@ export const AI_CALL_TIMEOUT_SEC = 540;
 const TASK_TIMEOUT_SEC = AI_CALL_TIMEOUT_SEC + 60;
 const BUSY_CONTACT_DELAY_MIN = 1;
 
+type SchedulingFields = Pick<AiTask, 'id' | 'notBefore' | 'lastAttemptAt'>;
 export type TaskSchedule = Pick<AiTask, 'status' | 'nextAttemptAt' | 'waitReason' | 'deadlineAt'>;
 
 export function getClosedSchedule(status: 'returned' | 'cancelled' | 'failed'): TaskSchedule {
@@ -35,20 +36,21 @@ export function isDue({ status, nextAttemptAt }: TaskSchedule, now: Date): boole
 }
 
 /** Applies every rule for dialing: contact, opt-out, subscription, limit, spacing and window. */
-export async function scheduleTask(
-  firestore: Firestore,
-  task: Pick<AiTask, 'id' | 'notBefore' | 'lastAttemptAt'>,
+export function getTaskSchedule(
+  task: SchedulingFields,
   context: TaskContext,
+  recentCalls: Call[],
   now: Date,
-): Promise<TaskSchedule> {
+): TaskSchedule {
   if (!context.isCallable) return getClosedSchedule('cancelled');
-  const { id: orgId, subscriptionActive, timeZone, callingWindow } = context.organization;
+  const { subscriptionActive, timeZone, callingWindow } = context.organization;
   if (!subscriptionActive) return getReadySchedule(null);
 
   const { phones } = context.contact;
-  const recentCalls = await loadRecentCalls(firestore, orgId, phones, now);
-  // The call that this task is about to dial must not count against itself.
-  const calls = recentCalls.filter((call) => call.taskId !== task.id || call.endedAt !== null);
+  const calls = recentCalls
+    .filter((call) => call.remoteNumber !== null && phones.includes(call.remoteNumber))
+    // The call that this task is about to dial must not count against itself.
+    .filter((call) => call.taskId !== task.id || call.endedAt !== null);
   const { startsAt, waitReason } = getNextAttempt({
     now,
     timeZone,
@@ -62,4 +64,16 @@ export async function scheduleTask(
     return getReadySchedule(addMinutes(now, BUSY_CONTACT_DELAY_MIN));
   }
   return getReadySchedule(startsAt, waitReason);
+}
+
+export async function scheduleTask(
+  firestore: Firestore,
+  task: SchedulingFields,
+  context: TaskContext,
+  now: Date,
+): Promise<TaskSchedule> {
+  const recentCalls = context.isCallable
+    ? await loadRecentCalls(firestore, context.organization.id, context.contact.phones, now)
+    : [];
+  return getTaskSchedule(task, context, recentCalls, now);
 }

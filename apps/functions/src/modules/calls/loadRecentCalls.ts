@@ -2,7 +2,7 @@ import type { Call } from '@callega/core/documents';
 import { subHours } from 'date-fns/subHours';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { getCollection, listDocuments } from '../../platform/firestore';
+import { getCollection, listDocumentsWhereIn } from '../../platform/firestore';
 
 /** Daylight saving lengthens a calendar day by at most two hours. */
 const MAX_DAY_LENGTH_HOURS = 26;
@@ -14,9 +14,7 @@ export function loadRecentCalls(
   phones: string[],
   now: Date,
 ): Promise<Call[]> {
-  return listDocuments(
-    getCollection(firestore, orgId, 'calls')
-      .where('remoteNumber', 'in', phones)
-      .where('startedAt', '>=', subHours(now, MAX_DAY_LENGTH_HOURS)),
-  );
+  const calls = getCollection(firestore, orgId, 'calls');
+  const recentCalls = calls.where('startedAt', '>=', subHours(now, MAX_DAY_LENGTH_HOURS));
+  return listDocumentsWhereIn(recentCalls, 'remoteNumber', phones);
 }

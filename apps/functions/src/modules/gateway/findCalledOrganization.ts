@@ -1,23 +1,15 @@
 import type { Organization } from '@callega/core/documents';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { getOrganizations, listDocuments } from '../../platform/firestore';
+import { getOrganizations, listDocumentsWhereIn } from '../../platform/firestore';
 import { createRefusal } from '../../platform/refusals';
 import { listNationalInterpretations, parseInternationalNumber } from './trunkNumbers';
 
-const MAX_IN_FILTER_LENGTH = 30;
-
-async function queryOrganizations(
+function queryOrganizations(
   firestore: Firestore,
   businessNumbers: string[],
 ): Promise<Organization[]> {
-  const organizations: Organization[] = [];
-  for (let index = 0; index < businessNumbers.length; index += MAX_IN_FILTER_LENGTH) {
-    const values = businessNumbers.slice(index, index + MAX_IN_FILTER_LENGTH);
-    const query = getOrganizations(firestore).where('businessNumber', 'in', values);
-    organizations.push(...(await listDocuments(query)));
-  }
-  return organizations;
+  return listDocumentsWhereIn(getOrganizations(firestore), 'businessNumber', businessNumbers);
 }
 
 async function findMatches(firestore: Firestore, businessNumber: string): Promise<Organization[]> {
