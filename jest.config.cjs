@@ -40,4 +40,6 @@ module.exports = {
   // The acceptance tests set the backend's only clock, so they cannot run in parallel.
   maxWorkers: 1,
   testTimeout: 180_000,
+  // The last test's connections to the emulators can take more than the default 1 s to close.
+  openHandlesTimeout: 10_000,
 };

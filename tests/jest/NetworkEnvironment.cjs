@@ -22,8 +22,21 @@ class XMLHttpRequest extends NodeXMLHttpRequest {
 
 /** Saves a working network API, which the preset replaces with mocks and setup.ts restores. */
 module.exports = class NetworkEnvironment extends ReactNativeEnvironment {
+  timers = [];
+
   constructor(config, context) {
     super(config, context);
     this.global.networkGlobals = { fetch, Headers, Request, Response, XMLHttpRequest };
+    this.global.setTimeout = (...args) => {
+      const timer = setTimeout(...args);
+      this.timers.push(timer);
+      return timer;
+    };
+  }
+
+  /** Firebase's request timeouts outlast deleteApp and would delay Jest's exit. */
+  async teardown() {
+    for (const timer of this.timers) clearTimeout(timer);
+    await super.teardown();
   }
 };
