@@ -78,8 +78,9 @@ export async function findLostEdits(project: SyncProject, phone: TestPhone, seed
   for (const name of ['contacts', 'actionItems'] as const) {
     for (const [id, expectedFields] of model[name]) {
       const copies = [await project.readDocument(name, id), phone.documents[name].get(id)];
-      if (!copies.every((copy) => matchesModel(copy, expectedFields)))
+      if (!copies.every((copy) => matchesModel(copy, expectedFields))) {
         lostPaths.push(`${name}/${id}`);
+      }
     }
   }
   return lostPaths;

@@ -50,8 +50,9 @@ function stageWrite(
   if (write.type === 'create') return serverDocument;
 
   const { document, changedPaths } = resolveUpdate(serverDocument, write, editedAtMs);
-  if (changedPaths.length > 0)
+  if (changedPaths.length > 0) {
     transaction.update(snapshot.ref, createPatch(document, changedPaths));
+  }
   return document;
 }
 

@@ -13,11 +13,15 @@ async function setUpTwoPhones() {
     contacts: [buildContact()],
     calls: [buildCall()],
   });
-  const later = await project.startPhone();
+  await earlier.flushStorage();
+  const later = project.createPhone();
+  later.storage = earlier.storage;
   earlier.clockOffsetMs = -2 * MINUTE_MS;
   later.clockOffsetMs = -MINUTE_MS;
   earlier.setOnline(false);
   later.setOnline(false);
+  // A launch copies the storage, so the phones share only their initial cache.
+  await later.restartApp();
   const readContact = () => project.readDocument('contacts', 'contact-1');
   return { project, phones: { earlier, later }, readContact };
 }

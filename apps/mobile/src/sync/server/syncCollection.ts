@@ -17,7 +17,9 @@ async function loadReplica(connection: Connection, name: SyncedCollectionName): 
   const newestFirst = orderBy('serverUpdatedAt', 'desc');
   const [newestDocument] = await fetchDocuments(connection, name, newestFirst, limit(1));
   const cursorMs = newestDocument ? newestDocument.serverUpdatedAt.getTime() - COMMIT_MARGIN_MS : 0;
-  const content = await fetchInitialDocuments(connection, name);
+  const content = newestDocument
+    ? await fetchInitialDocuments(connection, name)
+    : { documents: new Map(), truncatedAtMs: null };
   if (!connection.signal.aborted) connection.store.setReplica(name, { ...content, cursorMs });
   return cursorMs;
 }
