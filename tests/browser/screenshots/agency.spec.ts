@@ -27,6 +27,7 @@ test('tabs and settings', async ({ app, captureScreen }) => {
 
   await app.pressButton('Close');
   await app.selectTab(/^Work list/);
+  await app.selectTab(/^Ready/);
   await captureScreen('work-list-ready');
 
   await app.selectTab(/^Returned/);
@@ -117,7 +118,11 @@ test('call detail', async ({ app, captureScreen }) => {
   await app.pressButton(/^Edit or delete/);
   await captureScreen('action-item-edit');
 
+  await app.getByRole('radio', 'Other…').click();
+  await app.fillField('Date', '2027-02-05');
+  await app.pressButton('Done');
   await app.pressButton('Close Edit action item');
+  await app.pressButton('Discard');
   await app.scrollToText('Agreements');
   await captureScreen('call-agreements');
 

@@ -55,6 +55,9 @@ export const test = baseTest.extend<{ captureScreen(name: string): Promise<void>
         await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
         await page.setViewportSize({ width: variant.width, height: variant.height });
         await page.emulateMedia({ colorScheme: variant.colorScheme });
+        await page.evaluate(
+          () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
+        );
         await page.waitForTimeout(LAYOUT_DELAY_MS);
         const image = await page.screenshot({
           path: path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`),

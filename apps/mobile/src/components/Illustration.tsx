@@ -75,7 +75,7 @@ function SilenceDrawing(): ReactElement {
     <>
       <SpeechBubble />
       {[58, 80, 102].map((centerX) => (
-        <Circle key={centerX} cx={centerX} cy={65} r={6} fill={colors.controlBorder} />
+        <Circle key={centerX} cx={centerX} cy={65} r={6} fill={colors.accent} />
       ))}
     </>
   );
@@ -156,7 +156,7 @@ const ILLUSTRATIONS = {
   checklist: { Drawing: ChecklistDrawing, background: 'accentSoft' },
   contact: { Drawing: ContactDrawing, background: 'accentSoft' },
   speech: { Drawing: SpeechDrawing, background: 'accentSoft' },
-  silence: { Drawing: SilenceDrawing, background: 'avatar' },
+  silence: { Drawing: SilenceDrawing, background: 'accentSoft' },
   colleague: { Drawing: ColleagueDrawing, background: 'aiSoft' },
   search: { Drawing: SearchDrawing, background: 'accentSoft' },
   disconnected: { Drawing: DisconnectedDrawing, background: 'warningSoft' },

@@ -43,7 +43,8 @@ function getSubtitle(
   }
   return joinDetails(
     TASK_TYPE_LABELS[task.type],
-    isTaskResult(task, call) && getOutcomeDescription(task).label,
+    // Any other outcome is the heading of the Summary tab.
+    isTaskResult(task, call) && task.outcome === 'reached' && getOutcomeDescription(task).label,
     formatRecentTime(call.startedAt, locale),
   );
 }

@@ -30,7 +30,7 @@ export function AccountHero(): ReactElement {
           Business number · {organization.name}
         </Text>
         <View style={[layout.wrappingRow, styles.numberRow]}>
-          <Text variant="title" color="heroText" selectable>
+          <Text variant="heading" color="heroText" selectable>
             {businessNumber}
           </Text>
           <Pill
@@ -44,5 +44,5 @@ export function AccountHero(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  numberRow: { justifyContent: 'space-between', columnGap: 0 },
+  numberRow: { justifyContent: 'space-between' },
 });
