@@ -59,7 +59,8 @@ const ENGLISH_PHRASES = {
   fortnight: '[in] a fortnight [today|from (now|today)]',
   monthEnd: '[the] end of (the|this) month',
   vague: `(mid|early|late|sometime in|in|around|[the] (middle|end|beginning|start|first half
-    |second half) [of]) (${EN_MONTH}|next month), (after|in|before|until|around) [the|late|early] (summer|spring|autumn|winter|holidays|easter|christmas|new year|carnival),
+    |second half) [of]) (${EN_MONTH}|next month), (after|in|before|until|around) [the|late|early]
+    (summer|spring|autumn|winter|holidays|easter|christmas|new year|carnival),
     in a (few|couple of) (days|weeks|months), in (#|a) (month|months), next year,
     in (about|around|# or|# to) (#|a) (week|weeks|month|months), (this|over the) weekend`,
   nextMonth: 'next month',

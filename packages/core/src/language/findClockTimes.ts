@@ -76,8 +76,9 @@ function parseMinutesAt(
   if (end === undefined || matchPhraseAt(tokens, OTHER_UNIT, end)) return null;
   const phrase = tokens.slice(start, end);
   const [first = 1, second = 0] = phrase.flatMap(listNumbers);
-  if (first < 1 || first > 23 || second > 59 || phrase.some((token) => token.isOrdinal))
+  if (first < 1 || first > 23 || second > 59 || phrase.some((token) => token.isOrdinal)) {
     return null;
+  }
   return { end, minutes: Math.round(match?.rule.getMinutes(first, second) ?? first * 60) };
 }
 

@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, getISODay, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 

@@ -1,17 +1,15 @@
-import {
-  addDays,
-  addMonths,
-  addWeeks,
-  addYears,
-  endOfMonth,
-  formatISO,
-  getISODay,
-  parseISO,
-  setDate,
-  setISODay,
-  setISOWeek,
-  startOfMonth,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { addWeeks } from 'date-fns/addWeeks';
+import { addYears } from 'date-fns/addYears';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+import { setDate } from 'date-fns/setDate';
+import { setISODay } from 'date-fns/setISODay';
+import { setISOWeek } from 'date-fns/setISOWeek';
+import { startOfMonth } from 'date-fns/startOfMonth';
 
 import type { Language } from '../documents';
 import { compilePhrases, type PhraseSet } from './compilePhrases';

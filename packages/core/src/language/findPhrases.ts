@@ -35,8 +35,9 @@ export function matchPhraseAt(
     !isAnchored &&
     token.value === undefined &&
     !mayContainWord(phrases.firstWordFilter, token.word)
-  )
+  ) {
     return null;
+  }
   const end = getMatchEnd(tokens, phrases.startState, start);
   return end > start ? { start, end } : null;
 }

@@ -57,8 +57,9 @@ const NUMBER_TABLES = { en: createNumberTable('en'), nl: createNumberTable('nl')
 function parseNumber(word: string, language: Language): NumberValue | undefined {
   const [, whole, fraction = '', ordinalSuffix] = DIGITS.exec(word) ?? [];
   // "Een twintigtal" is about twenty.
-  if (whole === undefined)
+  if (whole === undefined) {
     return NUMBER_TABLES[language].get(word.endsWith('tal') ? word.slice(0, -3) : word);
+  }
   // Three digits follow a thousands separator; fewer follow a decimal separator.
   const value = Number(fraction.length === 3 ? whole + fraction : `${whole}.${fraction}`);
   return { value, isOrdinal: ordinalSuffix !== undefined };

@@ -50,8 +50,9 @@ export function expandContraction(source: string, nextWord = ''): string[] {
   const irregular = IRREGULAR_CONTRACTIONS.get(lowercaseText);
   if (irregular) return irregular.split(' ');
   if (!text.includes("'")) return [text];
-  if (CONTRACTED_IS.test(text) || (text.endsWith("'s") && PREDICATE_START.test(nextWord)))
+  if (CONTRACTED_IS.test(text) || (text.endsWith("'s") && PREDICATE_START.test(nextWord))) {
     return [text.slice(0, -2), 'is'];
+  }
   for (const [suffix, expansion] of CONTRACTION_SUFFIXES) {
     if (lowercaseText.endsWith(suffix)) return [text.slice(0, -suffix.length), expansion];
   }

@@ -24,8 +24,9 @@ function isDateAccepted(agreement: Agreement, clause: Clause): boolean {
   const reply = clause.utterance.next;
   const stance = getStance(reply);
   if (agreement.assignee === clause.side && !clause.isQuestion) return true;
-  if (agreement.assignee !== 'both')
+  if (agreement.assignee !== 'both') {
     return isPositive(stance) || (agreement.isAgreed && !agreement.date);
+  }
   const isAnswer = agreement.clauses[0].utterance !== clause.utterance;
   if (!reply) return isAnswer && !clause.isQuestion;
   return !isNegative(stance) || precedesOtherQuestion(clause);
@@ -34,8 +35,9 @@ function isDateAccepted(agreement: Agreement, clause: Clause): boolean {
 /** "Not Tuesday" reopens an appointment on that day, and clears the due date of a task. */
 function withdrawDay(agreement: Agreement, clause: Clause): void {
   if (agreement.assignee === 'both') agreement.isAgreed = false;
-  else if (countSharedKeywords(listKeywords(clause), agreement.keywords) === 0)
+  else if (countSharedKeywords(listKeywords(clause), agreement.keywords) === 0) {
     agreement.date = null;
+  }
 }
 
 /** "Monday or Tuesday?" "The first one." */
@@ -45,8 +47,9 @@ function isFirstOptionChosen(clause: Clause, options: DateMention[]): boolean {
 }
 
 function selectSlot(agreement: Agreement, clause: Clause, options: DateMention[]): Slot {
-  if (isFirstOptionChosen(clause, options))
+  if (isFirstOptionChosen(clause, options)) {
     return { date: options[0], time: clause.clockTimes[0]?.time };
+  }
   const namedDay = options
     .filter(({ kind }) => kind !== 'immediate')
     .reduce<DateMention | null>(refineDate, null);

@@ -66,10 +66,11 @@ function describeOmittedObject(
   const { referent, names, style } = context;
   const hasPerson = LISTENER_PRONOUN.occursIn(words) || SPEAKER_PRONOUN.occursIn(words);
   if (hasThingObject(words)) return '';
-  if (act.verbClass === 'inquiry')
+  if (act.verbClass === 'inquiry') {
     return referent && words.tokens.length === 0 && words.language === 'nl'
       ? describeNoun(referent, style === 'sentence')
       : '';
+  }
   if (act.verbClass === 'contact') {
     const isBare =
       words.tokens.length === 0 ||
@@ -78,8 +79,9 @@ function describeOmittedObject(
     return act.verb === 'terugkomen' ? 'erop' : names[getOtherSide(getAssignee(act))];
   }
   if (hasPerson && !SENDING_VERBS.has(act.verb)) return '';
-  if (words.tokens.length === 0 && isSensitive(act.complement))
+  if (words.tokens.length === 0 && isSensitive(act.complement)) {
     return WORDING[words.language].personalDocument;
+  }
   const isOmitted =
     listContentWords(words).length <=
       (act.verbClass === 'transfer' || MANNER_ADVERB.occursIn(words) ? 1 : 0) &&
@@ -139,12 +141,13 @@ function orderDutchWords(
       : '';
   }
   const object = describeOmittedObject(act, words, context);
-  if (verb.endsWith(' met'))
+  if (verb.endsWith(' met')) {
     return [
       verb,
       context.names[getOtherSide(getAssignee(act))],
       ...(SUBJECT_LEAD_IN.matchAt(words, 0) ? parts : []),
     ];
+  }
   const verbIndex = findDutchVerbIndex(words);
   const hasParticle = !stranded && DUTCH_PARTICLE.matchBefore(words, verbIndex) !== null;
   if (hasParticle) parts.splice(verbIndex - 1, 1, `${parts[verbIndex - 1]}${verb}`);

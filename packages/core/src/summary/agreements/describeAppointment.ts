@@ -39,8 +39,9 @@ function findPartner(clause: Clause, name: TokenRange): Segment {
   while (
     end - start < MAX_PARTNER_WORD_COUNT &&
     listKeywords(sliceSegment(clause, end, end + 1)).length > 0
-  )
+  ) {
     end += 1;
+  }
   return sliceSegment(clause, name.end, end > start ? end : name.end);
 }
 
@@ -91,9 +92,9 @@ export function describeAppointment({ clauses }: Agreement, conversation: Conver
     if (name) return describeNamedMeeting(clause, name, location);
   }
   let title = wording.meeting;
-  if (mentions.some((clause) => clause.side === 'user' && ON_SITE.occursIn(clause)))
+  if (mentions.some((clause) => clause.side === 'user' && ON_SITE.occursIn(clause))) {
     title = wording.visit;
-  else if (mentions.some((clause) => BY_PHONE.occursIn(clause))) title = wording.phoneMeeting;
+  } else if (mentions.some((clause) => BY_PHONE.occursIn(clause))) title = wording.phoneMeeting;
   const purpose = findPurpose(clauses[0], conversation);
   return [title, location, purpose && `(${formatPhrase(purpose)})`].filter(Boolean).join(' ');
 }

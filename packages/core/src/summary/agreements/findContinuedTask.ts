@@ -122,8 +122,9 @@ function sharesSubject(task: Agreement, mention: TaskMention): boolean {
 
 /** Returns true when "it" means something that came up after the task was last discussed. */
 function refersToNewerSubject(task: Agreement, { referent, act }: TaskMention): boolean {
-  if (!referent || countSharedKeywords(listKeywords(referent.phrase), task.keywords) > 0)
+  if (!referent || countSharedKeywords(listKeywords(referent.phrase), task.keywords) > 0) {
     return false;
+  }
   if (referent.clause.index <= getLastClause(task).index) return false;
   const isOwnAside = referent.clause.utterance === act.clause.utterance && !isPromised(task);
   return referent.clause.utterance !== getLastClause(task).utterance && !isOwnAside;
@@ -141,10 +142,12 @@ function isPronounTarget(task: Agreement, mention: TaskMention): boolean {
   const distance = getDistance(task, mention);
   const isCompatible = isSameWork(task, mention) && !isOtherDay(task, mention);
   if (verbClass === 'contact') return isCompatible && !task.acts.every(takesThing);
-  if (hasListenerObject(mention.act))
+  if (hasListenerObject(mention.act)) {
     return task.acts.some(({ verb }) => verb === mention.act.verb);
-  if (distance > MAX_PRONOUN_DISTANCE)
+  }
+  if (distance > MAX_PRONOUN_DISTANCE) {
     return isCompatible && mention.date !== null && !refersToNewerSubject(task, mention);
+  }
   const isRefused = !task.isAgreed && getStance(task.clauses[0].utterance.next) === 'refused';
   if (isRefused && distance > 1 && mention.date === null) return false;
   if (verbClass === 'inquiry') return !task.acts.every(takesThing) || distance === 0;

@@ -71,8 +71,9 @@ function resumesOwnPlan(act: SpeechAct, previous: Clause): boolean {
   if (
     isCondition(previous) ||
     [MEETING_NAME, LISTENER_PRONOUN].some((cue) => cue.occursIn(previous))
-  )
+  ) {
     return false;
+  }
   return hasPronounObject(act) || previous.sentence === clause.sentence;
 }
 
@@ -118,8 +119,9 @@ function listOwnDates(act: SpeechAct): DateMention[] {
 function inferUnnamedDay(clause: Clause, today: string): DateMention | null {
   const { dates, clockTimes } = clause;
   if (dates.some(({ kind }) => kind === 'earliest')) return null;
-  if (dates.length === 0 && NEXT_MORNING.occursIn(clause))
+  if (dates.length === 0 && NEXT_MORNING.occursIn(clause)) {
     return createDayMention('tomorrow', getNextDay(today));
+  }
   const adverb = SHORTLY.findFirst(removeRanges(clause, UNAVAILABLE_PERIOD.findAll(clause)), 1);
   const hasOnlyClockTime = dates.length === 0 && clockTimes.length > 0;
   return adverb || hasOnlyClockTime ? createDayMention('immediate', today) : null;

@@ -74,8 +74,9 @@ function pointsToFuture(act: SpeechAct, frame: Frame): boolean {
 
 /** Returns true when the speaker looks something up, or asks for a detail, during the call. */
 function happensInCall({ clause, verbClass, complement }: SpeechAct): boolean {
-  if (clause.dates.length > 0 || verbClass === 'transfer' || PARTY.occursIn(complement))
+  if (clause.dates.length > 0 || verbClass === 'transfer' || PARTY.occursIn(complement)) {
     return false;
+  }
   if (SPOKEN_DETAIL.occursIn(clause)) return true;
   if (verbClass === 'task' || verbClass === 'contact') return false;
   return listSiblingClauses(clause, -1, 1).some((sibling) => LOOKUP.occursIn(sibling));
@@ -110,8 +111,9 @@ function isLightVerbTask(act: SpeechAct, frame: Frame): boolean {
     isPassive ||
     hasPronounObject(act) ||
     TASK_OBJECTS.some((object) => object.occursIn(complement))
-  )
+  ) {
     return true;
+  }
   if (COLLECTIVE_SUBJECT.occursIn(clause)) return false;
   if (kind !== 'commitment' && !requestsNamedThing(act)) return false;
   return clause.contentWords.length === 0 ? isBareDo(act) : isDatedWork(clause);
@@ -149,8 +151,9 @@ function fitsFrame(
 
 /** "When could you move over?" asks for a start date. */
 function asksForStartDate(act: SpeechAct): boolean {
-  if (act.kind !== 'request' || act.verbClass !== 'task' || !isAsked(act.clause, 'start'))
+  if (act.kind !== 'request' || act.verbClass !== 'task' || !isAsked(act.clause, 'start')) {
     return false;
+  }
   return listKeywords(act.complement).length === 0 && !hasPronounObject(act);
 }
 

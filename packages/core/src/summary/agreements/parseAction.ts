@@ -58,8 +58,9 @@ function isParticle(predicate: Segment, index: number): boolean {
     !next ||
     BASE_FORMS.nl.get(next.word) === next.word ||
     SUBORDINATOR.matchAt(predicate, index + 1)
-  )
+  ) {
     return true;
+  }
   return (
     !PERSON_PRONOUN.matchAt(predicate, index + 1) &&
     !DETERMINER.matchAt(predicate, index + 1) &&
@@ -172,7 +173,8 @@ export function hasPronounObject({ complement }: Action): boolean {
     !pronoun ||
     (DETERMINER.matchAt(complement, pronoun.start) && startsNounPhrase(complement, pronoun.end)) ||
     TIME_NOUN.matchAt(complement, pronoun.end)
-  )
+  ) {
     return false;
+  }
   return listContentWords(sliceSegment(complement, 0, pronoun.start)).length === 0;
 }

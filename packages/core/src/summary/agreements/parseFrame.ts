@@ -90,8 +90,9 @@ export function parseFrame(clause: Clause, frame: Frame, marker: TokenRange): Sp
     const secondRange = { start: coordinator.end, end: length };
     const second = parseConjunct(clause, secondRange, first);
     // "I'll sleep on it | and ring you tomorrow."
-    if (!first && second && overlapsRanges(secondRange, clause.dates))
+    if (!first && second && overlapsRanges(secondRange, clause.dates)) {
       return [{ ...second, ...secondRange, kind, clause }];
+    }
     if (first && second) {
       return [
         { ...first, start: 0, end: coordinator.start, kind, clause },

@@ -99,8 +99,9 @@ function parseEllipticalRequest(clause: Clause): SpeechAct[] {
     !DELIVERABLE.occursIn(clause) ||
     SUBJECT_VERB.occursIn(clause) ||
     isNegated(clause)
-  )
+  ) {
     return [];
+  }
   const verb = IMPLIED_VERBS[BRINGING.occursIn(question) ? 'bring' : 'send'][clause.language];
   const complement = sliceSegment(clause, start);
   return [

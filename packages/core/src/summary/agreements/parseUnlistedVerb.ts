@@ -43,10 +43,11 @@ function isDutchPlan(clause: Clause, marker: TokenRange, verb: string): boolean 
 export function parseUnlistedVerb(clause: Clause, marker: TokenRange, end: number): Action | null {
   const verb = getMarkerVerb(clause, marker);
   if (!verb) return null;
-  if (clause.language === 'en')
+  if (clause.language === 'en') {
     return isEnglishPlan(clause, verb)
       ? parseAction(sliceSegment(clause, 0, end), marker.end - 1)
       : null;
+  }
   if (!isDutchPlan(clause, marker, verb) || isEverydayVerb(clause, marker, end)) return null;
   const fronted = sliceSegment(clause, marker.start, marker.end - SUBJECT_AND_VERB_LENGTH);
   return parseUnlistedAction(verb, concatSegments(fronted, sliceSegment(clause, marker.end, end)));

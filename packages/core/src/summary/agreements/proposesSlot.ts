@@ -39,8 +39,9 @@ function booksSlot(clause: Clause): boolean {
 
 /** Returns true when the day is a working day, a routine, a past event or a private appointment. */
 function hasOtherOccasion(clause: Clause): boolean {
-  if (isPastTense(clause) || HABIT.occursIn(clause) || START_STATEMENT.occursIn(clause.sentence))
+  if (isPastTense(clause) || HABIT.occursIn(clause) || START_STATEMENT.occursIn(clause.sentence)) {
     return true;
+  }
   if (UNRELATED_MEETING.occursIn(clause) || isSensitive(clause)) return true;
   if (WORKING.occursIn(clause.sentence) && !SLOT_QUESTION.occursIn(clause)) return true;
   return !booksSlot(clause) && (isAsked(clause, 'start') || isAsked(clause, 'schedule'));
@@ -49,8 +50,9 @@ function hasOtherOccasion(clause: Clause): boolean {
 /** Returns true when the other side names the same day, and it is not the due date of `task`. */
 function isSharedDay(clause: Clause, task: Agreement | undefined): boolean {
   const { previous, next } = clause.utterance;
-  if (task && (!task.date || namesDay(clause, task.date) || !task.acts.every(takesThing)))
+  if (task && (!task.date || namesDay(clause, task.date) || !task.acts.every(takesThing))) {
     return false;
+  }
   return [previous, next]
     .flatMap(listOpeningClauses)
     .some(({ dates }) => dates.some((date) => namesDay(clause, date)));

@@ -29,8 +29,9 @@ export function listKeywords(segment: Segment): string[] {
       if (
         DELIVERABLE.matchAt(segment, index)?.end === index + 1 ||
         WORKED_HOURS.matchBefore(segment, index + 1)
-      )
+      ) {
         return true;
+      }
       return isContentWord(segment, index) && !BASE_FORMS[segment.language].has(word);
     })
     .map(({ word }) => word);
@@ -59,8 +60,9 @@ export function expandNounPhrase(clause: Segment, head: TokenRange): Segment {
   while (
     head.start - start < MAX_MODIFIER_COUNT &&
     (isContentWord(clause, start - 1) || MODIFIER_WORD.matchAt(clause, start - 1))
-  )
+  ) {
     start -= 1;
+  }
   // Without a determiner, the words before the noun can be a verb or a name.
   if (!DETERMINER.matchAt(clause, start - 1)) start = head.start;
   // "Sample lesson plan" has its head two words on.
@@ -88,8 +90,9 @@ export function findPhraseAfter(clause: Clause, leadIn: Vocabulary): Segment | n
     isContentWord(clause, end) &&
     !VERB_SUBJECT.matchAt(clause, end) &&
     !(clause.language === 'nl' && BASE_FORMS.nl.has(clause.tokens[end]?.word ?? ''))
-  )
+  ) {
     end += 1;
+  }
   return end > start ? sliceSegment(clause, start, end) : null;
 }
 

@@ -103,8 +103,9 @@ function describeDeterminer(position: Position): string | null {
       : words.tokens[index + 1]?.value !== undefined);
   if (isPerson || !startsNounPhrase(words, index + 1)) return null;
   const spelling = getSpelling(position);
-  if (spelling === 'your' && act.clause.side === 'user' && getAssignee(act) === 'user')
+  if (spelling === 'your' && act.clause.side === 'user' && getAssignee(act) === 'user') {
     return `${names.remote}'s`;
+  }
   if (
     POSSESSIVE.matchAt(words, index) ??
     (!isEmbedded(position) && DEMONSTRATIVE.matchAt(words, index))
@@ -151,8 +152,9 @@ function describeThing(position: Position): string | null {
   const [, preposition] = FUSED_PRONOUN.exec(getSpelling(position)) ?? [];
   if (preposition) return referent ? `${preposition} ${describeNoun(referent, true)}` : '';
   const isPronoun = THING_PRONOUN.matchAt(words, index) && words.tokens[index]?.text !== 'IT';
-  if (!isPronoun || !(isDirectObject(position) || PREPOSITION.matchBefore(words, index)))
+  if (!isPronoun || !(isDirectObject(position) || PREPOSITION.matchBefore(words, index))) {
     return null;
+  }
   if (referent) return describeNoun(referent, needsArticle(position));
   if (words.language === 'nl') return style === 'sentence' ? 'dit' : '';
   return isDirectObject(position) && INTRANSITIVE_VERBS.has(act.verb) ? '' : null;
@@ -163,8 +165,9 @@ function describeToken(position: Position): string {
   const replacement = describeDeterminer(position) ?? describePerson(position);
   if (replacement !== null) return replacement;
   const spelling = words.tokens[index]?.text === 'IT' ? 'IT' : getSpelling(position);
-  if (!isEmbedded(position))
+  if (!isEmbedded(position)) {
     return describeThirdParty(position) ?? describeThing(position) ?? spelling;
+  }
   const hasNamedSubject = words.language === 'nl' || LISTENER_PRONOUN.matchBefore(words, index);
   return (hasNamedSubject && THIRD_PERSON_FORMS.get(spelling)) || spelling;
 }

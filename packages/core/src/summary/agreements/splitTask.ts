@@ -12,8 +12,9 @@ import { countSharedKeywords, listKeywords } from './references';
 export function splitTask(agreements: Agreement[], clause: Clause): void {
   const task = agreements.at(-1);
   const [act] = task?.acts ?? [];
-  if (!task || !act || task.acts.length > 1 || getUtteranceDistance(act.clause, clause) !== 1)
+  if (!task || !act || task.acts.length > 1 || getUtteranceDistance(act.clause, clause) !== 1) {
     return;
+  }
   const coordinator = COORDINATOR.findFirst(act.complement);
   if (!coordinator || task.assignee !== clause.side) return;
   const parts = [

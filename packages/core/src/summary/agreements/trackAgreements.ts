@@ -17,8 +17,9 @@ import { trackTask } from './trackTasks';
 const MAX_CONTEXT_LENGTH = 60;
 
 function isVague(act: SpeechAct): boolean {
-  if ((act.verbClass !== 'task' && act.verbClass !== 'light') || ADDRESSEE.occursIn(act.clause))
+  if ((act.verbClass !== 'task' && act.verbClass !== 'light') || ADDRESSEE.occursIn(act.clause)) {
     return false;
+  }
   return hasPronounObject(act) || !hasThingObject(act.complement);
 }
 

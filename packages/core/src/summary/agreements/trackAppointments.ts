@@ -107,8 +107,9 @@ export function trackAppointment(
     return acts.length === 0;
   }
   const hasAppointment = appointment?.isAgreed ?? false;
-  if (isHypothetical(clause) || !acts.every((act) => arrangesMeeting(act, hasAppointment)))
+  if (isHypothetical(clause) || !acts.every((act) => arrangesMeeting(act, hasAppointment))) {
     return false;
+  }
 
   if (appointment) {
     if (!isReference) return false;

@@ -78,8 +78,9 @@ function findDatedAgreement(agreements: Agreement[], clause: Clause): Agreement 
   const keywords = listKeywords(removeRanges(words, MEETING.findAll(words)));
   const isRejection = NEGATION.occursIn(clause) || OCCUPIED.occursIn(clause);
   if (keywords.length === 0 && namesSentMessage(words)) return undefined;
-  if (keywords.length > 0 && !isRejection)
+  if (keywords.length > 0 && !isRejection) {
     return findAgreementByKeywords(agreements, clause, keywords);
+  }
 
   const discussed = listDiscussedAgreements(agreements, clause);
   // A rejected day concerns the latest agreement or an appointment, and no earlier task.

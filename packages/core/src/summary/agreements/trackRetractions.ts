@@ -40,8 +40,9 @@ function answersOtherRemark({ utterance }: Clause, agreement: Agreement): boolea
 
 /** Withdraws the agreement that a clause takes back, and returns false when it takes back none. */
 export function trackRetraction(agreements: Agreement[], clause: Clause): boolean {
-  if (!RETRACTION.occursIn(clause) || REMINDER.occursIn(clause) || OTHERWISE.matchAt(clause, 0))
+  if (!RETRACTION.occursIn(clause) || REMINDER.occursIn(clause) || OTHERWISE.matchAt(clause, 0)) {
     return false;
+  }
   const remainder = { ...clause, ...removeRanges(clause, RETRACTION_WORD.findAll(clause)) };
   const keywords = listKeywords(remainder);
   // "It does not have to be today" only lifts the deadline.

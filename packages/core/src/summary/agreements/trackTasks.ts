@@ -24,10 +24,12 @@ function isAccepted({ kind, clause }: SpeechAct, isContinuation: boolean): boole
   if (
     kind === 'request' &&
     DATE_INTERROGATIVE.matchAt(clause, DISCOURSE_MARKER.skipForward(clause, 0))
-  )
+  ) {
     return false;
-  if (kind === 'request')
+  }
+  if (kind === 'request') {
     return reply !== undefined && (!isNegative(stance) || precedesOtherQuestion(clause));
+  }
   return isPositive(stance) || (kind === 'offer' && isContinuation && !isNegative(stance));
 }
 
@@ -73,8 +75,9 @@ export function trackTask(
     ({ assignee }) => assignee === getAssignee(act),
   );
   // "I'll e-mail you instead" replaces the speaker's last promise.
-  if (tasks[0] && act.kind === 'commitment' && INSTEAD.occursIn(act.clause))
+  if (tasks[0] && act.kind === 'commitment' && INSTEAD.occursIn(act.clause)) {
     tasks[0].isAgreed = false;
+  }
   const continuedTask = findContinuedTask(tasks, mention);
   const task = continuedTask ?? createTask(mention, conversation);
   if (!task) return;

@@ -79,8 +79,9 @@ function isBackChannel(turn: Turn, previous: Turn | undefined, next: Turn | unde
   if (
     BACK_CHANNEL.skipForward(turn, 0) < turn.tokens.length ||
     endsSentence(previous.tokens.at(-1))
-  )
+  ) {
     return false;
+  }
   return (
     next.tokens.some(endsSentence) ||
     UNFINISHED_TURN.matchBefore(previous) !== null ||

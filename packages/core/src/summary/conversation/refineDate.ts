@@ -1,14 +1,12 @@
-import {
-  addWeeks,
-  type Day,
-  formatISO,
-  getDate,
-  getISODay,
-  nextDay,
-  parseISO,
-  setDate,
-  setISODay,
-} from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
+import type { Day } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
+import { getDate } from 'date-fns/getDate';
+import { getISODay } from 'date-fns/getISODay';
+import { nextDay } from 'date-fns/nextDay';
+import { parseISO } from 'date-fns/parseISO';
+import { setDate } from 'date-fns/setDate';
+import { setISODay } from 'date-fns/setISODay';
 
 import type { DateKind, DateMention } from '../../language';
 
@@ -29,8 +27,9 @@ export function refineDate(previous: DateMention | null, mention: DateMention): 
     const date = formatISO(target, { representation: 'date' });
     return { ...mention, kind, startDate: date, dueDate: date };
   };
-  if (mention.kind === 'weekdayAfter')
+  if (mention.kind === 'weekdayAfter') {
     return moveMention('calendarDay', nextDay(previousDay, day.getDay() as Day));
+  }
   if (mention.kind === 'weekLater') return moveMention(previous.kind, addWeeks(previousDay, 1));
   if (mention.kind === 'weekday' && WEEK_KINDS.includes(previous.kind)) {
     return moveMention('weekdayNextWeek', setISODay(previousDay, getISODay(day)));
@@ -44,8 +43,9 @@ export function refineDate(previous: DateMention | null, mention: DateMention): 
   }
   if (mention.kind === 'dayOfMonth' && MONTH_KINDS.includes(previous.kind)) {
     const target = setDate(previousDay, getDate(day));
-    if (target >= day && getDate(target) === getDate(day))
+    if (target >= day && getDate(target) === getDate(day)) {
       return moveMention('calendarDay', target);
+    }
   }
   return mention;
 }

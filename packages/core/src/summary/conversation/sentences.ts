@@ -28,8 +28,9 @@ function isConsequence(previous: Segment, clause: Segment | undefined): boolean 
 
 function continuesRawSentence(previous: Segment, clause: Segment, next?: Segment): boolean {
   if (isConsequence(previous, clause)) return true;
-  if (isCondition(clause))
+  if (isCondition(clause)) {
     return !isConsequence(clause, next) && !DISCOURSE_MARKER.matchAt(clause, 0);
+  }
   return CONJUNCTION.matchAt(clause, 0) !== null;
 }
 
@@ -64,10 +65,11 @@ export function listQuestionFlags(clauses: Segment[]): boolean[] {
   const flags = clauses.map(hasQuestionForm);
   const punctuation = getFinalPunctuation(clauses.at(-1));
   // A recognizer also ends "could you send it" with a period.
-  if (punctuation === '.')
+  if (punctuation === '.') {
     return clauses.map(
       (clause, index) => Boolean(flags[index]) && UNMARKED_QUESTION.occursIn(clause),
     );
+  }
   if (punctuation !== '?') return flags;
   const firstIndex = flags.indexOf(true);
   return flags.map((_, index) => index >= firstIndex);

@@ -140,8 +140,9 @@ function findBoundaries(utterance: Segment, isPunctuated: boolean): Set<number> 
 function isContinuation(clause: Segment, utterance: Segment, index: number): boolean {
   if (CONNECTIVE.skipForward(clause, 0) === clause.tokens.length) return true;
   if (INCOMPLETE_ENDING.matchBefore(clause)) return true;
-  if (SHARED_SUBJECT_CONJUNCT.matchAt(utterance, index) && SUBJECT_PRONOUN.occursIn(clause))
+  if (SHARED_SUBJECT_CONJUNCT.matchAt(utterance, index) && SUBJECT_PRONOUN.occursIn(clause)) {
     return true;
+  }
   if ((INCOMPLETE_ENDING.matchBefore(utterance, index + 1)?.start ?? index) < index) return true;
   return (
     EMBEDDED_QUESTION_START.matchAt(utterance, index) !== null && EMBEDDING_VERB.occursIn(clause)

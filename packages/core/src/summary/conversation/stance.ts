@@ -84,8 +84,9 @@ export function getStance(reply: Utterance | undefined): Stance {
   const question = reply?.previous?.clauses.at(-1);
   if (question && isNegativeQuestion(question)) {
     if (firstStance === 'denied') return 'approved';
-    if (firstStance === 'affirmed' && question.isQuestion && !stances.includes('approved'))
+    if (firstStance === 'affirmed' && question.isQuestion && !stances.includes('approved')) {
       return 'refused';
+    }
   }
   if (firstStance === 'denied') return 'refused';
   const stance = STANCE_PRIORITY.find((candidate) => stances.includes(candidate));

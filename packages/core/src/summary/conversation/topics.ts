@@ -57,8 +57,13 @@ function isMeetingQuestion(segment: Segment): boolean {
 
 /** A "when can you" asks for the start, unless it is about handing something in. */
 function asksForStart(question: Segment): boolean {
-  if (!WHEN_QUESTION.occursIn(question) || isPastTense(question) || OTHER_TOPIC.occursIn(question))
+  if (
+    !WHEN_QUESTION.occursIn(question) ||
+    isPastTense(question) ||
+    OTHER_TOPIC.occursIn(question)
+  ) {
     return false;
+  }
   const hasTaskVerb = question.tokens.some(({ word }) => {
     const verbClass = VERB_CLASSES[question.language].get(
       BASE_FORMS[question.language].get(word) ?? '',
@@ -78,8 +83,9 @@ function listAskedTopics(asked: Clause[], question: Segment, utterance: Utteranc
   const isPlanningMeeting = [utterance.previous, utterance]
     .flatMap((recent) => recent?.clauses ?? [])
     .some((clause) => isMeetingQuestion(clause) && !isPastTense(clause));
-  if (isPlanningMeeting && !WORKING.occursIn(question))
+  if (isPlanningMeeting && !WORKING.occursIn(question)) {
     return topics.filter((topic) => topic === 'hours' || topic === 'travel');
+  }
   return !topics.includes('start') && asksForStart(question) ? [...topics, 'start'] : topics;
 }
 
@@ -98,15 +104,17 @@ export function readPrompt(utterance: Utterance): Prompt {
   const topics = listAskedTopics(asked, question, utterance);
   const isFollowUp = FOLLOW_UP_QUESTION.occursIn(question);
   const isElliptical = asked.every((clause) => clause.contentWords.length === 0);
-  if (topics.length > 0 || !(isFollowUp || isElliptical))
+  if (topics.length > 0 || !(isFollowUp || isElliptical)) {
     return { topics, isAboutCurrentJob, question };
+  }
 
   const statedTopics = listTopics(clauses);
   const changesSubject =
     clauses.some((clause) => clause.contentWords.length > 1 || MEETING.occursIn(clause)) &&
     !FOLLOW_UP_QUESTION.occursIn(utterance);
-  if (statedTopics.length > 0 || changesSubject)
+  if (statedTopics.length > 0 || changesSubject) {
     return { topics: statedTopics, isAboutCurrentJob, question };
+  }
   const isAnswered = utterance.previous?.tokens.some(({ value }) => value !== undefined);
   const raisedTopics = listTopics(utterance.previous?.clauses ?? []).filter(
     (topic) => topic !== 'schedule',
@@ -128,15 +136,17 @@ export function isReadBack(clause: Clause, topic: Topic): boolean {
     isQuestion ||
     contentWords.length > 0 ||
     !answer?.prompt.topics.includes(topic)
-  )
+  ) {
     return false;
+  }
   if (CONNECTIVE.matchAt(clause, 0) && !CONCLUSION.matchAt(clause, 0)) return false;
   if (
     answer.prompt.isAboutCurrentJob ||
     answer.clauses.at(-1)?.isQuestion ||
     SUBJECT_PRONOUN.occursIn(clause)
-  )
+  ) {
     return false;
+  }
   return (
     utterance.clauses.slice(0, 2).includes(clause) &&
     (!utterance.next || !DENIAL.matchAt(utterance.next, 0) || precedesOtherQuestion(clause))

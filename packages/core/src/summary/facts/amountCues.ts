@@ -36,12 +36,15 @@ export function measuresOtherSubject({
   clause,
   scope,
   before,
+  after,
   isPrompted,
 }: Amount): boolean {
+  if (topic === 'travel' && TRAVEL_TOPIC.matchAt(after, 0)) return false;
   const isAnswer = isAsked(clause, topic);
   const isWish = WISH.occursIn(before);
-  if (!isAnswer && !isWish && OTHER_SUBJECTS[topic].occursIn(clause.utterance.prompt.question))
+  if (!isAnswer && !isWish && OTHER_SUBJECTS[topic].occursIn(clause.utterance.prompt.question)) {
     return true;
+  }
   const opensAnswer = isAnswer && listContentWords(before).length === 0;
   if (opensAnswer || (isPrompted && isWish) || PER_WEEK.occursIn(scope)) return false;
   return OTHER_SUBJECTS[topic].occursIn(scope);
@@ -50,8 +53,13 @@ export function measuresOtherSubject({
 function isAboutJourney(clause: Clause): boolean {
   const { sentence, side, utterance } = clause;
   const { question } = utterance.prompt;
-  if (TRAVEL_TOPIC.occursIn(sentence) || LOCATION.occursIn(sentence) || LOCATION.occursIn(question))
+  if (
+    TRAVEL_TOPIC.occursIn(sentence) ||
+    LOCATION.occursIn(sentence) ||
+    LOCATION.occursIn(question)
+  ) {
     return true;
+  }
   if (side === 'user') return false;
   return (
     TOLERANCE_QUESTION.occursIn(question) ||

@@ -59,7 +59,7 @@ function describeNotice(clause: Clause): AvailabilityPart | null {
   if (!isMentioned && !NOTICE_PERIOD.occursIn(clause.utterance.prompt.question)) return null;
   const length = PERIOD_LENGTH.findFirst(clause);
   const wording = WORDING[clause.language];
-  if (length)
+  if (length) {
     return {
       clause,
       text: wording.afterNotice(
@@ -68,6 +68,7 @@ function describeNotice(clause: Clause): AvailabilityPart | null {
           .replace(/['’]s$/, ''),
       ),
     };
+  }
   const hasNotice =
     isMentioned &&
     clause.utterance.prompt.topics.includes('start') &&
@@ -81,8 +82,9 @@ function describeEvent(clause: Clause): AvailabilityPart | null {
   const leadIn = EVENT_LEAD_IN.findFirst(clause);
   const isAboutStart =
     clause.utterance.prompt.topics.includes('start') || START_STATEMENT.occursIn(clause.sentence);
-  if (!leadIn || !isAboutStart || (!AWAITED_EVENT.occursIn(clause) && !isSensitive(clause)))
+  if (!leadIn || !isAboutStart || (!AWAITED_EVENT.occursIn(clause) && !isSensitive(clause))) {
     return null;
+  }
   const wording = WORDING[clause.language];
   const event = AWAITED_EVENT.findFirst(clause, leadIn.end);
   if (!event || isSensitive(clause)) return { clause, text: wording.later };
@@ -108,11 +110,12 @@ function describeUnavailability(clause: Clause): AvailabilityPart | null {
     return { clause, text: wording.unavailable(period) };
   }
   const period = date ?? UNAVAILABLE_PERIOD.findFirst(clause);
-  if (period)
+  if (period) {
     return {
       clause,
       text: wording.unavailable(formatPhrase(sliceSegment(clause, period.start, period.end))),
     };
+  }
   // "I can't work 40 hours" and "I can't work with computers" are not about when.
   const isUnqualified =
     clause.tokens.every(({ value }) => value === undefined) &&
@@ -122,8 +125,9 @@ function describeUnavailability(clause: Clause): AvailabilityPart | null {
 
 function describeRule({ clause, periods, polarity }: ScheduleRule): AvailabilityPart {
   const wording = WORDING[clause.language];
-  if (polarity === 'cannot')
+  if (polarity === 'cannot') {
     return { clause, text: wording.exclude(joinList(periods, wording.or)) };
+  }
   const list = joinList(periods, wording.and);
   return { clause, text: polarity === 'only' ? wording.only(list) : list };
 }

@@ -4,7 +4,7 @@ import { PREFERENCE, UPPER_LIMIT, WISH } from '../vocabulary/modality';
 import { CORRECTION } from '../vocabulary/replies';
 import { type Amount, type AmountClaim, type AmountTopic, isTypicalValue } from './Amount';
 import { isBareAmount } from './amountCues';
-import { selectClaim, STRENGTH, type Strength } from './claims';
+import { selectClaim, type Strength, STRENGTH } from './claims';
 import { rateOwnAmount } from './rateOwnAmount';
 import { rateProposedAmount } from './rateProposedAmount';
 
@@ -15,8 +15,9 @@ function isWithinAcceptedTravelTime(amount: Amount, previous: AmountClaim): bool
     topic !== 'travel' ||
     previous.strength <= STRENGTH.mentioned ||
     value >= previous.amount.value
-  )
+  ) {
     return false;
+  }
   const isLimit = UPPER_LIMIT.occursIn(scope);
   if (clause.side === 'user') return !isLimit && !ONE_WAY.occursIn(scope);
   // "45 minutes by train, or 20 by bike."
@@ -46,8 +47,9 @@ function rateAmount(
   if (
     previous &&
     (isEchoedAmount(amount, previous) || isWithinAcceptedTravelTime(amount, previous))
-  )
+  ) {
     return null;
+  }
   const strength =
     amount.clause.side === 'remote'
       ? rateOwnAmount(amount, previous)

@@ -25,9 +25,11 @@ const NO_CLAIMS: Claims = { hours: null, travel: null, start: null };
 
 /** Returns false when the call holds nothing but a passing mention of hours, minutes or a day. */
 function isAboutPlacement({ utterances }: Conversation, { hours, travel, start }: Claims): boolean {
-  if ([hours, start].some((claim) => claim && claim.strength > STRENGTH.possible)) return true;
-  if (!travel || travel.strength === STRENGTH.possible) return false;
-  if (travel.strength > STRENGTH.mentioned) return true;
+  if (start && start.strength > STRENGTH.possible) return true;
+  const strengths = [hours, travel].map((claim) => claim?.strength ?? STRENGTH.possible);
+  if (strengths.some((strength) => strength > STRENGTH.mentioned)) return true;
+  const mentionCount = strengths.filter((strength) => strength === STRENGTH.mentioned).length;
+  if (mentionCount !== 1) return mentionCount > 1;
   return utterances.some((utterance) => utterance.side === 'user' && VACANCY.occursIn(utterance));
 }
 

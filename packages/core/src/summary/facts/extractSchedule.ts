@@ -93,8 +93,9 @@ function readImpliedPolarity({ before, scope }: ValueContext): Polarity | null {
 function readOwnPolarity(clause: Clause, context: ValueContext): Polarity | null {
   const { before, scope } = context;
   const isStatement = statesWorkingDays(clause);
-  if (!isStatement && !isBareAnswer(clause, context))
+  if (!isStatement && !isBareAnswer(clause, context)) {
     return isScheduleAsked(clause) ? readImpliedPolarity(context) : null;
+  }
   if (isNegated(scope) || DIRECT_NEGATION.matchBefore(before)) return 'cannot';
   if (!isStatement && OTHER_COMMITMENT.occursIn(scope)) return 'cannot';
   if (ONLY.occursIn(scope)) return 'only';
@@ -126,8 +127,9 @@ function readUnnamedRule(clause: Clause): ScheduleRule[] {
     return [{ clause, periods: [WORDING[clause.language].anyTime], polarity }];
   }
   const limit = TIME_LIMIT.findFirst(clause);
-  if (!limit || overlapsRanges(limit, clause.dates) || HOURS_TOPIC.matchAt(clause, limit.end))
+  if (!limit || overlapsRanges(limit, clause.dates) || HOURS_TOPIC.matchAt(clause, limit.end)) {
     return [];
+  }
   const phrase = sliceSegment(clause, limit.start, limit.end);
   const isClockTime =
     phrase.tokens.every(({ value = 0 }) => value <= MAX_SPOKEN_CLOCK_HOUR) &&
@@ -139,8 +141,13 @@ function readRules(clause: Clause): ScheduleRule[] {
   const lists = findRecurringPeriods(clause);
   if (lists.length === 0) return readUnnamedRule(clause);
   const isOffTopic = [MEETING, FAREWELL, THIRD_PARTY].some((subject) => subject.occursIn(clause));
-  if (isOffTopic || describesCurrentJob(clause) || (clause.side === 'remote' && clause.isQuestion))
+  if (
+    isOffTopic ||
+    describesCurrentJob(clause) ||
+    (clause.side === 'remote' && clause.isQuestion)
+  ) {
     return [];
+  }
   return lists.flatMap((list) => {
     const polarity =
       clause.side === 'remote' ? readOwnPolarity(clause, list) : readProposedPolarity(clause, list);

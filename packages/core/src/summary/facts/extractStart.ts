@@ -1,8 +1,14 @@
-import type { DateMention } from '../../language';
+import { type DateMention, findDurations } from '../../language';
 import type { Clause } from '../conversation/Conversation';
 import { createDayMention, getNextDay } from '../conversation/days';
 import { refineDate } from '../conversation/refineDate';
-import { getSiblingClause, getUtteranceDistance, removeRanges } from '../conversation/segments';
+import {
+  getSiblingClause,
+  getUtteranceDistance,
+  listSiblingClauses,
+  overlapsRanges,
+  removeRanges,
+} from '../conversation/segments';
 import { getStance, isAgreement, isNegated } from '../conversation/stance';
 import { describesCurrentJob, isAsked, isPastTense } from '../conversation/topics';
 import { addValueContexts } from '../conversation/valueContexts';
@@ -42,6 +48,9 @@ export interface StartClaim extends StartRating {
   date: DateMention;
 }
 
+/** A claim stays under discussion for this many utterances. */
+const MAX_CLAIM_DISTANCE = 2;
+
 /** Dates that come up in any conversation, and so say little about its subject. */
 const NEAR_DATE_KINDS: DateMention['kind'][] = [
   'today',
@@ -53,32 +62,33 @@ const NEAR_DATE_KINDS: DateMention['kind'][] = [
   'month',
 ];
 
+function isBareStartDate({ utterance, dates, tokens, contentWords }: Clause): boolean {
+  const endsRawClause = !utterance.isPunctuated && dates.at(-1)?.end === tokens.length;
+  return (contentWords.length === 0 || endsRawClause) && dates.some(({ startDate }) => startDate);
+}
+
+function refersToClaim(clause: Clause, { date }: StartClaim): boolean {
+  return (
+    START_TOPIC.occursIn(clause) ||
+    clause.dates.some(({ startDate }) => startDate === date.startDate)
+  );
+}
+
 /** Returns true when a bare date follows up on the start that was last named. */
 function continuesClaim(clause: Clause, previous: StartClaim | undefined): boolean {
-  const endsInDate =
-    !clause.utterance.isPunctuated && clause.dates.at(-1)?.end === clause.tokens.length;
-  if (
-    !previous ||
-    (clause.contentWords.length > 0 && !endsInDate) ||
-    clause.dates.every(({ startDate }) => !startDate)
-  )
-    return false;
+  if (!previous || !isBareStartDate(clause)) return false;
   if (previous.clause.utterance === clause.utterance) return true;
-  const neighbors = [-2, -1, 0].flatMap((offset) => getSiblingClause(clause, offset) ?? []);
-  const isRevisited =
-    getUtteranceDistance(previous.clause, clause) <= 2 ||
-    neighbors.some(
-      (neighbor) =>
-        START_TOPIC.occursIn(neighbor) ||
-        neighbor.dates.some(({ startDate }) => startDate === previous.date.startDate),
-    );
-  return isRevisited && neighbors.some((neighbor) => CORRECTION.occursIn(neighbor));
+  const leadIn = listSiblingClauses(clause, -2, 0);
+  if (!leadIn.some((sibling) => CORRECTION.occursIn(sibling))) return false;
+  const isNearby = getUtteranceDistance(previous.clause, clause) <= MAX_CLAIM_DISTANCE;
+  return isNearby || leadIn.some((sibling) => refersToClaim(sibling, previous));
 }
 
 /** "My contract ends on the 12th, | so the 15th" is about the start, whatever was asked. */
 function concludesFromEnding(clause: Clause): boolean {
-  if (clause.side === 'user' || !CONCLUSION.matchAt(clause, 0) || clause.contentWords.length > 0)
+  if (clause.side === 'user' || !CONCLUSION.matchAt(clause, 0) || clause.contentWords.length > 0) {
     return false;
+  }
   const previous = getSiblingClause(clause, -1);
   return (
     previous !== undefined &&
@@ -95,11 +105,16 @@ function answersWithDate(clause: Clause): boolean {
   const opensAnswer = utterance.clauses
     .slice(0, 3)
     .every((other) => other.index > clause.index || other.contentWords.length === 0);
-  if (side === 'user' || !opensAnswer || contentWords.length > 0 || clause.clockTimes.length > 0)
+  if (side === 'user' || !opensAnswer || contentWords.length > 0 || clause.clockTimes.length > 0) {
     return false;
+  }
   if (!utterance.previous?.clauses.at(-1)?.isQuestion && utterance.isPunctuated) return false;
-  if (dates.some(({ kind }) => NEAR_DATE_KINDS.includes(kind)) && !DATE_QUESTION.occursIn(question))
+  if (
+    dates.some(({ kind }) => NEAR_DATE_KINDS.includes(kind)) &&
+    !DATE_QUESTION.occursIn(question)
+  ) {
     return false;
+  }
   const otherSubjects = [OTHER_WHEN_QUESTION, OTHER_TOPIC, DELIVERABLE, MEETING, SCHEDULE_TOPIC];
   return !isPastTense(question) && !otherSubjects.some((subject) => subject.occursIn(question));
 }
@@ -116,8 +131,9 @@ function meansToday(clause: Clause): boolean {
     clause.dates.some(({ kind }) => kind !== 'past') ||
     !NOW.occursIn(clause) ||
     AFTERWARDS.occursIn(clause)
-  )
+  ) {
     return false;
+  }
   return (
     isStartStatement(clause) ||
     (isAsked(clause, 'start') &&
@@ -128,7 +144,7 @@ function meansToday(clause: Clause): boolean {
 
 /** Reads a start that is given without a date: "I am free now", "the day after". */
 function readUndatedStart(clause: Clause, today: string, previous?: StartClaim): StartClaim | null {
-  const isNearby = previous && getUtteranceDistance(previous.clause, clause) <= 2;
+  const isNearby = previous && getUtteranceDistance(previous.clause, clause) <= MAX_CLAIM_DISTANCE;
   const endDate = isNearby && previous.relation === 'after' ? previous.date.dueDate : null;
   if (endDate && DAY_AFTER.occursIn(clause) && !isNegated(clause)) {
     return { clause, date: createDayMention('calendarDay', getNextDay(endDate)), ...STATED_START };
@@ -142,8 +158,14 @@ function readUndatedStart(clause: Clause, today: string, previous?: StartClaim):
   };
 }
 
+/** "Within half an hour" parses as a date, and is more often a travel time. */
+function hasDurationAsDate({ tokens, language, dates }: Clause): boolean {
+  return findDurations(tokens, language).some((duration) => overlapsRanges(duration, dates));
+}
+
 function listStartDates(clause: Clause): ContextualDate[] {
   if (clause.dates.length === 0 || FAREWELL.occursIn(clause)) return [];
+  if (hasDurationAsDate(clause) && !isStartStatement(clause)) return [];
   const hasNamedDate = clause.dates.some(({ kind }) => kind !== 'immediate');
   return addValueContexts(clause, clause.dates).filter((date) => {
     if (date.kind !== 'immediate') return date.kind !== 'past' && !isRecurringDay(clause, date);
@@ -188,8 +210,9 @@ export function extractStart(clauses: Clause[], today: string): StartClaim | nul
         previous?.relation === 'from' &&
         [null, previous.date.startDate].includes(date.startDate);
       if (rating && !isEcho) claims.push({ clause, date, ...rating });
-      if (!rating && isPossibleStart(clause, mention, today))
+      if (!rating && isPossibleStart(clause, mention, today)) {
         possibleClaims.push({ clause, date, relation: 'from', strength: STRENGTH.possible });
+      }
     }
   }
   return selectClaim([...possibleClaims, ...claims]);

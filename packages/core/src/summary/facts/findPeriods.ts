@@ -7,6 +7,7 @@ import { addValueContexts, type ValueContext } from '../conversation/valueContex
 import { capitalize } from '../text/formatting';
 import { WORDING } from '../text/wording';
 import { CONCLUSION, START_PREPOSITION, START_STATEMENT } from '../vocabulary/availability';
+import { HABIT } from '../vocabulary/modality';
 import {
   LIST_CONNECTOR,
   NAMED_DAY,
@@ -35,7 +36,7 @@ function isInPeriodList(clause: Clause, date: DateMention): boolean {
 }
 
 function hasRecurrenceCue(clause: Clause, date: DateMention): boolean {
-  if (ONLY.occursIn(clause) || PART_OF_DAY.occursIn(clause)) return true;
+  if ([ONLY, PART_OF_DAY, HABIT].some((cue) => cue.occursIn(clause))) return true;
   return isScheduleAsked(clause) && RECURRENCE_LEAD_IN.matchBefore(clause, date.start) !== null;
 }
 

@@ -70,8 +70,9 @@ export function inferAmountTopic(
   const { value, scope, before } = number;
   if (HOURS_TOPIC.occursIn(scope)) return 'hours';
   if (TRAVEL_TOPIC.occursIn(before)) return 'travel';
-  if ([getSiblingClause(clause, -1), before].some((words) => words && MONEY.occursIn(words)))
+  if ([getSiblingClause(clause, -1), before].some((words) => words && MONEY.occursIn(words))) {
     return null;
+  }
   const readBackTopic = (['hours', 'travel'] as const).find((topic) => isReadBack(clause, topic));
   if (readBackTopic) return readBackTopic;
   const latest = earlier.at(-1);

@@ -12,6 +12,7 @@ import { SUBJECT_VERB, VERB_SUBJECT } from '../vocabulary/clauseCores';
 import { PREPOSITION } from '../vocabulary/grammar';
 import {
   CONCESSION,
+  CURRENT_SITUATION,
   EXCEEDING,
   LOWER_LIMIT,
   OBLIGATION,
@@ -32,7 +33,7 @@ import {
   isRuledOut,
   measuresOtherSubject,
 } from './amountCues';
-import { STRENGTH, type Strength } from './claims';
+import { type Strength, STRENGTH } from './claims';
 import { isStartStatement } from './rateStartDate';
 
 /** A limit refines a claim made at most this many utterances ago. */
@@ -90,8 +91,9 @@ function isAsserted(amount: Amount): boolean {
   if (
     isRuledOut(amount) ||
     [THIRD_PARTY, OBLIGATION, REPORTED_QUESTION].some((cue) => cue.occursIn(scope))
-  )
+  ) {
     return false;
+  }
   const isTentativeAnswer =
     isAsked(clause, topic) &&
     scope.tokens.length === amount.end - amount.start &&
@@ -108,7 +110,7 @@ function isVolunteeredAmount(amount: Amount): boolean {
   const { clause, before, after, topic, hasUnit } = amount;
   if (!hasUnit) return false;
   if (topic === 'travel' || isStartStatement(clause)) return true;
-  if (clause.isQuestion && isBareAmount(amount)) return true;
+
   const isFragment =
     listContentWords(before).length === 0 &&
     !SUBJECT_VERB.occursIn(before) &&
@@ -118,6 +120,17 @@ function isVolunteeredAmount(amount: Amount): boolean {
     HESITATION.occursIn(words),
   );
   return isFragment && (isBareAmount(amount) || opensUtterance) && !isUndecided;
+}
+
+/** "How long did the trip take?" can be about the way to the new job. */
+function isTimedJourney({ topic, scope, clause }: Amount): boolean {
+  const { question } = clause.utterance.prompt;
+  return topic === 'travel' && !describesCurrentJob(scope) && !CURRENT_SITUATION.occursIn(question);
+}
+
+function rateCurrentAmount(amount: Amount): Strength | null {
+  if (isKept(amount)) return STRENGTH.stated;
+  return isTimedJourney(amount) ? STRENGTH.possible : null;
 }
 
 function rateUnclaimedAmount(amount: Amount): Strength | null {
@@ -130,7 +143,8 @@ function rateByPrompt(amount: Amount): Strength | null {
   const { clause, scope, topic, isPrompted } = amount;
   if (isPrompted && isBareAmount(amount) && !DESCRIPTION.occursIn(scope)) return STRENGTH.stated;
   const answersWishQuestion = isPrompted && WISH.occursIn(clause.utterance.prompt.question);
-  if (isAsked(clause, topic) || answersWishQuestion) return STRENGTH.implied;
+  const isOwnProposal = clause.isQuestion && isBareAmount(amount);
+  if (isAsked(clause, topic) || answersWishQuestion || isOwnProposal) return STRENGTH.implied;
   return isVolunteeredAmount(amount) ? STRENGTH.mentioned : rateUnclaimedAmount(amount);
 }
 
@@ -147,7 +161,7 @@ export function rateOwnAmount(amount: Amount, previous: AmountClaim | undefined)
     isLimit &&
     getUtteranceDistance(previous.amount.clause, amount.clause) <= MAX_REFINEMENT_DISTANCE;
   if (!isRefinement && !isRelevantAmount(amount)) return rateUnclaimedAmount(amount);
-  if (isCurrentAmount(amount) && !isWish) return isKept(amount) ? STRENGTH.stated : null;
+  if (isCurrentAmount(amount) && !isWish) return rateCurrentAmount(amount);
   if (isConcession(amount)) return amount.isPrompted || isWish ? STRENGTH.implied : null;
   if (isLimit || (isWish && !DESCRIPTION.occursIn(amount.scope))) return STRENGTH.stated;
   return previous && qualifiesAnswer(amount, previous.amount)

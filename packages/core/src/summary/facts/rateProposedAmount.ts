@@ -13,7 +13,7 @@ import { OTHER_PERSON, UNCERTAINTY, WISH } from '../vocabulary/modality';
 import { MERE_INTEREST, READ_BACK } from '../vocabulary/replies';
 import type { Amount } from './Amount';
 import { isKept, isRelevantAmount, isRuledOut } from './amountCues';
-import { STRENGTH, type Strength } from './claims';
+import { type Strength, STRENGTH } from './claims';
 
 /** Returns the option that a reply such as "the bigger one" or "the one in Soest" picks. */
 function findChosenOption(options: Amount[], reply: Utterance): Amount | undefined {
@@ -52,11 +52,13 @@ function rateByReply(amount: Amount, reply: Utterance): Strength | null {
   const { clause, topic, scope } = amount;
   const stance = getStance(reply);
   if (isNegative(stance) || (precedesOtherQuestion(clause) && !isAsked(clause, topic))) return null;
-  if (clause.utterance.clauses.at(-1)?.isQuestion)
+  if (clause.utterance.clauses.at(-1)?.isQuestion) {
     return isAgreement(stance) ? STRENGTH.stated : STRENGTH.possible;
+  }
   if (!isAgreement(stance)) return null;
-  if (MERE_INTEREST.matchAt(reply, 0) || (stance === 'affirmed' && !invitesConfirmation(amount)))
+  if (MERE_INTEREST.matchAt(reply, 0) || (stance === 'affirmed' && !invitesConfirmation(amount))) {
     return null;
+  }
   return topic === 'travel' && DESCRIPTION.occursIn(scope) ? STRENGTH.mentioned : STRENGTH.implied;
 }
 
@@ -69,10 +71,12 @@ export function rateProposedAmount(amount: Amount, neighbors: Amount[]): Strengt
   const reply = clause.utterance.next;
   if (isRuledOut(amount) || OTHER_PERSON.occursIn(scope)) return null;
   if (isReadBack(clause, topic) && !DESCRIPTION.occursIn(scope)) return STRENGTH.stated;
-  if (!reply || !isRelevantAmount(amount) || (UNCERTAINTY.occursIn(clause) && !clause.isQuestion))
+  if (!reply || !isRelevantAmount(amount) || (UNCERTAINTY.occursIn(clause) && !clause.isQuestion)) {
     return null;
-  if (describesCurrentJob(scope) && !WISH.occursIn(scope))
+  }
+  if (describesCurrentJob(scope) && !WISH.occursIn(scope)) {
     return isKept(amount) ? STRENGTH.stated : null;
+  }
   const options = neighbors.filter((option) => option.clause.utterance === clause.utterance);
   const chosen = findChosenOption(options, reply);
   if (chosen) return chosen === amount ? STRENGTH.stated : null;

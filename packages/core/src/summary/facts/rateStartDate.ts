@@ -25,7 +25,7 @@ import { DELIVERABLE } from '../vocabulary/nouns';
 import { CORRECTION } from '../vocabulary/replies';
 import { WORK_WORD } from '../vocabulary/schedule';
 import { OTHER_TOPIC, START_TOPIC } from '../vocabulary/topics';
-import { STRENGTH, type Strength } from './claims';
+import { type Strength, STRENGTH } from './claims';
 
 export interface StartRating {
   /** The candidate can start on the date, at an unnamed time after it, or not before it. */
@@ -64,8 +64,9 @@ function isStandaloneDay(clause: Clause, date: ContextualDate): boolean {
 /** Returns true when the candidate brings up a start date without being asked. */
 function isVolunteered(clause: Clause, date: ContextualDate): boolean {
   if (isStartStatement(clause)) return true;
-  if (clause.isQuestion || clause.clockTimes.length > 0 || OTHER_START.occursIn(clause))
+  if (clause.isQuestion || clause.clockTimes.length > 0 || OTHER_START.occursIn(clause)) {
     return false;
+  }
   if (isStandaloneDay(clause, date)) return true;
   const isAboutSelf = OWN_ABILITY.occursIn(clause);
   if (hasStartPreposition(date)) {
@@ -116,8 +117,9 @@ export function rateOwnDate(
   isOnTopic: boolean,
 ): StartRating | null {
   const { before, scope } = date;
-  if (clause.isQuestion && clause.contentWords.length > 0 && !OWN_PROPOSAL.occursIn(clause))
+  if (clause.isQuestion && clause.contentWords.length > 0 && !OWN_PROPOSAL.occursIn(clause)) {
     return null;
+  }
   if (THIRD_PARTY.occursIn(before) || !(isOnTopic || isVolunteered(clause, date))) return null;
   if (hasEndPreposition(clause, date)) {
     // "Not before 1 March" starts on that day; "I am away until 1 March" leaves the day open.
@@ -125,8 +127,9 @@ export function rateOwnDate(
     return { relation: date.dueDate ? 'from' : 'notBefore', strength: STRENGTH.implied };
   }
   if (isNegated(scope)) return null;
-  if (AFTER_PREPOSITION.matchBefore(before))
+  if (AFTER_PREPOSITION.matchBefore(before)) {
     return { relation: 'after', strength: STRENGTH.implied };
+  }
   if (hasStartPreposition(date) && !ABSENCE.occursIn(scope)) return STATED_START;
   if (isStartStatement(clause) || date.kind === 'immediate') return STATED_START;
   return rateUnmarkedDate(clause, date);
@@ -166,7 +169,8 @@ export function rateProposedDate(
   const stance = getStance(clause.utterance.next);
   const hasStartCue =
     isBareDay(clause) || hasStartPreposition(date) || START_TOPIC.occursIn(clause);
-  if (isStartStatement(clause) || (isOnTopic && hasStartCue))
+  if (isStartStatement(clause) || (isOnTopic && hasStartCue)) {
     return isAgreement(stance) ? STATED_START : null;
+  }
   return stance === 'approved' && suggestsStart(clause, date) ? MENTIONED_START : null;
 }

@@ -30,8 +30,9 @@ function isSubstantive(clause: Clause): boolean {
   if (
     SOCIAL_QUESTION.occursIn(clause) ||
     (clause.sentence.tokens.length < 3 && !CONFIRMATION_QUESTION.occursIn(clause))
-  )
+  ) {
     return false;
+  }
   const isRequest = parseSpeechActs(clause).some(
     ({ kind, verbClass }) => kind === 'request' && verbClass !== 'light',
   );
@@ -79,8 +80,9 @@ function postponesAnswer(clause: Clause): boolean {
     DEFERRAL.occursIn(clause) ||
     (isNegated(clause) && KNOWLEDGE.occursIn(clause)) ||
     DEPENDENCE.occursIn(clause)
-  )
+  ) {
     return true;
+  }
   return parseSpeechActs(clause).some(
     ({ kind, verbClass }) => kind === 'commitment' && verbClass === 'inquiry',
   );
@@ -127,8 +129,9 @@ function listOpenQuestions(utterance: Utterance): Clause[] {
   const questions = listQuestions(utterance);
   if (!reply) return questions.filter((question) => TERMS_OF_WORK.occursIn(question));
   if (questions.length === 0 && utterance.isPunctuated) return [];
-  if (isDeferred(reply))
+  if (isDeferred(reply)) {
     return questions.length > 0 ? questions : listUnmarkedQuestions(utterance, reply);
+  }
   return questions.slice(-1).filter((question) => isIgnored(question, reply));
 }
 

@@ -75,11 +75,13 @@ export function composeSummaryText(content: SummaryContent): string {
   ];
   for (const sentence of listOptionalSentences(content, sentences.join(' '))) {
     const wordCount = [...sentences, sentence].join(' ').split(' ').length;
-    if (sentences.length < MIN_SENTENCE_COUNT || wordCount <= TARGET_WORD_COUNT)
+    if (sentences.length < MIN_SENTENCE_COUNT || wordCount <= TARGET_WORD_COUNT) {
       sentences.push(sentence);
+    }
   }
   if (sentences.length === 0) sentences.push(wording.nothingNew(names.remote));
-  if (sentences.length === 1)
+  if (sentences.length === 1) {
     sentences.push(agreements.length === 0 ? wording.noFollowUp : wording.nothingElse);
+  }
   return truncateText(sentences.slice(0, MAX_SENTENCE_COUNT).join(' '), MAX_SUMMARY_TEXT_LENGTH);
 }

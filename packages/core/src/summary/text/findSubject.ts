@@ -24,8 +24,9 @@ function findJobPhrase(clause: Clause): Segment | null {
   if (!jobWord && !APPLICATION.occursIn(clause)) return null;
   const isAboutVacancy = VACANCY_LEAD_IN.occursIn(clause);
   const title = JOB_TITLE.findFirst(clause);
-  if (title && (clause.side === 'user' || isAboutVacancy))
+  if (title && (clause.side === 'user' || isAboutVacancy)) {
     return sliceSegment(clause, title.start, title.end);
+  }
   // English also names a job by its field: "the customer service job".
   if (!jobWord || !isAboutVacancy || clause.language !== 'en') return null;
   const modifiers = sliceSegment(expandNounPhrase(clause, jobWord), 0, -1);

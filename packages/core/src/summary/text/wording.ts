@@ -40,8 +40,9 @@ const ENGLISH = {
   needsStaff: (staff: string): string => `is looking for ${staff}`,
   isAvailable: (availability: string): string => {
     if (availability.startsWith('not available')) return `is ${availability}`;
-    if (availability.startsWith('not right away'))
+    if (availability.startsWith('not right away')) {
       return availability.replace('not', 'is not available');
+    }
     return /^not? /.test(availability)
       ? `has limited availability (${availability})`
       : `is available ${availability.replace(/, (.*)/, ' ($1)')}`;
@@ -104,11 +105,13 @@ const DUTCH: typeof ENGLISH = {
   needsStaff: (staff) => `zoekt ${staff}`,
   isAvailable: (availability) => {
     if (availability.includes('niet beschikbaar')) return `is ${availability}`;
-    if (/^(geen|niet (?!per))/.test(availability))
+    if (/^(geen|niet (?!per))/.test(availability)) {
       return `is beperkt beschikbaar (${availability})`;
+    }
     const [first = '', ...rest] = availability.split(', ');
-    if (!/^(vanaf|na|per|over|in|ergens|niet per|op een) /.test(first))
+    if (!/^(vanaf|na|per|over|in|ergens|niet per|op een) /.test(first)) {
       return `is beschikbaar (${availability})`;
+    }
     return `is ${first} beschikbaar${rest.length > 0 ? ` (${rest.join(', ')})` : ''}`;
   },
   wantsHours: (hours) => `wil ${String(hours).replace('.', ',')} uur per week werken`,

@@ -54,7 +54,8 @@ export const DEMONSTRATIVE = new Vocabulary({
   nl: 'die, dat, deze, dit',
 });
 export const THING_PRONOUN = new Vocabulary({
-  en: 'it, that, this, them, those, these, one, both ($|of them|to|by|on|over|today|tonight|tomorrow|this), everything, him, her',
+  en: `it, that, this, them, those, these, one,
+    both ($|of them|to|by|on|over|today|tonight|tomorrow|this), everything, him, her`,
   nl: 'het, t, dat, dit, die, deze, m, hem, ze, allebei, alles, eentje',
 });
 export const PERSON_PRONOUN = new Vocabulary({
@@ -139,7 +140,8 @@ export const DEADLINE_PREPOSITION = new Vocabulary({
 
 export const ELLIPTICAL_OBJECT = new Vocabulary({
   en: '(a|an|the|another) [_] (one|ones), (a few|some) $',
-  nl: `er ... een (paar|nieuwe|nieuw|andere|aantal) $, een (nieuwe|nieuw|andere) $, er ... (een|eentje) $`,
+  nl: `er ... een (paar|nieuwe|nieuw|andere|aantal) $, een (nieuwe|nieuw|andere) $,
+    er ... (een|eentje) $`,
 });
 
 export const MANNER_ADVERB = new Vocabulary({

@@ -30,7 +30,8 @@ export const HOUR_UNIT = new Vocabulary({
 export const OTHER_UNIT = new Vocabulary({
   en: `(a|per) (month|year), days, day, weeks, months, month, oclock, am, pm, an hour, per hour,
     ago, late, later, earlier, early, of (them|us|those|the|my), more $, extra, less $, short,
-    thing, things, time $, way $, quarters, (from|to) the (station|bus stop|motorway|highway), long $, straight $, in a row`,
+    thing, things, time $, way $, quarters, (from|to) the (station|bus stop|motorway|highway),
+    long $, straight $, in a row`,
   nl: `(per|in de) (maand|jaar), dagen, dag, weken, maand, maanden, keer, per uur, geleden,
     te (laat|vroeg|weinig uitbetaald), later, eerder, extra, erbij, minder $, [lopen|fietsen] (van
     |naar) (het station|de (bushalte|snelweg)), lang $, achter elkaar`,
@@ -99,7 +100,8 @@ export const COMPARATIVE_CHOICE = {
 /** Wants to keep the amount that was just called the current one. */
 export const SAME_AMOUNT = new Vocabulary({
   en: `the same, same again, keep (it|that|those), stay (at|on|with) that,
-    stay (that way|like that), (want|like) that again, still (want|like|happy with) (that|those|it), (is|does) that still`,
+    stay (that way|like that), (want|like) that again,
+    still (want|like|happy with) (that|those|it), (is|does) that still`,
   nl: `hetzelfde, zo (houden|blijven|laten), aanhouden, (wil|zoek) ik [ook] weer,
     blijven (doen|werken), evenveel, (wil|wilt) (je|u) (dat|die) nog, (is|klopt|geldt) dat nog`,
 });

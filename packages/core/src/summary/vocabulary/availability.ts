@@ -7,7 +7,8 @@ export const START_STATEMENT = new Vocabulary({
     (am|are|will be|would be|can be|become) [_] (available|free from|free as of|ready to|ready
     from), ^ [so|and|but] (available|starting|free from), (i|you) (can|could) [_] (work|come back
     |be back) (from|again|as of|after), back (to|at) work, start date,
-    earliest [for me|i can do] (is|would be), first [working] day, first shift, is the (soonest|earliest)`,
+    earliest [for me|i can do] (is|would be), first [working] day, first shift,
+    is the (soonest|earliest)`,
   nl: `(kan|kun|kunt|zou|wil|mag|ga) ... (beginnen|starten|aan de slag|aan het werk),
     (begin|start) ik, ik (begin|start), (ben|bent|kom) ... (beschikbaar|inzetbaar),
     ^ [dus|en|maar] beschikbaar, (vanaf|per) ... (beschikbaar|vrij|werken|kan ik),
@@ -39,8 +40,8 @@ export const AFTER_PREPOSITION = new Vocabulary({ en: 'after [the]', nl: 'na [de
 export const ENDING = new Vocabulary({
   en: `ends, ending, finish*, expires, runs (out|until|to), stops, last (day|shift|working),
     (am|come|get|be|fly) back, arrive, graduat*, closes, last (trip|night|week), stopped, ended`,
-  nl: `eindigt, loopt, afgelopen, stopt, stop, laatste (dag|werkdag|dienst), (ben|bent|is|zijn) ... klaar, terug,
-    verloopt, afstuderen, sluit, gestopt, geeindigd`,
+  nl: `eindigt, loopt, afgelopen, stopt, stop, laatste (dag|werkdag|dienst),
+    (ben|bent|is|zijn) ... klaar, terug, verloopt, afstuderen, sluit, gestopt, geeindigd`,
 });
 
 export const DAY_AFTER = new Vocabulary({
@@ -59,10 +60,10 @@ export const NOW = new Vocabulary({
   en: `(free|available|start|begin|ready|from) now,
     ^ [oh|well|yes] now [already|actually|really|if you] $, whenever [you], any (time|day|moment),
     anytime, ^ [oh|well] yesterday, already (free|available), directly, as soon as, i can now,
-    ^ now`,
+    ^ now, as (of|from) now`,
   nl: `nu [al] (beschikbaar|vrij|beginnen|starten), ^ [o|nou|ja|eigenlijk] nu [al|eigenlijk] $,
     wanneer ${NL.you} [maar] (wilt|wil|willen), (elk|ieder) moment, [het] liefst gisteren, gelijk,
-    al (vrij|beschikbaar), ik kan nu`,
+    al (vrij|beschikbaar), ik kan nu, (vanaf|per) nu`,
 });
 
 export const NOTICE_PERIOD = new Vocabulary({ en: 'notice', nl: `opzegtermijn, opzeggen, opzeg` });
@@ -76,11 +77,15 @@ export const UNAVAILABILITY = new Vocabulary({
   en: `i (am|will) ... (not|no longer) [be] [_] available, i am ... unavailable, i (can|will|am)
     not [be] [able to|allowed to] (work|start|take on), ^ not available, i am not (free|looking)
     (until|before|for now|at the moment|anymore|any more),
-    ^ not for (a while|now|the time being|some time), i can not take [any|more|other], i am [fully] booked (solid|until|till|for), ^ not (until|till|before) [the] [late|early|mid] (spring|summer|autumn|winter|new year|christmas|easter)`,
+    ^ not for (a while|now|the time being|some time), i can not take [any|more|other],
+    i am [fully] booked (solid|until|till|for), ^ not (until|till|before) [the] [late|early|mid]
+    (spring|summer|autumn|winter|new year|christmas|easter)`,
   nl: `(ik ben|ben ik) ... niet [meer] (beschikbaar|inzetbaar), (ik (kan|mag)|(kan|mag) ik) ...
     niet [meer] [komen] (werken|beginnen|starten|aan de slag), ^ [voorlopig] niet beschikbaar,
     ^ voorlopig [nog] [even] niet, werken zit er ... niet in, zit er voorlopig niet in,
-    ik ... niet (kan werken|beschikbaar ben), ik (zit|ben) ... (vol|volgeboekt) $, kan er (niets|niks) bij hebben, ^ (niet voor|pas (in|na)) (de|het) (lente|voorjaar|zomer|herfst|najaar|winter|nieuwe jaar|kerst)`,
+    ik ... niet (kan werken|beschikbaar ben), ik (zit|ben) ... (vol|volgeboekt) $,
+    kan er (niets|niks) bij hebben, ^ (niet voor|pas (in|na)) (de|het) (lente|voorjaar|zomer
+    |herfst|najaar|winter|nieuwe jaar|kerst)`,
 });
 
 export const UNAVAILABLE_PERIOD = new Vocabulary({
@@ -116,7 +121,8 @@ export const OWN_ABILITY = new Vocabulary({
   nl: `(kan|zou) ik, ik (kan|zou), (ben ik|ik ben) [weer|niet|pas|helemaal] (vrij|van jullie|er
     weer), op (mij|me) rekenen, (me|mij) (inplannen|inzetten|hebben),
     (heb ik|ik heb) (niks|niets|geen werk), (zit ik|ik zit) (thuis|zonder),
-    (ik ben|ben ik) er ... klaar voor, (sta ik|ik sta) ... (klaar|paraat), (ben ik|ik ben) (er|van de partij) $`,
+    (ik ben|ben ik) er ... klaar voor, (sta ik|ik sta) ... (klaar|paraat),
+    (ben ik|ik ben) (er|van de partij) $`,
 });
 
 export const CONCLUSION = new Vocabulary({
@@ -134,8 +140,9 @@ export const JOB_ENDING = new Vocabulary({
 export const ABSENCE = new Vocabulary({
   en: `holiday*, vacation, away, abroad, exam*, wedding, married, moving, move, flight, fly, trip,
     i am [still] (in|at), busy`,
-  nl: `*vakantie, (ben ik|ik ben|we zijn|zijn we) [nog] weg, buitenland, *examen*, tentamen*, bruiloft, trouw*, verhui*, vlieg*,
-    (zit|ben) ik [nog] (in|op|bij), ik (zit|ben) [nog] (in|op|bij), bezet`,
+  nl: `*vakantie, (ben ik|ik ben|we zijn|zijn we) [nog] weg, buitenland, *examen*, tentamen*,
+    bruiloft, trouw*, verhui*, vlieg*, (zit|ben) ik [nog] (in|op|bij),
+    ik (zit|ben) [nog] (in|op|bij), bezet`,
 });
 
 /** Has a date that is not a start date. */

@@ -58,9 +58,9 @@ export const RAW_CLAUSE_START = new Vocabulary({
 
 /** Contexts in which a conjunction or an interjection does not start a clause. */
 export const NON_BOUNDARY = new Vocabulary({
-  en: `but $, thanks to, see you (in person|again|here|at the), and [a] half (hour|hours)`,
+  en: 'but $, thanks to, see you (in person|again|here|at the), and [a] half (hour|hours)',
   nl: `als _ $, als (een|eerste|laatste|bijlage|pdf|vorige|altijd|nu|*ker|*der|*ser|*ger|*ter|*eur
-    |*ist|*ent|*ende|*kracht|kok), als (vorig|zelfstandig|ervaren|allround), `,
+    |*ist|*ent|*ende|*kracht|kok), als (vorig|zelfstandig|ervaren|allround)`,
 });
 
 /** A clause that ends in one of these words is incomplete, so the next words continue it. */

@@ -115,6 +115,6 @@ export const REASON_START = new Vocabulary({
 
 /** After a word that can be a verb, shows that it is a noun: "email is better". */
 export const COPULA = new Vocabulary({
-  en: `is, was, would be, works`,
-  nl: `is, was`,
+  en: 'is, was, would be, works',
+  nl: 'is, was',
 });

@@ -4,7 +4,7 @@ import { IMPLIED_VERBS } from './verbIdioms';
 import { VERB_PATTERNS } from './verbs';
 import { Vocabulary } from './Vocabulary';
 
-const { enBase, enThirdPerson, enGerund, enParticiple, nlStem, nlThirdPerson, nlParticiple } =
+const { enBase, enThirdPerson, enGerund, enParticiple, nlThirdPerson, nlParticiple } =
   VERB_PATTERNS;
 
 /** Speech acts that name no doer, or whose marker is weak evidence. */
@@ -57,9 +57,11 @@ export const INDIRECT_FRAMES: Frame[] = [
       en: `(i|we) [will|do|would|just|only|still|also|really] [just|only|still|also] (need
         |require) [[from you] [now] is], (i am|we are) [still|only|just] (missing|waiting for)
         [[now] is], (i|we) would (like|love) [to (see|have|receive)],
-        would (help|be (useful|helpful|handy)) $, (they|client) [will|would|also|still] (need|needs|want|wants|like|(have|has) asked for|(are|is) asking for) [to see]`,
+        would (help|be (useful|helpful|handy)) $, (they|client) [will|would|also|still] (need
+        |needs|want|wants|like|(have|has) asked for|(are|is) asking for) [to see]`,
       nl: `(ik mis|mis ik|we missen|missen we), (ik ontvang|ontvang ik) graag,
-        (zou|wil) ik graag (hebben|ontvangen|zien), nodig, zou (helpen|handig zijn), (ze vragen|de klant vraagt) [wel|nog] om`,
+        (zou|wil) ik graag (hebben|ontvangen|zien), nodig, zou (helpen|handig zijn),
+        (ze vragen|de klant vraagt) [wel|nog] om`,
     }),
   },
   // "A photo of it would be great."

@@ -44,6 +44,11 @@ export const HEAD_COUNT = new Vocabulary({
 
 /** The user brings up work for the candidate. */
 export const VACANCY = new Vocabulary({
-  en: `job, jobs, vacanc*, position, role, spot, opening, post, placement, assignment, work, shift*, (looking|look|looks) for, (need|needs|want|wants) (a|an|someone|somebody|people|#), i have (got|a|an|something|found), hiring, applied, application, (is|are) [based|located] in, client, company, firm`,
-  nl: `*baan, *baantje, job, vacature*, functie*, *plek, plekje, plaats, opdracht*, klus*, werk, werken, *dienst, zoekt, zoeken, nodig, ik heb (een|iets|wat), gesolliciteerd, sollicitatie, gereageerd, (is|zit|zitten) in, klant, bedrijf`,
+  en: `job, jobs, vacanc*, position, role, spot, opening, post, placement, assignment, work,
+    shift*, (looking|look|looks) for, (need|needs|want|wants) (a|an|someone|somebody|people|#),
+    i have (got|a|an|something|found), hiring, applied, application, (is|are) [based|located] in,
+    client, company, firm`,
+  nl: `*baan, *baantje, job, vacature*, functie*, *plek, plekje, plaats, opdracht*, klus*, werk,
+    werken, *dienst, zoekt, zoeken, nodig, ik heb (een|iets|wat), gesolliciteerd, sollicitatie,
+    gereageerd, (is|zit|zitten) in, klant, bedrijf`,
 });

@@ -11,31 +11,34 @@ const MEETING_NAMES = {
     (practical|welding|driving|cooking|skills) (test|assessment|exam),
     [safety] (induction|briefing), orientation, onboarding, introduction [day],
     (info|information|training) (session|day), open day, lunch meeting, kickoff, demo,
-    workshop on, (a|the) session, audition, speed date, safety (training|instruction), catchup,
-    sitdown, open evening, (info|information) evening`,
+    workshop on, (a|the) session, audition, role play, roleplay, refresher, speed date,
+    safety (training|instruction), catchup, sitdown, open evening, (info|information) evening`,
   nl: `[eerste|tweede|online|telefonisch|telefonische] (*gesprek|*gesprekje|*afspraak),
     gesprekken, intake, kennismaking, meeting, *overleg, videocall, teamscall, call, *bezoek,
-    *bezoekje, rondleiding, evaluatie, proefdag, proefdienst, proefrit, proefronde, rondgang, proefochtend, proeflas,
-    lasproef, lasproeven, lastest, rijtest, praktijktest, praktijktoets, meeloopdag,
-    meeloopochtend, meeloopdienst, meedraaidag, inwerkdag, introductie*, veiligheidsinstructie,
-    *bijeenkomst, open dag, kennismaken, proefdraaien, meelopen, meedraaien, videobellen,
-    proefkoken, lunchen, kickoff, *sessie, speeddate, selectiedag, voorlichtingsavond, informatieavond, open avond, voorlichting`,
+    *bezoekje, rondleiding, evaluatie, proefdag, proefdienst, proefrit, proefronde, rondgang,
+    proefochtend, proeflas, lasproef, lasproeven, lastest, rijtest, praktijktest, praktijktoets,
+    meeloopdag, meeloopochtend, meeloopdienst, meedraaidag, inwerkdag, introductie*,
+    veiligheidsinstructie, *bijeenkomst, open dag, kennismaken, proefdraaien, meelopen,
+    meedraaien, videobellen, proefkoken, lunchen, kickoff, *sessie, speeddate, selectiedag,
+    rollenspel, auditie, voorlichtingsavond, informatieavond, open avond, voorlichting`,
 };
 
 const MEETING_VERBS = {
   en: `meet, sit down, get together, catch up, come (in|by|over|round|along|here|and see|and meet
-    |for|to (the|our|your|my|us|you|office)|see|at|[on|next] ${EN.day}),
+    |for|to (a|an|the|our|your|my|us|you|office)|see|at|[on|next] ${EN.day}),
     (can|could|shall) i come $, (drop|pop|stop|swing) (in|by|over|round),
     (like|want|wants|love) to see (you|him|her), (be|being) (here|at (the|our) (office|branch)),
     show you (around|round), (expect|expecting|expects) you, (for|have|grab) a (chat|coffee),
     (shall|can|could) we (call|talk|speak), let us (call|talk|speak), (schedule|plan|book|set up
     |have|do) a [quick|short|phone] call, in person, face to face,
-    come and (look|have a look|talk), (go|look|walk|sit|run|practise|practice|do) ... together, take you (round|around),
-    go (through|over) ... with you, bring (them|him|her) [both|all] (round|over|along|in) on,
-    (us|we) (have|do|get) lunch, come for lunch, come and ... at (our|the) (office|branch)`,
+    come and (look|have a look|talk), (go|look|walk|sit|run|practise|practice|do) ... together,
+    take you (round|around), go (through|over) ... with you,
+    bring (them|him|her) [both|all] (round|over|along|in) on, (us|we) (have|do|get) lunch,
+    come for lunch, come and ... at (our|the) (office|branch)`,
   nl: `langskomen, langs [te] komen, (kom|komt|loop|loopt|wip) ... (langs|binnen), langskom*,
     afspreken, af te spreken, spreken we ... af, kennis [te] maken, maak ... kennis, ontmoeten,
-    bijpraten, praten (we|wij) ... bij, om de tafel, (op|naar) [het|ons|de|onze] (kantoor|vestiging),
+    bijpraten, praten (we|wij) ... bij, om de tafel,
+    (op|naar) [het|ons|de|onze] (kantoor|vestiging),
     (hier|bij ons|bij jullie|hierheen) (zijn|komen),
     (kun|kan|kunt|wil|wilt|zal|zou) (${NL.you}|ik) ... komen,
     kom (${NL.you}|ik|dan|maar|${NL.day}), komt u, ik kom ${NL.day},
@@ -63,7 +66,8 @@ export const UNRELATED_MEETING = new Vocabulary({
     garage, bank, at school, (visit|meet) my, come (back|home),
     come to (the netherlands|holland|work), nice to meet, how many hours, come to work,
     come by (car|bus|bike|bicycle|train), i will have a [quick] (chat|talk) with (the|my|their|him
-    |her|them), face interviews, i have [got] (my|a) (driving|theory) (test|exam), (he|she) is ... at the office, come (across|up with|down with)`,
+    |her|them), face interviews, i have [got] (my|a) (driving|theory) (test|exam),
+    (he|she) is ... at the office, come (across|up with|down with)`,
   nl: `(dit|ons|het) gesprek ... (opgenomen|op $), (dit|voor het|fijn|leuk|prettig|goed) gesprek,
     in (gesprek|overleg), (andere|ander) (afspraak|gesprek|bureau|bedrijf), ergens anders, elders,
     al een afspraak, gemeente*, ambassade, garage, bank, (op|van) school, op bezoek bij,
@@ -71,19 +75,20 @@ export const UNRELATED_MEETING = new Vocabulary({
     komen werken, werken $, hoeveel uur, kom ... vrij, met de (auto|fiets|bus|trein),
     (kom|komt) ... beschikbaar, wanneer ... (je|u) [weer] [kunnen] komen $, in dienst komen,
     wanneer (kun|kan|kunt) (je|u) ... (werken|terug|vrij|over) komen, kom maar ($|door|op), (loop
-    |rij|rijd|fiets|ga) ... bij (de|die|het|dat) ... (binnen|langs), ik overleg, overleg ik, (ze|hij|zij) is ... op kantoor, tekort, kom ... (tegen $|rond $|erachter)`,
+    |rij|rijd|fiets|ga) ... bij (de|die|het|dat) ... (binnen|langs), ik overleg, overleg ik,
+    (ze|hij|zij) is ... op kantoor, tekort, kom ... (tegen $|rond $|erachter)`,
 });
 
 /** Puts a meeting forward, as opposed to mentioning one. */
 export const MEETING_PROPOSAL = new Vocabulary({
   en: `(would|i) (like|love) [you] to, (want|wants) to, let us, invite,
     we (should|need|can|could|are ... due), i (can offer|suggest|propose), time for, move,
-    reschedule, postpone, (can|could|shall|would|should|will) (you|we|i), (how|what) about, when ... (you|we|suit*),
-    are you (free|available|up), fancy, come`,
+    reschedule, postpone, (can|could|shall|would|should|will) (you|we|i), (how|what) about,
+    when ... (you|we|suit*), are you (free|available|up), fancy, come`,
   nl: `graag, (wil|willen|wilde), laten we, uitnodigen, nodig ... uit, we (moeten|kunnen),
     stel ... voor, tijd voor, verzetten, verplaatsen, verschuiven,
-    (kun|kan|kunt|zou|wil|wilt|kom|komt) (je|u|ik), (zullen|kunnen) we, zal ik, wanneer ... (je|u|we|schikt|past),
-    wat (dacht|vind) je, kom, heb je (tijd|zin)`,
+    (kun|kan|kunt|zou|wil|wilt|kom|komt) (je|u|ik), (zullen|kunnen) we, zal ik,
+    wanneer ... (je|u|we|schikt|past), wat (dacht|vind) je, kom, heb je (tijd|zin)`,
 });
 
 /** Puts a meeting in the calendar, or moves it there. */

@@ -4,8 +4,8 @@ import { Vocabulary } from './Vocabulary';
 
 export const CONDITION_START = new Vocabulary({
   en: `[only] if, in case, should (anything|something|that|it) _, whenever, suppose, unless,
-    when (something|anything)`,
-  nl: '[alleen] als, mocht, mochten, indien, stel dat, tenzij, zodra er (iets|wat)',
+    when (something|anything), as long as, provided`,
+  nl: '[alleen] als, mocht, mochten, indien, stel dat, tenzij, zodra er (iets|wat), zolang, mits',
 });
 
 /** A condition that is a courtesy or a matter of timing, so the promise beside it stands. */
@@ -30,8 +30,9 @@ export const UNCERTAINTY = new Vocabulary({
 export const HABIT = new Vocabulary({
   en: `always, usually, normally, often, sometimes, generally, mostly, never, (every|each) _,
     automatically, all day, in my [current|last] (job|work)`,
-  nl: `altijd, meestal, normaal, vaak, soms, doorgaans, vooral, nooit, (elke|iedere) _, elk (jaar|weekend|kwartaal),
-    automatisch, standaard, wekelijks, maandelijks, de hele dag, zoal, in mijn werk`,
+  nl: `altijd, meestal, normaal, vaak, soms, doorgaans, vooral, nooit, (elke|iedere) _,
+    elk (jaar|weekend|kwartaal), automatisch, standaard, wekelijks, maandelijks, de hele dag,
+    zoal, in mijn werk`,
 });
 
 export const PAST_TENSE = new Vocabulary({
@@ -48,9 +49,11 @@ export const PAST_TENSE = new Vocabulary({
 export const POLITE_PAST = new Vocabulary({
   en: `(was|were|had been) (thinking|hoping|wondering|looking for|aiming), had ... in mind,
     had hoped, if it (was|were) up to me, (had|would) thought, did you say,
-    had (said|asked|told|put), would have, told you, we (had|said) ... (down|booked|planned|for the),, i did (say|ask|tell)`,
-  nl: `(zat|had) ... (denken|gedacht|gedachten|gehoopt|hoofd), had [ik] graag, zei (je|u),
-    had ... (gezegd|aangegeven|gevraagd|opgegeven|willen|kunnen), hadden ... (staan|gepland|afgesproken), (is|zijn) [wel|echt|meer dan] zat, `,
+    had (said|asked|told|put), would have, told you,
+    we (had|said) ... (down|booked|planned|for the), i did (say|ask|tell)`,
+  nl: `(zat|had) ... (denken|gedacht|gedachten|gehoopt|hoofd), had [ik] graag, zei (je|u), had ...
+    (gezegd|aangegeven|gevraagd|opgegeven|willen|kunnen), hadden ... (staan|gepland|afgesproken),
+    (is|zijn) [wel|echt|meer dan] zat`,
 });
 
 export const WISH = new Vocabulary({
@@ -63,7 +66,10 @@ export const WISH = new Vocabulary({
     |nice|best|better|okay|ok|right|lovely), suit, suits, works for me, will do, put me down,
     give me, for me, sooner, (drop|down|up|back) to, picturing, counting on, settle for,
     (my|the) (maximum|max|limit), please, what (would|do) you, sign for, cut back, step (up|down),
-    (realistic|manageable|sensible|smarter|wiser), i (said|asked for), told you, if i (can|could), (would|will) (they|you) (consider|allow|accept|agree to), (cap|limit|keep|hold) (it|that|the _) (at|to|under|within|below), wants, i did (say|ask for)`,
+    (realistic|manageable|sensible|smarter|wiser), i (said|asked for), told you, if i (can|could),
+    (would|will) (they|you) (consider|allow|accept|agree to), (cap|limit|keep|hold) (it|that|the
+    _) (at|to|under|within|below), wants, i did (say|ask for), (needs|has|got) to be, must be,
+    if it (can|could) be, my number`,
   nl: `wil, wilt, willen, wilde, graag, liefst, liever, voorkeur, zoek, zoekt, zocht, op zoek,
     hoop, ideaal, idealiter, mik, streef, nodig, (dacht|denk|denken) [ik|je|zelf] aan,
     in gedachten, (terug|omhoog|omlaag) naar, ga [ik] voor, (hou|houd) [ik] het (op|bij),
@@ -72,7 +78,10 @@ export const WISH = new Vocabulary({
     zou ... (mooi|fijn|perfect|ideaal|prima|top), voor mij, maximum, doe [dan|toch] maar,
     uitbreiden, minderen, naar # $, teken ik voor, wat (lijkt|zou), realistisch*, slimmer,
     verstandiger, zeg #, ik zeg, had ... (gezegd|aangegeven|gevraagd|opgegeven), blijf ... bij,
-    # dus $, haalbaar, als ik ... (kan|kon|mag|mocht|zou kunnen), (zouden|staan) (ze|jullie) ... (open|akkoord|goed), (beperken|terugbrengen) (tot|naar), is (zat|genoeg|voldoende), `,
+    # dus $, haalbaar, als ik ... (kan|kon|mag|mocht|zou kunnen),
+    (zouden|staan) (ze|jullie) ... (open|akkoord|goed), (beperken|terugbrengen) (tot|naar),
+    is (zat|genoeg|voldoende), (moet|moeten) (het|er|dat) ... (worden|zijn),
+    het (moet|moeten) ... (worden|zijn)`,
 });
 
 export const UPPER_LIMIT = new Vocabulary({
@@ -131,7 +140,7 @@ export const THIRD_PARTY = new Vocabulary({
     |advertisement|vacancy|job|role|position|posting|website|form) (is|was|says|said),
     (it|you) (says|said|wrote), other agency, most people,
     my _ (does|works|is doing|is on|says|gets|travels|drives),
-    my (friends|flatmates|brothers|sisters) (doing|on)`,
+    my (friends|flatmates|brothers|sisters) (doing|on), wants`,
   nl: `hij, ze, zij, mijn (broer|zus|vrouw|man|partner|vriend|vriendin|collega|baas|zoon|dochter
     |neef|buurman|moeder|vader) _, (in|op) (de|het) (vacature|advertentie|site|website|formulier),
     de (vacature|functie|baan) (is|was), (er|daar) (staat|stond),
@@ -147,9 +156,12 @@ export const PREFERENCE = new Vocabulary({
 export const OWN_PROPOSAL = new Vocabulary({
   en: `(can|could|may) i, possible, (shall|can) we say, (what|how) about, ^ [maybe|about|around
     |like|say|from] [the] (#|half|an hour) ... (maybe|or so|i think|i guess),
-    ^ (maybe|about|around|like|say), ^ [and|so|but] i (would|want|can|could), (would|will) (they|you) (consider|allow|accept|agree to), (would|could|can) (they|you|it|we) (go|do|be|make|stretch)`,
+    ^ (maybe|about|around|like|say), ^ [and|so|but] i (would|want|can|could),
+    (would|will) (they|you) (consider|allow|accept|agree to),
+    (would|could|can) (they|you|it|we) (go|do|be|make|stretch)`,
   nl: `(kan|mag|zou) ik, mogelijk, (kan|mag) (dat|het), zullen we zeggen,
-    ^ (misschien|ongeveer|zeg|een uur of|een uurtje), of zo, ^ [en|dus|maar] ik (wil|zou|kan), (zouden|staan) (ze|jullie) ... (open|akkoord|goed), (kunnen|willen|zouden) (ze|jullie) ook`,
+    ^ (misschien|ongeveer|zeg|een uur of|een uurtje), of zo, ^ [en|dus|maar] ik (wil|zou|kan),
+    (zouden|staan) (ze|jullie) ... (open|akkoord|goed), (kunnen|willen|zouden) (ze|jullie) ook`,
 });
 
 /** What the speaker would be forced to do, which is not what they accept. */
@@ -170,12 +182,12 @@ export const OTHERWISE = new Vocabulary({
 });
 
 export const REPORTED_QUESTION = new Vocabulary({
-  en: `^ (if|whether) i (want|would), ^ whether i (can|could)`,
-  nl: `of ik ... (wil|wilde|kan|kon) [werken|gaan] $`,
+  en: '^ (if|whether) i (want|would), ^ whether i (can|could)',
+  nl: 'of ik ... (wil|wilde|kan|kon) [werken|gaan] $',
 });
 
 /** The user speaks of somebody other than the candidate. */
 export const OTHER_PERSON = new Vocabulary({
-  en: `(he|she) (is|does|works|has) [already|also] (doing|working|on|#)`,
-  nl: `(hij|zij|die) (werkt|draait|doet|zit op|maakt)`,
+  en: '(he|she) (is|does|works|has) [already|also] (doing|working|on|#)',
+  nl: '(hij|zij|die) (werkt|draait|doet|zit op|maakt)',
 });

@@ -18,7 +18,10 @@ export const CALL_MANAGEMENT = new Vocabulary({
     (record|end) (this|the) call, (wrap|finish|hang) up, get (going|started), let (me|us) (find (a
     |an|my)|get (a|my|into|out)|see|think|grab|say|go|do it|put (you|the phone)|turn|switch),
     after the (tone|beep), leave (a|your) (message|name),
-    need your (help|advice|opinion|permission|consent), give me (one|a|an|the) [single|exact|rough] (number|figure|date|idea|estimate|moment|second|minute) $, (go|run|walk) (through|over) (your|the|a few) (application|details|answers|form) [with you] $`,
+    need your (help|advice|opinion|permission|consent), give me (one|a|an|the) [single|exact
+    |rough] (number|figure|date|idea|estimate|moment|second|minute) $, (go|run|walk) (through
+    |over) (your|the|a few) (application|details|answers|form) [with you] $,
+    (only|just) (write|note) down, (talk|speak) (fast|quickly), be (quick|brief)`,
   nl: `(vraag|vragen|vraagje) stellen, stel ... (vraag|vragen), (iets|wat|anders) vragen,
     (mag ik|kan ik|wil) ... vragen $, mag ik [even] (vragen|checken), vraag (maar|me ... af),
     ik vraag het (maar|omdat), (met|naar) (mijn|de) vragen,
@@ -30,7 +33,10 @@ export const CALL_MANAGEMENT = new Vocabulary({
     (harder|langzamer|vrijuit|rustig) praten, (schrijf|zet) [ik] (het|dat) [even] (op|erbij) $,
     (schrijf|zet) [dan] maar, notitie, (zet|noteer) [ik] (het|dat) in (je|uw|het) dossier,
     er [even] bij $, erbij $, op de speaker, (neem|nemen) ... (gesprek|dit) op,
-    (rond|sluit) ... af $, of alles [nog] klopt, na de (toon|piep), bericht (in|achter), (mag|kan) ik ... (sollicitatie|gegevens|antwoorden|inschrijving|profiel) ... (doornemen|doorlopen|checken|controleren), ik dacht ... bel, ik bel [maar] gewoon [even] $`,
+    (rond|sluit) ... af $, of alles [nog] klopt, na de (toon|piep), bericht (in|achter), (mag|kan)
+    ik ... (sollicitatie|gegevens|antwoorden|inschrijving|profiel) ... (doornemen|doorlopen
+    |checken|controleren), ik dacht ... bel, ik bel [maar] gewoon [even] $,
+    (dingen|vragen|iets) voorleggen`,
 });
 
 export const PLEASANTRY = new Vocabulary({
@@ -44,7 +50,7 @@ export const PLEASANTRY = new Vocabulary({
   nl: `(spreek|spreken) [ik|we] (je|u|elkaar), met rust,
     laat [ik] (je|u) [weer|maar] (gaan|verder), (hou|houd|houden) ... (kort|gedachten|achterhoofd
     |hoogte|gaten|ogen|bestand), gerust, groeten, groetjes, bedanken, duim*, kijk (eens|maar|aan),
-    kijk ... uit $, maak (je|u) geen, volgende keer, `,
+    kijk ... uit $, maak (je|u) geen, volgende keer`,
 });
 
 export const PRIVATE_LIFE = new Vocabulary({
@@ -70,7 +76,10 @@ export const STATIVE_IDIOM = new Vocabulary({
     make (it|that) (${EN.day}|#|the|next), you make (it|that) $, call it, take it that, do better,
     (know|hear) it $, (finish|finishing|end|leave|leaving) (my|the|this) [current] (job|contract
     |shift|studies|school|work), finish (on|at|there|here|work), get back to (work|my),
-    keep (it|that|them) (here|for now|to myself), can offer [you] (${EN.day}|the #), finish (early|late), ^ [so|and] (pass|list|copy|quote|invoice|schedule|order|report|post|review|roster|plan|scan|photograph|shortlist|offer) (application|${EN.day}|on ${EN.day}), ^ [then|so|okay] let us, i have ... since, hand in my (kit|uniform|keys|badge|laptop)`,
+    keep (it|that|them) (here|for now|to myself), can offer [you] (${EN.day}|the #),
+    finish (early|late), ^ [so|and] (pass|list|copy|quote|invoice|schedule|order|report|post
+    |review|roster|plan|scan|photograph|shortlist|offer) (application|${EN.day}|on ${EN.day}),
+    ^ [then|so|okay] let us, i have ... since, hand in my (kit|uniform|keys|badge|laptop)`,
   nl: `stel [ik] voor $, (me|mij) [wel|goed|iets bij] voorstellen $, neem [ik] aan, teken ik voor,
     klaar met, (maak|draai) ... # uur $, tekening* lezen,
     (spreek|spreekt|spreken) [ik|je|u] (nederlands|engels),
@@ -80,7 +89,10 @@ export const STATIVE_IDIOM = new Vocabulary({
     (^|en|dan|daarvoor|daar|wat) (heb je|heeft u) ... nodig, nodig gehad,
     ^ [_] [_] (wat|welke|waarom|hoeveel|hoe lang) ... (je|u), ^ (waar|hoe|wanneer|wat) _ ik,
     ^ [_] [_] (wanneer|hoe ver) (mag|kan) ik (je|u|zoeken),
-    (hou|houd) ik (hier|zelf|maar|voor me), kan (je|u) (de #|${NL.day}) aanbieden, (kun|kunt) (je|u) praten, rekening mee, ik hoor (je|u) (prima|goed|slecht|niet|nauwelijks|weer|wel), (af en toe|soms) hoor je, ter sprake, gaan ... (open|dicht) $`,
+    (hou|houd) ik (hier|zelf|maar|voor me), kan (je|u) (de #|${NL.day}) aanbieden,
+    (kun|kunt) (je|u) praten, rekening mee,
+    ik hoor (je|u) (prima|goed|slecht|niet|nauwelijks|weer|wel), (af en toe|soms) hoor je,
+    ter sprake, gaan ... (open|dicht) $, ik las (het|dat|in|net|over|op)`,
 });
 
 /** First-person verbs that describe a state, so that a date beside them is no deadline. */

@@ -100,7 +100,8 @@ export const GENERIC_DELIVERABLE = new Vocabulary({
 
 export const REQUESTED_ITEM_LEAD_IN = new Vocabulary({
   en: `(do you have|have you got|need|missing|not find|not received|waiting for|what about|(could
-    |can) you _ [down|up|out]) [a|an|any|your|my|our|the], i have [got] (a|an), any chance of [a|some]`,
+    |can) you _ [down|up|out]) [a|an|any|your|my|our|the], i have [got] (a|an),
+    any chance of [a|some]`,
   nl: `(heb je|heeft u|hebt u|mis) [al|ook|nog|toevallig] [een|je|uw|mijn|de|het],
     ik heb [nog|wel] een`,
 });

@@ -33,8 +33,9 @@ export const IGNORANCE = new Vocabulary({
     not available to me, (not|nothing) (in|on) (my|the) (notes|information|brief|sheet),
     would be lying, tight lipped, up in the air, undecided, unclear, ^ pass, beyond me,
     do not have _ (numbers|figures|information|details|data), nobody ... (tell|told|knows|say),
-    out of my depth, in the dark, (do|can) not [quite|exactly] (remember|recall) what, never (seen|come across|dealt with)`,
-  nl: `(weet|wist) ik ... niet, ik weet ... niet, (zou|durf) ... niet (weten|[te] zeggen|durven),
+    out of my depth, in the dark, (do|can) not [quite|exactly] (remember|recall) what,
+    never (seen|come across|dealt with), (can not|unable to) (calculate|work out|estimate|check)`,
+  nl: `weet ik ... niet, ik weet ... niet, (zou|durf) ... niet (weten|[te] zeggen|durven),
     geen [flauw] (idee|benul), (kan|mag) ... (niet|niks|niets|geen) ... (zeggen|vertellen
     |beantwoorden|beloven|toezeggen|garanderen|zien|inzien|helpen|geven|doen), geen (informatie
     |info|antwoord|zicht|inzicht|gegevens|toegang|verstand), niet (paraat|bij de hand|voor me
@@ -57,7 +58,9 @@ export const IGNORANCE = new Vocabulary({
     daar (heb je|heeft u) (me|mij), vaag, (informatie|gegevens|info|cijfers|details) (heb ik|is
     |zijn) ... niet, (zou|kan) ... niet [kunnen] (vertellen|zeggen), beschik ... niet,
     onduidelijk, (daar|er) ... nog niet uit, kan ik (je|u) niet (noemen|geven|melden),
-    (niks|niets) van bekend, (die|dat) ken ik niet, ik weet ... (niets|niks) (van|over), nog nooit (gezien|meegemaakt|mee te maken)`,
+    (niks|niets) van bekend, (die|dat) ken ik niet, ik weet ... (niets|niks) (van|over),
+    nog nooit (gezien|meegemaakt|mee te maken), kan ik niet ... (berekenen|uitrekenen|opzoeken
+    |nakijken|bepalen)`,
 });
 
 /** The speaker leaves the answer to a later time or to somebody else. */

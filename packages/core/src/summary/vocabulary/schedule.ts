@@ -133,12 +133,12 @@ export const WORK_PERIODS = [
 ];
 
 export const PART_OF_DAY = new Vocabulary({
-  en: `all day, the whole day, (after|until) # oclock, `,
-  nl: `[de] hele dag, (na|tot) # uur, *avond`,
+  en: 'all day, the whole day, (after|until) # oclock',
+  nl: '[de] hele dag, (na|tot) # uur, *avond',
 });
 
 /** Before a weekday, means every such day. */
 export const RECURRENCE_LEAD_IN = new Vocabulary({
-  en: `every, each`,
-  nl: `op, elke, iedere`,
+  en: 'every, each',
+  nl: 'op, elke, iedere',
 });

@@ -48,6 +48,7 @@ export const SENSITIVE_TERM = new Vocabulary({
 export const HARMLESS_TERM = new Vocabulary({
   en: `health and safety, (health|mental health) care,
     hospital (job|vacancy|kitchen|cleaner|role|position), medical (secretary|supplies|devices),
-    ms _, treatment (menu|plant|room)`,
-  nl: `medisch secretaresse, doktersassistent*, in behandeling`,
+    ms _, treatment (menu|plant|room), (hospital|clinic) (director|manager|planner|team|site
+    |contract|hr)`,
+  nl: 'medisch secretaresse, doktersassistent*, in behandeling',
 });

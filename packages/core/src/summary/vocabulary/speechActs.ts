@@ -72,18 +72,19 @@ export const VERB_NEGATION = new Vocabulary({
 export const SHORTLY = new Vocabulary({
   en: `now, shortly, (when|once|as soon as) i (am|get) (home|back at my desk),
     (after|before|by) (lunch|lunchtime|noon|dinner), (on|in|during) my [lunch] break,
-    after (this $|work|my shift), (minute|moment|second) we hang up, later $, later on, `,
+    after (this $|work|my shift), (minute|moment|second) we hang up, later $, later on`,
   nl: `nu, gelijk, zo (even|terug|een|de|het|je|nog|door|op|naar|voor|in|na|mijn|wel|toe|$),
     (als|zodra) ik thuis, (na|voor|rond) (de lunch|het eten|de middag), tussen de middag,
-    in (de|mijn) pauze, na (mijn (werk|dienst)|het werk|werktijd), zo (foto|mijn|wat), zo (opnieuw|alsnog|weer|over|aan|af|uit|per|via)`,
+    in (de|mijn) pauze, na (mijn (werk|dienst)|het werk|werktijd), zo (foto|mijn|wat),
+    zo (opnieuw|alsnog|weer|over|aan|af|uit|per|via)`,
 });
 
 /** Makes the next date the subject of a task rather than its deadline: "the roster for Monday". */
 export const SUBJECT_DATE_LEAD_IN = new Vocabulary({
-  en: `(for|of|about|until|starting|to) [the], from [the], (interview|meeting|appointment|(a|the) shift
-    |start|available|free|come|(can|to) work|(day|be|are) off) [on]`,
+  en: `(for|of|about|until|starting|to) [the], from [the], (interview|meeting|appointment|(a|the)
+    shift|start|available|free|come|(can|to) work|(day|be|are) off) [on], (rest|remainder) of`,
   nl: `van, vanaf, per, over, tot, naar, (*gesprek|afspraak|dienst) op, (*rooster|planning|*dienst
-    |*diensten|vervanger|vervanging|iemand|mensen|in|af|vrij) voor`,
+    |*diensten|vervanger|vervanging|iemand|mensen|in|af|vrij) voor, rest [van]`,
 });
 
 /** Tells "you will get the form from me" from "you will get safety shoes". */
@@ -185,6 +186,7 @@ export const NEXT_MORNING = new Vocabulary({
 
 /** Ends a phrase, and so does not govern the date after it. */
 export const STRANDED_PREPOSITION = new Vocabulary({
-  en: `to (choose|pick|select) from, (asked|asking|looking|waiting) for, (talked|spoke|asked) about`,
-  nl: `(er|daar) [nog] over`,
+  en: `to (choose|pick|select) from, (asked|asking|looking|waiting) for,
+    (talked|spoke|asked) about`,
+  nl: '(er|daar) [nog] over',
 });

@@ -9,7 +9,8 @@ export const HOURS_TOPIC = new Vocabulary({
     a (big|small|full) week, ^ [_] [and] how (many|much) [then|roughly] $, how (many|much) (do
     |would|can|could|are) you (want|like|do|need|after|thinking|looking), your week,
     how much ... (give|offer) (us|me), # hours ... (which|choose|prefer), what amount,
-    you are on #, how (large|big) a, how much of your week, (work|do) (more|less) $, (stay on|drop to|cut back to) #`,
+    you are on #, how (large|big) a, how much of your week, (work|do) (more|less) $,
+    (stay on|drop to|cut back to) #`,
   nl: `(hoeveel|aantal|^ #|(voor|is|je|u|van|naar|dus|ook|en|heb|zou|met|of|dan|het|dat|wel|oke
     |excuses) #) uur, uren, urenaantal, fulltime, parttime, voltijd*, deeltijd, werkweek,
     contractomvang, omvang, hoeveel ... (werken|draaien), hoe groot ... (contract|baan),
@@ -30,7 +31,8 @@ export const TRAVEL_TOPIC = new Vocabulary({
     how many minutes, from (my|your) (house|home|place|door),
     (getting|going|way|driving|cycling) to work, in the car, radius, getting (there|here|to),
     (by|with|on) (the|my|a) _ (train|bus|bike), how long is (that|it) $, get to (the|us),
-    how long (may|can|should) (it|the|that), getting (about|around), on the way, (furthest|farthest), in transit, (sit|sitting|spend) (in traffic|on (a|the) (bus|train))`,
+    how long (may|can|should) (it|the|that), getting (about|around), on the way,
+    (furthest|farthest), in transit, (sit|sitting|spend) (in traffic|on (a|the) (bus|train))`,
   nl: `*reistijd, reis, reizen, reisafstand, reisbereidheid, afstand, hoe ver, hoever, te ver,
     onderweg, rijden, fietsen, rit, ritje, woonwerk*, pendelen, forenzen,
     (lang|ver) (rij|rijd|fiets|rijdt|fietst) (je|u), (rij|rijd|fiets) ik, ik (rij|rijd|fiets),
@@ -39,7 +41,8 @@ export const TRAVEL_TOPIC = new Vocabulary({
     (hoe lang|hoelang) ... (voor (jou|u|je)|erover|over $), in minuten, hoeveel minuten,
     verplaatsing*, naar (je|uw|het) werk, in de auto, straal, actieradius,
     (met|op) (de|mijn) _ (trein|bus|fiets), hoe lang is dat $, *reis, rijtijd, fietstijd,
-    (minuten|minuutjes|uur|kwartier|kwartiertje|uurtje) lopen, (hoe lang|hoelang) mag, verder dan, in de file, (verst|verste)`,
+    (minuten|minuutjes|uur|kwartier|kwartiertje|uurtje) lopen, (hoe lang|hoelang) mag, verder dan,
+    in de file, (verst|verste)`,
 });
 
 export const START_TOPIC = new Vocabulary({
@@ -55,7 +58,8 @@ export const START_TOPIC = new Vocabulary({
     (job|it|project|assignment) starts, starting (on|from|the|${EN.day}|#), first shift,
     (want|need) you [there] (on|from) ... first, with effect from, get (going|started),
     (what|which) date ... (you|suit*|work*), date ... (work|free),
-    (from|as of) (what|which) (date|day), available date, timing, timeline, timescale, (allowed|able|cleared|free) to (start|begin), first possible (day|date)`,
+    (from|as of) (what|which) (date|day), available date, timing, timeline, timescale,
+    (allowed|able|cleared|free) to (start|begin), first possible (day|date)`,
   nl: `(wanneer|snel|datum|vroegst|dag) ... (beginnen|starten|beschikbaar|aan de slag|aan het werk
     |inzetbaar|vrij), (vanaf|per) wanneer, (vanaf|per) welke, startdatum, ingangsdatum,
     begindatum, (kun|kan|kunt|zou|wil|wilt) ${NL.you} ... (beginnen|starten|aan de slag),
@@ -63,7 +67,8 @@ export const START_TOPIC = new Vocabulary({
     ${NL.you} [weer] [kunnen] [werken] $, wanneer (loopt|eindigt|stopt) ... contract,
     wanneer (ben|bent) ${NL.you} ... (klaar|terug), nog (op zoek|werkzoekend), zoek je nog,
     ${NL.you} (kunt|kan) ... (beginnen|starten), iemand (vanaf|per), eerste dienst, ingang, opzeg,
-    instromen, overstappen, timing, (ergens|eraan) [aan] vast, eerste mogelijke (dag|datum), eerst mogelijke, (mag|mogen) ... (beginnen|starten|aan de slag)`,
+    instromen, overstappen, timing, (ergens|eraan) [aan] vast, eerste mogelijke (dag|datum),
+    eerst mogelijke, (mag|mogen) ... (beginnen|starten|aan de slag)`,
 });
 
 export const SCHEDULE_TOPIC = new Vocabulary({
@@ -83,8 +88,8 @@ export const SCHEDULE_TOPIC = new Vocabulary({
 
 /** Asks for a better answer to the previous question. */
 export const FOLLOW_UP_QUESTION = new Vocabulary({
-  en: `repeat, (did|could) not (catch|hear|understand|get), say (that|it) again,
-    (a|one|any|rough|single|exact) (number|figure|date|idea|estimate), ballpark, more (precise|specific),
+  en: `repeat, (did|could) not (catch|hear|understand|get), say (that|it) again, (a|one|any|rough
+    |single|exact) (number|figure|date|idea|estimate), ballpark, more (precise|specific),
     (new|next) (job|role|position), with us, going forward,
     what (do|would) you (want|like|prefer), what would suit,
     (should|can|do) i (change|correct|note|write|put), # minutes, half an hour,
@@ -176,15 +181,19 @@ export const WHEN_QUESTION = new Vocabulary({
 export const OTHER_WHEN_QUESTION = new Vocabulary({
   en: `(do|have|get) (it|that|them), sign, know, hear, holiday, born, leave for, move house,
     moving, due, exam*, get home, time to, expir*, valid, birth*, (is|was) on (it|the), says,
-    party, wedding, off $, ill, sick, get (round|around) to, get to (it|that|them), look at, pick (it|that|them) up, drop (it|that|them)`,
+    party, wedding, off $, ill, sick, get (round|around) to, get to (it|that|them), look at,
+    pick (it|that|them) up, drop (it|that|them), need (it|that|them),
+    (in|of|during) the (week|day), answer, decide`,
   nl: `(het|dat|die) (doen|regelen|af|klaar), tekenen, weet, hoor, vakantie, geboren, jarig,
     verhui*, *examen, thuis, bereikbaar, tijd (om|voor), verloopt, geldig, geboorte*,
-    staat (er|op), feest*, bruiloft, ziek, (erbij|eraan toe), ernaar kijken, ophalen, afgeven, langsbrengen`,
+    staat (er|op), feest*, bruiloft, ziek, (erbij|eraan toe), ernaar kijken, ophalen, afgeven,
+    langsbrengen, nodig, in de week, antwoorden, beslissen`,
 });
 
 export const TOLERANCE = new Vocabulary({
-  en: 'do not mind, max, maximum, at most, my limit, worth it',
-  nl: 'niet erg, max, maximaal, maximum, hooguit, mijn grens, (ervoor|voor) over',
+  en: 'do not mind, max, maximum, at most, my limit, worth it, as long as it (is|stays)',
+  nl: `niet erg, max, maximaal, maximum, hooguit, mijn grens, (ervoor|voor) over, zolang het,
+    als het binnen`,
 });
 
 export const WORKING = new Vocabulary({

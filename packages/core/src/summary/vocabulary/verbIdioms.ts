@@ -7,8 +7,8 @@ export const PHRASAL_VERBS: { verbClass: VerbClass; verb?: string; phrases: Voca
     verbClass: 'transfer',
     verb: 'send',
     phrases: new Vocabulary({
-      en: `(get|have) (the|your|my|our|their|that|those|it|them|a|an|some) ... (to|with) (you|me|us),
-        (shoot|fire|flick) _, get (me|us) _, pop ... (over|across)`,
+      en: `(get|have) (the|your|my|our|their|that|those|it|them|a|an|some) ... (to|with) (you|me
+        |us), (shoot|fire|flick) _, get (me|us) _, pop ... (over|across)`,
       nl: '',
     }),
   },
@@ -17,8 +17,8 @@ export const PHRASAL_VERBS: { verbClass: VerbClass; verb?: string; phrases: Voca
     phrases: new Vocabulary({
       en: `(get|come|circle|go) back, let _ [_] [_] [_] know, get (in touch|hold of), touch base,
         give _ [_] a [quick] (call|ring|bell|buzz|shout|heads), give _ an (answer|update),
-        follow up with, check (in|back), update you, write to (you|me), have (someone|somebody|a recruiter
-        |a colleague|my colleague|him|her) (call|ring|phone|contact)`,
+        follow up with, check (in|back), update you, write to (you|me), have (someone|somebody|a
+        recruiter|a colleague|my colleague|him|her) (call|ring|phone|contact)`,
       nl: '',
     }),
   },
