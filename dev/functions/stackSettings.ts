@@ -13,7 +13,8 @@ export function getStackEnv(settings: StackSettings): Record<string, string> {
 
 export function readStackSettings(): StackSettings {
   const settingsJson = process.env.CALLEGA_STACK_SETTINGS;
-  if (settingsJson === undefined)
+  if (settingsJson === undefined) {
     throw new Error('CALLEGA_STACK_SETTINGS must be set by startBackend');
+  }
   return JSON.parse(settingsJson) as StackSettings;
 }

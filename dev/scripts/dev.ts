@@ -42,8 +42,9 @@ async function serveApp(expo: Expo, backend: Backend, signal: AbortSignal): Prom
   await expo.webBundleBuilt;
   printInstructions(expo, backend.logPath);
   seedAgency(backend, signal).catch(() => {
-    if (!signal.aborted)
+    if (!signal.aborted) {
       console.error('The sample data is incomplete; the next start continues it.');
+    }
   });
   await warmBackend(backend);
   await backend.exited;

@@ -14,8 +14,9 @@ export const RECORDING_DURATION_MS = 31_000;
 function getGatewayResponse(event: GatewayEvent) {
   if (event.type === 'authorizeCall') return { callerId: BUSINESS_NUMBER };
   if (event.type === 'ringAllMembers') return { userIds: ['owner', 'colleague'] };
-  if (event.type === 'incomingCall')
+  if (event.type === 'incomingCall') {
     return { orgId: 'org-1', callId: event.sipCallId, userIds: ['owner'] };
+  }
 }
 
 /** Connects FakeCallServices directly to a simulator whose gateway events are only logged. */
