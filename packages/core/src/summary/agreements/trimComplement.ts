@@ -45,7 +45,9 @@ export function trimComplement({ complement, verbClass }: Action, today: string)
     (time) => !overlapsRanges(time, dates),
   );
   const timeless = removeRanges(complement, times);
-  const undated = findDates(timeless.tokens, language, today).reduceRight(rewriteDate, timeless);
+  // Removing a time shifts the token indexes of the dates after it.
+  const shiftedDates = times.length > 0 ? findDates(timeless.tokens, language, today) : dates;
+  const undated = shiftedDates.reduceRight(rewriteDate, timeless);
   const core = sliceSegment(undated, 0, TRAILER.findFirst(undated)?.start);
   const beneficiaries = BENEFICIARY.findAll(core).filter(({ end }) =>
     language === 'en' ? verbClass !== 'contact' : !isContentWord(core, end),
