@@ -8,9 +8,9 @@ import {
 } from '../conversation/segments';
 import { COORDINATOR, THING_PRONOUN } from '../vocabulary/actionWords';
 import { CONNECTIVE } from '../vocabulary/clauseBoundaries';
-import { STATEMENT_INVERSION } from '../vocabulary/clauseCores';
+import { STATEMENT_INVERSION, SUBJECT_VERB } from '../vocabulary/clauseCores';
 import type { Frame } from '../vocabulary/Frame';
-import { DETERMINER, DISCOURSE_MARKER } from '../vocabulary/grammar';
+import { DETERMINER, DISCOURSE_MARKER, SUBJECT_PRONOUN } from '../vocabulary/grammar';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { BASE_FORMS, VERB_CLASSES } from '../vocabulary/verbs';
 import { isFalseMarker } from './isFalseMarker';
@@ -20,6 +20,7 @@ import type { SpeechAct } from './SpeechAct';
 
 function isFrontedObject(clause: Clause, marker: TokenRange, phrase: Segment): boolean {
   if (listContentWords(phrase).length === 0) return clause.language === 'nl';
+  if (SUBJECT_PRONOUN.matchAt(phrase, 0) && SUBJECT_VERB.matchAt(phrase, 0)) return false;
   if (DELIVERABLE.occursIn(phrase) || THING_PRONOUN.matchAt(phrase, 0)) return true;
   return (
     DETERMINER.matchAt(phrase, 0) !== null &&

@@ -36,10 +36,9 @@ export function measuresOtherSubject({
   clause,
   scope,
   before,
-  after,
   isPrompted,
 }: Amount): boolean {
-  if (topic === 'travel' && TRAVEL_TOPIC.matchAt(after, 0)) return false;
+  if (topic === 'travel' && TRAVEL_TOPIC.occursIn(scope)) return false;
   const isAnswer = isAsked(clause, topic);
   const isWish = WISH.occursIn(before);
   if (!isAnswer && !isWish && OTHER_SUBJECTS[topic].occursIn(clause.utterance.prompt.question)) {

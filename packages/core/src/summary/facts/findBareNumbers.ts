@@ -53,6 +53,8 @@ function isLabel(clause: Clause, index: number): boolean {
 /** A single digit is an amount only as a direct answer, and not in "thirty, three oh". */
 function isStrayDigit(clause: Clause, index: number, value: number): boolean {
   if (value > MAX_DIGIT) return false;
+  const isSpelledOut = (clause.tokens[index + 1]?.value ?? Infinity) <= MAX_DIGIT;
+  if (isSpelledOut) return true;
   const isFirstNumber = clause.tokens.findIndex((token) => token.value !== undefined) === index;
   return (
     !isFirstNumber || !opensReply(clause, index) || clause.utterance.prompt.topics.length === 0

@@ -25,7 +25,7 @@ import {
 import { CORRECTION, HESITATION } from '../vocabulary/replies';
 import { TRAVEL_TOPIC } from '../vocabulary/topics';
 import { CONTRAST_START } from '../vocabulary/valueScopes';
-import type { Amount, AmountClaim } from './Amount';
+import { type Amount, type AmountClaim, isTypicalValue } from './Amount';
 import {
   isBareAmount,
   isKept,
@@ -33,7 +33,7 @@ import {
   isRuledOut,
   measuresOtherSubject,
 } from './amountCues';
-import { type Strength, STRENGTH } from './claims';
+import { STRENGTH, type Strength } from './claims';
 import { isStartStatement } from './rateStartDate';
 
 /** A limit refines a claim made at most this many utterances ago. */
@@ -110,6 +110,7 @@ function isVolunteeredAmount(amount: Amount): boolean {
   const { clause, before, after, topic, hasUnit } = amount;
   if (!hasUnit) return false;
   if (topic === 'travel' || isStartStatement(clause)) return true;
+  if (!isTypicalValue(topic, amount.value)) return false;
 
   const isFragment =
     listContentWords(before).length === 0 &&

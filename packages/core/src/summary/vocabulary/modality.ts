@@ -69,7 +69,7 @@ export const WISH = new Vocabulary({
     (realistic|manageable|sensible|smarter|wiser), i (said|asked for), told you, if i (can|could),
     (would|will) (they|you) (consider|allow|accept|agree to), (cap|limit|keep|hold) (it|that|the
     _) (at|to|under|within|below), wants, i did (say|ask for), (needs|has|got) to be, must be,
-    if it (can|could) be, my number`,
+    if it (can|could) be, my number, should be`,
   nl: `wil, wilt, willen, wilde, graag, liefst, liever, voorkeur, zoek, zoekt, zocht, op zoek,
     hoop, ideaal, idealiter, mik, streef, nodig, (dacht|denk|denken) [ik|je|zelf] aan,
     in gedachten, (terug|omhoog|omlaag) naar, ga [ik] voor, (hou|houd) [ik] het (op|bij),
@@ -81,7 +81,7 @@ export const WISH = new Vocabulary({
     # dus $, haalbaar, als ik ... (kan|kon|mag|mocht|zou kunnen),
     (zouden|staan) (ze|jullie) ... (open|akkoord|goed), (beperken|terugbrengen) (tot|naar),
     is (zat|genoeg|voldoende), (moet|moeten) (het|er|dat) ... (worden|zijn),
-    het (moet|moeten) ... (worden|zijn)`,
+    het (moet|moeten) ... (worden|zijn), `,
 });
 
 export const UPPER_LIMIT = new Vocabulary({
@@ -176,9 +176,10 @@ export const OPEN_CONDITION = new Vocabulary({
   nl: 'als ... (iets|wat|iemand|ze), mocht',
 });
 
+/** Opens the consequence of a promise, whose negation takes nothing back. */
 export const OTHERWISE = new Vocabulary({
-  en: 'otherwise, or else',
-  nl: 'anders',
+  en: `otherwise, or else, so [that] you do not (have|need) to $`,
+  nl: `anders, dan hoef (jij|je) (dat|het) niet`,
 });
 
 export const REPORTED_QUESTION = new Vocabulary({

@@ -79,7 +79,7 @@ export const STATIVE_IDIOM = new Vocabulary({
     keep (it|that|them) (here|for now|to myself), can offer [you] (${EN.day}|the #),
     finish (early|late), ^ [so|and] (pass|list|copy|quote|invoice|schedule|order|report|post
     |review|roster|plan|scan|photograph|shortlist|offer) (application|${EN.day}|on ${EN.day}),
-    ^ [then|so|okay] let us, i have ... since, hand in my (kit|uniform|keys|badge|laptop)`,
+    ^ [then|so|okay] let us, i have ... since, hand in my (kit|uniform|keys|badge|laptop), ^ [_] i read (that|you|your|in|on), i (pass|drive past) (it|there) (on|every), i (want|need|have) to finish ... first, see what i can (find|do) $`,
   nl: `stel [ik] voor $, (me|mij) [wel|goed|iets bij] voorstellen $, neem [ik] aan, teken ik voor,
     klaar met, (maak|draai) ... # uur $, tekening* lezen,
     (spreek|spreekt|spreken) [ik|je|u] (nederlands|engels),
@@ -92,7 +92,7 @@ export const STATIVE_IDIOM = new Vocabulary({
     (hou|houd) ik (hier|zelf|maar|voor me), kan (je|u) (de #|${NL.day}) aanbieden,
     (kun|kunt) (je|u) praten, rekening mee,
     ik hoor (je|u) (prima|goed|slecht|niet|nauwelijks|weer|wel), (af en toe|soms) hoor je,
-    ter sprake, gaan ... (open|dicht) $, ik las (het|dat|in|net|over|op)`,
+    ter sprake, gaan ... (open|dicht) $, ik las (het|dat|in|net|over|op), ik doe (dat|het) nu (ook|al), (laat ik|ik laat) (het|dat) [dan] (zo|hierbij|daarbij|zitten)`,
 });
 
 /** First-person verbs that describe a state, so that a date beside them is no deadline. */

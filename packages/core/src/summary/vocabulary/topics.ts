@@ -104,7 +104,7 @@ export const FOLLOW_UP_QUESTION = new Vocabulary({
     half uur, (zie|ziet) (je|u) dat zitten, (iets|wat) voor (jou|u|je), interesse, hoe klinkt,
     wat (vind|denk|zeg) je, bezwaar, (is|lukt|past|bevalt|schikt|lijkt|spreekt) (dat|dit) [_] [_]
     [_] $, welke (wil|kies|heeft|past|spreekt|lijkt|wordt),
-    ^ [en] (sluit|past|is|lijkt|spreekt|komt|zou|klopt) dat, (kun|kan|kunt|ben|bent|ga|gaat|kom
+    ^ [en] (sluit|past|is|lijkt|spreekt|komt|zou|klopt|geldt) dat, (kun|kan|kunt|ben|bent|ga|gaat|kom
     |komt) (je|u) [je|zich] (daarin|daarmee|daar)`,
 });
 
