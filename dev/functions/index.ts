@@ -12,6 +12,7 @@ export const {
   handleContactChange,
   updateLatestFacts,
   removeDuplicatePushTokens,
+  releasePushTokens,
   startCall,
   abortCall,
   getSipCredentials,
