@@ -66,7 +66,7 @@ test('useCall is offline when the first load has no network', async () => {
 
   const hook = await renderSyncHook(phone, () => useCall('call-1'));
 
-  expect(hook.current.status).toBe('offline');
+  await expect.poll(() => hook.current.status).toBe('offline');
 });
 
 describe('useTranscript', () => {
