@@ -25,7 +25,7 @@ const RULES: (Record<Language, string> & Pick<ClockRule, 'getMinutes'>)[] = [
   {
     en: `at [about|around] # [#] [oclock] [am|pm], (by|before) # $, ${EN_AT} (# [#] (oclock|am|pm)|*:* [am|pm]),
       ${EN_AT} # (thirty|fifteen|fortyfive), ${EN_AT} # in the (morning|afternoon|evening)`,
-    nl: `om (#|een) [uur [#]], (om|rond|tegen) een (uur|uurtje) of #, (rond|tegen) # uur,
+    nl: `om # [uur [#]], om een (uur [#]|$), (om|rond|tegen) een (uur|uurtje) of #, (rond|tegen) # uur,
       ${NL_AT} *:* [uur], ${NL_AT} # uur s (ochtends|morgens|middags|avonds)`,
     getMinutes: (hour, minute) => hour * 60 + minute,
   },

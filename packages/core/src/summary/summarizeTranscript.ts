@@ -12,9 +12,7 @@ import { composeSummaryText } from './text/composeSummaryText';
 import { writeAgreementSentence, writeTodo } from './text/describeAgreements';
 import { truncateText } from './text/formatting';
 import { WORDING } from './text/wording';
-import { START_STATEMENT } from './vocabulary/availability';
-import { VACANCY } from './vocabulary/jobs';
-import { HOURS_TOPIC, NON_CANDIDATE_SPEECH, START_TOPIC, TRAVEL_TOPIC } from './vocabulary/topics';
+import { NON_CANDIDATE_SPEECH } from './vocabulary/topics';
 
 export interface SummaryInput extends CallInput {
   /** Null when the number is not in the contact list. */
@@ -38,7 +36,6 @@ export interface SummaryResult {
 }
 
 const MAX_ACTION_TEXT_LENGTH = 120;
-const WORK_TOPICS = [VACANCY, HOURS_TOPIC, TRAVEL_TOPIC, START_TOPIC, START_STATEMENT];
 
 const EMPTY_FACTS: ConfirmedFacts = {
   availability: null,
@@ -48,13 +45,11 @@ const EMPTY_FACTS: ConfirmedFacts = {
   evidence: {},
 };
 
-/** An unknown number is a candidate's when the call is about work and they do not hire or sell. */
+/** An unknown number is a candidate's, unless the caller hires staff or sells something. */
 function isCandidateCall({ contactKind }: SummaryInput, { clauses }: Conversation): boolean {
   if (contactKind !== null) return contactKind === 'candidate';
-  const isAboutWork = clauses.some((clause) => WORK_TOPICS.some((topic) => topic.occursIn(clause)));
-  return (
-    isAboutWork &&
-    !clauses.some((clause) => clause.side === 'remote' && NON_CANDIDATE_SPEECH.occursIn(clause))
+  return !clauses.some(
+    (clause) => clause.side === 'remote' && NON_CANDIDATE_SPEECH.occursIn(clause),
   );
 }
 

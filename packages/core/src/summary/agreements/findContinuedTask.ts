@@ -148,6 +148,8 @@ function isPronounTarget(task: Agreement, mention: TaskMention): boolean {
   if (distance > MAX_PRONOUN_DISTANCE) {
     return isCompatible && mention.date !== null && !refersToNewerSubject(task, mention);
   }
+  const isOnlyMentioned = task.acts.every(({ kind }) => kind === 'mention');
+  if (isOnlyMentioned && distance > 1 && !isSameWork(task, mention)) return false;
   const isRefused = !task.isAgreed && getStance(task.clauses[0].utterance.next) === 'refused';
   if (isRefused && distance > 1 && mention.date === null) return false;
   if (verbClass === 'inquiry') return !task.acts.every(takesThing) || distance === 0;

@@ -74,7 +74,9 @@ function resumesOwnPlan(act: SpeechAct, previous: Clause): boolean {
   ) {
     return false;
   }
-  return hasPronounObject(act) || previous.sentence === clause.sentence;
+  return (
+    hasPronounObject(act) || previous.sentence === clause.sentence || !clause.utterance.isPunctuated
+  );
 }
 
 /** Returns a date that the clause before sets: "Tomorrow, | I'll send it". */

@@ -2,7 +2,7 @@ import type { Clause } from '../conversation/Conversation';
 import { listContentWords, removeRanges } from '../conversation/segments';
 import { isNegated, precedesOtherQuestion } from '../conversation/stance';
 import { SUBJECT_PRONOUN } from '../vocabulary/grammar';
-import { OTHERWISE } from '../vocabulary/modality';
+import { CONSEQUENCE_START } from '../vocabulary/modality';
 import { ALREADY, APOLOGY, REMINDER } from '../vocabulary/replies';
 import { RETRACTION, RETRACTION_WORD } from '../vocabulary/speechActs';
 import { BASE_FORMS, VERB_CLASSES } from '../vocabulary/verbs';
@@ -40,7 +40,11 @@ function answersOtherRemark({ utterance }: Clause, agreement: Agreement): boolea
 
 /** Withdraws the agreement that a clause takes back, and returns false when it takes back none. */
 export function trackRetraction(agreements: Agreement[], clause: Clause): boolean {
-  if (!RETRACTION.occursIn(clause) || REMINDER.occursIn(clause) || OTHERWISE.matchAt(clause, 0)) {
+  if (
+    !RETRACTION.occursIn(clause) ||
+    REMINDER.occursIn(clause) ||
+    CONSEQUENCE_START.matchAt(clause, 0)
+  ) {
     return false;
   }
   const remainder = { ...clause, ...removeRanges(clause, RETRACTION_WORD.findAll(clause)) };

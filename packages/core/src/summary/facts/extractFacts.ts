@@ -4,7 +4,9 @@ import { trackAgreements } from '../agreements/trackAgreements';
 import type { CallInput, Conversation } from '../conversation/Conversation';
 import { parseConversation } from '../conversation/parseConversation';
 import { getSentenceSpan } from '../conversation/segments';
+import { START_STATEMENT } from '../vocabulary/availability';
 import { VACANCY } from '../vocabulary/jobs';
+import { HOURS_TOPIC, START_TOPIC, TRAVEL_TOPIC } from '../vocabulary/topics';
 import type { AmountClaim } from './Amount';
 import { STRENGTH } from './claims';
 import { describeAvailability } from './describeAvailability';
@@ -21,10 +23,17 @@ interface Claims {
   start: StartClaim | null;
 }
 
+const WORK_TOPICS = [VACANCY, HOURS_TOPIC, TRAVEL_TOPIC, START_TOPIC, START_STATEMENT];
 const NO_CLAIMS: Claims = { hours: null, travel: null, start: null };
 
 /** Returns false when the call holds nothing but a passing mention of hours, minutes or a day. */
-function isAboutPlacement({ utterances }: Conversation, { hours, travel, start }: Claims): boolean {
+function isAboutPlacement(
+  { utterances, clauses }: Conversation,
+  { hours, travel, start }: Claims,
+): boolean {
+  const isAboutWork =
+    hours !== null || clauses.some((clause) => WORK_TOPICS.some((topic) => topic.occursIn(clause)));
+  if (!isAboutWork) return false;
   if (start && start.strength > STRENGTH.possible) return true;
   const strengths = [hours, travel].map((claim) => claim?.strength ?? STRENGTH.possible);
   if (strengths.some((strength) => strength > STRENGTH.mentioned)) return true;

@@ -1,11 +1,18 @@
 import type { Clause, Utterance } from '../conversation/Conversation';
-import { getSiblingClause, listClosingClauses, listContentWords } from '../conversation/segments';
+import {
+  getSiblingClause,
+  listClosingClauses,
+  listContentWords,
+  listSiblingClauses,
+} from '../conversation/segments';
 import { isReadBack } from '../conversation/topics';
 import type { ValueContext } from '../conversation/valueContexts';
 import { MONEY } from '../vocabulary/amounts';
 import { WISH } from '../vocabulary/modality';
 import { HOURS_TOPIC, OTHER_AMOUNT_QUESTION, TRAVEL_TOPIC } from '../vocabulary/topics';
 import { type Amount, type AmountTopic, isTypicalValue } from './Amount';
+
+type BareNumber = ValueContext & { value: number };
 
 /** Hours or travel stay the subject for this many utterances after their last mention. */
 const MAX_TOPIC_DISTANCE = 3;
@@ -61,10 +68,26 @@ function findAskedTopic(
   return isAmbiguous && closest ? closest.topic : asked[0];
 }
 
+/** "Twenty minutes. Oh, and about the hours, make that 34." */
+function returnsToHours(clause: Clause, latest: Amount): boolean {
+  return listSiblingClauses(clause, -MAX_TOPIC_DISTANCE, -1).some(
+    (sibling) => sibling.index > latest.clause.index && HOURS_TOPIC.occursIn(sibling),
+  );
+}
+
+/** "Do you want forty again?" opens the subject of hours, unless it follows a travel question. */
+function asksForWishedHours(
+  { side, isQuestion, utterance }: Clause,
+  { scope, value }: BareNumber,
+): boolean {
+  if (side !== 'user' || !isQuestion || !WISH.occursIn(scope)) return false;
+  return isTypicalValue('hours', value) && !utterance.previous?.prompt.topics.includes('travel');
+}
+
 /** Returns what a number without a unit measures. `earlier` holds the latest amounts before it. */
 export function inferAmountTopic(
   clause: Clause,
-  number: ValueContext & { value: number },
+  number: BareNumber,
   earlier: Amount[],
 ): AmountTopic | null {
   const { value, scope, before } = number;
@@ -76,7 +99,9 @@ export function inferAmountTopic(
   const readBackTopic = (['hours', 'travel'] as const).find((topic) => isReadBack(clause, topic));
   if (readBackTopic) return readBackTopic;
   const latest = earlier.at(-1);
-  if (latest?.clause.utterance === clause.utterance) return latest.topic;
+  if (latest?.clause.utterance === clause.utterance)
+    return returnsToHours(clause, latest) ? 'hours' : latest.topic;
+  if (asksForWishedHours(clause, number)) return 'hours';
   const topic = findAskedTopic(clause, value, earlier) ?? findLingeringTopic(clause, earlier);
   if (topic) return topic;
   // People name a working week without its unit, and a travel time with it.

@@ -33,7 +33,7 @@ import {
   isRuledOut,
   measuresOtherSubject,
 } from './amountCues';
-import { STRENGTH, type Strength } from './claims';
+import { type Strength, STRENGTH } from './claims';
 import { isStartStatement } from './rateStartDate';
 
 /** A limit refines a claim made at most this many utterances ago. */
@@ -120,7 +120,8 @@ function isVolunteeredAmount(amount: Amount): boolean {
   const isUndecided = [after, ...listSiblingClauses(clause, 1, 1)].some((words) =>
     HESITATION.occursIn(words),
   );
-  return isFragment && (isBareAmount(amount) || opensUtterance) && !isUndecided;
+  const followsWish = listSiblingClauses(clause, -1, -1).some((earlier) => WISH.occursIn(earlier));
+  return isFragment && (isBareAmount(amount) || opensUtterance || followsWish) && !isUndecided;
 }
 
 /** "How long did the trip take?" can be about the way to the new job. */

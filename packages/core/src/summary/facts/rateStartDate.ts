@@ -1,6 +1,6 @@
 import type { DateMention } from '../../language';
 import type { Clause } from '../conversation/Conversation';
-import { getSiblingClause, listSiblingClauses } from '../conversation/segments';
+import { getSiblingClause, listContentWords, listSiblingClauses } from '../conversation/segments';
 import { isCondition } from '../conversation/sentences';
 import { getStance, isAgreement, isNegated, precedesOtherQuestion } from '../conversation/stance';
 import { isAsked, isPastTense, isReadBack } from '../conversation/topics';
@@ -25,7 +25,7 @@ import { DELIVERABLE } from '../vocabulary/nouns';
 import { CORRECTION } from '../vocabulary/replies';
 import { WORK_WORD } from '../vocabulary/schedule';
 import { OTHER_TOPIC, START_TOPIC } from '../vocabulary/topics';
-import { STRENGTH, type Strength } from './claims';
+import { type Strength, STRENGTH } from './claims';
 
 export interface StartRating {
   /** The candidate can start on the date, at an unnamed time after it, or not before it. */
@@ -76,7 +76,9 @@ function isVolunteered(clause: Clause, date: ContextualDate): boolean {
   if (!isAboutSelf) return false;
   if (hasEndPreposition(clause, date)) return isNegated(date.scope) && date.kind !== 'weekday';
   const isDistantDay = date.kind === 'calendarDay' || date.kind === 'weeksAhead';
-  return isDistantDay || WORK_WORD.occursIn(clause) || CONCLUSION.matchAt(clause, 0) !== null;
+  const isConclusion =
+    CONCLUSION.matchAt(clause, 0) !== null && listContentWords(date.after).length === 0;
+  return isDistantDay || isConclusion || WORK_WORD.occursIn(clause);
 }
 
 /** Returns true for the first date in the answer to "when does your contract end?". */

@@ -40,9 +40,9 @@ export const OTHER_UNIT = new Vocabulary({
 /** Directly before a number, shows that it is an age, a label or a time of day. */
 export const NON_AMOUNT_LEAD_IN = new Vocabulary({
   en: `i (am|was) [now|already|almost], (in|from|of|for) week, this, which, other, good, nice,
-    (till|since) [#], (in|until) #`,
+    (till|since) [#], (in|until) #, (you are|he is|she is) [only]`,
   nl: `ik (ben|was|word) [nu|al|bijna], ben ik, (in|vanaf|van|voor) week, om, sinds, (in|tot) #,
-    (kilometer|kilometertje|km|euro|jaar|jaartje|dag|week|maand|man|graad) of`,
+    (kilometer|kilometertje|km|euro|jaar|jaartje|dag|week|maand|man|graad) of, (je|u) bent [pas]`,
 });
 
 /** Makes Dutch "tien uur" a time of day. */

@@ -8,12 +8,12 @@ export const START_STATEMENT = new Vocabulary({
     from), ^ [so|and|but] (available|starting|free from), (i|you) (can|could) [_] (work|come back
     |be back) (from|again|as of|after), back (to|at) work, start date,
     earliest [for me|i can do] (is|would be), first [working] day, first shift,
-    is the (soonest|earliest)`,
+    is the (soonest|earliest), i am ... and (ready|free|available) $`,
   nl: `(kan|kun|kunt|zou|wil|mag|ga) ... (beginnen|starten|aan de slag|aan het werk),
     (begin|start) ik, ik (begin|start), (ben|bent|kom) ... (beschikbaar|inzetbaar),
     ^ [dus|en|maar] beschikbaar, (vanaf|per) ... (beschikbaar|vrij|werken|kan ik),
     ik kan [pas|al|weer] (vanaf|per), startdatum, eerste werkdag, op zijn vroegst, eerste dienst,
-    (kan|zou) ... instromen, is het vroegst*`,
+    (kan|zou) ... instromen, is het vroegst*, ^ na ... ben ik [weer] vrij`,
 });
 
 /** Starting something other than the job under discussion. */
@@ -79,13 +79,13 @@ export const UNAVAILABILITY = new Vocabulary({
     (until|before|for now|at the moment|anymore|any more),
     ^ not for (a while|now|the time being|some time), i can not take [any|more|other],
     i am [fully] booked (solid|until|till|for), ^ not (until|till|before) [the] [late|early|mid]
-    (spring|summer|autumn|winter|new year|christmas|easter)`,
+    (spring|summer|autumn|winter|new year|christmas|easter), `,
   nl: `(ik ben|ben ik) ... niet [meer] (beschikbaar|inzetbaar), (ik (kan|mag)|(kan|mag) ik) ...
     niet [meer] [komen] (werken|beginnen|starten|aan de slag), ^ [voorlopig] niet beschikbaar,
     ^ voorlopig [nog] [even] niet, werken zit er ... niet in, zit er voorlopig niet in,
     ik ... niet (kan werken|beschikbaar ben), ik (zit|ben) ... (vol|volgeboekt) $,
     kan er (niets|niks) bij hebben, ^ (niet voor|pas (in|na)) (de|het) (lente|voorjaar|zomer
-    |herfst|najaar|winter|nieuwe jaar|kerst)`,
+    |herfst|najaar|winter|nieuwe jaar|kerst), kan ik (niks|niets) (aannemen|doen $)`,
 });
 
 export const UNAVAILABLE_PERIOD = new Vocabulary({
@@ -103,9 +103,9 @@ export const EVENT_LEAD_IN = new Vocabulary({
 export const AWAITED_EVENT = new Vocabulary({
   en: `exam, exams, holiday, holidays, vacation, graduation, studies, thesis, internship, wedding,
     move, moving, season, project, trip, [work|residence] permit, visa, [driving] licence, vog,
-    childcare, daycare, [_] break`,
+    childcare, daycare, [_] break, `,
   nl: `examen, examens, tentamens, vakantie, afstuderen, studie, scriptie, stage, bruiloft,
-    verhuizing, seizoen, project, klus, reis, *vergunning, visum, rijbewijs, vog, *opvang`,
+    verhuizing, seizoen, project, klus, reis, *vergunning, visum, rijbewijs, vog, *opvang, bouwvak, *vakantie, oogst`,
 });
 
 export const AVAILABLE_NOW_QUESTION = new Vocabulary({

@@ -109,7 +109,7 @@ export const INDIRECT_FRAMES: Frame[] = [
     kind: 'commitment',
     verb: 'inside',
     isAmbiguous: true,
-    verbClasses: ['contact', 'transfer'],
+    verbClasses: ['contact', 'transfer', 'inquiry'],
     marker: new Vocabulary({
       en: `(will|is going to) [also|then|personally] ${enBase},
         i will (have|get|ask) _ [_] [to] ${enBase}`,

@@ -37,7 +37,7 @@ const MEETING_VERBS = {
     come for lunch, come and ... at (our|the) (office|branch)`,
   nl: `langskomen, langs [te] komen, (kom|komt|loop|loopt|wip) ... (langs|binnen), langskom*,
     afspreken, af te spreken, spreken we ... af, kennis [te] maken, maak ... kennis, ontmoeten,
-    bijpraten, praten (we|wij) ... bij, om de tafel,
+    bijpraten, praten (we|wij) ... bij, (samen|we) om [de] tafel, om de tafel,
     (op|naar) [het|ons|de|onze] (kantoor|vestiging),
     (hier|bij ons|bij jullie|hierheen) (zijn|komen),
     (kun|kan|kunt|wil|wilt|zal|zou) (${NL.you}|ik) ... komen,
@@ -67,7 +67,7 @@ export const UNRELATED_MEETING = new Vocabulary({
     come to (the netherlands|holland|work), nice to meet, how many hours, come to work,
     come by (car|bus|bike|bicycle|train), i will have a [quick] (chat|talk) with (the|my|their|him
     |her|them), face interviews, i have [got] (my|a) (driving|theory) (test|exam),
-    (he|she) is ... at the office, come (across|up with|down with)`,
+    (he|she) is ... at the office, come (across|up with|down with), my (tour|session|training), (interview|conversation|call) ... (recorded|stored|saved|kept)`,
   nl: `(dit|ons|het) gesprek ... (opgenomen|op $), (dit|voor het|fijn|leuk|prettig|goed) gesprek,
     in (gesprek|overleg), (andere|ander) (afspraak|gesprek|bureau|bedrijf), ergens anders, elders,
     al een afspraak, gemeente*, ambassade, garage, bank, (op|van) school, op bezoek bij,
@@ -76,7 +76,7 @@ export const UNRELATED_MEETING = new Vocabulary({
     (kom|komt) ... beschikbaar, wanneer ... (je|u) [weer] [kunnen] komen $, in dienst komen,
     wanneer (kun|kan|kunt) (je|u) ... (werken|terug|vrij|over) komen, kom maar ($|door|op), (loop
     |rij|rijd|fiets|ga) ... bij (de|die|het|dat) ... (binnen|langs), ik overleg, overleg ik,
-    (ze|hij|zij) is ... op kantoor, tekort, kom ... (tegen $|rond $|erachter)`,
+    (ze|hij|zij) is ... op kantoor, tekort, kom ... (tegen $|rond $|erachter), gesprek ... (bewaard|vastgelegd|opgeslagen|opname), opname ... gesprek`,
 });
 
 /** Puts a meeting forward, as opposed to mentioning one. */

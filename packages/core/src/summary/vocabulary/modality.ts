@@ -50,10 +50,10 @@ export const POLITE_PAST = new Vocabulary({
   en: `(was|were|had been) (thinking|hoping|wondering|looking for|aiming), had ... in mind,
     had hoped, if it (was|were) up to me, (had|would) thought, did you say,
     had (said|asked|told|put), would have, told you,
-    we (had|said) ... (down|booked|planned|for the), i did (say|ask|tell)`,
+    we (had|said) ... (down|booked|planned|for the), i did (say|ask|tell), `,
   nl: `(zat|had) ... (denken|gedacht|gedachten|gehoopt|hoofd), had [ik] graag, zei (je|u), had ...
     (gezegd|aangegeven|gevraagd|opgegeven|willen|kunnen), hadden ... (staan|gepland|afgesproken),
-    (is|zijn) [wel|echt|meer dan] zat`,
+    (is|zijn) [wel|echt|meer dan] zat, # [uur] zat $`,
 });
 
 export const WISH = new Vocabulary({
@@ -69,7 +69,7 @@ export const WISH = new Vocabulary({
     (realistic|manageable|sensible|smarter|wiser), i (said|asked for), told you, if i (can|could),
     (would|will) (they|you) (consider|allow|accept|agree to), (cap|limit|keep|hold) (it|that|the
     _) (at|to|under|within|below), wants, i did (say|ask for), (needs|has|got) to be, must be,
-    if it (can|could) be, my number, should be`,
+    if it (can|could) be, my number, should be, ought to be, (change|changed|correct|corrected) (it|that) to`,
   nl: `wil, wilt, willen, wilde, graag, liefst, liever, voorkeur, zoek, zoekt, zocht, op zoek,
     hoop, ideaal, idealiter, mik, streef, nodig, (dacht|denk|denken) [ik|je|zelf] aan,
     in gedachten, (terug|omhoog|omlaag) naar, ga [ik] voor, (hou|houd) [ik] het (op|bij),
@@ -81,7 +81,7 @@ export const WISH = new Vocabulary({
     # dus $, haalbaar, als ik ... (kan|kon|mag|mocht|zou kunnen),
     (zouden|staan) (ze|jullie) ... (open|akkoord|goed), (beperken|terugbrengen) (tot|naar),
     is (zat|genoeg|voldoende), (moet|moeten) (het|er|dat) ... (worden|zijn),
-    het (moet|moeten) ... (worden|zijn), `,
+    het (moet|moeten) ... (worden|zijn),, handiger, (verander|veranderd|aangepast|wijzig|gewijzigd) ... (naar|in) #, # [uur] zat`,
 });
 
 export const UPPER_LIMIT = new Vocabulary({
@@ -177,9 +177,9 @@ export const OPEN_CONDITION = new Vocabulary({
 });
 
 /** Opens the consequence of a promise, whose negation takes nothing back. */
-export const OTHERWISE = new Vocabulary({
-  en: `otherwise, or else, so [that] you do not (have|need) to $`,
-  nl: `anders, dan hoef (jij|je) (dat|het) niet`,
+export const CONSEQUENCE_START = new Vocabulary({
+  en: `otherwise, or else, so [that] you do not (have|need) to $, because otherwise`,
+  nl: `anders, dan hoef (jij|je) (dat|het) niet, want anders`,
 });
 
 export const REPORTED_QUESTION = new Vocabulary({
