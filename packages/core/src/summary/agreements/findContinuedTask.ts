@@ -2,6 +2,7 @@ import type { DateMention } from '../../language';
 import { getUtteranceDistance, sliceSegment } from '../conversation/segments';
 import { getStance } from '../conversation/stance';
 import { LISTENER_PRONOUN, PERSON_PRONOUN } from '../vocabulary/actionWords';
+import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { DELIVERABLE, GENERIC_DELIVERABLE } from '../vocabulary/nouns';
 import { ADDITION } from '../vocabulary/speechActs';
 import { type Agreement, getLastClause } from './Agreement';
@@ -92,8 +93,11 @@ function reportsOutcome(task: Agreement, mention: TaskMention): boolean {
 function completesPreparation({ acts, date }: Agreement, { act }: TaskMention): boolean {
   const first = acts.at(-1);
   if (first?.clause !== act.clause) return false;
-  // "I'll ring the garage | and tell them."
-  if (!takesThing(act) && PERSON_PRONOUN.matchAt(act.complement, 0)) return true;
+  // "I'll ring the garage | and tell them", "I'll phone her | and see if she is keen".
+  const isPurpose = [PERSON_PRONOUN, EMBEDDED_QUESTION_START].some((cue) =>
+    cue.matchAt(act.complement, 0),
+  );
+  if (!takesThing(act) && isPurpose) return true;
   return date === null && first.verbClass !== 'transfer' && first.verbClass !== 'contact';
 }
 

@@ -10,6 +10,7 @@ import {
   MEETING_PROPOSAL,
   SEE_YOU,
   SHARED_CALL,
+  UNRELATED_MEETING,
 } from '../vocabulary/meetings';
 import { DELIVERABLE, PARTY } from '../vocabulary/nouns';
 import {
@@ -38,7 +39,7 @@ function arrangesMeeting(act: SpeechAct, hasAppointment: boolean): boolean {
   if (isMention && CANCELLATION.occursIn(clause)) return !hasAppointment && !PARTY.occursIn(clause);
   const hasDay = clause.dates.some(({ startDate, dueDate }) => dueDate && startDate === dueDate);
   const hasSlot = hasAppointment || hasClockTime(clause) || (isMention && hasDay);
-  if (hasSlot && BOOKING.occursIn(clause)) return true;
+  if (hasSlot && BOOKING.occursIn(clause)) return !UNRELATED_MEETING.occursIn(clause);
   if (verbClass === 'transfer' || verbClass === 'contact') return SHARED_CALL.occursIn(clause);
   if (verbClass === 'light') return isMention || !DELIVERABLE.occursIn(complement);
   const isPurposeOfVisit = !isAboutWork(act) && !MEETING_NAME.occursIn(clause);

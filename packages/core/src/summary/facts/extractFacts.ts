@@ -4,9 +4,10 @@ import { trackAgreements } from '../agreements/trackAgreements';
 import type { CallInput, Conversation } from '../conversation/Conversation';
 import { parseConversation } from '../conversation/parseConversation';
 import { getSentenceSpan } from '../conversation/segments';
-import { START_STATEMENT } from '../vocabulary/availability';
+import { OWN_ABILITY, START_STATEMENT } from '../vocabulary/availability';
 import { VACANCY } from '../vocabulary/jobs';
-import { HOURS_TOPIC, START_TOPIC, TRAVEL_TOPIC } from '../vocabulary/topics';
+import { WISH } from '../vocabulary/modality';
+import { TRAVEL_TOPIC } from '../vocabulary/topics';
 import type { AmountClaim } from './Amount';
 import { STRENGTH } from './claims';
 import { describeAvailability } from './describeAvailability';
@@ -23,23 +24,32 @@ interface Claims {
   start: StartClaim | null;
 }
 
-const WORK_TOPICS = [VACANCY, HOURS_TOPIC, TRAVEL_TOPIC, START_TOPIC, START_STATEMENT];
+const WORK_CUES = {
+  user: [VACANCY, START_STATEMENT],
+  remote: [VACANCY, START_STATEMENT, OWN_ABILITY, WISH, TRAVEL_TOPIC],
+};
 const NO_CLAIMS: Claims = { hours: null, travel: null, start: null };
 
+/** Returns false for a call to a shop or a ferry company, whose dates and minutes are no facts. */
+function isAboutWork({ utterances }: Conversation): boolean {
+  return utterances.some(
+    (utterance) =>
+      utterance.prompt.topics.length > 0 ||
+      WORK_CUES[utterance.side].some((cue) => cue.occursIn(utterance)),
+  );
+}
+
 /** Returns false when the call holds nothing but a passing mention of hours, minutes or a day. */
-function isAboutPlacement(
-  { utterances, clauses }: Conversation,
-  { hours, travel, start }: Claims,
-): boolean {
-  const isAboutWork =
-    hours !== null || clauses.some((clause) => WORK_TOPICS.some((topic) => topic.occursIn(clause)));
-  if (!isAboutWork) return false;
+function isAboutPlacement(conversation: Conversation, { hours, travel, start }: Claims): boolean {
+  if (!hours && !isAboutWork(conversation)) return false;
   if (start && start.strength > STRENGTH.possible) return true;
   const strengths = [hours, travel].map((claim) => claim?.strength ?? STRENGTH.possible);
   if (strengths.some((strength) => strength > STRENGTH.mentioned)) return true;
   const mentionCount = strengths.filter((strength) => strength === STRENGTH.mentioned).length;
   if (mentionCount !== 1) return mentionCount > 1;
-  return utterances.some((utterance) => utterance.side === 'user' && VACANCY.occursIn(utterance));
+  return conversation.utterances.some(
+    (utterance) => utterance.side === 'user' && VACANCY.occursIn(utterance),
+  );
 }
 
 function getAmountSpan({ amount }: AmountClaim): TranscriptSpan {

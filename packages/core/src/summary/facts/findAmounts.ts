@@ -61,7 +61,7 @@ function readDuration(clause: Clause, duration: Duration & ValueContext): Readin
     return { topic: 'travel', value: Math.round(isRoundTrip ? minutes / 2 : minutes) };
   }
   if (isDayLength && hours <= MAX_HOURS_PER_DAY) return multiplyByDayCount(clause, hours);
-  return isInHours ? { topic: 'hours', value: hours } : null;
+  return isInHours && !PER_DAY.matchAt(clause, end) ? { topic: 'hours', value: hours } : null;
 }
 
 /** Returns true for a number that makes up a reply: "Twenty-four", or "I think thirty" to a wish. */

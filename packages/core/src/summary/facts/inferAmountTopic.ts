@@ -80,7 +80,8 @@ function asksForWishedHours(
   { side, isQuestion, utterance }: Clause,
   { scope, value }: BareNumber,
 ): boolean {
-  if (side !== 'user' || !isQuestion || !WISH.occursIn(scope)) return false;
+  const canBeQuestion = isQuestion || !utterance.isPunctuated;
+  if (side !== 'user' || !canBeQuestion || !WISH.occursIn(scope)) return false;
   return isTypicalValue('hours', value) && !utterance.previous?.prompt.topics.includes('travel');
 }
 
@@ -99,8 +100,9 @@ export function inferAmountTopic(
   const readBackTopic = (['hours', 'travel'] as const).find((topic) => isReadBack(clause, topic));
   if (readBackTopic) return readBackTopic;
   const latest = earlier.at(-1);
-  if (latest?.clause.utterance === clause.utterance)
+  if (latest?.clause.utterance === clause.utterance) {
     return returnsToHours(clause, latest) ? 'hours' : latest.topic;
+  }
   if (asksForWishedHours(clause, number)) return 'hours';
   const topic = findAskedTopic(clause, value, earlier) ?? findLingeringTopic(clause, earlier);
   if (topic) return topic;

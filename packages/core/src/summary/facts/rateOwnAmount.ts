@@ -33,7 +33,7 @@ import {
   isRuledOut,
   measuresOtherSubject,
 } from './amountCues';
-import { type Strength, STRENGTH } from './claims';
+import { STRENGTH, type Strength } from './claims';
 import { isStartStatement } from './rateStartDate';
 
 /** A limit refines a claim made at most this many utterances ago. */

@@ -25,7 +25,7 @@ import { DELIVERABLE } from '../vocabulary/nouns';
 import { CORRECTION } from '../vocabulary/replies';
 import { WORK_WORD } from '../vocabulary/schedule';
 import { OTHER_TOPIC, START_TOPIC } from '../vocabulary/topics';
-import { type Strength, STRENGTH } from './claims';
+import { STRENGTH, type Strength } from './claims';
 
 export interface StartRating {
   /** The candidate can start on the date, at an unnamed time after it, or not before it. */

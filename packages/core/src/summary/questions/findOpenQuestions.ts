@@ -2,6 +2,7 @@ import { parseSpeechActs } from '../agreements/parseSpeechActs';
 import { countSharedKeywords } from '../agreements/references';
 import type { Clause, Conversation, Utterance } from '../conversation/Conversation';
 import { isNegated } from '../conversation/stance';
+import { CONNECTIVE } from '../vocabulary/clauseBoundaries';
 import { DISCOURSE_MARKER, QUESTION_WORD } from '../vocabulary/grammar';
 import {
   CONFIRMATION_QUESTION,
@@ -23,14 +24,16 @@ export interface OpenQuestion {
   clause: Clause;
 }
 
+/** In tokens. A shorter question, such as "and the second?", says nothing out of its context. */
+const MIN_QUESTION_LENGTH = 3;
 /** A reply deals with the question within this many clauses. */
 const REPLY_CLAUSE_COUNT = 5;
 
 function isSubstantive(clause: Clause): boolean {
-  if (
-    SOCIAL_QUESTION.occursIn(clause) ||
-    (clause.sentence.tokens.length < 3 && !CONFIRMATION_QUESTION.occursIn(clause))
-  ) {
+  const { sentence } = clause;
+  const isFragment =
+    sentence.tokens.length - CONNECTIVE.skipForward(sentence, 0) < MIN_QUESTION_LENGTH;
+  if (SOCIAL_QUESTION.occursIn(clause) || (isFragment && !CONFIRMATION_QUESTION.occursIn(clause))) {
     return false;
   }
   const isRequest = parseSpeechActs(clause).some(

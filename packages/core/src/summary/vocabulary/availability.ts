@@ -79,7 +79,7 @@ export const UNAVAILABILITY = new Vocabulary({
     (until|before|for now|at the moment|anymore|any more),
     ^ not for (a while|now|the time being|some time), i can not take [any|more|other],
     i am [fully] booked (solid|until|till|for), ^ not (until|till|before) [the] [late|early|mid]
-    (spring|summer|autumn|winter|new year|christmas|easter), `,
+    (spring|summer|autumn|winter|new year|christmas|easter)`,
   nl: `(ik ben|ben ik) ... niet [meer] (beschikbaar|inzetbaar), (ik (kan|mag)|(kan|mag) ik) ...
     niet [meer] [komen] (werken|beginnen|starten|aan de slag), ^ [voorlopig] niet beschikbaar,
     ^ voorlopig [nog] [even] niet, werken zit er ... niet in, zit er voorlopig niet in,
@@ -103,9 +103,10 @@ export const EVENT_LEAD_IN = new Vocabulary({
 export const AWAITED_EVENT = new Vocabulary({
   en: `exam, exams, holiday, holidays, vacation, graduation, studies, thesis, internship, wedding,
     move, moving, season, project, trip, [work|residence] permit, visa, [driving] licence, vog,
-    childcare, daycare, [_] break, `,
+    childcare, daycare, [_] break`,
   nl: `examen, examens, tentamens, vakantie, afstuderen, studie, scriptie, stage, bruiloft,
-    verhuizing, seizoen, project, klus, reis, *vergunning, visum, rijbewijs, vog, *opvang, bouwvak, *vakantie, oogst`,
+    verhuizing, seizoen, project, klus, reis, *vergunning, visum, rijbewijs, vog, *opvang,
+    bouwvak, *vakantie, oogst`,
 });
 
 export const AVAILABLE_NOW_QUESTION = new Vocabulary({

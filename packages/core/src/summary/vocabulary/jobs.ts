@@ -47,8 +47,9 @@ export const VACANCY = new Vocabulary({
   en: `job, jobs, vacanc*, position, role, spot, opening, post, placement, assignment, work,
     shift*, (looking|look|looks) for, (need|needs|want|wants) (a|an|someone|somebody|people|#),
     i have (got|a|an|something|found), hiring, applied, application, (is|are) [based|located] in,
-    client, company, firm`,
+    client, company, firm, (want|wants|like|expect) you`,
   nl: `*baan, *baantje, job, vacature*, functie*, *plek, plekje, plaats, opdracht*, klus*, werk,
     werken, *dienst, zoekt, zoeken, nodig, ik heb (een|iets|wat), gesolliciteerd, sollicitatie,
-    gereageerd, (is|zit|zitten) in, klant, bedrijf`,
+    gereageerd, (is|zit|zitten) in, klant, bedrijf,
+    (wil|willen) (je|jou|u) (voor|als|graag|hebben), (je|u) verwachten`,
 });

@@ -67,7 +67,9 @@ export const UNRELATED_MEETING = new Vocabulary({
     come to (the netherlands|holland|work), nice to meet, how many hours, come to work,
     come by (car|bus|bike|bicycle|train), i will have a [quick] (chat|talk) with (the|my|their|him
     |her|them), face interviews, i have [got] (my|a) (driving|theory) (test|exam),
-    (he|she) is ... at the office, come (across|up with|down with), my (tour|session|training), (interview|conversation|call) ... (recorded|stored|saved|kept)`,
+    (he|she) is ... at the office, come (across|up with|down with), my (tour|session|training),
+    (interview|conversation|call) ... (recorded|stored|saved|kept),
+    book you (a|an|the) (parking|hotel|taxi|room|ticket|flight)`,
   nl: `(dit|ons|het) gesprek ... (opgenomen|op $), (dit|voor het|fijn|leuk|prettig|goed) gesprek,
     in (gesprek|overleg), (andere|ander) (afspraak|gesprek|bureau|bedrijf), ergens anders, elders,
     al een afspraak, gemeente*, ambassade, garage, bank, (op|van) school, op bezoek bij,
@@ -76,7 +78,9 @@ export const UNRELATED_MEETING = new Vocabulary({
     (kom|komt) ... beschikbaar, wanneer ... (je|u) [weer] [kunnen] komen $, in dienst komen,
     wanneer (kun|kan|kunt) (je|u) ... (werken|terug|vrij|over) komen, kom maar ($|door|op), (loop
     |rij|rijd|fiets|ga) ... bij (de|die|het|dat) ... (binnen|langs), ik overleg, overleg ik,
-    (ze|hij|zij) is ... op kantoor, tekort, kom ... (tegen $|rond $|erachter), gesprek ... (bewaard|vastgelegd|opgeslagen|opname), opname ... gesprek`,
+    (ze|hij|zij) is ... op kantoor, tekort, kom ... (tegen $|rond $|erachter),
+    gesprek ... (bewaard|vastgelegd|opgeslagen|opname), opname ... gesprek,
+    kom ... met (#|een voorstel|namen|kandidaten)`,
 });
 
 /** Puts a meeting forward, as opposed to mentioning one. */

@@ -50,10 +50,10 @@ export const POLITE_PAST = new Vocabulary({
   en: `(was|were|had been) (thinking|hoping|wondering|looking for|aiming), had ... in mind,
     had hoped, if it (was|were) up to me, (had|would) thought, did you say,
     had (said|asked|told|put), would have, told you,
-    we (had|said) ... (down|booked|planned|for the), i did (say|ask|tell), `,
+    we (had|said) ... (down|booked|planned|for the), i did (say|ask|tell), did we (agree|say)`,
   nl: `(zat|had) ... (denken|gedacht|gedachten|gehoopt|hoofd), had [ik] graag, zei (je|u), had ...
     (gezegd|aangegeven|gevraagd|opgegeven|willen|kunnen), hadden ... (staan|gepland|afgesproken),
-    (is|zijn) [wel|echt|meer dan] zat, # [uur] zat $`,
+    (is|zijn) [wel|echt|meer dan] zat, # [uur] zat $, hadden we ... afgesproken`,
 });
 
 export const WISH = new Vocabulary({
@@ -69,7 +69,8 @@ export const WISH = new Vocabulary({
     (realistic|manageable|sensible|smarter|wiser), i (said|asked for), told you, if i (can|could),
     (would|will) (they|you) (consider|allow|accept|agree to), (cap|limit|keep|hold) (it|that|the
     _) (at|to|under|within|below), wants, i did (say|ask for), (needs|has|got) to be, must be,
-    if it (can|could) be, my number, should be, ought to be, (change|changed|correct|corrected) (it|that) to`,
+    if it (can|could) be, my number, should be, ought to be,
+    (change|changed|correct|corrected) (it|that) to`,
   nl: `wil, wilt, willen, wilde, graag, liefst, liever, voorkeur, zoek, zoekt, zocht, op zoek,
     hoop, ideaal, idealiter, mik, streef, nodig, (dacht|denk|denken) [ik|je|zelf] aan,
     in gedachten, (terug|omhoog|omlaag) naar, ga [ik] voor, (hou|houd) [ik] het (op|bij),
@@ -81,7 +82,8 @@ export const WISH = new Vocabulary({
     # dus $, haalbaar, als ik ... (kan|kon|mag|mocht|zou kunnen),
     (zouden|staan) (ze|jullie) ... (open|akkoord|goed), (beperken|terugbrengen) (tot|naar),
     is (zat|genoeg|voldoende), (moet|moeten) (het|er|dat) ... (worden|zijn),
-    het (moet|moeten) ... (worden|zijn),, handiger, (verander|veranderd|aangepast|wijzig|gewijzigd) ... (naar|in) #, # [uur] zat`,
+    het (moet|moeten) ... (worden|zijn), handiger, (verander|veranderd|aangepast|wijzig|gewijzigd)
+    ... (naar|in) #, # [uur] zat`,
 });
 
 export const UPPER_LIMIT = new Vocabulary({
@@ -158,10 +160,12 @@ export const OWN_PROPOSAL = new Vocabulary({
     |like|say|from] [the] (#|half|an hour) ... (maybe|or so|i think|i guess),
     ^ (maybe|about|around|like|say), ^ [and|so|but] i (would|want|can|could),
     (would|will) (they|you) (consider|allow|accept|agree to),
-    (would|could|can) (they|you|it|we) (go|do|be|make|stretch)`,
+    (would|could|can) (they|you|it|we) (go|do|be|make|stretch),
+    (know|remember|realise) [that] i (am after|want|need|asked)`,
   nl: `(kan|mag|zou) ik, mogelijk, (kan|mag) (dat|het), zullen we zeggen,
     ^ (misschien|ongeveer|zeg|een uur of|een uurtje), of zo, ^ [en|dus|maar] ik (wil|zou|kan),
-    (zouden|staan) (ze|jullie) ... (open|akkoord|goed), (kunnen|willen|zouden) (ze|jullie) ook`,
+    (zouden|staan) (ze|jullie) ... (open|akkoord|goed), (kunnen|willen|zouden) (ze|jullie) ook,
+    (weet|weten) ... dat ik`,
 });
 
 /** What the speaker would be forced to do, which is not what they accept. */
@@ -178,8 +182,8 @@ export const OPEN_CONDITION = new Vocabulary({
 
 /** Opens the consequence of a promise, whose negation takes nothing back. */
 export const CONSEQUENCE_START = new Vocabulary({
-  en: `otherwise, or else, so [that] you do not (have|need) to $, because otherwise`,
-  nl: `anders, dan hoef (jij|je) (dat|het) niet, want anders`,
+  en: 'otherwise, or else, so [that] you do not (have|need) to $, because otherwise',
+  nl: 'anders, dan hoef (jij|je) (dat|het) niet, want anders',
 });
 
 export const REPORTED_QUESTION = new Vocabulary({

@@ -21,7 +21,8 @@ export const CALL_MANAGEMENT = new Vocabulary({
     need your (help|advice|opinion|permission|consent), give me (one|a|an|the) [single|exact
     |rough] (number|figure|date|idea|estimate|moment|second|minute) $, (go|run|walk) (through
     |over) (your|the|a few) (application|details|answers|form) [with you] $,
-    (only|just) (write|note) down, (talk|speak) (fast|quickly), be (quick|brief), ^ [and] go back to the (hours|question|start|last)`,
+    (only|just) (write|note) down, (talk|speak) (fast|quickly), be (quick|brief),
+    ^ [and] go back to the (hours|question|start|last)`,
   nl: `(vraag|vragen|vraagje) stellen, stel ... (vraag|vragen), (iets|wat|anders) vragen,
     (mag ik|kan ik|wil) ... vragen $, mag ik [even] (vragen|checken), vraag (maar|me ... af),
     ik vraag het (maar|omdat), (met|naar) (mijn|de) vragen,
@@ -36,7 +37,7 @@ export const CALL_MANAGEMENT = new Vocabulary({
     (rond|sluit) ... af $, of alles [nog] klopt, na de (toon|piep), bericht (in|achter), (mag|kan)
     ik ... (sollicitatie|gegevens|antwoorden|inschrijving|profiel) ... (doornemen|doorlopen
     |checken|controleren), ik dacht ... bel, ik bel [maar] gewoon [even] $,
-    (dingen|vragen|iets) voorleggen, `,
+    (dingen|vragen|iets) voorleggen`,
 });
 
 export const PLEASANTRY = new Vocabulary({
@@ -79,7 +80,11 @@ export const STATIVE_IDIOM = new Vocabulary({
     keep (it|that|them) (here|for now|to myself), can offer [you] (${EN.day}|the #),
     finish (early|late), ^ [so|and] (pass|list|copy|quote|invoice|schedule|order|report|post
     |review|roster|plan|scan|photograph|shortlist|offer) (application|${EN.day}|on ${EN.day}),
-    ^ [then|so|okay] let us, i have ... since, hand in my (kit|uniform|keys|badge|laptop), ^ [_] i read (that|you|your|in|on), i (pass|drive past) (it|there) (on|every), i (want|need|have) to finish ... first, see what i can (find|do) $, i am [just] (calling|ringing|phoning) (about|because|from|regarding), i can see, when (do|would) you (want|like) to`,
+    ^ [then|so|okay] let us, i have ... since, hand in my (kit|uniform|keys|badge|laptop),
+    ^ [_] i read (that|you|your|in|on), i (pass|drive past) (it|there) (on|every),
+    i (want|need|have) to finish ... first, see what i can (find|do) $, i am [just] (calling
+    |ringing|phoning) (about|because|from|regarding), i can see,
+    when (do|would) you (want|like) to, drop in (on|at|for), would love (to|that) ($|but)`,
   nl: `stel [ik] voor $, (me|mij) [wel|goed|iets bij] voorstellen $, neem [ik] aan, teken ik voor,
     klaar met, (maak|draai) ... # uur $, tekening* lezen,
     (spreek|spreekt|spreken) [ik|je|u] (nederlands|engels),
@@ -92,7 +97,10 @@ export const STATIVE_IDIOM = new Vocabulary({
     (hou|houd) ik (hier|zelf|maar|voor me), kan (je|u) (de #|${NL.day}) aanbieden,
     (kun|kunt) (je|u) praten, rekening mee,
     ik hoor (je|u) (prima|goed|slecht|niet|nauwelijks|weer|wel), (af en toe|soms) hoor je,
-    ter sprake, gaan ... (open|dicht) $, ik las (het|dat|in|net|over|op), ik doe (dat|het) nu (ook|al), (laat ik|ik laat) (het|dat) [dan] (zo|hierbij|daarbij|zitten), laat ik ... (uit de|weg $|achterwege|erbuiten), wanneer (wil|wilt) (je|u) ... (beginnen|starten|werken|komen)`,
+    ter sprake, gaan ... (open|dicht) $, ik las (het|dat|in|net|over|op),
+    ik doe (dat|het) nu (ook|al), (laat ik|ik laat) (het|dat) [dan] (zo|hierbij|daarbij|zitten),
+    laat ik ... (uit de|weg $|achterwege|erbuiten), wanneer (wil|wilt) (je|u) ... (beginnen
+    |starten|werken|komen), ^ [ja|o] dat zou (fijn|mooi|top) zijn, ^ [en|maar] (de|het) _ vraagt`,
 });
 
 /** First-person verbs that describe a state, so that a date beside them is no deadline. */

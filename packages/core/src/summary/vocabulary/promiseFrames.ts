@@ -78,8 +78,8 @@ export const PROMISE_FRAMES: Frame[] = [
     isAmbiguous: true,
     marker: new Vocabulary({
       en: 'you (get|have|receive)',
-      nl: `(je hebt|u heeft|u hebt), (${NL.day}|dan|die|dat) (heb (je|jij)|heeft u|hebt u|hebben
-        jullie)`,
+      nl: `(je hebt|u heeft|u hebt), (${NL.day}|dan|die|dat|^ (die|dat|de|het|mijn) _) (heb (je
+        |jij)|heeft u|hebt u|hebben jullie)`,
     }),
   },
   // "The quote follows on Monday."

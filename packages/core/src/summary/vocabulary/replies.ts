@@ -22,7 +22,7 @@ export const APPROVAL = new Vocabulary({
     easily, (is|be) (okay|ok|alright|all right), just right, enough, plenty, spot on, the ticket,
     just the, bang on, up my street, i am (in|game|up for), sounds like,
     (can|could) (make|swing) (it|that), can (work|live|cope) with, no hardship, (that|it) will do,
-    just about, you bet, surely, no sweat`,
+    just about, you bet, surely, no sweat, (take|go for|prefer) the (higher|bigger|larger)`,
   nl: `zeker, natuurlijk, tuurlijk, uiteraard, absoluut, graag, afgesproken, akkoord, deal,
     vooruit, doe maar, ga je gang, goed, prima, top, perfect, ideaal, super, uitstekend, fijn,
     mooi, leuk, best, geweldig, gezellig, handig, haalbaar, te doen,
@@ -31,7 +31,8 @@ export const APPROVAL = new Vocabulary({
     niet erg, staat (genoteerd|erin), komt (in orde|voor elkaar), precies wat ik, ik ben er,
     ben ik er, genoeg, zat $, precies, zie ik [wel] zitten, lijkt me [wel] wat, teken ik voor,
     in orde, dik voor elkaar, mee leven, mee uit de voeten, dat gaat (net|wel|nog),
-    valt [wel] mee, doenbaar, (dat|die) blijft [zo], op het lijf`,
+    valt [wel] mee, doenbaar, (dat|die) blijft [zo], op het lijf,
+    (neem|doe|ga voor) [dan] [maar] de (hoogste|grootste)`,
 });
 
 export const ACKNOWLEDGEMENT = new Vocabulary({
@@ -51,7 +52,8 @@ export const REFUSAL = new Vocabulary({
     (absolutely|definitely|certainly) not, (is|be) [a bit|very] (difficult|tricky|hard|a problem),
     i (do not have|have no|have not got) (one|any|a|an|cv), i [have] already (sent|did|done|gave
     |given|signed|uploaded|emailed|mailed|filled), i [have] (sent|did|signed|uploaded|emailed) (it
-    |that|them) [to you] (already|yesterday|last|this morning), (more|less|longer|further) than i (can|could|want|would|need)`,
+    |that|them) [to you] (already|yesterday|last|this morning), (more|less|longer|further) than i
+    (can|could|want|would|need)`,
   nl: `(kan|kunnen|lukt|gaat|past|schikt|wil|doe|doen|red|haal|mag|ga|geef|hoef|begin) ... (niet
     |nooit), liever (niet|geen), helaas, onmogelijk,
     geen (interesse|zin|tijd|optie|sprake|behoefte),
@@ -59,7 +61,8 @@ export const REFUSAL = new Vocabulary({
     niet (genoeg|mogelijk|haalbaar|handig|goed|echt), (absoluut|zeker|echt|denk het) niet,
     (is|wordt) [wel|een beetje] (lastig|moeilijk|niks), (ik heb|heb ik) [helemaal] (geen|niet $),
     (ik heb|heb ik) ... al (gedaan|gestuurd|opgestuurd|gemaild|getekend|ingevuld|geupload
-    |ingeleverd|doorgegeven|geappt|ondertekend|verstuurd), (meer|minder|langer|verder) dan ik (kan|wil|aankan|zoek|zou)`,
+    |ingeleverd|doorgegeven|geappt|ondertekend|verstuurd),
+    (meer|minder|langer|verder) dan ik (kan|wil|aankan|zoek|zou)`,
 });
 
 export const HESITATION = new Vocabulary({
@@ -77,14 +80,16 @@ export const FALSE_NEGATION = new Vocabulary({
     (no|not) [any|much|a minute] (more|longer|further|later|earlier|sooner) [than that] $,
     (no|not) later than, do not (forget|worry),
     (is|do|are|does|can|will|did) not (it|you|i|we|they) $, not before $, if not,
-    (more|longer) (is not possible|i can not), no hardship, week is out`,
+    (more|longer) (is not possible|i can not), no hardship, week is out, not complain*,
+    no complaints`,
   nl: `geen [enkel] (probleem|punt|bezwaar|haast|moeite), waarom niet, [vind ik|is] niet [zo] erg,
     maakt [me|mij] niet [zoveel|veel] uit, of niet,
     niet (meer|langer|verder|later|eerder) [dan dat] $, (meer|langer|verder|eerder) [echt|liever
     |ook|hoeft|wil ik|kan ik] niet $, niet later dan, vergeet niet, niet vergeten,
     niet (ver|verkeerd|gek), geeft (niet|niks), (meer|langer|verder) (kan|mag|gaat|lukt|hoeft|red
     |trek|wil|moet) [ik|het] [echt|ook] niet, niet veel (meer|langer|verder) $, meer hoef ik niet,
-    (heb ik|ik heb) [nu] (niks|niets) (meer|omhanden|te doen|$), meer zoek ik niet`,
+    (heb ik|ik heb) [nu] (niks|niets) (meer|omhanden|te doen|$), meer zoek ik niet, niet klagen,
+    klaag ik niet`,
 });
 
 /** Rules out the date or the amount in its clause. */

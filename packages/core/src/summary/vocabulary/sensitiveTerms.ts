@@ -7,7 +7,10 @@ const SHARED_TERMS = `bsn*, sofi*, # # #, adhd, autis*, ptsd, ptss, hiv, aids, c
   gyn*, rehab*, ritalin, baby*, islam*, ramadan, eid, iftar, halal, hijab, imam, koran, quran, sabbat*, shabbat, synago*, jehov*, protestant*,
   orthodox*, hindu*, sikh*, diwali, religi*, roma, sinti, berber*, ethnic*, etni*`;
 
-/** Health, pregnancy, religion, ethnic origin and citizen service numbers. */
+/**
+ * Health, pregnancy, religion, ethnic origin and citizen service numbers, and the commonest terms
+ * for debts, convictions, sexual orientation and union membership.
+ */
 export const SENSITIVE_TERM = new Vocabulary({
   en: `${SHARED_TERMS}, (citizen [service]|social security|national insurance|personal) number,
     ill, illness*, sick*, unwell, disease*, disorder*, health, my condition, chronic*, disab*,
@@ -24,7 +27,9 @@ export const SENSITIVE_TERM = new Vocabulary({
     muslim*, mosque, pray*, fasting, headscarf, christian*, catholic*, church*, mass, bible,
     priest, pastor, reformed, adventist, jew*, kosher, passover, buddhis*, temple, faith,
     pilgrim*, race, racis*, skin colo*, origin, descent, refugee*, asylum, gypsy, kurd*, moroccan,
-    turkish, surinamese, antillean, somali, eritrean, syrian, arab, african, asian`,
+    turkish, surinamese, antillean, somali, eritrean, syrian, arab, african, asian, debt*,
+    bailiff*, garnish*, bankrupt*, convict*, prison, jail, probation officer,
+    criminal (past|case|history), gay, lesbian, bisexual, transgender, (trade union|union member*)`,
   nl: `${SHARED_TERMS}, burgerservice*, burger service*, persoonsnummer, ziek*, *ziekte*,
     aandoening*, *stoornis*, gezondheid*, chronisch*, *beperking, handicap*, gehandicapt,
     rolstoel*, gehoorapparaat, doof, slechthorend, slechtziend, blind, blessure*, geblesseerd,
@@ -41,7 +46,10 @@ export const SENSITIVE_TERM = new Vocabulary({
     reformatorisch*, joods*, jood, koosjer, sjabbat, hindoe*, boeddh*, tempel,
     (mijn|het|ons|je) geloof, gelovig*, geloofs*, bedevaart, afkomst, komaf, huidskleur, racis*,
     vluchteling*, asiel*, statushouder, allochto*, koerd*, marokkaan*, turks*, surinaam*,
-    antilliaan*, somali*, eritre*, syrisch*, moluks*`,
+    antilliaan*, somali*, eritre*, syrisch*, moluks*, schuld, schulden, schuldsanering,
+    schuldhulp*, deurwaarder*, *beslag, bewindvoerder, failliet, strafblad, veroordeeld,
+    gevangenis, detentie, reclassering, taakstraf, homo*, lesbisch, biseksueel, transgender,
+    vakbond*`,
 });
 
 /** Work and workplaces that contain a sensitive word and say nothing about a person. */

@@ -36,7 +36,8 @@ export const RETRACTION = new Vocabulary({
     (have|got) (it|that|them|one) (already|here), (found|here) it [is], false alarm,
     problem solved, stand down, i (am|will) not [going to] ${enBase},
     ^ [no|actually] [please] do not $, (would|i) rather you did not, stay out of it,
-    ^ [oh] [i would] rather not $, no point, ^ [so|then|no|please] do not (order|book|arrange|print|post|bring) [it|them|anything] $`,
+    ^ [oh] [i would] rather not $, no point, ^ [so|then|no|please] do not (order|book|arrange
+    |print|post|bring) [it|them|anything] $`,
   nl: `(hoeft|hoef|hoeven) ... (niet|niks|niets|geen), niet [meer] nodig, laat ... maar $,
     laat [dat|het|die|dan] maar, laat ... zitten, vergeet (het|dat|die|de|wat), schrap,
     toch [maar] niet, (doe|stuur) [ik] ... (maar|nog) niet, (slaan|sla) (we|ik) ... over,

@@ -103,9 +103,9 @@ export const FOLLOW_UP_QUESTION = new Vocabulary({
     (moet|mag|zal|kan) ik ... (aanpassen|noteren|opschrijven|veranderen|invullen), # minuten,
     half uur, (zie|ziet) (je|u) dat zitten, (iets|wat) voor (jou|u|je), interesse, hoe klinkt,
     wat (vind|denk|zeg) je, bezwaar, (is|lukt|past|bevalt|schikt|lijkt|spreekt) (dat|dit) [_] [_]
-    [_] $, welke (wil|kies|heeft|past|spreekt|lijkt|wordt),
-    ^ [en] (sluit|past|is|lijkt|spreekt|komt|zou|klopt|geldt) dat, (kun|kan|kunt|ben|bent|ga|gaat|kom
-    |komt) (je|u) [je|zich] (daarin|daarmee|daar)`,
+    [_] $, welke (wil|kies|heeft|past|spreekt|lijkt|wordt), ^ [en] (sluit|past|is|lijkt|spreekt
+    |komt|zou|klopt|geldt) dat, (kun|kan|kunt|ben|bent|ga|gaat|kom|komt) (je|u) [je|zich] (daarin
+    |daarmee|daar)`,
 });
 
 /** The remote party hires staff or sells something, so they are not a candidate. */
