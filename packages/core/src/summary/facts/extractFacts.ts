@@ -4,10 +4,7 @@ import { trackAgreements } from '../agreements/trackAgreements';
 import type { CallInput, Conversation } from '../conversation/Conversation';
 import { parseConversation } from '../conversation/parseConversation';
 import { getSentenceSpan } from '../conversation/segments';
-import { OWN_ABILITY, START_STATEMENT } from '../vocabulary/availability';
-import { VACANCY } from '../vocabulary/jobs';
-import { WISH } from '../vocabulary/modality';
-import { TRAVEL_TOPIC } from '../vocabulary/topics';
+import { CUSTOMER_SERVICE, EMPLOYMENT, VACANCY } from '../vocabulary/jobs';
 import type { AmountClaim } from './Amount';
 import { STRENGTH } from './claims';
 import { describeAvailability } from './describeAvailability';
@@ -24,24 +21,19 @@ interface Claims {
   start: StartClaim | null;
 }
 
-const WORK_CUES = {
-  user: [VACANCY, START_STATEMENT],
-  remote: [VACANCY, START_STATEMENT, OWN_ABILITY, WISH, TRAVEL_TOPIC],
-};
 const NO_CLAIMS: Claims = { hours: null, travel: null, start: null };
 
 /** Returns false for a call to a shop or a ferry company, whose dates and minutes are no facts. */
-function isAboutWork({ utterances }: Conversation): boolean {
-  return utterances.some(
-    (utterance) =>
-      utterance.prompt.topics.length > 0 ||
-      WORK_CUES[utterance.side].some((cue) => cue.occursIn(utterance)),
+function isAboutWork({ clauses }: Conversation): boolean {
+  return (
+    clauses.some((clause) => EMPLOYMENT.occursIn(clause)) ||
+    !clauses.some((clause) => CUSTOMER_SERVICE.occursIn(clause))
   );
 }
 
 /** Returns false when the call holds nothing but a passing mention of hours, minutes or a day. */
 function isAboutPlacement(conversation: Conversation, { hours, travel, start }: Claims): boolean {
-  if (!hours && !isAboutWork(conversation)) return false;
+  if (hours?.strength !== STRENGTH.stated && !isAboutWork(conversation)) return false;
   if (start && start.strength > STRENGTH.possible) return true;
   const strengths = [hours, travel].map((claim) => claim?.strength ?? STRENGTH.possible);
   if (strengths.some((strength) => strength > STRENGTH.mentioned)) return true;

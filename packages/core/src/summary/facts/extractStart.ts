@@ -187,6 +187,13 @@ function isPossibleStart(clause: Clause, date: ContextualDate, today: string): b
   return rateDate(clause, date, true) === STATED_START;
 }
 
+/** Returns true for the user's echo of a start, and for "the 27th, | after Christmas". */
+function repeatsClaim(clause: Clause, { startDate }: DateMention, claim?: StartClaim): boolean {
+  if (claim?.relation !== 'from') return false;
+  if (clause.side === 'user') return startDate === null || startDate === claim.date.startDate;
+  return startDate === null && clause.sentence === claim.clause.sentence;
+}
+
 /** Returns when the candidate can start, or null when the call does not say. */
 export function extractStart(clauses: Clause[], today: string): StartClaim | null {
   const claims: StartClaim[] = [];
@@ -205,11 +212,7 @@ export function extractStart(clauses: Clause[], today: string): StartClaim | nul
       const rating = rateDate(clause, mention, isOnTopic);
       const date = refineDate(discussedDate, mention);
       if (isOnTopic || rating || date.monthStart) discussedDate = date;
-      const isEcho =
-        clause.side === 'user' &&
-        previous?.relation === 'from' &&
-        [null, previous.date.startDate].includes(date.startDate);
-      if (rating && !isEcho) claims.push({ clause, date, ...rating });
+      if (rating && !repeatsClaim(clause, date, previous)) claims.push({ clause, date, ...rating });
       if (!rating && isPossibleStart(clause, mention, today)) {
         possibleClaims.push({ clause, date, relation: 'from', strength: STRENGTH.possible });
       }

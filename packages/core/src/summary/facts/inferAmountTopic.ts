@@ -5,9 +5,10 @@ import {
   listContentWords,
   listSiblingClauses,
 } from '../conversation/segments';
-import { isReadBack } from '../conversation/topics';
+import { isAsked, isReadBack } from '../conversation/topics';
 import type { ValueContext } from '../conversation/valueContexts';
 import { MONEY } from '../vocabulary/amounts';
+import { SUBJECT_PRONOUN } from '../vocabulary/grammar';
 import { WISH } from '../vocabulary/modality';
 import { HOURS_TOPIC, OTHER_AMOUNT_QUESTION, TRAVEL_TOPIC } from '../vocabulary/topics';
 import { type Amount, type AmountTopic, isTypicalValue } from './Amount';
@@ -93,7 +94,9 @@ export function inferAmountTopic(
 ): AmountTopic | null {
   const { value, scope, before } = number;
   if (HOURS_TOPIC.occursIn(scope)) return 'hours';
-  if (TRAVEL_TOPIC.occursIn(before)) return 'travel';
+  // A driver's "I drive 24 now" answers a question about hours.
+  const isHoursAnswer = isAsked(clause, 'hours') && SUBJECT_PRONOUN.occursIn(before);
+  if (TRAVEL_TOPIC.occursIn(before) && !isHoursAnswer) return 'travel';
   if ([getSiblingClause(clause, -1), before].some((words) => words && MONEY.occursIn(words))) {
     return null;
   }

@@ -152,6 +152,13 @@ function rateByPrompt(amount: Amount): Strength | null {
 
 /** Rates an amount that the candidate names. `previous` is the latest claim on the same topic. */
 export function rateOwnAmount(amount: Amount, previous: AmountClaim | undefined): Strength | null {
+  if (
+    THIRD_PARTY.occursIn(amount.scope) &&
+    isAsked(amount.clause, amount.topic) &&
+    isKept(amount)
+  ) {
+    return STRENGTH.implied;
+  }
   if (!isAsserted(amount)) return null;
   if (previous && isCorrection(amount)) return STRENGTH.stated;
   if (previous && endsRange(amount, previous.amount)) return previous.strength;

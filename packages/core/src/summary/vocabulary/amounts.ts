@@ -101,9 +101,11 @@ export const COMPARATIVE_CHOICE = {
 export const SAME_AMOUNT = new Vocabulary({
   en: `the same, same again, keep (it|that|those), stay (at|on|with) that,
     stay (that way|like that), (want|like) that again,
-    still (want|like|happy with) (that|those|it), (is|does) that still`,
+    still (want|like|happy with) (that|those|it), (is|does) that still,
+    (that|which) is (just|exactly) what i`,
   nl: `hetzelfde, zo (houden|blijven|laten), aanhouden, (wil|zoek) ik [ook] weer,
-    blijven (doen|werken), evenveel, (wil|wilt) (je|u) (dat|die) nog, (is|klopt|geldt) dat nog`,
+    blijven (doen|werken), evenveel, (wil|wilt) (je|u) (dat|die) nog, (is|klopt|geldt) dat nog,
+    dat is (precies|juist) wat ik`,
 });
 
 /** Describes how long a journey is, rather than how long it may be. */
@@ -127,8 +129,8 @@ export const DISMISSAL = new Vocabulary({
 
 /** After talk of money, a bare number is money too. */
 export const MONEY = new Vocabulary({
-  en: 'euro, euros, earn, wage, salary, rate',
-  nl: 'euro, verdien, verdienen, uurloon, salaris, tarief',
+  en: 'euro, euros, earn, wage, salary, rate, cents, cent',
+  nl: 'euro, verdien, verdienen, uurloon, salaris, tarief, cent',
 });
 
 export const COUNTED_NOUN = new Vocabulary({

@@ -13,7 +13,8 @@ export const START_STATEMENT = new Vocabulary({
     (begin|start) ik, ik (begin|start), (ben|bent|kom) ... (beschikbaar|inzetbaar),
     ^ [dus|en|maar] beschikbaar, (vanaf|per) ... (beschikbaar|vrij|werken|kan ik),
     ik kan [pas|al|weer] (vanaf|per), startdatum, eerste werkdag, op zijn vroegst, eerste dienst,
-    (kan|zou) ... instromen, is het vroegst*, ^ na ... ben ik [weer] vrij`,
+    (kan|zou) ... instromen, is het vroegst*, ^ na ... ben ik [weer] vrij,
+    (ik kan|kan ik) ${NL.day} al $`,
 });
 
 /** Starting something other than the job under discussion. */

@@ -53,3 +53,28 @@ export const VACANCY = new Vocabulary({
     gereageerd, (is|zit|zitten) in, klant, bedrijf,
     (wil|willen) (je|jou|u) (voor|als|graag|hebben), (je|u) verwachten`,
 });
+
+/** Shows that a call is about work. */
+export const EMPLOYMENT = new Vocabulary({
+  en: `job, jobs, vacanc*, position, role, work, working, worked, shift*, contract, applied,
+    application, interview, cv, agency, recruit*, salary, wage*, timesheet*, payslip*, commut*,
+    hours (a|per) week, how many hours, (i|you) (can|could) start, digital colleague,
+    (i|you) ... (start|begin), notice, start date, (want|wants) you`,
+  nl: `baan, bijbaan*, baantje, job, vacature*, functie*, werk, werken, gewerkt, contract,
+    *sollicit*, cv, *bureau, recruit*, salaris*, *loon, loonstrook*, urenbrief*, reistijd,
+    uur (per|in de) week, hoeveel uur, (kan|kun|kunt) ... (beginnen|starten), digitale collega,
+    (ik|je|u) ... (beginnen|starten), opzeg*, startdatum`,
+});
+
+/** What a customer and a shop say to each other. */
+export const CUSTOMER_SERVICE = new Vocabulary({
+  en: `opening (hours|times), (are|is) (you|they|it) open, we (are|will be) (open|closed|shut),
+    we (open|close), (what|how much) (does|would|will) ... (cost|come to),
+    how much (is|are) (a|an|the), (my|your) (order|parcel|package|booking|reservation),
+    a (parcel|table for), tracking, ticket*, in stock, deliver*, timetable, receipt,
+    per (person|kilo|night), to (rent|hire)`,
+  nl: `openingstijd*, (zijn|gaan) (we|wij|jullie) ... (open|dicht|gesloten|geopend),
+    (we|wij) (zijn|gaan) ... (open|dicht|gesloten|geopend), wat (kost|kosten), (het|uw) tarief,
+    bestel*, pakketje, reserver*, kaartje*, op voorraad, bezorg*, bonnetje, verhuren,
+    per (persoon|kilo|nacht|paar|stuk)`,
+});

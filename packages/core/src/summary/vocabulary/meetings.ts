@@ -25,7 +25,7 @@ const MEETING_NAMES = {
 
 const MEETING_VERBS = {
   en: `meet, sit down, get together, catch up, come (in|by|over|round|along|here|and see|and meet
-    |for|to (a|an|the|our|your|my|us|you|office)|see|at|[on|next] ${EN.day}),
+    |for|to (a|an|the|our|your|my|us|you|office)|see|at|on the # [of _] at|[on|next] ${EN.day}),
     (can|could|shall) i come $, (drop|pop|stop|swing) (in|by|over|round),
     (like|want|wants|love) to see (you|him|her), (be|being) (here|at (the|our) (office|branch)),
     show you (around|round), (expect|expecting|expects) you, (for|have|grab) a (chat|coffee),

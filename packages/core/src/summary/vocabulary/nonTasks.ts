@@ -37,7 +37,7 @@ export const CALL_MANAGEMENT = new Vocabulary({
     (rond|sluit) ... af $, of alles [nog] klopt, na de (toon|piep), bericht (in|achter), (mag|kan)
     ik ... (sollicitatie|gegevens|antwoorden|inschrijving|profiel) ... (doornemen|doorlopen
     |checken|controleren), ik dacht ... bel, ik bel [maar] gewoon [even] $,
-    (dingen|vragen|iets) voorleggen`,
+    (dingen|vragen|iets) voorleggen, mag ik ... (voorleggen|doornemen) $`,
 });
 
 export const PLEASANTRY = new Vocabulary({
@@ -58,7 +58,7 @@ export const PRIVATE_LIFE = new Vocabulary({
   en: `(pick|picking|drop|bring|collect|take) ... (the|my) (kids|children|son|daughter), (tell|ask
     |call) my (wife|husband|mum|mom|mother|father|dad|girlfriend|boyfriend|family),
     (move|moving) (house|to), the (dog|cat|match|game|kettle), coffee, biscuits, cake, groceries,
-    shopping, birthday, (in|on) my (calendar|diary|agenda)`,
+    shopping, birthday, (in|on) my (calendar|diary|agenda), (i|we) move (on the|in|next)`,
   nl: `(de|mijn) kinderen, mijn (zoon|dochter) (op|naar|halen|ophalen), hond, boodschappen,
     koffie, koken, taart, koekjes, verjaardag, verhuis*, verhuizen, voetbal,
     (op|in) (de|mijn) (kalender|agenda)`,
@@ -84,7 +84,8 @@ export const STATIVE_IDIOM = new Vocabulary({
     ^ [_] i read (that|you|your|in|on), i (pass|drive past) (it|there) (on|every),
     i (want|need|have) to finish ... first, see what i can (find|do) $, i am [just] (calling
     |ringing|phoning) (about|because|from|regarding), i can see,
-    when (do|would) you (want|like) to, drop in (on|at|for), would love (to|that) ($|but)`,
+    when (do|would) you (want|like) to, drop in (on|at|for), would love (to|that) ($|but),
+    i have had, i hand (back|over) the keys`,
   nl: `stel [ik] voor $, (me|mij) [wel|goed|iets bij] voorstellen $, neem [ik] aan, teken ik voor,
     klaar met, (maak|draai) ... # uur $, tekening* lezen,
     (spreek|spreekt|spreken) [ik|je|u] (nederlands|engels),
@@ -100,7 +101,10 @@ export const STATIVE_IDIOM = new Vocabulary({
     ter sprake, gaan ... (open|dicht) $, ik las (het|dat|in|net|over|op),
     ik doe (dat|het) nu (ook|al), (laat ik|ik laat) (het|dat) [dan] (zo|hierbij|daarbij|zitten),
     laat ik ... (uit de|weg $|achterwege|erbuiten), wanneer (wil|wilt) (je|u) ... (beginnen
-    |starten|werken|komen), ^ [ja|o] dat zou (fijn|mooi|top) zijn, ^ [en|maar] (de|het) _ vraagt`,
+    |starten|werken|komen), ^ [ja|o] dat zou (fijn|mooi|top) zijn, ^ [en|maar] (de|het) _ vraagt,
+    ik bel [je|u] [even|eigenlijk] (over|omdat|vanwege|in verband|naar aanleiding),
+    ^ [en|maar] nu _ ik, waarom belt, (bel|belt) (je|u) zeker,
+    ik geef [ook] [nog] (les|cursus|training)`,
 });
 
 /** First-person verbs that describe a state, so that a date beside them is no deadline. */

@@ -60,7 +60,7 @@ export const IGNORANCE = new Vocabulary({
     onduidelijk, (daar|er) ... nog niet uit, kan ik (je|u) niet (noemen|geven|melden),
     (niks|niets) van bekend, (die|dat) ken ik niet, ik weet ... (niets|niks) (van|over),
     nog nooit (gezien|meegemaakt|mee te maken), kan ik niet ... (berekenen|uitrekenen|opzoeken
-    |nakijken|bepalen), (vermeldt|zegt|noemt) (de|het) _ niet`,
+    |nakijken|bepalen), (vermeldt|zegt|noemt) (de|het) _ niet, weten (we|wij) ... niet`,
 });
 
 /** The speaker leaves the answer to a later time or to somebody else. */

@@ -109,11 +109,13 @@ export const CORRECTION = new Vocabulary({
   en: `^ no, sorry, actually, wait, i (mean|meant), make (it|that), let us (say|make|do), ^ say,
     rather, instead, on second thought*, correction, scratch that, change (it|that), should be,
     put [me] down, make (the|my), hold on, hang on, (oh|ah|or) no, my mistake, i lie, tell a lie,
-    come to think, change (the|my) _ to, but let us, call it`,
+    come to think, change (the|my) _ to, but let us, call it, seriously,
+    (only|just) (joking|kidding)`,
   nl: `^ nee, sorry, wacht, bedoel, bedoelde, maak (er|daar), (doe|zeg|zet) [dan|toch] maar, toch,
     bij nader inzien, herstel, correctie, moet ... zijn, (het|dat) wordt, wordt het,
     laten we zeggen, maak van, (of|o|oh|ach|nou) nee, vergis, foutje, wat zeg ik, ik lieg,
-    (verander|wijzig) (de|het|dat|mijn), pas (de|het|dat|mijn), zet (de|die), hou het [maar] op`,
+    (verander|wijzig) (de|het|dat|mijn), pas (de|het|dat|mijn), zet (de|die), hou het [maar] op,
+    serieus, grapje`,
 });
 
 export const FAREWELL = new Vocabulary({

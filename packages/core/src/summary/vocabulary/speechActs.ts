@@ -44,7 +44,8 @@ export const RETRACTION = new Vocabulary({
     (heb|hebben) [ik|we] (m|hem|het|die|ze|dat) [hier|toch] al, (die|dat) (heb ik|hebben we) al,
     (zit|staat) [er] al in, wacht [daar|er] [nog] [maar] [even] mee, overbodig, laat maar,
     vals alarm, ${VERB_PATTERNS.nlStem} ik niet, [alsjeblieft|liever] [nog] niet doen,
-    doe maar niet, ^ [o|nou] liever niet $, heeft geen zin, hoeft (niks|niets) [meer] te`,
+    doe maar niet, ^ [o|nou] liever niet $, heeft geen zin, hoeft (niks|niets) [meer] te,
+    ik hoef (niks|niets) [_] te`,
 });
 
 /** Words that a retraction can hold without naming what it withdraws. */
@@ -188,6 +189,6 @@ export const NEXT_MORNING = new Vocabulary({
 /** Ends a phrase, and so does not govern the date after it. */
 export const STRANDED_PREPOSITION = new Vocabulary({
   en: `to (choose|pick|select) from, (asked|asking|looking|waiting) for,
-    (talked|spoke|asked) about`,
+    (talked|spoke|asked) about, (end|close) of`,
   nl: '(er|daar) [nog] over',
 });

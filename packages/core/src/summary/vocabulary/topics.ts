@@ -59,7 +59,8 @@ export const START_TOPIC = new Vocabulary({
     (want|need) you [there] (on|from) ... first, with effect from, get (going|started),
     (what|which) date ... (you|suit*|work*), date ... (work|free),
     (from|as of) (what|which) (date|day), available date, timing, timeline, timescale,
-    (allowed|able|cleared|free) to (start|begin), first possible (day|date), day ... your first $`,
+    (allowed|able|cleared|free) to (start|begin), first possible (day|date), day ... your first $,
+    (someone|somebody) (on|by) the #`,
   nl: `(wanneer|snel|datum|vroegst|dag) ... (beginnen|starten|beschikbaar|aan de slag|aan het werk
     |inzetbaar|vrij), (vanaf|per) wanneer, (vanaf|per) welke, startdatum, ingangsdatum,
     begindatum, (kun|kan|kunt|zou|wil|wilt) ${NL.you} ... (beginnen|starten|aan de slag),
@@ -68,7 +69,8 @@ export const START_TOPIC = new Vocabulary({
     wanneer (ben|bent) ${NL.you} ... (klaar|terug), nog (op zoek|werkzoekend), zoek je nog,
     ${NL.you} (kunt|kan) ... (beginnen|starten), iemand (vanaf|per), eerste dienst, ingang, opzeg,
     instromen, overstappen, timing, (ergens|eraan) [aan] vast, eerste mogelijke (dag|datum),
-    eerst mogelijke, (mag|mogen) ... (beginnen|starten|aan de slag), dag ... (je|uw) eerste`,
+    eerst mogelijke, (mag|mogen) ... (beginnen|starten|aan de slag), dag ... (je|uw) eerste,
+    (kunt|kan) (per|vanaf) $`,
 });
 
 export const SCHEDULE_TOPIC = new Vocabulary({
