@@ -36,7 +36,7 @@ const ENGLISH_PHRASES = {
   dayAfterTomorrow: '[the] [day] after tomorrow',
   calendarDay: `[${EN_WEEKDAY}|beginning] ([the] # [of] ${EN_MONTH}|${EN_MONTH} [the] #)`,
   dayOfNextMonth: '[the] # of (next|the) month',
-  dayOfMonth: `[${EN_WEEKDAY}] the #`,
+  dayOfMonth: `from #, [${EN_WEEKDAY}] the #`,
   weekdayNextWeek: `${EN_WEEKDAY} [${EN_DAY_PART}] [of] next week,
     next week [on] [the] ${EN_WEEKDAY} [${EN_DAY_PART}]`,
   weekdayAfterNext: `a week (on|from) ${EN_WEEKDAY}, ${EN_WEEKDAY} week $,

@@ -63,11 +63,15 @@ function consistsOfDate(clause: Clause, date: DateMention): boolean {
   return start >= date.start && date.end === clause.tokens.length;
 }
 
+function hasThen(clause: Clause): boolean {
+  return (THEN.matchAt(clause, 0) ?? THEN.matchBefore(clause)) !== null;
+}
+
 /** Returns true for the second clause of "we pay on Tuesday, | then I'll transfer it". */
 function resumesOwnPlan(act: SpeechAct, previous: Clause): boolean {
   const { clause, complement, kind } = act;
-  const hasThen = (THEN.matchAt(clause, 0) ?? THEN.matchBefore(clause)) !== null;
-  if (kind !== 'commitment' || !(hasThen || complement.tokens.length === 1)) return false;
+
+  if (kind !== 'commitment' || !(hasThen(clause) || complement.tokens.length === 1)) return false;
   if (
     isCondition(previous) ||
     [MEETING_NAME, LISTENER_PRONOUN].some((cue) => cue.occursIn(previous))
@@ -82,8 +86,7 @@ function resumesOwnPlan(act: SpeechAct, previous: Clause): boolean {
 /** Returns a date that the clause before sets: "Tomorrow, | I'll send it". */
 function getLeadingDate(act: SpeechAct): DateMention | undefined {
   const previous = getSiblingClause(act.clause, -1);
-  const isNewSentence =
-    previous?.tokens.at(-1)?.punctuation === '.' && !THEN.matchAt(act.clause, 0);
+  const isNewSentence = previous?.tokens.at(-1)?.punctuation === '.' && !hasThen(act.clause);
   if (!previous || isNewSentence || previous.isQuestion) return undefined;
   const date = partitionDates(previous).proposed.find(
     (mention) => !isSubjectDate(previous, mention),

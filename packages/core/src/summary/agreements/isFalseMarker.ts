@@ -5,7 +5,7 @@ import { LISTENER_PRONOUN, POSSESSIVE, THEN } from '../vocabulary/actionWords';
 import { CONNECTIVE } from '../vocabulary/clauseBoundaries';
 import { VERB_SUBJECT } from '../vocabulary/clauseCores';
 import type { Frame } from '../vocabulary/Frame';
-import { COPULA, REASON_START, SUBJECT_PRONOUN } from '../vocabulary/grammar';
+import { COPULA, NEGATED_AUXILIARY, REASON_START, SUBJECT_PRONOUN } from '../vocabulary/grammar';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { hasDeadline } from './findDueDate';
 
@@ -53,6 +53,8 @@ export function isFalseMarker(clause: Clause, frame: Frame, marker: TokenRange):
   // "We move" in "can we move it".
   if (VERB_SUBJECT.matchAt(clause, marker.start - 1)) return true;
   if (frame.verbClasses && hasOtherSubject(clause, marker)) return true;
+  // "I do" in "i do not know karin will phone you".
+  if (NEGATED_AUXILIARY.matchAt(clause, marker.end - 1)) return true;
   if (frame.kind === 'commitment') return isInvertedQuestion(clause);
   const isNoun = COPULA.matchAt(clause, marker.end) !== null;
   if (frame.verb === 'inside' && (isNoun || isEnglishAuxiliary(clause, marker))) return true;

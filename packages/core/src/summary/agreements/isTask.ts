@@ -3,6 +3,7 @@ import { isContentWord, listContentWords, listSiblingClauses } from '../conversa
 import { isAsked } from '../conversation/topics';
 import {
   BACK_REFERENCE,
+  DEADLINE_PREPOSITION,
   ELLIPTICAL_OBJECT,
   LISTENER_PRONOUN,
   SPEAKER_PRONOUN,
@@ -100,7 +101,10 @@ function isBareDo({ verb, complement }: SpeechAct): boolean {
 function isDatedWork(clause: Clause): boolean {
   if (START_STATEMENT.occursIn(clause) || MEETING.occursIn(clause)) return false;
   if (hasDeadline(clause)) return true;
-  return clause.side === 'user' && (SHORTLY.occursIn(clause) || CREATION.occursIn(clause));
+  const hasDueTime = clause.clockTimes.length > 0 && DEADLINE_PREPOSITION.occursIn(clause);
+  return (
+    clause.side === 'user' && (hasDueTime || SHORTLY.occursIn(clause) || CREATION.occursIn(clause))
+  );
 }
 
 /** A verb such as "do" or "get", or an unlisted one, is a task through its object or its deadline. */

@@ -26,7 +26,7 @@ import { PREPOSITION } from '../vocabulary/grammar';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { DIRECT_NEGATION } from '../vocabulary/schedule';
 import { extractSchedule, type ScheduleRule } from './extractSchedule';
-import type { StartClaim } from './extractStart';
+import type { StartClaim } from './rateStartDate';
 
 export interface Availability {
   /** A short display phrase, such as "From 1 February, no weekends". */

@@ -9,9 +9,9 @@ import type { AmountClaim } from './Amount';
 import { STRENGTH } from './claims';
 import { describeAvailability } from './describeAvailability';
 import { extractAmount } from './extractAmount';
-import { extractStart, type StartClaim } from './extractStart';
+import { extractStart } from './extractStart';
 import { findAmounts } from './findAmounts';
-import { isStartStatement } from './rateStartDate';
+import { isStartStatement, type StartClaim } from './rateStartDate';
 
 export type ConfirmedFacts = CandidateFacts & { evidence: Summary['evidence'] };
 

@@ -1,26 +1,21 @@
 import { type DateMention, findDurations } from '../../language';
 import type { Clause } from '../conversation/Conversation';
-import { createDayMention, getNextDay } from '../conversation/days';
 import { refineDate } from '../conversation/refineDate';
 import {
   getSiblingClause,
   getUtteranceDistance,
   listSiblingClauses,
   overlapsRanges,
-  removeRanges,
 } from '../conversation/segments';
-import { getStance, isAgreement, isNegated } from '../conversation/stance';
-import { describesCurrentJob, isAsked, isPastTense } from '../conversation/topics';
+import { isAsked, isPastTense } from '../conversation/topics';
 import { addValueContexts } from '../conversation/valueContexts';
 import {
   AFTERWARDS,
-  AVAILABLE_NOW_QUESTION,
   CONCLUSION,
   DAY_AFTER,
   END_PREPOSITION,
   JOB_ENDING,
   NOTICE_PERIOD,
-  NOW,
 } from '../vocabulary/availability';
 import { MEETING } from '../vocabulary/meetings';
 import { DELIVERABLE } from '../vocabulary/nouns';
@@ -37,19 +32,14 @@ import { isRecurringDay } from './findPeriods';
 import {
   type ContextualDate,
   isStartStatement,
+  MAX_CLAIM_DISTANCE,
   rateOwnDate,
   rateProposedDate,
+  type StartClaim,
   type StartRating,
   STATED_START,
 } from './rateStartDate';
-
-export interface StartClaim extends StartRating {
-  clause: Clause;
-  date: DateMention;
-}
-
-/** A claim stays under discussion for this many utterances. */
-const MAX_CLAIM_DISTANCE = 2;
+import { readUndatedStart } from './readUndatedStart';
 
 /** Dates that come up in any conversation, and so say little about its subject. */
 const NEAR_DATE_KINDS: DateMention['kind'][] = [
@@ -117,45 +107,6 @@ function answersWithDate(clause: Clause): boolean {
   }
   const otherSubjects = [OTHER_WHEN_QUESTION, OTHER_TOPIC, DELIVERABLE, MEETING, SCHEDULE_TOPIC];
   return !isPastTense(question) && !otherSubjects.some((subject) => subject.occursIn(question));
-}
-
-function meansToday(clause: Clause): boolean {
-  if (clause.side === 'user') {
-    return (
-      clause.isQuestion &&
-      AVAILABLE_NOW_QUESTION.occursIn(clause) &&
-      isAgreement(getStance(clause.utterance.next))
-    );
-  }
-  if (
-    clause.dates.some(({ kind }) => kind !== 'past') ||
-    !NOW.occursIn(clause) ||
-    AFTERWARDS.occursIn(clause)
-  ) {
-    return false;
-  }
-  return (
-    isStartStatement(clause) ||
-    (isAsked(clause, 'start') &&
-      clause.contentWords.length <= 1 &&
-      !describesCurrentJob(removeRanges(clause, clause.dates)))
-  );
-}
-
-/** Reads a start that is given without a date: "I am free now", "the day after". */
-function readUndatedStart(clause: Clause, today: string, previous?: StartClaim): StartClaim | null {
-  const isNearby = previous && getUtteranceDistance(previous.clause, clause) <= MAX_CLAIM_DISTANCE;
-  const endDate = isNearby && previous.relation === 'after' ? previous.date.dueDate : null;
-  if (endDate && DAY_AFTER.occursIn(clause) && !isNegated(clause)) {
-    return { clause, date: createDayMention('calendarDay', getNextDay(endDate)), ...STATED_START };
-  }
-  if (!meansToday(clause) || isNegated(clause)) return null;
-  return {
-    clause,
-    date: createDayMention('immediate', today),
-    relation: 'from',
-    strength: STRENGTH.mentioned,
-  };
 }
 
 /** "Within half an hour" parses as a date, and is more often a travel time. */

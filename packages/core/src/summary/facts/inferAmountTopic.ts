@@ -110,6 +110,7 @@ export function inferAmountTopic(
   const topic = findAskedTopic(clause, value, earlier) ?? findLingeringTopic(clause, earlier);
   if (topic) return topic;
   // People name a working week without its unit, and a travel time with it.
-  const isOwnNumber = clause.side === 'remote' && !asksOtherAmount(clause.utterance);
+  const isOwnNumber =
+    clause.side === 'remote' && !OTHER_AMOUNT_QUESTION.occursIn(clause.utterance.prompt.question);
   return isOwnNumber && isTypicalValue('hours', value) ? 'hours' : null;
 }

@@ -25,7 +25,7 @@ import {
 import { CORRECTION, HESITATION } from '../vocabulary/replies';
 import { TRAVEL_TOPIC } from '../vocabulary/topics';
 import { CONTRAST_START } from '../vocabulary/valueScopes';
-import { type Amount, type AmountClaim, isTypicalValue } from './Amount';
+import type { Amount, AmountClaim } from './Amount';
 import {
   isBareAmount,
   isKept,
@@ -33,11 +33,13 @@ import {
   isRuledOut,
   measuresOtherSubject,
 } from './amountCues';
-import { STRENGTH, type Strength } from './claims';
+import { type Strength, STRENGTH } from './claims';
 import { isStartStatement } from './rateStartDate';
 
 /** A limit refines a claim made at most this many utterances ago. */
 const MAX_REFINEMENT_DISTANCE = 2;
+/** Unasked, a longer week is a complaint or an anecdote. */
+const MAX_VOLUNTEERED_HOURS = 48;
 
 function statesWish({ scope }: Amount): boolean {
   return WISH.occursIn(scope) && !isPastTense(scope);
@@ -110,7 +112,7 @@ function isVolunteeredAmount(amount: Amount): boolean {
   const { clause, before, after, topic, hasUnit } = amount;
   if (!hasUnit) return false;
   if (topic === 'travel' || isStartStatement(clause)) return true;
-  if (!isTypicalValue(topic, amount.value)) return false;
+  if (amount.value > MAX_VOLUNTEERED_HOURS) return false;
 
   const isFragment =
     listContentWords(before).length === 0 &&

@@ -25,13 +25,21 @@ import { DELIVERABLE } from '../vocabulary/nouns';
 import { CORRECTION } from '../vocabulary/replies';
 import { WORK_WORD } from '../vocabulary/schedule';
 import { OTHER_TOPIC, START_TOPIC } from '../vocabulary/topics';
-import { STRENGTH, type Strength } from './claims';
+import { type Strength, STRENGTH } from './claims';
 
 export interface StartRating {
   /** The candidate can start on the date, at an unnamed time after it, or not before it. */
   relation: 'from' | 'after' | 'notBefore';
   strength: Strength;
 }
+
+export interface StartClaim extends StartRating {
+  clause: Clause;
+  date: DateMention;
+}
+
+/** A claim stays under discussion for this many utterances. */
+export const MAX_CLAIM_DISTANCE = 2;
 
 export type ContextualDate = DateMention & ValueContext;
 

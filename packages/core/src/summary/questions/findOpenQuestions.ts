@@ -2,6 +2,7 @@ import { parseSpeechActs } from '../agreements/parseSpeechActs';
 import { countSharedKeywords } from '../agreements/references';
 import type { Clause, Conversation, Utterance } from '../conversation/Conversation';
 import { isNegated } from '../conversation/stance';
+import { isPastTense } from '../conversation/topics';
 import { CONNECTIVE } from '../vocabulary/clauseBoundaries';
 import { DISCOURSE_MARKER, QUESTION_WORD } from '../vocabulary/grammar';
 import {
@@ -66,7 +67,7 @@ function listUnmarkedQuestions(utterance: Utterance, reply: Utterance): Clause[]
     .slice(0, REPLY_CLAUSE_COUNT)
     .some((clause) => IGNORANCE.occursIn(clause));
   return utterance.clauses
-    .filter((clause) => showsIgnorance || QUESTION_HINT.occursIn(clause))
+    .filter((clause) => (showsIgnorance && !isPastTense(clause)) || QUESTION_HINT.occursIn(clause))
     .filter((clause) => clause.contentWords.length > 0 && isSubstantive(clause))
     .slice(-1);
 }

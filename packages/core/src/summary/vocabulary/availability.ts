@@ -161,3 +161,11 @@ export const CALENDAR_REMARK = new Vocabulary({
   en: 'it is (only|already|nearly|almost), today is',
   nl: 'het is (pas|al|alweer|bijna), vandaag is',
 });
+
+/** Accepts the day that was just named as the start. */
+export const SAME_DAY_START = new Vocabulary({
+  en: `(can|could) (start|begin) (then|that day|on that day),
+    (free|available) (from then|that day|from that day|by then)`,
+  nl: `(vanaf|per) (die (dag|datum)|dan) (ben|kan) ik,
+    (dan|die dag) kan ik [wel] (beginnen|starten) $`,
+});

@@ -69,10 +69,10 @@ export const INCOMPLETE_ENDING = new Vocabulary({
     earliest|the soonest|the maximum|the furthest|all|anything|something|everything|days|times
     |shifts) [that], (any chance|do you think|is it possible) [that], (okay|ok|alright|all right
     |mind|great|good|helpful|help|wondering) if, (tell|inform) [the|your] _ that, know that,
-    (at|the|a|an|of|my|your), not (before|until|till), from`,
+    (at|the|a|an|of|my|your), not (before|until|till), from, from # to`,
   nl: `(zorg|zorgen|zorgt) [ik|je|jij|u|we] [er] [even|wel|dan] [voor|ervoor] [dat], (ik|we|wij),
     de, mijn, jouw, uw, een (uur|uurtje|minuut|minuutje|stuk) of, (ingang|helft|loop) van, vanaf,
-    per`,
+    per, van # naar`,
 });
 
 /** Verbs that take a question as their object: "ask whether", "weet niet of". */

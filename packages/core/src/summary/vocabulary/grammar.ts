@@ -118,3 +118,9 @@ export const COPULA = new Vocabulary({
   en: 'is, was, would be, works',
   nl: 'is, was',
 });
+
+/** A form of "do" that only carries the negation. */
+export const NEGATED_AUXILIARY = new Vocabulary({
+  en: '(do|does) not',
+  nl: '',
+});

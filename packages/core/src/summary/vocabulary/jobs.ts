@@ -71,10 +71,10 @@ export const CUSTOMER_SERVICE = new Vocabulary({
   en: `opening (hours|times), (are|is) (you|they|it) open, we (are|will be) (open|closed|shut),
     we (open|close), (what|how much) (does|would|will) ... (cost|come to),
     how much (is|are) (a|an|the), (my|your) (order|parcel|package|booking|reservation),
-    a (parcel|table for), tracking, ticket*, in stock, deliver*, timetable, receipt,
-    per (person|kilo|night), to (rent|hire)`,
+    a (parcel|table for), tracking, tickets, in stock, deliver*, timetable, receipt,
+    per (person|kilo|night), to (rent|hire), what it costs`,
   nl: `openingstijd*, (zijn|gaan) (we|wij|jullie) ... (open|dicht|gesloten|geopend),
     (we|wij) (zijn|gaan) ... (open|dicht|gesloten|geopend), wat (kost|kosten), (het|uw) tarief,
     bestel*, pakketje, reserver*, kaartje*, op voorraad, bezorg*, bonnetje, verhuren,
-    per (persoon|kilo|nacht|paar|stuk)`,
+    per (persoon|kilo|nacht|paar|stuk), wat (het|dat) kost`,
 });

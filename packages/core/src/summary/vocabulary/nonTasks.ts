@@ -22,7 +22,7 @@ export const CALL_MANAGEMENT = new Vocabulary({
     |rough] (number|figure|date|idea|estimate|moment|second|minute) $, (go|run|walk) (through
     |over) (your|the|a few) (application|details|answers|form) [with you] $,
     (only|just) (write|note) down, (talk|speak) (fast|quickly), be (quick|brief),
-    ^ [and] go back to the (hours|question|start|last)`,
+    ^ [and] go back to the (hours|question|start|last), ask you (some|a few) things`,
   nl: `(vraag|vragen|vraagje) stellen, stel ... (vraag|vragen), (iets|wat|anders) vragen,
     (mag ik|kan ik|wil) ... vragen $, mag ik [even] (vragen|checken), vraag (maar|me ... af),
     ik vraag het (maar|omdat), (met|naar) (mijn|de) vragen,
@@ -37,7 +37,7 @@ export const CALL_MANAGEMENT = new Vocabulary({
     (rond|sluit) ... af $, of alles [nog] klopt, na de (toon|piep), bericht (in|achter), (mag|kan)
     ik ... (sollicitatie|gegevens|antwoorden|inschrijving|profiel) ... (doornemen|doorlopen
     |checken|controleren), ik dacht ... bel, ik bel [maar] gewoon [even] $,
-    (dingen|vragen|iets) voorleggen, mag ik ... (voorleggen|doornemen) $`,
+    (dingen|vragen|iets) voorleggen, mag ik ... (voorleggen|doornemen) $, vertel*`,
 });
 
 export const PLEASANTRY = new Vocabulary({
@@ -85,7 +85,7 @@ export const STATIVE_IDIOM = new Vocabulary({
     i (want|need|have) to finish ... first, see what i can (find|do) $, i am [just] (calling
     |ringing|phoning) (about|because|from|regarding), i can see,
     when (do|would) you (want|like) to, drop in (on|at|for), would love (to|that) ($|but),
-    i have had, i hand (back|over) the keys`,
+    i have had, i hand (back|over) the keys, keep ... out of _ (notes|file|records|system)`,
   nl: `stel [ik] voor $, (me|mij) [wel|goed|iets bij] voorstellen $, neem [ik] aan, teken ik voor,
     klaar met, (maak|draai) ... # uur $, tekening* lezen,
     (spreek|spreekt|spreken) [ik|je|u] (nederlands|engels),

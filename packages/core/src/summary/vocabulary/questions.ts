@@ -15,7 +15,7 @@ export const IGNORANCE = new Vocabulary({
     (did|does) not (say|mention|tell), (is|be) up to (the|them|my|our), beats me,
     (you have|you) got me, top of my head, (would|only) be guessing, (not want|rather not|hate)
     [to] (guess|give you the wrong|tell you (something|the) wrong),
-    (question|one) for (the|a|my|our|payroll),
+    (question|is one|be one) for (the|a|my|our|payroll),
     not (known|clear|decided|confirmed|settled|fixed) yet, still (unclear|being),
     know (too little|nothing) about, not (an expert|the right person), hard to say,
     (depends on|up to) (the client|them|the company), i wish i knew, not familiar with,

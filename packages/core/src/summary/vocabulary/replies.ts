@@ -53,7 +53,7 @@ export const REFUSAL = new Vocabulary({
     i (do not have|have no|have not got) (one|any|a|an|cv), i [have] already (sent|did|done|gave
     |given|signed|uploaded|emailed|mailed|filled), i [have] (sent|did|signed|uploaded|emailed) (it
     |that|them) [to you] (already|yesterday|last|this morning), (more|less|longer|further) than i
-    (can|could|want|would|need)`,
+    (can|could|want|would|need), i [have] already had`,
   nl: `(kan|kunnen|lukt|gaat|past|schikt|wil|doe|doen|red|haal|mag|ga|geef|hoef|begin) ... (niet
     |nooit), liever (niet|geen), helaas, onmogelijk,
     geen (interesse|zin|tijd|optie|sprake|behoefte),
@@ -61,8 +61,8 @@ export const REFUSAL = new Vocabulary({
     niet (genoeg|mogelijk|haalbaar|handig|goed|echt), (absoluut|zeker|echt|denk het) niet,
     (is|wordt) [wel|een beetje] (lastig|moeilijk|niks), (ik heb|heb ik) [helemaal] (geen|niet $),
     (ik heb|heb ik) ... al (gedaan|gestuurd|opgestuurd|gemaild|getekend|ingevuld|geupload
-    |ingeleverd|doorgegeven|geappt|ondertekend|verstuurd),
-    (meer|minder|langer|verder) dan ik (kan|wil|aankan|zoek|zou)`,
+    |ingeleverd|doorgegeven|geappt|ondertekend|verstuurd), (meer|minder|langer|verder) dan ik (kan
+    |wil|aankan|zoek|zou), al gehad`,
 });
 
 export const HESITATION = new Vocabulary({

@@ -66,8 +66,8 @@ export const LACK = new Vocabulary({
 });
 
 export const VERB_NEGATION = new Vocabulary({
-  en: '(will|can|could|do|am|are|would|should) not, never',
-  nl: 'niet, geen, nooit, niks, niets, liever',
+  en: '(will|can|could|do|am|are|would|should) not, never, nobody',
+  nl: 'niet, geen, nooit, niks, niets, liever, niemand',
 });
 
 /** Means "today" beside a promise. */

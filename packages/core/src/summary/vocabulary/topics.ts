@@ -185,11 +185,11 @@ export const OTHER_WHEN_QUESTION = new Vocabulary({
     moving, due, exam*, get home, time to, expir*, valid, birth*, (is|was) on (it|the), says,
     party, wedding, off $, ill, sick, get (round|around) to, get to (it|that|them), look at,
     pick (it|that|them) up, drop (it|that|them), need (it|that|them),
-    (in|of|during) the (week|day), answer, decide`,
+    (in|of|during) the (week|day), answer, decide, you _ (it|that|them) [in|out|off|back] $`,
   nl: `(het|dat|die) (doen|regelen|af|klaar), tekenen, weet, hoor, vakantie, geboren, jarig,
     verhui*, *examen, thuis, bereikbaar, tijd (om|voor), verloopt, geldig, geboorte*,
     staat (er|op), feest*, bruiloft, ziek, (erbij|eraan toe), ernaar kijken, ophalen, afgeven,
-    langsbrengen, nodig, in de week, antwoorden, beslissen`,
+    langsbrengen, nodig, in de week, antwoorden, beslissen, (je|u|ik) (hem|het|dat|die) _ $`,
 });
 
 export const TOLERANCE = new Vocabulary({

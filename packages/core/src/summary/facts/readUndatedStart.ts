@@ -1,0 +1,81 @@
+import type { DateMention } from '../../language';
+import type { Clause } from '../conversation/Conversation';
+import { createDayMention, getNextDay } from '../conversation/days';
+import {
+  getUtteranceDistance,
+  listClosingClauses,
+  listSiblingClauses,
+  removeRanges,
+} from '../conversation/segments';
+import { getStance, isAgreement, isNegated } from '../conversation/stance';
+import { describesCurrentJob, isAsked } from '../conversation/topics';
+import {
+  AFTERWARDS,
+  AVAILABLE_NOW_QUESTION,
+  DAY_AFTER,
+  NOW,
+  SAME_DAY_START,
+} from '../vocabulary/availability';
+import { STRENGTH } from './claims';
+import {
+  isStartStatement,
+  MAX_CLAIM_DISTANCE,
+  type StartClaim,
+  STATED_START,
+} from './rateStartDate';
+
+function meansToday(clause: Clause): boolean {
+  if (clause.side === 'user') {
+    return (
+      clause.isQuestion &&
+      AVAILABLE_NOW_QUESTION.occursIn(clause) &&
+      isAgreement(getStance(clause.utterance.next))
+    );
+  }
+  if (
+    clause.dates.some(({ kind }) => kind !== 'past') ||
+    !NOW.occursIn(clause) ||
+    AFTERWARDS.occursIn(clause)
+  ) {
+    return false;
+  }
+  return (
+    isStartStatement(clause) ||
+    (isAsked(clause, 'start') &&
+      clause.contentWords.length <= 1 &&
+      !describesCurrentJob(removeRanges(clause, clause.dates)))
+  );
+}
+
+/** Returns the day that "I can start then" refers to. */
+function findAcceptedDay(clause: Clause): DateMention | undefined {
+  if (clause.side === 'user' || clause.dates.length > 0) return undefined;
+  if (!SAME_DAY_START.occursIn(clause) || isNegated(clause)) return undefined;
+  return [...listClosingClauses(clause.utterance.previous), ...listSiblingClauses(clause, -2, -1)]
+    .flatMap(({ dates }) => dates)
+    .at(-1);
+}
+
+/** Reads a start that is given without a date: "I am free now", "the day after". */
+export function readUndatedStart(
+  clause: Clause,
+  today: string,
+  previous?: StartClaim,
+): StartClaim | null {
+  const acceptedDay = findAcceptedDay(clause);
+  if (acceptedDay?.startDate) {
+    return { clause, date: acceptedDay, relation: 'from', strength: STRENGTH.implied };
+  }
+  const isNearby = previous && getUtteranceDistance(previous.clause, clause) <= MAX_CLAIM_DISTANCE;
+  const endDate = isNearby && previous.relation === 'after' ? previous.date.dueDate : null;
+  if (endDate && DAY_AFTER.occursIn(clause) && !isNegated(clause)) {
+    return { clause, date: createDayMention('calendarDay', getNextDay(endDate)), ...STATED_START };
+  }
+  if (!meansToday(clause) || isNegated(clause)) return null;
+  return {
+    clause,
+    date: createDayMention('immediate', today),
+    relation: 'from',
+    strength: STRENGTH.mentioned,
+  };
+}
