@@ -84,6 +84,7 @@ export function buildCall(overrides: Partial<Call> = {}): Call {
 export function buildSummary(overrides: Partial<Summary> = {}): Summary {
   return {
     text: 'The candidate wants 32 hours a week.',
+    textWithoutFacts: 'No follow-up was agreed.',
     agreements: [],
     agreementEvidence: [],
     availability: null,

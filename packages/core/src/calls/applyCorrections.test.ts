@@ -9,8 +9,24 @@ const summary = buildSummary({
   hoursPerWeek: 32,
 });
 
-test('replaces only the corrected field', () => {
-  expect(applyCorrections(summary, { hoursPerWeek: 36 })).toEqual({ ...summary, hoursPerWeek: 36 });
+test('replaces only the corrected fact', () => {
+  expect(applyCorrections(summary, { hoursPerWeek: 36 })).toMatchObject({
+    hoursPerWeek: 36,
+    availability: 'From 1 February',
+    availableFrom: '2027-02-01',
+  });
+});
+
+test('a corrected fact removes the extracted facts from the text', () => {
+  expect(applyCorrections(summary, { hoursPerWeek: 36 }).text).toBe(summary.textWithoutFacts);
+});
+
+test('a correction back to the extracted value keeps the text', () => {
+  expect(applyCorrections(summary, { hoursPerWeek: 32 }).text).toBe(summary.text);
+});
+
+test('a corrected text stays when a fact is corrected too', () => {
+  expect(applyCorrections(summary, { hoursPerWeek: 36, text: 'Wants 36.' }).text).toBe('Wants 36.');
 });
 
 test('a null correction removes the extracted value', () => {

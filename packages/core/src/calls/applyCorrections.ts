@@ -1,8 +1,15 @@
 import type { Summary, SummaryCorrections } from '../documents';
 
+const FACT_FIELDS = ['availability', 'hoursPerWeek', 'travelTimeMin'] as const;
+
 /** Returns `summary` with the owner's corrections in place of the extracted values. */
 export function applyCorrections(summary: Summary, corrections: SummaryCorrections): Summary {
-  // The extracted start date describes the extracted availability only.
-  const availableFrom = corrections.availability === undefined ? summary.availableFrom : null;
-  return { ...summary, ...corrections, availableFrom };
+  const corrected = { ...summary, ...corrections };
+  // The extracted text and start date describe the extracted facts only.
+  const hasCorrectedFact = FACT_FIELDS.some((field) => corrected[field] !== summary[field]);
+  return {
+    ...corrected,
+    text: corrections.text ?? (hasCorrectedFact ? summary.textWithoutFacts : summary.text),
+    availableFrom: corrections.availability === undefined ? summary.availableFrom : null,
+  };
 }

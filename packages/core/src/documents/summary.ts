@@ -14,6 +14,8 @@ export type CandidateFacts = z.infer<typeof candidateFactsSchema>;
 
 export const summarySchema = candidateFactsSchema.extend({
   text: z.string(),
+  /** `text` without the candidate facts, which replaces it once the owner corrects one. */
+  textWithoutFacts: z.string(),
   agreements: z.array(z.string()),
   /** One span per entry of `agreements`, in the same order. */
   agreementEvidence: z.array(transcriptSpanSchema),

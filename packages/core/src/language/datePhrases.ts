@@ -36,7 +36,7 @@ const ENGLISH_PHRASES = {
   dayAfterTomorrow: '[the] [day] after tomorrow',
   calendarDay: `[${EN_WEEKDAY}|beginning] ([the] # [of] ${EN_MONTH}|${EN_MONTH} [the] #)`,
   dayOfNextMonth: '[the] # of (next|the) month',
-  dayOfMonth: `from #, [${EN_WEEKDAY}] the #`,
+  dayOfMonth: `[${EN_WEEKDAY}] the #`,
   weekdayNextWeek: `${EN_WEEKDAY} [${EN_DAY_PART}] [of] next week,
     next week [on] [the] ${EN_WEEKDAY} [${EN_DAY_PART}]`,
   weekdayAfterNext: `a week (on|from) ${EN_WEEKDAY}, ${EN_WEEKDAY} week $,
@@ -56,6 +56,8 @@ const ENGLISH_PHRASES = {
   daysAhead: '(in|within|after) # [working|business] days',
   weeksAhead: `(in|within) [exactly] (#|a) (week|weeks) [time],
     (#|a) (week|weeks) (from (now|today)|today)`,
+  monthsAhead: 'in (#|a) (month|months) [time]',
+  halfYearAhead: 'in half a year',
   fortnight: '[in] a fortnight [today|from (now|today)]',
   monthEnd: '[the] end of (the|this) month',
   vague: `(mid|early|late|sometime in|in|around|[the] (middle|end|beginning|start|first half
@@ -120,6 +122,8 @@ const DUTCH_PHRASES: Record<DateKind, string> = {
   daysAhead: '(over|binnen) # (dagen|werkdagen)',
   weeksAhead: '[vandaag] (over|binnen) [precies] (#|een) (week|weken)',
   fortnight: '',
+  monthsAhead: 'over (#|een) (maand|maanden)',
+  halfYearAhead: 'over een (half jaar|halfjaar)',
   monthEnd: '[het] (eind|einde) [van] (de|deze) maand',
   vague: `(half|medio|midden|begin|eind|einde|ergens in|in|rond|halverwege|in de loop van|[de]
     (eerste|tweede) helft van) (${NL_MONTH}|volgende maand), (na|in|voor|tot|rond) [de|het] (zomer

@@ -116,6 +116,9 @@ const RESOLVERS: Record<DateKind, (parts: DateParts) => Period> = {
   daysAhead: ({ today, number }) => getDayPeriod(addDays(today, number)),
   weeksAhead: ({ today, number }) => getDayPeriod(addWeeks(today, number)),
   fortnight: ({ today }) => getDayPeriod(addWeeks(today, 2)),
+  // Months ahead are exact enough for a reminder, and not for a start date.
+  monthsAhead: ({ today, number }) => ({ last: addMonths(today, number) }),
+  halfYearAhead: (parts) => RESOLVERS.monthsAhead({ ...parts, number: 6 }),
   monthEnd: ({ today }) => ({ last: endOfMonth(today) }),
   nextMonth: ({ today }) => ({ first: startOfMonth(addMonths(today, 1)) }),
   month: (parts) => ({ first: getCalendarDay({ ...parts, number: 1 }).first }),

@@ -29,6 +29,7 @@ test('gives null fields and no action items for an empty transcript', () => {
     summary: {
       ...NULL_FACTS,
       text: '',
+      textWithoutFacts: '',
       agreements: [],
       agreementEvidence: [],
       openQuestions: [],

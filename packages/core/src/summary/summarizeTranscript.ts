@@ -8,7 +8,7 @@ import { parseConversation } from './conversation/parseConversation';
 import { getSentenceSpan } from './conversation/segments';
 import { type ConfirmedFacts, extractFacts, overrideFacts } from './facts/extractFacts';
 import { findOpenQuestions } from './questions/findOpenQuestions';
-import { composeSummaryText } from './text/composeSummaryText';
+import { composeSummaryTexts } from './text/composeSummaryTexts';
 import { writeAgreementSentence, writeTodo } from './text/describeAgreements';
 import { truncateText } from './text/formatting';
 import { WORDING } from './text/wording';
@@ -86,7 +86,7 @@ export function summarizeTranscript(input: SummaryInput): SummaryResult {
   const actionItems = agreements.map((agreement) => createActionItem(agreement, call));
   const summary = {
     ...facts,
-    text: composeSummaryText({ ...call, isCandidate, facts, agreements }),
+    ...composeSummaryTexts({ ...call, isCandidate, facts, agreements }),
     agreements: agreements.map((agreement) => writeAgreementSentence(agreement, call)),
     agreementEvidence: actionItems.map(({ evidence }) => evidence),
     openQuestions: openQuestions.map(({ text, clause }) => ({

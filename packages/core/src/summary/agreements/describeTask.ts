@@ -7,6 +7,7 @@ import { WORDING } from '../text/wording';
 import { ELLIPTICAL_OBJECT, FINAL_PARTICLE, SUBJECT_LEAD_IN } from '../vocabulary/actionWords';
 import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { DELIVERABLE, PARTY } from '../vocabulary/nouns';
+import { QUESTION_HANDOVER } from '../vocabulary/speechActs';
 import type { Agreement } from './Agreement';
 import { describeAction } from './describeAction';
 import { hasPronounObject, takesThing } from './parseAction';
@@ -57,15 +58,21 @@ function selectActs(acts: SpeechAct[], today: string): SpeechAct[] {
   return acts.filter((act) => act === main || act === step);
 }
 
+function handsOverQuestion({ clause }: SpeechAct): boolean {
+  return QUESTION_HANDOVER.occursIn(clause);
+}
+
+function promisesAnswer(act: SpeechAct): boolean {
+  if (!takesThing(act) || handsOverQuestion(act)) return true;
+  return hasPronounObject(act) && ['do', 'doen', 'doorgeven'].includes(act.verb);
+}
+
 /** Returns the open question that a task such as "I'll find out" is meant to answer. */
 function findAnsweredQuestion(
   { acts, assignee }: Agreement,
   openQuestions: OpenQuestion[],
 ): OpenQuestion | undefined {
-  const inquiry = acts.find(
-    (act) =>
-      !takesThing(act) || (hasPronounObject(act) && ['do', 'doen', 'doorgeven'].includes(act.verb)),
-  );
+  const inquiry = acts.find(promisesAnswer);
   if (!inquiry || assignee !== 'user') return undefined;
   return openQuestions.findLast(({ clause }) => {
     const distance = inquiry.clause.utterance.index - clause.utterance.index;
@@ -90,6 +97,10 @@ export function describeTask(
 ): string {
   const { conversation, names } = call;
   const { today, language } = conversation;
+  // The recruiter is the one to whom the digital colleague passes a question.
+  if (conversation.isAiCall && task.acts.some(handsOverQuestion)) {
+    return WORDING[language].answerQuestion(names.remote);
+  }
   const acts = selectActs(task.acts, today);
   const question = findAnsweredQuestion(task, call.openQuestions);
   const party = findParty(

@@ -8,7 +8,7 @@ import {
 } from '../conversation/segments';
 import { COORDINATOR, THING_PRONOUN } from '../vocabulary/actionWords';
 import { CONNECTIVE } from '../vocabulary/clauseBoundaries';
-import { STATEMENT_INVERSION, SUBJECT_VERB } from '../vocabulary/clauseCores';
+import { STATEMENT_INVERSION } from '../vocabulary/clauseCores';
 import type { Frame } from '../vocabulary/Frame';
 import { DETERMINER, DISCOURSE_MARKER, SUBJECT_PRONOUN } from '../vocabulary/grammar';
 import { DELIVERABLE } from '../vocabulary/nouns';
@@ -20,7 +20,8 @@ import type { SpeechAct } from './SpeechAct';
 
 function isFrontedObject(clause: Clause, marker: TokenRange, phrase: Segment): boolean {
   if (listContentWords(phrase).length === 0) return clause.language === 'nl';
-  if (SUBJECT_PRONOUN.matchAt(phrase, 0) && SUBJECT_VERB.matchAt(phrase, 0)) return false;
+  // In English, words that start with a subject are a clause of their own.
+  if (clause.language === 'en' && SUBJECT_PRONOUN.matchAt(phrase, 0)) return false;
   if (DELIVERABLE.occursIn(phrase) || THING_PRONOUN.matchAt(phrase, 0)) return true;
   return (
     DETERMINER.matchAt(phrase, 0) !== null &&

@@ -185,3 +185,35 @@ test.each([
 ])('ignores pleasantries (%s): %s', (language, script) => {
   expect(listActionItems(script, language)).toEqual([]);
 });
+
+test.each([
+  ...addRawVariants('en', [
+    ['A: Can you tell me whether you have safety shoes? R: Yes, no problem.'],
+  ]),
+  ...addRawVariants('nl', [['A: Kunt u mij vertellen of u een auto heeft? R: Ja, geen probleem.']]),
+])('ignores a question that is phrased as a request (%s): %s', (language, script) => {
+  expect(listActionItems(script, language)).toEqual([]);
+});
+
+test('a question that the digital colleague passes on is for the recruiter to answer', () => {
+  const script =
+    'R: What is the pay? A: I cannot answer that myself. I will pass your question on to Iris.';
+
+  expect(listActionItems(script, 'en')).toEqual(["user Answer Mila's question: what is the pay?"]);
+});
+
+test.each([
+  ...addRawVariants('en', [["U: I'll call you in three months. R: Fine.", 'user 04-13 Call Mila']]),
+  ...addRawVariants('nl', [
+    ['U: Dan bel ik je over een half jaar nog eens. R: Prima.', 'user 07-13 Mila bellen'],
+    ['U: Ik bel je over twee weken. R: Prima.', 'user 01-27 Mila bellen'],
+  ]),
+])('dates a call that is weeks or months ahead (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});
+
+test('leaves "have to" out of a to-do', () => {
+  const script = "R: Is there a company car? U: I don't know, I'll have to check.";
+
+  expect(listActionItems(script, 'en')).toEqual(['user Check: is there a company car?']);
+});

@@ -60,3 +60,34 @@ test.each([
 ])('gives no availability (%s): %s', (language, script) => {
   expect(summarizeScript(script, language).summary.availability).toBeNull();
 });
+
+test.each([
+  ...addRawVariants('en', [
+    [
+      'U: When can you start? R: Right away, except on Wednesdays.',
+      'Right away, not on Wednesdays',
+    ],
+  ]),
+  ...addRawVariants('nl', [
+    [
+      'U: Wanneer kun je beginnen? R: Per direct, behalve op woensdag.',
+      'Per direct, niet op woensdag',
+    ],
+  ]),
+])('keeps a day that is an exception to the start (%s): %s', (language, script, expected) => {
+  expect(summarizeScript(script, language).summary.availability).toBe(expected);
+});
+
+test('"I can start then" accepts the day that was just named', () => {
+  const { summary } = summarizeScript('U: The season opens on 5 April. R: I can start then.');
+
+  expect(summary.availableFrom).toBe('2027-04-05');
+});
+
+test("a shop's opening date is no start date", () => {
+  const { summary } = summarizeScript(
+    'U: Hello. R: We are closed this week. U: And after that? R: From 18 May.',
+  );
+
+  expect(summary.availableFrom).toBeNull();
+});

@@ -139,3 +139,22 @@ test.each([
 ])('gives no travel time (%s): %s', (language, script) => {
   expect(summarizeScript(script, language).summary.travelTimeMin).toBeNull();
 });
+
+test('unexplained minutes are the travel time in a call that gives another fact', () => {
+  const script = "R: I'd like 32 hours. U: And for the depot? R: Fifty minutes.";
+
+  expect(summarizeScript(script).summary.travelTimeMin).toBe(50);
+});
+
+test('unexplained minutes are no travel time on their own', () => {
+  expect(
+    summarizeScript('U: And for the depot? R: Fifty minutes.').summary.travelTimeMin,
+  ).toBeNull();
+});
+
+test('two unexplained numbers of minutes give no travel time', () => {
+  const script =
+    "R: I'd like 32 hours. U: And for the depot? R: Fifty minutes. U: Is the oven slow today? R: Twenty minutes.";
+
+  expect(summarizeScript(script).summary.travelTimeMin).toBeNull();
+});

@@ -73,5 +73,7 @@ export function extractAmount(allAmounts: Amount[], topic: AmountTopic): AmountC
     if (strength > STRENGTH.possible) claims.push({ amount, strength });
     else if (isTypicalValue(topic, amount.value)) possibleClaims.push({ amount, strength });
   });
-  return selectClaim([...possibleClaims, ...claims]);
+  // Nothing decides between two possible values, and null is better than a guess.
+  const isAmbiguous = new Set(possibleClaims.map(({ amount }) => amount.value)).size > 1;
+  return selectClaim(isAmbiguous ? claims : [...possibleClaims, ...claims]);
 }

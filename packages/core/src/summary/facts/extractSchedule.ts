@@ -18,6 +18,7 @@ import { FAREWELL } from '../vocabulary/replies';
 import {
   ANY_TIME,
   DIRECT_NEGATION,
+  EXCEPTION,
   INABILITY_QUESTION,
   ONLY,
   OTHER_COMMITMENT,
@@ -93,6 +94,9 @@ function readImpliedPolarity({ before, scope }: ValueContext): Polarity | null {
 function readOwnPolarity(clause: Clause, context: ValueContext): Polarity | null {
   const { before, scope } = context;
   const isStatement = statesWorkingDays(clause);
+  if (EXCEPTION.matchBefore(before) && (isStatement || followsWorkQuestion(clause))) {
+    return 'cannot';
+  }
   if (!isStatement && !isBareAnswer(clause, context)) {
     return isScheduleAsked(clause) ? readImpliedPolarity(context) : null;
   }

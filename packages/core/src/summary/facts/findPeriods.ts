@@ -9,6 +9,7 @@ import { WORDING } from '../text/wording';
 import { CONCLUSION, START_PREPOSITION, START_STATEMENT } from '../vocabulary/availability';
 import { HABIT } from '../vocabulary/modality';
 import {
+  EXCEPTION,
   LIST_CONNECTOR,
   NAMED_DAY,
   ONLY,
@@ -36,7 +37,7 @@ function isInPeriodList(clause: Clause, date: DateMention): boolean {
 }
 
 function hasRecurrenceCue(clause: Clause, date: DateMention): boolean {
-  if ([ONLY, PART_OF_DAY, HABIT].some((cue) => cue.occursIn(clause))) return true;
+  if ([ONLY, EXCEPTION, PART_OF_DAY, HABIT].some((cue) => cue.occursIn(clause))) return true;
   return isScheduleAsked(clause) && RECURRENCE_LEAD_IN.matchBefore(clause, date.start) !== null;
 }
 

@@ -7,7 +7,7 @@ import {
 } from '../conversation/segments';
 import { isAsked, isReadBack } from '../conversation/topics';
 import type { ValueContext } from '../conversation/valueContexts';
-import { MONEY } from '../vocabulary/amounts';
+import { MONEY, RETURN_TO_TOPIC } from '../vocabulary/amounts';
 import { SUBJECT_PRONOUN } from '../vocabulary/grammar';
 import { WISH } from '../vocabulary/modality';
 import { HOURS_TOPIC, OTHER_AMOUNT_QUESTION, TRAVEL_TOPIC } from '../vocabulary/topics';
@@ -70,10 +70,14 @@ function findAskedTopic(
 }
 
 /** "Twenty minutes. Oh, and about the hours, make that 34." */
-function returnsToHours(clause: Clause, latest: Amount): boolean {
-  return listSiblingClauses(clause, -MAX_TOPIC_DISTANCE, -1).some(
-    (sibling) => sibling.index > latest.clause.index && HOURS_TOPIC.occursIn(sibling),
-  );
+function findLatestTopic(clause: Clause, latest: Amount): AmountTopic {
+  const otherTopic = latest.topic === 'hours' ? 'travel' : 'hours';
+  const returnsToOther = listSiblingClauses(
+    clause,
+    latest.clause.index - clause.index + 1,
+    -1,
+  ).some((sibling) => RETURN_TO_TOPIC[otherTopic].occursIn(sibling));
+  return returnsToOther ? otherTopic : latest.topic;
 }
 
 /** "Do you want forty again?" opens the subject of hours, unless it follows a travel question. */
@@ -104,7 +108,7 @@ export function inferAmountTopic(
   if (readBackTopic) return readBackTopic;
   const latest = earlier.at(-1);
   if (latest?.clause.utterance === clause.utterance) {
-    return returnsToHours(clause, latest) ? 'hours' : latest.topic;
+    return findLatestTopic(clause, latest);
   }
   if (asksForWishedHours(clause, number)) return 'hours';
   const topic = findAskedTopic(clause, value, earlier) ?? findLingeringTopic(clause, earlier);

@@ -38,6 +38,8 @@ import { isStartStatement } from './rateStartDate';
 
 /** A limit refines a claim made at most this many utterances ago. */
 const MAX_REFINEMENT_DISTANCE = 2;
+/** The reason for a correction puts at most this many clauses before the new value. */
+const MAX_CORRECTION_DISTANCE = 5;
 /** Unasked, a longer week is a complaint or an anecdote. */
 const MAX_VOLUNTEERED_HOURS = 48;
 
@@ -51,10 +53,9 @@ function statesLimit({ scope, before }: Amount): boolean {
 
 function isCorrection({ clause, before, after, scope }: Amount): boolean {
   const isBare = listContentWords(removeRanges(scope, TRAVEL_TOPIC.findAll(scope))).length === 0;
-  const endsRawClause =
-    !clause.utterance.isPunctuated && after.tokens.length === 0 && !PREPOSITION.matchBefore(before);
-  if (!(isBare || endsRawClause) || describesCurrentJob(scope)) return false;
-  return [before, ...listSiblingClauses(clause, -3, -1)].some((words) =>
+  const endsClause = after.tokens.length === 0 && !PREPOSITION.matchBefore(before);
+  if (!(isBare || endsClause) || describesCurrentJob(scope)) return false;
+  return [before, ...listSiblingClauses(clause, -MAX_CORRECTION_DISTANCE, -1)].some((words) =>
     CORRECTION.occursIn(words),
   );
 }

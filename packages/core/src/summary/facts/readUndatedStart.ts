@@ -1,4 +1,3 @@
-import type { DateMention } from '../../language';
 import type { Clause } from '../conversation/Conversation';
 import { createDayMention, getNextDay } from '../conversation/days';
 import {
@@ -48,12 +47,14 @@ function meansToday(clause: Clause): boolean {
 }
 
 /** Returns the day that "I can start then" refers to. */
-function findAcceptedDay(clause: Clause): DateMention | undefined {
-  if (clause.side === 'user' || clause.dates.length > 0) return undefined;
-  if (!SAME_DAY_START.occursIn(clause) || isNegated(clause)) return undefined;
-  return [...listClosingClauses(clause.utterance.previous), ...listSiblingClauses(clause, -2, -1)]
-    .flatMap(({ dates }) => dates)
-    .at(-1);
+function findAcceptedDay(clause: Clause): string | null {
+  if (clause.side === 'user' || clause.dates.length > 0) return null;
+  if (!SAME_DAY_START.occursIn(clause) || isNegated(clause)) return null;
+  const earlier = [
+    ...listClosingClauses(clause.utterance.previous),
+    ...listSiblingClauses(clause, -2, -1),
+  ];
+  return earlier.flatMap(({ dates }) => dates).at(-1)?.startDate ?? null;
 }
 
 /** Reads a start that is given without a date: "I am free now", "the day after". */
@@ -63,8 +64,13 @@ export function readUndatedStart(
   previous?: StartClaim,
 ): StartClaim | null {
   const acceptedDay = findAcceptedDay(clause);
-  if (acceptedDay?.startDate) {
-    return { clause, date: acceptedDay, relation: 'from', strength: STRENGTH.implied };
+  if (acceptedDay) {
+    return {
+      clause,
+      date: createDayMention('calendarDay', acceptedDay),
+      relation: 'from',
+      strength: STRENGTH.implied,
+    };
   }
   const isNearby = previous && getUtteranceDistance(previous.clause, clause) <= MAX_CLAIM_DISTANCE;
   const endDate = isNearby && previous.relation === 'after' ? previous.date.dueDate : null;

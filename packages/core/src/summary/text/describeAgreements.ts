@@ -29,7 +29,8 @@ export function writeTaskSentence(side: Side, tasks: Agreement[], call: CallCont
   const sentence = capitalize(wording.willDo(call.names[side], joinList(phrases, wording.and)));
   const omittedCount = tasks.length - phrases.length;
   if (omittedCount > 0) return `${sentence} ${wording.more(omittedCount)}.`;
-  const question = tasks.length === 1 && tasks[0] ? findUnnamedQuestion(tasks[0], call) : undefined;
+  const lastTask = tasks.at(-1);
+  const question = lastTask && findUnnamedQuestion(lastTask, call);
   return question ? `${sentence} (“${question.text}”).` : `${sentence}.`;
 }
 

@@ -56,6 +56,9 @@ const ENGLISH = {
   stillOpen: (question: string): string => `A question is still open (“${question}”).`,
   noFollowUp: 'No follow-up was agreed.',
   nothingElse: 'Nothing else was agreed.',
+  wishesDiscussed: (name: string): string =>
+    `The call was about the work that ${name} is looking for.`,
+  answerQuestion: (name: string): string => `answer ${name}'s question`,
   nothingNew: (name: string): string => `No new details came up in the call with ${name}.`,
   optOut: (name: string): string => `${name} asked not to be called again`,
   voicemail: (name: string): string => `The call to ${name} went to voicemail`,
@@ -123,6 +126,8 @@ const DUTCH: typeof ENGLISH = {
   stillOpen: (question) => `Er staat nog een vraag open (“${question}”).`,
   noFollowUp: 'Er zijn geen vervolgafspraken gemaakt.',
   nothingElse: 'Verder is er niets afgesproken.',
+  wishesDiscussed: (name) => `Het gesprek ging over het werk dat ${name} zoekt.`,
+  answerQuestion: (name) => `de vraag van ${name} beantwoorden`,
   nothingNew: (name) => `Het gesprek met ${name} leverde geen nieuwe gegevens op.`,
   optOut: (name) => `${name} wil niet meer gebeld worden`,
   voicemail: (name) => `De oproep naar ${name} ging naar de voicemail`,

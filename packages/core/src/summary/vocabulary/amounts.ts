@@ -156,3 +156,12 @@ export const NUMBER_ALTERNATIVE = new Vocabulary({
   en: '[or|to] #',
   nl: '[of|tot|a] #',
 });
+
+/** The speaker goes back to an earlier question. */
+export const RETURN_TO_TOPIC = {
+  hours: new Vocabulary({ en: '(the|those|my) hours', nl: '(de|die|mijn) uren' }),
+  travel: new Vocabulary({
+    en: '(the|that|my) (travel*|commute|journey)',
+    nl: '(de|die|dat|het|mijn) (reistijd|reizen)',
+  }),
+};

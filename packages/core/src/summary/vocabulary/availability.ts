@@ -80,7 +80,7 @@ export const UNAVAILABILITY = new Vocabulary({
     (until|before|for now|at the moment|anymore|any more),
     ^ not for (a while|now|the time being|some time), i can not take [any|more|other],
     i am [fully] booked (solid|until|till|for), ^ not (until|till|before) [the] [late|early|mid]
-    (spring|summer|autumn|winter|new year|christmas|easter)`,
+    (spring|summer|autumn|winter|new year|christmas|easter), i am away (until|till)`,
   nl: `(ik ben|ben ik) ... niet [meer] (beschikbaar|inzetbaar), (ik (kan|mag)|(kan|mag) ik) ...
     niet [meer] [komen] (werken|beginnen|starten|aan de slag), ^ [voorlopig] niet beschikbaar,
     ^ voorlopig [nog] [even] niet, werken zit er ... niet in, zit er voorlopig niet in,

@@ -41,7 +41,9 @@ export function getDutchStem(infinitive: string): string {
 export function getDutchInfinitive(stem: string): string {
   const irregular = [...IRREGULAR_STEMS].find(([, irregularStem]) => irregularStem === stem);
   if (irregular) return irregular[0];
-  if (/[aeiou].*[^aeiou]e[lrn]$/.test(stem)) return `${stem}en`;
+  // "Regel" ends unstressed; "vertel" is a prefix and a stressed syllable.
+  const root = stem.replace(/^(be|ver|her|ont)/, '');
+  if (/[aeiou].*[^aeiou]e[lrn]$/.test(root)) return `${stem}en`;
   if (/(^|[^aeiou])[aeiou][^aeiouwxy]$/.test(stem)) return `${stem}${stem.slice(-1)}en`;
   const base = stem.replace(/([aeou])\1([^aeiou])$/, '$1$2');
   return `${base.replace(/([aeiouj])f$/, '$1v').replace(/([aeiouj])s$/, '$1z')}en`;

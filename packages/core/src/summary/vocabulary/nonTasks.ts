@@ -6,7 +6,7 @@ export const CALL_MANAGEMENT = new Vocabulary({
   en: `(ask|asking) [you] (a (few|couple|quick|question|little)|something|#|why|what you|how (old
     |many|long)|anyway), ask (you|away) $, (can|may|could) i [just] (ask|check|confirm),
     you can ask, (few|some|#|quick|short) questions, tell (me|you|us) (about|what|how|a (bit
-    |little)|more|why|that|this|where|which|when|if|your|my|honestly|the truth|now|$),
+    |little)|more|why|that|this|where|which|when|if|whether|your|my|honestly|the truth|now|$),
     (tell|say|mention|report) [you] something, (i|we) need to (test|know|ask you|hear), (speak
     |talk) (up|slower|slowly|more|louder|a (bit|little)|freely|now|$),
     (speaking|talking) (to|with|$), (can|could|may|to) [i] (speak|talk) (to|with) (a|someone
@@ -85,7 +85,9 @@ export const STATIVE_IDIOM = new Vocabulary({
     i (want|need|have) to finish ... first, see what i can (find|do) $, i am [just] (calling
     |ringing|phoning) (about|because|from|regarding), i can see,
     when (do|would) you (want|like) to, drop in (on|at|for), would love (to|that) ($|but),
-    i have had, i hand (back|over) the keys, keep ... out of _ (notes|file|records|system)`,
+    i have had, i hand (back|over) the keys, keep ... out of _ (notes|file|records|system), (can
+    |could|would) you tell me (whether|if|what|which|when|where|how|why), go over a few,
+    leave the _ details, (lie|sit) down, we hand ... over`,
   nl: `stel [ik] voor $, (me|mij) [wel|goed|iets bij] voorstellen $, neem [ik] aan, teken ik voor,
     klaar met, (maak|draai) ... # uur $, tekening* lezen,
     (spreek|spreekt|spreken) [ik|je|u] (nederlands|engels),
@@ -102,9 +104,10 @@ export const STATIVE_IDIOM = new Vocabulary({
     ik doe (dat|het) nu (ook|al), (laat ik|ik laat) (het|dat) [dan] (zo|hierbij|daarbij|zitten),
     laat ik ... (uit de|weg $|achterwege|erbuiten), wanneer (wil|wilt) (je|u) ... (beginnen
     |starten|werken|komen), ^ [ja|o] dat zou (fijn|mooi|top) zijn, ^ [en|maar] (de|het) _ vraagt,
-    ik bel [je|u] [even|eigenlijk] (over|omdat|vanwege|in verband|naar aanleiding),
-    ^ [en|maar] nu _ ik, waarom belt, (bel|belt) (je|u) zeker,
-    ik geef [ook] [nog] (les|cursus|training)`,
+    ^ [_] [_] ik bel [even|eigenlijk] (over (de|het|mijn|je|uw|die|dat|onze)|omdat|vanwege|in
+    verband|naar aanleiding), ^ [en|maar] nu _ ik, waarom belt, (bel|belt) (je|u) zeker,
+    ik geef [ook] [nog] (les|cursus|training), (kun|kunt|wil|wilt) (je|u) [me|mij] (vertellen
+    |zeggen|aangeven) (of|wat|welke|wanneer|waar|hoe|hoeveel|waarom)`,
 });
 
 /** First-person verbs that describe a state, so that a date beside them is no deadline. */

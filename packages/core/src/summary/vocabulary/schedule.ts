@@ -142,3 +142,9 @@ export const RECURRENCE_LEAD_IN = new Vocabulary({
   en: 'every, each',
   nl: 'op, elke, iedere',
 });
+
+/** Rules out the period after it. */
+export const EXCEPTION = new Vocabulary({
+  en: '(except|apart from|other than) [for|on]',
+  nl: '(behalve|uitgezonderd|met uitzondering van) [op|de|in]',
+});

@@ -11,7 +11,7 @@ export const PREVERB = new Vocabulary({
     immediately, really, of course, at least, be able to, be willing to, be so kind as to, mind,
     be sure to, make sure (to|i|we|that i), try (to|and), go (and|ahead and), come and, ${EN.day},
     only, instead, rather, even, soon, later, myself, obviously, directly, briefly, properly,
-    finally, absolutely, hopefully, have a go at, get round to`,
+    finally, absolutely, hopefully, have a go at, get round to, (have|need) to`,
   nl: '',
 });
 
@@ -66,7 +66,7 @@ export const LACK = new Vocabulary({
 });
 
 export const VERB_NEGATION = new Vocabulary({
-  en: '(will|can|could|do|am|are|would|should) not, never, nobody',
+  en: '(will|can|could|do|am|are|would|should) not, never',
   nl: 'niet, geen, nooit, niks, niets, liever, niemand',
 });
 
@@ -191,4 +191,10 @@ export const STRANDED_PREPOSITION = new Vocabulary({
   en: `to (choose|pick|select) from, (asked|asking|looking|waiting) for,
     (talked|spoke|asked) about, (end|close) of`,
   nl: '(er|daar) [nog] over',
+});
+
+/** The digital colleague leaves a question to the recruiter. */
+export const QUESTION_HANDOVER = new Vocabulary({
+  en: 'pass [on] (your|that|the) question',
+  nl: 'geef ... vraag ... door, vraag ... doorgeven',
 });

@@ -60,7 +60,7 @@ export const START_TOPIC = new Vocabulary({
     (what|which) date ... (you|suit*|work*), date ... (work|free),
     (from|as of) (what|which) (date|day), available date, timing, timeline, timescale,
     (allowed|able|cleared|free) to (start|begin), first possible (day|date), day ... your first $,
-    (someone|somebody) (on|by) the #`,
+    (someone|somebody) (on|by) the #, when (can|could|may) (they|we) expect you`,
   nl: `(wanneer|snel|datum|vroegst|dag) ... (beginnen|starten|beschikbaar|aan de slag|aan het werk
     |inzetbaar|vrij), (vanaf|per) wanneer, (vanaf|per) welke, startdatum, ingangsdatum,
     begindatum, (kun|kan|kunt|zou|wil|wilt) ${NL.you} ... (beginnen|starten|aan de slag),

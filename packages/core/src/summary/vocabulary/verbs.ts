@@ -58,7 +58,7 @@ const VERBS: Record<Language, Record<VerbClass, string>> = {
       organiseren vervangen ruilen om+ruilen solliciteren op+starten typen uit+typen repareren kopen
       huren op+hogen in+boeken terug+storten terug+draaien af+handelen af+tekenen in+zetten in+delen vrij+geven
       blokkeren schrappen openen fiksen fixen wissen binnen+brengen tippen in+duiken langs+sturen voor+schieten af+drukken samen+stellen`,
-    light: `vertellen doen maken zetten geven nemen leggen gooien halen kijken laten houden stoppen zorgen
+    light: `doen maken zetten geven nemen leggen gooien halen kijken laten houden stoppen zorgen
       pakken starten spreken trekken na+denken`,
   },
 };

@@ -60,3 +60,19 @@ test('writes each agreement as a sentence with who and when', () => {
     "The recruiter will reset Mila's password on 13 January.",
   ]);
 });
+
+test('the text without facts keeps the next steps', () => {
+  const { summary } = summarizeScript("R: I'd like 32 hours. I'll send my CV tomorrow. U: Great.");
+
+  expect(summary.textWithoutFacts).toBe(
+    'Mila will send the CV by 14 January. Nothing else was agreed.',
+  );
+});
+
+test('the text without facts names the subject of a call that had only facts', () => {
+  const { summary } = summarizeScript("R: I'd like 32 hours.");
+
+  expect(summary.textWithoutFacts).toBe(
+    'The call was about the work that Mila is looking for. No follow-up was agreed.',
+  );
+});
