@@ -54,22 +54,19 @@ function describeNamedMeeting(clause: Clause, name: TokenRange, location: string
   return `${title} ${formatPhrase(findPartner(clause, name)) || location}`.trim();
 }
 
+function canIntroduceMeeting(clause: Clause, proposal: Clause): boolean {
+  const { utterance, sentence, isQuestion } = clause;
+  if (sentence === proposal.sentence) return true;
+  const answersEarlierQuestion = utterance.isPunctuated && DIRECT_ANSWER.matchAt(sentence, 0);
+  if (answersEarlierQuestion) return false;
+  return utterance === proposal.utterance || isQuestion || MEETING_PROPOSAL.occursIn(clause);
+}
+
 /** Returns what an unnamed meeting is about: the nearest noun phrase of its introduction. */
-function findPurpose(proposal: Clause, conversation: Conversation): Segment | undefined {
-  const introduction = [
-    ...proposal.sentence.clauses,
-    ...listPrecedingClauses(conversation.clauses, proposal).slice(0, INTRODUCTION_CLAUSE_COUNT),
-  ].filter(
-    (clause) =>
-      (clause.utterance === proposal.utterance ||
-        clause.isQuestion ||
-        MEETING_PROPOSAL.occursIn(clause)) &&
-      (clause.sentence === proposal.sentence ||
-        !clause.utterance.isPunctuated ||
-        !DIRECT_ANSWER.matchAt(clause.sentence, 0)) &&
-      !isSensitive(clause),
-  );
-  return introduction
+function findPurpose(proposal: Clause, { clauses }: Conversation): Segment | undefined {
+  const preceding = listPrecedingClauses(clauses, proposal).slice(0, INTRODUCTION_CLAUSE_COUNT);
+  return [...proposal.sentence.clauses, ...preceding]
+    .filter((clause) => canIntroduceMeeting(clause, proposal) && !isSensitive(clause))
     .flatMap(
       (clause) =>
         findNounPhrase([clause], DELIVERABLE) ?? findPhraseAfter(clause, PURPOSE_LEAD_IN) ?? [],

@@ -7,7 +7,6 @@ import { DEADLINE_PREPOSITION, LISTENER_PRONOUN } from '../vocabulary/actionWord
 import { START_STATEMENT } from '../vocabulary/availability';
 import {
   BOOKING,
-  JOINT_PROPOSAL,
   MEETING,
   SEE_YOU,
   SLOT_QUESTION,
@@ -93,10 +92,7 @@ export function proposesSlot(
   const mention = listPrecedingClauses(clauses, clause).find(mentionsMeeting);
   const followsMeeting =
     mention !== undefined && (!task || getLastClause(task).index <= mention.index);
-  if (!hasClockTime(clause)) {
-    const isJointPlan = JOINT_PROPOSAL.occursIn(clause) && clause.contentWords.length > 0;
-    return isJointPlan || (followsMeeting && booksSlot(clause));
-  }
+  if (!hasClockTime(clause)) return followsMeeting && booksSlot(clause);
   if (isSharedDay(clause, task)) return true;
   if (followsMeeting) return clause.side === 'user' || clause.contentWords.length <= 1;
   return !(task && isTaskDeadline(clause, task)) && isAddressedToListener(clause);

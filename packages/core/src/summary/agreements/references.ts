@@ -80,19 +80,18 @@ export function findNounPhrase(clauses: Clause[], nouns: Vocabulary): Segment | 
   return null;
 }
 
+function canBeNoun(clause: Clause, index: number): boolean {
+  const isDutchVerb =
+    clause.language === 'nl' && BASE_FORMS.nl.has(clause.tokens[index]?.word ?? '');
+  return isContentWord(clause, index) && !isDutchVerb && !VERB_SUBJECT.matchAt(clause, index);
+}
+
 /** Returns an unlisted noun by its position: "do you have a | hygiene logbook". */
 export function findPhraseAfter(clause: Clause, leadIn: Vocabulary): Segment | null {
   const start = leadIn.findFirst(clause)?.end;
   if (start === undefined) return null;
   let end = start;
-  while (
-    end - start < MAX_MODIFIER_COUNT &&
-    isContentWord(clause, end) &&
-    !VERB_SUBJECT.matchAt(clause, end) &&
-    !(clause.language === 'nl' && BASE_FORMS.nl.has(clause.tokens[end]?.word ?? ''))
-  ) {
-    end += 1;
-  }
+  while (end - start < MAX_MODIFIER_COUNT && canBeNoun(clause, end)) end += 1;
   return end > start ? sliceSegment(clause, start, end) : null;
 }
 

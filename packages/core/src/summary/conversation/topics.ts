@@ -89,42 +89,53 @@ function listAskedTopics(asked: Clause[], question: Segment, utterance: Utteranc
   return !topics.includes('start') && asksForStart(question) ? [...topics, 'start'] : topics;
 }
 
+function changesSubject(utterance: Utterance): boolean {
+  if (FOLLOW_UP_QUESTION.occursIn(utterance)) return false;
+  return utterance.clauses.some(
+    (clause) => clause.contentWords.length > 1 || MEETING.occursIn(clause),
+  );
+}
+
+/** A question about the current job stands until it has its number, or the user asks for a wish. */
+function staysOnCurrentJob({ previous }: Utterance, question: Segment): boolean {
+  if (!previous?.prompt.isAboutCurrentJob) return false;
+  if (WISH.occursIn(question) || FOLLOW_UP_QUESTION.occursIn(question)) return false;
+  return previous.tokens.every(({ value }) => value === undefined);
+}
+
+/** Gives "and how many?" or "does that suit you?" the topics of what was said before it. */
+function inheritTopics(utterance: Utterance, prompt: Prompt): Prompt {
+  const { clauses, previous } = utterance;
+  const statedTopics = listTopics(clauses);
+  if (!previous || statedTopics.length > 0 || changesSubject(utterance)) {
+    return { ...prompt, topics: statedTopics };
+  }
+  const raisedTopics = listTopics(previous.clauses).filter((topic) => topic !== 'schedule');
+  return {
+    question: prompt.question,
+    topics: previous.prompt.topics.length > 0 ? previous.prompt.topics : raisedTopics,
+    isAboutCurrentJob: prompt.isAboutCurrentJob || staysOnCurrentJob(utterance, prompt.question),
+  };
+}
+
 /** Returns the prompt that the user's utterance poses, or that the remote party's answers. */
 export function readPrompt(utterance: Utterance): Prompt {
-  const previous = (utterance.previous ?? utterance).prompt;
-  if (utterance.side === 'remote') return previous;
-  const { clauses, language } = utterance;
+  const { clauses, language, side, previous } = utterance;
+  if (side === 'remote') return (previous ?? utterance).prompt;
   const finalSentence = clauses.at(-1)?.sentence;
   const asked = clauses.filter((clause) => clause.isQuestion || clause.sentence === finalSentence);
   const question = { language, tokens: asked.flatMap((clause) => clause.tokens) };
-  const isWish = WISH.occursIn(question);
   const isStatement =
     question.tokens.at(-1)?.punctuation === '.' && !asked.some(({ isQuestion }) => isQuestion);
-  const isAboutCurrentJob = !isWish && !isStatement && describesCurrentJob(question);
-  const topics = listAskedTopics(asked, question, utterance);
-  const isFollowUp = FOLLOW_UP_QUESTION.occursIn(question);
-  const isElliptical = asked.every((clause) => clause.contentWords.length === 0);
-  if (topics.length > 0 || !(isFollowUp || isElliptical)) {
-    return { topics, isAboutCurrentJob, question };
-  }
-
-  const statedTopics = listTopics(clauses);
-  const changesSubject =
-    clauses.some((clause) => clause.contentWords.length > 1 || MEETING.occursIn(clause)) &&
-    !FOLLOW_UP_QUESTION.occursIn(utterance);
-  if (statedTopics.length > 0 || changesSubject) {
-    return { topics: statedTopics, isAboutCurrentJob, question };
-  }
-  const isAnswered = utterance.previous?.tokens.some(({ value }) => value !== undefined);
-  const raisedTopics = listTopics(utterance.previous?.clauses ?? []).filter(
-    (topic) => topic !== 'schedule',
-  );
-  return {
-    topics: previous.topics.length > 0 ? previous.topics : raisedTopics,
-    isAboutCurrentJob:
-      isAboutCurrentJob || (previous.isAboutCurrentJob && !isWish && !isFollowUp && !isAnswered),
+  const prompt = {
     question,
+    topics: listAskedTopics(asked, question, utterance),
+    isAboutCurrentJob: !isStatement && !WISH.occursIn(question) && describesCurrentJob(question),
   };
+  const isFollowUp =
+    FOLLOW_UP_QUESTION.occursIn(question) ||
+    asked.every(({ contentWords }) => contentWords.length === 0);
+  return prompt.topics.length === 0 && isFollowUp ? inheritTopics(utterance, prompt) : prompt;
 }
 
 /** Returns true when the user opens with a bare value that repeats the answer to their last question. */

@@ -91,3 +91,16 @@ test("a shop's opening date is no start date", () => {
 
   expect(summary.availableFrom).toBeNull();
 });
+
+test.each([
+  ['R: I am not available on 3 May.', 'Not available on 3 May'],
+  ["U: Can you start this week? R: I can't start right away.", 'Not right away'],
+])('says when the candidate cannot work: %s', (script, expected) => {
+  expect(summarizeScript(script).summary.availability).toBe(expected);
+});
+
+test('a month in which the candidate is unavailable is no start date', () => {
+  const { summary } = summarizeScript('R: I am not available in the last week of May.');
+
+  expect(summary.availableFrom).toBeNull();
+});

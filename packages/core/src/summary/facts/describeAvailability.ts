@@ -97,7 +97,7 @@ function describeEvent(clause: Clause): AvailabilityPart | null {
   };
 }
 
-function describeUnavailability(clause: Clause): AvailabilityPart | null {
+function describeUnavailability(clause: Clause, rules: ScheduleRule[]): AvailabilityPart | null {
   if (!UNAVAILABILITY.occursIn(clause)) return null;
   const wording = WORDING[clause.language];
   const [date] = clause.dates;
@@ -116,6 +116,8 @@ function describeUnavailability(clause: Clause): AvailabilityPart | null {
       text: wording.unavailable(formatPhrase(sliceSegment(clause, period.start, period.end))),
     };
   }
+  // Beside a schedule, a bare "I can't work" is about one of its days.
+  if (rules.length > 0) return null;
   // "I can't work 40 hours" and "I can't work with computers" are not about when.
   const isUnqualified =
     clause.tokens.every(({ value }) => value === undefined) &&
@@ -142,7 +144,7 @@ function describeUndatedStart(
     (clause) => clause.side === 'remote' && !clause.isQuestion && !ruleClauses.has(clause),
   );
   return [describeNotice, describeEvent, describeUnavailability].flatMap((describe) =>
-    statements.flatMap((clause) => describe(clause) ?? []),
+    statements.flatMap((clause) => describe(clause, rules) ?? []),
   )[0];
 }
 

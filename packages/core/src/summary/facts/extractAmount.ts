@@ -4,7 +4,7 @@ import { PREFERENCE, UPPER_LIMIT, WISH } from '../vocabulary/modality';
 import { CORRECTION } from '../vocabulary/replies';
 import { type Amount, type AmountClaim, type AmountTopic, isTypicalValue } from './Amount';
 import { isBareAmount } from './amountCues';
-import { selectClaim, type Strength, STRENGTH } from './claims';
+import { selectClaim, STRENGTH, type Strength } from './claims';
 import { rateOwnAmount } from './rateOwnAmount';
 import { rateProposedAmount } from './rateProposedAmount';
 

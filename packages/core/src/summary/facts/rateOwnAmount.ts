@@ -33,7 +33,7 @@ import {
   isRuledOut,
   measuresOtherSubject,
 } from './amountCues';
-import { type Strength, STRENGTH } from './claims';
+import { STRENGTH, type Strength } from './claims';
 import { isStartStatement } from './rateStartDate';
 
 /** A limit refines a claim made at most this many utterances ago. */
@@ -108,23 +108,33 @@ function isCurrentAmount({ scope, isPrompted, clause }: Amount): boolean {
   return describesCurrentJob(scope) || (isPrompted && clause.utterance.prompt.isAboutCurrentJob);
 }
 
+/** Returns true when no subject or other content precedes the amount in its clause. */
+function opensFragment({ before }: Amount): boolean {
+  if (SUBJECT_VERB.occursIn(before) || VERB_SUBJECT.occursIn(before)) return false;
+  return listContentWords(before).length === 0;
+}
+
+/** "Twenty hours, thirty, who knows." */
+function isUndecided({ after, clause }: Amount): boolean {
+  return [after, ...listSiblingClauses(clause, 1, 1)].some((words) => HESITATION.occursIn(words));
+}
+
 /** Returns true for "32 hours" offered without a question, and false for hours inside a story. */
 function isVolunteeredAmount(amount: Amount): boolean {
-  const { clause, before, after, topic, hasUnit } = amount;
+  const { clause, before, topic, value, hasUnit } = amount;
   if (!hasUnit) return false;
   if (topic === 'travel' || isStartStatement(clause)) return true;
-  if (amount.value > MAX_VOLUNTEERED_HOURS) return false;
-
-  const isFragment =
-    listContentWords(before).length === 0 &&
-    !SUBJECT_VERB.occursIn(before) &&
-    !VERB_SUBJECT.occursIn(before);
+  if (value > MAX_VOLUNTEERED_HOURS || !opensFragment(amount) || isUndecided(amount)) return false;
   const opensUtterance = clause === clause.utterance.clauses[0] && before.tokens.length <= 2;
-  const isUndecided = [after, ...listSiblingClauses(clause, 1, 1)].some((words) =>
-    HESITATION.occursIn(words),
-  );
   const followsWish = listSiblingClauses(clause, -1, -1).some((earlier) => WISH.occursIn(earlier));
-  return isFragment && (isBareAmount(amount) || opensUtterance || followsWish) && !isUndecided;
+  return isBareAmount(amount) || opensUtterance || followsWish;
+}
+
+/** "The vacancy said 24, and that is just what I want." */
+function isAdoptedAmount(amount: Amount): boolean {
+  return (
+    THIRD_PARTY.occursIn(amount.scope) && isAsked(amount.clause, amount.topic) && isKept(amount)
+  );
 }
 
 /** "How long did the trip take?" can be about the way to the new job. */
@@ -155,13 +165,7 @@ function rateByPrompt(amount: Amount): Strength | null {
 
 /** Rates an amount that the candidate names. `previous` is the latest claim on the same topic. */
 export function rateOwnAmount(amount: Amount, previous: AmountClaim | undefined): Strength | null {
-  if (
-    THIRD_PARTY.occursIn(amount.scope) &&
-    isAsked(amount.clause, amount.topic) &&
-    isKept(amount)
-  ) {
-    return STRENGTH.implied;
-  }
+  if (isAdoptedAmount(amount)) return STRENGTH.implied;
   if (!isAsserted(amount)) return null;
   if (previous && isCorrection(amount)) return STRENGTH.stated;
   if (previous && endsRange(amount, previous.amount)) return previous.strength;

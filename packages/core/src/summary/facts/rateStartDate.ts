@@ -18,6 +18,7 @@ import {
   OWN_ABILITY,
   START_PREPOSITION,
   START_STATEMENT,
+  UNAVAILABILITY,
 } from '../vocabulary/availability';
 import { PREPOSITION, SUBJECT_PRONOUN } from '../vocabulary/grammar';
 import { OWN_PROPOSAL, THIRD_PARTY } from '../vocabulary/modality';
@@ -25,7 +26,7 @@ import { DELIVERABLE } from '../vocabulary/nouns';
 import { CORRECTION } from '../vocabulary/replies';
 import { WORK_WORD } from '../vocabulary/schedule';
 import { OTHER_TOPIC, START_TOPIC } from '../vocabulary/topics';
-import { type Strength, STRENGTH } from './claims';
+import { STRENGTH, type Strength } from './claims';
 
 export interface StartRating {
   /** The candidate can start on the date, at an unnamed time after it, or not before it. */
@@ -136,7 +137,8 @@ export function rateOwnDate(
     if (!isNegated(scope)) return MENTIONED_END;
     return { relation: date.dueDate ? 'from' : 'notBefore', strength: STRENGTH.implied };
   }
-  if (isNegated(scope)) return null;
+  // "Not available in the last week of May" splits into two dates, and the negation covers both.
+  if (isNegated(scope) || (date.kind === 'month' && UNAVAILABILITY.occursIn(clause))) return null;
   if (AFTER_PREPOSITION.matchBefore(before)) {
     return { relation: 'after', strength: STRENGTH.implied };
   }

@@ -182,8 +182,3 @@ export const MEETING_FORM = new Vocabulary({
   en: 'chat, coffee, face, talk, look',
   nl: 'kop, koffie, samen, praatje, bakje',
 });
-
-export const JOINT_PROPOSAL = new Vocabulary({
-  en: 'shall we',
-  nl: 'zullen we',
-});
