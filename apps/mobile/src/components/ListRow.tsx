@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { type ColorToken, spacing } from '../theme';
 import { layout } from './layout';
 import { Text } from './Text';
@@ -11,10 +12,12 @@ interface ListRowProps {
   title: string;
   subtitle?: ReactNode;
   subtitleColor?: ColorToken;
-  /** The line limit of the title and of the subtitle; 0 means no limit. */
+  /** The line limit of the title and of the subtitle, doubled for large text; 0 means no limit. */
   maxLineCount?: number;
   isCompleted?: boolean;
   leading?: ReactNode;
+  /** A time or a status beside the text, or below it for large text. */
+  detail?: ReactNode;
   trailing?: ReactNode;
   /** Controls are siblings of the pressable area, so that screen readers reach each of them. */
   leadingControl?: ReactNode;
@@ -29,11 +32,14 @@ export function ListRow({
   maxLineCount = 2,
   isCompleted = false,
   leading,
+  detail,
   trailing,
   leadingControl,
   trailingControl,
   onPress,
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const numberOfLines = isLargeText ? maxLineCount * 2 : maxLineCount;
   const content = (
     <>
       {leading}
@@ -41,17 +47,19 @@ export function ListRow({
         <Text
           variant="bodyStrong"
           color={isCompleted ? 'textMuted' : 'text'}
-          numberOfLines={maxLineCount}
+          numberOfLines={numberOfLines}
           style={isCompleted && styles.completed}
         >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color={subtitleColor} numberOfLines={maxLineCount}>
+          <Text variant="caption" color={subtitleColor} numberOfLines={numberOfLines}>
             {subtitle}
           </Text>
         )}
+        {isLargeText && <View style={layout.row}>{detail}</View>}
       </View>
+      {!isLargeText && detail}
       {trailing}
     </>
   );

@@ -13,13 +13,19 @@ interface SearchFieldProps {
   /** The accessibility label. */
   label: string;
   placeholder: string;
+  initialQuery?: string;
   /** Must keep its identity between renders. */
   onSearch(query: string): void;
 }
 
-export function SearchField({ label, placeholder, onSearch }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  placeholder,
+  initialQuery = '',
+  onSearch,
+}: SearchFieldProps): ReactElement {
   const colors = useColors();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialQuery);
   const [isFocused, setIsFocused] = useState(false);
   const scheduleSearch = useMemo(() => debounce(onSearch, SEARCH_DEBOUNCE_MS), [onSearch]);
   useEffect(() => () => scheduleSearch.cancel(), [scheduleSearch]);

@@ -35,7 +35,7 @@ export function SegmentedControl<Value>({
               <Text
                 variant={isSelected ? 'captionStrong' : 'captionMedium'}
                 color={isSelected ? 'text' : 'textMuted'}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={1.3}
                 isCentered
               >
                 {option.label}

@@ -32,7 +32,7 @@ export function SelectButton({ label, text, icon, onPress }: SelectButtonProps):
       ]}
     >
       <Icon name={icon} color="accent" />
-      <Text numberOfLines={1} style={styles.text}>
+      <Text numberOfLines={2} style={styles.text}>
         {text}
       </Text>
       <Icon name="down" color="textMuted" size={16} />

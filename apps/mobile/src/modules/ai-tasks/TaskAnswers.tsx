@@ -1,10 +1,8 @@
 import type { TaskAnswer } from '@callega/core/documents';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { layout, RowCard, Section, Text } from '../../components';
-import { spacing } from '../../theme';
-import { SeekPill } from '../call-detail/player/SeekPill';
+import { RowCard, Section, Text } from '../../components';
+import { SeekRow } from '../call-detail/player/SeekRow';
 
 export function TaskAnswers({ answers }: { answers: readonly TaskAnswer[] }): ReactElement | null {
   if (answers.length === 0) return null;
@@ -12,21 +10,14 @@ export function TaskAnswers({ answers }: { answers: readonly TaskAnswer[] }): Re
     <Section title="Answers" detail={String(answers.length)}>
       <RowCard>
         {answers.map(({ question, answer, startMs }, index) => (
-          <View key={index} style={[layout.row, styles.row]}>
-            <View accessible style={layout.fill}>
-              <Text variant="captionMedium" color="ai">
-                {question}
-              </Text>
-              <Text color={answer === null ? 'textMuted' : 'text'}>{answer ?? 'Not answered'}</Text>
-            </View>
-            <SeekPill subject={question} startMs={startMs} />
-          </View>
+          <SeekRow key={index} subject={question} startMs={startMs}>
+            <Text variant="captionMedium" color="ai">
+              {question}
+            </Text>
+            <Text color={answer === null ? 'textMuted' : 'text'}>{answer ?? 'Not answered'}</Text>
+          </SeekRow>
         ))}
       </RowCard>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-});

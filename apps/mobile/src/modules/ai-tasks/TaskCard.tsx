@@ -10,6 +10,7 @@ import { getStartOfLocalDate } from '../../formatting/dates';
 import { formatTimer } from '../../formatting/durations';
 import { formatCount, joinDetails } from '../../formatting/text';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
 import { useDocument } from '../../sync';
 import { MIN_TARGET_SIZE, spacing } from '../../theme';
@@ -30,10 +31,16 @@ const SHORT_TYPE_LABELS: Record<AiTask['type'], string> = {
 };
 
 function StatusText({ icon, text }: StatusLine): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <>
       <Icon name={icon} color="textMuted" size={16} />
-      <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.statusText}>
+      <Text
+        variant="caption"
+        color="textMuted"
+        numberOfLines={isLargeText ? 3 : 2}
+        style={[styles.statusText, isLargeText && styles.wideStatusText]}
+      >
         {text}
       </Text>
     </>
@@ -54,11 +61,12 @@ function LiveStatusText({ call }: { call: Call | undefined }): ReactElement {
 
 function getResultLine(task: AiTask, call: Call | undefined): StatusLine {
   const reason = call && getMainAttentionReason(call);
-  if (reason)
+  if (reason) {
     return {
       icon: ATTENTION_DESCRIPTIONS[reason].icon,
       text: ATTENTION_DESCRIPTIONS[reason].title,
     };
+  }
   const { label } = getOutcomeDescription(task);
   if (task.outcome !== 'reached') return { icon: 'missedCall', text: label };
   return { icon: 'check', text: call ? getCallResultText(call) : label };
@@ -100,10 +108,10 @@ export const TaskCard = memo(function TaskCard({ task }: { task: AiTask }): Reac
           colleagueName && `For ${getFirstName(colleagueName)}`,
         )}
         leading={!isCompact && <ContactAvatar contact={contact} />}
-        trailing={<StatusPill status={task.status} />}
+        detail={<StatusPill status={task.status} />}
         onPress={openTask}
       />
-      <View style={[layout.row, styles.footer]}>
+      <View style={[layout.wrappingRow, styles.footer]}>
         {task.status === 'ready' && <StatusText {...getWaitLine(task, locale)} />}
         {task.status === 'ready' && canEdit && (
           <CancelTaskButton key={task.id} taskId={task.id} contactName={name} />
@@ -123,6 +131,13 @@ export const TaskCard = memo(function TaskCard({ task }: { task: AiTask }): Reac
 });
 
 const styles = StyleSheet.create({
-  footer: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: spacing.lg },
+  footer: {
+    minHeight: MIN_TARGET_SIZE,
+    alignContent: 'center',
+    rowGap: 0,
+    paddingHorizontal: spacing.lg,
+  },
   statusText: { flex: 1, marginVertical: spacing.sm },
+  // Wraps the button onto a line of its own.
+  wideStatusText: { minWidth: '80%' },
 });

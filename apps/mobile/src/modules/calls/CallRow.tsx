@@ -4,8 +4,9 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile, ListRow, Text } from '../../components';
+import { IconTile, layout, ListRow, Text } from '../../components';
 import { formatTime } from '../../formatting/dates';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { CallButton } from '../dialer/CallButton';
 import { useLocale } from '../organization/LocaleContext';
 import { useOwnership } from '../organization/useOwnership';
@@ -15,6 +16,7 @@ import { useCallParty } from './useCallParty';
 
 export const CallRow = memo(function CallRow({ call }: { call: Call }): ReactElement {
   const { timeZone } = useLocale();
+  const isLargeText = useIsLargeText();
   const { name } = useCallParty(call);
   const { colleagueName } = useOwnership(call.userId);
   const detail = colleagueName === null ? getCallDurationText(call) : getFirstName(colleagueName);
@@ -27,8 +29,8 @@ export const CallRow = memo(function CallRow({ call }: { call: Call }): ReactEle
       }
       maxLineCount={1}
       leading={<IconTile {...getCallIcon(call)} />}
-      trailing={
-        <View style={styles.trailing}>
+      detail={
+        <View style={isLargeText ? [layout.wrappingRow, layout.fill] : styles.detailColumn}>
           <Text variant="captionMedium">{formatTime(call.startedAt, timeZone)}</Text>
           {detail !== null && (
             <Text variant="caption" color="textMuted" numberOfLines={1}>
@@ -48,5 +50,5 @@ export const CallRow = memo(function CallRow({ call }: { call: Call }): ReactEle
 });
 
 const styles = StyleSheet.create({
-  trailing: { maxWidth: '30%', alignItems: 'flex-end', gap: 2 },
+  detailColumn: { maxWidth: '30%', alignItems: 'flex-end', gap: 2 },
 });

@@ -26,7 +26,8 @@ export const ContactCallRow = memo(function ContactCallRow({ call }: { call: Cal
       subtitle={getCallResultText(call)}
       maxLineCount={1}
       leading={<IconTile {...getCallIcon(call)} />}
-      trailing={decision === null ? <Chevron /> : <Pill text={DECISION_LABELS[decision]} />}
+      detail={decision !== null && <Pill text={DECISION_LABELS[decision]} />}
+      trailing={decision === null && <Chevron />}
       onPress={() => router.navigate(`/call/${call.id}`)}
     />
   );

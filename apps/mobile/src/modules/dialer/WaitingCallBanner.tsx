@@ -14,7 +14,7 @@ export function WaitingCallBanner({ call }: { call: IncomingCall }): ReactElemen
   return (
     <Card role="alert" style={[layout.row, styles.banner]}>
       <View style={layout.fill}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {name}
         </Text>
         <Text variant="caption" color="textMuted">

@@ -20,7 +20,7 @@ export const AttentionRow = memo(function AttentionRow({ call }: { call: Call })
       subtitle={question === undefined ? title : `Asked: ${question}`}
       subtitleColor="warning"
       leading={<IconTile icon={icon} tone="warning" />}
-      trailing={
+      detail={
         <Text variant="caption" color="textMuted">
           {formatRecentTime(call.startedAt, locale)}
         </Text>

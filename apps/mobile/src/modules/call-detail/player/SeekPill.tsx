@@ -5,7 +5,7 @@ import { formatTimer } from '../../../formatting/durations';
 import type { Tone } from '../../../theme';
 import { useRecordingPlayer } from './PlayerContext';
 
-interface SeekPillProps {
+export interface SeekPillProps {
   /** What was said at `startMs`, for the accessibility label. */
   subject: string;
   startMs: number | null | undefined;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, layout, RowCard, Section, Text } from '../../../components';
 import { spacing } from '../../../theme';
-import { SeekPill } from '../player/SeekPill';
+import { SeekRow } from '../player/SeekRow';
 
 export function Agreements({ summary }: { summary: Summary }): ReactElement | null {
   if (summary.agreements.length === 0) return null;
@@ -12,14 +12,16 @@ export function Agreements({ summary }: { summary: Summary }): ReactElement | nu
     <Section title="Agreements" detail={String(summary.agreements.length)}>
       <RowCard>
         {summary.agreements.map((agreement, index) => (
-          <View key={index} style={styles.row}>
-            <Icon name="agreement" color="accent" size={24} />
-            <Text style={layout.fill}>{agreement}</Text>
-            <SeekPill
-              subject={`Agreed: ${agreement}`}
-              startMs={summary.agreementEvidence[index]?.startMs}
-            />
-          </View>
+          <SeekRow
+            key={index}
+            subject={`Agreed: ${agreement}`}
+            startMs={summary.agreementEvidence[index]?.startMs}
+          >
+            <View style={styles.agreement}>
+              <Icon name="agreement" color="accent" size={24} />
+              <Text style={layout.fill}>{agreement}</Text>
+            </View>
+          </SeekRow>
         ))}
       </RowCard>
     </Section>
@@ -27,5 +29,5 @@ export function Agreements({ summary }: { summary: Summary }): ReactElement | nu
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  agreement: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -3,6 +3,7 @@ import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, IconTile, ListRow, RowCard, Section } from '../../../components';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useDocuments, useMember } from '../../../sync';
 import { spacing } from '../../../theme';
 import { ActionItemRow } from '../../action-items/ActionItemRow';
@@ -24,6 +25,7 @@ const CallActionItemRow = memo(function CallActionItemRow({
   assigneeName,
   onEdit,
 }: CallActionItemRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <ActionItemRow
       item={item}
@@ -31,7 +33,13 @@ const CallActionItemRow = memo(function CallActionItemRow({
       maxLineCount={0}
       onPress={onEdit && (() => onEdit(item))}
       trailingControl={
-        <View style={[styles.controls, onEdit && styles.editableControls]}>
+        <View
+          style={
+            isLargeText
+              ? styles.stackedControls
+              : [styles.controls, onEdit && styles.editableControls]
+          }
+        >
           <SeekPill subject={item.text} startMs={item.evidence?.startMs} />
           {onEdit && (
             <IconButton
@@ -95,6 +103,7 @@ export function CallActionItems({ call }: { call: Call }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  stackedControls: { alignItems: 'center', gap: spacing.md, marginRight: -spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'center' },
   editableControls: { marginRight: -spacing.lg },
 });
