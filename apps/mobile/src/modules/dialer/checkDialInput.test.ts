@@ -2,7 +2,12 @@ import { expect, test } from 'vitest';
 
 import { checkDialInput } from './checkDialInput';
 
-const conditions = { defaultCountry: 'NL', isOnline: true, subscriptionActive: true };
+const conditions = {
+  businessNumber: '+31201234567',
+  defaultCountry: 'NL',
+  isOnline: true,
+  subscriptionActive: true,
+};
 
 test('allows a valid number and normalizes it', () => {
   expect(checkDialInput('06 12345678', conditions)).toEqual({
@@ -26,6 +31,7 @@ test.each([
   ['0612345678', { subscriptionActive: false }, 'read-only'],
   ['06123', {}, 'not a valid phone number'],
   ['0900 1234', {}, 'Premium-rate'],
+  ['020 123 4567', {}, 'your own business number'],
 ])('refuses %s with %j', (input, overrides, expectedMessage) => {
   expect(checkDialInput(input, { ...conditions, ...overrides })).toEqual({
     result: 'refused',
