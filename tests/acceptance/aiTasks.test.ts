@@ -170,6 +170,17 @@ describe('New AI task', () => {
     expect(queryButton('Save task')).toBeDisabled();
   });
 
+  test('a candidate search without a result fills in the new contact', async () => {
+    await signIn();
+    await openTaskForm('Mila de Vries');
+    await pressButton('Candidate: Mila de Vries');
+
+    await fillField('Search candidates', 'Zeynep Kaya');
+    await pressButton('Add contact');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Zeynep Kaya');
+  });
+
   test('an opt-out blocks a new task until an admin clears it', async () => {
     await runTask('optsOut');
     await openTaskForm('Mila de Vries');

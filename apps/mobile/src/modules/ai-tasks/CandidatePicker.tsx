@@ -1,12 +1,12 @@
 import type { Contact } from '@callega/core/documents';
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Divider, EmptyState, layout, ListRow, Pill, SearchField, Sheet } from '../../components';
 import { ContactAvatar } from '../contacts/ContactAvatar';
 import { getContactSubtitle } from '../contacts/contactDescriptions';
+import { openNewContact } from '../contacts/openNewContact';
 import { useContactSearch } from '../contacts/useContactSearch';
 import { useLocale } from '../organization/LocaleContext';
 import { useOpenTask } from './useOpenTask';
@@ -22,7 +22,7 @@ function CandidateRow({ contact, onPress }: { contact: Contact; onPress(): void 
       subtitle={getContactSubtitle(contact, defaultCountry)}
       maxLineCount={1}
       leading={<ContactAvatar contact={contact} />}
-      trailing={
+      detail={
         isOptedOut ? (
           <Pill text="Opted out" tone="warning" />
         ) : (
@@ -34,13 +34,24 @@ function CandidateRow({ contact, onPress }: { contact: Contact; onPress(): void 
   );
 }
 
-function CandidateList({ onSelect }: { onSelect(contactId: string): void }): ReactElement {
+interface CandidatePickerProps {
+  onSelect(contactId: string): void;
+  onClose(): void;
+}
+
+export function CandidatePicker({ onSelect, onClose }: CandidatePickerProps): ReactElement {
+  // Sheet unmounts its children while the contact form covers it, so `query` is kept here.
   const [query, setQuery] = useState('');
   const candidates = useContactSearch(query, 'candidate');
   return (
-    <>
+    <Sheet title="Choose a candidate" hasList onClose={onClose}>
       <View style={layout.gutter}>
-        <SearchField label="Search candidates" placeholder="Name or number" onSearch={setQuery} />
+        <SearchField
+          label="Search candidates"
+          placeholder="Name or number"
+          initialQuery={query}
+          onSearch={setQuery}
+        />
       </View>
       <FlashList
         data={candidates}
@@ -57,24 +68,11 @@ function CandidateList({ onSelect }: { onSelect(contactId: string): void }): Rea
             action={{
               label: 'Add contact',
               icon: 'addContact',
-              onPress: () => router.navigate('/contact/new'),
+              onPress: () => openNewContact(query),
             }}
           />
         }
       />
-    </>
-  );
-}
-
-interface CandidatePickerProps {
-  onSelect(contactId: string): void;
-  onClose(): void;
-}
-
-export function CandidatePicker({ onSelect, onClose }: CandidatePickerProps): ReactElement {
-  return (
-    <Sheet title="Choose a candidate" hasList onClose={onClose}>
-      <CandidateList onSelect={onSelect} />
     </Sheet>
   );
 }

@@ -1,10 +1,10 @@
 import type { AiTask } from '@callega/core/documents';
-import { MAX_ATTEMPTS_PER_TASK } from '@callega/core/scheduling';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Chevron, IconTile, ListRow, RowCard, Section, TextCard } from '../../components';
 import { formatDayAndTime } from '../../formatting/dates';
+import { joinDetails } from '../../formatting/text';
 import { getCallDurationText, getCallResultText } from '../calls/callDescriptions';
 import { useSortedCalls } from '../calls/useSortedCalls';
 import { useLocale } from '../organization/LocaleContext';
@@ -21,13 +21,16 @@ export function TaskDetails({ task, currentCallId }: TaskDetailsProps): ReactEle
   return (
     <>
       {attempts.length > 0 && (
-        <Section title="Attempts" detail={`${task.attemptCount} of ${MAX_ATTEMPTS_PER_TASK}`}>
+        <Section title="Attempts" detail={String(attempts.length)}>
           <RowCard>
             {attempts.map((call) => (
               <ListRow
                 key={call.id}
-                title={formatDayAndTime(call.startedAt, locale)}
-                subtitle={getCallDurationText(call) ?? getCallResultText(call)}
+                title={joinDetails(
+                  formatDayAndTime(call.startedAt, locale),
+                  getCallDurationText(call),
+                )}
+                subtitle={getCallResultText(call)}
                 leading={<IconTile icon="ai" tone="ai" />}
                 trailing={call.id !== currentCallId && <Chevron />}
                 onPress={

@@ -12,12 +12,18 @@ import {
   SegmentedControl,
   TabHeader,
 } from '../../components';
+import { useDocument } from '../../sync';
 import { GUTTER, radii, spacing } from '../../theme';
 import { SyncGate } from '../organization/SyncGate';
 import { useSubscriptionGuard } from '../organization/useSubscriptionGuard';
 import { CallingWindowHero } from './CallingWindowHero';
 import { TaskCard } from './TaskCard';
-import { WORK_LIST_SEGMENTS, type WorkListSegment } from './taskSelectors';
+import {
+  getTaskSegment,
+  WORK_LIST_SEGMENTS,
+  type WorkList,
+  type WorkListSegment,
+} from './taskSelectors';
 import { useWorkList } from './useWorkList';
 
 const SEGMENT_TEXTS: Record<
@@ -50,8 +56,19 @@ function renderTask({ item }: { item: AiTask }): ReactElement {
   );
 }
 
+function useSelectedSegment(workList: WorkList, selection: string | undefined): WorkListSegment {
+  const selectedTask = useDocument('aiTasks', selection ?? null);
+  if (selectedTask) return getTaskSegment(selectedTask);
+  const isSelected = (segment: WorkListSegment): boolean =>
+    selection === undefined ? workList[segment].length > 0 : segment === selection;
+  return WORK_LIST_SEGMENTS.find(isSelected) ?? 'ready';
+}
+
 interface WorkListScreenProps {
-  /** A segment name, or the id of a task whose segment is shown while the task progresses. */
+  /**
+   * A segment name, or the id of a task whose segment is shown while the task progresses.
+   * Undefined selects the first segment that has tasks.
+   */
   selection?: string;
 }
 
@@ -59,10 +76,7 @@ export function WorkListScreen({ selection }: WorkListScreenProps): ReactElement
   const workList = useWorkList();
   const createTask = useSubscriptionGuard(() => router.navigate('/task/new'));
 
-  const selectedSegment =
-    WORK_LIST_SEGMENTS.find(
-      (segment) => segment === selection || workList[segment].some((task) => task.id === selection),
-    ) ?? 'ready';
+  const selectedSegment = useSelectedSegment(workList, selection);
   const { emptyTitle, emptyMessage } = SEGMENT_TEXTS[selectedSegment];
   const segmentOptions = WORK_LIST_SEGMENTS.map((value) => ({
     value,

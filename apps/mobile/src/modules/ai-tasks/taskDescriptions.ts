@@ -44,7 +44,7 @@ const OUTCOME_DESCRIPTIONS: Record<TaskOutcome, OutcomeDescription> = {
 
 const FAILURE_DESCRIPTION: OutcomeDescription = {
   label: 'Call failed',
-  message: 'The call could not be completed. Your digital colleague does not redial by itself.',
+  message: 'The call could not be completed. Your digital colleague will not try again.',
 };
 
 /** A finished task without an outcome has failed. */

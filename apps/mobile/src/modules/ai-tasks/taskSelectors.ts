@@ -34,3 +34,9 @@ export function selectWorkList(tasks: readonly AiTask[], userId: string): WorkLi
       .sort((left, right) => getAttemptTimeMs(right) - getAttemptTimeMs(left)),
   };
 }
+
+/** Returns the segment that lists `task`, or listed it until its review or cancellation. */
+export function getTaskSegment(task: AiTask): WorkListSegment {
+  if (isTaskFinished(task)) return 'returned';
+  return task.status === 'underway' ? 'underway' : 'ready';
+}

@@ -1,5 +1,4 @@
 import type { Contact, ContactKind } from '@callega/core/documents';
-import { router } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +15,7 @@ import { GUTTER, spacing } from '../../theme';
 import { SyncGate } from '../organization/SyncGate';
 import { useSubscriptionGuard } from '../organization/useSubscriptionGuard';
 import { ContactRow } from './ContactRow';
+import { openNewContact } from './openNewContact';
 import { useContactSearch } from './useContactSearch';
 
 const KIND_OPTIONS = [
@@ -32,13 +32,7 @@ export function ContactsScreen(): ReactElement {
   const contacts = useContactSearch(query, kind);
   const sections = useMemo(() => [{ key: 'contacts', items: contacts }], [contacts]);
   // A search without a result fills in the new contact's number or name.
-  const unmatchedQuery = contacts.length === 0 ? query.trim() : '';
-  const params = /\p{L}/u.test(unmatchedQuery)
-    ? { name: unmatchedQuery }
-    : { phoneNumber: unmatchedQuery };
-  const addContact = useSubscriptionGuard(() =>
-    router.navigate({ pathname: '/contact/new', params }),
-  );
+  const addContact = useSubscriptionGuard(() => openNewContact(contacts.length === 0 ? query : ''));
   const addAction = { label: 'Add contact', icon: 'addContact', onPress: addContact } as const;
 
   const emptyState =
