@@ -37,11 +37,15 @@ function createEngine(documentsByCollection: Record<string, { id: string }[]>) {
 }
 
 /** Renders `element` as a signed-in member's only screen, without a backend. */
-export async function renderMemberScreen(element: ReactElement, documentsByCollection = {}) {
+export async function renderMemberScreen(
+  element: ReactElement,
+  documentsByCollection = {},
+  { isOnline = true } = {},
+) {
   const callEvents = new Emitter<CallEvent>();
   const services = {
     clock,
-    networkService: { isOnline: () => true, onChange: createNoopSubscription },
+    networkService: { isOnline: () => isOnline, onChange: createNoopSubscription },
     permissionService: { getStatus: async () => 'granted', onChange: createNoopSubscription },
     callService: {
       connect: createNoopSubscription,

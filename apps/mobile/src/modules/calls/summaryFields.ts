@@ -22,8 +22,10 @@ export function formatFact(facts: CandidateFacts, field: FactField): string | nu
 
 /** Returns "32 h · 40 min", without the amounts that were not discussed. */
 export function formatAmounts({ hoursPerWeek, travelTimeMin }: CandidateFacts): string {
+  // Without the hours before it, "40 min" reads as the duration of the call.
+  const travelUnit = hoursPerWeek === null ? 'min travel' : 'min';
   return joinDetails(
     hoursPerWeek !== null && `${hoursPerWeek} h`,
-    travelTimeMin !== null && `${travelTimeMin} min`,
+    travelTimeMin !== null && `${travelTimeMin} ${travelUnit}`,
   );
 }

@@ -7,6 +7,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { callFunction } from '../../../services/callFunction';
 import { useServices } from '../../../services/ServicesContext';
 import { showRequestError } from '../../../services/showErrors';
+import { useIsOnline } from '../../../services/useIsOnline';
 import { spacing } from '../../../theme';
 import { getCallResultText } from '../../calls/callDescriptions';
 import { isCallProcessing } from '../../calls/callSelectors';
@@ -76,7 +77,19 @@ function MissingSummary({ call }: { call: Call }): ReactElement {
 export function CallStateCard({ call }: { call: Call }): ReactElement {
   const reviewAction = useReviewAction(call);
 
-  if (call.status === 'ringing' || call.status === 'active') {
+  const isOnline = useIsOnline();
+  const isLive = call.status === 'ringing' || call.status === 'active';
+  // The cached progress is stale while offline: the call may have ended since.
+  if (!isOnline && (isLive || isCallProcessing(call))) {
+    return (
+      <EmptyState
+        illustration="disconnected"
+        title="Waiting for a connection"
+        message="The summary appears here once you are back online."
+      />
+    );
+  }
+  if (isLive) {
     return (
       <EmptyState
         illustration={call.agent === 'ai' ? 'colleague' : 'speech'}

@@ -1,0 +1,34 @@
+import { test } from '@jest/globals';
+
+import { renderMemberScreen } from '../../../../../tests/jest/renderMemberScreen';
+import { expectNoText, expectText } from '../../../../../tests/jest/userActions';
+import { buildCall, buildSummary } from '../../../../../tests/support/documents';
+import { CallDetail } from './CallDetail';
+
+function renderCorrectedCall(summaryCorrections) {
+  const summary = buildSummary();
+  const call = buildCall({ status: 'completed', processing: 'done', summary, summaryCorrections });
+  return renderMemberScreen(<CallDetail call={call} />);
+}
+
+test.each([{ status: 'active' }, { status: 'completed', processing: 'transcribing' }])(
+  'a call with %j waits for a connection while offline',
+  async (fields) => {
+    await renderMemberScreen(<CallDetail call={buildCall(fields)} />, {}, { isOnline: false });
+
+    await expectText('Waiting for a connection');
+  },
+);
+
+test('the summary text is marked as older than a corrected fact', async () => {
+  await renderCorrectedCall({ hoursPerWeek: 36 });
+
+  await expectText('Written before the correction');
+});
+
+test('an edited summary text is not marked as older', async () => {
+  await renderCorrectedCall({ hoursPerWeek: 36, text: 'Wants 36 hours.' });
+
+  await expectText(/Wants 36 hours/);
+  await expectNoText('Written before the correction');
+});
