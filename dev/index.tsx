@@ -1,3 +1,5 @@
+import './mobile/browserPreview.css';
+
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';

@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from '../support/findChromium';
-import { BASE_PORT } from './support/settings';
+import { BASE_PORT, CHROMIUM_ARGUMENTS } from './support/settings';
 
 export default defineConfig({
   tsconfig: './tsconfig.json',
@@ -19,7 +19,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-background-networking', '--disable-component-update', '--disable-sync'],
+      args: CHROMIUM_ARGUMENTS,
     },
   },
   projects: [

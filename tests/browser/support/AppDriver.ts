@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import { createDevClient } from '@callega/dev/shared/devClient';
 import { expect, type Page } from '@playwright/test';
 
@@ -9,65 +11,65 @@ export const devClient = createDevClient({ basePort: BASE_PORT });
 export class AppDriver {
   constructor(readonly page: Page) {}
 
-  getByRole(role, name) {
+  getByRole(role: Parameters<Page['getByRole']>[0], name: string | RegExp) {
     return this.page.getByRole(role, { name, exact: true }).filter({ visible: true }).first();
   }
 
   /** Screens below the top one stay mounted, so the last match is the one on top. */
-  getByText(text) {
+  getByText(text: string | RegExp) {
     return this.page.getByText(text, { exact: true }).filter({ visible: true }).last();
   }
 
-  async waitForText(text) {
-    await expect(this.getByText(text)).toBeVisible();
+  async waitForText(text: string | RegExp) {
+    await this.getByText(text).waitFor();
   }
 
-  async scrollToText(text) {
-    await this.getByText(text).evaluate((element) => element.scrollIntoView({ block: 'start' }));
-  }
-
-  async pressButton(name) {
-    await this.getByRole('button', name).click();
-  }
-
-  async selectTab(name) {
-    await this.getByRole('tab', name).click();
-  }
-
-  async fillField(label, text) {
-    await this.page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
-  }
-
-  async openPath(path) {
-    await this.page.goto(`${path}?controls=hidden`);
-  }
-
-  async setDeviceSettings(settings) {
-    await this.page.evaluate(
-      (changes) => globalThis.callegaDev.deviceSettings.setState(changes),
-      settings,
+  async scrollToText(text: string | RegExp) {
+    await this.getByText(text).evaluate((element: { scrollIntoView(): void }) =>
+      element.scrollIntoView(),
     );
   }
 
-  async requestCode(email) {
+  async pressButton(name: string | RegExp) {
+    await this.getByRole('button', name).click();
+  }
+
+  async selectTab(name: string | RegExp) {
+    await this.getByRole('tab', name).click();
+  }
+
+  async fillField(label: string, text: string) {
+    await this.page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+  }
+
+  async openPath(path: string) {
+    await this.page.goto(`${path}?controls=hidden`);
+  }
+
+  async setDeviceSettings(settings: object) {
+    await this.page.evaluate(`callegaDev.deviceSettings.setState(${JSON.stringify(settings)})`);
+  }
+
+  async requestCode(email: string) {
     await this.fillField('Work e-mail', email);
     await this.pressButton('Send code');
     await this.waitForText('Check your e-mail');
   }
 
-  async enterMailedCode(email) {
-    const { code } = await devClient.getLatestSignInCode({ email });
-    await this.fillField('Sign-in code', code);
+  async enterMailedCode(email: string) {
+    const signInCode = await devClient.getLatestSignInCode({ email });
+    assert(signInCode !== null, `No code was mailed to ${email}`);
+    await this.fillField('Sign-in code', signInCode.code);
   }
 
-  async signIn(email) {
+  async signIn(email: string) {
     await this.openPath('/');
     await this.requestCode(email);
     await this.enterMailedCode(email);
-    await expect(this.getByRole('button', 'Settings')).toBeVisible();
+    await this.getByRole('button', 'Settings').waitFor();
   }
 
-  async addContact(name, phoneNumber) {
+  async addContact(name: string, phoneNumber: string) {
     await this.selectTab('Contacts');
     await this.pressButton('New contact');
     await this.fillField('Name', name);
@@ -86,12 +88,12 @@ export class AppDriver {
     await expect(this.getByRole('tab', 'Summary')).toBeVisible();
   }
 
-  async completeCall(contactName) {
+  async completeCall(contactName: string) {
     await this.pressButton(`Call ${contactName}`);
     await this.hangUpWhenActive();
   }
 
-  async openTaskForm(contactName) {
+  async openTaskForm(contactName: string) {
     await this.selectTab(/^Work list/);
     await this.pressButton('New AI task');
     await this.pressButton(/^Candidate: /);

@@ -8,7 +8,7 @@ import {
   RECENT_TASK_LIMIT,
 } from '../store/retentionLimits';
 import type { SyncOptions } from '../SyncOptions';
-import { fetchDocuments } from './firestoreAccess';
+import { fetchAllDocuments, fetchDocuments } from './firestoreAccess';
 
 type InitialDocuments = Omit<Replica, 'cursorMs'>;
 
@@ -61,5 +61,5 @@ export async function fetchInitialDocuments(
   if (name === 'calls') return fetchInitialCalls(options);
   if (name === 'actionItems') return fetchInitialActionItems(options);
   if (name === 'aiTasks') return fetchInitialTasks(options);
-  return { documents: indexById(await fetchDocuments(options, name)), truncatedAtMs: null };
+  return { documents: indexById(await fetchAllDocuments(options, name)), truncatedAtMs: null };
 }

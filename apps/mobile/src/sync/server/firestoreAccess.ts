@@ -11,12 +11,15 @@ import {
   type FieldPath,
   type FirestoreErrorCode,
   getDocsFromServer,
+  limit,
   query,
   type QueryConstraint,
+  startAfter,
   where,
 } from 'firebase/firestore';
 import type { z } from 'zod';
 
+import { FULL_LOAD_PAGE_SIZE } from '../store/retentionLimits';
 import type { SyncOptions } from '../SyncOptions';
 
 /** Firestore's limit for the values of an `in` filter. */
@@ -50,6 +53,20 @@ export async function fetchDocuments<Name extends CollectionName>(
   const reference = getCollectionReference(options, name);
   const snapshot = await getDocsFromServer(query(reference, ...constraints));
   return parseSnapshots(documentSchemas[name], snapshot.docs);
+}
+
+export async function fetchAllDocuments<Name extends CollectionName>(
+  options: SyncOptions,
+  name: Name,
+): Promise<DocumentsByCollection[Name][]> {
+  const firstPageQuery = query(getCollectionReference(options, name), limit(FULL_LOAD_PAGE_SIZE));
+  let page = await getDocsFromServer(firstPageQuery);
+  const snapshots = [...page.docs];
+  while (page.size === FULL_LOAD_PAGE_SIZE) {
+    page = await getDocsFromServer(query(firstPageQuery, startAfter(snapshots.at(-1))));
+    snapshots.push(...page.docs);
+  }
+  return parseSnapshots(documentSchemas[name], snapshots);
 }
 
 /** Fetches the documents whose `field` is one of `ids`. */

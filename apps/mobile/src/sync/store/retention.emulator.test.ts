@@ -1,6 +1,11 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
-import { buildActionItem, buildAiTask, buildCall } from '../../../../../tests/support/documents';
+import {
+  buildActionItem,
+  buildAiTask,
+  buildCall,
+  buildContact,
+} from '../../../../../tests/support/documents';
 import {
   createSyncProject,
   type SyncProject,
@@ -19,6 +24,7 @@ vi.mock('./retentionLimits', () => ({
   RECENT_CALL_LIMIT: 10,
   RECENT_ACTION_ITEM_LIMIT: 20,
   RECENT_TASK_LIMIT: 5,
+  FULL_LOAD_PAGE_SIZE: 3,
 }));
 
 const OLD_TIME = new Date('2019-01-01');
@@ -30,6 +36,7 @@ function buildList<Item>(length: number, buildItem: (index: number) => Item) {
 }
 
 const SEED = {
+  contacts: buildList(7, (index) => buildContact({ id: `contact-${index}` })),
   calls: [
     buildCall({ id: 'needs-attention', startedAt: OLD_TIME, needsAttention: true }),
     buildCall({ id: 'has-open-item', startedAt: OLD_TIME, taskId: 'has-cached-call' }),
@@ -107,6 +114,10 @@ async function loadAllPages(contactId: string | null) {
 }
 
 describe('the initial load caches', () => {
+  test('the contacts of every page', () => {
+    expect(phone.documents.contacts.size).toBe(SEED.contacts.length);
+  });
+
   test('the recent calls and the older calls that need action', () => {
     expect(getOldIds('calls')).toEqual(['has-open-item', 'has-returned-task', 'needs-attention']);
     expect(phone.documents.calls.size).toBe(RECENT_CALL_LIMIT + 3);
