@@ -9,6 +9,8 @@ interface PredicateTransition {
   isMatch(token: Token): boolean;
   /** The words that can match; null when only numbers can. */
   shape: WordShape | null;
+  /** The last character that a word needs, or undefined for any. It saves most calls of `isMatch`. */
+  lastCharacter: string | undefined;
   next: State;
 }
 
@@ -57,7 +59,8 @@ function createPredicateBuilder(
   isMatch: (token: Token) => boolean,
   shape: WordShape | null = { prefix: '', suffix: '' },
 ): StateBuilder {
-  return (next) => createState({ predicateTransitions: [{ isMatch, shape, next }] });
+  const lastCharacter = shape?.suffix.at(-1);
+  return (next) => createState({ predicateTransitions: [{ isMatch, shape, lastCharacter, next }] });
 }
 
 const buildAnyToken = createPredicateBuilder(() => true);

@@ -15,7 +15,10 @@ function getMatchEnd(tokens: readonly Token[], state: State, index: number): num
   if (targets) {
     for (const next of targets) end = Math.max(end, getMatchEnd(tokens, next, index + 1));
   }
-  for (const { isMatch, next } of state.predicateTransitions) {
+  for (const { isMatch, lastCharacter, next } of state.predicateTransitions) {
+    if (lastCharacter !== undefined && lastCharacter !== token.word[token.word.length - 1]) {
+      continue;
+    }
     if (isMatch(token)) end = Math.max(end, getMatchEnd(tokens, next, index + 1));
   }
   return end;

@@ -28,7 +28,8 @@ function isDateAccepted(agreement: Agreement, clause: Clause): boolean {
     return isPositive(stance) || (agreement.isAgreed && !agreement.date);
   }
   const isAnswer = agreement.clauses[0].utterance !== clause.utterance;
-  if (!reply) return isAnswer && !clause.isQuestion;
+  // The last words of a call settle a day when they answer a proposal or state a time.
+  if (!reply) return (isAnswer || clause.clockTimes.length > 0) && !clause.isQuestion;
   return !isNegative(stance) || precedesOtherQuestion(clause);
 }
 

@@ -66,3 +66,9 @@ test.each([
 ])('ignores past and unrelated appointments (%s): %s', (language, script) => {
   expect(listActionItems(script, language)).toEqual([]);
 });
+
+test('a meeting that is stated with its time in the last words of a call stands', () => {
+  const script = 'U: Dat was alles. R: Mooi, dan plannen we dinsdag om half drie een gesprek.';
+
+  expect(listActionItems(script, 'nl')).toEqual(['both 01-19 Gesprek om 14:30']);
+});

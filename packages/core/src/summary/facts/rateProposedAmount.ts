@@ -13,7 +13,7 @@ import { OTHER_PERSON, UNCERTAINTY, WISH } from '../vocabulary/modality';
 import { MERE_INTEREST, READ_BACK } from '../vocabulary/replies';
 import type { Amount } from './Amount';
 import { isKept, isRelevantAmount, isRuledOut } from './amountCues';
-import { type Strength, STRENGTH } from './claims';
+import { STRENGTH, type Strength } from './claims';
 
 /** Returns the option that a reply such as "the bigger one" or "the one in Soest" picks. */
 function findChosenOption(options: Amount[], reply: Utterance): Amount | undefined {
