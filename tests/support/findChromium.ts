@@ -5,7 +5,8 @@ export function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     spawnSync('which', ['chromium'], { encoding: 'utf8' }).stdout.trim();
-  if (executablePath === '')
+  if (executablePath === '') {
     throw new Error('chromium is not on PATH; install it or set CHROMIUM_PATH');
+  }
   return executablePath;
 }

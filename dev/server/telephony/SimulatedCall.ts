@@ -34,6 +34,7 @@ export class SimulatedCall {
   protected readonly callKey: CallKey;
   private timers: NodeJS.Timeout[] = [];
   /** Set once the call is answered and its script is synthesized. */
+  private recordingPrepared = Promise.resolve();
   private recordingEndsAtMs: number | undefined;
   private readonly runSerially = pLimit(1);
 
@@ -77,7 +78,7 @@ export class SimulatedCall {
     this.cancelSteps();
     this.record.status = 'active';
     this.notifyApps({ type: 'active', callId: this.record.callId });
-    this.prepareRecording().catch(this.services.reportError);
+    this.recordingPrepared = this.prepareRecording().catch(this.services.reportError);
     this.scheduleRemoteBehavior();
     await this.reportProgress({ type: 'answered', userId: answeringUserId });
   }
@@ -89,6 +90,7 @@ export class SimulatedCall {
     this.record.status = 'ended';
     this.notifyApps({ type: 'ended', callId: this.record.callId, reason: endReason });
     // The recording holds the whole script whenever the user hangs up, so it sets the duration.
+    await this.recordingPrepared;
     await this.reportProgress({ type: 'ended', endReason }, this.recordingEndsAtMs);
     if (previousStatus === 'active') {
       const { recorder, reportError } = this.services;

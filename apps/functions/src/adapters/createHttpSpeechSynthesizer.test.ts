@@ -93,8 +93,9 @@ test('requests a text again after 100 other texts', async () => {
   const { synthesizer, requests } = await startSynthesizer(sendAudio);
   const otherTexts = Array.from({ length: 100 }, (_, index) => `${index}`);
 
-  for (const text of ['Hello', ...otherTexts, 'Hello'])
+  for (const text of ['Hello', ...otherTexts, 'Hello']) {
     await synthesizer.synthesizeSpeech(text, 'en');
+  }
 
   expect(requests).toHaveLength(102);
 });

@@ -27,8 +27,9 @@ function createPhonesSchema(
   return z.array(z.object({ input: z.string().trim() })).transform((rows, context) => {
     const phoneNumbers = new Set<string>();
     const isBlank = rows.every((row) => row.input === '');
-    if (isBlank)
+    if (isBlank) {
       context.addIssue({ code: 'custom', path: [0, 'input'], message: 'Enter a phone number' });
+    }
 
     for (const [index, { input }] of rows.entries()) {
       const phoneNumber = normalizePhoneNumber(input, defaultCountry);

@@ -18,16 +18,19 @@ function getWindowStatusTexts(
   dateContext: DateContext,
 ): { state: string; detail: string } {
   const { subscriptionActive, timeZone, callingWindow } = organization;
-  if (!subscriptionActive)
+  if (!subscriptionActive) {
     return { state: 'paused', detail: 'Tasks wait until the subscription is active' };
+  }
   const status = getWindowStatus({ now, timeZone, callingWindow });
-  if (status.isOpen)
+  if (status.isOpen) {
     return {
       state: 'on duty',
       detail: `Calls until ${formatTime(status.closesAt, timeZone)} today`,
     };
-  if (status.opensAt === null)
+  }
+  if (status.opensAt === null) {
     return { state: 'off duty', detail: 'An admin can set calling hours in Settings' };
+  }
   return {
     state: 'off duty',
     detail: `Calls again ${formatUpcomingTime(status.opensAt, dateContext)}`,

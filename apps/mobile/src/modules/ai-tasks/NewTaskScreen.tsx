@@ -77,8 +77,9 @@ export function NewTaskScreen({ contactId = '' }: { contactId?: string }): React
   );
 
   useEffect(() => {
-    if (isSubmitSuccessful)
+    if (isSubmitSuccessful) {
       router.dismissTo({ pathname: '/work-list', params: { selection: taskId } });
+    }
   }, [isSubmitSuccessful, taskId]);
 
   const isBlocked = blockingTask !== undefined || isOptedOut;

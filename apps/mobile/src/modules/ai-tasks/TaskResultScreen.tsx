@@ -49,10 +49,11 @@ export function TaskResultScreen({ taskId }: { taskId: string }): ReactElement {
   const resultCallId = task && isTaskFinished(task) ? task.lastCallId : null;
   const { status, call, retry } = useCall(resultCallId);
 
-  if (!task)
+  if (!task) {
     return (
       <MissingDocumentScreen subject="Task" status={syncStatus} onRetry={syncControls.retry} />
     );
+  }
   if (resultCallId === null) return <TaskOverview task={task} />;
   return call ? (
     <CallDetail call={call} />

@@ -21,8 +21,9 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
 
 export function useSessionController(): SessionController {
   const controller = use(SessionContext);
-  if (controller === null)
+  if (controller === null) {
     throw new Error('useSessionController must be called below SessionProvider');
+  }
   return controller;
 }
 

@@ -12,8 +12,9 @@ export function SubscriptionRequiredScreen(): ReactElement | null {
 
   const retryCheck = useAsyncAction(async (session: Session) => {
     await controller.checkSubscription(session);
-    if (controller.store.getState().status !== 'signedIn')
+    if (controller.store.getState().status !== 'signedIn') {
       showToast('No active subscription found yet');
+    }
   }, showRequestError);
 
   if (state.status !== 'subscriptionRequired') return null;

@@ -20,15 +20,15 @@ test.each([{ status: 'active' }, { status: 'completed', processing: 'transcribin
   },
 );
 
-test('the summary text is marked as older than a corrected fact', async () => {
+test('the summary text does not contradict a corrected fact', async () => {
   await renderCorrectedCall({ hoursPerWeek: 36 });
 
-  await expectText('Written before the correction');
+  await expectText('36');
+  await expectNoText(/32 hours/);
 });
 
-test('an edited summary text is not marked as older', async () => {
-  await renderCorrectedCall({ hoursPerWeek: 36, text: 'Wants 36 hours.' });
+test('a corrected summary text is marked as edited', async () => {
+  await renderCorrectedCall({ text: 'Wants 36 hours.' });
 
-  await expectText(/Wants 36 hours/);
-  await expectNoText('Written before the correction');
+  await expectText(/Wants 36 hours\.\s+Edited/);
 });

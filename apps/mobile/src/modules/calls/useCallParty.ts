@@ -19,8 +19,9 @@ export function useCallParty({
 }: Pick<Call, 'contactId' | 'remoteNumber'>): CallParty {
   const { defaultCountry } = useLocale();
   const contact = useDocument('contacts', contactId);
-  if (contact?.deletedAt === null)
+  if (contact?.deletedAt === null) {
     return { name: contact.name, shortName: getFirstName(contact.name), contact };
+  }
 
   const shortName = 'Other party';
   if (contact) return { name: 'Deleted contact', shortName };

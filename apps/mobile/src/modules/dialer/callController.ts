@@ -50,8 +50,9 @@ export function createCallController(dependencies: CallControllerDependencies): 
 
   function updateCall(callId: string, changes: Partial<CurrentCall>): void {
     const { currentCall } = store.getState();
-    if (currentCall?.callId === callId)
+    if (currentCall?.callId === callId) {
       store.setState({ currentCall: { ...currentCall, ...changes } });
+    }
   }
 
   async function requestMicrophone(): Promise<boolean> {

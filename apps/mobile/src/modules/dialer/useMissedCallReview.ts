@@ -16,8 +16,9 @@ export function useMissedCallReview(): void {
 
   const reviewMissedCalls = useEffectEvent((remoteNumber: string) => {
     for (const call of attentionCalls) {
-      if (isMissedIncomingCall(call) && call.remoteNumber === remoteNumber)
+      if (isMissedIncomingCall(call) && call.remoteNumber === remoteNumber) {
         reviewCall(call.id).catch(showSaveError);
+      }
     }
   });
 

@@ -25,9 +25,9 @@ export function CallingWindowEditor({ draft }: { draft: CallingWindowDraft }): R
   function selectTimeZone(newTimeZone: string): void {
     setIsPickerOpen(false);
     // The phone's own time zone database can be older than the list.
-    if (timeZoneSchema.safeParse(newTimeZone).success)
+    if (timeZoneSchema.safeParse(newTimeZone).success) {
       draft.updateSettings({ timeZone: newTimeZone });
-    else showToast('This phone does not know that time zone. Choose a nearby city.');
+    } else showToast('This phone does not know that time zone. Choose a nearby city.');
   }
 
   return (

@@ -1,5 +1,5 @@
 import { getLocalDate } from '@callega/core/dates';
-import type { AiTask, TaskDecision } from '@callega/core/documents';
+import { type AiTask, isActionItemOpen, type TaskDecision } from '@callega/core/documents';
 
 import type { DocumentWrite } from '../queue/QueuedEdit';
 import { getRequiredMember, type SyncState } from '../store/SyncState';
@@ -12,6 +12,9 @@ import {
 } from './documentWrites';
 import type { NewActionItemFields } from './Edits';
 
+/** Matches "Call Eva back" and "Eva terugbellen". */
+const CALLBACK_PATTERN = /^call\b|bellen\b/i;
+
 function getCallbackFields(state: SyncState, task: AiTask, now: Date): NewActionItemFields {
   const contact = getRequiredDocument(state.documents, 'contacts', task.contactId);
   if (task.lastCallId === null) throw new Error(`lastCallId is null for taskId ${task.id}`);
@@ -22,6 +25,22 @@ function getCallbackFields(state: SyncState, task: AiTask, now: Date): NewAction
     assignee: 'user',
     dueDate: getLocalDate(now, getRequiredMember(state).organization.timeZone),
   };
+}
+
+/** Reuses the item from the digital colleague's promise that the recruiter will call. */
+function buildCallbackWrite(
+  options: SyncOptions,
+  state: SyncState,
+  fields: NewActionItemFields,
+): DocumentWrite {
+  const promisedItem = [...state.documents.actionItems.values()]
+    .filter(
+      (item) => item.callId === fields.callId && item.source === 'ai' && isActionItemOpen(item),
+    )
+    .find((item) => item.assignee === 'user' && CALLBACK_PATTERN.test(item.text));
+  return promisedItem
+    ? buildUpdate('actionItems', promisedItem, { dueDate: fields.dueDate })
+    : buildActionItemCreate(options, fields);
 }
 
 export function buildDecisionWrites(
@@ -41,7 +60,7 @@ export function buildDecisionWrites(
     ...buildCallReviews(calls, now),
   ];
   if (decision === 'callback') {
-    writes.push(buildActionItemCreate(options, getCallbackFields(state, task, now)));
+    writes.push(buildCallbackWrite(options, state, getCallbackFields(state, task, now)));
   }
   return writes;
 }

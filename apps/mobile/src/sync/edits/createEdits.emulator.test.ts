@@ -144,6 +144,24 @@ describe('decideTask', () => {
     ]);
   });
 
+  test.each(['Call Mila back', 'Mila terugbellen'])(
+    'with callback dates the extracted item %j',
+    async (text) => {
+      const { phone } = await setUpSync({
+        ...SEED,
+        actionItems: [buildActionItem({ text, source: 'ai' })],
+      });
+      phone.clockOffsetMs = Date.parse('2027-01-12T10:00:00Z') - Date.now();
+
+      await phone.edits.decideTask('task-1', 'callback');
+      await phone.drainQueue();
+
+      expect([...phone.documents.actionItems.values()]).toMatchObject([
+        { text, dueDate: '2027-01-12' },
+      ]);
+    },
+  );
+
   test('adds one item for a double tap', async () => {
     const { phone } = await setUpSync(SEED);
 

@@ -77,7 +77,8 @@ export function PlayerProvider({
 
 export function useRecordingPlayer(): RecordingPlayer {
   const recordingPlayer = use(PlayerContext);
-  if (recordingPlayer === null)
+  if (recordingPlayer === null) {
     throw new Error('useRecordingPlayer must be called below PlayerProvider');
+  }
   return recordingPlayer;
 }

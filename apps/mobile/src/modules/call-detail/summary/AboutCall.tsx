@@ -25,8 +25,9 @@ export function AboutCall({ call }: { call: Call }): ReactElement | null {
 
   const canCreateContact = subscriptionActive && call.contactId === null && phoneNumber !== null;
   const canDeleteRecording = canEdit && call.status === 'completed' && recordingDeletedAt === null;
-  if (!contact && !canCreateContact && !canDeleteRecording && recordingDeletedAt === null)
+  if (!contact && !canCreateContact && !canDeleteRecording && recordingDeletedAt === null) {
     return null;
+  }
 
   const callButton = <CallButton contactId={call.contactId} remoteNumber={phoneNumber} />;
   return (

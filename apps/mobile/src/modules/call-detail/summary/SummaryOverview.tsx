@@ -11,13 +11,6 @@ import { useOwnership } from '../../organization/useOwnership';
 import { CorrectionSheet } from './CorrectionSheet';
 import { FactsHero } from './FactsHero';
 
-/** A corrected fact does not rewrite the text, which may still state the original value. */
-function getTextNote(corrections: Call['summaryCorrections']): string | null {
-  if (corrections.text !== undefined) return 'Edited';
-  const hasCorrectedFact = FACT_FIELDS.some((field) => corrections[field] !== undefined);
-  return hasCorrectedFact ? 'Written before the correction' : null;
-}
-
 /** The facts and the summary text, each of which the call's owner can correct. */
 export function SummaryOverview({ call, summary }: { call: Call; summary: Summary }): ReactElement {
   const { canEdit } = useOwnership(call.userId);
@@ -25,15 +18,14 @@ export function SummaryOverview({ call, summary }: { call: Call; summary: Summar
   const [correctedField, setCorrectedField] = useState<CorrectionField | null>(null);
   // A client has no availability, hours or travel time, so the text is the main figure.
   const hasFacts = !isClient || FACT_FIELDS.some((field) => summary[field] !== null);
-  const textNote = getTextNote(call.summaryCorrections);
 
   const summaryText = (
     <View style={styles.summaryText}>
       <Text color={hasFacts ? 'text' : 'heroText'} selectable style={layout.fill}>
         {summary.text}
-        {textNote !== null && (
+        {call.summaryCorrections.text !== undefined && (
           <Text variant="captionMedium" color={hasFacts ? 'textMuted' : 'heroAccent'}>
-            {`  ${textNote}`}
+            {'  '}Edited
           </Text>
         )}
       </Text>

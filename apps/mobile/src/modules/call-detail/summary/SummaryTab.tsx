@@ -27,8 +27,9 @@ interface SummaryTabProps {
 function CallOverview({ call, task }: SummaryTabProps): ReactElement {
   const summary = getCorrectedSummary(call);
   const hasFacts = summary !== null && FACT_FIELDS.some((field) => summary[field] !== null);
-  if (task && isTaskResult(task, call) && task.outcome !== 'reached' && !hasFacts)
+  if (task && isTaskResult(task, call) && task.outcome !== 'reached' && !hasFacts) {
     return <TaskOutcomeHero task={task} />;
+  }
   return summary ? (
     <SummaryOverview call={call} summary={summary} />
   ) : (
