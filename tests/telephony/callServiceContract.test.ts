@@ -27,8 +27,9 @@ describeCallServiceContract('SipCallService through the gateway', async () => {
     async prepareOutgoingCall(behavior) {
       const answerMode = behavior === 'answers' ? 'auto' : 'manual';
       remoteParty = await scenario.startRemoteParty({ answerMode });
-      if (behavior === 'busy')
+      if (behavior === 'busy') {
         void remoteParty.waitForEvent('CALL_INCOMING').then(remoteParty.hangUp);
+      }
       return scenario.admin.startCall(remoteParty.phoneNumber);
     },
 

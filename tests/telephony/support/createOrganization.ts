@@ -104,8 +104,9 @@ export async function createOrganization(firestore: Firestore) {
       expected: Partial<DocumentsByCollection[Name]> = {},
     ) {
       let query = getCollection(firestore, orgId, collectionName).limit(1);
-      for (const [field, value] of Object.entries(expected))
+      for (const [field, value] of Object.entries(expected)) {
         query = query.where(field, '==', value);
+      }
       return waitUntil(`${collectionName} has ${JSON.stringify(expected)}`, async () =>
         (await query.get()).docs[0]?.data(),
       );

@@ -1,13 +1,14 @@
 import path from 'node:path';
 
 import { synthesizeVoice } from '@callega/dev/fakes/functions/synthesizeVoice';
-import type { PcmAudio } from '@callega/functions/src/audio/PcmAudio';
+import { getDurationMs, type PcmAudio } from '@callega/functions/src/audio/PcmAudio';
 import { encodeWav } from '@callega/functions/src/audio/wav';
 import type { IncomingCallPush } from '@callega/functions/src/services/PushSender';
 import type { CallEvent, DialRequest } from '@callega/mobile/src/services/CallService';
 import { chromium, type Page } from '@playwright/test';
 import { build } from 'esbuild';
 
+import { mixAudio } from '../../support/audioSignals';
 import { findChromium } from '../../support/findChromium';
 import { createToneFile, TONE_HZ } from './audio';
 import type { Member } from './createOrganization';
@@ -24,6 +25,9 @@ const CHROMIUM_ARGUMENTS = [
   '--ignore-certificate-errors',
   '--no-proxy-server',
 ];
+
+/** Keeps the tone out of the utterance that the recognizer receives. */
+const PAUSE_BEFORE_SPEECH_MS = 1800;
 
 /** The selected ICE candidate pair. */
 interface MediaPath {
@@ -74,7 +78,10 @@ function createPhone(page: Page, { orgId, userId }: Member) {
 
     /** Replaces the tone, and resolves at the end of the speech. */
     async speak(text: string) {
-      await playIntoMicrophone(encodeWav([await synthesizeVoice(text, 'en', 'ai')]), false);
+      const audio = await synthesizeVoice(text, 'en', 'ai');
+      const clip = { startMs: PAUSE_BEFORE_SPEECH_MS, audio };
+      const speech = mixAudio([clip], PAUSE_BEFORE_SPEECH_MS + Math.ceil(getDurationMs(audio)));
+      await playIntoMicrophone(encodeWav([speech]), false);
     },
 
     waitForEvent(type: CallEvent['type']) {
