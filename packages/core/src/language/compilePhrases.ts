@@ -1,106 +1,53 @@
-import type { Token } from './Token';
-import { createWordFilter, type WordFilter, type WordShape } from './wordFilter';
+import { createState, mergeStates, type State, type TransitionKind } from './automaton';
+import { createWordFilter, type WordFilter } from './wordFilter';
 import { expandContraction, normalizeWord } from './words';
 
 const MAX_GAP_LENGTH = 6;
 const SYMBOL = /[()[\]|,]|[^\s()[\]|,]+/g;
 
-interface PredicateTransition {
-  isMatch(token: Token): boolean;
-  /** The words that can match; null when only numbers can. */
-  shape: WordShape | null;
-  /** The last character that a word needs, or undefined for any. It saves most calls of `isMatch`. */
-  lastCharacter: string | undefined;
-  next: State;
-}
-
-/** A state of the automaton that recognizes a set of phrases. */
-export interface State {
-  wordTransitions: Map<string, State[]>;
-  predicateTransitions: PredicateTransition[];
-  /** Transitions that consume no token, allowed only at the first or past the last token. */
-  anchorTransitions: { anchor: '^' | '$'; next: State }[];
-  isFinal: boolean;
-}
+const KINDS_BY_SYMBOL = new Map<string, TransitionKind>([
+  ['_', 'any'],
+  ['#', 'number'],
+  ['^', 'start'],
+  ['$', 'end'],
+]);
 
 export interface PhraseSet {
   startState: State;
   firstWordFilter: WordFilter;
+  hasStartAnchor: boolean;
 }
 
 /** Builds the state that matches a part of a pattern and then continues at `next`. */
 type StateBuilder = (next: State) => State;
 
-function createState(fields: Partial<State> = {}): State {
-  return {
-    wordTransitions: fields.wordTransitions ?? new Map(),
-    predicateTransitions: fields.predicateTransitions ?? [],
-    anchorTransitions: fields.anchorTransitions ?? [],
-    isFinal: fields.isFinal ?? false,
-  };
+function buildTransition(kind: TransitionKind, text: string, next: State): State {
+  return createState([{ kind, text, next }]);
 }
-
-function mergeStates(states: State[]): State {
-  const merged = createState({ isFinal: states.some((state) => state.isFinal) });
-  for (const state of states) {
-    for (const [word, targets] of state.wordTransitions) {
-      merged.wordTransitions.set(
-        word,
-        merged.wordTransitions.get(word)?.concat(targets) ?? targets,
-      );
-    }
-    merged.predicateTransitions.push(...state.predicateTransitions);
-    merged.anchorTransitions.push(...state.anchorTransitions);
-  }
-  return merged;
-}
-
-function createPredicateBuilder(
-  isMatch: (token: Token) => boolean,
-  shape: WordShape | null = { prefix: '', suffix: '' },
-): StateBuilder {
-  const lastCharacter = shape?.suffix.at(-1);
-  return (next) => createState({ predicateTransitions: [{ isMatch, shape, lastCharacter, next }] });
-}
-
-const buildAnyToken = createPredicateBuilder(() => true);
 
 function buildGap(next: State): State {
   let state = next;
   for (let length = 0; length < MAX_GAP_LENGTH; length += 1) {
-    state = mergeStates([next, buildAnyToken(state)]);
+    state = mergeStates([next, buildTransition('any', '', state)]);
   }
   return state;
 }
 
-function parseWildcard(symbol: string): StateBuilder {
-  const stem = normalizeWord(symbol.replaceAll('*', ''));
-  if (!symbol.startsWith('*')) {
-    return createPredicateBuilder(({ word }) => word.startsWith(stem), {
-      prefix: stem,
-      suffix: '',
-    });
-  }
-  if (!symbol.endsWith('*')) {
-    return createPredicateBuilder(({ word }) => word.endsWith(stem), { prefix: '', suffix: stem });
-  }
-  return createPredicateBuilder(({ word }) => word.includes(stem));
+function getWildcardKind(symbol: string): TransitionKind {
+  if (!symbol.startsWith('*')) return 'prefix';
+  return symbol.endsWith('*') ? 'infix' : 'suffix';
 }
 
 function parseTerm(symbol: string): StateBuilder {
   if (symbol === '...') return buildGap;
-  if (symbol === '_') return buildAnyToken;
-  if (symbol === '#') return createPredicateBuilder(({ value }) => value !== undefined, null);
-  if (symbol === '^' || symbol === '$') {
-    return (next) => createState({ anchorTransitions: [{ anchor: symbol, next }] });
+  const kind = KINDS_BY_SYMBOL.get(symbol);
+  if (kind) return (next) => buildTransition(kind, '', next);
+  if (symbol.includes('*')) {
+    const stem = normalizeWord(symbol.replaceAll('*', ''));
+    return (next) => buildTransition(getWildcardKind(symbol), stem, next);
   }
-  if (symbol.includes('*')) return parseWildcard(symbol);
   const words = expandContraction(symbol).map(normalizeWord);
-  return (next) =>
-    words.reduceRight(
-      (state, word) => createState({ wordTransitions: new Map([[word, [state]]]) }),
-      next,
-    );
+  return (next) => words.reduceRight((state, word) => buildTransition('word', word, state), next);
 }
 
 /** Parses alternatives up to the `closer` symbol, or to the end when it is undefined. */
@@ -129,6 +76,14 @@ function parseAlternatives(symbols: Iterator<string, undefined>, closer?: string
     );
 }
 
+function createPhraseSet(startState: State): PhraseSet {
+  return {
+    startState,
+    firstWordFilter: createWordFilter(startState.transitions),
+    hasStartAnchor: startState.transitions.some(({ kind }) => kind === 'start'),
+  };
+}
+
 /**
  * Compiles phrases, given as an array or separated by commas. A phrase is a sequence of:
  * - `word`, which ignores case, accents, hyphens and contractions
@@ -140,10 +95,9 @@ function parseAlternatives(symbols: Iterator<string, undefined>, closer?: string
 export function compilePhrases(patterns: string | readonly string[]): PhraseSet {
   const source = typeof patterns === 'string' ? patterns : patterns.join(',');
   const symbols: string[] = source.match(SYMBOL) ?? [];
-  const startState = parseAlternatives(symbols.values())(createState({ isFinal: true }));
-  const firstWordFilter = createWordFilter([
-    ...[...startState.wordTransitions.keys()].map((word) => ({ prefix: word, suffix: word })),
-    ...startState.predicateTransitions.flatMap(({ shape }) => shape ?? []),
-  ]);
-  return { startState, firstWordFilter };
+  return createPhraseSet(parseAlternatives(symbols.values())(createState([], true)));
+}
+
+export function mergePhraseSets(phraseSets: PhraseSet[]): PhraseSet {
+  return createPhraseSet(mergeStates(phraseSets.map(({ startState }) => startState)));
 }

@@ -1,6 +1,12 @@
 import type { Language } from '../documents';
 import { compilePhrases, type PhraseSet } from './compilePhrases';
-import { hasPhrase, matchLongestRule, matchPhraseAt, scanTokens } from './findPhrases';
+import {
+  createRuleSet,
+  hasPhrase,
+  matchLongestRule,
+  matchPhraseAt,
+  scanTokens,
+} from './findPhrases';
 import type { Token, TokenRange } from './Token';
 
 export interface ClockTime extends TokenRange {
@@ -58,7 +64,10 @@ function compileRules(language: Language): ClockRule[] {
   return RULES.map((rule) => ({ ...rule, phrases: compilePhrases(rule[language]) }));
 }
 
-const RULES_BY_LANGUAGE = { en: compileRules('en'), nl: compileRules('nl') };
+const RULES_BY_LANGUAGE = {
+  en: createRuleSet(compileRules('en')),
+  nl: createRuleSet(compileRules('nl')),
+};
 
 /** "10:30" and "10.30" give two numbers. */
 function listNumbers({ word, value }: Token): number[] {

@@ -14,7 +14,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import type { Language } from '../documents';
 import { compilePhrases, type PhraseSet } from './compilePhrases';
 import { DATE_PHRASES, type DateKind, MONTH_NAMES, WEEKDAY_NAMES } from './datePhrases';
-import { matchLongestRule, scanTokens } from './findPhrases';
+import { createRuleSet, matchLongestRule, scanTokens } from './findPhrases';
 import type { Token, TokenRange } from './Token';
 
 export interface DateMention extends TokenRange {
@@ -129,7 +129,10 @@ function compileRules(language: Language): { kind: DateKind; phrases: PhraseSet 
   return kinds.map((kind) => ({ kind, phrases: compilePhrases(DATE_PHRASES[language][kind]) }));
 }
 
-const RULES_BY_LANGUAGE = { en: compileRules('en'), nl: compileRules('nl') };
+const RULES_BY_LANGUAGE = {
+  en: createRuleSet(compileRules('en')),
+  nl: createRuleSet(compileRules('nl')),
+};
 
 function findNameIndex(tokens: Token[], names: string[]): number {
   return names.findIndex((name) => tokens.some(({ word }) => word.startsWith(name)));

@@ -1,6 +1,6 @@
 import type { Language } from '../documents';
 import { compilePhrases, type PhraseSet } from './compilePhrases';
-import { matchLongestRule, scanTokens } from './findPhrases';
+import { createRuleSet, matchLongestRule, scanTokens } from './findPhrases';
 import type { Token, TokenRange } from './Token';
 
 export interface Duration extends TokenRange {
@@ -64,7 +64,10 @@ function compileRules(language: Language): DurationRule[] {
   return RULES.map((rule) => ({ ...rule, phrases: compilePhrases(rule[language]) }));
 }
 
-const RULES_BY_LANGUAGE = { en: compileRules('en'), nl: compileRules('nl') };
+const RULES_BY_LANGUAGE = {
+  en: createRuleSet(compileRules('en')),
+  nl: createRuleSet(compileRules('nl')),
+};
 
 /** Finds lengths of time. Dutch "tien uur" is one, also where it means ten o'clock. */
 export function findDurations(tokens: readonly Token[], language: Language): Duration[] {

@@ -1,25 +1,26 @@
-import type { PhraseSet, State } from './compilePhrases';
+import { getTransitionTable, listStemStates, type State } from './automaton';
+import { mergePhraseSets, type PhraseSet } from './compilePhrases';
 import type { Token, TokenRange } from './Token';
 import { mayContainWord } from './wordFilter';
 
 /** Returns the end index of the longest match from `state` at `index`, or -1. */
 function getMatchEnd(tokens: readonly Token[], state: State, index: number): number {
+  const { statesByWord, minStemLength, numberState, anyState, startState, endState } =
+    getTransitionTable(state);
   let end = state.isFinal ? index : -1;
-  for (const { anchor, next } of state.anchorTransitions) {
-    const anchorIndex = anchor === '^' ? 0 : tokens.length;
-    if (index === anchorIndex) end = Math.max(end, getMatchEnd(tokens, next, index));
+  if (startState && index === 0) end = Math.max(end, getMatchEnd(tokens, startState, index));
+  const token = index < tokens.length ? tokens[index] : undefined;
+  if (!token) return endState ? Math.max(end, getMatchEnd(tokens, endState, index)) : end;
+
+  const wordState = statesByWord.get(token.word);
+  if (wordState) end = Math.max(end, getMatchEnd(tokens, wordState, index + 1));
+  if (anyState) end = Math.max(end, getMatchEnd(tokens, anyState, index + 1));
+  if (numberState && token.value !== undefined) {
+    end = Math.max(end, getMatchEnd(tokens, numberState, index + 1));
   }
-  const token = tokens[index];
-  if (!token) return end;
-  const targets = state.wordTransitions.get(token.word);
-  if (targets) {
-    for (const next of targets) end = Math.max(end, getMatchEnd(tokens, next, index + 1));
-  }
-  for (const { isMatch, lastCharacter, next } of state.predicateTransitions) {
-    if (lastCharacter !== undefined && lastCharacter !== token.word[token.word.length - 1]) {
-      continue;
-    }
-    if (isMatch(token)) end = Math.max(end, getMatchEnd(tokens, next, index + 1));
+  if (token.word.length < minStemLength) return end;
+  for (const stemState of listStemStates(state, token.word)) {
+    end = Math.max(end, getMatchEnd(tokens, stemState, index + 1));
   }
   return end;
 }
@@ -33,7 +34,7 @@ export function matchPhraseAt(
   const token = start >= 0 && start < tokens.length ? tokens[start] : undefined;
   if (!token) return null;
   // The filter knows neither numbers nor the phrases behind a start anchor.
-  const isAnchored = start === 0 && phrases.startState.anchorTransitions.length > 0;
+  const isAnchored = start === 0 && phrases.hasStartAnchor;
   if (
     !isAnchored &&
     token.value === undefined &&
@@ -81,16 +82,26 @@ export function hasPhrase(tokens: readonly Token[], phrases: PhraseSet): boolean
   return findPhrase(tokens, phrases) !== null;
 }
 
+interface RuleSet<Rule> {
+  rules: readonly Rule[];
+  /** The phrases of all rules, so that one test rules out most tokens. */
+  phrases: PhraseSet;
+}
+
+export function createRuleSet<Rule extends { phrases: PhraseSet }>(rules: Rule[]): RuleSet<Rule> {
+  return { rules, phrases: mergePhraseSets(rules.map(({ phrases }) => phrases)) };
+}
+
 /** Returns the rule whose phrases match the most tokens at `start`; the first rule wins a tie. */
 export function matchLongestRule<Rule extends { phrases: PhraseSet }>(
   tokens: readonly Token[],
-  rules: readonly Rule[],
+  { rules, phrases }: RuleSet<Rule>,
   start: number,
 ): (TokenRange & { rule: Rule }) | null {
-  let longest: (TokenRange & { rule: Rule }) | null = null;
+  const end = matchPhraseAt(tokens, phrases, start)?.end;
+  if (end === undefined) return null;
   for (const rule of rules) {
-    const match = matchPhraseAt(tokens, rule.phrases, start);
-    if (match && match.end > (longest?.end ?? 0)) longest = { ...match, rule };
+    if (matchPhraseAt(tokens, rule.phrases, start)?.end === end) return { start, end, rule };
   }
-  return longest;
+  return null;
 }

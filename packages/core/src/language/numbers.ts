@@ -55,11 +55,12 @@ function createNumberTable(language: Language): Map<string, NumberValue> {
 const NUMBER_TABLES = { en: createNumberTable('en'), nl: createNumberTable('nl') };
 
 function parseNumber(word: string, language: Language): NumberValue | undefined {
-  const [, whole, fraction = '', ordinalSuffix] = DIGITS.exec(word) ?? [];
+  const digits = DIGITS.exec(word);
   // "Een twintigtal" is about twenty.
-  if (whole === undefined) {
+  if (!digits) {
     return NUMBER_TABLES[language].get(word.endsWith('tal') ? word.slice(0, -3) : word);
   }
+  const [, whole = '', fraction = '', ordinalSuffix] = digits;
   // Three digits follow a thousands separator; fewer follow a decimal separator.
   const value = Number(fraction.length === 3 ? whole + fraction : `${whole}.${fraction}`);
   return { value, isOrdinal: ordinalSuffix !== undefined };
@@ -85,7 +86,11 @@ export function annotateNumbers(tokens: Token[], language: Language): Token[] {
   tokens.forEach((token, index) => {
     if (index < nextIndex) return;
     const number = parseNumber(token.word, language);
-    const parts = number ? tokens.slice(index, index + compoundLength) : [];
+    if (!number) {
+      result.push(token);
+      return;
+    }
+    const parts = tokens.slice(index, index + compoundLength);
     const compound = parseCompoundNumber(parts, language);
     if (compound) {
       const { endOffset, punctuation } = parts.at(-1) ?? token;
@@ -95,7 +100,7 @@ export function annotateNumbers(tokens: Token[], language: Language): Token[] {
       nextIndex = index + compoundLength;
     } else {
       // Without accents, Dutch "een" is the article.
-      result.push(number && token.text.toLowerCase() !== 'een' ? { ...token, ...number } : token);
+      result.push(token.text.toLowerCase() !== 'een' ? { ...token, ...number } : token);
     }
   });
   return result;

@@ -27,16 +27,27 @@ const FILLERS = {
 const ABBREVIATIONS = new Set(['mr', 'mrs', 'ms', 'dr', 'dhr', 'mevr', 'st', 'ca', 'approx']);
 
 function parsePunctuation(separator: string): Token['punctuation'] {
+  if (separator === ' ') return '';
   if (separator.includes('?')) return '?';
   if (/\.\.|…/.test(separator)) return ',';
   if (/[.!;\n]/.test(separator)) return '.';
   return /[,:–—]| - /.test(separator) ? ',' : '';
 }
 
+function isMeridiem(word: string): boolean {
+  return word === 'a.m' || word === 'p.m';
+}
+
 /** Returns true when the period after `word` does not end a sentence. */
 function isAbbreviation(word: string, nextText: string): boolean {
-  if (word === 'a.m' || word === 'p.m') return nextText !== '' && !/^[A-Z]/.test(nextText);
+  if (isMeridiem(word)) return nextText !== '' && !/^[A-Z]/.test(nextText);
   return ABBREVIATIONS.has(word);
+}
+
+function getMatchedForm(text: string): string {
+  // "Tuesday's run" names Tuesday.
+  const word = normalizeWord(text.includes("'") ? text.replace(/(day|tomorrow)'s$/i, '$1') : text);
+  return isMeridiem(word) ? word.replace('.', '') : word;
 }
 
 /**
@@ -53,12 +64,13 @@ export function tokenize(text: string, language: Language): Token[] {
     const lexeme = normalizeWord(match[0]);
     if (!FILLERS[language].has(lexeme)) {
       for (const part of expandContraction(match[0], nextMatch?.[0])) {
-        // "Tuesday's run" names Tuesday.
-        const word = normalizeWord(part.replace(/(day|tomorrow)'s$/i, '$1')).replace(
-          /^([ap])\.m$/,
-          '$1m',
-        );
-        tokens.push({ text: part, word, startOffset, endOffset, punctuation: '' });
+        tokens.push({
+          text: part,
+          word: getMatchedForm(part),
+          startOffset,
+          endOffset,
+          punctuation: '',
+        });
       }
     }
     const separator = text.slice(endOffset, nextMatch?.index);

@@ -1,36 +1,48 @@
+import type { Transition } from './automaton';
+
 const LETTER_CODE_COUNT = 32;
-const ALL_LETTER_CODES = Array.from({ length: LETTER_CODE_COUNT }, (_, code) => code);
+const ALL_BITS = ~0;
 
 /**
  * A set of words by their first and last letter. It has false positives and no false negatives,
  * so one array read rules out most tokens before any phrase is tried.
  */
-export type WordFilter = Uint8Array;
-
-/** The known start and end of a word. An empty string stands for any. */
-export interface WordShape {
-  prefix: string;
-  suffix: string;
+export interface WordFilter {
+  /** The first letter selects an element, and the last letter a bit of it. */
+  letterBits: Int32Array;
+  /** A word of at least this length passes whatever its letters, because it can hold an infix. */
+  minUnfilteredLength: number;
 }
 
 function getLetterCode(text: string, index: number): number {
-  return text.charCodeAt(index) & (LETTER_CODE_COUNT - 1);
+  return text.length === 0 ? 0 : text.charCodeAt(index) % LETTER_CODE_COUNT;
 }
 
-export function createWordFilter(shapes: WordShape[]): WordFilter {
-  const filter = new Uint8Array(LETTER_CODE_COUNT ** 2);
-  for (const { prefix, suffix } of shapes) {
-    for (const first of prefix ? [getLetterCode(prefix, 0)] : ALL_LETTER_CODES) {
-      for (const last of suffix ? [getLetterCode(suffix, suffix.length - 1)] : ALL_LETTER_CODES) {
-        filter[first * LETTER_CODE_COUNT + last] = 1;
-      }
+function getLastLetterBit(text: string): number {
+  return 1 << getLetterCode(text, text.length - 1);
+}
+
+/** Returns the filter of the words that `transitions` read, numbers excepted. */
+export function createWordFilter(transitions: Transition[]): WordFilter {
+  const letterBits = new Int32Array(LETTER_CODE_COUNT);
+  let suffixBits = 0;
+  let minUnfilteredLength = Infinity;
+  for (const { kind, text } of transitions) {
+    const firstCode = getLetterCode(text, 0);
+    if (kind === 'word') {
+      letterBits[firstCode] = (letterBits[firstCode] ?? 0) | getLastLetterBit(text);
+    } else if (kind === 'prefix') {
+      letterBits[firstCode] = ALL_BITS;
+    } else if (kind === 'suffix') {
+      suffixBits |= getLastLetterBit(text);
+    } else if (kind === 'infix' || kind === 'any') {
+      minUnfilteredLength = Math.min(minUnfilteredLength, text.length);
     }
   }
-  return filter;
+  return { letterBits: letterBits.map((bits) => bits | suffixBits), minUnfilteredLength };
 }
 
 export function mayContainWord(filter: WordFilter, word: string): boolean {
-  return (
-    filter[getLetterCode(word, 0) * LETTER_CODE_COUNT + getLetterCode(word, word.length - 1)] === 1
-  );
+  if (word.length >= filter.minUnfilteredLength) return true;
+  return ((filter.letterBits[getLetterCode(word, 0)] ?? 0) & getLastLetterBit(word)) !== 0;
 }

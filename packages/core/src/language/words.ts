@@ -45,7 +45,7 @@ const PREDICATE_START =
 
 /** Spells out a contraction: "don't" gives ["do", "not"]. Any other word is returned unchanged. */
 export function expandContraction(source: string, nextWord = ''): string[] {
-  const text = source.replaceAll('’', "'");
+  const text = source.includes('’') ? source.replaceAll('’', "'") : source;
   const lowercaseText = text.toLowerCase();
   const irregular = IRREGULAR_CONTRACTIONS.get(lowercaseText);
   if (irregular) return irregular.split(' ');
@@ -60,9 +60,7 @@ export function expandContraction(source: string, nextWord = ''): string[] {
 }
 
 export function normalizeWord(text: string): string {
-  if (/^[a-z]*$/.test(text)) return text;
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’-]/g, '');
+  const lowercaseText = text.toLowerCase();
+  if (/^[a-z\d]*$/.test(lowercaseText)) return lowercaseText;
+  return lowercaseText.normalize('NFD').replace(/[\u0300-\u036f'’-]/g, '');
 }

@@ -25,17 +25,24 @@ export interface CallContext {
 /** A promise to find out follows its question within this many utterances. */
 const MAX_QUESTION_DISTANCE = 3;
 
-/** Picks the most informative way in which a task was put, and a second step if it has one. */
-function selectActs(acts: SpeechAct[], today: string): SpeechAct[] {
-  const hasKeywords = (act: SpeechAct): boolean =>
-    listKeywords(trimComplement(act, today)).length > 0;
-  const isSpecific = ({ verbClass, kind }: SpeechAct): boolean =>
-    verbClass !== 'light' && kind !== 'need';
-  const main =
-    acts.find((act) => isSpecific(act) && hasKeywords(act)) ??
+function isSpecific({ verbClass, kind }: SpeechAct): boolean {
+  return verbClass !== 'light' && kind !== 'need';
+}
+
+/** Returns the most informative way in which a task was put. */
+function findMainAct(acts: SpeechAct[], today: string): SpeechAct | undefined {
+  if (acts.length === 1) return acts[0];
+  return (
+    acts.find((act) => isSpecific(act) && listKeywords(trimComplement(act, today)).length > 0) ??
     acts.find(({ complement }) => DELIVERABLE.occursIn(complement) || PARTY.occursIn(complement)) ??
     acts.find(isSpecific) ??
-    acts[0];
+    acts[0]
+  );
+}
+
+/** Returns the main act of a task, and its second step if it has one. */
+function selectActs(acts: SpeechAct[], today: string): SpeechAct[] {
+  const main = findMainAct(acts, today);
   if (!main) return [];
   // "I need your form." "I'll fill it in." The promise says what is to be done with it.
   const namedWork = acts.find((act) => act.verbClass === 'task' && hasPronounObject(act));

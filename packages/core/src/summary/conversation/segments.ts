@@ -9,8 +9,11 @@ export function sliceSegment({ tokens, language }: Segment, start: number, end?:
   return { tokens: tokens.slice(start, end), language };
 }
 
-export function concatSegments(...segments: [Segment, ...Segment[]]): Segment {
-  return { language: segments[0].language, tokens: segments.flatMap(({ tokens }) => tokens) };
+export function concatSegments(first: Segment, ...others: Segment[]): Segment {
+  return {
+    tokens: first.tokens.concat(...others.map(({ tokens }) => tokens)),
+    language: first.language,
+  };
 }
 
 export function isInRanges(index: number, ranges: TokenRange[]): boolean {

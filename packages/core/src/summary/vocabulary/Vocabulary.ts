@@ -16,7 +16,9 @@ const MAX_LOOKBEHIND_LENGTH = 10;
  * Phrases compile on first use, so importing the summarizer does not delay the app's start.
  */
 export class Vocabulary {
-  private readonly phrases: Partial<Record<Language, PhraseSet>> = {};
+  // Two fields, because a lookup by language is slow on a path that runs for every token.
+  private englishPhrases: PhraseSet | null = null;
+  private dutchPhrases: PhraseSet | null = null;
   private readonly finalPhrases: Partial<Record<Language, PhraseSet>> = {};
 
   constructor(private readonly patterns: Record<Language, string>) {}
@@ -69,6 +71,11 @@ export class Vocabulary {
   }
 
   private getPhrases(language: Language): PhraseSet {
-    return (this.phrases[language] ??= compilePhrases(this.patterns[language]));
+    switch (language) {
+      case 'en':
+        return (this.englishPhrases ??= compilePhrases(this.patterns.en));
+      case 'nl':
+        return (this.dutchPhrases ??= compilePhrases(this.patterns.nl));
+    }
   }
 }
