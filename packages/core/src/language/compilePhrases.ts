@@ -16,6 +16,7 @@ export interface PhraseSet {
   startState: State;
   firstWordFilter: WordFilter;
   hasStartAnchor: boolean;
+  startsWithNumber: boolean;
 }
 
 /** Builds the state that matches a part of a pattern and then continues at `next`. */
@@ -81,6 +82,7 @@ function createPhraseSet(startState: State): PhraseSet {
     startState,
     firstWordFilter: createWordFilter(startState.transitions),
     hasStartAnchor: startState.transitions.some(({ kind }) => kind === 'start'),
+    startsWithNumber: startState.transitions.some(({ kind }) => kind === 'number'),
   };
 }
 

@@ -42,7 +42,7 @@ test('starts a month on its first day and gives it no due date', () => {
   expect(parseDates('from March')).toMatchObject([{ startDate: '2027-03-01', dueDate: null }]);
 });
 
-test.each(['mid-February', 'last Friday', '30 February', '4 January'])(
+test.each(['mid-February', 'last Friday', '30 February', '4 January', 'in 2.5 weeks'])(
   'gives "%s" no day',
   (text) => {
     expect(parseDates(text)).toMatchObject([{ startDate: null, dueDate: null }]);

@@ -43,6 +43,7 @@ interface Period {
 
 const MONDAY = 1;
 const FRIDAY = 5;
+const MAX_DAY_COUNT = 366;
 /** A date up to this many months before today is in the past; an earlier one is next year's. */
 const RECENT_MONTH_COUNT = 3;
 
@@ -163,14 +164,15 @@ export function findDates(
     if (rule.kind === 'dayOfMonth' && !isDayOfMonth(tokens, end)) return null;
     const phrase = tokens.slice(start, end);
     const number = phrase.find(({ value }) => value !== undefined)?.value ?? 1;
-    if (number > 366) return null;
+    if (number > MAX_DAY_COUNT) return null;
     const parts = {
       today: parseISO(today),
       number,
       weekday: findNameIndex(phrase, WEEKDAY_NAMES[language]) + 1,
       monthIndex: findNameIndex(phrase, MONTH_NAMES[language]),
     };
-    const { first, last } = RESOLVERS[rule.kind](parts);
+    // "In 2.5 weeks" is an estimate and names no day.
+    const { first, last }: Period = Number.isInteger(number) ? RESOLVERS[rule.kind](parts) : {};
     const monthStart = parts.monthIndex === -1 ? null : formatDay(RESOLVERS.month(parts).first);
     return {
       start,

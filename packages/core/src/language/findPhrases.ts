@@ -25,6 +25,13 @@ function getMatchEnd(tokens: readonly Token[], state: State, index: number): num
   return end;
 }
 
+/** The word filter knows neither numbers nor the phrases behind a start anchor. */
+function mayStartPhrase(token: Token, index: number, phrases: PhraseSet): boolean {
+  if (phrases.hasStartAnchor && index === 0) return true;
+  if (phrases.startsWithNumber && token.value !== undefined) return true;
+  return mayContainWord(phrases.firstWordFilter, token.word);
+}
+
 /** Returns the longest phrase that starts at token `start`. */
 export function matchPhraseAt(
   tokens: readonly Token[],
@@ -32,16 +39,7 @@ export function matchPhraseAt(
   start: number,
 ): TokenRange | null {
   const token = start >= 0 && start < tokens.length ? tokens[start] : undefined;
-  if (!token) return null;
-  // The filter knows neither numbers nor the phrases behind a start anchor.
-  const isAnchored = start === 0 && phrases.hasStartAnchor;
-  if (
-    !isAnchored &&
-    token.value === undefined &&
-    !mayContainWord(phrases.firstWordFilter, token.word)
-  ) {
-    return null;
-  }
+  if (!token || !mayStartPhrase(token, start, phrases)) return null;
   const end = getMatchEnd(tokens, phrases.startState, start);
   return end > start ? { start, end } : null;
 }

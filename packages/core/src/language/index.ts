@@ -1,3 +1,4 @@
+export * from './capitalize';
 export * from './compilePhrases';
 export { type DateKind, MONTH_NAMES, WEEKDAY_NAMES } from './datePhrases';
 export * from './findClockTimes';

@@ -71,3 +71,7 @@ test('gives every token a non-empty range inside the text', () => {
 
   fc.assert(property, { seed: 1 });
 });
+
+test('reads a decomposed accent as part of its word', () => {
+  expect(tokenize('tweeëndertig'.normalize('NFD'), 'nl')).toMatchObject([{ value: 32 }]);
+});

@@ -4,11 +4,13 @@ import type { Token } from './Token';
 import { expandContraction, normalizeWord } from './words';
 
 const LETTER = 'a-zà-öø-žșț';
+/** Decomposed text spells "ë" as a letter and one of these marks. */
+const COMBINING_MARK = String.raw`\u0300-\u036f`;
 const LEXEME = new RegExp(
   [
     String.raw`[ap]\.m\b`,
     String.raw`\d+(?:[.,:]\d+)?(?:(?:st|nd|rd|th|e|de|ste)\b)?`,
-    String.raw`[${LETTER}][${LETTER}\d]*(?:['’@.-][${LETTER}\d]+)*`,
+    String.raw`[${LETTER}][${COMBINING_MARK}${LETTER}\d]*(?:['’@.-][${COMBINING_MARK}${LETTER}\d]+)*`,
     '[€$£%]',
   ].join('|'),
   'gi',
@@ -44,6 +46,11 @@ function isAbbreviation(word: string, nextText: string): boolean {
   return ABBREVIATIONS.has(word);
 }
 
+/** Returns true for the second period in "1234.56.782". */
+function isDigitSeparator(text: string, offset: number): boolean {
+  return text[offset] === '.' && /^\d\.\d$/.test(text.slice(offset - 1, offset + 2));
+}
+
 function getMatchedForm(text: string): string {
   // "Tuesday's run" names Tuesday.
   const word = normalizeWord(text.includes("'") ? text.replace(/(day|tomorrow)'s$/i, '$1') : text);
@@ -74,9 +81,9 @@ export function tokenize(text: string, language: Language): Token[] {
       }
     }
     const separator = text.slice(endOffset, nextMatch?.index);
-    const punctuation = parsePunctuation(
-      isAbbreviation(lexeme, nextMatch?.[0] ?? '') ? separator.replace('.', '') : separator,
-    );
+    const ignoresPeriod =
+      isAbbreviation(lexeme, nextMatch?.[0] ?? '') || isDigitSeparator(text, endOffset);
+    const punctuation = parsePunctuation(ignoresPeriod ? separator.replace('.', '') : separator);
     const lastToken = tokens.at(-1);
     if (lastToken && punctuation !== '' && ['', ','].includes(lastToken.punctuation)) {
       lastToken.punctuation = punctuation;

@@ -132,3 +132,16 @@ test('backs every value with a span of the transcript', () => {
 
   fc.assert(property, { seed: 2, numRuns: 300 });
 });
+
+test.each(['U: Wanneer wordt het pakket bezorgd?', 'U: Wordt het pakket morgen bezorgd?'])(
+  'finds no task in a question about a delivery: %s',
+  (script) => {
+    expect(summarizeScript(script, 'nl').actionItems).toEqual([]);
+  },
+);
+
+test('limits the length of an agreement', () => {
+  const { summary } = summarizeScript(`R: I will send my CV ${'x'.repeat(20_000)} tomorrow.`);
+
+  expect(summary.agreements[0]?.length).toBeLessThanOrEqual(400);
+});

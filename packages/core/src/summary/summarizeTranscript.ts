@@ -36,6 +36,7 @@ export interface SummaryResult {
 }
 
 const MAX_ACTION_TEXT_LENGTH = 120;
+const MAX_AGREEMENT_LENGTH = 400;
 
 const EMPTY_FACTS: ConfirmedFacts = {
   availability: null,
@@ -87,7 +88,9 @@ export function summarizeTranscript(input: SummaryInput): SummaryResult {
   const summary = {
     ...facts,
     ...composeSummaryTexts({ ...call, isCandidate, facts, agreements }),
-    agreements: agreements.map((agreement) => writeAgreementSentence(agreement, call)),
+    agreements: agreements.map((agreement) =>
+      truncateText(writeAgreementSentence(agreement, call), MAX_AGREEMENT_LENGTH),
+    ),
     agreementEvidence: actionItems.map(({ evidence }) => evidence),
     openQuestions: openQuestions.map(({ text, clause }) => ({
       text,

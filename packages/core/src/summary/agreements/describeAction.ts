@@ -114,12 +114,9 @@ function findDutchVerbIndex(words: Segment): number {
   const hasLateObject = DETERMINER.findAll(words).some(
     (determiner) => determiner.start > start && !PREPOSITION.matchBefore(words, determiner.start),
   );
-  return hasLateObject &&
-    !hasThingObject(words) &&
-    PREPOSITION.matchAt(words, start) &&
-    !PURPOSE_START.occursIn(words)
-    ? words.tokens.length
-    : start;
+  if (!hasLateObject || hasThingObject(words)) return start;
+  const startsWithAdjunct = PREPOSITION.matchAt(words, start) && !PURPOSE_START.occursIn(words);
+  return startsWithAdjunct ? words.tokens.length : start;
 }
 
 function orderDutchWords(

@@ -72,12 +72,9 @@ function resumesOwnPlan(act: SpeechAct, previous: Clause): boolean {
   const { clause, complement, kind } = act;
 
   if (kind !== 'commitment' || !(hasThen(clause) || complement.tokens.length === 1)) return false;
-  if (
-    isCondition(previous) ||
-    [MEETING_NAME, LISTENER_PRONOUN].some((cue) => cue.occursIn(previous))
-  ) {
+  const otherSubjects = [MEETING_NAME, LISTENER_PRONOUN];
+  if (isCondition(previous) || otherSubjects.some((subject) => subject.occursIn(previous)))
     return false;
-  }
   return (
     hasPronounObject(act) || previous.sentence === clause.sentence || !clause.utterance.isPunctuated
   );

@@ -49,6 +49,7 @@ function followsSubject(clause: Clause, { start }: TokenRange): boolean {
 
 /** Returns true when the words of a marker are next to each other by coincidence. */
 export function isFalseMarker(clause: Clause, frame: Frame, marker: TokenRange): boolean {
+  if (frame.needsStatement && clause.isQuestion) return true;
   if (frame.needsDocumentAndDate) return !hasDocumentSubjectAndDate(clause, marker);
   // "We move" in "can we move it".
   if (VERB_SUBJECT.matchAt(clause, marker.start - 1)) return true;

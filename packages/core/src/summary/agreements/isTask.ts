@@ -107,17 +107,15 @@ function isDatedWork(clause: Clause): boolean {
   );
 }
 
+function hasTaskObject(act: SpeechAct): boolean {
+  return hasPronounObject(act) || TASK_OBJECTS.some((object) => object.occursIn(act.complement));
+}
+
 /** A verb such as "do" or "get", or an unlisted one, is a task through its object or its deadline. */
 function isLightVerbTask(act: SpeechAct, frame: Frame): boolean {
-  const { clause, complement, kind } = act;
+  const { clause, kind } = act;
   const isPassive = kind === 'need' && frame.verb === 'inside';
-  if (
-    isPassive ||
-    hasPronounObject(act) ||
-    TASK_OBJECTS.some((object) => object.occursIn(complement))
-  ) {
-    return true;
-  }
+  if (isPassive || hasTaskObject(act)) return true;
   if (COLLECTIVE_SUBJECT.occursIn(clause)) return false;
   if (kind !== 'commitment' && !requestsNamedThing(act)) return false;
   return clause.contentWords.length === 0 ? isBareDo(act) : isDatedWork(clause);

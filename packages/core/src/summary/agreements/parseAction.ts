@@ -54,13 +54,9 @@ function parseEnglishAction(predicate: Segment, verbIndex: number): Action | nul
 function isParticle(predicate: Segment, index: number): boolean {
   if (!PREPOSITION.matchAt(predicate, index)) return true;
   const next = predicate.tokens[index + 1];
-  if (
-    !next ||
-    BASE_FORMS.nl.get(next.word) === next.word ||
-    SUBORDINATOR.matchAt(predicate, index + 1)
-  ) {
-    return true;
-  }
+  if (!next) return true;
+  const precedesInfinitive = BASE_FORMS.nl.get(next.word) === next.word;
+  if (precedesInfinitive || SUBORDINATOR.matchAt(predicate, index + 1)) return true;
   return (
     !PERSON_PRONOUN.matchAt(predicate, index + 1) &&
     !DETERMINER.matchAt(predicate, index + 1) &&
@@ -169,12 +165,9 @@ export function startsNounPhrase(segment: Segment, index: number): boolean {
 /** Returns true for "send it to the client", and false for "send that form". */
 export function hasPronounObject({ complement }: Action): boolean {
   const pronoun = THING_PRONOUN.findFirst(complement);
-  if (
-    !pronoun ||
-    (DETERMINER.matchAt(complement, pronoun.start) && startsNounPhrase(complement, pronoun.end)) ||
-    TIME_NOUN.matchAt(complement, pronoun.end)
-  ) {
-    return false;
-  }
+  if (!pronoun) return false;
+  const isDeterminer =
+    DETERMINER.matchAt(complement, pronoun.start) && startsNounPhrase(complement, pronoun.end);
+  if (isDeterminer || TIME_NOUN.matchAt(complement, pronoun.end)) return false;
   return listContentWords(sliceSegment(complement, 0, pronoun.start)).length === 0;
 }

@@ -89,19 +89,18 @@ function isIdiom({ clause, start, end }: SpeechAct): boolean {
   return [PLEASANTRY, PRIVATE_LIFE, STATIVE_IDIOM].some((idiom) => idiom.occursIn(words));
 }
 
+/** Returns true when the clause is only a noun phrase from token `start`: "your ID". */
+function isBareDeliverable(clause: Clause, start: number): boolean {
+  if (!DETERMINER.matchAt(clause, start) || !DELIVERABLE.occursIn(clause)) return false;
+  return !SUBJECT_VERB.occursIn(clause) && !isNegated(clause);
+}
+
 /** "Should I bring anything?" "Just your ID." */
 function parseEllipticalRequest(clause: Clause): SpeechAct[] {
   const question = clause.utterance.previous?.clauses.at(-1);
   if (!question?.isQuestion || !OPEN_OFFER.occursIn(question)) return [];
   const start = ONLY.skipForward(clause, DISCOURSE_MARKER.skipForward(clause, 0));
-  if (
-    !DETERMINER.matchAt(clause, start) ||
-    !DELIVERABLE.occursIn(clause) ||
-    SUBJECT_VERB.occursIn(clause) ||
-    isNegated(clause)
-  ) {
-    return [];
-  }
+  if (!isBareDeliverable(clause, start)) return [];
   const verb = IMPLIED_VERBS[BRINGING.occursIn(question) ? 'bring' : 'send'][clause.language];
   const complement = sliceSegment(clause, start);
   return [

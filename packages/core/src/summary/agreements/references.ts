@@ -26,12 +26,8 @@ export function listKeywords(segment: Segment): string[] {
   return segment.tokens
     .filter(({ word }, index) => {
       if (CARRIER.matchAt(segment, index)) return false;
-      if (
-        DELIVERABLE.matchAt(segment, index)?.end === index + 1 ||
-        WORKED_HOURS.matchBefore(segment, index + 1)
-      ) {
-        return true;
-      }
+      const isDeliverable = DELIVERABLE.matchAt(segment, index)?.end === index + 1;
+      if (isDeliverable || WORKED_HOURS.matchBefore(segment, index + 1)) return true;
       return isContentWord(segment, index) && !BASE_FORMS[segment.language].has(word);
     })
     .map(({ word }) => word);

@@ -21,13 +21,9 @@ function isAccepted({ kind, clause }: SpeechAct, isContinuation: boolean): boole
   if (kind === 'need' && QUESTION_WORD.matchAt(clause, 0)) return false;
   if (kind === 'commitment' || kind === 'mention') return kind === 'commitment';
   // "When could you send it?" is agreed by the date in its answer.
-  if (
-    kind === 'request' &&
-    DATE_INTERROGATIVE.matchAt(clause, DISCOURSE_MARKER.skipForward(clause, 0))
-  ) {
-    return false;
-  }
   if (kind === 'request') {
+    const asksForDate = DATE_INTERROGATIVE.matchAt(clause, DISCOURSE_MARKER.skipForward(clause, 0));
+    if (asksForDate) return false;
     return reply !== undefined && (!isNegative(stance) || precedesOtherQuestion(clause));
   }
   return isPositive(stance) || (kind === 'offer' && isContinuation && !isNegative(stance));

@@ -76,12 +76,8 @@ function endsSentence(token: SourceToken | undefined): boolean {
 /** Returns true for a "yes" or "okay" in the middle of the other side's sentence. */
 function isBackChannel(turn: Turn, previous: Turn | undefined, next: Turn | undefined): boolean {
   if (!previous || previous.side === turn.side || next?.side !== previous.side) return false;
-  if (
-    BACK_CHANNEL.skipForward(turn, 0) < turn.tokens.length ||
-    endsSentence(previous.tokens.at(-1))
-  ) {
-    return false;
-  }
+  const hasOtherWords = BACK_CHANNEL.skipForward(turn, 0) < turn.tokens.length;
+  if (hasOtherWords || endsSentence(previous.tokens.at(-1))) return false;
   return (
     next.tokens.some(endsSentence) ||
     UNFINISHED_TURN.matchBefore(previous) !== null ||

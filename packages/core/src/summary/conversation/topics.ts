@@ -57,13 +57,8 @@ function isMeetingQuestion(segment: Segment): boolean {
 
 /** A "when can you" asks for the start, unless it is about handing something in. */
 function asksForStart(question: Segment): boolean {
-  if (
-    !WHEN_QUESTION.occursIn(question) ||
-    isPastTense(question) ||
-    OTHER_TOPIC.occursIn(question)
-  ) {
-    return false;
-  }
+  const asksForFutureTime = WHEN_QUESTION.occursIn(question) && !isPastTense(question);
+  if (!asksForFutureTime || OTHER_TOPIC.occursIn(question)) return false;
   const hasTaskVerb = question.tokens.some(({ word }) => {
     const verbClass = VERB_CLASSES[question.language].get(
       BASE_FORMS[question.language].get(word) ?? '',
@@ -142,14 +137,8 @@ export function readPrompt(utterance: Utterance): Prompt {
 export function isReadBack(clause: Clause, topic: Topic): boolean {
   const { utterance, side, contentWords, isQuestion } = clause;
   const answer = utterance.previous;
-  if (
-    side !== 'user' ||
-    isQuestion ||
-    contentWords.length > 0 ||
-    !answer?.prompt.topics.includes(topic)
-  ) {
-    return false;
-  }
+  const isBareUserStatement = side === 'user' && !isQuestion && contentWords.length === 0;
+  if (!isBareUserStatement || !answer?.prompt.topics.includes(topic)) return false;
   if (CONNECTIVE.matchAt(clause, 0) && !CONCLUSION.matchAt(clause, 0)) return false;
   if (
     answer.prompt.isAboutCurrentJob ||

@@ -52,13 +52,8 @@ export function measuresOtherSubject({
 function isAboutJourney(clause: Clause): boolean {
   const { sentence, side, utterance } = clause;
   const { question } = utterance.prompt;
-  if (
-    TRAVEL_TOPIC.occursIn(sentence) ||
-    LOCATION.occursIn(sentence) ||
-    LOCATION.occursIn(question)
-  ) {
-    return true;
-  }
+  const mentionsLocation = LOCATION.occursIn(sentence) || LOCATION.occursIn(question);
+  if (mentionsLocation || TRAVEL_TOPIC.occursIn(sentence)) return true;
   if (side === 'user') return false;
   return (
     TOLERANCE_QUESTION.occursIn(question) ||

@@ -1,15 +1,9 @@
+import { capitalize } from '../../language';
 import { MAX_AVAILABILITY_LENGTH, type TranscriptSpan } from '../../documents';
 import type { Clause } from '../conversation/Conversation';
 import { getSentenceSpan, sliceSegment } from '../conversation/segments';
 import { isNegated } from '../conversation/stance';
-import {
-  capitalize,
-  decapitalize,
-  formatDate,
-  formatPhrase,
-  joinList,
-  truncateText,
-} from '../text/formatting';
+import { decapitalize, formatDate, formatPhrase, joinList, truncateText } from '../text/formatting';
 import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
 import {

@@ -11,13 +11,8 @@ import { rateProposedAmount } from './rateProposedAmount';
 /** Of two travel times that both stand, the longer is the maximum. */
 function isWithinAcceptedTravelTime(amount: Amount, previous: AmountClaim): boolean {
   const { topic, value, clause, scope } = amount;
-  if (
-    topic !== 'travel' ||
-    previous.strength <= STRENGTH.mentioned ||
-    value >= previous.amount.value
-  ) {
-    return false;
-  }
+  const isBelowFirmClaim = previous.strength > STRENGTH.mentioned && value < previous.amount.value;
+  if (topic !== 'travel' || !isBelowFirmClaim) return false;
   const isLimit = UPPER_LIMIT.occursIn(scope);
   if (clause.side === 'user') return !isLimit && !ONE_WAY.occursIn(scope);
   // "45 minutes by train, or 20 by bike."
@@ -44,12 +39,8 @@ function rateAmount(
   neighbors: Amount[],
   previous: AmountClaim | undefined,
 ): Strength | null {
-  if (
-    previous &&
-    (isEchoedAmount(amount, previous) || isWithinAcceptedTravelTime(amount, previous))
-  ) {
-    return null;
-  }
+  if (previous && isEchoedAmount(amount, previous)) return null;
+  if (previous && isWithinAcceptedTravelTime(amount, previous)) return null;
   const strength =
     amount.clause.side === 'remote'
       ? rateOwnAmount(amount, previous)

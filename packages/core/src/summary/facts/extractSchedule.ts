@@ -145,13 +145,8 @@ function readRules(clause: Clause): ScheduleRule[] {
   const lists = findRecurringPeriods(clause);
   if (lists.length === 0) return readUnnamedRule(clause);
   const isOffTopic = [MEETING, FAREWELL, THIRD_PARTY].some((subject) => subject.occursIn(clause));
-  if (
-    isOffTopic ||
-    describesCurrentJob(clause) ||
-    (clause.side === 'remote' && clause.isQuestion)
-  ) {
-    return [];
-  }
+  const isCandidateQuestion = clause.side === 'remote' && clause.isQuestion;
+  if (isOffTopic || isCandidateQuestion || describesCurrentJob(clause)) return [];
   return lists.flatMap((list) => {
     const polarity =
       clause.side === 'remote' ? readOwnPolarity(clause, list) : readProposedPolarity(clause, list);

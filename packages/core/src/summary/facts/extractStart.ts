@@ -99,12 +99,8 @@ function answersWithDate(clause: Clause): boolean {
     return false;
   }
   if (!utterance.previous?.clauses.at(-1)?.isQuestion && utterance.isPunctuated) return false;
-  if (
-    dates.some(({ kind }) => NEAR_DATE_KINDS.includes(kind)) &&
-    !DATE_QUESTION.occursIn(question)
-  ) {
-    return false;
-  }
+  const hasNearDate = dates.some(({ kind }) => NEAR_DATE_KINDS.includes(kind));
+  if (hasNearDate && !DATE_QUESTION.occursIn(question)) return false;
   const otherSubjects = [OTHER_WHEN_QUESTION, OTHER_TOPIC, DELIVERABLE, MEETING, SCHEDULE_TOPIC];
   return !isPastTense(question) && !otherSubjects.some((subject) => subject.occursIn(question));
 }

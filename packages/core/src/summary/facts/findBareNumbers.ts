@@ -41,11 +41,8 @@ function countsOtherUnit(clause: Clause, index: number): boolean {
 function isLabel(clause: Clause, index: number): boolean {
   if (NON_AMOUNT_LEAD_IN.matchBefore(clause, index)) return true;
   if (!isContentWord(clause, index - 1)) return false;
-  if (
-    [WISH, UPPER_LIMIT, HOURS_TOPIC, TRAVEL_TOPIC].some((cue) => cue.matchBefore(clause, index))
-  ) {
-    return false;
-  }
+  const amountLeadIns = [WISH, UPPER_LIMIT, HOURS_TOPIC, TRAVEL_TOPIC];
+  if (amountLeadIns.some((leadIn) => leadIn.matchBefore(clause, index))) return false;
   const isAnswer = isAsked(clause, 'hours') || isAsked(clause, 'travel');
   return !isAnswer || LABEL_NOUN.matchAt(clause, index - 1) !== null;
 }

@@ -1,10 +1,9 @@
-import { type DateMention, scanTokens, type TokenRange } from '../../language';
+import { capitalize, type DateMention, scanTokens, type TokenRange } from '../../language';
 import type { Clause } from '../conversation/Conversation';
 import { joinTokens, overlapsRanges, sliceSegment } from '../conversation/segments';
 import { isNegated } from '../conversation/stance';
 import { isAsked } from '../conversation/topics';
 import { addValueContexts, type ValueContext } from '../conversation/valueContexts';
-import { capitalize } from '../text/formatting';
 import { WORDING } from '../text/wording';
 import { CONCLUSION, START_PREPOSITION, START_STATEMENT } from '../vocabulary/availability';
 import { HABIT } from '../vocabulary/modality';

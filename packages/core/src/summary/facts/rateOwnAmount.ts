@@ -91,12 +91,8 @@ function isConcession({ topic, scope, clause }: Amount): boolean {
 /** Returns false for an amount that is denied, asked about, reported or somebody else's. */
 function isAsserted(amount: Amount): boolean {
   const { clause, scope, topic } = amount;
-  if (
-    isRuledOut(amount) ||
-    [THIRD_PARTY, OBLIGATION, REPORTED_QUESTION].some((cue) => cue.occursIn(scope))
-  ) {
-    return false;
-  }
+  const otherSourceCues = [THIRD_PARTY, OBLIGATION, REPORTED_QUESTION];
+  if (isRuledOut(amount) || otherSourceCues.some((cue) => cue.occursIn(scope))) return false;
   const isTentativeAnswer =
     isAsked(clause, topic) &&
     scope.tokens.length === amount.end - amount.start &&

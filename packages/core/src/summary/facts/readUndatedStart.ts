@@ -23,6 +23,16 @@ import {
   STATED_START,
 } from './rateStartDate';
 
+function refersToPresent(clause: Clause): boolean {
+  const hasOtherDate = clause.dates.some(({ kind }) => kind !== 'past');
+  return !hasOtherDate && NOW.occursIn(clause) && !AFTERWARDS.occursIn(clause);
+}
+
+function isBareStartAnswer(clause: Clause): boolean {
+  if (!isAsked(clause, 'start') || clause.contentWords.length > 1) return false;
+  return !describesCurrentJob(removeRanges(clause, clause.dates));
+}
+
 function meansToday(clause: Clause): boolean {
   if (clause.side === 'user') {
     return (
@@ -31,19 +41,7 @@ function meansToday(clause: Clause): boolean {
       isAgreement(getStance(clause.utterance.next))
     );
   }
-  if (
-    clause.dates.some(({ kind }) => kind !== 'past') ||
-    !NOW.occursIn(clause) ||
-    AFTERWARDS.occursIn(clause)
-  ) {
-    return false;
-  }
-  return (
-    isStartStatement(clause) ||
-    (isAsked(clause, 'start') &&
-      clause.contentWords.length <= 1 &&
-      !describesCurrentJob(removeRanges(clause, clause.dates)))
-  );
+  return refersToPresent(clause) && (isStartStatement(clause) || isBareStartAnswer(clause));
 }
 
 /** Returns the day that "I can start then" refers to. */

@@ -1,7 +1,8 @@
+import { capitalize } from '../../language';
 import type { Clause } from '../conversation/Conversation';
 import { getSiblingClause, removeRanges, sliceSegment } from '../conversation/segments';
 import { isCondition } from '../conversation/sentences';
-import { capitalize, formatPhrase, truncateText } from '../text/formatting';
+import { formatPhrase, truncateText } from '../text/formatting';
 import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
 import { DISCOURSE_MARKER } from '../vocabulary/grammar';

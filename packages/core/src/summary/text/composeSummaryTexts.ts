@@ -1,9 +1,10 @@
+import { capitalize } from '../../language';
 import { type CandidateFacts, type Summary, MAX_SUMMARY_TEXT_LENGTH } from '../../documents';
 import type { Agreement } from '../agreements/Agreement';
 import type { CallContext } from '../agreements/describeTask';
 import { writeAgreementSentence, writeTaskSentence } from './describeAgreements';
 import { findJob, findOutcome, findStaffingRequest } from './findSubject';
-import { capitalize, decapitalize, joinList, truncateText } from './formatting';
+import { decapitalize, joinList, truncateText } from './formatting';
 import { WORDING } from './wording';
 
 interface SummaryContent extends CallContext {

@@ -1,8 +1,9 @@
+import { capitalize } from '../../language';
 import type { Agreement } from '../agreements/Agreement';
 import { describeAppointment } from '../agreements/describeAppointment';
 import { type CallContext, describeTask, findUnnamedQuestion } from '../agreements/describeTask';
 import type { Side } from '../conversation/Conversation';
-import { capitalize, decapitalize, formatDate, joinList } from './formatting';
+import { decapitalize, formatDate, joinList } from './formatting';
 import { WORDING } from './wording';
 
 /** In the summary's text, the action items list the rest. */

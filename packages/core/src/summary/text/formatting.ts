@@ -1,5 +1,5 @@
 import type { Language } from '../../documents';
-import { MONTH_NAMES, WEEKDAY_NAMES } from '../../language';
+import { capitalize, MONTH_NAMES, WEEKDAY_NAMES } from '../../language';
 import type { Segment } from '../conversation/Conversation';
 import { isContentWord } from '../conversation/segments';
 
@@ -13,10 +13,6 @@ const ENGLISH_PROPER_NOUNS = new Set([
   'dutch',
   'english',
 ]);
-
-export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 export function decapitalize(text: string): string {
   const [firstWord = ''] = text.toLowerCase().split(/s?\b/, 1);

@@ -9,10 +9,15 @@ test.each([
     ["R: I can't work on Fridays because I go to the mosque.", 'mosque'],
     ['U: When could you start? R: After my chemotherapy.', 'chemo'],
     ["U: I'll add number 999993653 to your file today.", '999993653'],
+    ["R: I'll send the form with 9999-93653 tomorrow.", '9999'],
+    ['R: Can I get time off for Hanukkah? U: I will have to ask.', 'hanukkah'],
+    ["U: I'll call the client about your biopsy tomorrow.", 'biopsy'],
   ]),
   ...addRawVariants('nl', [
     ['U: Ik geef vandaag aan de planner door dat je zwanger bent.', 'zwanger'],
     ['R: Ik mail morgen mijn BSN.', 'bsn'],
+    ['R: Ik mail morgen mijn B.S.N. naar je.', 'b.s.n'],
+    ['R: Ik stuur morgen mijn nummer 9999.93.653 door.', '9999'],
     ['R: Op zondag werk ik niet, want dan gaan we naar de kerk.', 'kerk'],
   ]),
 ])('leaves a sensitive term out (%s): %s', (language, script, term) => {
@@ -33,4 +38,10 @@ test('keeps a task whose object is sensitive', () => {
   expect(actionItems).toMatchObject([
     { text: 'Send the requested information', dueDate: '2027-01-14' },
   ]);
+});
+
+test('does not take a range of years for a citizen service number', () => {
+  const { actionItems } = summarizeScript("R: I'll send the roster 2026-2027 tomorrow.");
+
+  expect(actionItems[0]?.text).toContain('2027');
 });

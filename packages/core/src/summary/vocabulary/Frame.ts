@@ -25,6 +25,8 @@ export interface Frame {
   isAmbiguous?: boolean;
   /** The marker promises something only between a document and a date: "the quote follows on Monday". */
   needsDocumentAndDate?: boolean;
+  /** In a question the marker promises nothing: "wanneer wordt het pakket bezorgd?". */
+  needsStatement?: boolean;
   /** The only side in whose speech the marker counts. */
   side?: Side;
   /** The only classes of verb that make the marker a speech act. */

@@ -32,6 +32,7 @@ export const INDIRECT_FRAMES: Frame[] = [
     kind: 'commitment',
     verb: 'inside',
     isAmbiguous: true,
+    needsStatement: true,
     side: 'user',
     marker: new Vocabulary({
       en: `(will|is going to|are going to) be ${enParticiple}`,

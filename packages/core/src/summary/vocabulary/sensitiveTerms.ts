@@ -1,11 +1,14 @@
 import { Vocabulary } from './Vocabulary';
 
 /** Terms that are spelled alike in both languages. Three numbers in a row are a dictated BSN. */
-const SHARED_TERMS = `bsn*, sofi*, # # #, adhd, autis*, ptsd, ptss, hiv, aids, copd, ms, mri, ivf, rsi, covid*, corona*, diabet*, insulin*,
+const SHARED_TERMS = `bsn*, b s n, sofi*, # # #, adhd, autis*, ptsd, ptss, hiv, aids, copd, ms, mri, ivf, rsi, covid*, corona*, diabet*, insulin*,
   epilep*, migraine*, hernia*, burnout*, burn out, depress*, antidepress*, chemo*, dialys*, diagnos*, tumor*, tumour*, dyslex*, dyslect*,
   allergi*, psych*, *therap*, medic*, medis*, antibiot*, bipola*, trauma*, whiplash, parkinson*, alzheimer*, dement*, crohn*, cardiolo*, oncolo*, neurolo*,
   gyn*, rehab*, ritalin, baby*, islam*, ramadan, eid, iftar, halal, hijab, imam, koran, quran, sabbat*, shabbat, synago*, jehov*, protestant*,
-  orthodox*, hindu*, sikh*, diwali, religi*, roma, sinti, berber*, ethnic*, etni*`;
+  orthodox*, hindu*, sikh*, diwali, religi*, roma, sinti, berber*, ethnic*, etni*, hajj, hadj, umrah, mecca, mekka, ashura, (yom|jom) (kippur|kipoer|kippoer),
+  hanuk*, chanuk*, chanoek*, pesach, (rosh|rosj) has*, sukkot, soekot, purim, poerim, (bar|bat) mit*, rabbi, rabbijn, torah, thora, holi, divali,
+  vaisakhi, gurdwara, mandir, vesak, biops*, *transplant*, endoscop*, colonoscop*, coloscop*, gastroscop*, mammogra*, (ct|pet) scan, ctscan,
+  dermatolo*, urolo*, orthop*, pacemaker, leukemi*, leukaemi*, fibromyalg*, endometrios*, schizo*, anorexi*, menopau*`;
 
 /**
  * Health, pregnancy, religion, ethnic origin and citizen service numbers, and the commonest terms
@@ -24,6 +27,7 @@ export const SENSITIVE_TERM = new Vocabulary({
     physio*, surgeon, surgery, operation, operated, treatment*, radiation, pills, tablets,
     prescription*, counsel*, recover*, checkup, pregnan*, expecting, maternity, midwife,
     ultrasound, miscarriage, fertility, trimester, (give|giving|the) birth, breastfeed*, prenatal,
+    caesarean, cesarean, csection, abortion, baptism, christening, communion,
     muslim*, mosque, pray*, fasting, headscarf, christian*, catholic*, church*, mass, bible,
     priest, pastor, reformed, adventist, jew*, kosher, passover, buddhis*, temple, faith,
     pilgrim*, race, racis*, skin colo*, origin, descent, refugee*, asylum, gypsy, kurd*, moroccan,
@@ -40,7 +44,8 @@ export const SENSITIVE_TERM = new Vocabulary({
     wia, wajong, arbeidsongeschikt*, afgekeurd, reintegrat*, dokter*, *arts, *artsen*, kliniek,
     fysio*, chirurg*, *operatie*, geopereerd, behandeling*, bestraling*, pillen, tabletten,
     revalid*, herstellende, zwanger*, in verwachting, (ben|is) ... uitgerekend, uitgerekende,
-    verloskundige, echo, miskraam, bevalling*, kraam*, borstvoeding, kolven, kolf*, moslim*,
+    verloskundige, echo, miskraam, bevalling*, kraam*, borstvoeding, kolven, kolf*,
+    keizersnede*, abortus, darm*, doopdienst, communie, moslim*,
     moskee*, bidden, bid, *gebed*, vasten, suikerfeest, offerfeest, hoofddoek*, christ*,
     katholiek*, kerk, kerkdienst*, bijbel*, dominee, pastoor, gereformeerd*, hervormd,
     reformatorisch*, joods*, jood, koosjer, sjabbat, hindoe*, boeddh*, tempel,
