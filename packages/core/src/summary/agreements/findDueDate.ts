@@ -73,8 +73,9 @@ function resumesOwnPlan(act: SpeechAct, previous: Clause): boolean {
 
   if (kind !== 'commitment' || !(hasThen(clause) || complement.tokens.length === 1)) return false;
   const otherSubjects = [MEETING_NAME, LISTENER_PRONOUN];
-  if (isCondition(previous) || otherSubjects.some((subject) => subject.occursIn(previous)))
+  if (isCondition(previous) || otherSubjects.some((subject) => subject.occursIn(previous))) {
     return false;
+  }
   return (
     hasPronounObject(act) || previous.sentence === clause.sentence || !clause.utterance.isPunctuated
   );
