@@ -25,7 +25,11 @@ function createProject(platform) {
     testMatch: ['<rootDir>/apps/mobile/src/**/*.test.tsx', '<rootDir>/tests/acceptance/*.test.ts'],
     testEnvironment: './tests/jest/NetworkEnvironment.cjs',
     resolver: 'react-native-worklets/jest/resolver',
-    transform: { [SOURCE_PATTERN]: babelTransform, '\\.mjs$': babelTransform },
+    transform: {
+      '/node_modules/@?firebase/': './tests/jest/esbuildTransformer.cjs',
+      [SOURCE_PATTERN]: babelTransform,
+      '\\.mjs$': babelTransform,
+    },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     setupFilesAfterEnv: [
       'expo-router/testing-library',

@@ -16,7 +16,7 @@ import { StartupError } from '@callega/dev/stack/StartupError';
 /** Differs from the default of `npm run dev`, so that both can run at once. */
 const TEST_BASE_PORT = 9100;
 
-const UNIT_COMMAND = ['vitest', 'run', '--reporter=dot', '--project=unit'];
+const UNIT_COMMAND = ['vitest', 'run', '--reporter=dot', '--project=core', '--project=unit'];
 const EMULATOR_COMMAND = ['vitest', 'run', '--reporter=dot', '--project=emulator'];
 
 /** The Jest suites differ only in their path filter, so that they share one transform cache. */

@@ -1,3 +1,4 @@
+import { capitalize } from '../language/capitalize';
 import { type Language, MAX_INSTRUCTIONS_LENGTH } from '../documents';
 import { deniesRecording, introducesName, isImpersonation } from './deception';
 import { addressDutchQuestion, rewriteDutchCommand } from './dutchInstructions';
@@ -8,7 +9,6 @@ import { removeQuotes, type SpokenInstruction } from './Instruction';
 import type { SpokenNames } from './Script';
 import { splitAsides } from './splitAsides';
 import { splitCommands, splitInstructions } from './splitInstructions';
-import { capitalize } from './text';
 
 const QUESTION_END = /\?[?!"'”’)]*$/;
 const QUESTION_REWRITERS = { en: addressEnglishQuestion, nl: addressDutchQuestion };

@@ -2,5 +2,3 @@
 export function normalizeText(text: string): string {
   return text.normalize('NFKC').replace(/\p{Cf}/gu, '');
 }
-
-export { capitalize } from '../language/capitalize';

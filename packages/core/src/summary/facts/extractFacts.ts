@@ -22,6 +22,7 @@ interface Claims {
 }
 
 const NO_CLAIMS: Claims = { hours: null, travel: null, start: null };
+const MAX_AMOUNT_TOKEN_COUNT = 5;
 
 /** Returns false for a call to a shop or a ferry company, whose dates and minutes are no facts. */
 function isAboutWork({ clauses }: Conversation): boolean {
@@ -29,6 +30,11 @@ function isAboutWork({ clauses }: Conversation): boolean {
     clauses.some((clause) => EMPLOYMENT.occursIn(clause)) ||
     !clauses.some((clause) => CUSTOMER_SERVICE.occursIn(clause))
   );
+}
+
+/** A turn such as "32 hours a week." answers a question that the recognizer may have missed. */
+function isWholeTurn(claim: AmountClaim | null): boolean {
+  return claim !== null && claim.amount.clause.utterance.tokens.length <= MAX_AMOUNT_TOKEN_COUNT;
 }
 
 /** Returns false when the call holds nothing but a passing mention of hours, minutes or a day. */
@@ -39,6 +45,7 @@ function isAboutPlacement(conversation: Conversation, { hours, travel, start }: 
   if (strengths.some((strength) => strength > STRENGTH.mentioned)) return true;
   const mentionCount = strengths.filter((strength) => strength === STRENGTH.mentioned).length;
   if (mentionCount !== 1) return mentionCount > 1;
+  if (isWholeTurn(hours ?? travel)) return true;
   return conversation.utterances.some(
     (utterance) => utterance.side === 'user' && VACANCY.occursIn(utterance),
   );
