@@ -22,6 +22,7 @@ const EXPO_GO_PACKAGES = [
   'expo-font',
   'expo-glass-effect',
   'expo-haptics',
+  'expo-keep-awake',
   'expo-linear-gradient',
   'expo-linking',
   'expo-modules-core',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { emailSchema } from '../api';
+import { type CountryCode, normalizePhoneNumber } from '../contacts';
 import {
   type Contact,
   contactKindSchema,
@@ -9,7 +10,6 @@ import {
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
 } from '../documents';
-import { type CountryCode, normalizePhoneNumber } from '../contacts';
 import { createTextSchema } from './createTextSchema';
 
 export interface ContactFormValues extends Pick<Contact, 'name' | 'kind' | 'notes' | 'language'> {

@@ -1,5 +1,5 @@
-import { milliseconds } from 'date-fns/milliseconds';
 import { millisecondsInWeek } from 'date-fns/constants';
+import { milliseconds } from 'date-fns/milliseconds';
 
 import type { CallingWindowDay } from '../documents';
 import { findFirstInstant } from './wallClock';

@@ -1,5 +1,5 @@
-import { capitalize } from '../language/capitalize';
 import { type Language, MAX_INSTRUCTIONS_LENGTH } from '../documents';
+import { capitalize } from '../language/capitalize';
 import { deniesRecording, introducesName, isImpersonation } from './deception';
 import { addressDutchQuestion, rewriteDutchCommand } from './dutchInstructions';
 import { addressEnglishQuestion, rewriteEnglishCommand } from './englishInstructions';

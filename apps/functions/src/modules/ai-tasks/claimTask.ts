@@ -1,9 +1,9 @@
 import { createRingingCall } from '@callega/core/calls';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { acquireLocks } from '../../platform/acquireLocks';
 import { getCollection, SERVER_UPDATED_AT } from '../../platform/firestore';
 import type { Dependencies } from '../../services/Dependencies';
-import { acquireLocks } from '../../platform/acquireLocks';
 import { loadTaskContext } from './loadTaskContext';
 import { getClosedSchedule, getUnderwaySchedule, isDue, scheduleTask } from './scheduleTask';
 import { getTaskReference, type TaskKey } from './taskReference';

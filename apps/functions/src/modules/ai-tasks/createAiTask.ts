@@ -2,11 +2,11 @@ import type { CallableRequest } from '@callega/core/api';
 import type { AiTask, User } from '@callega/core/documents';
 import { getInstructionsError } from '@callega/core/script';
 
+import { acquireLocks } from '../../platform/acquireLocks';
 import { SERVER_UPDATED_AT } from '../../platform/firestore';
 import { assertOwner, assertSubscriptionActive, type Member } from '../../platform/membership';
 import { createRefusal } from '../../platform/refusals';
 import type { Dependencies } from '../../services/Dependencies';
-import { acquireLocks } from '../../platform/acquireLocks';
 import { dispatchOrganizations } from './dispatchDueTasks';
 import { loadTaskContext } from './loadTaskContext';
 import { queryOpenTasks } from './queryOpenTasks';

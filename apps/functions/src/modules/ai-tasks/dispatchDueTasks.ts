@@ -2,8 +2,8 @@ import type { AiTask } from '@callega/core/documents';
 import type { Query } from 'firebase-admin/firestore';
 
 import { getCollection, getCollectionGroup, listDocuments } from '../../platform/firestore';
-import type { Dependencies } from '../../services/Dependencies';
 import { runIsolatedJobs } from '../../platform/runIsolatedJobs';
+import type { Dependencies } from '../../services/Dependencies';
 import { claimTask, hasCallCapacity } from './claimTask';
 import { runWithDispatchLease } from './runWithDispatchLease';
 

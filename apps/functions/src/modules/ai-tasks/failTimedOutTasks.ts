@@ -1,6 +1,6 @@
 import { getCollectionGroup } from '../../platform/firestore';
-import type { Dependencies } from '../../services/Dependencies';
 import { runIsolatedJobs } from '../../platform/runIsolatedJobs';
+import type { Dependencies } from '../../services/Dependencies';
 import { failAttempt } from './failAttempt';
 
 /** Fails the tasks whose `runAiCall` invocation crashed or never started. */

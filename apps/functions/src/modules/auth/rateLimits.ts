@@ -1,7 +1,7 @@
 import { SIGN_IN_CODE_RESEND_INTERVAL_SEC } from '@callega/core/api';
 import { addSeconds } from 'date-fns/addSeconds';
-import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { secondsInDay, secondsInHour } from 'date-fns/constants';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 
 /** At most `maxCount` events per address in a sliding window. */
 interface RateLimit {

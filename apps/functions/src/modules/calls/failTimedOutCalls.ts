@@ -3,10 +3,10 @@ import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 
 import { getCollectionGroup, listDocuments } from '../../platform/firestore';
+import { runIsolatedJobs } from '../../platform/runIsolatedJobs';
 import type { Dependencies } from '../../services/Dependencies';
 import { getFailedEnd } from './applyCallProgress';
 import { recordCallProgress } from './recordCallProgress';
-import { runIsolatedJobs } from '../../platform/runIsolatedJobs';
 
 const RINGING_CALL_TIMEOUT_MS = minutesToMilliseconds(5);
 const ACTIVE_CALL_TIMEOUT_MS = RINGING_CALL_TIMEOUT_MS + MAX_RECORDING_DURATION_MS;

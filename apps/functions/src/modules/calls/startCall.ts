@@ -4,14 +4,14 @@ import type { Call } from '@callega/core/documents';
 import { countOutgoingCallsToday, isDailyLimitReached } from '@callega/core/scheduling';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { acquireLocks } from '../../platform/acquireLocks';
 import { getCollection, SERVER_UPDATED_AT } from '../../platform/firestore';
+import { loadOrganization } from '../../platform/loadOrganization';
 import { assertOwner, assertSubscriptionActive, type Member } from '../../platform/membership';
 import { createRefusal } from '../../platform/refusals';
 import type { Dependencies } from '../../services/Dependencies';
-import { acquireLocks } from '../../platform/acquireLocks';
 import { findContactsByNumber } from './findContactsByNumber';
 import { getNumberRefusalReason } from './getNumberRefusalReason';
-import { loadOrganization } from '../../platform/loadOrganization';
 import { loadRecentCalls } from './loadRecentCalls';
 
 interface Callee {

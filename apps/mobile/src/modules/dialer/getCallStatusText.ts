@@ -1,5 +1,5 @@
-import type { LocalCallEndReason } from '../../services/CallService';
 import { formatTimer } from '../../formatting/durations';
+import type { LocalCallEndReason } from '../../services/CallService';
 import type { CurrentCall } from './callState';
 
 const END_REASON_TEXTS: Record<LocalCallEndReason, string> = {

@@ -1,7 +1,7 @@
 import type { Language, TranscriptSpan } from '../../documents';
 import { tokenize } from '../../language';
-import { isFactTopic, type ScriptItem } from '../../script/Script';
 import { capitalize } from '../../language/capitalize';
+import { isFactTopic, type ScriptItem } from '../../script/Script';
 import { extractCandidateFacts } from '../../summary';
 import { hasCue, hasOnlyCues, parseReply } from '../replies/ParsedReply';
 import type { Answer, Answers, DialogState, Reply } from './DialogState';

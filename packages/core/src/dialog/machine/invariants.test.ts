@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { createDialog, playSteps } from '../../../../../tests/support/dialog';
-import type { DialogOptions } from '../../script/DialogOptions';
 import { listFixedTexts } from '../../script/createScript';
+import type { DialogOptions } from '../../script/DialogOptions';
 import type { DialogState, Termination } from './DialogState';
 import { getDialogAnswers } from './getDialogAnswers';
 

@@ -1,5 +1,5 @@
-import type { DialogEnding, SpokenEnding } from '../../script/DialogEnding';
 import { getOpening } from '../../script/createScript';
+import type { DialogEnding, SpokenEnding } from '../../script/DialogEnding';
 import type { Phrases, Utterance } from '../../script/Script';
 import type { DialogPhase, DialogState } from './DialogState';
 

@@ -1,5 +1,5 @@
-import { classifyConsent, endsWithInvitation, isConcession } from './consent';
 import { hasCombination } from './combinations';
+import { classifyConsent, endsWithInvitation, isConcession } from './consent';
 import { hasAnyObjection, hasDirectObjection, optsOut, refusesRecording } from './objections';
 import {
   hasCue,

@@ -1,7 +1,7 @@
 // The last resort for a reply without a known phrase: its intent follows from what it is about.
 
-import { classifyConsent, isConcession } from './consent';
 import { hasCombination } from './combinations';
+import { classifyConsent, isConcession } from './consent';
 import { maskNeutralMentions } from './findIntent';
 import { hasCue, hasOnlyCues, markNames, type ParsedReply } from './ParsedReply';
 import { asksQuestion, isPossibleQuestion } from './questions';

@@ -1,5 +1,5 @@
-import { addWeeks } from 'date-fns/addWeeks';
 import type { Day } from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
 import { formatISO } from 'date-fns/formatISO';
 import { getDate } from 'date-fns/getDate';
 import { getISODay } from 'date-fns/getISODay';

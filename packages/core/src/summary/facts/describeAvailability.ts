@@ -1,5 +1,5 @@
-import { capitalize } from '../../language';
 import { MAX_AVAILABILITY_LENGTH, type TranscriptSpan } from '../../documents';
+import { capitalize } from '../../language';
 import type { Clause } from '../conversation/Conversation';
 import { getSentenceSpan, sliceSegment } from '../conversation/segments';
 import { isNegated } from '../conversation/stance';

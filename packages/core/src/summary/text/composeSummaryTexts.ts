@@ -1,5 +1,5 @@
-import { capitalize } from '../../language';
 import { type CandidateFacts, type Summary, MAX_SUMMARY_TEXT_LENGTH } from '../../documents';
+import { capitalize } from '../../language';
 import type { Agreement } from '../agreements/Agreement';
 import type { CallContext } from '../agreements/describeTask';
 import { writeAgreementSentence, writeTaskSentence } from './describeAgreements';
