@@ -56,7 +56,8 @@ export const test = baseTest.extend<{ captureScreen(name: string): Promise<void>
         await page.setViewportSize({ width: variant.width, height: variant.height });
         await page.emulateMedia({ colorScheme: variant.colorScheme });
         await page.evaluate(
-          () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
+          () =>
+            new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
         );
         await page.waitForTimeout(LAYOUT_DELAY_MS);
         const image = await page.screenshot({
