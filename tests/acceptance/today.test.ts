@@ -149,7 +149,7 @@ describe('subscription lapse', () => {
     await seedActionItem();
     await signIn();
     await setSubscriptionActive(false);
-    await expectText('Subscription ended · Callega is read-only');
+    await expectText('Subscription ended · Read-only');
   });
 
   test('a call can be read but not changed', async () => {

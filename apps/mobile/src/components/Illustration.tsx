@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
+import { useIsShort } from '../hooks/useIsShort';
 import { useColors } from '../theme';
 
 const ROUND_STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
@@ -167,10 +168,11 @@ export type IllustrationName = keyof typeof ILLUSTRATIONS;
 
 export function Illustration({ name }: { name: IllustrationName }): ReactElement {
   const colors = useColors();
+  const scale = useIsShort() ? 0.7 : 1;
   const { Drawing, background } = ILLUSTRATIONS[name];
   return (
     <View aria-hidden>
-      <Svg width={160} height={140} viewBox="0 0 160 140">
+      <Svg width={160 * scale} height={140 * scale} viewBox="0 0 160 140">
         <Circle cx={80} cy={70} r={64} fill={colors[background]} />
         <Drawing />
       </Svg>

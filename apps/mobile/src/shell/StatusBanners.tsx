@@ -60,7 +60,7 @@ export function StatusBanners({ children }: { children: ReactNode }): ReactEleme
           {currentCall && <MinimizedCallBar call={currentCall} />}
           {!isOnline && <OfflineBanner />}
           {!subscriptionActive && (
-            <Banner icon="lock" tone="warning" text="Subscription ended · Callega is read-only" />
+            <Banner icon="lock" tone="warning" text="Subscription ended · Read-only" />
           )}
         </View>
       )}
