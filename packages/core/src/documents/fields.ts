@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-/** Converts a Firestore Timestamp, or an ISO string from the cache, to a Date. */
+/** Converts a Firestore Timestamp, an ISO string or Unix milliseconds to a Date. */
 function convertToDate(value: unknown): unknown {
-  if (typeof value === 'string') return new Date(value);
+  if (typeof value === 'string' || typeof value === 'number') return new Date(value);
   if (typeof value === 'object' && value !== null && 'toDate' in value) {
     return (value as { toDate(): Date }).toDate();
   }

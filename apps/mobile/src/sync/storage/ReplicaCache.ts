@@ -9,7 +9,7 @@ import {
 } from '../store/collections';
 import type { SyncOptions } from '../SyncOptions';
 import { parseStoredValue } from './parseStoredValue';
-import { isShardReusable, packShards, type ShardContent } from './shards';
+import { isShardReusable, packShards, serializeDocument, type ShardContent } from './shards';
 import { getCachePrefix, removeKeys } from './storageKeys';
 
 const manifestSchema = z.object({
@@ -97,7 +97,8 @@ export class ReplicaCache {
     );
     for (const content of packShards(unstoredDocuments)) {
       const key = `${this.prefix}shards/${this.options.generateId()}`;
-      await this.options.storage.setItem(key, JSON.stringify(content.documents));
+      const json = `[${content.documents.map(serializeDocument).join(',')}]`;
+      await this.options.storage.setItem(key, json);
       shards.push({ ...content, key });
     }
     return shards;

@@ -8,6 +8,15 @@ export interface ShardContent {
   jsonLength: number;
 }
 
+/** Stores dates as Unix milliseconds, which load faster than ISO strings. */
+export function serializeDocument(document: SyncedDocument): string {
+  const entries = Object.entries(document).map(([field, value]) => [
+    field,
+    value instanceof Date ? value.getTime() : value,
+  ]);
+  return JSON.stringify(Object.fromEntries(entries));
+}
+
 /** A shard under half of the maximum is repacked, so that small shards do not accumulate. */
 export function isShardReusable(shard: ShardContent, documents: DocumentMap): boolean {
   return (
@@ -20,7 +29,7 @@ export function packShards(documents: Iterable<SyncedDocument>): ShardContent[] 
   const shards: ShardContent[] = [];
   let shard: ShardContent | undefined;
   for (const document of documents) {
-    const jsonLength = JSON.stringify(document).length + ','.length;
+    const jsonLength = serializeDocument(document).length + ','.length;
     if (shard === undefined || shard.jsonLength + jsonLength > MAX_SHARD_LENGTH) {
       shard = { documents: [], jsonLength: 0 };
       shards.push(shard);
