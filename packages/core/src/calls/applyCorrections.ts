@@ -1,6 +1,4 @@
-import type { Summary, SummaryCorrections } from '../documents';
-
-const FACT_FIELDS = ['availability', 'hoursPerWeek', 'travelTimeMin'] as const;
+import { FACT_FIELDS, type Summary, type SummaryCorrections } from '../documents';
 
 /** Returns `summary` with the owner's corrections in place of the extracted values. */
 export function applyCorrections(summary: Summary, corrections: SummaryCorrections): Summary {

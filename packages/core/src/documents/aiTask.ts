@@ -5,6 +5,11 @@ import { baseDocumentSchema, dateTimeSchema } from './fields';
 export const aiTaskTypeSchema = z.enum(['availability', 'intake']);
 export type AiTaskType = z.infer<typeof aiTaskTypeSchema>;
 
+export const TASK_TYPE_LABELS: Record<AiTaskType, string> = {
+  availability: 'Availability check',
+  intake: 'Intake',
+};
+
 const waitReasonSchema = z.enum(['notBefore', 'attemptSpacing', 'dailyLimit', 'callingWindow']);
 export type WaitReason = z.infer<typeof waitReasonSchema>;
 

@@ -12,6 +12,10 @@ export const candidateFactsSchema = z.object({
 });
 export type CandidateFacts = z.infer<typeof candidateFactsSchema>;
 
+/** The facts that have evidence and can be corrected. */
+export const FACT_FIELDS = ['availability', 'hoursPerWeek', 'travelTimeMin'] as const;
+export type FactField = (typeof FACT_FIELDS)[number];
+
 export const summarySchema = candidateFactsSchema.extend({
   text: z.string(),
   /** `text` without the candidate facts, which replaces it once the owner corrects one. */

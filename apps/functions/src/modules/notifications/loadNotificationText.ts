@@ -1,5 +1,5 @@
 import type { NotificationData } from '@callega/core/api';
-import type { AiTask, AiTaskType, TaskOutcome } from '@callega/core/documents';
+import { type AiTask, TASK_TYPE_LABELS, type TaskOutcome } from '@callega/core/documents';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { getCollection } from '../../platform/firestore';
@@ -7,11 +7,6 @@ import type { PushNotification } from '../../services/PushSender';
 import { loadRemotePartyName } from './loadRemotePartyName';
 
 type NotificationText = Pick<PushNotification, 'title' | 'body'>;
-
-const TASK_TYPE_LABELS: Record<AiTaskType, string> = {
-  availability: 'Availability check',
-  intake: 'Intake',
-};
 
 const OUTCOME_TEXTS: Record<TaskOutcome, string> = {
   reached: 'was reached. Read the result and decide.',

@@ -1,3 +1,4 @@
+import { PRIVATE_NUMBER_LABEL } from '@callega/core/calls';
 import type { CallEndedReason, CallParticipant } from 'expo-callkit-telecom';
 
 import type { DialRequest, LocalCallEndReason } from '../../services/CallService';
@@ -35,7 +36,7 @@ interface SystemCallScreenOptions {
 function createParticipant(remoteNumber: string | null, displayName?: string): CallParticipant {
   return {
     id: remoteNumber ?? 'anonymous',
-    displayName: displayName ?? remoteNumber ?? 'Private number',
+    displayName: displayName ?? remoteNumber ?? PRIVATE_NUMBER_LABEL,
   };
 }
 

@@ -2,6 +2,7 @@ import {
   type AiTaskType,
   aiTaskTypeSchema,
   MAX_INSTRUCTIONS_LENGTH,
+  TASK_TYPE_LABELS,
 } from '@callega/core/documents';
 import { taskFormSchema } from '@callega/core/forms';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -30,7 +31,6 @@ import { CandidateField } from './CandidateField';
 import { EarliestStartField } from './EarliestStartField';
 import { ExpectedCallTime } from './ExpectedCallTime';
 import { ScriptPreview } from './ScriptPreview';
-import { TASK_TYPE_LABELS } from './taskDescriptions';
 import { useOpenTask } from './useOpenTask';
 import { useOptedOutNumbers } from './useOptedOutNumbers';
 

@@ -1,4 +1,4 @@
-import type { AiTask } from '@callega/core/documents';
+import { type AiTask, TASK_TYPE_LABELS } from '@callega/core/documents';
 import { isTaskOpen } from '@callega/core/scheduling';
 import type { ReactElement } from 'react';
 
@@ -10,7 +10,6 @@ import { MissingDocumentScreen } from '../organization/MissingDocumentScreen';
 import { DecisionPanel } from './DecisionPanel';
 import { ScriptPreview } from './ScriptPreview';
 import { TaskCard } from './TaskCard';
-import { TASK_TYPE_LABELS } from './taskDescriptions';
 import { TaskDetails } from './TaskDetails';
 import { TaskOutcomeHero } from './TaskOutcomeHero';
 import { isTaskFinished } from './taskSelectors';

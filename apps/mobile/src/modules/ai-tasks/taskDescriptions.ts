@@ -1,19 +1,8 @@
 import { getLocalDate } from '@callega/core/dates';
-import type {
-  AiTask,
-  AiTaskType,
-  TaskDecision,
-  TaskOutcome,
-  WaitReason,
-} from '@callega/core/documents';
+import type { AiTask, TaskDecision, TaskOutcome, WaitReason } from '@callega/core/documents';
 
 import type { IconName } from '../../components';
 import { type DateContext, formatUpcomingTime } from '../../formatting/dates';
-
-export const TASK_TYPE_LABELS: Record<AiTaskType, string> = {
-  availability: 'Availability check',
-  intake: 'Intake',
-};
 
 export const DECISION_LABELS: Record<TaskDecision, string> = {
   proceed: 'Proceed',

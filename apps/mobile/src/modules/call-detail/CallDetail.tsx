@@ -1,4 +1,4 @@
-import type { AiTask, Call } from '@callega/core/documents';
+import { type AiTask, type Call, TASK_TYPE_LABELS } from '@callega/core/documents';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { useIsCompact } from '../../hooks/useIsCompact';
 import { useDocument, useTranscript } from '../../sync';
 import { GUTTER, spacing } from '../../theme';
 import { DecisionPanel } from '../ai-tasks/DecisionPanel';
-import { getOutcomeDescription, TASK_TYPE_LABELS } from '../ai-tasks/taskDescriptions';
+import { getOutcomeDescription } from '../ai-tasks/taskDescriptions';
 import { isTaskFinished, isTaskResult } from '../ai-tasks/taskSelectors';
 import { getCallDurationText, getCorrectedSummary } from '../calls/callDescriptions';
 import { useCallParty } from '../calls/useCallParty';

@@ -1,8 +1,8 @@
-import type { ActionItem, Assignee, Summary } from '@callega/core/documents';
+import { type ActionItem, type Assignee, FACT_FIELDS, type Summary } from '@callega/core/documents';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { FACT_FIELDS, formatFact, SUMMARY_FIELD_LABELS } from '../calls/summaryFields';
+import { formatFact, SUMMARY_FIELD_LABELS } from '../calls/summaryFields';
 
 interface SummaryTextInput {
   partyName: string;

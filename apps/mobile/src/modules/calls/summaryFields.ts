@@ -1,10 +1,7 @@
-import type { CandidateFacts } from '@callega/core/documents';
+import type { CandidateFacts, FactField } from '@callega/core/documents';
 import type { CorrectionField } from '@callega/core/forms';
 
 import { joinDetails } from '../../formatting/text';
-
-export const FACT_FIELDS = ['availability', 'hoursPerWeek', 'travelTimeMin'] as const;
-export type FactField = (typeof FACT_FIELDS)[number];
 
 export const SUMMARY_FIELD_LABELS: Record<CorrectionField, string> = {
   availability: 'Availability',

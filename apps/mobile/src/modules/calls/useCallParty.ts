@@ -1,4 +1,5 @@
-import { formatPhoneNumber, getFirstName } from '@callega/core/contacts';
+import { getRemotePartyName } from '@callega/core/calls';
+import { getFirstName } from '@callega/core/contacts';
 import type { Call, Contact } from '@callega/core/documents';
 
 import { useDocument } from '../../sync';
@@ -19,12 +20,8 @@ export function useCallParty({
 }: Pick<Call, 'contactId' | 'remoteNumber'>): CallParty {
   const { defaultCountry } = useLocale();
   const contact = useDocument('contacts', contactId);
-  if (contact?.deletedAt === null) {
-    return { name: contact.name, shortName: getFirstName(contact.name), contact };
-  }
-
-  const shortName = 'Other party';
-  if (contact) return { name: 'Deleted contact', shortName };
-  if (remoteNumber === null) return { name: 'Private number', shortName };
-  return { name: formatPhoneNumber(remoteNumber, defaultCountry), shortName };
+  const name = getRemotePartyName(contact, remoteNumber, defaultCountry);
+  return contact?.deletedAt === null
+    ? { name, shortName: getFirstName(name), contact }
+    : { name, shortName: 'Other party' };
 }

@@ -1,11 +1,11 @@
-import type { Summary, SummaryCorrections } from '@callega/core/documents';
+import type { FactField, Summary, SummaryCorrections } from '@callega/core/documents';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Hero, HeroTile, HeroTiles, Icon, layout, Pill, Text } from '../../../components';
 import { NOT_DISCUSSED_TEXT } from '../../../formatting/text';
 import { spacing, typography } from '../../../theme';
-import { type FactField, formatFact, SUMMARY_FIELD_LABELS } from '../../calls/summaryFields';
+import { formatFact, SUMMARY_FIELD_LABELS } from '../../calls/summaryFields';
 import { SeekPill } from '../player/SeekPill';
 
 interface FactsHeroProps {

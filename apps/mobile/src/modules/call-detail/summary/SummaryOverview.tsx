@@ -1,4 +1,4 @@
-import type { Call, Summary } from '@callega/core/documents';
+import { type Call, FACT_FIELDS, type Summary } from '@callega/core/documents';
 import type { CorrectionField } from '@callega/core/forms';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { Hero, IconButton, layout, Text } from '../../../components';
 import { useDocument } from '../../../sync';
 import { spacing } from '../../../theme';
-import { FACT_FIELDS } from '../../calls/summaryFields';
 import { useOwnership } from '../../organization/useOwnership';
 import { CorrectionSheet } from './CorrectionSheet';
 import { FactsHero } from './FactsHero';

@@ -1,4 +1,4 @@
-import type { AiTask, Call } from '@callega/core/documents';
+import { type AiTask, type Call, FACT_FIELDS } from '@callega/core/documents';
 import type { ReactElement } from 'react';
 
 import { ScrollContent, Skeleton } from '../../../components';
@@ -8,7 +8,6 @@ import { TaskOutcomeHero } from '../../ai-tasks/TaskOutcomeHero';
 import { isTaskResult } from '../../ai-tasks/taskSelectors';
 import { getCorrectedSummary } from '../../calls/callDescriptions';
 import { isCallProcessing } from '../../calls/callSelectors';
-import { FACT_FIELDS } from '../../calls/summaryFields';
 import { ColleagueNotice } from '../../organization/ColleagueNotice';
 import { AboutCall } from './AboutCall';
 import { Agreements } from './Agreements';

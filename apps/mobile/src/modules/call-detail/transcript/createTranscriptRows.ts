@@ -1,6 +1,12 @@
-import type { Call, Summary, TranscriptSpan, TranscriptTurn } from '@callega/core/documents';
+import {
+  type Call,
+  FACT_FIELDS,
+  type Summary,
+  type TranscriptSpan,
+  type TranscriptTurn,
+} from '@callega/core/documents';
 
-import { FACT_FIELDS, SUMMARY_FIELD_LABELS } from '../../calls/summaryFields';
+import { SUMMARY_FIELD_LABELS } from '../../calls/summaryFields';
 import { findMatchRanges, type TextRange } from './textRanges';
 
 type LabelledSpan = TranscriptSpan & { label: string };
