@@ -11,8 +11,8 @@ const MAX_TONE_LEVEL_SPREAD_DB = 1.5;
 const OUTLIER_SHARE = 0.15;
 const MIN_PERIODICITY = 0.45;
 const MIN_VOICED_FRAME_COUNT = 3;
-/** Bounds the cost of the autocorrelation. */
-const MAX_EXAMINED_FRAME_COUNT = 40;
+/** The shortest window in which every kind of tone is recognized. */
+const WINDOW_FRAME_COUNT = MIN_DUAL_TONE_FRAME_COUNT;
 
 function isConstantLevel(levelsDb: number[], minFrameCount: number): boolean {
   if (levelsDb.length < minFrameCount) return false;
@@ -40,9 +40,8 @@ function isSteadyTone(frames: Frame[]): boolean {
 }
 
 function hasPitch(frames: Frame[], sampleRate: number): boolean {
-  const step = Math.ceil(frames.length / MAX_EXAMINED_FRAME_COUNT);
   let voicedFrameCount = 0;
-  for (let index = 0; index + 1 < frames.length; index += step) {
+  for (let index = 0; index + 1 < frames.length; index += 1) {
     const framePair = joinFrames(frames.slice(index, index + 2), sampleRate);
     if (getPeriodicity(framePair) >= MIN_PERIODICITY) voicedFrameCount += 1;
     if (voicedFrameCount === MIN_VOICED_FRAME_COUNT) return true;
@@ -50,8 +49,20 @@ function hasPitch(frames: Frame[], sampleRate: number): boolean {
   return false;
 }
 
-/** A voice varies in level, unlike a tone or hum, and has a pitch, unlike a burst of noise. */
+/** The last window overlaps the one before it, so that it is complete too. */
+function splitIntoWindows(frames: Frame[]): Frame[][] {
+  const windows: Frame[][] = [];
+  for (let end = WINDOW_FRAME_COUNT; end < frames.length; end += WINDOW_FRAME_COUNT) {
+    windows.push(frames.slice(end - WINDOW_FRAME_COUNT, end));
+  }
+  return [...windows, frames.slice(-WINDOW_FRAME_COUNT)];
+}
+
+/**
+ * A voice varies in level, unlike a tone or hum, and has a pitch, unlike a burst of noise. Each
+ * window is tested separately, so that a long tone or noise does not hide a word next to it.
+ */
 export function containsVoice(frames: Frame[], sampleRate: number): boolean {
-  const speechFrames = frames.filter((frame) => frame.isSpeech);
-  return !isSteadyTone(speechFrames) && hasPitch(speechFrames, sampleRate);
+  const windows = splitIntoWindows(frames.filter((frame) => frame.isSpeech));
+  return windows.some((window) => !isSteadyTone(window) && hasPitch(window, sampleRate));
 }
