@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { createTone } from '../../../../../tests/support/audioSignals';
 import { buildPcap, buildRtpPacket, PACKET_SAMPLE_COUNT } from '../../../../../tests/support/pcap';
 import { decodeAlaw, decodeMulaw } from '../g711';
 import { InvalidAudioError } from '../InvalidAudioError';
@@ -46,6 +47,10 @@ async function decodeLevels(bytes: Buffer, { audioStartsAtMs, chunkLength } = {}
   );
 }
 
+function listIndexes(length: number) {
+  return Array.from({ length }, (_, index) => index);
+}
+
 function getExpectedLevels(...indexes: number[]) {
   return Object.fromEntries(indexes.map((index) => [index, getLevel(index)]));
 }
@@ -88,6 +93,51 @@ test.each([
   const pcap = buildPcap([buildPacket(0, firstFields), buildPacket(1, secondFields)]);
 
   expect(await decodeLevels(pcap)).toEqual([{}, getExpectedLevels(0, 1)]);
+});
+
+test('keeps all audio that arrives in a burst after a network stall of 5 seconds', async () => {
+  const indexes = listIndexes(300);
+  const packets = indexes.map((index) =>
+    buildPacket(index, { delayMs: index === 0 ? 0 : Math.max(0, 5000 - index * 19) }),
+  );
+
+  const [, remote] = await decodeLevels(buildPcap(packets));
+
+  expect(remote).toEqual(getExpectedLevels(...indexes));
+});
+
+test('realigns a party whose first packets were delayed, once it is silent', async () => {
+  const samples = new Int16Array(PACKET_SAMPLE_COUNT);
+  const silence = listIndexes(100).map((index) =>
+    buildPacket(index, { samples, delayMs: Math.max(0, 1500 - index * 20) }),
+  );
+  const pcap = buildPcap([...silence, buildPacket(100)]);
+
+  const [, remote] = await decodeLevels(pcap, { audioStartsAtMs: START_MS });
+
+  const lastIndex = Number(Object.keys(remote).at(-1));
+  expect((lastIndex - 100) * 20).toBeLessThanOrEqual(100);
+});
+
+test('drops no speech of a party whose first packets were delayed', async () => {
+  const { samples } = createTone(20, 1000);
+  const speech = listIndexes(100).map((index) =>
+    buildPacket(index, { samples, delayMs: Math.max(0, 1500 - index * 20) }),
+  );
+
+  const [, remote] = await decodeLevels(buildPcap(speech));
+
+  expect(Object.keys(remote)).toHaveLength(100);
+});
+
+test('realigns a party whose timestamps stood still for 5 seconds', async () => {
+  const laterPackets = listIndexes(150).map((index) =>
+    buildPacket(251 + index, { timestamp: (1 + index) * PACKET_SAMPLE_COUNT }),
+  );
+
+  const [, remote] = await decodeLevels(buildPcap([buildPacket(0), ...laterPackets]));
+
+  expect(remote).toMatchObject(getExpectedLevels(400));
 });
 
 test('discards the audio before audioStartsAtMs, also when it arrives later', async () => {
@@ -136,6 +186,12 @@ test('skips the CSRC list, the header extension and the padding', async () => {
 
 test('keeps the audio before a truncated last record', async () => {
   const pcap = buildPcap([buildPacket(0), buildPacket(1)]).subarray(0, -50);
+
+  expect(await decodeLevels(pcap)).toEqual([{}, getExpectedLevels(0)]);
+});
+
+test.each([0x00, 0xff])('keeps the audio before a tail of bytes with value %i', async (value) => {
+  const pcap = Buffer.concat([buildPcap([buildPacket(0)]), Buffer.alloc(8192, value)]);
 
   expect(await decodeLevels(pcap)).toEqual([{}, getExpectedLevels(0)]);
 });

@@ -1,8 +1,9 @@
 import { InvalidAudioError } from '../InvalidAudioError';
 import type { PcmAudio } from '../PcmAudio';
-import { ChannelTimeline, MAX_JITTER_SAMPLES, SAMPLE_RATE } from './ChannelTimeline';
-import { decodeRtpPacket } from './decodeRtpPacket';
+import { ChannelTimeline } from './ChannelTimeline';
+import { decodeRtpPacket, SAMPLE_RATE } from './decodeRtpPacket';
 import { readDatagrams } from './readDatagrams';
+import { MAX_DELAY_SAMPLES } from './RtpClock';
 
 /**
  * Decodes a gateway recording to consecutive, equally long blocks of [organization's side, remote
@@ -28,7 +29,7 @@ export async function* decodePcap(
     startsAtMs ??= receivedAtMs;
     const arrivalIndex = Math.round(((receivedAtMs - startsAtMs) * SAMPLE_RATE) / 1000);
     channel.writePacket(packet, arrivalIndex);
-    while (channel.hasBlockBefore(arrivalIndex - MAX_JITTER_SAMPLES)) {
+    while (channel.hasBlockBefore(arrivalIndex - MAX_DELAY_SAMPLES)) {
       yield [organization.readBlock(), remote.readBlock()];
     }
   }

@@ -1,5 +1,8 @@
 import { decodeAlaw, decodeMulaw } from '../g711';
 
+/** The rate of G.711, and of its RTP timestamps. */
+export const SAMPLE_RATE = 8000;
+
 const RTP_VERSION = 2;
 const FIXED_HEADER_LENGTH = 12;
 const WORD_LENGTH = 4;

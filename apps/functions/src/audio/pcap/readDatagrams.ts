@@ -28,19 +28,6 @@ function validateFileHeader(header: Buffer): void {
   }
 }
 
-/** Returns the record at the start of `buffer`, or null when it is incomplete. */
-function getFirstRecord(buffer: Buffer): Buffer | null {
-  if (buffer.length < RECORD_HEADER_LENGTH) return null;
-  const packetLength = buffer.readUInt32LE(8);
-  if (packetLength < MIN_PACKET_LENGTH || packetLength > MAX_PACKET_LENGTH) {
-    throw new InvalidAudioError(
-      `pcap packet length must be ${MIN_PACKET_LENGTH} to ${MAX_PACKET_LENGTH}, received ${packetLength}`,
-    );
-  }
-  const recordLength = RECORD_HEADER_LENGTH + packetLength;
-  return buffer.length < recordLength ? null : buffer.subarray(0, recordLength);
-}
-
 function parseRecord(record: Buffer): Datagram {
   const udpOffset = RECORD_HEADER_LENGTH + IPV4_HEADER_LENGTH;
   return {
@@ -50,10 +37,14 @@ function parseRecord(record: Buffer): Datagram {
   };
 }
 
-/** Streams a pcap of UDP over IPv4. A last record that a full disk truncated is ignored. */
+/**
+ * Streams a pcap of UDP over IPv4. It ends at the first incomplete or corrupt record, because a full
+ * disk truncates a capture and a power failure can fill its end with zeros.
+ */
 export async function* readDatagrams(bytes: AsyncIterable<Uint8Array>): AsyncIterable<Datagram> {
   let buffer = Buffer.alloc(0);
   let hasFileHeader = false;
+  let hasValidRecord = false;
   for await (const chunk of bytes) {
     buffer = Buffer.concat([buffer, chunk]);
     if (!hasFileHeader) {
@@ -62,9 +53,19 @@ export async function* readDatagrams(bytes: AsyncIterable<Uint8Array>): AsyncIte
       hasFileHeader = true;
       buffer = buffer.subarray(FILE_HEADER_LENGTH);
     }
-    for (let record = getFirstRecord(buffer); record; record = getFirstRecord(buffer)) {
-      yield parseRecord(record);
-      buffer = buffer.subarray(record.length);
+    while (buffer.length >= RECORD_HEADER_LENGTH) {
+      const packetLength = buffer.readUInt32LE(8);
+      if (packetLength < MIN_PACKET_LENGTH || packetLength > MAX_PACKET_LENGTH) {
+        if (hasValidRecord) return;
+        throw new InvalidAudioError(
+          `pcap packet length must be ${MIN_PACKET_LENGTH} to ${MAX_PACKET_LENGTH}, received ${packetLength}`,
+        );
+      }
+      const recordLength = RECORD_HEADER_LENGTH + packetLength;
+      if (buffer.length < recordLength) break;
+      yield parseRecord(buffer.subarray(0, recordLength));
+      hasValidRecord = true;
+      buffer = buffer.subarray(recordLength);
     }
   }
   if (!hasFileHeader) {
