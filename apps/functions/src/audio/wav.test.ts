@@ -95,6 +95,7 @@ test.each([
   ['No WAV data chunk was found in 0 bytes', Buffer.alloc(0)],
   ['Unsupported WAV formatTag 2', patchWav(20, [2])],
   ['channelCount must be 1 or 2, received 6', patchWav(22, [6])],
+  ['blockAlign must be at most 4, received 8', patchWav(32, [8])],
   ['sampleRate must be from 8000 to 48000, received 96000', patchWav(24, [0x00, 0x77, 0x01])],
 ])('names the cause: %s', async (message, bytes) => {
   await expect(decodeInParts(bytes, 16)).rejects.toThrow(message);

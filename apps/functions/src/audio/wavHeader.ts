@@ -62,6 +62,7 @@ function parseFormat(chunk: Buffer | null): WavFormat {
   const formatTag = readFormatTag(chunk);
   const channelCount = chunk.readUInt16LE(2);
   const sampleRate = chunk.readUInt32LE(4);
+  const blockAlign = chunk.readUInt16LE(12);
   const bitDepth = chunk.readUInt16LE(14);
   const readSample = SAMPLE_READERS[formatTag]?.[bitDepth];
   if (readSample === undefined) {
@@ -77,6 +78,12 @@ function parseFormat(chunk: Buffer | null): WavFormat {
   }
   const bytesPerSample = bitDepth / 8;
   const bytesPerFrame = bytesPerSample * channelCount;
+  // Samples that are padded beyond bitDepth would decode as noise, and so as a call without speech.
+  if (blockAlign > bytesPerFrame) {
+    throw new InvalidAudioError(
+      `blockAlign must be at most ${bytesPerFrame}, received ${blockAlign}`,
+    );
+  }
   return { channelCount, sampleRate, bytesPerSample, bytesPerFrame, readSample };
 }
 
