@@ -25,7 +25,9 @@ const COMPLETE_ENV = {
   TURN_SECRET: 'c'.repeat(32),
 };
 
-async function configureGateway(notice = encodeWav([createTone(2000, 440)])) {
+const NOTICE = encodeWav([createTone(2000, 440)]);
+
+async function configureGateway(notice = NOTICE) {
   const directory = await createTemporaryDirectory();
   const noticePath = path.join(directory, 'notice.wav');
   await writeFile(noticePath, notice);
@@ -90,8 +92,21 @@ test('rejects a notice that is not a WAV file', async () => {
   );
 });
 
-test('rejects a notice longer than 10 seconds', async () => {
-  await expect(configureGateway(encodeWav([createTone(11_000, 440)]))).rejects.toThrow(
-    'must last at most 10000 ms',
+test.each([0, 11_000])('rejects a notice of %i ms', async (durationMs) => {
+  await expect(configureGateway(encodeWav([createTone(durationMs, 440)]))).rejects.toThrow(
+    'must last from 500 to 10000 ms',
   );
+});
+
+test('rejects a notice that ends inside its header', async () => {
+  await expect(configureGateway(NOTICE.subarray(0, 24))).rejects.toThrow('is not a WAV file');
+});
+
+test('accepts a notice whose first chunk is padding', async () => {
+  const paddingChunk = Buffer.alloc(8 + 200_000);
+  paddingChunk.write('JUNK');
+  paddingChunk.writeUInt32LE(200_000, 4);
+  const notice = Buffer.concat([NOTICE.subarray(0, 12), paddingChunk, NOTICE.subarray(12)]);
+
+  await expect(configureGateway(notice)).resolves.toBeDefined();
 });

@@ -4,10 +4,10 @@ import path from 'node:path';
 import { RING_ALL_MEMBERS_DELAY_MS, RING_TIMEOUT_MS } from '@callega/core/api';
 import { type Language, MAX_RECORDING_DURATION_MS } from '@callega/core/documents';
 
-import { type GatewaySettings, MAX_NOTICE_DURATION_MS } from './settings';
+import { readNotice } from './readNotice';
+import type { GatewaySettings } from './settings';
 
 const TEMPLATE_DIRECTORY = path.join(import.meta.dirname, '../config');
-const BYTE_RATE_OFFSET = 28;
 
 function fillPlaceholders(template: string, values: Record<string, unknown>): string {
   return template.replace(/\{\{(\w+)\}\}/g, (placeholder, name: string) => {
@@ -20,20 +20,6 @@ function fillPlaceholders(template: string, values: Record<string, unknown>): st
 async function writePrivateFile(filePath: string, content: string | Buffer): Promise<void> {
   await mkdir(path.dirname(filePath), { recursive: true });
   await writeFile(filePath, content, { mode: 0o640 });
-}
-
-async function readNotice(filePath: string): Promise<Buffer> {
-  const content = await readFile(filePath);
-  if (content.toString('latin1', 8, 16) !== 'WAVEfmt ') {
-    throw new Error(`The recording notice ${filePath} is not a WAV file`);
-  }
-  const durationMs = Math.round((content.length / content.readUInt32LE(BYTE_RATE_OFFSET)) * 1000);
-  if (durationMs > MAX_NOTICE_DURATION_MS) {
-    throw new Error(
-      `The recording notice ${filePath} must last at most ${MAX_NOTICE_DURATION_MS} ms, received ${durationMs}`,
-    );
-  }
-  return content;
 }
 
 /** Writes the configuration of Kamailio, rtpengine and coturn, with the recording notices. */
