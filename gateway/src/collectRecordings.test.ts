@@ -25,11 +25,12 @@ const PCAP = buildPcap(
 async function createRecording(metadata: string, { isFinished = true } = {}) {
   const directory = await createTemporaryDirectory();
   for (const name of ['metadata', 'pcaps', 'tmp']) await mkdir(path.join(directory, name));
-  const metadataPath = isFinished
-    ? 'metadata/rtpengine-meta-a.b.txt'
-    : 'tmp/rtpengine-meta-a.b.tmp';
+  const metadataPath = path.join(
+    directory,
+    isFinished ? 'metadata/rtpengine-meta-a.b.txt' : 'tmp/rtpengine-meta-a.b.tmp',
+  );
   const pcapPath = path.join(directory, 'pcaps/a.b.pcap');
-  await writeFile(path.join(directory, metadataPath), metadata);
+  await writeFile(metadataPath, metadata);
   await writeFile(pcapPath, PCAP);
 
   async function listFiles() {
@@ -37,7 +38,7 @@ async function createRecording(metadata: string, { isFinished = true } = {}) {
     return entries.filter((entry) => entry.includes('/'));
   }
 
-  return { directory, pcapPath, listFiles };
+  return { directory, metadataPath, pcapPath, listFiles };
 }
 
 async function collectEntries(directory: string) {
@@ -111,4 +112,30 @@ test('keeps a recording that could not be enqueued for the next run', async () =
 
   expect(logError).toHaveBeenCalledWith(expect.stringContaining('ENOSPC'));
   expect(await collectEntries(directory)).toMatchObject([{ callId: 'call-1' }]);
+});
+
+test.each([true, false])(
+  'removes a metadata file that has no pcap when isFinished is %s',
+  async (isFinished) => {
+    const recording = await createRecording(OFFER + ANSWER, { isFinished });
+    await rm(recording.pcapPath);
+    await utimes(recording.metadataPath, 0, 0);
+
+    await collectEntries(recording.directory);
+
+    expect(await recording.listFiles()).toEqual([]);
+  },
+);
+
+test('keeps the metadata file of a new call whose pcap does not exist yet', async () => {
+  const { directory, pcapPath, listFiles } = await createRecording(OFFER, { isFinished: false });
+  await rm(pcapPath);
+
+  await collectEntries(directory);
+
+  expect(await listFiles()).toHaveLength(1);
+});
+
+test('finds nothing before rtpengine has created its directories', async () => {
+  expect(await collectEntries(await createTemporaryDirectory())).toEqual([]);
 });

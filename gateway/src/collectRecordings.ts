@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -17,7 +18,14 @@ const METADATA_FILE_NAME = /^rtpengine-meta-(.+)\.(txt|tmp)$/;
 /** Even a call on hold writes RTCP more often than this. */
 const INTERRUPTION_TIMEOUT_MS = 15 * 60 * 1000;
 
+/** Throws for a permission error, which existsSync would report as a missing recording. */
+function pathExists(filePath: string): boolean {
+  return statSync(filePath, { throwIfNoEntry: false }) !== undefined;
+}
+
 async function listRecordings(directory: string, subdirectory: string): Promise<RecordingFiles[]> {
+  // rtpengine creates its directories when it first starts.
+  if (!pathExists(path.join(directory, subdirectory))) return [];
   const fileNames = await readdir(path.join(directory, subdirectory));
   return fileNames
     .filter((fileName) => METADATA_FILE_NAME.test(fileName))
@@ -30,7 +38,8 @@ async function listRecordings(directory: string, subdirectory: string): Promise<
 /** rtpengine renames the metadata file to .txt when the call ends, unless it is stopped first. */
 async function hasCallEnded({ metadataPath, pcapPath }: RecordingFiles): Promise<boolean> {
   if (metadataPath.endsWith('.txt')) return true;
-  return Date.now() - (await stat(pcapPath)).mtimeMs > INTERRUPTION_TIMEOUT_MS;
+  const { mtimeMs } = await stat(pathExists(pcapPath) ? pcapPath : metadataPath);
+  return Date.now() - mtimeMs > INTERRUPTION_TIMEOUT_MS;
 }
 
 async function collectRecording(
@@ -38,7 +47,7 @@ async function collectRecording(
   queue: RecordingQueue,
 ): Promise<void> {
   const metadata = parseRecordingMetadata(await readFile(metadataPath, 'utf8'));
-  if (metadata) {
+  if (metadata && pathExists(pcapPath)) {
     const { memberPorts, ...entry } = metadata;
     const pcap = await readFile(pcapPath);
     labelChannels(pcap, memberPorts);
@@ -47,8 +56,9 @@ async function collectRecording(
     await writeFile(filePath, pcap);
     await queue.enqueueRecording({ ...entry, format: 'pcap', filePath });
   }
-  await rm(metadataPath);
+  // The audio goes first, because only its metadata file leads a later run to it.
   await rm(pcapPath, { force: true });
+  await rm(metadataPath);
 }
 
 /**

@@ -51,9 +51,10 @@ export async function addSpoolEntry(
   await rm(filePath);
 }
 
+/** Removes the audio first, because only its manifest leads a restarted uploader to it. */
 export async function removeSpoolEntry(spoolDirectory: string, callKey: CallKey): Promise<void> {
-  await rm(getManifestPath(spoolDirectory, callKey), { force: true });
   await rm(getAudioPath(spoolDirectory, callKey), { force: true });
+  await rm(getManifestPath(spoolDirectory, callKey), { force: true });
 }
 
 export async function listEntryIds(spoolDirectory: string): Promise<string[]> {

@@ -1,4 +1,4 @@
-import { readdir, writeFile } from 'node:fs/promises';
+import { readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { json, text } from 'node:stream/consumers';
 
@@ -8,6 +8,7 @@ import { startLoopbackServer } from '../../tests/support/loopbackServer';
 import { createTemporaryDirectory } from '../../tests/support/temporaryDirectory';
 import { createGatewayClient } from './gatewayClient';
 import { createUploader } from './uploader';
+import { getAudioPath } from './uploadSpool';
 
 const RECORDING = { orgId: 'org-1', callId: 'call-1', format: 'pcap', audioStartsAtMs: 5 } as const;
 const WAIT_OPTIONS = { timeout: 10_000, interval: 5 };
@@ -17,7 +18,7 @@ async function createEnvironment(overrides = {}) {
   const remote = {
     storeStatus: 200,
     functionsStatus: 200,
-    isDeleted: false,
+    isUploadNeeded: true,
     retries: [],
     ...overrides,
   };
@@ -29,7 +30,7 @@ async function createEnvironment(overrides = {}) {
       return response.writeHead(remote.storeStatus).end();
     }
     events.push(await json(request));
-    const body = { uploadUrl: remote.isDeleted ? null : server.url, calls: remote.retries };
+    const body = { uploadUrl: remote.isUploadNeeded ? server.url : null, calls: remote.retries };
     response.writeHead(remote.functionsStatus).end(JSON.stringify(body));
   });
   onTestFinished(server.stop);
@@ -65,7 +66,15 @@ async function createEnvironment(overrides = {}) {
     return vi.waitUntil(async () => (await readdir(spoolDirectory)).length === 0, WAIT_OPTIONS);
   }
 
-  return { remote, uploads, startUploader, enqueueRecording, waitForEvent, waitForEmptySpool };
+  return {
+    remote,
+    uploads,
+    spoolDirectory,
+    startUploader,
+    enqueueRecording,
+    waitForEvent,
+    waitForEmptySpool,
+  };
 }
 
 test('uploads a recording, confirms it and then removes it from the spool', async () => {
@@ -121,10 +130,22 @@ test('resumes an upload after a restart', async () => {
 });
 
 test('discards a recording that its owner deleted', async () => {
-  const environment = await createEnvironment({ isDeleted: true });
+  const environment = await createEnvironment({ isUploadNeeded: false });
 
   await environment.enqueueRecording();
   await environment.waitForEmptySpool();
 
   expect(environment.uploads).toEqual([]);
+});
+
+test('completes a removal from the spool that a crash interrupted', async () => {
+  const environment = await createEnvironment({ functionsStatus: 503, isUploadNeeded: false });
+  const uploader = await environment.enqueueRecording({ retryDelayMs: 60_000 });
+  await uploader.stop();
+  await rm(getAudioPath(environment.spoolDirectory, RECORDING));
+  environment.remote.functionsStatus = 200;
+
+  await environment.startUploader();
+
+  await expect.poll(() => readdir(environment.spoolDirectory), WAIT_OPTIONS).toEqual([]);
 });
