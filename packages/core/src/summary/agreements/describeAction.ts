@@ -1,6 +1,5 @@
 import type { Segment } from '../conversation/Conversation';
-import { getOtherSide, listContentWords, sliceSegment } from '../conversation/segments';
-import { findSensitiveIndex, isSensitive } from '../text/sensitiveData';
+import { getOtherSide, listContentWords } from '../conversation/segments';
 import { WORDING } from '../text/wording';
 import {
   BACK_REFERENCE,
@@ -10,19 +9,13 @@ import {
   POSTVERBAL_START,
   SPEAKER_PRONOUN,
   SUBJECT_LEAD_IN,
-  SUBORDINATOR,
   THING_PRONOUN,
 } from '../vocabulary/actionWords';
-import {
-  DETERMINER,
-  DUTCH_PARTICLE,
-  EMBEDDED_QUESTION_START,
-  PREPOSITION,
-  PURPOSE_START,
-} from '../vocabulary/grammar';
+import { DETERMINER, DUTCH_PARTICLE, PREPOSITION, PURPOSE_START } from '../vocabulary/grammar';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { SENDING_VERBS } from '../vocabulary/verbIdioms';
 import { hasPronounObject } from './parseAction';
+import { removePrivatePhrase } from './removePrivatePhrase';
 import {
   describeNoun,
   type DescriptionContext,
@@ -44,18 +37,6 @@ const VERB_SPELLINGS = new Map(
     achteraangaan: 'navragen',
   }),
 );
-
-/** Cuts the phrase that holds a sensitive term: "call the client | about your surgery". */
-function removeSensitivePhrase(complement: Segment): Segment {
-  const index = findSensitiveIndex(complement);
-  if (index === -1) return complement;
-  const head = sliceSegment(complement, 0, index);
-  const boundary =
-    EMBEDDED_QUESTION_START.findFirst(head) ??
-    SUBORDINATOR.findAll(complement).find(({ start }) => start < index) ??
-    PREPOSITION.findAll(head).at(-1);
-  return sliceSegment(complement, 0, boundary?.start ?? 0);
-}
 
 /** Returns the object that the speaker left out, as in "yes, I will send". */
 function describeOmittedObject(
@@ -79,9 +60,6 @@ function describeOmittedObject(
     return act.verb === 'terugkomen' ? 'erop' : names[getOtherSide(getAssignee(act))];
   }
   if (hasPerson && !SENDING_VERBS.has(act.verb)) return '';
-  if (words.tokens.length === 0 && isSensitive(act.complement)) {
-    return WORDING[words.language].personalDocument;
-  }
   const isOmitted =
     listContentWords(words).length <=
       (act.verbClass === 'transfer' || MANNER_ADVERB.occursIn(words) ? 1 : 0) &&
@@ -152,9 +130,23 @@ function orderDutchWords(
   return [object, ...parts];
 }
 
+function hasObject({ verbClass }: SpeechAct, words: Segment): boolean {
+  if (listContentWords(words).length > 0) return true;
+  return verbClass !== 'transfer' && words.tokens.length > 0;
+}
+
+/** Returns neutral wording for an act whose object is private. */
+function describePrivateAction({ verbClass, clause }: SpeechAct): string {
+  const wording = WORDING[clause.language];
+  return verbClass === 'transfer' ? wording.sendPersonalDocument : wording.followUp;
+}
+
 /** Returns an act as a verb phrase in lowercase: "send forklift certificate", "cv sturen". */
 export function describeAction(act: SpeechAct, context: DescriptionContext): string {
-  const words = removeSensitivePhrase(trimComplement(act, context.today));
+  const { conversation } = context;
+  const spokenWords = trimComplement(act, conversation.today);
+  const words = removePrivatePhrase(spokenWords, act.verb, { conversation, clause: act.clause });
+  if (words !== spokenWords && !hasObject(act, words)) return describePrivateAction(act);
   const orderWords = words.language === 'en' ? orderEnglishWords : orderDutchWords;
   return orderWords(act, words, context, VERB_SPELLINGS.get(act.verb) ?? act.verb)
     .filter(Boolean)

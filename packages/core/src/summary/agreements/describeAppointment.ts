@@ -3,7 +3,7 @@ import type { Clause, Conversation, Segment } from '../conversation/Conversation
 import { sliceSegment } from '../conversation/segments';
 import { isPastTense } from '../conversation/topics';
 import { decapitalize, formatPhrase } from '../text/formatting';
-import { isSensitive } from '../text/sensitiveData';
+import { listPrivateRemarks, listUnknownPhrases } from '../text/privateWords';
 import { WORDING } from '../text/wording';
 import {
   AT_OFFICE,
@@ -17,6 +17,7 @@ import {
   PURPOSE_LEAD_IN,
 } from '../vocabulary/meetings';
 import { DELIVERABLE } from '../vocabulary/nouns';
+import { PERSONAL_POSSESSIVE } from '../vocabulary/privateMatters';
 import { DIRECT_ANSWER } from '../vocabulary/questions';
 import type { Agreement } from './Agreement';
 import { mentionsMeeting } from './proposesSlot';
@@ -54,6 +55,15 @@ function describeNamedMeeting(clause: Clause, name: TokenRange, location: string
   return `${title} ${formatPhrase(findPartner(clause, name)) || location}`.trim();
 }
 
+/** "My vasectomy appointment" is the reason to move a meeting, and not its name. */
+function isPersonalAppointment(clause: Clause, name: TokenRange): boolean {
+  const modifiers = sliceSegment(clause, 0, name.start);
+  return (
+    clause.side === 'remote' &&
+    listUnknownPhrases(modifiers).some((start) => PERSONAL_POSSESSIVE.matchBefore(clause, start))
+  );
+}
+
 function canIntroduceMeeting(clause: Clause, proposal: Clause): boolean {
   const { utterance, sentence, isQuestion } = clause;
   if (sentence === proposal.sentence) return true;
@@ -63,10 +73,12 @@ function canIntroduceMeeting(clause: Clause, proposal: Clause): boolean {
 }
 
 /** Returns what an unnamed meeting is about: the nearest noun phrase of its introduction. */
-function findPurpose(proposal: Clause, { clauses }: Conversation): Segment | undefined {
+function findPurpose(proposal: Clause, conversation: Conversation): Segment | undefined {
+  if (listPrivateRemarks({ conversation, clause: proposal }).length > 0) return undefined;
+  const { clauses } = conversation;
   const preceding = listPrecedingClauses(clauses, proposal).slice(0, INTRODUCTION_CLAUSE_COUNT);
   return [...proposal.sentence.clauses, ...preceding]
-    .filter((clause) => canIntroduceMeeting(clause, proposal) && !isSensitive(clause))
+    .filter((clause) => canIntroduceMeeting(clause, proposal))
     .flatMap(
       (clause) =>
         findNounPhrase([clause], DELIVERABLE) ?? findPhraseAfter(clause, PURPOSE_LEAD_IN) ?? [],
@@ -86,7 +98,8 @@ export function describeAppointment({ clauses }: Agreement, conversation: Conver
   const location = office ? wording.atOffice(office.word) : '';
   for (const clause of mentions) {
     const name = MEETING_NAME.findFirst(clause);
-    if (name) return describeNamedMeeting(clause, name, location);
+    if (name && !isPersonalAppointment(clause, name))
+      return describeNamedMeeting(clause, name, location);
   }
   let title = wording.meeting;
   if (mentions.some((clause) => clause.side === 'user' && ON_SITE.occursIn(clause))) {

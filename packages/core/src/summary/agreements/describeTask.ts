@@ -122,7 +122,7 @@ export function describeTask(
         question && act.verbClass === 'light' && hasPronounObject(act)
           ? WORDING[language].ask
           : act.verb;
-      return describeAction({ ...act, verb }, { today, names, referent, party, style });
+      return describeAction({ ...act, verb }, { conversation, names, referent, party, style });
     })
     .join(` ${WORDING[language].and} `);
   const { referent } = task;

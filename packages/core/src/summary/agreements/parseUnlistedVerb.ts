@@ -2,6 +2,7 @@ import type { TokenRange } from '../../language';
 import type { Clause } from '../conversation/Conversation';
 import { concatSegments, overlapsRanges, sliceSegment } from '../conversation/segments';
 import { isPastTense } from '../conversation/topics';
+import { isSensitive } from '../text/sensitiveData';
 import { SUBJECT_VERB, SUBORDINATING_WORD, VERB_SUBJECT } from '../vocabulary/clauseCores';
 import { DUTCH_PARTICLE, SUBJECT_PRONOUN } from '../vocabulary/grammar';
 import { STATIVE_VERB } from '../vocabulary/nonTasks';
@@ -42,7 +43,7 @@ function isDutchPlan(clause: Clause, marker: TokenRange, verb: string): boolean 
 /** A verb that no list holds makes a promise when it is in the present tense and has a date. */
 export function parseUnlistedVerb(clause: Clause, marker: TokenRange, end: number): Action | null {
   const verb = getMarkerVerb(clause, marker);
-  if (!verb) return null;
+  if (!verb || isSensitive(sliceSegment(clause, marker.start, marker.end))) return null;
   if (clause.language === 'en') {
     return isEnglishPlan(clause, verb)
       ? parseAction(sliceSegment(clause, 0, end), marker.end - 1)

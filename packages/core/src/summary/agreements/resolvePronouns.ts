@@ -1,4 +1,4 @@
-import type { Segment, Side } from '../conversation/Conversation';
+import type { Conversation, Segment, Side } from '../conversation/Conversation';
 import {
   getOtherSide,
   isContentWord,
@@ -27,7 +27,7 @@ import { startsNounPhrase, takesThing } from './parseAction';
 import { getAssignee, type SpeechAct } from './SpeechAct';
 
 export interface DescriptionContext {
-  today: string;
+  conversation: Conversation;
   /** What to call each side. */
   names: Record<Side, string>;
   /** What "it" and "them" refer to, as a thing and as a person. */

@@ -1,9 +1,8 @@
 import { capitalize } from '../../language';
-import type { Clause } from '../conversation/Conversation';
+import type { Clause, Conversation } from '../conversation/Conversation';
 import { getSiblingClause, removeRanges, sliceSegment } from '../conversation/segments';
 import { isCondition } from '../conversation/sentences';
 import { formatPhrase, truncateText } from '../text/formatting';
-import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
 import { DISCOURSE_MARKER } from '../vocabulary/grammar';
 import {
@@ -11,13 +10,14 @@ import {
   QUESTION_PADDING,
   QUESTION_PREAMBLE,
 } from '../vocabulary/questions';
+import { isPrivateQuestion } from './isPrivateQuestion';
 
 const MAX_QUESTION_LENGTH = 200;
 
 /** Returns the statement before "is that true?", which the question needs to make sense. */
-function describePremise(clause: Clause): string {
+function describePremise(conversation: Conversation, clause: Clause): string {
   const premise = CONFIRMATION_QUESTION.matchBefore(clause) && getSiblingClause(clause, -1);
-  if (!premise || isSensitive(premise)) return '';
+  if (!premise || isPrivateQuestion({ conversation, clause: premise })) return '';
   return `${formatPhrase(sliceSegment(premise, DISCOURSE_MARKER.skipForward(premise, 0)))},`;
 }
 
@@ -28,14 +28,15 @@ function describeClause(clause: Clause, start: number): string {
 }
 
 /** Returns the question that starts at `clause`, without its preamble or private details. */
-export function describeQuestion(clause: Clause): string {
-  if (isSensitive(clause)) return WORDING[clause.language].personalQuestion;
+export function describeQuestion(conversation: Conversation, clause: Clause): string {
+  if (isPrivateQuestion({ conversation, clause })) return WORDING[clause.language].personalQuestion;
   const start = QUESTION_PREAMBLE.skipForward(clause, DISCOURSE_MARKER.skipForward(clause, 0));
   const continuations = clause.sentence.clauses
-    .filter((later) => later.index > clause.index && !isSensitive(later))
-    .filter((later) => later.isQuestion || isCondition(later));
+    .filter((later) => later.index > clause.index)
+    .filter((later) => later.isQuestion || isCondition(later))
+    .filter((later) => !isPrivateQuestion({ conversation, clause: later }));
   const parts = [
-    describePremise(clause),
+    describePremise(conversation, clause),
     describeClause(clause, start),
     ...continuations.map((later) => describeClause(later, 0)),
   ];

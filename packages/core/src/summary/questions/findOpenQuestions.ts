@@ -140,9 +140,9 @@ function listOpenQuestions(utterance: Utterance): Clause[] {
 }
 
 /** Returns the remote party's substantive questions that got no answer in the call. */
-export function findOpenQuestions({ utterances }: Conversation): OpenQuestion[] {
-  const questions = utterances
+export function findOpenQuestions(conversation: Conversation): OpenQuestion[] {
+  const questions = conversation.utterances
     .flatMap(listOpenQuestions)
-    .map((clause) => ({ clause, text: describeQuestion(clause) }));
+    .map((clause) => ({ clause, text: describeQuestion(conversation, clause) }));
   return [...new Map(questions.map((question) => [question.text, question])).values()];
 }

@@ -8,11 +8,11 @@ const IDENTIFIER = /\d{8}/;
 const GROUPED_IDENTIFIER = /\d{9}/;
 
 /** "B.S.N." and "1234.56.782" read as they do without their periods. */
-function removePeriods({ tokens, language }: Segment): Segment {
+function removePeriods(segment: Segment): Segment {
+  const { tokens, language } = segment;
+  if (!tokens.some(({ word }) => word.includes('.'))) return segment;
   return {
-    tokens: tokens.map((token) =>
-      token.word.includes('.') ? { ...token, word: token.word.replaceAll('.', '') } : token,
-    ),
+    tokens: tokens.map((token) => ({ ...token, word: token.word.replaceAll('.', '') })),
     language,
   };
 }
@@ -21,18 +21,19 @@ function startsIdentifier(word: string, nextWord = ''): boolean {
   return IDENTIFIER.test(word) || (/\d$/.test(word) && GROUPED_IDENTIFIER.test(word + nextWord));
 }
 
-/** Returns the index of the first token about health, pregnancy, religion, origin or a BSN, or -1. */
-export function findSensitiveIndex(segment: Segment): number {
+/** Returns the indexes of the tokens that are part of a sensitive term or of a BSN. */
+export function listSensitiveIndexes(segment: Segment): number[] {
   const normalized = removePeriods(segment);
   const terms = SENSITIVE_TERM.findAll(normalized);
-  const exceptions = HARMLESS_TERM.findAll(normalized);
-  return normalized.tokens.findIndex(
-    ({ word }, index, tokens) =>
-      startsIdentifier(word, tokens[index + 1]?.word) ||
-      (isInRanges(index, terms) && !isInRanges(index, exceptions)),
-  );
+  const exceptions = terms.length > 0 ? HARMLESS_TERM.findAll(normalized) : [];
+  const indexes: number[] = [];
+  normalized.tokens.forEach(({ word }, index, tokens) => {
+    const isTerm = isInRanges(index, terms) && !isInRanges(index, exceptions);
+    if (isTerm || startsIdentifier(word, tokens[index + 1]?.word)) indexes.push(index);
+  });
+  return indexes;
 }
 
 export function isSensitive(segment: Segment): boolean {
-  return findSensitiveIndex(segment) !== -1;
+  return listSensitiveIndexes(segment).length > 0;
 }

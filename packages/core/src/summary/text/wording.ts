@@ -34,6 +34,8 @@ const ENGLISH = {
   visit: 'site visit',
   atOffice: (office: string): string => `at the ${office}`,
   personalDocument: 'the requested information',
+  sendPersonalDocument: 'send the requested information',
+  followUp: 'follow up on the matter discussed',
   personalQuestion: 'A question about a personal matter',
 
   wasAbout: (job: string): string => `The call was about the ${job} job.`,
@@ -102,6 +104,8 @@ const DUTCH: typeof ENGLISH = {
   visit: 'bezoekafspraak',
   atOffice: (office) => (office === 'kantoor' ? 'op kantoor' : `op de ${office}`),
   personalDocument: 'de gevraagde gegevens',
+  sendPersonalDocument: 'de gevraagde gegevens sturen',
+  followUp: 'het besproken punt opvolgen',
   personalQuestion: 'Een vraag over een persoonlijke kwestie',
 
   wasAbout: (job) => `Het gesprek ging over werk als ${job}.`,

@@ -5,13 +5,15 @@ import { Vocabulary } from './Vocabulary';
 export const TRAILER = new Vocabulary({
   en: `so, because, and then, (when|once|after|before|as soon as|if|what|that|which|whatever) (i
     |we), (when|once|after|before|as soon as) (you|it|they), if (possible|that|you (like|want)),
-    after (my|work|lunch|dinner|school|the (shift|break)), thanks, thank you, okay $, ok $,
+    after (my|your|the|work|lunch|dinner|tea|school), (due|owing) to, on account of, what with,
+    given, considering, in (view|light) of, seeing (as|that), since, despite, while, thanks, thank you, okay $, ok $,
     alright $, all right $, yeah, yes, no problem, just (in case|to be), to be (sure|safe),
     is (no problem|okay|good|fine) $, i promise, bye, no $, no (wait|sorry),
     (on|in|during) my (lunch|break|way)`,
   nl: `zodat, want, omdat, dus, en dan, (als|zodra|wanneer|nadat|voordat) _,
     (wat|die|dat|of) (ik|we), na (mijn|het (werk|eten)|de (lunch|pauze)|school|werktijd), dank,
-    bedankt, oke, ja, geen probleem, is (goed|geen|dat), voor de zekerheid, beloofd, doei, nee`,
+    vanwege, wegens, gezien (je|uw|de|het|mijn), in verband met, aangezien, doordat, ondanks,
+    in plaats van, bedankt, oke, ja, geen probleem, is (goed|geen|dat), voor de zekerheid, beloofd, doei, nee`,
 });
 
 /** Words that add nothing to a to-do. */

@@ -1,67 +1,76 @@
+import { CRIMINAL_RECORD, DEBTS, FAMILY_MATTERS } from './sensitive/circumstances';
+import {
+  CARE_WORKPLACES,
+  PATIENT_PHRASES,
+  PRACTITIONERS,
+  PREGNANCY,
+  TREATMENTS,
+} from './sensitive/healthCare';
+import {
+  AFFILIATION,
+  CITIZEN_NUMBER,
+  ETHNIC_ORIGIN,
+  RELIGION,
+  SEXUAL_ORIENTATION,
+} from './sensitive/identity';
+import { ADDICTION, MENTAL_HEALTH } from './sensitive/mentalHealth';
+import {
+  BODY_PARTS,
+  DISABILITIES,
+  DISEASES,
+  SYMPTOMS_AND_INJURIES,
+} from './sensitive/physicalHealth';
+import type { TermList } from './sensitive/TermList';
 import { Vocabulary } from './Vocabulary';
 
-/** Terms that are spelled alike in both languages. Three numbers in a row are a dictated BSN. */
-const SHARED_TERMS = `bsn*, b s n, sofi*, # # #, adhd, autis*, ptsd, ptss, hiv, aids, copd, ms, mri, ivf, rsi, covid*, corona*, diabet*, insulin*,
-  epilep*, migraine*, hernia*, burnout*, burn out, depress*, antidepress*, chemo*, dialys*, diagnos*, tumor*, tumour*, dyslex*, dyslect*,
-  allergi*, psych*, *therap*, medic*, medis*, antibiot*, bipola*, trauma*, whiplash, parkinson*, alzheimer*, dement*, crohn*, cardiolo*, oncolo*, neurolo*,
-  gyn*, rehab*, ritalin, baby*, islam*, ramadan, eid, iftar, halal, hijab, imam, koran, quran, sabbat*, shabbat, synago*, jehov*, protestant*,
-  orthodox*, hindu*, sikh*, diwali, religi*, roma, sinti, berber*, ethnic*, etni*, hajj, hadj, umrah, mecca, mekka, ashura, (yom|jom) (kippur|kipoer|kippoer),
-  hanuk*, chanuk*, chanoek*, pesach, (rosh|rosj) has*, sukkot, soekot, purim, poerim, (bar|bat) mit*, rabbi, rabbijn, torah, thora, holi, divali,
-  vaisakhi, gurdwara, mandir, vesak, biops*, *transplant*, endoscop*, colonoscop*, coloscop*, gastroscop*, mammogra*, (ct|pet) scan, ctscan,
-  dermatolo*, urolo*, orthop*, pacemaker, leukemi*, leukaemi*, fibromyalg*, endometrios*, schizo*, anorexi*, menopau*`;
+function mergeTermLists(termLists: TermList[]): Vocabulary {
+  return new Vocabulary({
+    en: termLists.flatMap(({ shared, en }) => [shared, en]).join(','),
+    nl: termLists.flatMap(({ shared, nl }) => [shared, nl]).join(','),
+  });
+}
 
-/**
- * Health, pregnancy, religion, ethnic origin and citizen service numbers, and the commonest terms
- * for debts, convictions, sexual orientation and union membership.
- */
-export const SENSITIVE_TERM = new Vocabulary({
-  en: `${SHARED_TERMS}, (citizen [service]|social security|national insurance|personal) number,
-    ill, illness*, sick*, unwell, disease*, disorder*, health, my condition, chronic*, disab*,
-    handicap*, wheelchair, hearing aid*, deaf, blind*, injur*, pain*, *ache, *aches, flu, fever,
-    infection*, pneumonia, cancer, asthma*, inhaler, arthritis, rheum*, allergy, eczema, stroke,
-    concussion, seizure*, heart, blood, kidney*, lung*, liver, stomach, knee*, shoulder*, hip,
-    wrist, ankle, spine, (my|bad|your|his|her|lower) back, back (problem*|trouble), slipped disc,
-    (broke|broken) [my|his|her] (arm|leg|foot|hand), fractur*, crutches, plaster, stitches,
-    anxiety, anxious, panic, stress*, mental*, addict*, alcoholi*, overworked, burned out,
-    burnt out, insomnia, doctor*, gp, dentist*, hospital, hospitalis*, hospitaliz*, clinic,
-    physio*, surgeon, surgery, operation, operated, treatment*, radiation, pills, tablets,
-    prescription*, counsel*, recover*, checkup, pregnan*, expecting, maternity, midwife,
-    ultrasound, miscarriage, fertility, trimester, (give|giving|the) birth, breastfeed*, prenatal,
-    caesarean, cesarean, csection, abortion, baptism, christening, communion,
-    muslim*, mosque, pray*, fasting, headscarf, christian*, catholic*, church*, mass, bible,
-    priest, pastor, reformed, adventist, jew*, kosher, passover, buddhis*, temple, faith,
-    pilgrim*, race, racis*, skin colo*, origin, descent, refugee*, asylum, gypsy, kurd*, moroccan,
-    turkish, surinamese, antillean, somali, eritrean, syrian, arab, african, asian, debt*,
-    bailiff*, garnish*, bankrupt*, convict*, prison, jail, probation officer,
-    criminal (past|case|history), gay, lesbian, bisexual, transgender, (trade union|union member*)`,
-  nl: `${SHARED_TERMS}, burgerservice*, burger service*, persoonsnummer, ziek*, *ziekte*,
-    aandoening*, *stoornis*, gezondheid*, chronisch*, *beperking, handicap*, gehandicapt,
-    rolstoel*, gehoorapparaat, doof, slechthorend, slechtziend, blind, blessure*, geblesseerd,
-    pijn*, *pijn, *klachten, griep*, koorts, *infectie*, *ontsteking*, *kanker, astma*, reuma*,
-    artrose, eczeem, beroerte, hersen*, *aanval*, *infarct, hart, hartprobl*, hartritme*, bloed*,
-    nier*, longen, maag*, knie*, schouder*, heup*, pols, rug, rugprobl*, gebroken, gips, krukken,
-    angst*, paniek*, stress*, mentaal, mentale, verslav*, verslaafd, afkick*, overspannen, ggz,
-    wia, wajong, arbeidsongeschikt*, afgekeurd, reintegrat*, dokter*, *arts, *artsen*, kliniek,
-    fysio*, chirurg*, *operatie*, geopereerd, behandeling*, bestraling*, pillen, tabletten,
-    revalid*, herstellende, zwanger*, in verwachting, (ben|is) ... uitgerekend, uitgerekende,
-    verloskundige, echo, miskraam, bevalling*, kraam*, borstvoeding, kolven, kolf*,
-    keizersnede*, abortus, darm*, doopdienst, communie, moslim*,
-    moskee*, bidden, bid, *gebed*, vasten, suikerfeest, offerfeest, hoofddoek*, christ*,
-    katholiek*, kerk, kerkdienst*, bijbel*, dominee, pastoor, gereformeerd*, hervormd,
-    reformatorisch*, joods*, jood, koosjer, sjabbat, hindoe*, boeddh*, tempel,
-    (mijn|het|ons|je) geloof, gelovig*, geloofs*, bedevaart, afkomst, komaf, huidskleur, racis*,
-    vluchteling*, asiel*, statushouder, allochto*, koerd*, marokkaan*, turks*, surinaam*,
-    antilliaan*, somali*, eritre*, syrisch*, moluks*, schuld, schulden, schuldsanering,
-    schuldhulp*, deurwaarder*, *beslag, bewindvoerder, failliet, strafblad, veroordeeld,
-    gevangenis, detentie, reclassering, taakstraf, homo*, lesbisch, biseksueel, transgender,
-    vakbond*`,
-});
+export const SENSITIVE_TERM = mergeTermLists([
+  DISEASES,
+  SYMPTOMS_AND_INJURIES,
+  BODY_PARTS,
+  DISABILITIES,
+  MENTAL_HEALTH,
+  ADDICTION,
+  TREATMENTS,
+  PRACTITIONERS,
+  CARE_WORKPLACES,
+  PATIENT_PHRASES,
+  PREGNANCY,
+  RELIGION,
+  ETHNIC_ORIGIN,
+  SEXUAL_ORIENTATION,
+  AFFILIATION,
+  CITIZEN_NUMBER,
+  CRIMINAL_RECORD,
+  DEBTS,
+  FAMILY_MATTERS,
+]);
 
-/** Work and workplaces that contain a sensitive word and say nothing about a person. */
+export const CARE_WORKPLACE = mergeTermLists([CARE_WORKPLACES]);
+
+const EN_FIELD = `(hospital|clinic|ward|medical|dental|gp|doctors|dentists|physio*|dialysis
+  |dementia|oncology|cardiology|maternity|psychiatric|surgical|rehab*|disability|addiction|baby
+  |intensive care|mental health|prison|court|funeral|debt|fraud|ambulance)`;
+
+/** Work, names and everyday words that match a sensitive term and say nothing about a person. */
 export const HARMLESS_TERM = new Vocabulary({
-  en: `health and safety, (health|mental health) care,
-    hospital (job|vacancy|kitchen|cleaner|role|position), medical (secretary|supplies|devices),
-    ms _, treatment (menu|plant|room), (hospital|clinic) (director|manager|planner|team|site
-    |contract|hr)`,
-  nl: 'medisch secretaresse, doktersassistent*, in behandeling',
+  en: `${EN_FIELD} (job*|vacanc*|role*|position*|work|shift*|roster|rota|experience|kitchen
+    |cleaner*|porter*|secretar*|receptionist*|assistant*|director|manager|planner|team|staff|site
+    |contract|hr|practice|training|diploma|supplies|devices), health and safety,
+    (health|mental health|dementia|disability|maternity|wound) care, health insurance, sick pay,
+    treatment (menu|plant|room), baby (room|group), allergen*, injection mould*, knee pads,
+    mass production, food court, ms _, trophy, sympathy, empathy, fertiliser`,
+  nl: `medisch (secretaresse|secretariaat), (dokters*|tandarts*) (assistent*|praktijk),
+    doktersassistent*, tandartsassistent*, operatieassistent*, *praktijk,
+    wondzorg, ambulancechauffeur*, ziekenhuiskok, ziekenhuisschoonmaak, rolstoelvervoer,
+    operatiekamer*, luchtbehandeling, in behandeling, *cooperatie, gezondheidszorg, allergenen*,
+    ziektekostenverzekering, ziekteverzuim, kniebeschermer*, *academie, chemie, *premie,
+    *spreek, pepijn, aarts, inbreuk, sympathie, empathie, nostalgie, *muziek, christa, christel,
+    christiaan, christine, christina`,
 });

@@ -110,3 +110,9 @@ export const IMPLIED_VERBS = {
   contact: { en: 'contact', nl: 'contact opnemen met' },
   arrange: { en: 'arrange', nl: 'regelen' },
 };
+
+/** Verbs whose object is a piece of information, which can be a private one. */
+export const REPORTING_VERBS = new Set(
+  `mention report explain discuss raise flag note record log pass melden doorgeven bespreken
+  uitleggen aankaarten noteren vastleggen vertellen`.split(/\s+/),
+);

@@ -1,0 +1,76 @@
+import { Vocabulary } from './Vocabulary';
+
+/** How people introduce a private matter or respond to one, whatever the matter is. */
+export const CONFIDENCE_CUE = new Vocabulary({
+  en: `between (us|you and me|ourselves), in confidence, off the record, (is|bit|quite|rather)
+    (personal|private) $, keep (it|that|this) (to yourself|private|quiet), (not|never) (write
+    |writing|note|noting|record|recording) (that|it|this|any), (out of|none of that ...) (my|the
+    |your) (notes|file), none of (my|their) business, (no need|not have|not need) to (go into
+    |explain), for (trusting|confiding|being so open), get well, feel better, how are you feeling,
+    sorry for your loss, suffer* from, tested positive, came down with, struggl* with`,
+  nl: `(tussen|onder) ons, in vertrouwen, (je|uw) (vertrouwen|openheid), (is|beetje|nogal) prive,
+    (schrijf|zet|leg|noteer) ik (niet|nergens), ik (schrijf|zet|leg|noteer) (dat|het|dit) (niet
+    |nergens), niet in (je|uw|mijn|het) dossier, gaat (mij|me|ze|hen) (niks|niets) aan,
+    (hoef|hoeft) ... niet (uit te leggen|te vertellen), beterschap, gecondoleerd,
+    hoe voel je je, (lijd|lijdt) aan, last van`,
+});
+
+/** Precedes a noun that belongs to a person, which can be a document or a diagnosis. */
+export const PERSONAL_POSSESSIVE = new Vocabulary({
+  en: '(my|your|his|her) [own]',
+  nl: `(mijn|jouw|uw|haar|^ je|(over|van|voor|met|op|naar|tegen|aan|door|na|om) (je|zijn)) [eigen]`,
+});
+
+/** In a task, starts a clause that says something about a person. */
+export const PERSONAL_CLAUSE_START = new Vocabulary({
+  en: `(that|if|whether|why|when|how) (i|you|he|she), (he|she) _, you (are|were|have|had|get|can
+    |will|need|take|use), about (being|having), who (is|was|has|had|*ed)`,
+  nl: '(dat|of|waarom|wanneer|hoe) (ik|je|jij|u|hij|zij), die (is|was|heeft)',
+});
+
+/** In a question, precedes what the speaker is or has: "can I drive | with | narcolepsy?". */
+export const SELF_DESCRIPTION_LEAD_IN = new Vocabulary({
+  en: `my, (that|if|because|since) i (am|was|have|had|take|use|wear) [been|got|had|on]
+    [a|an], (can|could|may|am|will) i ... (with|despite) [a|an], (someone|somebody|people) (with
+    |on) [a|an]`,
+  nl: `mijn, (dat|omdat|nu|terwijl) ik [een], (kan|mag|krijg) ik ... (met|ondanks) [een],
+    (iemand|mensen) met [een]`,
+});
+
+/** A question about the consequences of something in the speaker's private life. */
+export const DISCLOSURE_QUESTION = new Vocabulary({
+  en: `(i (have|need) to|(should|must) i) (tell (them|the _) (about|that|i)|mention|disclose
+    |declare), (they|client|employer) (have|need) to know, (they|client|employer) find out,
+    (show|come|turn) up (on|in), (count|counts|held) against, (rule|rules) me out, disqualif*,
+    (problem|issue|matter|mind) that i, problem with _ people, people like me`,
+  nl: `moet ik ... (melden|vertellen|zeggen) ($|dat), (moeten ze|moet de _) (dat|dit|het) weten,
+    komen ze (erachter|daarachter), (komt|staat|telt) ... (op|voor|bij) (mijn|de|een) (vog
+    |screening), zien ze ... (test|screening|keuring), (probleem|erg|bezwaar|uit) dat ik,
+    moeite met _ mensen, mensen (zoals|als) ik`,
+});
+
+/** Shows that the hospital or the clinic in a call is a workplace. */
+export const CARE_WORK = new Vocabulary({
+  en: `nurses, (a|as|registered|head|theatre) nurse, nursing, carer*, care assistant*, porter*,
+    patients, (job|jobs|vacancy|position|role|work|worked|working|shift*|placement) (at|in|for
+    |with|on) (the|a) [_] (hospital|clinic|ward), (cv|profile|details|you|forward) (to|at|with)
+    (the|a) [_] (hospital|clinic), (hospital|clinic) (job|vacancy|needs|is looking|i have)`,
+  nl: `*verpleegkundige*, verzorgende*, *assistente, voedingsassistent*, patienten, in de zorg,
+    (baan|vacature|functie|werk|werkte|werken|dienst*|plek|cv|profiel) ... (in|bij|naar|aan) (het
+    |een|de) (ziekenhuis|kliniek), (voor|voorstellen|voordragen) (aan|bij) (het|de) (ziekenhuis
+    |kliniek), ik heb een (ziekenhuis|kliniek), (ziekenhuis|kliniek) (zoekt|gewerkt|werken)`,
+});
+
+/** In a task, starts the words that say what it is about or what it is for. */
+export const DETAIL_START = new Vocabulary({
+  en: `about, regarding, of, for, on, with, from, against, around, to, if, whether, how, why, when,
+    that (it|the|there)`,
+  nl: 'over, van, vanaf, voor, tegen, met, op, naar, na, om, rond, of, hoe, waarom, wanneer, dat _ _',
+});
+
+/** Precedes a party, or the work that a photo shows. */
+export const HARMLESS_LEAD_IN = new Vocabulary({
+  en: '(to|with) (the|their|our), ^ [in|up] (to|with), (photos|pictures) of [my|your]',
+  nl: `(aan|bij) [de|het|hun|onze], (met|naar) (de|het|hun|onze), ^ [het|dat] met,
+    fotos van [mijn|je|uw]`,
+});
