@@ -18,6 +18,8 @@ class FakeAudioPlayer {
     this.source = source;
   }
 
+  setPlaybackRate() {}
+
   play() {
     this.statusStore.setState({ playing: this.source !== null });
   }

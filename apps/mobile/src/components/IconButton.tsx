@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { DISABLED_OPACITY, MIN_TARGET_SIZE, radii, type Tone, tones, useColors } from '../theme';
 import { Icon, type IconWeight } from './Icon';
@@ -19,6 +19,8 @@ interface IconButtonProps {
   size?: number;
   weight?: IconWeight;
   isDisabled?: boolean;
+  /** Replaces the icon with a spinner. */
+  isLoading?: boolean;
   /** Makes the button a switch with this state. */
   isChecked?: boolean;
 }
@@ -32,14 +34,17 @@ export function IconButton({
   size = MIN_TARGET_SIZE,
   weight,
   isDisabled = false,
+  isLoading = false,
   isChecked,
 }: IconButtonProps): ReactElement {
   const colors = useColors();
+  const foreground = tone ? tones[tone].foreground : 'textMuted';
   return (
     <ScalePressable
       role={isChecked === undefined ? 'button' : 'switch'}
       aria-label={label}
       aria-checked={isChecked}
+      aria-busy={isLoading}
       disabled={isDisabled}
       onPress={() => onPress()}
       onLongPress={onLongPress}
@@ -50,12 +55,16 @@ export function IconButton({
         isDisabled && styles.disabled,
       ]}
     >
-      <Icon
-        name={icon}
-        color={tone ? tones[tone].foreground : 'textMuted'}
-        size={Math.round(size * ICON_SIZE_RATIO)}
-        weight={weight}
-      />
+      {isLoading ? (
+        <ActivityIndicator color={colors[foreground]} />
+      ) : (
+        <Icon
+          name={icon}
+          color={foreground}
+          size={Math.round(size * ICON_SIZE_RATIO)}
+          weight={weight}
+        />
+      )}
     </ScalePressable>
   );
 }

@@ -1,10 +1,12 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { useAudioPlayerStatus } from 'expo-audio';
 import { useKeepAwake } from 'expo-keep-awake';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, PillButton, Text } from '../../../components';
 import { formatTimer } from '../../../formatting/durations';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { spacing } from '../../../theme';
 import { useRecordingPlayer } from './PlayerContext';
 import { SKIP_DURATION_SEC, SkipButton } from './SkipButton';
@@ -23,22 +25,31 @@ function KeepAwake(): null {
 
 /** `callDurationSec` is shown until the recording's own duration is known. */
 export function PlayerBar({ callDurationSec }: { callDurationSec: number }): ReactElement {
-  const { player, playback, seekTo, playFrom } = useRecordingPlayer();
+  const { player, playback, pendingSeek, seekTo, playFrom } = useRecordingPlayer();
   const { playing: isPlaying, currentTime } = useAudioPlayerStatus(player);
+  const isCompact = useIsCompact();
   const [playbackRate, setPlaybackRate] = useState(1);
   const [scrubProgress, setScrubProgress] = useState<number | null>(null);
 
   const durationMs = playback?.durationMs ?? callDurationSec * 1000;
-  const positionMs =
-    scrubProgress === null ? Math.min(durationMs, currentTime * 1000) : scrubProgress * durationMs;
+  const playerPositionMs = Math.min(durationMs, pendingSeek?.positionMs ?? currentTime * 1000);
+  const positionMs = scrubProgress === null ? playerPositionMs : scrubProgress * durationMs;
+  // Two times with hours are wider than a compact waveform.
+  const displayedTimesMs =
+    isCompact && durationMs >= millisecondsInHour ? [positionMs] : [positionMs, durationMs];
+
+  useEffect(() => {
+    // Also runs for each new source, which can reset the rate.
+    if (playback !== null) player.setPlaybackRate(playbackRate, 'high');
+  }, [playback, playbackRate, player]);
 
   function togglePlayback(): void {
     if (isPlaying) player.pause();
-    else void playFrom(durationMs - positionMs < END_TOLERANCE_MS ? 0 : positionMs);
+    else playFrom(durationMs - positionMs < END_TOLERANCE_MS ? 0 : positionMs);
   }
 
   function movePosition(targetMs: number): void {
-    if (playback) void seekTo(Math.min(durationMs, Math.max(0, targetMs)));
+    seekTo(Math.min(durationMs, Math.max(0, targetMs)));
   }
 
   function skipInterval(direction: 1 | -1): void {
@@ -46,9 +57,7 @@ export function PlayerBar({ callDurationSec }: { callDurationSec: number }): Rea
   }
 
   function selectNextRate(): void {
-    const nextRate = PLAYBACK_RATES.find((rate) => rate > playbackRate) ?? 1;
-    player.setPlaybackRate(nextRate, 'high');
-    setPlaybackRate(nextRate);
+    setPlaybackRate(PLAYBACK_RATES.find((rate) => rate > playbackRate) ?? 1);
   }
 
   return (
@@ -59,6 +68,7 @@ export function PlayerBar({ callDurationSec }: { callDurationSec: number }): Rea
         icon={isPlaying ? 'pause' : 'play'}
         tone="primary"
         weight="fill"
+        isLoading={playback === null && pendingSeek?.shouldPlay}
         onPress={togglePlayback}
       />
       <View style={styles.timeline}>
@@ -71,7 +81,7 @@ export function PlayerBar({ callDurationSec }: { callDurationSec: number }): Rea
           onSkip={skipInterval}
         />
         <View aria-hidden style={styles.times}>
-          {[positionMs, durationMs].map((timeMs, index) => (
+          {displayedTimesMs.map((timeMs, index) => (
             <Text
               key={index}
               variant="caption"
@@ -97,6 +107,12 @@ export function PlayerBar({ callDurationSec }: { callDurationSec: number }): Rea
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center' },
-  timeline: { flex: 1, gap: 2, paddingLeft: spacing.md, paddingTop: spacing.xs },
+  timeline: {
+    flex: 1,
+    gap: 2,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xs,
+    paddingTop: spacing.xs,
+  },
   times: { flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'none' },
 });

@@ -19,6 +19,7 @@ export function useRecordingSource(callId: string, player: AudioPlayer): Recordi
   const { functions, clock } = useServices();
   const [playback, setPlayback] = useState<RecordingPlayback | null>(null);
   const renewalTimeMsRef = useRef(0);
+  const pendingRequestRef = useRef<Promise<void> | null>(null);
 
   useEffect(() => {
     const subscription = player.addListener('playbackStatusUpdate', ({ error }) => {
@@ -30,13 +31,19 @@ export function useRecordingSource(callId: string, player: AudioPlayer): Recordi
   }, [player]);
 
   const loadSource = useCallback(async () => {
+    async function replaceSource(): Promise<void> {
+      const newPlayback = await callFunction(functions, 'getRecordingUrl', { callId });
+      player.replace({ uri: newPlayback.url });
+      renewalTimeMsRef.current = Date.parse(newPlayback.expiresAt) - URL_RENEWAL_MARGIN_MS;
+      setPlayback(newPlayback);
+    }
+
     if (clock.now().getTime() < renewalTimeMsRef.current) return;
-    const newPlayback = await callFunction(functions, 'getRecordingUrl', { callId });
-    // A concurrent request may have loaded a source that is playing by now.
-    if (clock.now().getTime() < renewalTimeMsRef.current) return;
-    player.replace({ uri: newPlayback.url });
-    renewalTimeMsRef.current = Date.parse(newPlayback.expiresAt) - URL_RENEWAL_MARGIN_MS;
-    setPlayback(newPlayback);
+    // Concurrent callers share one request, so their seeks keep their order.
+    pendingRequestRef.current ??= replaceSource().finally(() => {
+      pendingRequestRef.current = null;
+    });
+    await pendingRequestRef.current;
   }, [callId, clock, functions, player]);
 
   return { playback, loadSource };

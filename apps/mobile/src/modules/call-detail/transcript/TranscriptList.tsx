@@ -29,24 +29,30 @@ export function TranscriptList({
   call: Call;
   turns: readonly TranscriptTurn[];
 }): ReactElement {
-  const { player } = useRecordingPlayer();
+  const { player, pendingSeek, seekCount } = useRecordingPlayer();
   const { playing: isPlaying, currentTime } = useAudioPlayerStatus(player);
   const speakerNames = { ...useAssigneeNames(call), ai: 'Digital colleague' };
   const listRef = useRef<FlashListRef<TranscriptRow>>(null);
   const [query, setQuery] = useState('');
-  const [isFollowing, setIsFollowing] = useState(true);
+  // Dragging the list suspends following until the next seek.
+  const [seekCountAtDrag, setSeekCountAtDrag] = useState<number | null>(null);
+  const isFollowing = seekCountAtDrag !== seekCount;
 
   const rows = useMemo(() => createTranscriptRows(call, turns, query), [call, query, turns]);
   const matchCount = rows.reduce((count, row) => count + row.matches.length, 0);
-  const positionMs = currentTime * 1000 + SEEK_TOLERANCE_MS;
+  const positionMs = (pendingSeek?.positionMs ?? currentTime * 1000) + SEEK_TOLERANCE_MS;
   const currentIndex =
-    isPlaying || currentTime > 0 ? turns.findLastIndex((turn) => turn.startMs <= positionMs) : -1;
-  const canFollow = isPlaying && currentIndex !== -1 && query.trim() === '';
+    seekCount > 0 ? turns.findLastIndex((turn) => turn.startMs <= positionMs) : -1;
+  const canFollow = currentIndex !== -1 && query.trim() === '';
 
   useEffect(() => {
     if (!canFollow || !isFollowing) return;
     void listRef.current?.scrollToIndex({ index: currentIndex, animated: true, viewPosition: 0.3 });
   }, [canFollow, currentIndex, isFollowing]);
+
+  useEffect(() => {
+    if (query.trim() !== '') listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   return (
     <View style={layout.fill}>
@@ -85,19 +91,19 @@ export function TranscriptList({
             message="Try another word, or a part of one."
           />
         }
-        onScrollBeginDrag={() => isPlaying && setIsFollowing(false)}
+        onScrollBeginDrag={() => setSeekCountAtDrag(seekCount)}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.listContent}
       />
-      {canFollow && !isFollowing && (
+      {isPlaying && canFollow && !isFollowing && (
         <View style={styles.followButton}>
           <PillButton
             label="Follow playback"
             text="Follow playback"
             tone="primary"
-            onPress={() => setIsFollowing(true)}
+            onPress={() => setSeekCountAtDrag(null)}
           />
         </View>
       )}
