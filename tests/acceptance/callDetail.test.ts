@@ -86,6 +86,14 @@ describe('summary', () => {
     await expectDocuments('calls', [{ summaryCorrections: { hoursPerWeek: 36 } }]);
   });
 
+  test('the correction form quotes the evidence of its fact', async () => {
+    await completeCall({ script: { language: 'en', text: 'Them: I want 32 hours a week.' } });
+
+    await pressButton('Hours per week: 32');
+
+    await expectText('“I want 32 hours a week”');
+  });
+
   test.each(['uploadFails', 'transcriptionFails'])(
     '"Retry processing" from Needs you recovers after %s',
     async (remoteBehavior) => {

@@ -1,5 +1,9 @@
 import type { ActionItem, Call } from '@callega/core/documents';
-import { actionItemFormSchema, pickChangedFields } from '@callega/core/forms';
+import {
+  actionItemFormSchema,
+  type ActionItemFormValues,
+  pickChangedFields,
+} from '@callega/core/forms';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -11,13 +15,13 @@ import {
   Field,
   FormSheet,
   FormTextField,
-  showToast,
   TextButton,
 } from '../../components';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { SAVE_ERROR_MESSAGE, showSaveError } from '../../services/showErrors';
+import { SAVE_ERROR_MESSAGE } from '../../services/showErrors';
 import { useEdits } from '../../sync';
 import { DueDateField } from './DueDateField';
+import { showUndoToast } from './showUndoToast';
 import { useAssigneeNames } from './useAssigneeNames';
 
 const ASSIGNEES = ['user', 'remote', 'both'] as const;
@@ -43,10 +47,28 @@ export function ActionItemSheet({ call, item, onClose }: ActionItemSheetProps): 
     },
   });
 
+  async function createItem(values: ActionItemFormValues): Promise<void> {
+    const fields = { ...values, callId: call.id, contactId: call.contactId };
+    const itemId = await edits.createActionItem(fields);
+    showUndoToast('Action item added', () => edits.deleteActionItem(itemId));
+  }
+
+  async function updateItem(
+    { id, text, assignee, dueDate }: ActionItem,
+    values: ActionItemFormValues,
+  ): Promise<void> {
+    const previousValues = { text, assignee, dueDate };
+    const changes = pickChangedFields(values, previousValues);
+    if (Object.keys(changes).length === 0) return;
+    await edits.updateActionItem(id, changes);
+    showUndoToast('Action item changed', () =>
+      edits.updateActionItem(id, pickChangedFields(previousValues, values)),
+    );
+  }
+
   const saveItem = useAsyncAction(
     handleSubmit(async (values) => {
-      if (item) await edits.updateActionItem(item.id, pickChangedFields(values, item));
-      else await edits.createActionItem({ ...values, callId: call.id, contactId: call.contactId });
+      await (item ? updateItem(item, values) : createItem(values));
       onClose();
     }),
     showError,
@@ -55,10 +77,7 @@ export function ActionItemSheet({ call, item, onClose }: ActionItemSheetProps): 
   const deleteItem = useAsyncAction(async (itemId: string) => {
     await edits.deleteActionItem(itemId);
     onClose();
-    showToast('Action item deleted', {
-      label: 'Undo',
-      onPress: () => edits.restoreActionItem(itemId).catch(showSaveError),
-    });
+    showUndoToast('Action item deleted', () => edits.restoreActionItem(itemId));
   }, showError);
 
   return (

@@ -2,11 +2,11 @@ import type { ActionItem } from '@callega/core/documents';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
-import { Chevron, showToast } from '../../components';
-import { showSaveError } from '../../services/showErrors';
+import { Chevron } from '../../components';
 import { useDocument, useEdits } from '../../sync';
 import { useCallParty } from '../calls/useCallParty';
 import { ActionItemRow } from './ActionItemRow';
+import { showUndoToast } from './showUndoToast';
 
 /** An item in a list across calls. Ticking it removes it from that list, so it offers an undo. */
 export const OpenActionItemRow = memo(function OpenActionItemRow({
@@ -19,10 +19,7 @@ export const OpenActionItemRow = memo(function OpenActionItemRow({
   const { name } = useCallParty({ contactId: item.contactId, remoteNumber });
 
   function offerUndo(): void {
-    showToast('Marked as done', {
-      label: 'Undo',
-      onPress: () => updateActionItem(item.id, { done: false }).catch(showSaveError),
-    });
+    showUndoToast('Marked as done', () => updateActionItem(item.id, { done: false }));
   }
 
   return (

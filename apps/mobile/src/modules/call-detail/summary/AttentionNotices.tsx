@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '../../../components';
 import { ATTENTION_DESCRIPTIONS } from '../../calls/attentionReasons';
+import { SeekPill } from '../player/SeekPill';
 import { useReviewAction } from './useReviewAction';
 
 /** Why the call needs or needed the user. Missed and failed calls have their own card. */
@@ -13,7 +14,11 @@ export function AttentionNotices({ call }: { call: Call }): ReactElement {
     const description = ATTENTION_DESCRIPTIONS[reason];
     const questions = reason === 'openQuestion' ? (call.summary?.openQuestions ?? []) : [];
     return questions.length > 0
-      ? questions.map(({ text }) => ({ ...description, message: text }))
+      ? questions.map(({ text, evidence }) => ({
+          ...description,
+          message: text,
+          trailingControl: <SeekPill subject={text} startMs={evidence.startMs} tone="surface" />,
+        }))
       : [description];
   });
 

@@ -29,6 +29,7 @@ const FAILURE_MESSAGES: Record<ProcessingError, string> = {
 function ProcessingFailure({ call }: { call: Call }): ReactElement {
   const { functions } = useServices();
   const { canEdit } = useOwnership(call.userId);
+  const canRetry = canEdit && call.processingError !== 'recordingTooLong';
   const retry = useAsyncAction(
     () => callFunction(functions, 'retryProcessing', { callId: call.id }),
     showRequestError,
@@ -39,7 +40,7 @@ function ProcessingFailure({ call }: { call: Call }): ReactElement {
       title="Processing failed"
       message={FAILURE_MESSAGES[call.processingError ?? 'internal']}
       action={
-        canEdit
+        canRetry
           ? { label: 'Retry processing', isLoading: retry.isRunning, onPress: retry.run }
           : undefined
       }

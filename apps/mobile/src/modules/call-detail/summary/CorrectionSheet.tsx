@@ -11,6 +11,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { SAVE_ERROR_MESSAGE } from '../../../services/showErrors';
 import { useEdits } from '../../../sync';
 import { SUMMARY_FIELD_LABELS } from '../../calls/summaryFields';
+import { EvidenceQuote } from './EvidenceQuote';
 
 const EMPTY_HINT = 'Leave this empty if it was not discussed.';
 
@@ -49,6 +50,11 @@ export function CorrectionSheet({
     () => setErrorMessage(SAVE_ERROR_MESSAGE),
   );
 
+  function changeText(newText: string): void {
+    setText(newText);
+    setErrorMessage(undefined);
+  }
+
   function submitText(): void {
     const result = correctionInputSchemas[field].safeParse(text);
     if (!result.success) return setErrorMessage(result.error.issues[0]?.message);
@@ -76,11 +82,12 @@ export function CorrectionSheet({
       <TextField
         label={label}
         value={text}
-        onChangeText={setText}
+        onChangeText={changeText}
         error={errorMessage}
         autoFocus
         {...INPUT_PROPS[field]}
       />
+      {field !== 'text' && <EvidenceQuote call={call} field={field} />}
     </FormSheet>
   );
 }
