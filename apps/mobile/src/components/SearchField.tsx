@@ -1,6 +1,6 @@
 import debounce from 'lodash.debounce';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing, useColors } from '../theme';
 import { Icon } from './Icon';
@@ -8,6 +8,8 @@ import { IconButton } from './IconButton';
 import { inputStyles } from './inputStyles';
 
 const SEARCH_DEBOUNCE_MS = 80;
+/** The narrowest window in which every `placeholder` fits, at a font scale of 1. */
+const MIN_PLACEHOLDER_WINDOW_WIDTH = 320;
 
 interface SearchFieldProps {
   /** The accessibility label. */
@@ -25,6 +27,8 @@ export function SearchField({
   onSearch,
 }: SearchFieldProps): ReactElement {
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const doesPlaceholderFit = width / fontScale >= MIN_PLACEHOLDER_WINDOW_WIDTH;
   const [text, setText] = useState(initialQuery);
   const [isFocused, setIsFocused] = useState(false);
   const scheduleSearch = useMemo(() => debounce(onSearch, SEARCH_DEBOUNCE_MS), [onSearch]);
@@ -44,7 +48,7 @@ export function SearchField({
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={placeholder}
+        placeholder={doesPlaceholderFit ? placeholder : 'Search'}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.accent}
         value={text}
