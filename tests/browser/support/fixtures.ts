@@ -1,12 +1,8 @@
 import { FAST_AI_SPEED_FACTOR } from '@callega/dev/shared/callControls';
-import { getPorts } from '@callega/dev/shared/ports';
 import { test as baseTest, expect } from '@playwright/test';
 
 import { AppDriver, devClient } from './AppDriver';
-import { BASE_PORT } from './settings';
-
-/** Firestore answers 400 when a transaction conflicts with a server write, and its SDK retries. */
-const RETRIED_FIRESTORE_ERROR = new RegExp(`status of 400 .*:${getPorts(BASE_PORT).firestore}/`);
+import { collectPageErrors } from './collectPageErrors';
 
 interface Fixtures {
   /** Matches the console errors that a test provokes on purpose. */
@@ -19,12 +15,7 @@ export const test = baseTest.extend<Fixtures>({
   expectedConsoleError: [null, { option: true }],
 
   async app({ page, expectedConsoleError }, provide) {
-    const errors: string[] = [];
-    page.on('pageerror', (error) => errors.push(error.message));
-    page.on('console', (message) => {
-      const error = `${message.text()} (${message.location().url})`;
-      if (message.type() === 'error' && !RETRIED_FIRESTORE_ERROR.test(error)) errors.push(error);
-    });
+    const errors = collectPageErrors(page);
     await provide(new AppDriver(page));
     expect(errors.filter((error) => !expectedConsoleError?.test(error))).toEqual([]);
   },
