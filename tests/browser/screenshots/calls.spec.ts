@@ -71,6 +71,12 @@ test('processing', async ({ app, captureScreen }) => {
   await app.waitForText('Agreements');
   await captureScreen('call-not-discussed');
 
+  await app.setDeviceSettings({ isOnline: false });
+  await app.pressButton('Play recording');
+  await captureScreen('call-summary-offline');
+
+  await app.getByText(/^No connection/).waitFor({ state: 'hidden' });
+  await app.setDeviceSettings({ isOnline: true });
   await app.pressButton(/^Delete recording/);
   await app.pressButton('Delete');
   await app.scrollToText('Recording deleted');

@@ -44,8 +44,23 @@ async function writeContactSheet(browser: Browser, sheetName, variant, screensho
   await page.close();
 }
 
+/**
+ * Chromium drops the change event of a MediaQueryList whose `matches` is read before the next
+ * frame, as a render does. Reading from a second list keeps a screen from staying in one theme.
+ */
+function preserveMediaChangeEvents() {
+  const matchMedia = window.matchMedia.bind(window);
+  window.matchMedia = (query) =>
+    Object.defineProperty(matchMedia(query), 'matches', { get: () => matchMedia(query).matches });
+}
+
 /** Adds `captureScreen`, which saves each variant. A test's captures form one contact sheet. */
 export const test = baseTest.extend<{ captureScreen(name: string): Promise<void> }>({
+  async page({ page }, provide) {
+    await page.addInitScript(preserveMediaChangeEvents);
+    await provide(page);
+  },
+
   async captureScreen({ page, browser }, provide, testInfo) {
     const devtools = await page.context().newCDPSession(page);
     const screenshots = [];
