@@ -1,5 +1,5 @@
 import type { Segment } from '../conversation/Conversation';
-import { getOtherSide, listContentWords } from '../conversation/segments';
+import { getOtherSide, listContentWords, sliceSegment } from '../conversation/segments';
 import { WORDING } from '../text/wording';
 import {
   BACK_REFERENCE,
@@ -11,8 +11,15 @@ import {
   SUBJECT_LEAD_IN,
   THING_PRONOUN,
 } from '../vocabulary/actionWords';
-import { DETERMINER, DUTCH_PARTICLE, PREPOSITION, PURPOSE_START } from '../vocabulary/grammar';
+import {
+  DETERMINER,
+  DUTCH_PARTICLE,
+  EMBEDDED_QUESTION_START,
+  PREPOSITION,
+  PURPOSE_START,
+} from '../vocabulary/grammar';
 import { DELIVERABLE } from '../vocabulary/nouns';
+import { IMPERSONAL_VERBS, VERB_SPELLINGS } from '../vocabulary/todoWords';
 import { SENDING_VERBS } from '../vocabulary/verbIdioms';
 import { hasPronounObject } from './parseAction';
 import { removePrivatePhrase } from './removePrivatePhrase';
@@ -23,20 +30,8 @@ import {
   resolvePronouns,
 } from './resolvePronouns';
 import { getAssignee, type SpeechAct } from './SpeechAct';
+import { removeDanglingEnd, removeRunOn } from './tidyComplement';
 import { trimComplement } from './trimComplement';
-
-const VERB_SPELLINGS = new Map(
-  Object.entries({
-    email: 'e-mail',
-    whatsapp: 'WhatsApp',
-    doublecheck: 'double-check',
-    emailen: 'e-mailen',
-    smsen: "sms'en",
-    kopieren: 'kopiëren',
-    verifieren: 'verifiëren',
-    achteraangaan: 'navragen',
-  }),
-);
 
 /** Returns the object that the speaker left out, as in "yes, I will send". */
 function describeOmittedObject(
@@ -56,7 +51,7 @@ function describeOmittedObject(
     const isBare =
       words.tokens.length === 0 ||
       (SUBJECT_LEAD_IN.matchAt(words, 0) !== null && !PREPOSITION.matchAt(words, 1));
-    if (hasPerson || !isBare) return '';
+    if (hasPerson || !isBare || IMPERSONAL_VERBS.has(act.verb)) return '';
     return act.verb === 'terugkomen' ? 'erop' : names[getOtherSide(getAssignee(act))];
   }
   if (hasPerson && !SENDING_VERBS.has(act.verb)) return '';
@@ -89,7 +84,8 @@ function orderEnglishWords(
 /** The verb goes last when its object follows a phrase: "voor de badge een foto sturen". */
 function findDutchVerbIndex(words: Segment): number {
   const start = POSTVERBAL_START.findFirst(words)?.start ?? words.tokens.length;
-  const hasLateObject = DETERMINER.findAll(words).some(
+  const mainClause = sliceSegment(words, 0, EMBEDDED_QUESTION_START.findFirst(words)?.start);
+  const hasLateObject = DETERMINER.findAll(mainClause).some(
     (determiner) => determiner.start > start && !PREPOSITION.matchBefore(words, determiner.start),
   );
   if (!hasLateObject || hasThingObject(words)) return start;
@@ -144,9 +140,13 @@ function describePrivateAction({ verbClass, clause }: SpeechAct): string {
 /** Returns an act as a verb phrase in lowercase: "send forklift certificate", "cv sturen". */
 export function describeAction(act: SpeechAct, context: DescriptionContext): string {
   const { conversation } = context;
-  const spokenWords = trimComplement(act, conversation.today);
-  const words = removePrivatePhrase(spokenWords, act.verb, { conversation, clause: act.clause });
-  if (words !== spokenWords && !hasObject(act, words)) return describePrivateAction(act);
+  const spokenWords = removeRunOn(trimComplement(act, conversation.today), act);
+  const safeWords = removePrivatePhrase(spokenWords, act.verb, {
+    conversation,
+    clause: act.clause,
+  });
+  if (safeWords !== spokenWords && !hasObject(act, safeWords)) return describePrivateAction(act);
+  const words = removeDanglingEnd(safeWords, act);
   const orderWords = words.language === 'en' ? orderEnglishWords : orderDutchWords;
   return orderWords(act, words, context, VERB_SPELLINGS.get(act.verb) ?? act.verb)
     .filter(Boolean)

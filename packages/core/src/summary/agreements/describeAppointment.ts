@@ -7,15 +7,18 @@ import { listPrivateRemarks, listUnknownPhrases } from '../text/privateWords';
 import { WORDING } from '../text/wording';
 import {
   AT_OFFICE,
-  BY_PHONE,
-  MEETING_FORM,
   MEETING_NAME,
-  MEETING_NOUNS,
   MEETING_PARTNER_LEAD_IN,
   MEETING_PROPOSAL,
   ON_SITE,
-  PURPOSE_LEAD_IN,
 } from '../vocabulary/meetings';
+import {
+  ATTENDEE_LEAD_IN,
+  MEETING_FORM,
+  MEETING_NOUNS,
+  MEETING_TITLES,
+  PURPOSE_LEAD_IN,
+} from '../vocabulary/meetingTitles';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { PERSONAL_POSSESSIVE } from '../vocabulary/privateMatters';
 import { DIRECT_ANSWER } from '../vocabulary/questions';
@@ -72,6 +75,12 @@ function canIntroduceMeeting(clause: Clause, proposal: Clause): boolean {
   return utterance === proposal.utterance || isQuestion || MEETING_PROPOSAL.occursIn(clause);
 }
 
+function findUnlistedPurpose(clause: Clause): Segment | null {
+  const leadIn = PURPOSE_LEAD_IN.findFirst(clause);
+  if (!leadIn || ATTENDEE_LEAD_IN.matchBefore(clause, leadIn.end)) return null;
+  return findPhraseAfter(clause, PURPOSE_LEAD_IN);
+}
+
 /** Returns what an unnamed meeting is about: the nearest noun phrase of its introduction. */
 function findPurpose(proposal: Clause, conversation: Conversation): Segment | undefined {
   if (listPrivateRemarks({ conversation, clause: proposal }).length > 0) return undefined;
@@ -79,11 +88,9 @@ function findPurpose(proposal: Clause, conversation: Conversation): Segment | un
   const preceding = listPrecedingClauses(clauses, proposal).slice(0, INTRODUCTION_CLAUSE_COUNT);
   return [...proposal.sentence.clauses, ...preceding]
     .filter((clause) => canIntroduceMeeting(clause, proposal))
-    .flatMap(
-      (clause) =>
-        findNounPhrase([clause], DELIVERABLE) ?? findPhraseAfter(clause, PURPOSE_LEAD_IN) ?? [],
-    )
-    .find((phrase) => !AT_OFFICE.occursIn(phrase) && !MEETING_FORM.occursIn(phrase));
+    .flatMap((clause) => findNounPhrase([clause], DELIVERABLE) ?? findUnlistedPurpose(clause) ?? [])
+    .map((phrase) => sliceSegment(phrase, 0, MEETING_FORM.findFirst(phrase)?.start))
+    .find((phrase) => phrase.tokens.length > 0 && !AT_OFFICE.occursIn(phrase));
 }
 
 /** Returns the kind of appointment, such as "interview with the planner", without its time. */
@@ -98,13 +105,17 @@ export function describeAppointment({ clauses }: Agreement, conversation: Conver
   const location = office ? wording.atOffice(office.word) : '';
   for (const clause of mentions) {
     const name = MEETING_NAME.findFirst(clause);
-    if (name && !isPersonalAppointment(clause, name))
+    if (name && !isPersonalAppointment(clause, name)) {
       return describeNamedMeeting(clause, name, location);
+    }
   }
-  let title = wording.meeting;
-  if (mentions.some((clause) => clause.side === 'user' && ON_SITE.occursIn(clause))) {
-    title = wording.visit;
-  } else if (mentions.some((clause) => BY_PHONE.occursIn(clause))) title = wording.phoneMeeting;
+  const described = MEETING_TITLES.find(({ cue }) =>
+    [clauses[0], ...mentions].some(({ sentence }) => cue.occursIn(sentence)),
+  );
+  const isVisit = mentions.some((clause) => clause.side === 'user' && ON_SITE.occursIn(clause));
+  const title =
+    described?.title[conversation.language] ?? (isVisit ? wording.visit : wording.meeting);
   const purpose = findPurpose(clauses[0], conversation);
-  return [title, location, purpose && `(${formatPhrase(purpose)})`].filter(Boolean).join(' ');
+  const isPurposeNew = purpose && !described?.cue.occursIn(purpose);
+  return [title, location, isPurposeNew && `(${formatPhrase(purpose)})`].filter(Boolean).join(' ');
 }

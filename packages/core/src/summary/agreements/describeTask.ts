@@ -8,6 +8,7 @@ import { ELLIPTICAL_OBJECT, FINAL_PARTICLE, SUBJECT_LEAD_IN } from '../vocabular
 import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { DELIVERABLE, PARTY } from '../vocabulary/nouns';
 import { QUESTION_HANDOVER } from '../vocabulary/speechActs';
+import { SENDING_VERBS } from '../vocabulary/verbIdioms';
 import type { Agreement } from './Agreement';
 import { describeAction } from './describeAction';
 import { hasPronounObject, takesThing } from './parseAction';
@@ -24,6 +25,8 @@ export interface CallContext {
 
 /** A promise to find out follows its question within this many utterances. */
 const MAX_QUESTION_DISTANCE = 3;
+/** In characters. A longer question would be cut off in a to-do. */
+const MAX_QUOTED_LENGTH = 90;
 
 function isSpecific({ verbClass, kind }: SpeechAct): boolean {
   return verbClass !== 'light' && kind !== 'need';
@@ -88,12 +91,23 @@ function findAnsweredQuestion(
 }
 
 /** "I'll make a new one" does not say what it is about. */
-function hasUnnamedObject(act: SpeechAct, { assignee }: Agreement): boolean {
+function hasUnnamedObject(act: SpeechAct, { assignee }: Agreement, today: string): boolean {
   if (hasPronounObject(act) || DELIVERABLE.occursIn(act.complement)) return false;
-  if (ELLIPTICAL_OBJECT.occursIn(act.complement)) return true;
+  if (
+    [act.complement, trimComplement(act, today)].some((words) => ELLIPTICAL_OBJECT.occursIn(words))
+  ) {
+    return true;
+  }
   return (
     assignee === 'remote' && act.verbClass === 'light' && listKeywords(act.complement).length > 0
   );
+}
+
+function getFallbackObject(act: SpeechAct, question: OpenQuestion | undefined): string | null {
+  const wording = WORDING[act.clause.language];
+  if (question) return wording.question;
+  if (SENDING_VERBS.has(act.verb)) return wording.personalDocument;
+  return act.verbClass === 'inquiry' ? wording.matter : null;
 }
 
 /** Returns a task as a verb phrase in lowercase. */
@@ -122,14 +136,21 @@ export function describeTask(
         question && act.verbClass === 'light' && hasPronounObject(act)
           ? WORDING[language].ask
           : act.verb;
-      return describeAction({ ...act, verb }, { conversation, names, referent, party, style });
+      const fallbackObject = index === 0 ? getFallbackObject(act, question) : null;
+      return describeAction(
+        { ...act, verb },
+        { conversation, names, referent, party, fallbackObject, style },
+      );
     })
     .join(` ${WORDING[language].and} `);
   const { referent } = task;
-  const isUnnamed = acts.every((act) => hasUnnamedObject(act, task));
-  return isUnnamed && referent && !isSensitive(referent)
+  return referent && acts[0] && hasUnnamedObject(acts[0], task, today) && !isSensitive(referent)
     ? `${text} (${formatPhrase(referent)})`
     : text;
+}
+
+function isQuotable({ text, clause }: OpenQuestion): boolean {
+  return text.length <= MAX_QUOTED_LENGTH && text !== WORDING[clause.language].personalQuestion;
 }
 
 /** Returns the question that a task answers, when the task's own words do not say what it is about. */
@@ -142,5 +163,6 @@ export function findUnnamedQuestion(task: Agreement, call: CallContext): OpenQue
       listKeywords(sliceSegment(complement, leadIn?.end ?? 0)).length > 0
     );
   });
-  return namesSubject ? undefined : findAnsweredQuestion(task, call.openQuestions);
+  const question = namesSubject ? undefined : findAnsweredQuestion(task, call.openQuestions);
+  return question && isQuotable(question) ? question : undefined;
 }

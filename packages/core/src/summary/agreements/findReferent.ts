@@ -7,6 +7,7 @@ import {
   ADJUNCT_LEAD_IN,
   CARRIER,
   DELIVERABLE,
+  NON_REFERENT,
   REQUESTED_ITEM_LEAD_IN,
   TOPIC_LEAD_IN,
   WORKED_HOURS,
@@ -47,7 +48,9 @@ function listCandidates(clause: Clause, act: PronounUse): (Referent & { salience
     isOwnTopic || clause.isQuestion || LACK.occursIn(clause) || MISSING_ITEM.occursIn(clause);
   const baseSalience =
     (isAskedFor ? SALIENCE.isAskedFor : 0) - Math.abs(act.clause.index - clause.index);
-  const heads = [...DELIVERABLE.findAll(clause), ...WORKED_HOURS.findAll(clause)];
+  const heads = [...DELIVERABLE.findAll(clause), ...WORKED_HOURS.findAll(clause)].filter(
+    ({ end }) => !NON_REFERENT.matchBefore(clause, end),
+  );
   const candidates = heads.map((head) => {
     const phrase = expandNounPhrase(clause, head);
     const start = clause.tokens.findIndex((token) => token === phrase.tokens[0]);

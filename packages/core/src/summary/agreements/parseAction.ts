@@ -72,6 +72,18 @@ function getCompoundVerbClass(word: string): VerbClass | undefined {
   );
 }
 
+/** Returns the index of the infinitive after a form of "laten", or -1: "ik laat het je | weten". */
+function findGovernedVerb(predicate: Segment, verbIndex: number): number {
+  const { tokens } = predicate;
+  return tokens.findIndex(({ word }, index) => {
+    if (index <= verbIndex || !word.endsWith('en')) return false;
+    if (BASE_FORMS.nl.has(word) || DUTCH_VERB_IDIOMS.some(({ words }) => words.includes(word))) {
+      return !PLURAL_NOUN_LEAD_IN.matchBefore(predicate, index);
+    }
+    return index === tokens.length - 1 && isContentWord(predicate, index);
+  });
+}
+
 function parseDutchAction(predicate: Segment, verbIndex: number): Action | null {
   const { tokens } = predicate;
   const form = tokens[verbIndex]?.word ?? '';
@@ -96,9 +108,7 @@ function parseDutchAction(predicate: Segment, verbIndex: number): Action | null 
   );
   const verbClass = idiom?.verbClass ?? VERB_CLASSES.nl.get(key);
   if (!verbClass) return null;
-  // "Laten" precedes the infinitive that it governs: "laten weten".
-  const governedIndex =
-    key === 'laten' ? tokens.findIndex(({ word }) => idiom?.words.includes(word)) : -1;
+  const governedIndex = key === 'laten' ? findGovernedVerb(predicate, verbIndex) : -1;
   const verb = [key.replace('+', ''), tokens[governedIndex]?.word ?? []].flat().join(' ');
   const markerIndex = tokens[verbIndex - 1]?.word === 'te' ? verbIndex - 1 : -1;
   return {

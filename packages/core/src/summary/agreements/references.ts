@@ -8,6 +8,7 @@ import {
   CARRIER,
   DELIVERABLE,
   MODIFIER_WORD,
+  NOUN_SUBSTITUTE,
   PARTY,
   PERSON,
   WORKED_HOURS,
@@ -88,7 +89,8 @@ export function findPhraseAfter(clause: Clause, leadIn: Vocabulary): Segment | n
   if (start === undefined) return null;
   let end = start;
   while (end - start < MAX_MODIFIER_COUNT && canBeNoun(clause, end)) end += 1;
-  return end > start ? sliceSegment(clause, start, end) : null;
+  const isAdjective = NOUN_SUBSTITUTE.matchAt(clause, end) !== null;
+  return end > start && !isAdjective ? sliceSegment(clause, start, end) : null;
 }
 
 /** Returns who "them" (an organization) or "him" and "her" (a person) stand for in `clause`. */

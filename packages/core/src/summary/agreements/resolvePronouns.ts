@@ -33,6 +33,8 @@ export interface DescriptionContext {
   /** What "it" and "them" refer to, as a thing and as a person. */
   referent: Segment | null;
   party: Segment | null;
+  /** What to write for "it" when `referent` is null. Null when an earlier verb names the object. */
+  fallbackObject: string | null;
   /** A to-do drops the article that a sentence needs: "send CV", "send the CV". */
   style: 'todo' | 'sentence';
 }
@@ -147,8 +149,19 @@ function describeThirdParty(position: Position): string | null {
   return party ? describeNoun(party, true) : getSpelling(position).replace('ze', 'hen');
 }
 
+/** Returns a general noun for an "it" that the call never names, or null to keep the pronoun. */
+function describeUnresolvedThing(position: Position): string | null {
+  const { act, words, style, fallbackObject } = position;
+  if (words.language === 'nl') {
+    if (fallbackObject && SENDING_VERBS.has(act.verb)) return fallbackObject;
+    return style === 'sentence' ? 'dit' : '';
+  }
+  if (!isDirectObject(position)) return null;
+  return INTRANSITIVE_VERBS.has(act.verb) ? '' : fallbackObject;
+}
+
 function describeThing(position: Position): string | null {
-  const { act, words, index, referent, style } = position;
+  const { words, index, referent } = position;
   const [, preposition] = FUSED_PRONOUN.exec(getSpelling(position)) ?? [];
   if (preposition) return referent ? `${preposition} ${describeNoun(referent, true)}` : '';
   const isPronoun = THING_PRONOUN.matchAt(words, index) && words.tokens[index]?.text !== 'IT';
@@ -156,8 +169,7 @@ function describeThing(position: Position): string | null {
     return null;
   }
   if (referent) return describeNoun(referent, needsArticle(position));
-  if (words.language === 'nl') return style === 'sentence' ? 'dit' : '';
-  return isDirectObject(position) && INTRANSITIVE_VERBS.has(act.verb) ? '' : null;
+  return describeUnresolvedThing(position);
 }
 
 function describeToken(position: Position): string {

@@ -129,12 +129,15 @@ test.each([
 
 test.each([
   ...addRawVariants('en', [
-    ["R: Is there parking? U: I'll find out tomorrow.", ['user 01-14 Find out: is there parking?']],
+    [
+      "R: Is there parking? U: I'll find out tomorrow.",
+      ['user 01-14 Find out: “Is there parking?”'],
+    ],
   ]),
   ...addRawVariants('nl', [
     [
       'R: Krijg ik reiskosten? U: Dat vraag ik morgen na.',
-      ['user 01-14 Navragen: krijg ik reiskosten?'],
+      ['user 01-14 Navragen: “Krijg ik reiskosten?”'],
     ],
   ]),
 ])('names the question that a task answers (%s): %s', (language, script, expected) => {
@@ -199,7 +202,9 @@ test('a question that the digital colleague passes on is for the recruiter to an
   const script =
     'R: What is the pay? A: I cannot answer that myself. I will pass your question on to Iris.';
 
-  expect(listActionItems(script, 'en')).toEqual(["user Answer Mila's question: what is the pay?"]);
+  expect(listActionItems(script, 'en')).toEqual([
+    "user Answer Mila's question: “What is the pay?”",
+  ]);
 });
 
 test.each([
@@ -215,5 +220,5 @@ test.each([
 test('leaves "have to" out of a to-do', () => {
   const script = "R: Is there a company car? U: I don't know, I'll have to check.";
 
-  expect(listActionItems(script, 'en')).toEqual(['user Check: is there a company car?']);
+  expect(listActionItems(script, 'en')).toEqual(['user Check: “Is there a company car?”']);
 });

@@ -11,8 +11,9 @@ import { formatDate } from '../text/formatting';
 import { WORDING } from '../text/wording';
 import { BENEFICIARY, DEADLINE_LEAD_IN, PADDING, TRAILER } from '../vocabulary/actionWords';
 import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
+import { MAIN_CLAUSE_WORD } from '../vocabulary/todoWords';
 import { isFinalDeadline, isSubjectDate } from './findDueDate';
-import type { Action } from './parseAction';
+import { type Action, takesThing } from './parseAction';
 
 function includeLeadIn(segment: Segment, { start, end }: TokenRange): TokenRange {
   return { start: DEADLINE_LEAD_IN.skipBackward(segment, start), end };
@@ -38,7 +39,8 @@ function rewriteDate(segment: Segment, date: DateMention): Segment {
 }
 
 /** Reduces the words around a verb to those that belong in a to-do. */
-export function trimComplement({ complement, verbClass }: Action, today: string): Segment {
+export function trimComplement(action: Action, today: string): Segment {
+  const { complement, verbClass } = action;
   const { language } = complement;
   const dates = findDates(complement.tokens, language, today);
   const times = findClockTimes(complement.tokens, language).filter(
@@ -52,5 +54,10 @@ export function trimComplement({ complement, verbClass }: Action, today: string)
   const beneficiaries = BENEFICIARY.findAll(core).filter(({ end }) =>
     language === 'en' ? verbClass !== 'contact' : !isContentWord(core, end),
   );
-  return removeRanges(core, [...beneficiaries, ...PADDING.findAll(core)]);
+  const mainClause = sliceSegment(core, 0, EMBEDDED_QUESTION_START.findFirst(core)?.start);
+  return removeRanges(core, [
+    ...beneficiaries,
+    ...PADDING.findAll(core),
+    ...MAIN_CLAUSE_WORD.findAll(takesThing(action) ? core : mainClause),
+  ]);
 }

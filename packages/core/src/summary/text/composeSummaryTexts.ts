@@ -2,6 +2,7 @@ import { type CandidateFacts, type Summary, MAX_SUMMARY_TEXT_LENGTH } from '../.
 import { capitalize } from '../../language';
 import type { Agreement } from '../agreements/Agreement';
 import type { CallContext } from '../agreements/describeTask';
+import type { OpenQuestion } from '../questions/findOpenQuestions';
 import { writeAgreementSentence, writeTaskSentence } from './describeAgreements';
 import { findJob, findOutcome, findStaffingRequest } from './findSubject';
 import { decapitalize, joinList, truncateText } from './formatting';
@@ -51,14 +52,26 @@ function describeOutcome({ conversation, names, isCandidate }: SummaryContent): 
 
 function describeNextSteps(content: SummaryContent): string[] {
   const { agreements } = content;
-  const taskSentences = (['remote', 'user'] as const).flatMap((side) => {
-    const tasks = agreements.filter(({ assignee }) => assignee === side);
-    return tasks.length > 0 ? writeTaskSentence(side, tasks, content) : [];
-  });
+  // In the order of the call, so that a form is sent before it is filled in.
+  const sides = new Set(
+    agreements.flatMap(({ assignee }) => (assignee === 'both' ? [] : assignee)),
+  );
+  const taskSentences = [...sides].map((side) =>
+    writeTaskSentence(
+      side,
+      agreements.filter(({ assignee }) => assignee === side),
+      content,
+    ),
+  );
   const appointment = agreements.find(({ assignee }) => assignee === 'both');
   return appointment
     ? [writeAgreementSentence(appointment, content), ...taskSentences]
     : taskSentences;
+}
+
+function describeOpenQuestion({ text, clause }: OpenQuestion): string {
+  const wording = WORDING[clause.language];
+  return text === wording.personalQuestion ? wording.personalStillOpen : wording.stillOpen(text);
 }
 
 function listOptionalSentences(
@@ -68,10 +81,7 @@ function listOptionalSentences(
   const wording = WORDING[conversation.language];
   const question = openQuestions.find(({ text }) => !nextSteps.some((step) => step.includes(text)));
   const job = isCandidate ? findJob(conversation) : null;
-  return [
-    question ? wording.stillOpen(question.text) : [],
-    job ? wording.wasAbout(job) : [],
-  ].flat();
+  return [question ? describeOpenQuestion(question) : [], job ? wording.wasAbout(job) : []].flat();
 }
 
 /** Joins two to four sentences. The first is the most informative, because lists show only that one. */

@@ -3,7 +3,7 @@ import type { Agreement } from '../agreements/Agreement';
 import { describeAppointment } from '../agreements/describeAppointment';
 import { type CallContext, describeTask, findUnnamedQuestion } from '../agreements/describeTask';
 import type { Side } from '../conversation/Conversation';
-import { decapitalize, formatDate, joinList } from './formatting';
+import { formatDate, joinList } from './formatting';
 import { WORDING } from './wording';
 
 /** In the summary's text, the action items list the rest. */
@@ -59,5 +59,5 @@ export function writeTodo(agreement: Agreement, call: CallContext): string {
   }
   const text = capitalize(describeTask(agreement, call, 'todo'));
   const question = findUnnamedQuestion(agreement, call);
-  return question ? `${text}: ${decapitalize(question.text)}` : text;
+  return question ? `${text}: “${question.text}”` : text;
 }

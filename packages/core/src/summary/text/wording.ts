@@ -30,12 +30,13 @@ const ENGLISH = {
   contact: 'the contact',
   ask: 'ask',
   meeting: 'meeting',
-  phoneMeeting: 'phone call',
   visit: 'site visit',
   atOffice: (office: string): string => `at the ${office}`,
   personalDocument: 'the requested information',
   sendPersonalDocument: 'send the requested information',
   followUp: 'follow up on the matter discussed',
+  matter: 'the matter',
+  question: 'the question',
   personalQuestion: 'A question about a personal matter',
 
   wasAbout: (job: string): string => `The call was about the ${job} job.`,
@@ -56,6 +57,7 @@ const ENGLISH = {
   isPlanned: (appointment: string, when: string): string => `The ${appointment} is ${when}`,
   more: (count: number): string => `(and ${count} more)`,
   stillOpen: (question: string): string => `A question is still open (“${question}”).`,
+  personalStillOpen: 'A question about a personal matter is still open.',
   noFollowUp: 'No follow-up was agreed.',
   nothingElse: 'Nothing else was agreed.',
   wishesDiscussed: (name: string): string =>
@@ -100,12 +102,13 @@ const DUTCH: typeof ENGLISH = {
   contact: 'de contactpersoon',
   ask: 'navragen',
   meeting: 'afspraak',
-  phoneMeeting: 'belafspraak',
   visit: 'bezoekafspraak',
   atOffice: (office) => (office === 'kantoor' ? 'op kantoor' : `op de ${office}`),
   personalDocument: 'de gevraagde gegevens',
   sendPersonalDocument: 'de gevraagde gegevens sturen',
   followUp: 'het besproken punt opvolgen',
+  matter: 'de kwestie',
+  question: 'de vraag',
   personalQuestion: 'Een vraag over een persoonlijke kwestie',
 
   wasAbout: (job) => `Het gesprek ging over werk als ${job}.`,
@@ -116,6 +119,9 @@ const DUTCH: typeof ENGLISH = {
       return `is beperkt beschikbaar (${availability})`;
     }
     const [first = '', ...rest] = availability.split(', ');
+    if (rest.length === 0 && /^(\w+dag\b|doordeweeks|alleen)/.test(first)) {
+      return `is ${first.replace(/^(?!over)\w+dag\b(?! t\/m)/, 'op $&')} beschikbaar`;
+    }
     if (!/^(vanaf|na|per|over|in|ergens|niet per|op een) /.test(first)) {
       return `is beschikbaar (${availability})`;
     }
@@ -128,6 +134,7 @@ const DUTCH: typeof ENGLISH = {
   isPlanned: (appointment, when) => `Er staat een ${appointment} gepland ${when}`,
   more: (count) => `(en nog ${count})`,
   stillOpen: (question) => `Er staat nog een vraag open (“${question}”).`,
+  personalStillOpen: 'Er staat nog een vraag over een persoonlijke kwestie open.',
   noFollowUp: 'Er zijn geen vervolgafspraken gemaakt.',
   nothingElse: 'Verder is er niets afgesproken.',
   wishesDiscussed: (name) => `Het gesprek ging over het werk dat ${name} zoekt.`,

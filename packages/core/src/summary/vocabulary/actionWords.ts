@@ -23,15 +23,15 @@ export const PADDING = new Vocabulary({
     shortly, soon, sometime, at some point, at the [very] latest, for sure, of course, myself,
     yourself, personally, straight, directly, instead $, latest $, though, by then,
     in the (morning|afternoon|evening|meantime), (for|from) (you|me|us), over $, across $,
-    through $, along $, with (you|me) $, for now`,
-  nl: `even, effe, eventjes, eens, dan, wel, nog, ook, maar, hoor, he, alvast, gewoon, graag,
+    through $, along $, (with|near) (you|me|us) [then] $, for now,
+    ^ you have`,
+  nl: `even, effe, eventjes, eens, dan, wel, ook, maar, hoor, he, alvast, gewoon, graag,
     zeker, sowieso, natuurlijk, uiteraard, misschien, anders, toch, echt, eerst, alleen, zelf,
     persoonlijk, nu, zo, gelijk, snel, later, daarna, meteen, direct, alsjeblieft, alstublieft,
     uiterlijk, binnenkort, een (keer|keertje), in (ieder|elk) geval, trouwens, weer, netjes,
-    kunnen, willen, moeten, proberen, komen, gaan, krijgen, ontvangen, nodig, er, daar,
     s (ochtends|middags|avonds), in de (ochtend|middag|avond),
     (ik heb|heb ik|we hebben|hebben we), ik, we, wij, ^ (daarvoor|daarom|verder|hierna),
-    (je|u) (kunt|kan|mag), al, ^ van ${NL.colleague}, enkel, intussen, ondertussen, ten laatste`,
+    ^ van ${NL.colleague}, enkel, intussen, ondertussen, ten laatste`,
 });
 
 /** Says who receives something. Dutch "je" is a possessive when a noun follows. */
@@ -56,7 +56,7 @@ export const DEMONSTRATIVE = new Vocabulary({
   nl: 'die, dat, deze, dit',
 });
 export const THING_PRONOUN = new Vocabulary({
-  en: `it, that, this, them, those, these, one,
+  en: `it, that, this, them, those, these, one, yours, mine,
     both ($|of them|to|by|on|over|today|tonight|tomorrow|this), everything, him, her`,
   nl: 'het, t, dat, dit, die, deze, m, hem, ze, allebei, alles, eentje',
 });
@@ -141,13 +141,13 @@ export const DEADLINE_PREPOSITION = new Vocabulary({
 });
 
 export const ELLIPTICAL_OBJECT = new Vocabulary({
-  en: '(a|an|the|another) [_] (one|ones), (a few|some) $',
+  en: '(a|an|the|another) [_] (one|ones), (a few|some) $, ^ # $',
   nl: `er ... een (paar|nieuwe|nieuw|andere|aantal) $, een (nieuwe|nieuw|andere) $,
     er ... (een|eentje) $`,
 });
 
 export const MANNER_ADVERB = new Vocabulary({
-  en: '(online|digitally|properly|manually|anew) $',
+  en: '(online|digitally|properly|manually|anew|*ed|done|sent|paid) $',
   nl: '(online|digitaal|handmatig|opnieuw|thuis|schriftelijk) $',
 });
 

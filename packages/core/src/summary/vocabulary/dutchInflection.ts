@@ -43,7 +43,7 @@ export function getDutchInfinitive(stem: string): string {
   if (irregular) return irregular[0];
   // "Regel" ends unstressed; "vertel" is a prefix and a stressed syllable.
   const root = stem.replace(/^(be|ver|her|ont)/, '');
-  if (/[aeiou].*[^aeiou]e[lrn]$/.test(root)) return `${stem}en`;
+  if (/[aeiou].*[^aeiou](e[lrn]|ig)$/.test(root)) return `${stem}en`;
   if (/(^|[^aeiou])[aeiou][^aeiouwxy]$/.test(stem)) return `${stem}${stem.slice(-1)}en`;
   const base = stem.replace(/([aeou])\1([^aeiou])$/, '$1$2');
   return `${base.replace(/([aeiouj])f$/, '$1v').replace(/([aeiouj])s$/, '$1z')}en`;

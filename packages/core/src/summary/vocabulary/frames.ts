@@ -26,6 +26,12 @@ export const FRAMES: Frame[] = [
       nl: '(krijg|ontvang) ik, (krijgen|ontvangen) (we|wij)',
     }),
   },
+  // "Let me have your CV."
+  {
+    kind: 'request',
+    verb: IMPLIED_VERBS.send,
+    marker: new Vocabulary({ en: 'let (me|us) have', nl: '' }),
+  },
   // "Shall I send the address?"
   {
     kind: 'offer',

@@ -123,11 +123,6 @@ export const CANCELLATION = new Vocabulary({
 
 export const AT_OFFICE = new Vocabulary({ en: 'office, branch', nl: 'kantoor, vestiging' });
 
-export const BY_PHONE = new Vocabulary({
-  en: 'call, talk, speak, phone',
-  nl: 'bellen, telefonisch',
-});
-
 export const ON_SITE = new Vocabulary({
   en: '(i|we) ... (come|drop|pop|stop|swing) (by|over|round|in|to you|and see)',
   nl: 'ik ... (langskomen|langs|langskom)',
@@ -154,31 +149,7 @@ export const MEETING_PARTNER_LEAD_IN = new Vocabulary({
   nl: '(met|bij) [de|het|onze|hun]',
 });
 
-/** The noun for a meeting that Dutch names with a verb. */
-export const MEETING_NOUNS = new Map(
-  Object.entries({
-    kennismaken: 'kennismaking',
-    proefdraaien: 'proefdag',
-    meelopen: 'meeloopdag',
-    meedraaien: 'meedraaidag',
-    videobellen: 'videogesprek',
-    gesprekken: 'gesprek',
-    lunchen: 'lunch',
-  }),
-);
-
 export const SLOT_QUESTION = new Vocabulary({
   en: '(shall|can|could) we, (can|could) you (do|make|be), are you free, let us, ^ [so|then] come',
   nl: '(zullen|kunnen|laten) we, (kun|kan|kunt) (je|u), schikt, ^ [dan] kom',
-});
-
-export const PURPOSE_LEAD_IN = new Vocabulary({
-  en: 'a, an, the, that, our, (a|an) # minute, a (quick|short|little), (us|we) (have|do)',
-  nl: 'een, de, het, dat, die, onze',
-});
-
-/** Says how people meet, and not what for. */
-export const MEETING_FORM = new Vocabulary({
-  en: 'chat, coffee, face, talk, look',
-  nl: 'kop, koffie, samen, praatje, bakje',
 });

@@ -24,7 +24,9 @@ export const DELIVERABLE = new Vocabulary({
     checklist, logbook, timetable, map, voucher, ticket*, (the|a) [_] register, licences,
     subscription, insurance, exam, portal account, film, exercise, assignment, extract, scheme,
     comparison, presentation, slides, guide, article, plans, reports, lists, letters, files,
-    courses, booklet, permits, links, offers, claims, refresher, decision, bid, tender, ideas`,
+    courses, booklet, permits, links, offers, claims, refresher, decision, bid, tender, ideas,
+    translation, forecast, qualification*, (work|employment) history, records, service record,
+    (excel|business) case, case study, running order, printout, costing`,
   nl: `cv, cvs, *diploma*, *certifica*, getuigschrift*, *bewijs, *bewijzen, paspoort*, id,
     legitimatie, *vergunning*, visum, vog*, vca*, code 95, *kaart, *kaartje,
     (de|je|mijn|die|een|nieuwe) pas, *spas, *pasje, tankpas, bankpas, badge, *sleutel*, druppel,
@@ -48,7 +50,8 @@ export const DELIVERABLE = new Vocabulary({
     *register, *verzekering, *examen, *film, *opdracht, *vergelijking, presentatie, *gids,
     *regeling, oproep, advertentie, aangifte, *verslagen, rapportage*, boekje, besluit,
     beslissing, *selectie, *voorschriften, map, *rekening, offerte, beelden, *script, draaiboek,
-    papiertje, *schema`,
+    papiertje, *schema, vertaling, versie, indeling, addendum, *tekst, *teksten, *lijsten,
+    *adressen, *case, *werkstaat, *cijfers`,
 });
 
 /** Deliverables that only carry or stand for another one: "a photo of it". */
@@ -76,7 +79,8 @@ export const NEUTER_NOUN = new Vocabulary({
     *contract, aanbod, *voorstel, *tarief, voorschot, *formulier, *document, dossier, *bestand,
     uittreksel, assessment, *boek, *pakket, *profiel, *overzicht, verslag, *rapport, *menu,
     *rooster, wachtwoord, account, *adres, *nummer, bericht, uniform, salaris, *loon, *verlof,
-    *geld, *verzoek, antwoord, *werk, vervoer, *tje, *pje, *sje, *fje, *kje`,
+    *geld, *verzoek, *systeem, magazijn, kantoor, bedrijf, *team, *plan, *schema, *examen, *attest,
+    besluit, portaal, antwoord, *werk, vervoer, *tje, *pje, *sje, *fje, *kje`,
 });
 
 /** Hours as something to approve or correct, rather than as a unit. */
@@ -87,8 +91,8 @@ export const WORKED_HOURS = new Vocabulary({
 
 /** A means of reaching a deliverable, which "it" skips: "the test, the link is in your mail". */
 export const ACCESS_MEANS = new Vocabulary({
-  en: 'link, login, code, address, signature, links',
-  nl: '*link, linkje, inlog, code, *adres, handtekening',
+  en: 'link, login, code, address, links',
+  nl: '*link, linkje, inlog, code, *adres',
 });
 
 /** Can be another word for whatever was just asked for. */
@@ -130,4 +134,13 @@ export const TOPIC_LEAD_IN = new Vocabulary({
 export const MODIFIER_WORD = new Vocabulary({
   en: 'fit, work, day, night, weekend, time, week',
   nl: '',
+});
+
+/** Stands for a noun that was named before: "an official one". */
+export const NOUN_SUBSTITUTE = new Vocabulary({ en: 'one, ones', nl: '' });
+
+/** Part of a document or a means to open it, which "it" never means: "it needs your signature". */
+export const NON_REFERENT = new Vocabulary({
+  en: 'signature, own login, waiting list',
+  nl: 'handtekening, wachtlijst',
 });

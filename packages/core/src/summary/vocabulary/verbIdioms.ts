@@ -8,7 +8,8 @@ export const PHRASAL_VERBS: { verbClass: VerbClass; verb?: string; phrases: Voca
     verb: 'send',
     phrases: new Vocabulary({
       en: `(get|have) (the|your|my|our|their|that|those|it|them|a|an|some) ... (to|with) (you|me
-        |us), (shoot|fire|flick) _, get (me|us) _, pop ... (over|across)`,
+        |us), (shoot|fire|flick) _, get (me|us) _, get you (the|our|my|those),
+        let you have, pop ... (over|across)`,
       nl: '',
     }),
   },
@@ -98,6 +99,7 @@ export const SENDING_VERBS = new Set([
   'sturen',
   'opsturen',
   'toesturen',
+  'terugsturen',
   'bezorgen',
 ]);
 
@@ -115,4 +117,9 @@ export const IMPLIED_VERBS = {
 export const REPORTING_VERBS = new Set(
   `mention report explain discuss raise flag note record log pass melden doorgeven bespreken
   uitleggen aankaarten noteren vastleggen vertellen`.split(/\s+/),
+);
+
+/** Verbs that a clause can follow without "that": "make sure the badge is ready". */
+export const CLAUSE_TAKING_VERBS = new Set(
+  'make ensure check confirm tell let warn remind zorgen doorgeven melden'.split(' '),
 );

@@ -1,0 +1,47 @@
+import { expect, test } from 'vitest';
+
+import { addRawVariants, listActionItems } from '../../../../../tests/support/transcripts';
+
+test.each([
+  ...addRawVariants('en', [
+    ["R: Today I'll send two newsletters I made.", 'remote 01-13 Send two newsletters'],
+    ["U: I'll mail you two vacancies near you today.", 'user 01-13 Mail two vacancies'],
+    ["U: I'll check the overtime rate with them today.", 'user 01-13 Check the overtime rate'],
+  ]),
+  ...addRawVariants('nl', [
+    ['U: Ik bel vandaag de planner om het te vragen.', 'user 01-13 Planner bellen'],
+  ]),
+])('ends a to-do after its object (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});
+
+test.each(
+  addRawVariants('en', [
+    ["R: I'll get you the names today.", 'remote 01-13 Send the names'],
+    ['U: Could you let me have your CV today? R: Yes.', 'remote 01-13 Send CV'],
+  ]),
+)('writes a handover as "send" (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});
+
+test('replaces a pronoun that refers to nothing', () => {
+  expect(listActionItems("U: I'll raise it with the planner today.", 'en')).toEqual([
+    'user 01-13 Raise the matter with the planner',
+  ]);
+});
+
+test('does not take the adjective before "one" for the object', () => {
+  const script = "U: Do you have a reference? R: I have a written one. I'll send it today.";
+
+  expect(listActionItems(script, 'en')).toEqual(['remote 01-13 Send reference']);
+});
+
+test.each(
+  addRawVariants('nl', [
+    ['U: Ik laat de toeslag vandaag herstellen.', 'user 01-13 Toeslag laten herstellen'],
+    ['U: Ik vraag vandaag na of er een toeslag is.', 'user 01-13 Navragen of er een toeslag is'],
+    ['U: Dan verwittig ik de traiteur vandaag.', 'user 01-13 Traiteur verwittigen'],
+  ]),
+)('writes grammatical Dutch (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});

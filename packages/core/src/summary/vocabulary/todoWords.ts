@@ -1,0 +1,47 @@
+import { Vocabulary } from './Vocabulary';
+
+/** Starts the next statement, where the recognizer wrote no punctuation before it. */
+export const RUN_ON_START = new Vocabulary({
+  en: `is, are, was, were, has, says, said, and (if|it|i|we|you|they|there) _, say $, you know,
+    any _ $`,
+  nl: 'is, was, staat, moet, heeft, wordt, en (de|het) _ [_] (is|moet|staat|wordt)',
+});
+
+/** After a noun, starts a relative clause without a relative pronoun: "two newsletters | I made". */
+export const BARE_RELATIVE_START = new Vocabulary({
+  en: '(i|we|you|they) _',
+  nl: '',
+});
+
+/** Last words that need a continuation, or that only make sense in the conversation. */
+export const DANGLING_END = new Vocabulary({
+  en: `and, or, of, about, near, for, with, to, at, from, the, a, an, to (say|see|hear), and ask,
+    (about|on) (it|that|this), (to|with|from|for) them, at all, all the same, regardless, for once,
+    specially, beforehand`,
+  nl: `en, of, van, met, naar, wat, wie, hebben, om [het] te (vragen|horen|zeggen), daarheen,
+    (aan|bij|met|naar) (ze|hen)`,
+});
+
+/** In Dutch, these words belong to the speaker's sentence, and are needed only in an embedded one. */
+export const MAIN_CLAUSE_WORD = new Vocabulary({
+  en: '',
+  nl: `kunnen, willen, moeten, proberen, komen, gaan, krijgen, ontvangen, nodig, er, daar, al, nog,
+    (je|u) (kunt|kan|mag), vooraf, (die|diezelfde) dag`,
+});
+
+/** How a to-do writes a verb, where that differs from its normalized base form. */
+export const VERB_SPELLINGS = new Map(
+  Object.entries({
+    email: 'e-mail',
+    whatsapp: 'WhatsApp',
+    doublecheck: 'double-check',
+    emailen: 'e-mailen',
+    smsen: "sms'en",
+    kopieren: 'kopiëren',
+    verifieren: 'verifiëren',
+    achteraangaan: 'navragen',
+  }),
+);
+
+/** Verbs of contact that take no person as their object. */
+export const IMPERSONAL_VERBS = new Set(['reply', 'respond', 'report', 'reageren', 'rondbellen']);
