@@ -78,6 +78,20 @@ test('no message of an incoming call identifies the phone to the trunk', async (
   expect(messages).not.toContain(PHONE_ADDRESS);
 });
 
+test.for([
+  ['parameters', (phoneNumber) => `${phoneNumber};npdi;rn=+31207999999`],
+  ['an escaped plus sign', (phoneNumber) => encodeURIComponent(phoneNumber)],
+])('a business number with %s is recognized', async ([, formatNumber], { scenario }) => {
+  const caller = await scenario.startRemoteParty();
+
+  caller.dial(formatNumber(scenario.businessNumber));
+
+  const response = await waitUntil('the call rings or is refused', () =>
+    caller.events.find(({ type }) => type === 'CALL_RINGING' || type === 'CALL_CLOSED'),
+  );
+  expect(response).toMatchObject({ type: 'CALL_RINGING' });
+});
+
 test('a call that the caller abandons is missed and appears in Needs you', async ({ scenario }) => {
   const caller = await scenario.placeIncomingCall();
   await caller.waitForEvent('CALL_RINGING');

@@ -3,6 +3,13 @@ import { expect } from 'vitest';
 import { NOTICE_DURATION_MS, waitForTone } from './support/audio';
 import { conductInterview } from './support/conductInterview';
 import { test } from './support/fixtures';
+import { SENTENCES } from './support/startSpeechServers';
+
+const EXPECTED_TURNS = [
+  // pocketsphinx sometimes gets one word of the question wrong; either phrase identifies it.
+  expect.objectContaining({ speaker: 'user', text: expect.stringMatching(/how many|do you want/) }),
+  expect.objectContaining({ speaker: 'remote', text: expect.stringContaining('thirty two') }),
+];
 
 test('speech on a call is recognized per speaker and reaches the summary', async ({ scenario }) => {
   await conductInterview(scenario);
@@ -11,11 +18,25 @@ test('speech on a call is recognized per speaker and reaches the summary', async
   const { turns } = await scenario.waitForDocument('transcripts');
 
   expect(call.summary).toMatchObject({ hoursPerWeek: 32, travelTimeMin: 40, availability: null });
-  // pocketsphinx sometimes gets one word of the question wrong; either phrase identifies it.
-  expect(turns.slice(0, 2)).toMatchObject([
-    { speaker: 'user', text: expect.stringMatching(/how many|do you want/) },
-    { speaker: 'remote', text: expect.stringContaining('thirty two') },
-  ]);
+  expect(turns.slice(0, 2)).toEqual(EXPECTED_TURNS);
+});
+
+test('an incoming call is still recorded per speaker after a network change', async ({
+  scenario,
+}) => {
+  const phone = await scenario.connectPhone();
+  const caller = await scenario.placeIncomingCall({ isSilent: true });
+  await phone.answerCall((await phone.waitForEvent('incoming')).callId);
+  await waitForTone(caller, 'member');
+  await phone.changeNetwork();
+  await waitForTone(caller, 'member');
+
+  await phone.speak(SENTENCES.question);
+  await caller.speak(SENTENCES.answer);
+  await phone.hangUp();
+
+  const { turns } = await scenario.waitForDocument('transcripts');
+  expect(turns).toEqual(expect.arrayContaining(EXPECTED_TURNS));
 });
 
 test('the recording starts where the notice ended', async ({ scenario }) => {

@@ -12,6 +12,7 @@ import { sendInvite } from './support/sendInvite';
 import type { TelephonyStack } from './support/startTelephonyStack';
 
 const RINGING = 180;
+const BAD_REQUEST = 400;
 const FORBIDDEN = 403;
 const AUTHENTICATION_REQUIRED = 407;
 const UNKNOWN_DIALOG = 481;
@@ -94,6 +95,26 @@ test('refuses an INVITE that poses as part of a call', async ({ scenario, stack 
   const headers = { To: `<sip:${invite.phoneNumber}@${GATEWAY_ADDRESS}>;tag=2` };
 
   expect(await sendInvite(stack, { ...invite, headers })).toBe(UNKNOWN_DIALOG);
+});
+
+test.for([
+  ['a space', 'first second'],
+  ["too many characters for a recording's file name", '@'.repeat(80)],
+])('refuses a Call-ID with %s', async ([, sipCallId], { scenario, stack }) => {
+  const invite = await prepareInvite(scenario);
+  const headers = { 'Call-ID': sipCallId };
+
+  expect(await sendInvite(stack, { ...invite, headers })).toBe(BAD_REQUEST);
+});
+
+test('dials a call whose display name has quotes, variables and accents', async ({
+  scenario,
+  stack,
+}) => {
+  const invite = await prepareInvite(scenario);
+  const headers = { From: `"Zoë \\"$ci\\" <50%>;" <${invite.credentials.sipUri}>;tag=1` };
+
+  expect(await sendInvite(stack, { ...invite, headers })).toBe(RINGING);
 });
 
 test('refuses a call after the subscription has lapsed', async ({ scenario, stack }) => {
