@@ -8,6 +8,8 @@ import { decodeWavStream } from './wav';
 
 const NARROWBAND_SAMPLE_RATE = 8000;
 const WIDEBAND_SAMPLE_RATE = 16_000;
+/** Flat up to 5 kHz at WIDEBAND_SAMPLE_RATE. The cost of resampling is proportional to it. */
+const FILTER_RADIUS = 4;
 
 /**
  * Decodes a recording to consecutive blocks at 8 kHz, or at 16 kHz when its own rate is higher.
@@ -26,7 +28,7 @@ export async function* decodeRecording(
     frameCount += block[0].samples.length;
     assertRecordingDuration((frameCount / inputRate) * 1000);
     yield block.map(({ samples }, channelIndex) => {
-      resamplers[channelIndex] ??= createResampler(inputRate, sampleRate);
+      resamplers[channelIndex] ??= createResampler(inputRate, sampleRate, FILTER_RADIUS);
       return { sampleRate, samples: resamplers[channelIndex].pushSamples(samples) };
     }) as AudioBlock;
   }

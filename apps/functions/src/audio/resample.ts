@@ -1,7 +1,7 @@
 import { clampSample, concatenateSamples, type PcmAudio } from './PcmAudio';
 
-/** The half-width of the low-pass filter, in samples at the lower of the two rates. */
-const FILTER_RADIUS = 6;
+/** Keeps the telephone band flat at 8 kHz. */
+const DEFAULT_FILTER_RADIUS = 6;
 /** The number of positions between two input samples for which a filter is precomputed. */
 const PHASE_COUNT = 256;
 
@@ -36,14 +36,21 @@ function applyFilter(filter: Float64Array, samples: Float64Array, offset: number
   return clampSample(sum);
 }
 
-/** Returns a streaming resampler, whose output does not depend on how the input is split. */
-export function createResampler(inputRate: number, outputRate: number): Resampler {
+/**
+ * Returns a streaming resampler, whose output does not depend on how the input is split.
+ * `filterRadius` is the half-width of its low-pass filter, in samples at the lower of the two rates.
+ */
+export function createResampler(
+  inputRate: number,
+  outputRate: number,
+  filterRadius = DEFAULT_FILTER_RADIUS,
+): Resampler {
   if (inputRate === outputRate) {
     return { pushSamples: (samples) => samples, flush: () => new Int16Array(0) };
   }
   const cutoff = Math.min(1, outputRate / inputRate);
   // An even radius makes the filter's length a multiple of four.
-  const radius = 2 * Math.ceil(FILTER_RADIUS / cutoff / 2);
+  const radius = 2 * Math.ceil(filterRadius / cutoff / 2);
   const filters = new Array<Float64Array | undefined>(PHASE_COUNT);
   let pendingInput = new Float64Array(radius - 1);
   // The next output's position in pendingInput, multiplied by outputRate to keep it an integer.

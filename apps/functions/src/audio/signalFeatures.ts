@@ -10,16 +10,17 @@ function applyHighPassFilter({ samples, sampleRate }: PcmAudio): Float32Array {
   const output = new Float32Array(samples.length);
   let value = 0;
   for (let index = 1; index < samples.length; index += 1) {
-    value = decay * (value + (samples[index] ?? 0) - (samples[index - 1] ?? 0));
+    value = decay * (value + ((samples[index] ?? 0) - (samples[index - 1] ?? 0)));
     output[index] = value;
   }
   return output;
 }
 
-function getDotProduct(left: Float32Array, right: Float32Array): number {
+/** Returns the dot product of the first `length` values of `signal` and those `lag` later. */
+function getAutocorrelation(signal: Float32Array, lag: number, length: number): number {
   let sum = 0;
-  for (let index = 0; index < left.length; index += 1) {
-    sum += (left[index] ?? 0) * (right[index] ?? 0);
+  for (let index = 0; index < length; index += 1) {
+    sum += (signal[index] ?? 0) * (signal[index + lag] ?? 0);
   }
   return sum;
 }
@@ -27,7 +28,8 @@ function getDotProduct(left: Float32Array, right: Float32Array): number {
 /** Returns the RMS level in dBFS, which is -Infinity for digital silence. */
 export function getLevelDb(audio: PcmAudio): number {
   const signal = applyHighPassFilter(audio);
-  return 10 * Math.log10(getDotProduct(signal, signal) / signal.length / FULL_SCALE ** 2);
+  const energy = getAutocorrelation(signal, 0, signal.length);
+  return 10 * Math.log10(energy / signal.length / FULL_SCALE ** 2);
 }
 
 /**
@@ -36,15 +38,20 @@ export function getLevelDb(audio: PcmAudio): number {
  */
 export function getPeriodicity(audio: PcmAudio): number {
   const signal = applyHighPassFilter(audio);
+  const minLag = Math.floor(audio.sampleRate / MAX_PITCH_HZ);
   const maxLag = Math.ceil(audio.sampleRate / MIN_PITCH_HZ);
-  const reference = signal.subarray(0, signal.length - maxLag);
-  const referenceEnergy = getDotProduct(reference, reference);
+  const length = signal.length - maxLag;
+  const referenceEnergy = getAutocorrelation(signal, 0, length);
+  if (referenceEnergy === 0) return 0;
+
+  let delayedEnergy = referenceEnergy;
   let periodicity = 0;
-  for (let lag = Math.floor(audio.sampleRate / MAX_PITCH_HZ); lag <= maxLag; lag += 1) {
-    const delayed = signal.subarray(lag, lag + reference.length);
-    const meanEnergy = (referenceEnergy + getDotProduct(delayed, delayed)) / 2;
-    if (meanEnergy === 0) continue;
-    periodicity = Math.max(periodicity, getDotProduct(reference, delayed) / meanEnergy);
+  for (let lag = 1; lag <= maxLag; lag += 1) {
+    // With each lag, one sample enters the delayed window and one leaves it.
+    delayedEnergy += (signal[lag - 1 + length] ?? 0) ** 2 - (signal[lag - 1] ?? 0) ** 2;
+    if (lag < minLag) continue;
+    const meanEnergy = (referenceEnergy + delayedEnergy) / 2;
+    periodicity = Math.max(periodicity, getAutocorrelation(signal, lag, length) / meanEnergy);
   }
   return periodicity;
 }

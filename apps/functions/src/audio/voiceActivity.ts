@@ -13,8 +13,11 @@ const MIN_SIGNAL_TO_NOISE_DB = 6;
 const NOISE_WINDOW_FRAME_COUNT = 2000 / FRAME_DURATION_MS;
 
 export interface VoiceDetector {
-  /** Takes every consecutive 20 ms frame of one channel, because it tracks the noise level. */
-  isSpeech(frame: Int16Array): boolean;
+  /**
+   * Takes every consecutive 20 ms frame of one channel, because it tracks the noise level. A caller
+   * that already has the result of getLevelDb for `frame` passes it as `levelDb`.
+   */
+  isSpeech(frame: Int16Array, levelDb?: number): boolean;
   dispose(): void;
 }
 
@@ -37,11 +40,13 @@ export async function createVoiceDetector(sampleRate: number): Promise<VoiceDete
   const frameAddress = fvad._malloc(frameLength * Int16Array.BYTES_PER_ELEMENT);
   const recentLevelsDb: number[] = [];
 
-  function isSpeech(frame: Int16Array): boolean {
+  function isSpeech(
+    frame: Int16Array,
+    levelDb = getLevelDb({ sampleRate, samples: frame }),
+  ): boolean {
     if (frame.length !== frameLength) {
       throw new RangeError(`frame.length must be ${frameLength}, received ${frame.length}`);
     }
-    const levelDb = getLevelDb({ sampleRate, samples: frame });
     recentLevelsDb.push(levelDb);
     if (recentLevelsDb.length > NOISE_WINDOW_FRAME_COUNT) recentLevelsDb.shift();
 

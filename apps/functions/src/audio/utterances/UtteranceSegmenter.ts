@@ -66,7 +66,8 @@ export class UtteranceSegmenter {
   private appendFrame(samples: Int16Array): void {
     const startMs = this.nextFrameMs;
     const levelDb = getLevelDb({ sampleRate: this.sampleRate, samples });
-    this.frames.push({ samples, startMs, levelDb, isSpeech: this.voiceDetector.isSpeech(samples) });
+    const isSpeech = this.voiceDetector.isSpeech(samples, levelDb);
+    this.frames.push({ samples, startMs, levelDb, isSpeech });
     this.nextFrameMs += FRAME_DURATION_MS;
 
     const speechFrames = this.frames
