@@ -1,9 +1,10 @@
 import { Readable } from 'node:stream';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { saveCannedTranscript } from '@callega/dev/fakes/functions/cannedTranscripts';
 import { FakeTranscriber } from '@callega/dev/fakes/functions/FakeTranscriber';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createConversationAudio } from '../../../../../../tests/support/audioSignals';
 import { createTemporaryDirectory } from '../../../../../../tests/support/temporaryDirectory';
@@ -32,12 +33,12 @@ const QUICK_EXCHANGE = buildTurns(
 );
 
 /** `distortSegments` turns the exact result of a request into that of an imperfect recognizer. */
-async function transcribeTurns(spokenTurns, distortSegments = (segments) => segments) {
+async function transcribeChannels(channels, spokenTurns, distortSegments = (segments) => segments) {
   const dataDirectory = await createTemporaryDirectory();
   await saveCannedTranscript(dataDirectory, 'call-1', { language: 'nl', turns: spokenTurns });
   const transcriber = new FakeTranscriber({ dataDirectory });
   const requestDurationsMs = [];
-  const blocks = Readable.from([createConversationAudio(spokenTurns)]);
+  const blocks = Readable.from([channels]);
   const turns = await transcribeRecording(blocks, 'user', async (request) => {
     requestDurationsMs.push(getDurationMs(request.audio));
     const result = await transcriber.transcribeAudio({
@@ -48,6 +49,17 @@ async function transcribeTurns(spokenTurns, distortSegments = (segments) => segm
     return distortSegments(result.segments);
   });
   return { turns, requestDurationsMs };
+}
+
+function transcribeTurns(spokenTurns, distortSegments) {
+  return transcribeChannels(createConversationAudio(spokenTurns), spokenTurns, distortSegments);
+}
+
+/** The user's channel is 20 dB quieter than the remote party's. */
+function transcribeWithQuietUser(spokenTurns) {
+  const [user, remote] = createConversationAudio(spokenTurns);
+  const quietUser = { ...user, samples: user.samples.map((sample) => sample / 10) };
+  return transcribeChannels([quietUser, remote], spokenTurns);
 }
 
 function getLines(turns) {
@@ -109,6 +121,77 @@ test('rejoins a sentence that a pause split', async () => {
   );
 
   expect(getLines(turns)).toEqual(['remote: Ik wil graag 32 uur werken.']);
+});
+
+describe('speech on both channels at once', () => {
+  const PROMISE = ['remote', 500, 3500, 'Ik stuur morgen mijn cv.'];
+
+  test('is one turn when the quieter channel only echoes it', async () => {
+    const spokenTurns = buildTurns(PROMISE, ['user', 700, 3700, 'Stuur morgen mijn CV']);
+
+    const { turns } = await transcribeWithQuietUser(spokenTurns);
+
+    expect(getLines(turns)).toEqual(['remote: Ik stuur morgen mijn cv.']);
+  });
+
+  test('keeps a quiet speaker who adds a word', async () => {
+    const spokenTurns = buildTurns(PROMISE, ['user', 700, 3700, 'Stuur morgen je cv.']);
+
+    const { turns } = await transcribeWithQuietUser(spokenTurns);
+
+    expect(getLines(turns)).toEqual(getLines(spokenTurns));
+  });
+
+  test('keeps a quiet speaker who repeats the sentence as it ends', async () => {
+    const spokenTurns = buildTurns(PROMISE, ['user', 3400, 5000, 'Morgen mijn cv.']);
+
+    const { turns } = await transcribeWithQuietUser(spokenTurns);
+
+    expect(getLines(turns)).toEqual(getLines(spokenTurns));
+  });
+
+  test("keeps a quiet speaker's short answer", async () => {
+    const spokenTurns = buildTurns(
+      ['remote', 500, 3500, 'Ja of nee?'],
+      ['user', 2500, 3250, 'Ja.'],
+    );
+
+    const { turns } = await transcribeWithQuietUser(spokenTurns);
+
+    expect(getLines(turns)).toEqual(getLines(spokenTurns));
+  });
+
+  test('keeps the same words at the same level', async () => {
+    const spokenTurns = buildTurns(
+      ['remote', 500, 2000, 'Tot volgende week.'],
+      ['user', 700, 2200, 'Tot volgende week.'],
+    );
+
+    const { turns } = await transcribeTurns(spokenTurns);
+
+    expect(getLines(turns)).toEqual(getLines(spokenTurns));
+  });
+});
+
+test('closes the recording when a request fails', async () => {
+  const blocks = Readable.from(Array(1000).fill(createConversationAudio(QUICK_EXCHANGE)));
+
+  const result = transcribeRecording(blocks, 'user', () => Promise.reject(new Error('ECONNRESET')));
+
+  await expect(result).rejects.toThrow('ECONNRESET');
+  await expect.poll(() => blocks.readableAborted, { timeout: 10_000 }).toBe(true);
+});
+
+test('reports a read error that occurs during a request', async () => {
+  async function* readBlocks() {
+    yield createConversationAudio(buildTurns(['remote', 0, 45_000, 'Dus.']));
+    await delay(1);
+    throw new Error('ECONNRESET');
+  }
+
+  const result = transcribeRecording(readBlocks(), 'user', () => delay(100, []));
+
+  await expect(result).rejects.toThrow('ECONNRESET');
 });
 
 test('returns every turn once and in order, for any timing', async () => {
