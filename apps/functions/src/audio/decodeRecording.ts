@@ -1,5 +1,6 @@
 import type { RecordingFormat } from '@callega/core/api';
 
+import { DECIMATION_FACTOR, Decimator } from './Decimator';
 import { decodePcap } from './pcap/decodePcap';
 import type { AudioBlock } from './PcmAudio';
 import { assertRecordingDuration } from './RecordingTooLongError';
@@ -10,6 +11,11 @@ const NARROWBAND_SAMPLE_RATE = 8000;
 const WIDEBAND_SAMPLE_RATE = 16_000;
 /** Flat up to 5 kHz at WIDEBAND_SAMPLE_RATE. The cost of resampling is proportional to it. */
 const FILTER_RADIUS = 4;
+
+function createChannelResampler(inputRate: number, outputRate: number): Resampler {
+  if (inputRate === DECIMATION_FACTOR * outputRate) return new Decimator();
+  return createResampler(inputRate, outputRate, FILTER_RADIUS);
+}
 
 /**
  * Decodes a recording to consecutive blocks at 8 kHz, or at 16 kHz when its own rate is higher.
@@ -28,7 +34,7 @@ export async function* decodeRecording(
     frameCount += block[0].samples.length;
     assertRecordingDuration((frameCount / inputRate) * 1000);
     yield block.map(({ samples }, channelIndex) => {
-      resamplers[channelIndex] ??= createResampler(inputRate, sampleRate, FILTER_RADIUS);
+      resamplers[channelIndex] ??= createChannelResampler(inputRate, sampleRate);
       return { sampleRate, samples: resamplers[channelIndex].pushSamples(samples) };
     }) as AudioBlock;
   }
