@@ -70,6 +70,15 @@ function answersRequest(task: Agreement, mention: TaskMention): boolean {
   return task.isAgreed || hasPronounObject(mention.act);
 }
 
+/** "Shall I delete your details?" "Yes." "Then I'll delete your account tomorrow." */
+function confirmsOffer(task: Agreement, mention: TaskMention): boolean {
+  const { kind, clause } = mention.act;
+  const isOpenOffer = task.isAgreed && !task.date && task.acts.every((act) => act.kind === 'offer');
+  const isNextPromise = kind === 'commitment' && getDistance(task, mention) === 2;
+  if (!isOpenOffer || !isNextPromise || !mention.date || ADDITION.occursIn(clause)) return false;
+  return takesThing(mention.act) && isSameWork(task, mention);
+}
+
 /** "I'll ask the client" and "I'll call you back" are one task, unless each has its own day. */
 function reportsOutcome(task: Agreement, mention: TaskMention): boolean {
   const classes = [mention.act, ...task.acts].map(({ verbClass }) => verbClass);
@@ -169,7 +178,7 @@ export function findContinuedTask(tasks: Agreement[], mention: TaskMention): Agr
     sameSubject.find((task) => isSameWork(task, mention)) ??
     sameSubject[0] ??
     tasks.find((task) =>
-      [answersRequest, reportsOutcome, completesPreparation].some((isLinked) =>
+      [answersRequest, confirmsOffer, reportsOutcome, completesPreparation].some((isLinked) =>
         isLinked(task, mention),
       ),
     )

@@ -15,6 +15,7 @@ import { COLLECTIVE_SUBJECT, DETERMINER } from '../vocabulary/grammar';
 import { MEETING } from '../vocabulary/meetings';
 import { DELIVERABLE, PARTY, WORKED_HOURS } from '../vocabulary/nouns';
 import {
+  BEFORE_HOUR,
   BRINGING,
   CREATION,
   DELIVERY_CUE,
@@ -25,12 +26,12 @@ import {
   SHORTLY,
   SPOKEN_DETAIL,
 } from '../vocabulary/speechActs';
+import { DO_VERBS } from '../vocabulary/verbIdioms';
 import { hasDeadline } from './findDueDate';
 import { type Action, hasPronounObject } from './parseAction';
 import { listKeywords } from './references';
 import type { SpeechAct } from './SpeechAct';
 
-const DO_VERBS = ['do', 'doen'];
 const TASK_OBJECTS = [DELIVERABLE, WORKED_HOURS, ELLIPTICAL_OBJECT];
 const WORK_CUES = [
   DELIVERABLE,
@@ -66,7 +67,7 @@ function pointsToFuture(act: SpeechAct, frame: Frame): boolean {
   const { clause, verbClass } = act;
   if (hasFutureDate(clause)) return true;
   if (frame.verb === 'following') return verbClass !== 'light' && verbClass !== 'task';
-  if (frame.verb !== 'inside') return DELIVERY_CUE.occursIn(clause);
+  if (frame.verb !== 'inside') return DELIVERY_CUE.occursIn(clause) || BEFORE_HOUR.occursIn(clause);
   if (clause.side === 'user' && act.kind === 'commitment') return isPresentTensePromise(act);
   if (!FUTURE_CUE.occursIn(clause)) return false;
   if (verbClass === 'transfer' && !BRINGING.occursIn(clause)) return true;
@@ -95,7 +96,7 @@ function requestsNamedThing({ kind, clause, complement }: SpeechAct): boolean {
 
 /** Dutch drops the pronoun of "I'll do it": "doe ik meteen". */
 function isBareDo({ verb, complement }: SpeechAct): boolean {
-  return DO_VERBS.includes(verb) && complement.tokens.every(({ value }) => value === undefined);
+  return DO_VERBS.has(verb) && complement.tokens.every(({ value }) => value === undefined);
 }
 
 function isDatedWork(clause: Clause): boolean {

@@ -1,4 +1,5 @@
 import type { TokenRange } from '../../language';
+import { isName } from '../../language/isName';
 import type { Clause } from '../conversation/Conversation';
 import {
   getSiblingClause,
@@ -23,7 +24,14 @@ import {
 } from '../vocabulary/grammar';
 import { MEETING } from '../vocabulary/meetings';
 import { HABIT, HARMLESS_CONDITION, OPEN_CONDITION, UNCERTAINTY } from '../vocabulary/modality';
-import { CALL_MANAGEMENT, PLEASANTRY, PRIVATE_LIFE, STATIVE_IDIOM } from '../vocabulary/nonTasks';
+import {
+  CALL_MANAGEMENT,
+  EXCLAMATION,
+  NAME_LEAD_IN,
+  PLEASANTRY,
+  PRIVATE_LIFE,
+  STATIVE_IDIOM,
+} from '../vocabulary/nonTasks';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { FALSE_NEGATION } from '../vocabulary/replies';
 import { ONLY } from '../vocabulary/schedule';
@@ -77,8 +85,16 @@ export function isHypothetical(clause: Clause): boolean {
   return conditions.some((condition) => !hasDueDate || UNCERTAINTY.occursIn(condition));
 }
 
+/** "Call me Hans." */
+function givesName(clause: Clause): boolean {
+  const token = clause.tokens[NAME_LEAD_IN.findFirst(clause)?.end ?? -1];
+  return token !== undefined && isName(token);
+}
+
 function isIdiom({ clause, start, end }: SpeechAct): boolean {
-  const words = sliceSegment(clause, start, end);
+  // The exclamation in "wat leuk, ik maak een contract voor je" is no question word.
+  const words = sliceSegment(clause, EXCLAMATION.matchAt(clause, start)?.end ?? start, end);
+  if (givesName(clause)) return true;
   // "I'm calling you today | because you applied" gives the reason for this call.
   const next = getSiblingClause(clause, 1);
   const givesReason = next !== undefined && REASON_START.matchAt(next, 0) !== null;

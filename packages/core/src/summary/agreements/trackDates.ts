@@ -2,7 +2,12 @@ import type { Clause, Conversation, Segment } from '../conversation/Conversation
 import { getUtteranceDistance, removeRanges, sliceSegment } from '../conversation/segments';
 import { isNegated } from '../conversation/stance';
 import { isAsked } from '../conversation/topics';
-import { DATE_EXPLANATION, POSSESSIVE } from '../vocabulary/actionWords';
+import {
+  DATE_EXPLANATION,
+  LISTENER_ABILITY,
+  POSSESSIVE,
+  SPEAKER_ABILITY,
+} from '../vocabulary/actionWords';
 import { DATE_INTERROGATIVE } from '../vocabulary/grammar';
 import { MEETING, OCCUPIED } from '../vocabulary/meetings';
 import { CARRIER } from '../vocabulary/nouns';
@@ -116,8 +121,16 @@ function isRemarkAboutToday(clause: Clause): boolean {
   return clause.dates.every(({ kind }) => kind === 'today');
 }
 
-function canChangeDate({ assignee, isAgreed }: Agreement, clause: Clause): boolean {
+/** After "I'll send it today", the other side's "I can do the 13th" is not about that task. */
+function hasOtherDoer({ assignee }: Agreement, clause: Clause): boolean {
+  const otherDoer = clause.side === assignee ? LISTENER_ABILITY : SPEAKER_ABILITY;
+  return otherDoer.occursIn(clause);
+}
+
+function canChangeDate(agreement: Agreement, clause: Clause): boolean {
+  const { assignee, isAgreed } = agreement;
   if (assignee === 'both') return !isAgreed || !isRemarkAboutToday(clause);
+  if (hasOtherDoer(agreement, clause)) return false;
   return clause.dates.some((date) => !isSubjectDate(clause, date));
 }
 

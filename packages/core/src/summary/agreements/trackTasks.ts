@@ -14,6 +14,8 @@ import { trimComplement } from './trimComplement';
 
 /** Later repetitions add nothing to the description of a task. */
 const MAX_ACT_COUNT = 6;
+/** The index of the digital colleague's introduction when the remote party speaks first. */
+const LAST_OPENING_INDEX = 1;
 
 function isAccepted({ kind, clause }: SpeechAct, isContinuation: boolean): boolean {
   const reply = clause.utterance.next;
@@ -37,8 +39,11 @@ function findAppointmentDate(agreements: Agreement[], clause: Clause): Agreement
 }
 
 /** The digital colleague takes on only what it explicitly promises. */
-function isRequestToAi({ isAiCall }: Conversation, act: SpeechAct): boolean {
-  return isAiCall && act.clause.side === 'remote' && getAssignee(act) === 'user';
+function isUnpromisedByAi({ isAiCall }: Conversation, act: SpeechAct): boolean {
+  if (!isAiCall || getAssignee(act) !== 'user') return false;
+  // "May I update your details?" asks for consent to the screening itself.
+  const asksConsent = act.kind === 'offer' && act.clause.utterance.index <= LAST_OPENING_INDEX;
+  return asksConsent || act.clause.side === 'remote';
 }
 
 function updateTask(
@@ -81,7 +86,7 @@ export function trackTask(
   else agreements.push(task);
 
   const isAgreed =
-    !isRequestToAi(conversation, act) && isAccepted(act, continuedTask !== undefined);
+    !isUnpromisedByAi(conversation, act) && isAccepted(act, continuedTask !== undefined);
   updateTask(task, mention, isAgreed);
   if (BRINGING.occursIn(act.clause)) task.date ??= findAppointmentDate(agreements, act.clause);
 }

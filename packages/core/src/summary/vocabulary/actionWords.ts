@@ -155,3 +155,13 @@ export const ADDRESSEE = new Vocabulary({
   en: 'you, your',
   nl: 'je, jou, jouw, u, uw, jullie',
 });
+
+export const SPEAKER_ABILITY = new Vocabulary({
+  en: 'i (can|could)',
+  nl: 'ik kan, kan ik',
+});
+
+export const LISTENER_ABILITY = new Vocabulary({
+  en: '(can|could) you',
+  nl: '(kun|kan|kunt) (je|jij|u)',
+});

@@ -19,19 +19,20 @@ const MEETING_NAMES = {
     proefochtend, proeflas, lasproef, lasproeven, lastest, rijtest, praktijktest, praktijktoets,
     meeloopdag, meeloopochtend, meeloopdienst, meedraaidag, inwerkdag, introductie*,
     veiligheidsinstructie, *bijeenkomst, open dag, kennismaken, proefdraaien, meelopen,
-    meedraaien, videobellen, proefkoken, lunchen, kickoff, *sessie, speeddate, selectiedag,
+    meedraaien, videobellen, proefkoken, lunchen, kickoff, *sessie, speeddate, selectiedag, selectiemiddag,
     rollenspel, auditie, voorlichtingsavond, informatieavond, open avond, voorlichting`,
 };
 
 const MEETING_VERBS = {
-  en: `meet, sit down, get together, catch up, come (in|by|over|round|along|here|and see|and meet
+  en: `meet, sit down, get together, catch up, come (in|by|over|round|along|here|and _
     |for|to (a|an|the|our|your|my|us|you|office)|see|at|on the # [of _] at|[on|next] ${EN.day}),
     (can|could|shall) i come $, (drop|pop|stop|swing) (in|by|over|round),
+    (walk|look) (round|around) with (me|you),
     (like|want|wants|love) to see (you|him|her), (be|being) (here|at (the|our) (office|branch)),
     show you (around|round), (expect|expecting|expects) you, (for|have|grab) a (chat|coffee),
     (shall|can|could) we (call|talk|speak), let us (call|talk|speak), (schedule|plan|book|set up
     |have|do) a [quick|short|phone] call, in person, face to face,
-    come and (look|have a look|talk), (go|look|walk|sit|run|practise|practice|do) ... together,
+    (go|look|walk|sit|run|practise|practice|do) ... together,
     take you (round|around), go (through|over) ... with you,
     bring (them|him|her) [both|all] (round|over|along|in) on, (us|we) (have|do|get) lunch,
     come for lunch, come and ... at (our|the) (office|branch)`,
@@ -47,7 +48,7 @@ const MEETING_VERBS = {
     mee [te] (lopen|draaien), op proef, (kom|komt|komen) ... (kijken|bekijken|lunchen|praten
     |kennismaken), met (jou|u|je) (doornemen|doorlopen|zitten), kom (op|om),
     samen ... (kijken|langs|naar|zitten|doornemen), meedraait, meeloopt, proefdraait,
-    bij (mij|me) (komen|zijn), samenzitten, samen inwerken`,
+    bij (mij|me) (komen|zijn), samenzitten, samen inwerken, samen door`,
 };
 
 /** The name of a kind of appointment. */
@@ -62,7 +63,8 @@ export const MEETING = new Vocabulary({
 export const UNRELATED_MEETING = new Vocabulary({
   en: `(in|into|out of|between|to) (a|another) meeting, (another|other|team|staff|board
     |management) (meeting|appointment|interview|agency|company), elsewhere, somewhere else,
-    (i|we) [already] have [got] (a|an) (meeting|appointment) $, town hall, municipality, embassy,
+    (i|we) [already] have [got] (a|an) (meeting|appointment) $, (town|city) hall, drop in on, we call you,
+    appointment with them, municipality, embassy,
     garage, bank, at school, (visit|meet) my, come (back|home),
     come to (the netherlands|holland|work), nice to meet, how many hours, come to work,
     come by (car|bus|bike|bicycle|train), i will have a [quick] (chat|talk) with (the|my|their|him
@@ -76,12 +78,20 @@ export const UNRELATED_MEETING = new Vocabulary({
     al een afspraak, gemeente*, ambassade, garage, bank, (op|van) school, op bezoek bij,
     (krijg|heb) ... bezoek, kom ... (terug|thuis|uit), naar nederland, (hoe|daar) kom,
     komen werken, werken $, hoeveel uur, kom ... vrij, met de (auto|fiets|bus|trein),
-    (kom|komt) ... beschikbaar, wanneer ... (je|u) [weer] [kunnen] komen $, in dienst komen,
+    (kom|komt) ... beschikbaar, wanneer ... (je|u) [weer] [kunnen] komen $, in dienst, kom ik [dan] op # uur,
     wanneer (kun|kan|kunt) (je|u) ... (werken|terug|vrij|over) komen, kom maar ($|door|op), (loop
     |rij|rijd|fiets|ga) ... bij (de|die|het|dat) ... (binnen|langs), ik overleg, overleg ik,
     (ze|hij|zij) is ... op kantoor, tekort, kom ... (tegen $|rond $|erachter),
     gesprek ... (bewaard|vastgelegd|opgeslagen|opname), opname ... gesprek,
     kom ... met (#|een voorstel|namen|kandidaten)`,
+});
+
+/** A way to say "meet" that cannot mean "start work". */
+export const VISIT = new Vocabulary({
+  en: `meet, see (you|him|her), in person, coffee, lunch, chat, together, (come|drop|pop|stop|swing) (in|by
+    |round|and), (i|we) come over, (we|us) (call|talk|speak), office, branch`,
+  nl: `langs*, afspreken, af te spreken, spreken we, kennis, zien, koffie, samen, bekijken, kijken,
+    bellen, kantoor, vestiging`,
 });
 
 /** Puts a meeting forward, as opposed to mentioning one. */

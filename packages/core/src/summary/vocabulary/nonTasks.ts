@@ -22,7 +22,9 @@ export const CALL_MANAGEMENT = new Vocabulary({
     |rough] (number|figure|date|idea|estimate|moment|second|minute) $, (go|run|walk) (through
     |over) (your|the|a few) (application|details|answers|form) [with you] $,
     (only|just) (write|note) down, (talk|speak) (fast|quickly), be (quick|brief),
-    ^ [and] go back to the (hours|question|start|last), ask you (some|a few) things`,
+    ^ [and] go back to the (hours|question|start|last), ask you (some|a few) things,
+    put a (number|figure) on, give (me|you) (one|a single) (number|figure), give me (that|it) (as|in),
+    (i am|we are) just checking, would you (consider|recommend)`,
   nl: `(vraag|vragen|vraagje) stellen, stel ... (vraag|vragen), (iets|wat|anders) vragen,
     (mag ik|kan ik|wil) ... vragen $, mag ik [even] (vragen|checken), vraag (maar|me ... af),
     ik vraag het (maar|omdat), (met|naar) (mijn|de) vragen,
@@ -37,7 +39,10 @@ export const CALL_MANAGEMENT = new Vocabulary({
     (rond|sluit) ... af $, of alles [nog] klopt, na de (toon|piep), bericht (in|achter), (mag|kan)
     ik ... (sollicitatie|gegevens|antwoorden|inschrijving|profiel) ... (doornemen|doorlopen
     |checken|controleren), ik dacht ... bel, ik bel [maar] gewoon [even] $,
-    (dingen|vragen|iets) voorleggen, mag ik ... (voorleggen|doornemen) $, vertel*`,
+    (dingen|vragen|iets) voorleggen, mag ik ... (voorleggen|doornemen) $, vertel*,
+    (ik neem|we nemen) op, (even|vrij|gewoon) praten $, praat (maar|ik), praten we $, laat maar horen,
+    ik lees ... voor, daarom vraag ik, ik bel [nog] even terug over, ik bel met [_] nieuws,
+    ik kijk (meteen|gelijk|even) $`,
 });
 
 export const PLEASANTRY = new Vocabulary({
@@ -87,7 +92,8 @@ export const STATIVE_IDIOM = new Vocabulary({
     when (do|would) you (want|like) to, drop in (on|at|for), would love (to|that) ($|but),
     i have had, i hand (back|over) the keys, keep ... out of _ (notes|file|records|system), (can
     |could|would) you tell me (whether|if|what|which|when|where|how|why), go over a few,
-    leave the _ details, (lie|sit) down, we hand ... over`,
+    leave the _ details, (lie|sit) down, we hand ... over, first (i|we) have heard,
+    do (my|our) best, i will go (with|by) the, ^ [then|so] i will leave (that|it|the)`,
   nl: `stel [ik] voor $, (me|mij) [wel|goed|iets bij] voorstellen $, neem [ik] aan, teken ik voor,
     klaar met, (maak|draai) ... # uur $, tekening* lezen,
     (spreek|spreekt|spreken) [ik|je|u] (nederlands|engels),
@@ -106,6 +112,7 @@ export const STATIVE_IDIOM = new Vocabulary({
     |starten|werken|komen), ^ [ja|o] dat zou (fijn|mooi|top) zijn, ^ [en|maar] (de|het) _ vraagt,
     ^ [_] [_] ik bel [even|eigenlijk] (over (de|het|mijn|je|uw|die|dat|onze)|omdat|vanwege|in
     verband|naar aanleiding), ^ [en|maar] nu _ ik, waarom belt, (bel|belt) (je|u) zeker,
+    (kun je|kunt u) nagaan, (hou|houd) [ik] het (op|bij), niet nodig, ^ [_] ik kom terug,
     ik geef [ook] [nog] (les|cursus|training), (kun|kunt|wil|wilt) (je|u) [me|mij] (vertellen
     |zeggen|aangeven) (of|wat|welke|wanneer|waar|hoe|hoeveel|waarom)`,
 });
@@ -116,4 +123,23 @@ export const STATIVE_VERB = new Vocabulary({
   nl: `ben, heb, zit, sta, lig, werk, woon, blijf, kan, kun, wil, moet, mag, zou, zal, hoef, zie,
     weet, krijg, word, was, had, dacht, zei, verwacht, wens, wacht, hoop, snap, begrijp, denk,
     vind, bedoel, zeg, red, kom, mis, noteer, ontvang, hoor`,
+});
+
+/** What a candidate does to end their current job. */
+export const LEAVING_JOB = new Vocabulary({
+  en: 'hand ... (in|over|back), handing, return, finish, tell',
+  nl: 'inleveren, opleveren, uitwerken, afmaken, (lever|leveren) ... (in|op), werk ... uit',
+});
+
+export const OBLIGATION_OR_WISH = new Vocabulary({
+  en: 'i (must|want to|would (like|love) to)',
+  nl: 'ik wil, wil ik, ik zou graag, moet ik ... cursus',
+});
+
+/** Before a name, says how to address the speaker. */
+export const NAME_LEAD_IN = new Vocabulary({ en: 'call me', nl: '' });
+
+export const EXCLAMATION = new Vocabulary({
+  en: 'what a _, how (nice|lovely|annoying)',
+  nl: 'wat (fijn|leuk|goed|mooi|jammer|vervelend|handig|heerlijk)',
 });

@@ -9,7 +9,7 @@ export const PREVERB = new Vocabulary({
   en: `just, also, then, please, maybe, perhaps, possibly, kindly, definitely, certainly,
     personally, quickly, first, now, still, already, gladly, happily, simply, probably, actually,
     immediately, really, of course, at least, be able to, be willing to, be so kind as to, mind,
-    be sure to, make sure (to|i|we|that i), try (to|and), go (and|ahead and), come and, ${EN.day},
+    be sure to, make sure (to|i|we|that i), try (to|and), go (and|ahead and), come and, ${EN.day}, do is,
     only, instead, rather, even, soon, later, myself, obviously, directly, briefly, properly,
     finally, absolutely, hopefully, have a go at, get round to, (have|need) to`,
   nl: '',
@@ -67,16 +67,25 @@ export const LACK = new Vocabulary({
 
 export const VERB_NEGATION = new Vocabulary({
   en: '(will|can|could|do|am|are|would|should) not, never',
-  nl: 'niet, geen, nooit, niks, niets, liever, niemand',
+  nl: 'niet, geen, nooit, nergens, niks, niets, liever, niemand',
 });
+
+const BEFORE_HOUR_PHRASES = {
+  en: '(after|before|by) (lunch|lunchtime|noon|dinner)',
+  nl: `(na|voor|rond) (de lunch|het eten|de middag), voor (enen|tweeen|drieen|vieren|vijven|zessen
+    |negenen|tienen|elven|twaalven)`,
+};
+
+/** A deadline that names no day and no clock time. */
+export const BEFORE_HOUR = new Vocabulary(BEFORE_HOUR_PHRASES);
 
 /** Means "today" beside a promise. */
 export const SHORTLY = new Vocabulary({
   en: `now, shortly, (when|once|as soon as) i (am|get) (home|back at my desk),
-    (after|before|by) (lunch|lunchtime|noon|dinner), (on|in|during) my [lunch] break,
+    ${BEFORE_HOUR_PHRASES.en}, (on|in|during) my [lunch] break,
     after (this $|work|my shift), (minute|moment|second) we hang up, later $, later on`,
   nl: `nu, gelijk, zo (even|terug|een|de|het|je|nog|door|op|naar|voor|in|na|mijn|wel|toe|$),
-    (als|zodra) ik thuis, (na|voor|rond) (de lunch|het eten|de middag), tussen de middag,
+    (als|zodra) ik thuis, ${BEFORE_HOUR_PHRASES.nl}, tussen de middag,
     in (de|mijn) pauze, na (mijn (werk|dienst)|het werk|werktijd), zo (foto|mijn|wat),
     zo (opnieuw|alsnog|weer|over|aan|af|uit|per|via)`,
 });

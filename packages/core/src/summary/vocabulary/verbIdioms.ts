@@ -123,3 +123,11 @@ export const REPORTING_VERBS = new Set(
 export const CLAUSE_TAKING_VERBS = new Set(
   'make ensure check confirm tell let warn remind zorgen doorgeven melden'.split(' '),
 );
+
+export const DO_VERBS = new Set(['do', 'doen']);
+
+/** Verbs of contact that happen after the call. "Tell me" happens in it. */
+export const TELEPHONING_VERBS = new Set(
+  `call, phone, ring, contact, let, get, give, inform, bellen, terugbellen, opbellen, informeren,
+  laten weten`.split(/,\s+/),
+);

@@ -1,0 +1,91 @@
+import { sliceSegment } from '../conversation/segments';
+import { isAsked } from '../conversation/topics';
+import { ADDRESSEE, SPEAKER_PRONOUN } from '../vocabulary/actionWords';
+import { VISIT } from '../vocabulary/meetings';
+import { LEAVING_JOB, OBLIGATION_OR_WISH } from '../vocabulary/nonTasks';
+import { DELIVERABLE, PARTY, WORKED_HOURS } from '../vocabulary/nouns';
+import { DO_VERBS, TELEPHONING_VERBS } from '../vocabulary/verbIdioms';
+import type { Agreement } from './Agreement';
+import { isPromised } from './findContinuedTask';
+import { hasPronounObject } from './parseAction';
+import { hasThingObject } from './resolvePronouns';
+import type { SpeechAct } from './SpeechAct';
+
+/** How many tokens back a document makes an undated task concrete. */
+const MAX_CONTEXT_LENGTH = 60;
+
+function namesDocument({ complement }: SpeechAct): boolean {
+  return DELIVERABLE.occursIn(complement) || WORKED_HOURS.occursIn(complement);
+}
+
+function followsDocument({ clause: { utterance } }: SpeechAct): boolean {
+  return [utterance, utterance.previous].some(
+    (words) => words && DELIVERABLE.occursIn(sliceSegment(words, -MAX_CONTEXT_LENGTH)),
+  );
+}
+
+function isAboutDocument(act: SpeechAct): boolean {
+  const refersBack = hasPronounObject(act) || act.complement.tokens.length === 0;
+  return namesDocument(act) || (refersBack && followsDocument(act));
+}
+
+function isVague(act: SpeechAct): boolean {
+  if ((act.verbClass !== 'task' && act.verbClass !== 'light') || ADDRESSEE.occursIn(act.clause)) {
+    return false;
+  }
+  return (hasPronounObject(act) || !hasThingObject(act.complement)) && !followsDocument(act);
+}
+
+/** Returns true when the other side waits for a result: a document, a call or an answer. */
+function hasResult(act: SpeechAct): boolean {
+  const { verb, verbClass, complement } = act;
+  switch (verbClass) {
+    case 'contact':
+      return (
+        TELEPHONING_VERBS.has(verb) &&
+        [ADDRESSEE, SPEAKER_PRONOUN, PARTY].some((person) => person.occursIn(complement))
+      );
+    case 'inquiry':
+      return PARTY.occursIn(complement) || namesDocument(act);
+    case 'transfer':
+      return (
+        isAboutDocument(act) ||
+        [ADDRESSEE, SPEAKER_PRONOUN].some((person) => person.occursIn(complement))
+      );
+    case 'light':
+      return DO_VERBS.has(verb) && namesDocument(act);
+    case 'task':
+      return isAboutDocument(act);
+  }
+}
+
+/** Only the user's own promise makes an undated task of any work. */
+function isConcreteWithoutDate(task: Agreement): boolean {
+  const { acts, assignee } = task;
+  const isRequested = acts.some(({ kind }) => kind === 'request');
+  if (isPromised(task) && isRequested) return true;
+  if (assignee === 'user' && !isRequested) return !acts.every(isVague);
+  return acts.some(hasResult);
+}
+
+/** "I must return the truck first" explains a start date, and "I want to get a diploma" is a wish. */
+function isOwnAffair(act: SpeechAct): boolean {
+  const { clause, kind, verbClass } = act;
+  if (clause.side !== 'remote' || ADDRESSEE.occursIn(act.complement)) return false;
+  if (LEAVING_JOB.occursIn(clause) && (kind === 'offer' || isAsked(clause, 'start'))) return true;
+  return kind === 'offer' && verbClass !== 'transfer' && OBLIGATION_OR_WISH.occursIn(clause);
+}
+
+/** Without a time or a name, "I can come on Monday" gives a start date. */
+function isConcreteAppointment({ time, keywords, clauses }: Agreement): boolean {
+  return time !== null || keywords.length > 0 || clauses.some((clause) => VISIT.occursIn(clause));
+}
+
+/** Returns false for words that have the form of an agreement and leave nothing to follow up. */
+export function isConcrete(agreement: Agreement): boolean {
+  const { assignee, acts, date, isAgreed } = agreement;
+  if (assignee === 'both') return !isAgreed || isConcreteAppointment(agreement);
+  if (assignee === 'remote' && acts.every(isOwnAffair)) return false;
+  if (assignee === 'user' && acts.every(({ kind }) => kind === 'mention')) return false;
+  return date !== null || isConcreteWithoutDate(agreement);
+}
