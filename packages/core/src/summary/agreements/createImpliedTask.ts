@@ -22,9 +22,9 @@ export function createImpliedTask(conversation: Conversation, clause: Clause): A
   );
   if (!lack || (lack.isQuestion && getStance(lack.utterance.next) === 'refused')) return null;
   const { language } = lack;
-  const complement = findReferent(conversation, { clause, verbClass: 'task' })?.phrase;
-  if (!complement) return null;
   const verb = IMPLIED_VERBS[SIGNING.occursIn(lack) ? 'sign' : 'send'][language];
+  const complement = findReferent(conversation, { clause, verb, verbClass: 'task' })?.phrase;
+  if (!complement) return null;
   const act: SpeechAct = {
     kind: 'need',
     verb,

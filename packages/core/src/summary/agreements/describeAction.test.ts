@@ -45,3 +45,9 @@ test.each(
 )('writes grammatical Dutch (%s): %s', (language, script, expected) => {
   expect(listActionItems(script, language)).toEqual([expected]);
 });
+
+test('prefers a form as the thing that is completed', () => {
+  const script = "U: For the pass there's a screening form. Could you complete it today? R: Yes.";
+
+  expect(listActionItems(script, 'en')).toEqual(['remote 01-13 Complete screening form']);
+});

@@ -120,9 +120,11 @@ function orderDutchWords(
     ];
   }
   const verbIndex = findDutchVerbIndex(words);
-  const hasParticle = !stranded && DUTCH_PARTICLE.matchBefore(words, verbIndex) !== null;
-  if (hasParticle) parts.splice(verbIndex - 1, 1, `${parts[verbIndex - 1]}${verb}`);
-  else parts.splice(verbIndex, 0, verb);
+  const particle = stranded
+    ? null
+    : (DUTCH_PARTICLE.matchBefore(words, verbIndex) ?? DUTCH_PARTICLE.matchBefore(words));
+  const [prefix = ''] = particle ? parts.splice(particle.start, 1, '') : [];
+  parts.splice(verbIndex, 0, prefix + verb);
   return [object, ...parts];
 }
 

@@ -4,6 +4,7 @@ import { sliceSegment } from '../conversation/segments';
 import { isPastTense } from '../conversation/topics';
 import { decapitalize, formatPhrase } from '../text/formatting';
 import { listPrivateRemarks, listUnknownPhrases } from '../text/privateWords';
+import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
 import {
   AT_OFFICE,
@@ -55,11 +56,13 @@ function describeNamedMeeting(clause: Clause, name: TokenRange, location: string
     /^\w+/,
     (word) => MEETING_NOUNS.get(word) ?? word,
   );
-  return `${title} ${formatPhrase(findPartner(clause, name)) || location}`.trim();
+  const partner = isSensitive(clause) ? '' : formatPhrase(findPartner(clause, name));
+  return `${title} ${partner || location}`.trim();
 }
 
 /** "My vasectomy appointment" is the reason to move a meeting, and not its name. */
 function isPersonalAppointment(clause: Clause, name: TokenRange): boolean {
+  if (isSensitive(sliceSegment(clause, 0, name.end))) return true;
   const modifiers = sliceSegment(clause, 0, name.start);
   return (
     clause.side === 'remote' &&

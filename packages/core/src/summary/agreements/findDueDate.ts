@@ -112,10 +112,14 @@ function listOwnDates(act: SpeechAct): DateMention[] {
   const embedded = EMBEDDED_QUESTION_START.findFirst(clause, act.start + MIN_ACT_LENGTH);
   const embeddedStart =
     embedded && !OWN_OCCASION.matchAt(clause, embedded.start) ? embedded.start : act.end;
-  return clause.dates
+  const dates = clause.dates
     .filter((date) => isDeadline(clause, date) && overlapsRanges(date, [act]))
     .filter((date) => date.start < embeddedStart || isFinalDeadline(clause, date))
     .filter((date) => !NEGATION.matchBefore(clause, date.start));
+  // In "third of november i'll ring them today", the first date repeats the last answer.
+  const startsWithEcho =
+    clause.language === 'en' && dates.length > 1 && (dates[0]?.start ?? 0) <= 1;
+  return startsWithEcho ? dates.slice(1) : dates;
 }
 
 /** "First thing" means tomorrow; "in a minute" and "at three" mean today. */

@@ -7,12 +7,14 @@ import {
   ADJUNCT_LEAD_IN,
   CARRIER,
   DELIVERABLE,
+  FORM,
   NON_REFERENT,
   REQUESTED_ITEM_LEAD_IN,
   TOPIC_LEAD_IN,
   WORKED_HOURS,
 } from '../vocabulary/nouns';
 import { LACK, MISSING_ITEM } from '../vocabulary/speechActs';
+import { FORM_VERBS } from '../vocabulary/verbIdioms';
 import {
   expandNounPhrase,
   findNounPhrase,
@@ -27,11 +29,12 @@ export interface Referent {
   clause: Clause;
 }
 
-type PronounUse = Pick<SpeechAct, 'clause' | 'verbClass'>;
+type PronounUse = Pick<SpeechAct, 'clause' | 'verb' | 'verbClass'>;
 
 /** How strongly each trait draws a pronoun to a noun, in clauses of distance. */
 const SALIENCE = {
   isAskedFor: 4,
+  fitsVerb: 5,
   followsPreposition: -3,
   isCarrier: -5,
   isUnlisted: -5,
@@ -58,6 +61,7 @@ function listCandidates(clause: Clause, act: PronounUse): (Referent & { salience
       CARRIER.matchBefore(phrase) ?? (!sendsAccess && ACCESS_MEANS.matchBefore(phrase));
     const salience =
       baseSalience +
+      (FORM_VERBS.has(act.verb) && FORM.matchBefore(phrase) ? SALIENCE.fitsVerb : 0) +
       (isCarrier ? SALIENCE.isCarrier : 0) +
       (ADJUNCT_LEAD_IN.matchBefore(clause, start) ? SALIENCE.followsPreposition : 0);
     return { phrase, clause, salience };

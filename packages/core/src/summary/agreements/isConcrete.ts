@@ -71,8 +71,9 @@ function isConcreteWithoutDate(task: Agreement): boolean {
 /** "I must return the truck first" explains a start date, and "I want to get a diploma" is a wish. */
 function isOwnAffair(act: SpeechAct): boolean {
   const { clause, kind, verbClass } = act;
-  if (clause.side !== 'remote' || ADDRESSEE.occursIn(act.complement)) return false;
-  if (LEAVING_JOB.occursIn(clause) && (kind === 'offer' || isAsked(clause, 'start'))) return true;
+  if (ADDRESSEE.occursIn(act.complement)) return false;
+  const explainsStart = clause.side === 'remote' && (kind === 'offer' || isAsked(clause, 'start'));
+  if (explainsStart && LEAVING_JOB.occursIn(clause)) return true;
   return kind === 'offer' && verbClass !== 'transfer' && OBLIGATION_OR_WISH.occursIn(clause);
 }
 
@@ -85,7 +86,7 @@ function isConcreteAppointment({ time, keywords, clauses }: Agreement): boolean 
 export function isConcrete(agreement: Agreement): boolean {
   const { assignee, acts, date, isAgreed } = agreement;
   if (assignee === 'both') return !isAgreed || isConcreteAppointment(agreement);
-  if (assignee === 'remote' && acts.every(isOwnAffair)) return false;
+  if (acts.every(isOwnAffair)) return false;
   if (assignee === 'user' && acts.every(({ kind }) => kind === 'mention')) return false;
   return date !== null || isConcreteWithoutDate(agreement);
 }

@@ -7,7 +7,7 @@ import {
   ELLIPTICAL_OBJECT,
   LISTENER_PRONOUN,
   SPEAKER_PRONOUN,
-  THING_PRONOUN,
+  THING_SUBJECT,
 } from '../vocabulary/actionWords';
 import { START_STATEMENT } from '../vocabulary/availability';
 import type { Frame } from '../vocabulary/Frame';
@@ -65,9 +65,9 @@ function isPresentTensePromise(act: SpeechAct): boolean {
 /** Returns true when a present-tense clause is about work that is still to be done. */
 function pointsToFuture(act: SpeechAct, frame: Frame): boolean {
   const { clause, verbClass } = act;
-  if (hasFutureDate(clause)) return true;
+  if (hasFutureDate(clause) || BEFORE_HOUR.occursIn(clause)) return true;
   if (frame.verb === 'following') return verbClass !== 'light' && verbClass !== 'task';
-  if (frame.verb !== 'inside') return DELIVERY_CUE.occursIn(clause) || BEFORE_HOUR.occursIn(clause);
+  if (frame.verb !== 'inside') return DELIVERY_CUE.occursIn(clause);
   if (clause.side === 'user' && act.kind === 'commitment') return isPresentTensePromise(act);
   if (!FUTURE_CUE.occursIn(clause)) return false;
   if (verbClass === 'transfer' && !BRINGING.occursIn(clause)) return true;
@@ -134,10 +134,10 @@ function hasDeliverableObject({ clause, complement }: SpeechAct): boolean {
 function isHandover(act: SpeechAct): boolean {
   const { clause, complement } = act;
   if (hasDeliverableObject(act)) return true;
-  const hasDate = clause.dates.length > 0;
+  const hasDate = clause.dates.length > 0 || BEFORE_HOUR.occursIn(clause);
   const hasKeywords = listKeywords(complement).length > 0;
   if (hasPronounObject(act)) return hasDate || !hasKeywords;
-  if (hasDate && THING_PRONOUN.matchAt(clause, 0)) return true;
+  if (hasDate && THING_SUBJECT.matchAt(clause, 0)) return true;
   return hasKeywords && HANDOVER_CUE.occursIn(clause) && !MEETING.occursIn(clause);
 }
 

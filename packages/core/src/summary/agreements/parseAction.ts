@@ -3,6 +3,7 @@ import { isContentWord, listContentWords, sliceSegment } from '../conversation/s
 import {
   MANNER_ADVERB,
   NOUN_PHRASE_WORD,
+  PERSON_OBJECT_START,
   PERSON_PRONOUN,
   SUBORDINATOR,
   THING_PRONOUN,
@@ -18,7 +19,7 @@ import {
   PURPOSE_START,
   SUBJECT_PRONOUN,
 } from '../vocabulary/grammar';
-import { PREVERB, STARTING_TO } from '../vocabulary/speechActs';
+import { BEFORE_HOUR, PREVERB, STARTING_TO } from '../vocabulary/speechActs';
 import { DUTCH_VERB_IDIOMS, PHRASAL_VERBS } from '../vocabulary/verbIdioms';
 import { BASE_FORMS, VERB_CLASSES, type VerbClass } from '../vocabulary/verbs';
 
@@ -35,6 +36,13 @@ function omitTokens({ tokens, language }: Segment, indexes: number[]): Segment {
   return { tokens: tokens.filter((_, index) => !indexes.includes(index)), language };
 }
 
+function isUnlistedVerb(predicate: Segment, index: number): boolean {
+  return (
+    isContentWord(predicate, index) &&
+    [OBJECT_START, PERSON_OBJECT_START].some((object) => object.matchAt(predicate, index + 1))
+  );
+}
+
 function parseEnglishAction(predicate: Segment, verbIndex: number): Action | null {
   const word = predicate.tokens[verbIndex]?.word;
   if (word === undefined) return null;
@@ -44,14 +52,13 @@ function parseEnglishAction(predicate: Segment, verbIndex: number): Action | nul
   const verbClass =
     idiom?.verbClass ??
     VERB_CLASSES.en.get(verb) ??
-    (isContentWord(predicate, verbIndex) && OBJECT_START.matchAt(predicate, verbIndex + 1)
-      ? 'light'
-      : null);
+    (isUnlistedVerb(predicate, verbIndex) ? 'light' : null);
   return verbClass && { verb, verbClass, complement: sliceSegment(predicate, verbIndex + 1) };
 }
 
 /** Tells the particle in "ik stuur het op" from the preposition in "ik stuur het op maandag". */
 function isParticle(predicate: Segment, index: number): boolean {
+  if (BEFORE_HOUR.matchAt(predicate, index)) return false;
   if (!PREPOSITION.matchAt(predicate, index)) return true;
   const next = predicate.tokens[index + 1];
   if (!next) return true;
@@ -137,7 +144,7 @@ export function findFollowingVerb(predicate: Segment, start: number): number {
   return predicate.tokens.findIndex(({ word }, index) => {
     // A subordinate clause ends in a finite form: "als je het vandaag stuurt".
     const isVerbForm =
-      word.endsWith('n') || (index === lastIndex && !SUBJECT_PRONOUN.occursIn(predicate));
+      /(en|aan)$/.test(word) || (index === lastIndex && !SUBJECT_PRONOUN.occursIn(predicate));
     return (
       index >= start &&
       isVerbForm &&

@@ -11,6 +11,7 @@ import { CONNECTIVE } from '../vocabulary/clauseBoundaries';
 import { STATEMENT_INVERSION } from '../vocabulary/clauseCores';
 import type { Frame } from '../vocabulary/Frame';
 import { DETERMINER, DISCOURSE_MARKER, SUBJECT_PRONOUN } from '../vocabulary/grammar';
+import { EXCLAMATION } from '../vocabulary/nonTasks';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { BASE_FORMS, VERB_CLASSES } from '../vocabulary/verbs';
 import { isFalseMarker } from './isFalseMarker';
@@ -31,7 +32,8 @@ function isFrontedObject(clause: Clause, marker: TokenRange, phrase: Segment): b
 
 /** Returns an object that precedes the marker, as in "het contract stuur ik". */
 function getFrontedPhrase(clause: Clause, marker: TokenRange): Segment {
-  const start = CONNECTIVE.skipForward(clause, DISCOURSE_MARKER.skipForward(clause, 0));
+  const openingEnd = EXCLAMATION.skipForward(clause, DISCOURSE_MARKER.skipForward(clause, 0));
+  const start = CONNECTIVE.skipForward(clause, openingEnd);
   const phrase = sliceSegment(clause, Math.min(start, marker.start), marker.start);
   return isFrontedObject(clause, marker, phrase) ? phrase : sliceSegment(clause, 0, 0);
 }

@@ -156,8 +156,8 @@ export function parseSpeechActs(clause: Clause): SpeechAct[] {
     const acts = parseFrame(clause, frame, marker).filter(
       (act, index, allActs) => isTask(act, frame) || suppliesObject(act, allActs[index + 1], frame),
     );
-    if (acts.length === 0) continue;
-    if (isDenied(clause, marker) || isHypothetical(clause) || isRoutine(clause)) return [];
+    if (acts.length === 0 || isDenied(clause, marker)) continue;
+    if (isHypothetical(clause) || isRoutine(clause)) return [];
     return acts.filter((act) => !isIdiom(act));
   }
   return parseEllipticalRequest(clause);

@@ -5,7 +5,7 @@ import { isPastTense } from '../conversation/topics';
 import { isSensitive } from '../text/sensitiveData';
 import { SUBJECT_VERB, SUBORDINATING_WORD, VERB_SUBJECT } from '../vocabulary/clauseCores';
 import { DUTCH_PARTICLE, SUBJECT_PRONOUN } from '../vocabulary/grammar';
-import { STATIVE_VERB } from '../vocabulary/nonTasks';
+import { IRREGULAR_PAST, STATIVE_VERB } from '../vocabulary/nonTasks';
 import { BASE_FORMS } from '../vocabulary/verbs';
 import { type Action, parseAction, parseUnlistedAction } from './parseAction';
 
@@ -21,7 +21,10 @@ function getMarkerVerb(clause: Clause, marker: TokenRange): string | undefined {
     .find((_, offset) => !SUBJECT_PRONOUN.matchAt(clause, start + offset))?.word;
 }
 
-function isEnglishPlan(clause: Clause, verb: string): boolean {
+function isEnglishPlan(clause: Clause, marker: TokenRange, verb: string): boolean {
+  if ([STATIVE_VERB, IRREGULAR_PAST].some((verbs) => verbs.matchAt(clause, marker.end - 1))) {
+    return false;
+  }
   const isPast = verb.endsWith('ed') || isPastTense(clause);
   return clause.dates.length > 0 && !isPast && !BASE_FORMS.en.has(verb);
 }
@@ -45,7 +48,7 @@ export function parseUnlistedVerb(clause: Clause, marker: TokenRange, end: numbe
   const verb = getMarkerVerb(clause, marker);
   if (!verb || isSensitive(sliceSegment(clause, marker.start, marker.end))) return null;
   if (clause.language === 'en') {
-    return isEnglishPlan(clause, verb)
+    return isEnglishPlan(clause, marker, verb)
       ? parseAction(sliceSegment(clause, 0, end), marker.end - 1)
       : null;
   }

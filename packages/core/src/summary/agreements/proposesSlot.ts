@@ -7,6 +7,7 @@ import { DEADLINE_PREPOSITION, LISTENER_PRONOUN } from '../vocabulary/actionWord
 import { START_STATEMENT } from '../vocabulary/availability';
 import {
   BOOKING,
+  INVITATION,
   MEETING,
   SEE_YOU,
   SLOT_QUESTION,
@@ -18,12 +19,17 @@ import { type Agreement, getLastClause } from './Agreement';
 import { takesThing } from './parseAction';
 import { listPrecedingClauses } from './references';
 
+/** An invitation stands, whatever its reason. Any other meeting beside a sensitive term is private. */
+function isPrivateOccasion(clause: Clause): boolean {
+  return isSensitive(clause) && !(clause.side === 'user' && INVITATION.occursIn(clause));
+}
+
 /** Returns true when a clause speaks of a meeting between the two parties. */
 export function mentionsMeeting(clause: Clause): boolean {
   return (
     MEETING.occursIn(clause) &&
     !UNRELATED_MEETING.occursIn(clause) &&
-    !isSensitive(clause) &&
+    !isPrivateOccasion(clause) &&
     !HABIT.occursIn(clause)
   );
 }
@@ -41,7 +47,7 @@ function hasOtherOccasion(clause: Clause): boolean {
   if (isPastTense(clause) || HABIT.occursIn(clause) || START_STATEMENT.occursIn(clause.sentence)) {
     return true;
   }
-  if (UNRELATED_MEETING.occursIn(clause) || isSensitive(clause)) return true;
+  if (UNRELATED_MEETING.occursIn(clause) || isPrivateOccasion(clause)) return true;
   if (WORKING.occursIn(clause.sentence) && !SLOT_QUESTION.occursIn(clause)) return true;
   return !booksSlot(clause) && (isAsked(clause, 'start') || isAsked(clause, 'schedule'));
 }

@@ -21,8 +21,9 @@ import {
   THING_PRONOUN,
 } from '../vocabulary/actionWords';
 import { DETERMINER, EMBEDDED_QUESTION_START, PREPOSITION } from '../vocabulary/grammar';
-import { DELIVERABLE, NEUTER_NOUN } from '../vocabulary/nouns';
+import { DELIVERABLE, DEPARTMENT, NEUTER_NOUN } from '../vocabulary/nouns';
 import { SENDING_VERBS } from '../vocabulary/verbIdioms';
+import { VERB_CLASSES } from '../vocabulary/verbs';
 import { startsNounPhrase, takesThing } from './parseAction';
 import { getAssignee, type SpeechAct } from './SpeechAct';
 
@@ -73,7 +74,9 @@ function getDefiniteArticle(segment: Segment, nounStart: number): string {
 
 export function describeNoun(noun: Segment, hasArticle: boolean): string {
   if (isSensitive(noun)) return WORDING[noun.language].personalDocument;
-  return hasArticle ? `${getDefiniteArticle(noun, 0)} ${formatPhrase(noun)}` : formatPhrase(noun);
+  return hasArticle && !DEPARTMENT.occursIn(noun)
+    ? `${getDefiniteArticle(noun, 0)} ${formatPhrase(noun)}`
+    : formatPhrase(noun);
 }
 
 function getSpelling({ words, index }: Position): string {
@@ -88,7 +91,10 @@ function isDirectObject({ words, index }: Position): boolean {
 }
 
 function needsArticle(position: Position): boolean {
-  return position.style === 'sentence' || !isDirectObject(position);
+  const { act, style, words } = position;
+  // "Send CV" reads well, and "do test" does not.
+  const isLightVerb = words.language === 'en' && VERB_CLASSES.en.get(act.verb) === 'light';
+  return style === 'sentence' || isLightVerb || !isDirectObject(position);
 }
 
 function isEmbedded({ words, index }: Position): boolean {
@@ -100,9 +106,8 @@ function describeDeterminer(position: Position): string | null {
   const { act, words, index, names } = position;
   const isPerson =
     LISTENER_PRONOUN.matchAt(words, index) &&
-    (isEmbedded(position)
-      ? !PREPOSITION.matchBefore(words, index)
-      : words.tokens[index + 1]?.value !== undefined);
+    !PREPOSITION.matchBefore(words, index) &&
+    (isEmbedded(position) || words.tokens[index + 1]?.value !== undefined);
   if (isPerson || !startsNounPhrase(words, index + 1)) return null;
   const spelling = getSpelling(position);
   if (spelling === 'your' && act.clause.side === 'user' && getAssignee(act) === 'user') {
@@ -112,8 +117,7 @@ function describeDeterminer(position: Position): string | null {
     POSSESSIVE.matchAt(words, index) ??
     (!isEmbedded(position) && DEMONSTRATIVE.matchAt(words, index))
   ) {
-    const followsName = words.language === 'en' && index > 0 && act.verbClass === 'light';
-    return needsArticle(position) || followsName ? getDefiniteArticle(words, index + 1) : '';
+    return needsArticle(position) ? getDefiniteArticle(words, index + 1) : '';
   }
   if (!DETERMINER.matchAt(words, index)) return null;
   return words.language === 'en' ||

@@ -72,3 +72,15 @@ test('a meeting that is stated with its time in the last words of a call stands'
 
   expect(listActionItems(script, 'nl')).toEqual(['both 01-19 Gesprek om 14:30']);
 });
+
+test('titles an unnamed appointment by its purpose', () => {
+  expect(listActionItems('U: Can you come and register on Friday at ten? R: Yes.', 'en')).toEqual([
+    'both 01-15 Registration appointment at 10:00',
+  ]);
+});
+
+test('keeps an invitation and drops its private reason', () => {
+  const script = 'U: Shall we meet on Friday at ten about the relapse? R: Yes.';
+
+  expect(listActionItems(script, 'en')).toEqual(['both 01-15 Meeting at 10:00']);
+});

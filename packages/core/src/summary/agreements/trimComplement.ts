@@ -11,6 +11,7 @@ import { formatDate } from '../text/formatting';
 import { WORDING } from '../text/wording';
 import { BENEFICIARY, DEADLINE_LEAD_IN, PADDING, TRAILER } from '../vocabulary/actionWords';
 import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
+import { BEFORE_HOUR } from '../vocabulary/speechActs';
 import { MAIN_CLAUSE_WORD } from '../vocabulary/todoWords';
 import { isFinalDeadline, isSubjectDate } from './findDueDate';
 import { type Action, takesThing } from './parseAction';
@@ -58,6 +59,7 @@ export function trimComplement(action: Action, today: string): Segment {
   return removeRanges(core, [
     ...beneficiaries,
     ...PADDING.findAll(core),
+    ...BEFORE_HOUR.findAll(core),
     ...MAIN_CLAUSE_WORD.findAll(takesThing(action) ? core : mainClause),
   ]);
 }

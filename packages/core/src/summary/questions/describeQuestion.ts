@@ -4,9 +4,12 @@ import { getSiblingClause, removeRanges, sliceSegment } from '../conversation/se
 import { isCondition } from '../conversation/sentences';
 import { formatPhrase, truncateText } from '../text/formatting';
 import { WORDING } from '../text/wording';
-import { DISCOURSE_MARKER } from '../vocabulary/grammar';
+import { VERB_SUBJECT } from '../vocabulary/clauseCores';
+import { DISCOURSE_MARKER, QUESTION_START, QUESTION_WORD } from '../vocabulary/grammar';
 import {
+  ALTERNATIVE_START,
   CONFIRMATION_QUESTION,
+  NUMERIC_ANSWER,
   QUESTION_PADDING,
   QUESTION_PREAMBLE,
 } from '../vocabulary/questions';
@@ -27,17 +30,39 @@ function describeClause(clause: Clause, start: number): string {
   return text && clause.tokens.at(-1)?.punctuation === ',' ? `${text},` : text;
 }
 
+/** Returns true for the second clause of "is it a fixed van | or does it change every day". */
+export function isAlternative(clause: Clause): boolean {
+  const followsQuestion = getSiblingClause(clause, -1)?.isQuestion ?? false;
+  return followsQuestion && clause.isQuestion && ALTERNATIVE_START.matchAt(clause, 0) !== null;
+}
+
+/** Without punctuation, an answer can precede the question: "twenty minutes | do temps get tips". */
+function findQuestionStart(clause: Clause): number {
+  const start = QUESTION_PREAMBLE.skipForward(clause, DISCOURSE_MARKER.skipForward(clause, 0));
+  if (clause.isQuestion || !NUMERIC_ANSWER.matchAt(clause, start)) return start;
+  const openings = [QUESTION_WORD, QUESTION_START, VERB_SUBJECT].flatMap(
+    (opening) => opening.findFirst(clause, start)?.start ?? [],
+  );
+  return openings.length > 0 ? Math.min(...openings) : start;
+}
+
+function listContinuations(clause: Clause): Clause[] {
+  const next = getSiblingClause(clause, 1);
+  if (next && next.sentence !== clause.sentence) return isAlternative(next) ? [next] : [];
+  return clause.sentence.clauses.filter(
+    (later) => later.index > clause.index && (later.isQuestion || isCondition(later)),
+  );
+}
+
 /** Returns the question that starts at `clause`, without its preamble or private details. */
 export function describeQuestion(conversation: Conversation, clause: Clause): string {
   if (isPrivateQuestion({ conversation, clause })) return WORDING[clause.language].personalQuestion;
-  const start = QUESTION_PREAMBLE.skipForward(clause, DISCOURSE_MARKER.skipForward(clause, 0));
-  const continuations = clause.sentence.clauses
-    .filter((later) => later.index > clause.index)
-    .filter((later) => later.isQuestion || isCondition(later))
-    .filter((later) => !isPrivateQuestion({ conversation, clause: later }));
+  const continuations = listContinuations(clause).filter(
+    (later) => !isPrivateQuestion({ conversation, clause: later }),
+  );
   const parts = [
     describePremise(conversation, clause),
-    describeClause(clause, start),
+    describeClause(clause, findQuestionStart(clause)),
     ...continuations.map((later) => describeClause(later, 0)),
   ];
   const text = parts.filter(Boolean).join(' ').replace(/,$/, '');

@@ -58,3 +58,17 @@ test.each([
 ])('drops an answered or social question (%s): %s', (language, script) => {
   expect(summarizeScript(script, language).summary.openQuestions).toEqual([]);
 });
+
+test('keeps an unpunctuated either-or question whole', () => {
+  const { summary } = summarizeScript("R: is there a bus or do i have to drive U: i don't know");
+
+  expect(summary.openQuestions).toMatchObject([{ text: 'Is there a bus or do I have to drive?' }]);
+});
+
+test('leaves out the answer before an unpunctuated question', () => {
+  const { summary } = summarizeScript(
+    "R: twenty minutes cycling do the temps get tips U: i don't know",
+  );
+
+  expect(summary.openQuestions).toMatchObject([{ text: 'Do the temps get tips?' }]);
+});

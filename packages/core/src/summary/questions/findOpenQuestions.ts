@@ -4,7 +4,7 @@ import type { Clause, Conversation, Utterance } from '../conversation/Conversati
 import { isNegated } from '../conversation/stance';
 import { isPastTense } from '../conversation/topics';
 import { CONNECTIVE } from '../vocabulary/clauseBoundaries';
-import { DISCOURSE_MARKER, QUESTION_WORD } from '../vocabulary/grammar';
+import { DISCOURSE_MARKER, QUESTION_WORD, REASON_START } from '../vocabulary/grammar';
 import {
   CONFIRMATION_QUESTION,
   DEFERRAL,
@@ -18,7 +18,7 @@ import {
   TERMS_OF_WORK,
 } from '../vocabulary/questions';
 import { AFFIRMATION, APPROVAL, DENIAL } from '../vocabulary/replies';
-import { describeQuestion } from './describeQuestion';
+import { describeQuestion, isAlternative } from './describeQuestion';
 
 export interface OpenQuestion {
   text: string;
@@ -52,6 +52,7 @@ function listQuestions({ clauses }: Utterance): Clause[] {
   const questions = clauses.filter(
     (clause) =>
       clause === clause.sentence.clauses.find(({ isQuestion }) => isQuestion) &&
+      !isAlternative(clause) &&
       isSubstantive(clause),
   );
   const withSubject = questions.filter(({ sentence }) =>
@@ -69,6 +70,7 @@ function listUnmarkedQuestions(utterance: Utterance, reply: Utterance): Clause[]
   return utterance.clauses
     .filter((clause) => (showsIgnorance && !isPastTense(clause)) || QUESTION_HINT.occursIn(clause))
     .filter((clause) => clause.contentWords.length > 0 && isSubstantive(clause))
+    .filter((clause) => !REASON_START.matchAt(clause, 0))
     .slice(-1);
 }
 

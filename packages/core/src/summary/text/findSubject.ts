@@ -12,6 +12,7 @@ import {
   VACANCY_LEAD_IN,
 } from '../vocabulary/jobs';
 import { CALL_OUTCOMES } from '../vocabulary/outcomes';
+import { GENERIC_JOB } from '../vocabulary/workTerms';
 import { formatDate, formatPhrase, joinList } from './formatting';
 import { isSensitive } from './sensitiveData';
 import { WORDING } from './wording';
@@ -38,7 +39,7 @@ export function findJob({ clauses }: Conversation): string | null {
   const phrase = clauses
     .slice(0, OPENING_CLAUSE_COUNT)
     .map(findJobPhrase)
-    .find((candidate) => candidate && !isSensitive(candidate));
+    .find((candidate) => candidate && !isSensitive(candidate) && !GENERIC_JOB.occursIn(candidate));
   return phrase ? formatPhrase(phrase) : null;
 }
 

@@ -3,7 +3,7 @@ import { getUtteranceDistance, isContentWord, sliceSegment } from '../conversati
 import { JOB_TITLE, JOB_WORD } from '../vocabulary/jobs';
 import { MEETING_NAME } from '../vocabulary/meetings';
 import { CARRIER, DELIVERABLE, PARTY, PERSON } from '../vocabulary/nouns';
-import { CARE_WORK, CONFIDENCE_CUE } from '../vocabulary/privateMatters';
+import { CARE_WORK, CLIENT_LEAD_IN, CONFIDENCE_CUE } from '../vocabulary/privateMatters';
 import { TERMS_OF_WORK } from '../vocabulary/questions';
 import { CARE_WORKPLACE } from '../vocabulary/sensitiveTerms';
 import { BASE_FORMS } from '../vocabulary/verbs';
@@ -40,11 +40,16 @@ function isAboutCareWork({ conversation, clause: { index } }: Source): boolean {
     .some((clause) => CARE_WORK.occursIn(clause));
 }
 
-/** Returns the index of the first sensitive term in `words`. A nurse's hospital is none. */
+/** A hospital that the user contacts is a client, and so is one in a call about care work. */
+function isWorkplace(words: Segment, index: number, source: Source): boolean {
+  if (!CARE_WORKPLACE.matchAt(words, index)) return false;
+  const isContacted = source.clause.side === 'user' && CLIENT_LEAD_IN.matchBefore(words, index);
+  return Boolean(isContacted) || isAboutCareWork(source);
+}
+
+/** Returns the index of the first sensitive term in `words`. */
 export function findSensitiveTerm(words: Segment, source: Source): number | undefined {
-  return listSensitiveIndexes(words).find(
-    (index) => !CARE_WORKPLACE.matchAt(words, index) || !isAboutCareWork(source),
-  );
+  return listSensitiveIndexes(words).find((index) => !isWorkplace(words, index, source));
 }
 
 /** Returns the clauses around `source`, itself included, that are about a private matter. */

@@ -6,6 +6,7 @@ export const TRAILER = new Vocabulary({
   en: `so, because, and then, (when|once|after|before|as soon as|if|what|that|which|whatever) (i
     |we), (when|once|after|before|as soon as) (you|it|they), if (possible|that|you (like|want)),
     after (my|your|the|work|lunch|dinner|tea|school), (due|owing) to, on account of, what with,
+    [right] (after|before) (this|that), like it, when (the|my) (kids|children), the same day,
     given, considering, in (view|light) of, seeing (as|that), since, despite, while, thanks, thank you, okay $, ok $,
     alright $, all right $, yeah, yes, no problem, just (in case|to be), to be (sure|safe),
     is (no problem|okay|good|fine) $, i promise, bye, no $, no (wait|sorry),
@@ -25,7 +26,7 @@ export const PADDING = new Vocabulary({
     in the (morning|afternoon|evening|meantime), (for|from) (you|me|us), over $, across $,
     through $, along $, (with|near) (you|me|us) [then] $, for now,
     ^ you have`,
-  nl: `even, effe, eventjes, eens, dan, wel, ook, maar, hoor, he, alvast, gewoon, graag,
+  nl: `^ en, voor die tijd, van (jezelf|mezelf), even, effe, eventjes, eens, dan, wel, ook, maar, hoor, he, alvast, gewoon, graag,
     zeker, sowieso, natuurlijk, uiteraard, misschien, anders, toch, echt, eerst, alleen, zelf,
     persoonlijk, nu, zo, gelijk, snel, later, daarna, meteen, direct, alsjeblieft, alstublieft,
     uiterlijk, binnenkort, een (keer|keertje), in (ieder|elk) geval, trouwens, weer, netjes,
@@ -71,7 +72,7 @@ export const FUSED_PRONOUN = /^(?:er|daar|hier)(van|naar|over|voor|op|in|achtera
 /** In a Dutch to-do, these phrases read better after the verb: "Profiel bespreken met de klant". */
 export const POSTVERBAL_START = new Vocabulary({
   en: '',
-  nl: `met, over, bij, naar, voor, aan, om, via, of, wat, wanneer, hoe, hoeveel, welke, waar,
+  nl: `met, tegen, over, bij, naar, voor, aan, om, via, of, wat, wanneer, hoe, hoeveel, welke, waar,
     waarom, wie, dat (je|jij|u|hij|ze|het|de|er) _ _`,
 });
 
@@ -164,4 +165,18 @@ export const SPEAKER_ABILITY = new Vocabulary({
 export const LISTENER_ABILITY = new Vocabulary({
   en: '(can|could) you',
   nl: '(kun|kan|kunt) (je|jij|u)',
+});
+
+/** Makes the next word a noun, even if it can be a verb: "the search". */
+export const ARTICLE = new Vocabulary({ en: 'the, a, an, another', nl: 'de, een' });
+
+/** After an unknown English word, shows that the word is a verb with a person as its object. */
+export const PERSON_OBJECT_START = new Vocabulary({
+  en: 'you (from|with|into|onto|for|to), (to|with) (the|your|their), on your behalf',
+  nl: '',
+});
+
+export const THING_SUBJECT = new Vocabulary({
+  en: 'it, that, this, they (will|are), those, these, both, everything',
+  nl: 'het, t, dat, dit, die, deze, ze, alles',
 });

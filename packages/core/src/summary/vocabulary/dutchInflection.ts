@@ -3,6 +3,7 @@ const IRREGULAR_STEMS = new Map(
   Object.entries({
     doen: 'doe',
     gaan: 'ga',
+    slaan: 'sla',
     komen: 'kom',
     houden: 'hou',
     appen: 'app',
@@ -11,6 +12,7 @@ const IRREGULAR_STEMS = new Map(
     regelen: 'regel',
     koppelen: 'koppel',
     handelen: 'handel',
+    onderhandelen: 'onderhandel',
     verzamelen: 'verzamel',
     leveren: 'lever',
     openen: 'open',

@@ -25,7 +25,7 @@ export const MEETING_TITLES: { title: Record<Language, string>; cue: Vocabulary 
   {
     title: { en: 'phone call', nl: 'belafspraak' },
     cue: new Vocabulary({
-      en: '(shall we|can we|could we|let us) (call|talk|speak), a [quick|short|phone] call, by phone',
+      en: '(shall we|can we|could we|let us) (call|(talk|speak) (again|on|at)), a [quick|short|phone] call, by phone',
       nl: 'we ... bellen, bellen we, telefonisch',
     }),
   },

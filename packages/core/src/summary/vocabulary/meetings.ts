@@ -4,7 +4,8 @@ import { Vocabulary } from './Vocabulary';
 const MEETING_NAMES = {
   en: `[first|second|final|job|phone|video|online|teams|zoom|intake|introductory|followup
     |evaluation|review|registration] (interview|interviews|meeting|appointment), intake,
-    (video|teams|zoom|followup|intake|conference) (call|chat), videocall,
+    (video|teams|zoom|followup|intake|conference|prep|career*|coaching) (call|chat|session),
+    (assessment|selection) day, videocall,
     [site|company|office] visit, tour, walkthrough, walk around, viewing, evaluation, (a|the
     |annual|yearly|quarterly|performance|portfolio|progress) review,
     trial [day|shift|run|morning|afternoon|evening], taster (day|shift), test (drive|weld|day),
@@ -48,7 +49,7 @@ const MEETING_VERBS = {
     mee [te] (lopen|draaien), op proef, (kom|komt|komen) ... (kijken|bekijken|lunchen|praten
     |kennismaken), met (jou|u|je) (doornemen|doorlopen|zitten), kom (op|om),
     samen ... (kijken|langs|naar|zitten|doornemen), meedraait, meeloopt, proefdraait,
-    bij (mij|me) (komen|zijn), samenzitten, samen inwerken, samen door`,
+    bij (mij|me) (komen|zijn), samenzitten, samen inwerken, samen door, spreken we elkaar ... om`,
 };
 
 /** The name of a kind of appointment. */
@@ -104,6 +105,12 @@ export const MEETING_PROPOSAL = new Vocabulary({
     stel ... voor, tijd voor, verzetten, verplaatsen, verschuiven,
     (kun|kan|kunt|zou|wil|wilt|kom|komt) (je|u|ik), (zullen|kunnen) we, zal ik,
     wanneer ... (je|u|we|schikt|past), wat (dacht|vind) je, kom, heb je (tijd|zin)`,
+});
+
+/** Asks the listener to meet the speaker. */
+export const INVITATION = new Vocabulary({
+  en: 'shall we, let us, ^ [and|so|then] come, (can|could|would) you come',
+  nl: 'zullen we, laten we, ^ [en|dus] kom, (kun|kunt|wil|wilt) (je|u) ... langskomen',
 });
 
 /** Puts a meeting in the calendar, or moves it there. */

@@ -21,7 +21,8 @@ export const CALL_MANAGEMENT = new Vocabulary({
     need your (help|advice|opinion|permission|consent), give me (one|a|an|the) [single|exact
     |rough] (number|figure|date|idea|estimate|moment|second|minute) $, (go|run|walk) (through
     |over) (your|the|a few) (application|details|answers|form) [with you] $,
-    (only|just) (write|note) down, (talk|speak) (fast|quickly), be (quick|brief),
+    (only|just) (write|note|record), (write|note|record) (#|only), i need a (number|figure) $,
+    (talk|speak) (fast|quickly), be (quick|brief),
     ^ [and] go back to the (hours|question|start|last), ask you (some|a few) things,
     put a (number|figure) on, give (me|you) (one|a single) (number|figure), give me (that|it) (as|in),
     (i am|we are) just checking, would you (consider|recommend)`,
@@ -34,7 +35,7 @@ export const CALL_MANAGEMENT = new Vocabulary({
     |gelegen|ongelegen|wakker|uit|$), (daarom|daarvoor) bel ik,
     (spreek|spreekt|spreken) [ik|je|u|we] met, (iemand|mens|persoon|medewerker) (spreken|praten),
     (harder|langzamer|vrijuit|rustig) praten, (schrijf|zet) [ik] (het|dat) [even] (op|erbij) $,
-    (schrijf|zet) [dan] maar, notitie, (zet|noteer) [ik] (het|dat) in (je|uw|het) dossier,
+    (dat|die) schrijf ik op, (schrijf|zet) [dan] maar, notitie, (zet|noteer) [ik] (het|dat) in (je|uw|het) dossier,
     er [even] bij $, erbij $, op de speaker, (neem|nemen) ... (gesprek|dit) op,
     (rond|sluit) ... af $, of alles [nog] klopt, na de (toon|piep), bericht (in|achter), (mag|kan)
     ik ... (sollicitatie|gegevens|antwoorden|inschrijving|profiel) ... (doornemen|doorlopen
@@ -51,7 +52,7 @@ export const PLEASANTRY = new Vocabulary({
     keep you (posted|updated|informed|on file), (call|ring|contact|reach) (me|us) (any|anytime
     |whenever|on this|if), feel free, let me know if,
     (pass on|give|send|tell) ... (regards|love|best|hello|hi), quote you on, hold you to,
-    tell that to, next time, (think|thinking) of you, will look out for, look forward to,
+    tell that to, next time, (think|thinking) of you, will (look|watch) out for, look forward to,
     spare you, (pass on|give|send) ... (apologies|thanks|congratulations|condolences)`,
   nl: `(spreek|spreken) [ik|we] (je|u|elkaar), met rust,
     laat [ik] (je|u) [weer|maar] (gaan|verder), (hou|houd|houden) ... (kort|gedachten|achterhoofd
@@ -62,7 +63,7 @@ export const PLEASANTRY = new Vocabulary({
 export const PRIVATE_LIFE = new Vocabulary({
   en: `(pick|picking|drop|bring|collect|take) ... (the|my) (kids|children|son|daughter), (tell|ask
     |call) my (wife|husband|mum|mom|mother|father|dad|girlfriend|boyfriend|family),
-    (move|moving) (house|to), the (dog|cat|match|game|kettle), coffee, biscuits, cake, groceries,
+    (move|moving) (house|to|my (things|stuff)), the (dog|cat|match|game|kettle), coffee, biscuits, cake, groceries,
     shopping, birthday, (in|on) my (calendar|diary|agenda), (i|we) move (on the|in|next)`,
   nl: `(de|mijn) kinderen, mijn (zoon|dochter) (op|naar|halen|ophalen), hond, boodschappen,
     koffie, koken, taart, koekjes, verjaardag, verhuis*, verhuizen, voetbal,
@@ -93,7 +94,8 @@ export const STATIVE_IDIOM = new Vocabulary({
     i have had, i hand (back|over) the keys, keep ... out of _ (notes|file|records|system), (can
     |could|would) you tell me (whether|if|what|which|when|where|how|why), go over a few,
     leave the _ details, (lie|sit) down, we hand ... over, first (i|we) have heard,
-    do (my|our) best, i will go (with|by) the, ^ [then|so] i will leave (that|it|the)`,
+    if you could _ your own, i will pass ($|this year|this time), do (my|our) best, what i do now, do not miss,
+    i will go (with|by) the, ^ [then|so] i will leave (that|it|the)`,
   nl: `stel [ik] voor $, (me|mij) [wel|goed|iets bij] voorstellen $, neem [ik] aan, teken ik voor,
     klaar met, (maak|draai) ... # uur $, tekening* lezen,
     (spreek|spreekt|spreken) [ik|je|u] (nederlands|engels),
@@ -105,9 +107,9 @@ export const STATIVE_IDIOM = new Vocabulary({
     ^ [_] [_] (wanneer|hoe ver) (mag|kan) ik (je|u|zoeken),
     (hou|houd) ik (hier|zelf|maar|voor me), kan (je|u) (de #|${NL.day}) aanbieden,
     (kun|kunt) (je|u) praten, rekening mee,
-    ik hoor (je|u) (prima|goed|slecht|niet|nauwelijks|weer|wel), (af en toe|soms) hoor je,
+    ik hoor (je|u), ik waarschuw (je|u) $, (af en toe|soms) hoor je,
     ter sprake, gaan ... (open|dicht) $, ik las (het|dat|in|net|over|op),
-    ik doe (dat|het) nu (ook|al), (laat ik|ik laat) (het|dat) [dan] (zo|hierbij|daarbij|zitten),
+    (ik doe (dat|het)|doe ik) nu (ook|al), ik _ nu [al] # (uur|jaar), (laat ik|ik laat) (het|dat) [dan] (zo|hierbij|daarbij|zitten),
     laat ik ... (uit de|weg $|achterwege|erbuiten), wanneer (wil|wilt) (je|u) ... (beginnen
     |starten|werken|komen), ^ [ja|o] dat zou (fijn|mooi|top) zijn, ^ [en|maar] (de|het) _ vraagt,
     ^ [_] [_] ik bel [even|eigenlijk] (over (de|het|mijn|je|uw|die|dat|onze)|omdat|vanwege|in
@@ -119,7 +121,7 @@ export const STATIVE_IDIOM = new Vocabulary({
 
 /** First-person verbs that describe a state, so that a date beside them is no deadline. */
 export const STATIVE_VERB = new Vocabulary({
-  en: 'be, know, need, want, hear, miss, see, meet, stay, wait, hope, remember, await',
+  en: 'know, need, want, hear, miss, stay, wait, hope, remember, await, owe',
   nl: `ben, heb, zit, sta, lig, werk, woon, blijf, kan, kun, wil, moet, mag, zou, zal, hoef, zie,
     weet, krijg, word, was, had, dacht, zei, verwacht, wens, wacht, hoop, snap, begrijp, denk,
     vind, bedoel, zeg, red, kom, mis, noteer, ontvang, hoor`,
@@ -141,5 +143,11 @@ export const NAME_LEAD_IN = new Vocabulary({ en: 'call me', nl: '' });
 
 export const EXCLAMATION = new Vocabulary({
   en: 'what a _, how (nice|lovely|annoying)',
-  nl: 'wat (fijn|leuk|goed|mooi|jammer|vervelend|handig|heerlijk)',
+  nl: 'wat (fijn|leuk|goed|mooi|jammer|vervelend|handig|heerlijk), [dat] (begrijp|snap) ik',
+});
+
+/** Past forms that do not end in -ed. */
+export const IRREGULAR_PAST = new Vocabulary({
+  en: 'drove, rode, bought, sold, lost, forgot, found, broke, kept, built, taught, caught, won, ran',
+  nl: '',
 });

@@ -144,3 +144,12 @@ export const NON_REFERENT = new Vocabulary({
   en: 'signature, own login, waiting list',
   nl: 'handtekening, wachtlijst',
 });
+
+/** A party whose name takes no article. */
+export const DEPARTMENT = new Vocabulary({ en: '^ (payroll|hr|accounts|finance) $', nl: '^ hr $' });
+
+/** Documents that are signed or filled in. */
+export const FORM = new Vocabulary({
+  en: 'contract*, agreement*, form, forms, questionnaire*, addendum, extension, timesheet*, quote',
+  nl: '*contract*, *overeenkomst*, *formulier*, vragenlijst, addendum, *verlenging, offerte',
+});

@@ -74,3 +74,9 @@ export const HARMLESS_LEAD_IN = new Vocabulary({
   nl: `(aan|bij) [de|het|hun|onze], (met|naar) (de|het|hun|onze), ^ [het|dat] met,
     fotos van [mijn|je|uw]`,
 });
+
+/** Opens the complement of a verb with the party that is contacted. */
+export const CLIENT_LEAD_IN = new Vocabulary({
+  en: '^ [with] the',
+  nl: '^ [bij|met] (de|het)',
+});

@@ -27,7 +27,7 @@ export const PROMISE_FRAMES: Frame[] = [
     marker: new Vocabulary({
       en: `(you will (get|have|receive)|expect) a [phone] call [back] [from (${EN.colleague}|_ [_]
         $|_)], you will be (called|phoned), (i|we) will try (you|again|to reach you)`,
-      nl: `((je|u) wordt|word je|wordt u) ... (gebeld|teruggebeld),
+      nl: `((je|u) wordt|word je|wordt u) ... (gebeld|teruggebeld) [door _],
         ((je|u) krijgt|krijg je) ... (belletje|telefoontje) [van _], (ik probeer|probeer ik
         |proberen we) (het|je|u) ... (nog eens|opnieuw|weer|nog een keer|te bereiken)`,
     }),
@@ -59,7 +59,7 @@ export const PROMISE_FRAMES: Frame[] = [
     verb: IMPLIED_VERBS.send,
     isAmbiguous: true,
     marker: new Vocabulary({
-      en: `you (will|should) [also|then] (get|have|receive|be getting|find),
+      en: `you (will|should) [also|then] (get|have|receive|be getting|find|see),
         (^ [so|and]|you [can]) (expect|look out for|watch out for), coming (your way|up), (will
         |should) (be ${EN_INBOX}|go out|be (sent|emailed|mailed|posted|forwarded) [out]|come your
         way|follow $), (goes|is going) out, is (on its|coming your) way`,

@@ -95,7 +95,7 @@ export const SUBJECT_DATE_LEAD_IN = new Vocabulary({
   en: `(for|of|about|until|starting|to) [the], from [the], (interview|meeting|appointment|(a|the)
     shift|start|available|free|come|(can|to) work|(day|be|are) off) [on], (rest|remainder) of`,
   nl: `van, vanaf, per, over, tot, naar, (*gesprek|afspraak|dienst) op, (*rooster|planning|*dienst
-    |*diensten|vervanger|vervanging|iemand|mensen|in|af|vrij) voor, rest [van]`,
+    |*diensten|vervanger|vervanging|iemand|mensen|in|af|vrij) voor, voor de rest [van]`,
 });
 
 /** Tells "you will get the form from me" from "you will get safety shoes". */
@@ -198,7 +198,7 @@ export const NEXT_MORNING = new Vocabulary({
 /** Ends a phrase, and so does not govern the date after it. */
 export const STRANDED_PREPOSITION = new Vocabulary({
   en: `to (choose|pick|select) from, (asked|asking|looking|waiting) for,
-    (talked|spoke|asked) about, (end|close) of`,
+    (talked|spoke|asked) about, (end|close) of, at the [_] meeting on`,
   nl: '(er|daar) [nog] over',
 });
 

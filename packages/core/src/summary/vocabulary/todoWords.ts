@@ -18,7 +18,7 @@ export const DANGLING_END = new Vocabulary({
   en: `and, or, of, about, near, for, with, to, at, from, the, a, an, to (say|see|hear), and ask,
     (about|on) (it|that|this), (to|with|from|for) them, at all, all the same, regardless, for once,
     specially, beforehand`,
-  nl: `en, of, van, met, naar, wat, wie, hebben, om [het] te (vragen|horen|zeggen), daarheen,
+  nl: `en, of, over, van, met, naar, wat, wie, hebben, om [het] te (vragen|horen|zeggen), daarheen,
     (aan|bij|met|naar) (ze|hen)`,
 });
 

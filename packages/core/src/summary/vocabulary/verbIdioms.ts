@@ -42,6 +42,7 @@ export const PHRASAL_VERBS: { verbClass: VerbClass; verb?: string; phrases: Voca
         show ... to, put ... forward, put (you|me|him|her) (on|in for),
         take (you|me|him|her) (off|out), set ... up, (get|have) ... (ready|sorted|fixed|signed
         |corrected|done|sent|changed|paid|approved|over|to (you|me|us)), go (through|over),
+        (get|have) (the|your|my) _ [_] *ed, turn _ down, turn down, put together,
         (have|take) a look at, think (about it|it over), put in a [good] word,
         find (someone|somebody|cover)`,
       nl: '',
@@ -84,6 +85,7 @@ export const DUTCH_VERB_IDIOMS: { verb: string; words: string[]; verbClass: Verb
     verbClass: 'task',
   },
   { verb: 'doen', words: ['post', 'bus', 'brievenbus', 'mail', 'navraag'], verbClass: 'task' },
+  { verb: 'zeggen', words: ['tegen'], verbClass: 'contact' },
   { verb: 'gaan', words: ['achter'], verbClass: 'inquiry' },
   { verb: 'zoeken', words: ['contact'], verbClass: 'contact' },
   { verb: 'trekken', words: ['bel'], verbClass: 'inquiry' },
@@ -131,3 +133,6 @@ export const TELEPHONING_VERBS = new Set(
   `call, phone, ring, contact, let, get, give, inform, bellen, terugbellen, opbellen, informeren,
   laten weten`.split(/,\s+/),
 );
+
+/** Verbs whose object is a form or a contract. */
+export const FORM_VERBS = new Set('sign fill complete tekenen ondertekenen invullen'.split(' '));

@@ -14,7 +14,7 @@ export type VerbClass = 'transfer' | 'contact' | 'inquiry' | 'task' | 'light';
 const VERBS: Record<Language, Record<VerbClass, string>> = {
   en: {
     transfer: `send resend email mail forward upload reupload whatsapp app text message post bring
-      drop deliver return share submit scan attach provide supply hand pass transfer ping sms`,
+      drop deliver return share submit scan attach provide supply hand pass transfer ping sms ship`,
     contact: `call phone telephone ring contact inform notify remind chase tell report reply respond reach
       answer invite brief warn approach`,
     inquiry: `ask check doublecheck verify investigate discuss enquire inquire consult raise speak
@@ -39,10 +39,11 @@ const VERBS: Record<Language, Record<VerbClass, string>> = {
       leveren aan+leveren in+leveren af+leveren af+geven door+geven delen scannen in+scannen posten
       bezorgen in+dienen over+maken`,
     contact: `bellen terug+bellen op+bellen na+bellen informeren benaderen herinneren terug+koppelen
-      terug+komen op+nemen in+lichten reageren berichten rond+bellen telefoneren uit+nodigen aan+schieten door+spelen aan+spreken contacteren`,
+      terug+komen op+nemen in+lichten reageren berichten rond+bellen telefoneren uit+nodigen aan+schieten door+spelen aan+spreken contacteren
+      waarschuwen in+seinen`,
     inquiry: `vragen na+vragen uit+zoeken op+zoeken na+zoeken na+kijken na+gaan checken na+checken
       controleren overleggen bespreken verifieren onderzoeken voor+leggen aan+kaarten na+trekken
-      neer+leggen achteraan+gaan praten af+stemmen polsen achterhalen`,
+      neer+leggen achteraan+gaan praten af+stemmen polsen achterhalen onderhandelen`,
     task: `regelen tekenen ondertekenen in+vullen aan+vullen aan+passen bij+werken updaten
       corrigeren herstellen wijzigen veranderen verbeteren recht+zetten schrijven op+stellen
       op+maken klaar+maken klaar+zetten klaar+leggen af+maken af+ronden aan+maken aan+melden af+melden
@@ -57,7 +58,8 @@ const VERBS: Record<Language, Record<VerbClass, string>> = {
       vast+leggen verzamelen voor+bereiden installeren downloaden in+loggen op+lossen op+pakken
       organiseren vervangen ruilen om+ruilen solliciteren op+starten typen uit+typen repareren kopen
       huren op+hogen in+boeken terug+storten terug+draaien af+handelen af+tekenen in+zetten in+delen vrij+geven
-      blokkeren schrappen openen fiksen fixen wissen binnen+brengen tippen in+duiken langs+sturen voor+schieten af+drukken samen+stellen`,
+      blokkeren schrappen openen fiksen fixen wissen binnen+brengen tippen in+duiken langs+sturen voor+schieten af+drukken samen+stellen
+      op+schuiven in+trekken aan+zetten in+spreken`,
     light: `doen maken zetten geven nemen leggen gooien halen kijken laten houden stoppen zorgen
       pakken starten spreken trekken na+denken`,
   },

@@ -24,3 +24,9 @@ export const WORK_TERM = new Vocabulary({
     partner, moeder, vader, ouders, gezin, kinderen, oud, oude, nieuw, laatste, huidige, vorige,
     opgebouwde, lopende, eigen, extra, vrije, kant, begin*, krijg*, interesse`,
 });
+
+/** A job title that says nothing about the work. */
+export const GENERIC_JOB = new Vocabulary({
+  en: '',
+  nl: '^ (medewerker|medewerkster|uitzendkrachten) $',
+});

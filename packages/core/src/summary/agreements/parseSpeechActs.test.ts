@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest';
+
+import { addRawVariants, listActionItems } from '../../../../../tests/support/transcripts';
+
+test.each([
+  ...addRawVariants('en', [
+    ["U: I'll widen the search today.", 'user 01-13 Widen the search'],
+    ["U: I'll withdraw you from the job today.", 'user 01-13 Withdraw Mila from the job'],
+    ["R: I'll have the gear inspected on Friday.", 'remote 01-15 Have the gear inspected'],
+  ]),
+])('reads a dated promise whose verb is not listed (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});
+
+test('reads a promise after an unpunctuated exclamation', () => {
+  expect(listActionItems('U: wat leuk ik maak morgen een contract voor je', 'nl')).toEqual([
+    'user 01-14 Contract maken',
+  ]);
+});
+
+test('does not take a name for a request to call', () => {
+  expect(listActionItems('R: Call me Hans. U: Good morning.', 'en')).toEqual([]);
+});
+
+test.each([
+  ...addRawVariants('en', [["U: I'll only note the afternoons."]]),
+  ...addRawVariants('nl', [['U: Dat leg ik nergens vast.']]),
+])('ignores remarks about the notes of this call (%s): %s', (language, script) => {
+  expect(listActionItems(script, language)).toEqual([]);
+});
+
+test("ignores the digital colleague's request for consent", () => {
+  expect(listActionItems('A: I am an AI. May I update your profile? R: Yes.', 'en')).toEqual([]);
+});
