@@ -3,7 +3,7 @@ import type { Clause, Conversation, Segment } from '../conversation/Conversation
 import { sliceSegment } from '../conversation/segments';
 import { isPastTense } from '../conversation/topics';
 import { decapitalize, formatPhrase } from '../text/formatting';
-import { listPrivateRemarks, listUnknownPhrases } from '../text/privateWords';
+import { isNearPrivateRemark } from '../text/privateWords';
 import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
 import {
@@ -21,7 +21,7 @@ import {
   PURPOSE_LEAD_IN,
 } from '../vocabulary/meetingTitles';
 import { DELIVERABLE } from '../vocabulary/nouns';
-import { PERSONAL_POSSESSIVE } from '../vocabulary/privateMatters';
+import { OWN_APPOINTMENT } from '../vocabulary/privateMatters';
 import { DIRECT_ANSWER } from '../vocabulary/questions';
 import type { Agreement } from './Agreement';
 import { mentionsMeeting } from './proposesSlot';
@@ -63,15 +63,12 @@ function describeNamedMeeting(clause: Clause, name: TokenRange, location: string
 /** "My vasectomy appointment" is the reason to move a meeting, and not its name. */
 function isPersonalAppointment(clause: Clause, name: TokenRange): boolean {
   if (isSensitive(sliceSegment(clause, 0, name.end))) return true;
-  const modifiers = sliceSegment(clause, 0, name.start);
-  return (
-    clause.side === 'remote' &&
-    listUnknownPhrases(modifiers).some((start) => PERSONAL_POSSESSIVE.matchBefore(clause, start))
-  );
+  return clause.side === 'remote' && OWN_APPOINTMENT.matchBefore(clause, name.end) !== null;
 }
 
 function canIntroduceMeeting(clause: Clause, proposal: Clause): boolean {
   const { utterance, sentence, isQuestion } = clause;
+  if (clause.side === 'remote' && OWN_APPOINTMENT.occursIn(clause)) return false;
   if (sentence === proposal.sentence) return true;
   const answersEarlierQuestion = utterance.isPunctuated && DIRECT_ANSWER.matchAt(sentence, 0);
   if (answersEarlierQuestion) return false;
@@ -86,7 +83,7 @@ function findUnlistedPurpose(clause: Clause): Segment | null {
 
 /** Returns what an unnamed meeting is about: the nearest noun phrase of its introduction. */
 function findPurpose(proposal: Clause, conversation: Conversation): Segment | undefined {
-  if (listPrivateRemarks({ conversation, clause: proposal }).length > 0) return undefined;
+  if (isNearPrivateRemark({ conversation, clause: proposal })) return undefined;
   const { clauses } = conversation;
   const preceding = listPrecedingClauses(clauses, proposal).slice(0, INTRODUCTION_CLAUSE_COUNT);
   return [...proposal.sentence.clauses, ...preceding]

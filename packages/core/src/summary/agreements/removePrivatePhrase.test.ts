@@ -69,3 +69,15 @@ test('leaves out a hospital where a nurse is the patient', () => {
 
   expect(listActionItems(script, 'en')).toEqual(['remote 01-13 Send the requested information']);
 });
+
+test('leaves out the reason for a day off', () => {
+  const script = "U: I'll book your day off for Samhain today.";
+
+  expect(listActionItems(script, 'en')).toEqual(["user 01-13 Book Mila's day off"]);
+});
+
+test('leaves out what is reported about somebody else', () => {
+  const script = "U: I'll tell the client today that Marek felt woozy.";
+
+  expect(listActionItems(script, 'en')).toEqual(['user 01-13 Tell the client']);
+});

@@ -84,3 +84,9 @@ test('keeps an invitation and drops its private reason', () => {
 
   expect(listActionItems(script, 'en')).toEqual(['both 01-15 Meeting at 10:00']);
 });
+
+test("does not title an appointment after the remote party's own", () => {
+  const script = 'R: I have a bunion appointment on Monday. U: Come by on Friday at ten. R: Fine.';
+
+  expect(listActionItems(script, 'en')).toEqual(['both 01-15 Meeting at 10:00']);
+});

@@ -1,10 +1,16 @@
 import {
   findSensitiveTerm,
-  listPrivateRemarks,
+  isNearPrivateRemark,
   listUnknownPhrases,
   type Source,
 } from '../text/privateWords';
-import { DISCLOSURE_QUESTION, SELF_DESCRIPTION_LEAD_IN } from '../vocabulary/privateMatters';
+import {
+  DISCLOSURE_QUESTION,
+  PERSONAL_REASON_LEAD_IN,
+  SELF_DESCRIPTION_LEAD_IN,
+} from '../vocabulary/privateMatters';
+
+const PERSONAL_LEAD_INS = [SELF_DESCRIPTION_LEAD_IN, PERSONAL_REASON_LEAD_IN];
 
 /** Returns true when quoting the clause of `source` could reveal a private matter. */
 export function isPrivateQuestion(source: Source): boolean {
@@ -14,7 +20,9 @@ export function isPrivateQuestion(source: Source): boolean {
   if (unknownStarts.length === 0) return false;
   return (
     DISCLOSURE_QUESTION.occursIn(clause) ||
-    unknownStarts.some((start) => SELF_DESCRIPTION_LEAD_IN.matchBefore(clause, start)) ||
-    listPrivateRemarks(source).length > 0
+    unknownStarts.some((start) =>
+      PERSONAL_LEAD_INS.some((leadIn) => leadIn.matchBefore(clause, start)),
+    ) ||
+    isNearPrivateRemark(source)
   );
 }

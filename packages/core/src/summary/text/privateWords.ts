@@ -52,13 +52,13 @@ export function findSensitiveTerm(words: Segment, source: Source): number | unde
   return listSensitiveIndexes(words).find((index) => !isWorkplace(words, index, source));
 }
 
-/** Returns the clauses around `source`, itself included, that are about a private matter. */
-export function listPrivateRemarks(source: Source): Clause[] {
+/** Returns true when a clause around `source`, itself included, is about a private matter. */
+export function isNearPrivateRemark(source: Source): boolean {
   const { conversation, clause } = source;
   return conversation.clauses
     .slice(Math.max(0, clause.index - MAX_CLAUSE_DISTANCE), clause.index + MAX_CLAUSE_DISTANCE + 1)
     .filter((other) => Math.abs(getUtteranceDistance(other, clause)) <= MAX_UTTERANCE_DISTANCE)
-    .filter(
+    .some(
       (other) => findSensitiveTerm(other, source) !== undefined || CONFIDENCE_CUE.occursIn(other),
     );
 }

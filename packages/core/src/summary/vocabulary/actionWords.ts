@@ -7,7 +7,7 @@ export const TRAILER = new Vocabulary({
     |we), (when|once|after|before|as soon as) (you|it|they), if (possible|that|you (like|want)),
     after (my|your|the|work|lunch|dinner|tea|school), (due|owing) to, on account of, what with,
     [right] (after|before) (this|that), like it, when (the|my) (kids|children), the same day,
-    given, considering, in (view|light) of, seeing (as|that), since, despite, while, thanks, thank you, okay $, ok $,
+    once (the|my|your), for (when|if), given, considering, in (view|light) of, seeing (as|that), since, despite, while, thanks, thank you, okay $, ok $,
     alright $, all right $, yeah, yes, no problem, just (in case|to be), to be (sure|safe),
     is (no problem|okay|good|fine) $, i promise, bye, no $, no (wait|sorry),
     (on|in|during) my (lunch|break|way)`,

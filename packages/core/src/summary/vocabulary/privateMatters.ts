@@ -28,13 +28,25 @@ export const PERSONAL_CLAUSE_START = new Vocabulary({
   nl: '(dat|of|waarom|wanneer|hoe) (ik|je|jij|u|hij|zij), die (is|was|heeft)',
 });
 
+/** Precedes the reason for time off or for an advance. */
+export const PERSONAL_REASON_LEAD_IN = new Vocabulary({
+  en: '(off|leave|advance) (for|to _) [a|an|the]',
+  nl: '(vrij|vrije dag|*verlof|voorschot) [_] voor [een|de|het]',
+});
+
 /** In a question, precedes what the speaker is or has: "can I drive | with | narcolepsy?". */
 export const SELF_DESCRIPTION_LEAD_IN = new Vocabulary({
-  en: `my, (that|if|because|since) i (am|was|have|had|take|use|wear) [been|got|had|on]
-    [a|an], (can|could|may|am|will) i ... (with|despite) [a|an], (someone|somebody|people) (with
-    |on) [a|an]`,
-  nl: `mijn, (dat|omdat|nu|terwijl) ik [een], (kan|mag|krijg) ik ... (met|ondanks) [een],
-    (iemand|mensen) met [een]`,
+  en: `my, for being, test for, after (a|an), i ... as (a|an), (that|if|because|since) i (am|was
+    |have|had|take|use|wear) [been|got|had] [a|an], if i get (a|an), i am on,
+    (can|could|may|am|will) i ... (with|despite) [a|an], (someone|somebody|people) (with|on) [a|an]`,
+  nl: `mijn, ik als, na een, testen ze op, (dat|omdat|nu|terwijl) ik [een], als ik een,
+    (kan|mag|krijg) ik ... (met|ondanks) [een], (iemand|mensen) met [een]`,
+});
+
+/** Makes the object of a verb such as "add" a piece of information about a person. */
+export const PERSONNEL_FILE = new Vocabulary({
+  en: '(to|in|on|from) (your|my|his|her|the) (file|notes|record)',
+  nl: '(in|aan|uit) (je|uw|mijn|het) dossier',
 });
 
 /** A question about the consequences of something in the speaker's private life. */
@@ -79,4 +91,13 @@ export const HARMLESS_LEAD_IN = new Vocabulary({
 export const CLIENT_LEAD_IN = new Vocabulary({
   en: '^ [with] the',
   nl: '^ [bij|met] (de|het)',
+});
+
+/** After the person who is told, starts what they are told. */
+export const REPORTED_SPEECH_START = new Vocabulary({ en: 'that _ _', nl: 'dat _ _' });
+
+/** From the remote party, these can name a visit to any doctor or office. */
+export const OWN_APPOINTMENT = new Vocabulary({
+  en: 'appointment, session, my _ (meeting|intake|review)',
+  nl: '*afspraak, *sessie, *bijeenkomst',
 });

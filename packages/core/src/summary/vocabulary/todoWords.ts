@@ -4,7 +4,7 @@ import { Vocabulary } from './Vocabulary';
 export const RUN_ON_START = new Vocabulary({
   en: `is, are, was, were, has, says, said, and (if|it|i|we|you|they|there) _, say $, you know,
     any _ $`,
-  nl: 'is, was, staat, moet, heeft, wordt, en (de|het) _ [_] (is|moet|staat|wordt)',
+  nl: 'is, was, zit, staat, moet, heeft, wordt, en (de|het) _ [_] (is|moet|staat|wordt)',
 });
 
 /** After a noun, starts a relative clause without a relative pronoun: "two newsletters | I made". */

@@ -7,8 +7,10 @@ export const CRIMINAL_RECORD: TermList = {
     detention, locked up, behind bars, (served|did|done|doing) time, (was|been|years|months)
     inside, sentenced, sentencing, (suspended|my|your|his|her) sentence, community service,
     (electronic|ankle) (tag|monitor), court, (an|my|your|the|that) (offence|offense), offender, felony, shoplift*,
+    remand, bail, (a|police) caution, halfway house, manslaughter, murder, prosecut*, charged with,
     theft, burglary, robbery, assault*, (drink|drunk) driving, drinkdriving, dui, driving ban`,
-  nl: `strafblad, strafzaak, strafbaar*, strafrecht*, *straf, veroorde*, gevangen*, bajes,
+  nl: `strafblad, strafzaak, strafbaar*, strafrecht*, strafbeschikking, doodslag, moord, borgtocht,
+    *straf, veroorde*, gevangen*, bajes,
     detentie*, gedetineerd*, vastgezeten, vast (gezeten|zat), vastzat, (heb|hebt|heeft) gezeten,
     (jaar|maanden) gezeten, in de (bak|cel), *arrest, gearresteerd, aanhouding, reclassering*,
     enkelband*, tbs, rechtbank, rechtszaak, rechter, politierechter, (mijn|je|de) zitting, justitie*, *delict*,
@@ -18,10 +20,10 @@ export const CRIMINAL_RECORD: TermList = {
 export const DEBTS: TermList = {
   shared: 'wsnp, bkr',
   en: `debt*, bailiff*, garnish*, bankrupt*, insolven*, arrears, creditors, evict*, food bank,
-    homeless*, collection agency`,
+    homeless*, collection agency, payday loan*, repossess*`,
   nl: `schuld, *schulden, gokschuld, schuldsanering*, schuldhulp*, schuldeiser*, schuldregeling,
     deurwaarder*, *beslag, beslaglegging, bewind*, budgetbeheer*, failliet, faillissement,
-    huurachterstand, betalingsachterstand, incassobureau, voedselbank, dakloos, daklozen*`,
+    flitskrediet, huurachterstand, betalingsachterstand, incassobureau, voedselbank, dakloos, daklozen*`,
 };
 
 export const FAMILY_MATTERS: TermList = {

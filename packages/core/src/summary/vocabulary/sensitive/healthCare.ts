@@ -5,25 +5,26 @@ export const TREATMENTS: TermList = {
     *transplant*, mammogra*, (ct|pet) scan, ctscan, pacemaker, stent, bypass, stoma*, insulin*,
     antibiot*, antidepress*, ritalin, lithium, predniso*, *azepam, *oxetine, sertraline,
     citalopram, oxycodon*, tramadol, metformin*, ozempic, epipen, hormo*, implant*, ambulance,
-    intensive care, hospice, revalid*`,
+    *cardiogram, audiogram, angiogra*, *cillin, *cilline, *mycin, *statin, *statine, *olol,
+    *azole, *triptan, *profen, warfarin, codein*, paracetamol, icu, nicu, intensive care, hospice, revalid*`,
   en: `*ectomy, *otomy, *oscopy, *plasty, surgery, surgical, operation, operated, (my|your|the) op,
     anaesthe*, treatment*, radiation, pills, tablets, meds, prescription*, morphine, steroid*,
     inhaler, injection*, infusion*, xray*, smear, checkup, recover*, crutches, plaster, splint,
     sling, (my|your|the|a) cast, stitches, prosthe*, catheter, root canal, hospitalis*,
-    hospitaliz*, admitted to, discharge (letter|date), emergency room, outpatient*`,
+    keyhole, sleep study, wisdom (tooth|teeth), hospitaliz*, admitted to, discharge (letter|date), emergency room, outpatient*`,
   nl: `*ectomie, *scopie, *operatie*, geopereerd, opereren, ingreep, onder het mes, narcose,
     *behandeling*, bestral*, *kuur, pillen, tabletten, morfine, *remmers, *verdunners, puffer,
     pufje*, injectie*, infuus, *punctie, rontgenfoto*, uitstrijkje, sterilisatie*, herstellende,
     (mijn|je|uw|zijn|haar) (herstel|opname), gips, krukken, spalk, mitella, hechtingen,
-    *prothese*, katheter*, spoedeisende, poli, polikliniek`,
+    *prothese*, couveuse, katheter*, spoedeisende, poli, polikliniek`,
 };
 
 export const PRACTITIONERS: TermList = {
   shared: `cardiolo*, oncolo*, neurolo*, gyn*, dermatolo*, urolo*, radiolo*, endocrin*, orthop*,
     internist, chiropract*`,
-  en: `doctor*, gp, dentist*, physio*, surgeon, physician, dietician, dietitian,
+  en: `*iatrist*, *iatrician, rheumatolo*, audiolo*, doctor*, gp, dentist*, physio*, surgeon, physician, dietician, dietitian,
     (my|your|his|her|from the|see the|see a) specialist`,
-  nl: `dokter*, *arts, *artsen*, fysio*, *chirurg*, dietist*, logopedi*, behandelaar,
+  nl: `podolo*, audicien, dokter*, *arts, *artsen*, fysio*, *chirurg*, dietist*, logopedi*, behandelaar,
     (mijn|je|uw|zijn|haar|van de|naar de) specialist`,
 };
 
@@ -50,9 +51,10 @@ export const PREGNANCY: TermList = {
     miscarr*, stillb*, *fertil*, (give|giving|gave|the) birth, childbirth, breastfeed*,
     (express|expressing|pump|pumping) milk, (lactation|pumping) room, caesarean, cesarean,
     csection, abortion, (weeks|months) (along|gone), (my|your|her) (due date|bump),
-    (i am|you are|she is) due (in|on), in labour`,
+    (i am|you are|she is) due (in|on), in labour, egg (retrieval|collection|freezing)`,
   nl: `*zwanger*, in verwachting, (ben|bent|is) ... uitgerekend, uitgerekend (ben|bent|is),
     uitgerekende, verloskundig*, vroedvrouw, *echo, miskraam, bevalling*, (moet|ga|gaat|ben|is
     |net) bevallen, kraamweek, kraamtijd, kraamverlof, kolven, kolf*, keizersnede*, abortus, *vruchtbaar*, kinderwens, weeen,
-    (kindje|kleintje) (op komst|verwacht|krijg*), # weken ver, moederschaps*`,
+    (kindje|kleintje) (op komst|verwacht|krijg*), # weken ver, moederschaps*, terugplaatsing,
+    curettage, eicel*`,
 };

@@ -6,8 +6,9 @@ export const RELIGION: TermList = {
     synago*, (yom|jom) (kippur|kipoer|kippoer), hanuk*, chanuk*, chanoek*, pesach,
     (rosh|rosj) has*, sukkot, soekot, purim, poerim, (bar|bat) mit*, rabbi, rabbijn, torah, thora, jehov*,
     protestant*, orthodox*, evangelic*, evangelis*, adventist*, baptist, mormo*, hindu*, sikh*, diwali,
-    divali, holi, navratri, puja, vaisakhi, gurdwara, mandir, vesak, rastafa*`,
-  en: `muslim*, sunni, shia, mosque, pray*, fasting, headscarf, veil, burqa, turban, kippah,
+    divali, holi, navratri, puja, vaisakhi, gurdwara, mandir, vesak, rastafa*, shul, sjoel,
+    nowruz, noroez, quaker*, bahai`,
+  en: `muslim*, sunni, shia, mosque, pray*, fasting, headscarf, head covering, ablution*, veil, burqa, turban, kippah,
     yarmulke, christian*, catholic*, church*, chapel, parish, congregation, kingdom hall, mass,
     sermon, worship*, sunday service, (during|for|in) lent, bible, priest, pastor, vicar,
     reformed, pentecostal, methodist, baptism, baptised, christening, communion, jew, jews, jewish, judaism,
@@ -32,7 +33,7 @@ export const ETHNIC_ORIGIN: TermList = {
     |iraqi|iranian|palestinian|ghanaian|nigerian|ethiopian|sudanese|indian|pakistani|chinese
     |indonesian|filipino|foreigner|immigrant)`,
   nl: `afkomst, komaf, huidskleur, migratieachtergrond, vluchteling*, gevlucht, asiel*, uitzetting,
-    ongedocumenteerd*, statushouder*, allochto*, zigeuner*, koerd*, oeigoer*, marokka*, turks*,
+    ongedocumenteerd*, statushouder*, allochto*, zigeuner*, woonwagen*, koerd*, oeigoer*, marokka*, turks*,
     turken, surina*, antillia*, somali*, eritre*, syrisch*, syrier*, moluk*, afrikaan*, aziat*,
     (zwarte|donkere|witte|blanke) (mensen|man|vrouw|huid), (afghaan*|irakees|iraans|palestijn*
     |ghanees|nigeriaan*|ethiopisch|soedanees|pakistaan*|chinees|indisch|buitenlander) (ben|bent|is)`,
