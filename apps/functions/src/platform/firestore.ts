@@ -18,7 +18,7 @@ import {
 } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
-const MAX_IN_FILTER_LENGTH = 30;
+export const MAX_IN_FILTER_LENGTH = 30;
 
 /** Spread into every write to a document that phones listen to. */
 export const SERVER_UPDATED_AT = { serverUpdatedAt: FieldValue.serverTimestamp() };

@@ -14,7 +14,7 @@ import { buildOptOut, createTaskBackend } from '../../../../../tests/support/tas
 import { getCollection, getOrganizations } from '../../platform/firestore';
 import { cancelOpenTasks } from './cancelOpenTasks';
 import { dispatchDueTasks } from './dispatchDueTasks';
-import { rescheduleReadyTasks } from './rescheduleReadyTasks';
+import { RESCHEDULE_BATCH_SIZE, rescheduleReadyTasks } from './rescheduleReadyTasks';
 
 type TaskBackend = Awaited<ReturnType<typeof createTaskBackend>>;
 
@@ -201,7 +201,9 @@ test("rescheduling applies a contact's call and opt-out to that contact's task o
 
 test('rescheduling covers more tasks than one batch holds', async () => {
   const backend = await createTaskBackend();
-  const tasks = Array.from({ length: 61 }, (_, index) => buildAiTask({ id: `task-${index}` }));
+  const tasks = Array.from({ length: RESCHEDULE_BATCH_SIZE + 1 }, (_, index) =>
+    buildAiTask({ id: `task-${index}` }),
+  );
   await backend.writeDocuments('aiTasks', ...tasks);
   await backend.updateOrganization({ subscriptionActive: false });
 

@@ -7,7 +7,8 @@ import { loadRecentCalls } from '../calls/loadRecentCalls';
 import { getTaskContext, loadContextDocuments } from './loadTaskContext';
 import { getTaskSchedule, isDue } from './scheduleTask';
 
-const BATCH_SIZE = 60;
+/** Each batch is one transaction with a fixed number of requests. */
+export const RESCHEDULE_BATCH_SIZE = 250;
 
 async function rescheduleBatch(
   { firestore, clock }: Dependencies,
@@ -43,8 +44,8 @@ export async function rescheduleReadyTasks(
   let query = tasks.where('status', '==', 'ready');
   if (contactId !== undefined) query = query.where('contactId', '==', contactId);
   const taskIds = (await query.select().get()).docs.map(({ id }) => id);
-  for (let index = 0; index < taskIds.length; index += BATCH_SIZE) {
-    await rescheduleBatch(dependencies, orgId, taskIds.slice(index, index + BATCH_SIZE));
+  for (let index = 0; index < taskIds.length; index += RESCHEDULE_BATCH_SIZE) {
+    await rescheduleBatch(dependencies, orgId, taskIds.slice(index, index + RESCHEDULE_BATCH_SIZE));
   }
 }
 

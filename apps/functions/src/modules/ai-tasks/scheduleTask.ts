@@ -1,10 +1,10 @@
-import type { AiTask, Call } from '@callega/core/documents';
+import type { AiTask } from '@callega/core/documents';
 import { countOutgoingCallsToday, getNextAttempt } from '@callega/core/scheduling';
 import { addMinutes } from 'date-fns/addMinutes';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { loadRecentCalls } from '../calls/loadRecentCalls';
+import { loadRecentCalls, type RecentCall } from '../calls/loadRecentCalls';
 import type { TaskContext } from './loadTaskContext';
 
 /** The longest timeout that a Firestore trigger can have. */
@@ -39,7 +39,7 @@ export function isDue({ status, nextAttemptAt }: TaskSchedule, now: Date): boole
 export function getTaskSchedule(
   task: SchedulingFields,
   context: TaskContext,
-  recentCalls: Call[],
+  recentCalls: RecentCall[],
   now: Date,
 ): TaskSchedule {
   if (!context.isCallable) return getClosedSchedule('cancelled');

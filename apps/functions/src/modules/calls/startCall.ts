@@ -1,6 +1,5 @@
 import type { CallableRequest, CallableResponses } from '@callega/core/api';
 import { createRingingCall } from '@callega/core/calls';
-import type { Call } from '@callega/core/documents';
 import { countOutgoingCallsToday, isDailyLimitReached } from '@callega/core/scheduling';
 import type { Firestore } from 'firebase-admin/firestore';
 
@@ -12,7 +11,7 @@ import { createRefusal } from '../../platform/refusals';
 import type { Dependencies } from '../../services/Dependencies';
 import { findContactsByNumber } from './findContactsByNumber';
 import { getNumberRefusalReason } from './getNumberRefusalReason';
-import { loadRecentCalls } from './loadRecentCalls';
+import { loadRecentCalls, type RecentCall } from './loadRecentCalls';
 
 interface Callee {
   contactId: string | null;
@@ -44,7 +43,7 @@ function assertCallableNumber(phoneNumber: string): void {
   if (reason !== null) throw createRefusal(reason, `phoneNumber ${phoneNumber} cannot be dialed`);
 }
 
-function assertNoAiCallInProgress(recentCalls: Call[]): void {
+function assertNoAiCallInProgress(recentCalls: RecentCall[]): void {
   const aiCall = recentCalls.find((call) => call.agent === 'ai' && call.endedAt === null);
   if (aiCall !== undefined) {
     throw createRefusal('aiCallInProgress', `AI callId ${aiCall.id} to this contact has not ended`);
