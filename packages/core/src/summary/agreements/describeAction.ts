@@ -22,16 +22,14 @@ import { DELIVERABLE } from '../vocabulary/nouns';
 import { IMPERSONAL_VERBS, VERB_SPELLINGS } from '../vocabulary/todoWords';
 import { SENDING_VERBS } from '../vocabulary/verbIdioms';
 import { hasPronounObject } from './parseAction';
-import { removePrivatePhrase } from './removePrivatePhrase';
 import {
   describeNoun,
   type DescriptionContext,
   hasThingObject,
   resolvePronouns,
 } from './resolvePronouns';
+import { selectWords } from './selectWords';
 import { getAssignee, type SpeechAct } from './SpeechAct';
-import { removeDanglingEnd, removeRunOn } from './tidyComplement';
-import { trimComplement } from './trimComplement';
 
 /** Returns the object that the speaker left out, as in "yes, I will send". */
 function describeOmittedObject(
@@ -128,11 +126,6 @@ function orderDutchWords(
   return [object, ...parts];
 }
 
-function hasObject({ verbClass }: SpeechAct, words: Segment): boolean {
-  if (listContentWords(words).length > 0) return true;
-  return verbClass !== 'transfer' && words.tokens.length > 0;
-}
-
 /** Returns neutral wording for an act whose object is private. */
 function describePrivateAction({ verbClass, clause }: SpeechAct): string {
   const wording = WORDING[clause.language];
@@ -141,14 +134,8 @@ function describePrivateAction({ verbClass, clause }: SpeechAct): string {
 
 /** Returns an act as a verb phrase in lowercase: "send forklift certificate", "cv sturen". */
 export function describeAction(act: SpeechAct, context: DescriptionContext): string {
-  const { conversation } = context;
-  const spokenWords = removeRunOn(trimComplement(act, conversation.today), act);
-  const safeWords = removePrivatePhrase(spokenWords, act.verb, {
-    conversation,
-    clause: act.clause,
-  });
-  if (safeWords !== spokenWords && !hasObject(act, safeWords)) return describePrivateAction(act);
-  const words = removeDanglingEnd(safeWords, act);
+  const words = selectWords(act, context.conversation);
+  if (!words) return describePrivateAction(act);
   const orderWords = words.language === 'en' ? orderEnglishWords : orderDutchWords;
   return orderWords(act, words, context, VERB_SPELLINGS.get(act.verb) ?? act.verb)
     .filter(Boolean)

@@ -147,8 +147,7 @@ function suppliesObject(act: SpeechAct, next: SpeechAct | undefined, frame: Fram
   );
 }
 
-/** Returns the promises, offers and requests in a clause. */
-export function parseSpeechActs(clause: Clause): SpeechAct[] {
+function parseClause(clause: Clause): SpeechAct[] {
   if (BACKGROUND_CLAUSE_START.matchAt(clause, 0) || isMeetingAgenda(clause)) return [];
   for (const frame of FRAMES) {
     const marker = frame.marker.findFirst(clause);
@@ -161,4 +160,14 @@ export function parseSpeechActs(clause: Clause): SpeechAct[] {
     return acts.filter((act) => !isIdiom(act));
   }
   return parseEllipticalRequest(clause);
+}
+
+/** Agreements and open questions read the same clauses. */
+const actsByClause = new WeakMap<Clause, SpeechAct[]>();
+
+/** Returns the promises, offers and requests in a clause. */
+export function parseSpeechActs(clause: Clause): SpeechAct[] {
+  const acts = actsByClause.get(clause) ?? parseClause(clause);
+  actsByClause.set(clause, acts);
+  return acts;
 }

@@ -19,10 +19,10 @@ export const WORK_TERM = new Vocabulary({
     leeftijd, *saldo, verlof, opzeg*, *pauze*, huur, hypotheek, reis*, *auto, *bus, busje, *wagen,
     *truck, fiets, scooter, trein, taxi, *vervoer, ov, *machine*, gereedschap, spullen, telefoon,
     systeem, site, website, linkedin, digid, kandidatuur, keuze, *uren, *dagen, *jaren, jaar,
-    periodiek*, schaal, fooi*, *geld, *budget, *bevoegdheid, *pas, *papier, *brevet, abonnement,
+    periodiek*, schaal, fooi*, *geld, *budget, *bevoegdheid, *pas, *papier, *brevet, *verslag, abonnement,
     tijdelijk*, parttime, fulltime, student, zzp*, engels*, nederlands*, duits*, taal, man, vrouw,
     partner, moeder, vader, ouders, gezin, kinderen, oud, oude, nieuw, laatste, huidige, vorige,
-    opgebouwde, lopende, eigen, extra, vrije, kant, begin*, krijg*, interesse`,
+    opgebouwde, lopende, eigen, extra, vrije, kant, interesse`,
 });
 
 /** A job title that says nothing about the work. */

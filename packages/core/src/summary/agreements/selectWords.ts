@@ -1,0 +1,54 @@
+import type { Conversation, Segment } from '../conversation/Conversation';
+import { isContentWord, listContentWords, sliceSegment } from '../conversation/segments';
+import { BACK_REFERENCE, SUBORDINATOR } from '../vocabulary/actionWords';
+import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
+import { BARE_RELATIVE_START, DANGLING_END, RUN_ON_START } from '../vocabulary/todoWords';
+import { CLAUSE_TAKING_VERBS } from '../vocabulary/verbIdioms';
+import type { Action } from './parseAction';
+import { removePrivatePhrase } from './removePrivatePhrase';
+import type { SpeechAct } from './SpeechAct';
+import { trimComplement } from './trimComplement';
+
+/** Cuts the speech that follows the object: "send two newsletters | I made". */
+function removeRunOn(words: Segment, { verb, verbClass }: Action): Segment {
+  if (CLAUSE_TAKING_VERBS.has(verb)) return words;
+  const embedded = EMBEDDED_QUESTION_START.findFirst(words) ?? SUBORDINATOR.findFirst(words);
+  const mainClause = sliceSegment(words, 0, embedded?.start);
+  const relativeClause = BARE_RELATIVE_START.findAll(words).find(
+    ({ start }) => verbClass === 'transfer' && isContentWord(words, start - 1),
+  );
+  const runOn = RUN_ON_START.findFirst(mainClause) ?? relativeClause;
+  return runOn ? sliceSegment(words, 0, runOn.start) : words;
+}
+
+/** Drops last words that lead nowhere: "mail two vacancies | near". */
+function removeDanglingEnd(words: Segment, { complement }: Action): Segment {
+  // The preposition in "ik stuur er een foto van" gets its object from the referent.
+  if (BACK_REFERENCE.occursIn(complement)) return words;
+  return sliceSegment(words, 0, DANGLING_END.skipBackward(words, words.tokens.length));
+}
+
+function hasObject({ verbClass }: Action, words: Segment): boolean {
+  if (listContentWords(words).length > 0) return true;
+  return verbClass !== 'transfer' && words.tokens.length > 0;
+}
+
+function reduceComplement(act: SpeechAct, conversation: Conversation): Segment | null {
+  const spokenWords = removeRunOn(trimComplement(act, conversation.today), act);
+  const safeWords = removePrivatePhrase(spokenWords, act.verb, {
+    conversation,
+    clause: act.clause,
+  });
+  const isObjectPrivate = safeWords !== spokenWords && !hasObject(act, safeWords);
+  return isObjectPrivate ? null : removeDanglingEnd(safeWords, act);
+}
+
+/** A task is written as a to-do, as an agreement and in the summary's text. */
+const wordsByComplement = new WeakMap<Segment, Segment | null>();
+
+/** Returns the speaker's words that a to-do repeats, or null when the whole object is private. */
+export function selectWords(act: SpeechAct, conversation: Conversation): Segment | null {
+  const words = wordsByComplement.get(act.complement) ?? reduceComplement(act, conversation);
+  wordsByComplement.set(act.complement, words);
+  return words;
+}
