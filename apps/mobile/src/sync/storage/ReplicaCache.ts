@@ -53,7 +53,8 @@ export class ReplicaCache {
     const manifest = parseStoredValue(manifestSchema, await storage.getItem(this.manifestKey));
     if (manifest === undefined) return undefined;
 
-    const shardSchema = z.array(documentSchemas[this.name]);
+    // Validating every document dominates the load time unless the schema is compiled.
+    const shardSchema = z.compile(z.array(documentSchemas[this.name]));
     const entries = manifest.shardKeys.length > 0 ? await storage.multiGet(manifest.shardKeys) : [];
     this.shards = entries.flatMap(([key, json]) => {
       const documents = parseStoredValue(shardSchema, json);
