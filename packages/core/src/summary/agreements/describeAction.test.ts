@@ -51,3 +51,21 @@ test('prefers a form as the thing that is completed', () => {
 
   expect(listActionItems(script, 'en')).toEqual(['remote 01-13 Complete screening form']);
 });
+
+test('reads the Dutch "wat" before a plural as "some"', () => {
+  expect(listActionItems('U: Ik zoek vandaag wat vacatures voor je uit.', 'nl')).toEqual([
+    'user 01-13 Vacatures uitzoeken',
+  ]);
+});
+
+test('keeps a date that is passed on', () => {
+  expect(listActionItems('U: Ik meld morgen bij de klant dat het 1 juni wordt.', 'nl')).toEqual([
+    'user 01-14 Melden bij de klant dat het 1 juni wordt',
+  ]);
+});
+
+test('drops the capital of a noun that opened a sentence', () => {
+  expect(listActionItems("R: Rota ready? U: I'll send it today.", 'en')).toEqual([
+    'user 01-13 Send rota',
+  ]);
+});

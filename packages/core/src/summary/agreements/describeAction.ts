@@ -9,6 +9,7 @@ import {
   POSTVERBAL_START,
   SPEAKER_PRONOUN,
   SUBJECT_LEAD_IN,
+  SUBORDINATOR,
   THING_PRONOUN,
 } from '../vocabulary/actionWords';
 import {
@@ -19,15 +20,11 @@ import {
   PURPOSE_START,
 } from '../vocabulary/grammar';
 import { DELIVERABLE } from '../vocabulary/nouns';
-import { IMPERSONAL_VERBS, VERB_SPELLINGS } from '../vocabulary/todoWords';
+import { IMPERSONAL_VERBS, PARTICLE_OBJECT, VERB_SPELLINGS } from '../vocabulary/todoWords';
 import { SENDING_VERBS } from '../vocabulary/verbIdioms';
+import { describeNoun } from './describeNoun';
 import { hasPronounObject } from './parseAction';
-import {
-  describeNoun,
-  type DescriptionContext,
-  hasThingObject,
-  resolvePronouns,
-} from './resolvePronouns';
+import { type DescriptionContext, hasThingObject, resolvePronouns } from './resolvePronouns';
 import { selectWords } from './selectWords';
 import { getAssignee, type SpeechAct } from './SpeechAct';
 
@@ -39,7 +36,7 @@ function describeOmittedObject(
 ): string {
   const { referent, names, style } = context;
   const hasPerson = LISTENER_PRONOUN.occursIn(words) || SPEAKER_PRONOUN.occursIn(words);
-  if (hasThingObject(words)) return '';
+  if (hasThingObject(words) || PARTICLE_OBJECT.occursIn(words)) return '';
   if (act.verbClass === 'inquiry') {
     return referent && words.tokens.length === 0 && words.language === 'nl'
       ? describeNoun(referent, style === 'sentence')
@@ -48,6 +45,7 @@ function describeOmittedObject(
   if (act.verbClass === 'contact') {
     const isBare =
       words.tokens.length === 0 ||
+      act.verb.endsWith(' with') ||
       (SUBJECT_LEAD_IN.matchAt(words, 0) !== null && !PREPOSITION.matchAt(words, 1));
     if (hasPerson || !isBare || IMPERSONAL_VERBS.has(act.verb)) return '';
     return act.verb === 'terugkomen' ? 'erop' : names[getOtherSide(getAssignee(act))];
@@ -73,7 +71,9 @@ function orderEnglishWords(
   const object = describeOmittedObject(act, words, context);
   // "Fill it in" becomes "fill in the form".
   const movesParticle =
-    FINAL_PARTICLE.matchBefore(words) && context.referent && (object || hasPronounObject(act));
+    FINAL_PARTICLE.matchBefore(words) &&
+    context.referent &&
+    (object || (hasPronounObject(act) && parts[0] !== words.tokens[0]?.word));
   return movesParticle
     ? [verb, ...parts.slice(-1), object, ...parts.slice(0, -1)]
     : [verb, object, ...parts];
@@ -82,7 +82,8 @@ function orderEnglishWords(
 /** The verb goes last when its object follows a phrase: "voor de badge een foto sturen". */
 function findDutchVerbIndex(words: Segment): number {
   const start = POSTVERBAL_START.findFirst(words)?.start ?? words.tokens.length;
-  const mainClause = sliceSegment(words, 0, EMBEDDED_QUESTION_START.findFirst(words)?.start);
+  const embedded = EMBEDDED_QUESTION_START.findFirst(words) ?? SUBORDINATOR.findFirst(words);
+  const mainClause = sliceSegment(words, 0, embedded?.start);
   const hasLateObject = DETERMINER.findAll(mainClause).some(
     (determiner) => determiner.start > start && !PREPOSITION.matchBefore(words, determiner.start),
   );

@@ -12,16 +12,16 @@ import { isNegated } from '../conversation/stance';
 import { addValueContexts } from '../conversation/valueContexts';
 import { DEADLINE_LEAD_IN, LISTENER_PRONOUN, OWN_OCCASION, THEN } from '../vocabulary/actionWords';
 import { UNAVAILABLE_PERIOD } from '../vocabulary/availability';
-import { DISCOURSE_MARKER, EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
-import { MEETING_NAME } from '../vocabulary/meetings';
-import { NEGATION } from '../vocabulary/replies';
 import {
-  LACK,
   NEXT_MORNING,
   SHORTLY,
   STRANDED_PREPOSITION,
   SUBJECT_DATE_LEAD_IN,
-} from '../vocabulary/speechActs';
+} from '../vocabulary/deadlines';
+import { DISCOURSE_MARKER, EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
+import { MEETING_NAME } from '../vocabulary/meetings';
+import { NEGATION } from '../vocabulary/replies';
+import { LACK } from '../vocabulary/speechActs';
 import { hasPronounObject } from './parseAction';
 import type { SpeechAct } from './SpeechAct';
 

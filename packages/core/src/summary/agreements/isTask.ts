@@ -10,12 +10,12 @@ import {
   THING_SUBJECT,
 } from '../vocabulary/actionWords';
 import { START_STATEMENT } from '../vocabulary/availability';
+import { BEFORE_HOUR, SHORTLY } from '../vocabulary/deadlines';
 import type { Frame } from '../vocabulary/Frame';
 import { COLLECTIVE_SUBJECT, DETERMINER } from '../vocabulary/grammar';
 import { MEETING } from '../vocabulary/meetings';
 import { DELIVERABLE, PARTY, WORKED_HOURS } from '../vocabulary/nouns';
 import {
-  BEFORE_HOUR,
   BRINGING,
   CREATION,
   DELIVERY_CUE,
@@ -23,7 +23,7 @@ import {
   HANDOVER_CUE,
   INDEFINITE_OBJECT,
   LOOKUP,
-  SHORTLY,
+  OTHER_MAIN_VERB,
   SPOKEN_DETAIL,
 } from '../vocabulary/speechActs';
 import { DO_VERBS } from '../vocabulary/verbIdioms';
@@ -133,6 +133,7 @@ function hasDeliverableObject({ clause, complement }: SpeechAct): boolean {
 /** "You'll get" and "I need" are tasks when their object is something to hand over. */
 function isHandover(act: SpeechAct): boolean {
   const { clause, complement } = act;
+  if (OTHER_MAIN_VERB.occursIn(complement)) return false;
   if (hasDeliverableObject(act)) return true;
   const hasDate = clause.dates.length > 0 || BEFORE_HOUR.occursIn(clause);
   const hasKeywords = listKeywords(complement).length > 0;
@@ -160,18 +161,11 @@ function asksForStartDate(act: SpeechAct): boolean {
   return listKeywords(act.complement).length === 0 && !hasPronounObject(act);
 }
 
-/** "You have to scan the boxes" describes a job. */
-function describesJobDuty(act: SpeechAct, frame: Frame): boolean {
-  const isInstruction =
-    act.kind === 'request' && !act.clause.isQuestion && frame.verb === 'following';
-  return isInstruction && !hasFutureDate(act.clause) && !isAboutWork(act);
-}
-
 /** Returns true when the words describe a piece of work, or refer to one with a pronoun. */
 export function isTask(act: SpeechAct, frame: Frame): boolean {
   if (!fitsFrame(act, frame) || happensInCall(act) || asksForStartDate(act)) return false;
   if (frame.isAmbiguous && !pointsToFuture(act, frame)) return false;
   const hasImpliedVerb = typeof frame.verb !== 'string';
   if (hasImpliedVerb && act.verbClass === 'transfer') return isHandover(act);
-  return act.verbClass === 'light' ? isLightVerbTask(act, frame) : !describesJobDuty(act, frame);
+  return act.verbClass !== 'light' || isLightVerbTask(act, frame);
 }

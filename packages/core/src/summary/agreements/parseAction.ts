@@ -9,6 +9,7 @@ import {
   THING_PRONOUN,
   TIME_NOUN,
 } from '../vocabulary/actionWords';
+import { BEFORE_HOUR } from '../vocabulary/deadlines';
 import { getDutchInfinitive } from '../vocabulary/dutchInflection';
 import {
   DETERMINER,
@@ -19,7 +20,7 @@ import {
   PURPOSE_START,
   SUBJECT_PRONOUN,
 } from '../vocabulary/grammar';
-import { BEFORE_HOUR, PREVERB, STARTING_TO } from '../vocabulary/speechActs';
+import { PREVERB, STARTING_TO } from '../vocabulary/speechActs';
 import { DUTCH_VERB_IDIOMS, PHRASAL_VERBS } from '../vocabulary/verbIdioms';
 import { BASE_FORMS, VERB_CLASSES, type VerbClass } from '../vocabulary/verbs';
 

@@ -11,6 +11,7 @@ import { isCondition } from '../conversation/sentences';
 import { isNegated } from '../conversation/stance';
 import { COORDINATOR, SUBORDINATOR } from '../vocabulary/actionWords';
 import { SUBJECT_VERB } from '../vocabulary/clauseCores';
+import { BEFORE_HOUR } from '../vocabulary/deadlines';
 import type { Frame } from '../vocabulary/Frame';
 import { FRAMES } from '../vocabulary/frames';
 import {
@@ -101,7 +102,8 @@ function isIdiom({ clause, start, end }: SpeechAct): boolean {
   const isDated = clause.dates.some(
     (date) => !isSubjectDate(clause, date) && !(date.kind === 'today' && givesReason),
   );
-  if (!isDated && CALL_MANAGEMENT.occursIn(removeRanges(clause, clause.dates))) return true;
+  const isLater = isDated || BEFORE_HOUR.occursIn(clause);
+  if (!isLater && CALL_MANAGEMENT.occursIn(removeRanges(clause, clause.dates))) return true;
   return [PLEASANTRY, PRIVATE_LIFE, STATIVE_IDIOM].some((idiom) => idiom.occursIn(words));
 }
 

@@ -1,13 +1,6 @@
 import type { Conversation, Segment, Side } from '../conversation/Conversation';
-import {
-  getOtherSide,
-  isContentWord,
-  listContentWords,
-  sliceSegment,
-} from '../conversation/segments';
+import { getOtherSide, listContentWords, sliceSegment } from '../conversation/segments';
 import { formatPhrase } from '../text/formatting';
-import { isSensitive } from '../text/sensitiveData';
-import { WORDING } from '../text/wording';
 import {
   DEMONSTRATIVE,
   FUSED_PRONOUN,
@@ -21,9 +14,9 @@ import {
   THING_PRONOUN,
 } from '../vocabulary/actionWords';
 import { DETERMINER, EMBEDDED_QUESTION_START, PREPOSITION } from '../vocabulary/grammar';
-import { DELIVERABLE, DEPARTMENT, NEUTER_NOUN } from '../vocabulary/nouns';
 import { SENDING_VERBS } from '../vocabulary/verbIdioms';
 import { VERB_CLASSES } from '../vocabulary/verbs';
+import { describeNoun, getDefiniteArticle } from './describeNoun';
 import { startsNounPhrase, takesThing } from './parseAction';
 import { getAssignee, type SpeechAct } from './SpeechAct';
 
@@ -65,20 +58,6 @@ const THIRD_PERSON_FORMS = new Map(
 /** English verbs that read well without "it". */
 const INTRANSITIVE_VERBS = new Set(['ask', 'check', 'find', 'doublecheck']);
 
-function getDefiniteArticle(segment: Segment, nounStart: number): string {
-  if (segment.language === 'en') return 'the';
-  let head = nounStart;
-  while (isContentWord(segment, head + 1) && !DELIVERABLE.matchAt(segment, head)) head += 1;
-  return NEUTER_NOUN.matchAt(segment, head) ? 'het' : 'de';
-}
-
-export function describeNoun(noun: Segment, hasArticle: boolean): string {
-  if (isSensitive(noun)) return WORDING[noun.language].personalDocument;
-  return hasArticle && !DEPARTMENT.occursIn(noun)
-    ? `${getDefiniteArticle(noun, 0)} ${formatPhrase(noun)}`
-    : formatPhrase(noun);
-}
-
 function getSpelling({ words, index }: Position): string {
   return formatPhrase(sliceSegment(words, index, index + 1));
 }
@@ -86,7 +65,8 @@ function getSpelling({ words, index }: Position): string {
 function isDirectObject({ words, index }: Position): boolean {
   return (
     listContentWords(sliceSegment(words, 0, index)).length === 0 &&
-    !PREPOSITION.matchBefore(words, index)
+    !PREPOSITION.matchBefore(words, index) &&
+    !PERSON_PRONOUN.matchAt(words, index - 1)
   );
 }
 

@@ -1,32 +1,35 @@
 import { type DateMention, findClockTimes, findDates, type TokenRange } from '../../language';
 import type { Segment } from '../conversation/Conversation';
-import {
-  isContentWord,
-  overlapsRanges,
-  removeRanges,
-  replaceRange,
-  sliceSegment,
-} from '../conversation/segments';
+import { overlapsRanges, removeRanges, replaceRange, sliceSegment } from '../conversation/segments';
 import { formatDate } from '../text/formatting';
 import { WORDING } from '../text/wording';
-import { BENEFICIARY, DEADLINE_LEAD_IN, PADDING, TRAILER } from '../vocabulary/actionWords';
+import {
+  BENEFICIARY,
+  DEADLINE_LEAD_IN,
+  PADDING,
+  SUBORDINATOR,
+  TRAILER,
+} from '../vocabulary/actionWords';
+import { BEFORE_HOUR } from '../vocabulary/deadlines';
 import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
-import { BEFORE_HOUR } from '../vocabulary/speechActs';
-import { MAIN_CLAUSE_WORD } from '../vocabulary/todoWords';
+import { INDEFINITE_QUANTITY, MAIN_CLAUSE_WORD, SENDING_PARTICLE } from '../vocabulary/todoWords';
 import { isFinalDeadline, isSubjectDate } from './findDueDate';
-import { type Action, takesThing } from './parseAction';
+import { type Action, startsNounPhrase } from './parseAction';
 
 function includeLeadIn(segment: Segment, { start, end }: TokenRange): TokenRange {
   return { start: DEADLINE_LEAD_IN.skipBackward(segment, start), end };
 }
 
 /** Drops a deadline, and spells out any other date, because "tomorrow" is wrong a day later. */
-function rewriteDate(segment: Segment, date: DateMention): Segment {
+function rewriteDate(segment: Segment, date: DateMention, dateIndex: number): Segment {
   const { language } = segment;
   if (segment.tokens[date.end - 1]?.text.endsWith("'s")) return replaceRange(segment, date, 'the');
-  const isEmbedded = EMBEDDED_QUESTION_START.occursIn(
-    sliceSegment(segment, 0, Math.max(0, date.start - 1)),
-  );
+  // The second date in "I'll tell them today that you start on Monday" is what is told.
+  const isReported =
+    dateIndex > 0 && (SUBORDINATOR.findFirst(segment)?.start ?? Infinity) < date.start;
+  const isEmbedded =
+    isReported ||
+    EMBEDDED_QUESTION_START.occursIn(sliceSegment(segment, 0, Math.max(0, date.start - 1)));
   if ((!isEmbedded || isFinalDeadline(segment, date)) && !isSubjectDate(segment, date)) {
     return date.kind === 'month' ? segment : removeRanges(segment, [includeLeadIn(segment, date)]);
   }
@@ -39,9 +42,23 @@ function rewriteDate(segment: Segment, date: DateMention): Segment {
   );
 }
 
+function removeIndefiniteQuantity(segment: Segment): Segment {
+  const phrases = INDEFINITE_QUANTITY.findAll(segment);
+  return removeRanges(
+    segment,
+    phrases.map(({ start }) => ({ start, end: start + 1 })),
+  );
+}
+
+/** Tells the possessive in "van je | werk" from the pronoun in "van mij | twee cv's". */
+function precedesNoun(segment: Segment, end: number): boolean {
+  return startsNounPhrase(segment, end) && segment.tokens[end]?.value === undefined;
+}
+
 /** Reduces the words around a verb to those that belong in a to-do. */
 export function trimComplement(action: Action, today: string): Segment {
-  const { complement, verbClass } = action;
+  const { verb, verbClass } = action;
+  const complement = removeIndefiniteQuantity(action.complement);
   const { language } = complement;
   const dates = findDates(complement.tokens, language, today);
   const times = findClockTimes(complement.tokens, language).filter(
@@ -53,13 +70,14 @@ export function trimComplement(action: Action, today: string): Segment {
   const undated = shiftedDates.reduceRight(rewriteDate, timeless);
   const core = sliceSegment(undated, 0, TRAILER.findFirst(undated)?.start);
   const beneficiaries = BENEFICIARY.findAll(core).filter(({ end }) =>
-    language === 'en' ? verbClass !== 'contact' : !isContentWord(core, end),
+    language === 'en' ? verbClass !== 'contact' : !precedesNoun(core, end),
   );
   const mainClause = sliceSegment(core, 0, EMBEDDED_QUESTION_START.findFirst(core)?.start);
   return removeRanges(core, [
     ...beneficiaries,
+    ...(verbClass === 'transfer' && verb !== 'hand' ? SENDING_PARTICLE.findAll(core) : []),
     ...PADDING.findAll(core),
     ...BEFORE_HOUR.findAll(core),
-    ...MAIN_CLAUSE_WORD.findAll(takesThing(action) ? core : mainClause),
+    ...MAIN_CLAUSE_WORD.findAll(mainClause),
   ]);
 }

@@ -76,3 +76,17 @@ test('the text without facts names the subject of a call that had only facts', (
     'The call was about the work that Mila is looking for. No follow-up was agreed.',
   );
 });
+
+test('lists the next steps in the order of the call', () => {
+  const { summary } = summarizeScript("U: I'll send the form today. R: I'll sign it tomorrow.");
+
+  expect(summary.text).toBe(
+    'The recruiter will send the form on 13 January. Mila will sign the form by 14 January.',
+  );
+});
+
+test('says that a private question is open without quoting it', () => {
+  const { summary } = summarizeScript("R: Can I work with diabetes? U: I don't know.");
+
+  expect(summary.text).toContain('A question about a personal matter is still open.');
+});

@@ -3,18 +3,20 @@ import { Vocabulary } from './Vocabulary';
 
 /** Starts the part of a clause that a to-do leaves out: reasons, conditions and courtesies. */
 export const TRAILER = new Vocabulary({
-  en: `so, because, and then, (when|once|after|before|as soon as|if|what|that|which|whatever) (i
-    |we), (when|once|after|before|as soon as) (you|it|they), if (possible|that|you (like|want)),
+  en: `so, because, and then,
+    (when|once|after|before|as soon as|if|what|that|which|whatever) (i|we),
+    (when|once|after|before|as soon as) (you|it|they), if (possible|that|you (like|want)),
     after (my|your|the|work|lunch|dinner|tea|school), (due|owing) to, on account of, what with,
     [right] (after|before) (this|that), like it, when (the|my) (kids|children), the same day,
-    once (the|my|your), for (when|if), given, considering, in (view|light) of, seeing (as|that), since, despite, while, thanks, thank you, okay $, ok $,
-    alright $, all right $, yeah, yes, no problem, just (in case|to be), to be (sure|safe),
-    is (no problem|okay|good|fine) $, i promise, bye, no $, no (wait|sorry),
-    (on|in|during) my (lunch|break|way)`,
+    once (the|my|your), for (when|if), given, considering, in (view|light) of, seeing (as|that),
+    since, despite, while, thanks, thank you, okay $, ok $, alright $, all right $, yeah, yes,
+    no problem, just (in case|to be), to be (sure|safe), is (no problem|okay|good|fine) $,
+    i promise, bye, no $, no (wait|sorry), (on|in|during) my (lunch|break|way)`,
   nl: `zodat, want, omdat, dus, en dan, (als|zodra|wanneer|nadat|voordat) _,
     (wat|die|dat|of) (ik|we), na (mijn|het (werk|eten)|de (lunch|pauze)|school|werktijd), dank,
     vanwege, wegens, gezien (je|uw|de|het|mijn), in verband met, aangezien, doordat, ondanks,
-    in plaats van, bedankt, oke, ja, geen probleem, is (goed|geen|dat), voor de zekerheid, beloofd, doei, nee`,
+    in plaats van, bedankt, oke, ja, geen probleem, is (goed|geen|dat), voor de zekerheid, beloofd,
+    doei, nee`,
 });
 
 /** Words that add nothing to a to-do. */
@@ -23,14 +25,14 @@ export const PADDING = new Vocabulary({
     definitely, actually, really, anyway, still, already, first $, first thing, later [on],
     shortly, soon, sometime, at some point, at the [very] latest, for sure, of course, myself,
     yourself, personally, straight, directly, instead $, latest $, though, by then,
-    in the (morning|afternoon|evening|meantime), (for|from) (you|me|us), over $, across $,
-    through $, along $, (with|near) (you|me|us) [then] $, for now,
+    in the (morning|afternoon|evening|meantime), (for|from) (you|me|us), that [same] day,
+    (with|near) (you|me|us) [then] $, for now,
     ^ you have`,
-  nl: `^ en, voor die tijd, van (jezelf|mezelf), even, effe, eventjes, eens, dan, wel, ook, maar, hoor, he, alvast, gewoon, graag,
-    zeker, sowieso, natuurlijk, uiteraard, misschien, anders, toch, echt, eerst, alleen, zelf,
-    persoonlijk, nu, zo, gelijk, snel, later, daarna, meteen, direct, alsjeblieft, alstublieft,
-    uiterlijk, binnenkort, een (keer|keertje), in (ieder|elk) geval, trouwens, weer, netjes,
-    s (ochtends|middags|avonds), in de (ochtend|middag|avond),
+  nl: `^ en, voor die tijd, van (jezelf|mezelf), even, effe, eventjes, eens, dan, wel, ook, maar,
+    hoor, he, alvast, gewoon, graag, zeker, sowieso, natuurlijk, uiteraard, misschien, anders, toch,
+    echt, eerst, alleen, zelf, persoonlijk, nu, zo, gelijk, snel, later, daarna, meteen, direct,
+    alsjeblieft, alstublieft, uiterlijk, binnenkort, een (keer|keertje), in (ieder|elk) geval,
+    trouwens, weer, netjes, s (ochtends|middags|avonds), in de (ochtend|middag|avond),
     (ik heb|heb ik|we hebben|hebben we), ik, we, wij, ^ (daarvoor|daarom|verder|hierna),
     ^ van ${NL.colleague}, enkel, intussen, ondertussen, ten laatste`,
 });
@@ -73,14 +75,14 @@ export const FUSED_PRONOUN = /^(?:er|daar|hier)(van|naar|over|voor|op|in|achtera
 export const POSTVERBAL_START = new Vocabulary({
   en: '',
   nl: `met, tegen, over, bij, naar, voor, aan, om, via, of, wat, wanneer, hoe, hoeveel, welke, waar,
-    waarom, wie, dat (je|jij|u|hij|ze|het|de|er) _ _`,
+    waarom, wie, dat (je|jij|u|hij|ze|het|de|er) _ _, dat (je|u|hij) *t $`,
 });
 
 export const COORDINATOR = new Vocabulary({ en: 'and [then|also]', nl: 'en [dan|daarna]' });
 
 export const SUBORDINATOR = new Vocabulary({
   en: 'that (you|he|she|they|it|the|there), (you|he|she) (are|is|will|can|have|has)',
-  nl: 'dat (je|jij|u|jullie|hij|ze|zij|het|de|er|die|een) _ _',
+  nl: 'dat (je|jij|u|jullie|hij|ze|zij|het|de|er|die|een) _ _, dat (je|u|hij) *t $',
 });
 
 /** Function words that can follow a determiner: "your hours", "my latest CV". */

@@ -25,7 +25,8 @@ export const MEETING_TITLES: { title: Record<Language, string>; cue: Vocabulary 
   {
     title: { en: 'phone call', nl: 'belafspraak' },
     cue: new Vocabulary({
-      en: '(shall we|can we|could we|let us) (call|(talk|speak) (again|on|at)), a [quick|short|phone] call, by phone',
+      en: `(shall we|can we|could we|let us) (call|(talk|speak) (again|on|at)),
+    a [quick|short|phone] call, by phone`,
       nl: 'we ... bellen, bellen we, telefonisch',
     }),
   },
@@ -53,7 +54,7 @@ export const PURPOSE_LEAD_IN = new Vocabulary({
 /** Says how people meet, and not what for. */
 export const MEETING_FORM = new Vocabulary({
   en: 'chat, coffee, face, talk, look, together, likes, wants, introductory $',
-  nl: 'kop, koffie, samen, praatje, bakje, zien, drinken, langs, door, ene',
+  nl: 'kop, koffie, samen, praatje, bakje, bakkie, zien, drinken, langs, door, ene',
 });
 
 /** Precedes who attends a meeting, which is not its purpose. */

@@ -14,14 +14,14 @@ const MEETING_NAMES = {
     (info|information|training) (session|day), open day, lunch meeting, kickoff, demo,
     workshop on, (a|the) session, audition, role play, roleplay, refresher, speed date,
     safety (training|instruction), catchup, sitdown, open evening, (info|information) evening`,
-  nl: `[eerste|tweede|online|telefonisch|telefonische] (*gesprek|*gesprekje|*afspraak),
-    gesprekken, intake, kennismaking, meeting, *overleg, videocall, teamscall, call, *bezoek,
-    *bezoekje, rondleiding, evaluatie, proefdag, proefdienst, proefrit, proefronde, rondgang,
-    proefochtend, proeflas, lasproef, lasproeven, lastest, rijtest, praktijktest, praktijktoets,
-    meeloopdag, meeloopochtend, meeloopdienst, meedraaidag, inwerkdag, introductie*,
-    veiligheidsinstructie, *bijeenkomst, open dag, kennismaken, proefdraaien, meelopen,
-    meedraaien, videobellen, proefkoken, lunchen, kickoff, *sessie, speeddate, selectiedag, selectiemiddag,
-    rollenspel, auditie, voorlichtingsavond, informatieavond, open avond, voorlichting`,
+  nl: `[eerste|tweede|online|telefonisch|telefonische] (*gesprek|*gesprekje|*afspraak), gesprekken,
+    intake, kennismaking, meeting, *overleg, videocall, teamscall, call, *bezoek, *bezoekje,
+    rondleiding, evaluatie, proefdag, proefdienst, proefrit, proefronde, rondgang, proefochtend,
+    proeflas, lasproef, lasproeven, lastest, rijtest, praktijktest, praktijktoets, meeloopdag,
+    meeloopochtend, meeloopdienst, meedraaidag, inwerkdag, introductie*, veiligheidsinstructie,
+    *bijeenkomst, open dag, kennismaken, proefdraaien, meelopen, meedraaien, videobellen,
+    proefkoken, lunchen, kickoff, *sessie, speeddate, selectiedag, selectiemiddag, rollenspel,
+    auditie, voorlichtingsavond, informatieavond, open avond, voorlichting`,
 };
 
 const MEETING_VERBS = {
@@ -62,35 +62,37 @@ export const MEETING = new Vocabulary({
 
 /** A meeting that is not between the parties, or is this call itself. */
 export const UNRELATED_MEETING = new Vocabulary({
-  en: `(in|into|out of|between|to) (a|another) meeting, (another|other|team|staff|board
-    |management) (meeting|appointment|interview|agency|company), elsewhere, somewhere else,
-    (i|we) [already] have [got] (a|an) (meeting|appointment) $, (town|city) hall, drop in on, we call you,
-    appointment with them, municipality, embassy,
-    garage, bank, at school, (visit|meet) my, come (back|home),
+  en: `(in|into|out of|between|to) (a|another) meeting,
+    (another|other|team|staff|board|management) (meeting|appointment|interview|agency|company),
+    elsewhere, somewhere else, (i|we) [already] have [got] (a|an) (meeting|appointment) $,
+    (town|city) hall, drop in on, we call you, appointment with them, tour operator*, trial period,
+    municipality, embassy, garage, bank, at school, (visit|meet) my, come (back|home),
     come to (the netherlands|holland|work), nice to meet, how many hours, come to work,
-    come by (car|bus|bike|bicycle|train), i will have a [quick] (chat|talk) with (the|my|their|him
-    |her|them), face interviews, i have [got] (my|a) (driving|theory) (test|exam),
-    (he|she) is ... at the office, come (across|up with|down with), my (tour|session|training),
+    come by (car|bus|bike|bicycle|train),
+    i will have a [quick] (chat|talk) with (the|my|their|him|her|them), face interviews,
+    i have [got] (my|a) (driving|theory) (test|exam), (he|she) is ... at the office,
+    come (across|up with|down with), my (tour|session|training),
     (interview|conversation|call) ... (recorded|stored|saved|kept),
     book you (a|an|the) (parking|hotel|taxi|room|ticket|flight),
     when (can|could|may) (they|we) expect you, the _ [ones] come in`,
   nl: `(dit|ons|het) gesprek ... (opgenomen|op $), (dit|voor het|fijn|leuk|prettig|goed) gesprek,
     in (gesprek|overleg), (andere|ander) (afspraak|gesprek|bureau|bedrijf), ergens anders, elders,
-    al een afspraak, gemeente*, ambassade, garage, bank, (op|van) school, op bezoek bij,
-    (krijg|heb) ... bezoek, kom ... (terug|thuis|uit), naar nederland, (hoe|daar) kom,
+    al een afspraak, gemeente*, ambassade, garage, bank, (op|van) school, op bezoek (bij|tot),
+    kom van, (krijg|heb) ... bezoek, kom ... (terug|thuis|uit), naar nederland, (hoe|daar) kom,
     komen werken, werken $, hoeveel uur, kom ... vrij, met de (auto|fiets|bus|trein),
-    (kom|komt) ... beschikbaar, wanneer ... (je|u) [weer] [kunnen] komen $, in dienst, kom ik [dan] op # uur,
-    wanneer (kun|kan|kunt) (je|u) ... (werken|terug|vrij|over) komen, kom maar ($|door|op), (loop
-    |rij|rijd|fiets|ga) ... bij (de|die|het|dat) ... (binnen|langs), ik overleg, overleg ik,
-    (ze|hij|zij) is ... op kantoor, tekort, kom ... (tegen $|rond $|erachter),
-    gesprek ... (bewaard|vastgelegd|opgeslagen|opname), opname ... gesprek,
-    kom ... met (#|een voorstel|namen|kandidaten)`,
+    (kom|komt) ... beschikbaar, wanneer ... (je|u) [weer] [kunnen] komen $, in dienst,
+    kom ik [dan] op # uur, wanneer (kun|kan|kunt) (je|u) ... (werken|terug|vrij|over) komen,
+    kom maar ($|door|op), (loop|rij|rijd|fiets|ga) ... bij (de|die|het|dat) ... (binnen|langs),
+    ik overleg, overleg ik, (ze|hij|zij) is ... op kantoor, tekort,
+    kom ... (tegen $|rond $|erachter), gesprek ... (bewaard|vastgelegd|opgeslagen|opname),
+    opname ... gesprek, kom ... met (#|een voorstel|namen|kandidaten)`,
 });
 
 /** A way to say "meet" that cannot mean "start work". */
 export const VISIT = new Vocabulary({
-  en: `meet, see (you|him|her), in person, coffee, lunch, chat, together, (come|drop|pop|stop|swing) (in|by
-    |round|and), (i|we) come over, (we|us) (call|talk|speak), office, branch`,
+  en: `meet, see (you|him|her), in person, coffee, lunch, chat, together,
+    (come|drop|pop|stop|swing) (in|by|round|and), (i|we) come over, (we|us) (call|talk|speak),
+    office, branch`,
   nl: `langs*, afspreken, af te spreken, spreken we, kennis, zien, koffie, samen, bekijken, kijken,
     bellen, kantoor, vestiging`,
 });

@@ -23,8 +23,9 @@ export const PERSONAL_POSSESSIVE = new Vocabulary({
 
 /** In a task, starts a clause that says something about a person. */
 export const PERSONAL_CLAUSE_START = new Vocabulary({
-  en: `(that|if|whether|why|when|where|how) (i|you|he|she), (he|she) _, you (are|were|have|had|get|can
-    |will|need|take|use), about (being|having), who (is|was|has|had|*ed)`,
+  en: `(that|if|whether|why|when|where|how) (i|you|he|she), (he|she) _,
+    you (are|were|have|had|get|can|will|need|take|use), about (being|having),
+    who (is|was|has|had|*ed)`,
   nl: '(dat|of|waar|waarom|wanneer|hoe) (ik|je|jij|u|hij|zij), die (is|was|heeft)',
 });
 
@@ -36,9 +37,10 @@ export const PERSONAL_REASON_LEAD_IN = new Vocabulary({
 
 /** In a question, precedes what the speaker is or has: "can I drive | with | narcolepsy?". */
 export const SELF_DESCRIPTION_LEAD_IN = new Vocabulary({
-  en: `my, for being, test for, after (a|an), (i|me) ... as (a|an), (that|if|because|since) i (am|was
-    |have|had|take|use|wear) [been|got|had] [a|an], if i get (a|an), i am on,
-    (can|could|may|am|will) i ... (with|despite) [a|an], (someone|somebody|people) (with|on) [a|an]`,
+  en: `my, for being, test for, after (a|an), (i|me) ... as (a|an),
+    (that|if|because|since) i (am|was|have|had|take|use|wear) [been|got|had] [a|an],
+    if i get (a|an), i am on, (can|could|may|am|will) i ... (with|despite) [a|an],
+    (someone|somebody|people) (with|on) [a|an]`,
   nl: `mijn, ik als, na een, testen ze op, (dat|omdat|nu|terwijl) ik [een], als ik een,
     (kan|mag|krijg) ik ... (met|ondanks) [een], (iemand|mensen) met [een]`,
 });
@@ -75,9 +77,10 @@ export const CARE_WORK = new Vocabulary({
 
 /** In a task, starts the words that say what it is about or what it is for. */
 export const DETAIL_START = new Vocabulary({
-  en: `about, regarding, of, for, on, with, from, against, around, after, to, if, what, whether, how, why, when,
-    that (it|the|there)`,
-  nl: 'over, van, vanaf, voor, tegen, met, op, naar, na, om, rond, of, wat, hoe, waarom, wanneer, dat _ _',
+  en: `about, regarding, of, for, on, with, from, against, around, after, to, if, what, whether,
+    how, why, when, that (it|the|there)`,
+  nl: `over, van, vanaf, voor, tegen, met, op, naar, na, om, rond, of, wat, hoe, waarom, wanneer,
+    dat _ _`,
 });
 
 /** Precedes a party, or the work that a photo shows. */

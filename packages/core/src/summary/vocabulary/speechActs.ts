@@ -9,8 +9,8 @@ export const PREVERB = new Vocabulary({
   en: `just, also, then, please, maybe, perhaps, possibly, kindly, definitely, certainly,
     personally, quickly, first, now, still, already, gladly, happily, simply, probably, actually,
     immediately, really, of course, at least, be able to, be willing to, be so kind as to, mind,
-    be sure to, make sure (to|i|we|that i), try (to|and), go (and|ahead and), come and, ${EN.day}, do is,
-    only, instead, rather, even, soon, later, myself, obviously, directly, briefly, properly,
+    be sure to, make sure (to|i|we|that i), try (to|and), go (and|ahead and), come and, ${EN.day},
+    do is, only, instead, rather, even, soon, later, myself, obviously, directly, briefly, properly,
     finally, absolutely, hopefully, have a go at, get round to, (have|need) to`,
   nl: '',
 });
@@ -68,34 +68,6 @@ export const LACK = new Vocabulary({
 export const VERB_NEGATION = new Vocabulary({
   en: '(will|can|could|do|am|are|would|should) not, never',
   nl: 'niet, geen, nooit, nergens, niks, niets, liever, niemand',
-});
-
-const BEFORE_HOUR_PHRASES = {
-  en: '(after|before|by) (lunch|lunchtime|noon|dinner)',
-  nl: `(na|voor|rond) (de lunch|het eten|de middag), voor (enen|tweeen|drieen|vieren|vijven|zessen
-    |negenen|tienen|elven|twaalven)`,
-};
-
-/** A deadline that names no day and no clock time. */
-export const BEFORE_HOUR = new Vocabulary(BEFORE_HOUR_PHRASES);
-
-/** Means "today" beside a promise. */
-export const SHORTLY = new Vocabulary({
-  en: `now, shortly, (when|once|as soon as) i (am|get) (home|back at my desk),
-    ${BEFORE_HOUR_PHRASES.en}, (on|in|during) my [lunch] break,
-    after (this $|work|my shift), (minute|moment|second) we hang up, later $, later on`,
-  nl: `nu, gelijk, zo (even|terug|een|de|het|je|nog|door|op|naar|voor|in|na|mijn|wel|toe|$),
-    (als|zodra) ik thuis, ${BEFORE_HOUR_PHRASES.nl}, tussen de middag,
-    in (de|mijn) pauze, na (mijn (werk|dienst)|het werk|werktijd), zo (foto|mijn|wat),
-    zo (opnieuw|alsnog|weer|over|aan|af|uit|per|via)`,
-});
-
-/** Makes the next date the subject of a task rather than its deadline: "the roster for Monday". */
-export const SUBJECT_DATE_LEAD_IN = new Vocabulary({
-  en: `(for|of|about|until|starting|to) [the], from [the], (interview|meeting|appointment|(a|the)
-    shift|start|available|free|come|(can|to) work|(day|be|are) off) [on], (rest|remainder) of`,
-  nl: `van, vanaf, per, over, tot, naar, (*gesprek|afspraak|dienst) op, (*rooster|planning|*dienst
-    |*diensten|vervanger|vervanging|iemand|mensen|in|af|vrij) voor, voor de rest [van]`,
 });
 
 /** Tells "you will get the form from me" from "you will get safety shoes". */
@@ -190,20 +162,14 @@ export const INSTEAD = new Vocabulary({
   nl: 'in plaats daarvan',
 });
 
-export const NEXT_MORNING = new Vocabulary({
-  en: 'in the morning $',
-  nl: '',
-});
-
-/** Ends a phrase, and so does not govern the date after it. */
-export const STRANDED_PREPOSITION = new Vocabulary({
-  en: `to (choose|pick|select) from, (asked|asking|looking|waiting) for,
-    (talked|spoke|asked) about, (end|close) of, at the [_] meeting on`,
-  nl: '(er|daar) [nog] over',
-});
-
 /** The digital colleague leaves a question to the recruiter. */
 export const QUESTION_HANDOVER = new Vocabulary({
   en: 'pass [on] (your|that|the) question',
   nl: 'geef ... vraag ... door, vraag ... doorgeven',
+});
+
+/** Shows that "mag ik" or "je hebt" is an auxiliary, and hands nothing over. */
+export const OTHER_MAIN_VERB = new Vocabulary({
+  en: '',
+  nl: 'beginnen, starten, noteren, zijn $, gezet, gezegd, gedaan, ^ [pas] in op',
 });

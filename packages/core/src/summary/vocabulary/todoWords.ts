@@ -17,7 +17,7 @@ export const BARE_RELATIVE_START = new Vocabulary({
 export const DANGLING_END = new Vocabulary({
   en: `and, or, of, about, near, for, with, to, at, from, the, a, an, to (say|see|hear), and ask,
     (about|on) (it|that|this), (to|with|from|for) them, at all, all the same, regardless, for once,
-    specially, beforehand`,
+    specially, before, beforehand`,
   nl: `en, of, over, van, met, naar, wat, wie, hebben, om [het] te (vragen|horen|zeggen), daarheen,
     (aan|bij|met|naar) (ze|hen)`,
 });
@@ -45,3 +45,21 @@ export const VERB_SPELLINGS = new Map(
 
 /** Verbs of contact that take no person as their object. */
 export const IMPERSONAL_VERBS = new Set(['reply', 'respond', 'report', 'reageren', 'rondbellen']);
+
+/** Starts with the Dutch "wat" that means "some", and not "what". */
+export const INDEFINITE_QUANTITY = new Vocabulary({
+  en: '',
+  nl: 'wat (*os|*es|*ers|*ven|*den|*ten|*len|namen|info*) ($|van|voor|in|aan|over|op)',
+});
+
+/** Adds nothing to "send", unlike to "put" or "think". */
+export const SENDING_PARTICLE = new Vocabulary({
+  en: '(over|across|through|along) $',
+  nl: '',
+});
+
+/** An object that follows the particle of its verb: "pass | on the date". */
+export const PARTICLE_OBJECT = new Vocabulary({
+  en: '^ (on|up|out|off) (the|a|an|your|my)',
+  nl: '',
+});

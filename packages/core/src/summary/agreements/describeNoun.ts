@@ -1,0 +1,22 @@
+import type { Segment } from '../conversation/Conversation';
+import { isContentWord } from '../conversation/segments';
+import { decapitalize, formatPhrase } from '../text/formatting';
+import { isSensitive } from '../text/sensitiveData';
+import { WORDING } from '../text/wording';
+import { DELIVERABLE, DEPARTMENT, NEUTER_NOUN } from '../vocabulary/nouns';
+
+export function getDefiniteArticle(segment: Segment, nounStart: number): string {
+  if (segment.language === 'en') return 'the';
+  let head = nounStart;
+  while (isContentWord(segment, head + 1) && !DELIVERABLE.matchAt(segment, head)) head += 1;
+  return NEUTER_NOUN.matchAt(segment, head) ? 'het' : 'de';
+}
+
+export function describeNoun(noun: Segment, hasArticle: boolean): string {
+  if (isSensitive(noun)) return WORDING[noun.language].personalDocument;
+  const phrase = formatPhrase(noun);
+  // A common noun has a capital only because it opened a sentence. An acronym keeps its capitals.
+  const isCommonNoun = DELIVERABLE.matchAt(noun, 0) !== null && /^[A-Z][a-z]+( |$)/.test(phrase);
+  const text = isCommonNoun ? decapitalize(phrase) : phrase;
+  return hasArticle && !DEPARTMENT.occursIn(noun) ? `${getDefiniteArticle(noun, 0)} ${text}` : text;
+}
