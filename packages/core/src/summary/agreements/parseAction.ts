@@ -9,7 +9,7 @@ import {
   THING_PRONOUN,
   TIME_NOUN,
 } from '../vocabulary/actionWords';
-import { BEFORE_HOUR } from '../vocabulary/deadlines';
+import { BEFORE_HOUR, DAY_START } from '../vocabulary/deadlines';
 import { getDutchInfinitive } from '../vocabulary/dutchInflection';
 import {
   DETERMINER,
@@ -69,7 +69,7 @@ function isParticle(predicate: Segment, index: number): boolean {
     !PERSON_PRONOUN.matchAt(predicate, index + 1) &&
     !DETERMINER.matchAt(predicate, index + 1) &&
     !isContentWord(predicate, index + 1) &&
-    !next.word.endsWith('dag')
+    !DAY_START.matchAt(predicate, index + 1)
   );
 }
 

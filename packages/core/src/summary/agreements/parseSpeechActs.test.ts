@@ -32,3 +32,11 @@ test.each([
 test("ignores the digital colleague's request for consent", () => {
   expect(listActionItems('A: I am an AI. May I update your profile? R: Yes.', 'en')).toEqual([]);
 });
+
+test('does not take the preposition before a date for a particle', () => {
+  expect(listActionItems('R: Ik kan op 14 juni starten. U: Prima.', 'nl')).toEqual([]);
+});
+
+test('does not take an irregular past form for a promise', () => {
+  expect(listActionItems('U: Ik stond maandag voor een dichte deur.', 'nl')).toEqual([]);
+});

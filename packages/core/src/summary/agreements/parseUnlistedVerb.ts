@@ -39,7 +39,8 @@ function isEverydayVerb(clause: Clause, marker: TokenRange, end: number): boolea
 function isDutchPlan(clause: Clause, marker: TokenRange, verb: string): boolean {
   const isDateWord = overlapsRanges({ start: marker.start + 1, end: marker.end }, clause.dates);
   const isSubordinate = SUBORDINATING_WORD.matchAt(clause, marker.start - 1) !== null;
-  if (isDateWord || isSubordinate || DUTCH_NON_STEM_ENDING.test(verb)) return false;
+  const isPast = IRREGULAR_PAST.occursIn(sliceSegment(clause, marker.start, marker.end));
+  if (isDateWord || isSubordinate || isPast || DUTCH_NON_STEM_ENDING.test(verb)) return false;
   return clause.dates.some(({ dueDate, kind }) => dueDate && kind !== 'immediate');
 }
 

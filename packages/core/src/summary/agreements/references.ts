@@ -1,7 +1,7 @@
 import type { TokenRange } from '../../language';
 import type { Clause, Segment } from '../conversation/Conversation';
 import { isContentWord, sliceSegment } from '../conversation/segments';
-import { ARTICLE, SINGULAR_PERSON_PRONOUN } from '../vocabulary/actionWords';
+import { NOUN_LEAD_IN, SINGULAR_PERSON_PRONOUN } from '../vocabulary/actionWords';
 import { VERB_SUBJECT } from '../vocabulary/clauseCores';
 import { DETERMINER } from '../vocabulary/grammar';
 import {
@@ -29,7 +29,8 @@ export function listKeywords(segment: Segment): string[] {
       if (CARRIER.matchAt(segment, index)) return false;
       const isDeliverable = DELIVERABLE.matchAt(segment, index)?.end === index + 1;
       if (isDeliverable || WORKED_HOURS.matchBefore(segment, index + 1)) return true;
-      const isVerb = BASE_FORMS[segment.language].has(word) && !ARTICLE.matchAt(segment, index - 1);
+      const isVerb =
+        BASE_FORMS[segment.language].has(word) && !NOUN_LEAD_IN.matchAt(segment, index - 1);
       return isContentWord(segment, index) && !isVerb;
     })
     .map(({ word }) => word);

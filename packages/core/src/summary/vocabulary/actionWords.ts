@@ -170,11 +170,11 @@ export const LISTENER_ABILITY = new Vocabulary({
 });
 
 /** Makes the next word a noun, even if it can be a verb: "the search". */
-export const ARTICLE = new Vocabulary({ en: 'the, a, an, another', nl: 'de, een' });
+export const NOUN_LEAD_IN = new Vocabulary({ en: 'the, a, an, another, my', nl: 'de, een' });
 
 /** After an unknown English word, shows that the word is a verb with a person as its object. */
 export const PERSON_OBJECT_START = new Vocabulary({
-  en: 'you (from|with|into|onto|for|to), (to|with) (the|your|their), on your behalf',
+  en: '[at] you, that with, [over] (to|with) (the|your|their|him|her), on your behalf',
   nl: '',
 });
 

@@ -1,3 +1,4 @@
+import { NL } from './fragments';
 import { Vocabulary } from './Vocabulary';
 
 const BEFORE_HOUR_PHRASES = {
@@ -39,3 +40,6 @@ export const STRANDED_PREPOSITION = new Vocabulary({
     (talked|spoke|asked) about, (end|close) of, at the [_] meeting on`,
   nl: '(er|daar) [nog] over',
 });
+
+/** Shows that the Dutch "op" before it is no particle: "op | 3 mei starten". */
+export const DAY_START = new Vocabulary({ en: '', nl: `*dag, # ${NL.month}` });

@@ -38,6 +38,8 @@ export const CALL_MANAGEMENT = new Vocabulary({
     |$), (daarom|daarvoor) bel ik, (spreek|spreekt|spreken) [ik|je|u|we] met,
     (iemand|mens|persoon|medewerker) (spreken|praten), (harder|langzamer|vrijuit|rustig) praten,
     (schrijf|zet) [ik] (het|dat) [even] (op|erbij) $, (dat|die) schrijf ik op, vraag niet verder,
+    vragen (hoeveel|wanneer|hoe lang) ... (je|u), ik vraag dit,
+   
     (schrijf|zet) [dan] maar, notitie, (zet|noteer) [ik] (het|dat) in (je|uw|het) dossier,
     er [even] bij $, erbij $, op de speaker, (neem|nemen) ... (gesprek|dit) op,
     (rond|sluit) ... af $, of alles [nog] klopt, na de (toon|piep), bericht (in|achter),
@@ -101,7 +103,8 @@ export const STATIVE_IDIOM = new Vocabulary({
     (can|could|would) you tell me (whether|if|what|which|when|where|how|why), go over a few,
     leave the _ details, (lie|sit) down, we hand ... over, first (i|we) have heard,
     if you could _ your own, i will pass ($|this year|this time), ^ my _ [_] comes,
-    ^ tell (him|her|them), do (my|our) best, what i do now, do not miss, i will go (with|by) the,
+    ^ tell (him|her|them), take it from there,
+    do (my|our) best, what i do now, do not miss, i will go (with|by) the,
     ^ [then|so] i will leave (that|it|the)`,
   nl: `stel [ik] voor $, (me|mij) [wel|goed|iets bij] voorstellen $, neem [ik] aan, teken ik voor,
     klaar met, (maak|draai) ... # uur $, tekening* lezen,
@@ -156,7 +159,7 @@ export const EXCLAMATION = new Vocabulary({
 
 /** Past forms that do not end in -ed. */
 export const IRREGULAR_PAST = new Vocabulary({
-  en: `drove, rode, bought, sold, lost, forgot, found, broke, kept, built, taught, caught, won,
-    ran`,
-  nl: '',
+  en: `drove, rode, bought, sold, lost, forgot, found, broke, kept, built, taught, caught, won, ran,
+    told`,
+  nl: 'zag, stond, las, liep, reed, kreeg, vroeg, sprak, schreef, gaf, nam, bracht, kocht, vond',
 });

@@ -6,10 +6,10 @@ export const IGNORANCE = new Vocabulary({
   en: `(do|would) not [actually|really|honestly|even|yet|exactly] know, no (idea|clue), not
     [entirely|completely|totally|quite|too|a hundred percent|# percent|exactly] (sure|certain),
     not (a|the faintest) (clue|idea), (can|could) not [really|honestly|actually|yet] (tell|say
-    |answer|confirm|promise|guarantee|see|help you with|comment|advise|give you|access|look), (not
+    |answer|confirm|promise|guarantee|see|help you with|comment|assess|advise|give you|access|look), (not
     able|unable|not allowed|not in a position) to (tell|say|answer|confirm|help|give|see|discuss),
     (do not have|have not got|have no) [any|that|those|the|this|an|exact] [exact|kind of]
-    (information|info|details|answer|figure*|number*|access|insight), (do not have|have not got)
+    (information|info|detail*|answer|figure*|number*|access|insight), (do not have|have not got)
     ... (to hand|in front of me|here|yet), not (been told|heard|asked|my (area|department|call
     |decision)), (have|has) not (told|said|decided|confirmed|been decided|been confirmed),
     (did|does) not (say|mention|tell), (is|be) up to (the|them|my|our), beats me,
@@ -75,7 +75,8 @@ export const DEFERRAL = new Vocabulary({
   nl: `navragen, uitzoeken, nakijken, nagaan, opzoeken, narekenen, navraag,
     (vraag|kijk|ga|check) ... na, zoek ... (uit|op $), (moet|ga|zal) ... (vragen|checken
     |overleggen|informeren|bespreken|voorleggen), (ik (check|overleg)|(check|overleg) ik),
-    ik vraag (het|dat), (kom|komt|komen) ... (op|erop|daarop) terug, terugkomen,
+    ik vraag (het|dat), informeer ... bij,
+    (kom|komt|komen) ... (op|erop|daarop) terug, terugkomen,
     (geef|speel|stuur) ... (vraag|dat|het) ... door, (vraag|dat|die) geef ik ... door, doorgeven,
     (leg|noteer) ... vraag, leg ... (voor|neer), achteraan, erachteraan, (${NL.colleague} kan|kan
     ${NL.colleague}) ... (vertellen|beantwoorden|uitleggen|zeggen|helpen), (antwoord|uitsluitsel)`,

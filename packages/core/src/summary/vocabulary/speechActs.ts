@@ -8,7 +8,7 @@ const { enBase, enGerund } = VERB_PATTERNS;
 export const PREVERB = new Vocabulary({
   en: `just, also, then, please, maybe, perhaps, possibly, kindly, definitely, certainly,
     personally, quickly, first, now, still, already, gladly, happily, simply, probably, actually,
-    immediately, really, of course, at least, be able to, be willing to, be so kind as to, mind,
+    immediately, really, of course, at least, be able to, be willing to, be so (kind|good) as to, mind,
     be sure to, make sure (to|i|we|that i), try (to|and), go (and|ahead and), come and, ${EN.day},
     do is, only, instead, rather, even, soon, later, myself, obviously, directly, briefly, properly,
     finally, absolutely, hopefully, have a go at, get round to, (have|need) to`,
