@@ -1,10 +1,15 @@
-import type { Conversation, Side } from '../conversation/Conversation';
+import type { Conversation, Segment, Side } from '../conversation/Conversation';
 import { sliceSegment } from '../conversation/segments';
 import type { OpenQuestion } from '../questions/findOpenQuestions';
 import { formatPhrase } from '../text/formatting';
 import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
-import { ELLIPTICAL_OBJECT, FINAL_PARTICLE, SUBJECT_LEAD_IN } from '../vocabulary/actionWords';
+import {
+  ELLIPTICAL_OBJECT,
+  FINAL_PARTICLE,
+  PERSON_PRONOUN,
+  SUBJECT_LEAD_IN,
+} from '../vocabulary/actionWords';
 import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { DELIVERABLE, PARTY } from '../vocabulary/nouns';
 import { QUESTION_HANDOVER } from '../vocabulary/speechActs';
@@ -91,13 +96,15 @@ function findAnsweredQuestion(
 }
 
 /** "I'll make a new one" does not say what it is about. */
-function hasUnnamedObject(act: SpeechAct, { assignee }: Agreement, today: string): boolean {
+function hasUnnamedObject(
+  act: SpeechAct,
+  { assignee }: Agreement,
+  conversation: Conversation,
+): boolean {
   if (hasPronounObject(act) || DELIVERABLE.occursIn(act.complement)) return false;
-  if (
-    [act.complement, trimComplement(act, today)].some((words) => ELLIPTICAL_OBJECT.occursIn(words))
-  ) {
-    return true;
-  }
+  const words = selectWords(act, conversation);
+  if (!words) return false;
+  if (ELLIPTICAL_OBJECT.occursIn(act.complement) || ELLIPTICAL_OBJECT.occursIn(words)) return true;
   return (
     assignee === 'remote' && act.verbClass === 'light' && listKeywords(act.complement).length > 0
   );
@@ -108,6 +115,16 @@ function getFallbackObject(act: SpeechAct, question: OpenQuestion | undefined): 
   if (question) return wording.question;
   if (SENDING_VERBS.has(act.verb)) return wording.personalDocument;
   return act.verbClass === 'inquiry' ? wording.matter : null;
+}
+
+/** Returns who "them", "him" or "her" stands for in `acts`. */
+function findTaskParty(
+  { clauses: [clause] }: Agreement,
+  acts: SpeechAct[],
+  { clauses }: Conversation,
+): Segment | null {
+  const hasPronoun = acts.some(({ complement }) => PERSON_PRONOUN.occursIn(complement));
+  return hasPronoun ? findParty(listPrecedingClauses(clauses, clause), clause) : null;
 }
 
 /** Returns a task as a verb phrase in lowercase. */
@@ -124,10 +141,7 @@ export function describeTask(
   }
   const acts = selectActs(task.acts, today);
   const question = findAnsweredQuestion(task, call.openQuestions);
-  const party = findParty(
-    listPrecedingClauses(conversation.clauses, task.clauses[0]),
-    task.clauses[0],
-  );
+  const party = findTaskParty(task, acts, conversation);
   const text = acts
     .map((act, index) => {
       const referent = index === 0 && !question ? task.referent : null;
@@ -144,7 +158,10 @@ export function describeTask(
     })
     .join(` ${WORDING[language].and} `);
   const { referent } = task;
-  return referent && acts[0] && hasUnnamedObject(acts[0], task, today) && !isSensitive(referent)
+  return referent &&
+    acts[0] &&
+    hasUnnamedObject(acts[0], task, conversation) &&
+    !isSensitive(referent)
     ? `${text} (${formatPhrase(referent)})`
     : text;
 }
