@@ -19,6 +19,7 @@ import { describeAction } from './describeAction';
 import { hasPronounObject, takesThing } from './parseAction';
 import { findParty, listKeywords, listPrecedingClauses } from './references';
 import type { DescriptionContext } from './resolvePronouns';
+import { selectWords } from './selectWords';
 import type { SpeechAct } from './SpeechAct';
 import { trimComplement } from './trimComplement';
 
