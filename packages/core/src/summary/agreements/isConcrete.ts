@@ -1,4 +1,3 @@
-import { sliceSegment } from '../conversation/segments';
 import { isAsked } from '../conversation/topics';
 import { ADDRESSEE, SPEAKER_PRONOUN } from '../vocabulary/actionWords';
 import { VISIT } from '../vocabulary/meetings';
@@ -11,29 +10,15 @@ import { hasPronounObject } from './parseAction';
 import { hasThingObject } from './resolvePronouns';
 import type { SpeechAct } from './SpeechAct';
 
-/** How many tokens back a document makes an undated task concrete. */
-const MAX_CONTEXT_LENGTH = 60;
-
 function namesDocument({ complement }: SpeechAct): boolean {
   return DELIVERABLE.occursIn(complement) || WORKED_HOURS.occursIn(complement);
-}
-
-function followsDocument({ clause: { utterance } }: SpeechAct): boolean {
-  return [utterance, utterance.previous].some(
-    (words) => words && DELIVERABLE.occursIn(sliceSegment(words, -MAX_CONTEXT_LENGTH)),
-  );
-}
-
-function isAboutDocument(act: SpeechAct): boolean {
-  const refersBack = hasPronounObject(act) || act.complement.tokens.length === 0;
-  return namesDocument(act) || (refersBack && followsDocument(act));
 }
 
 function isVague(act: SpeechAct): boolean {
   if ((act.verbClass !== 'task' && act.verbClass !== 'light') || ADDRESSEE.occursIn(act.clause)) {
     return false;
   }
-  return (hasPronounObject(act) || !hasThingObject(act.complement)) && !followsDocument(act);
+  return hasPronounObject(act) || !hasThingObject(act.complement);
 }
 
 /** Returns true when the other side waits for a result: a document, a call or an answer. */
@@ -49,13 +34,13 @@ function hasResult(act: SpeechAct): boolean {
       return PARTY.occursIn(complement) || namesDocument(act);
     case 'transfer':
       return (
-        isAboutDocument(act) ||
+        namesDocument(act) ||
         [ADDRESSEE, SPEAKER_PRONOUN].some((person) => person.occursIn(complement))
       );
     case 'light':
       return DO_VERBS.has(verb) && namesDocument(act);
     case 'task':
-      return isAboutDocument(act);
+      return namesDocument(act);
   }
 }
 

@@ -12,7 +12,7 @@ import {
 import { START_STATEMENT } from '../vocabulary/availability';
 import { BEFORE_HOUR, SHORTLY } from '../vocabulary/deadlines';
 import type { Frame } from '../vocabulary/Frame';
-import { COLLECTIVE_SUBJECT, DETERMINER } from '../vocabulary/grammar';
+import { COLLECTIVE_SUBJECT } from '../vocabulary/grammar';
 import { MEETING } from '../vocabulary/meetings';
 import { DELIVERABLE, PARTY, WORKED_HOURS } from '../vocabulary/nouns';
 import {
@@ -84,16 +84,6 @@ function happensInCall({ clause, verbClass, complement }: SpeechAct): boolean {
   return listSiblingClauses(clause, -1, 1).some((sibling) => LOOKUP.occursIn(sibling));
 }
 
-/** Returns true for "can you do the online test?", and false for "can you do nights?". */
-function requestsNamedThing({ kind, clause, complement }: SpeechAct): boolean {
-  if (kind !== 'request' || !clause.isQuestion) return false;
-  const isAboutAvailability =
-    clause.clockTimes.length > 0 || clause.utterance.prompt.topics.length > 0;
-  return (
-    !isAboutAvailability && DETERMINER.occursIn(complement) && listKeywords(complement).length > 0
-  );
-}
-
 /** Dutch drops the pronoun of "I'll do it": "doe ik meteen". */
 function isBareDo({ verb, complement }: SpeechAct): boolean {
   return DO_VERBS.has(verb) && complement.tokens.every(({ value }) => value === undefined);
@@ -117,8 +107,7 @@ function isLightVerbTask(act: SpeechAct, frame: Frame): boolean {
   const { clause, kind } = act;
   const isPassive = kind === 'need' && frame.verb === 'inside';
   if (isPassive || hasTaskObject(act)) return true;
-  if (COLLECTIVE_SUBJECT.occursIn(clause)) return false;
-  if (kind !== 'commitment' && !requestsNamedThing(act)) return false;
+  if (kind !== 'commitment' || COLLECTIVE_SUBJECT.occursIn(clause)) return false;
   return clause.contentWords.length === 0 ? isBareDo(act) : isDatedWork(clause);
 }
 

@@ -1,15 +1,14 @@
 import type { Clause, Conversation } from '../conversation/Conversation';
 import { namesDay } from '../conversation/days';
-import { listOpeningClauses, listSiblingClauses } from '../conversation/segments';
+import { listOpeningClauses } from '../conversation/segments';
 import { isAsked, isPastTense } from '../conversation/topics';
 import { isSensitive } from '../text/sensitiveData';
-import { DEADLINE_PREPOSITION, LISTENER_PRONOUN } from '../vocabulary/actionWords';
+import { LISTENER_PRONOUN } from '../vocabulary/actionWords';
 import { START_STATEMENT } from '../vocabulary/availability';
 import {
   BOOKING,
   INVITATION,
   MEETING,
-  SEE_YOU,
   SLOT_QUESTION,
   UNRELATED_MEETING,
 } from '../vocabulary/meetings';
@@ -38,10 +37,6 @@ export function hasClockTime({ sentence }: Clause): boolean {
   return sentence.clauses.some(({ clockTimes }) => clockTimes.length > 0);
 }
 
-function booksSlot(clause: Clause): boolean {
-  return BOOKING.occursIn(clause) || SEE_YOU.occursIn(clause);
-}
-
 /** Returns true when the day is a working day, a routine, a past event or a private appointment. */
 function hasOtherOccasion(clause: Clause): boolean {
   if (isPastTense(clause) || HABIT.occursIn(clause) || START_STATEMENT.occursIn(clause.sentence)) {
@@ -49,7 +44,7 @@ function hasOtherOccasion(clause: Clause): boolean {
   }
   if (UNRELATED_MEETING.occursIn(clause) || isPrivateOccasion(clause)) return true;
   if (WORKING.occursIn(clause.sentence) && !SLOT_QUESTION.occursIn(clause)) return true;
-  return !booksSlot(clause) && (isAsked(clause, 'start') || isAsked(clause, 'schedule'));
+  return isAsked(clause, 'start') || isAsked(clause, 'schedule');
 }
 
 /** Returns true when the other side names the same day, and it is not the due date of `task`. */
@@ -61,22 +56,6 @@ function isSharedDay(clause: Clause, task: Agreement | undefined): boolean {
   return [previous, next]
     .flatMap(listOpeningClauses)
     .some(({ dates }) => dates.some((date) => namesDay(clause, date)));
-}
-
-/** Returns true when a day and a time say when `task` is due: "I'll call you." "Friday at three?" */
-function isTaskDeadline(clause: Clause, task: Agreement): boolean {
-  if (DEADLINE_PREPOSITION.occursIn(clause)) return true;
-  const awaitsTime =
-    task.acts.some(({ verbClass }) => verbClass === 'contact') ||
-    (!task.date && !SLOT_QUESTION.occursIn(clause));
-  if (!awaitsTime) return false;
-  const followsNewQuestion = listSiblingClauses(clause, -3, -1).some(
-    ({ isQuestion, contentWords }) => isQuestion && contentWords.length > 0,
-  );
-  return (
-    getLastClause(task).utterance === clause.utterance ||
-    (clause.contentWords.length === 0 && !followsNewQuestion)
-  );
 }
 
 function isAddressedToListener(clause: Clause): boolean {
@@ -94,12 +73,12 @@ export function proposesSlot(
   clause: Clause,
   task: Agreement | undefined,
 ): boolean {
-  if (!clause.dates.some(({ dueDate }) => dueDate) || hasOtherOccasion(clause)) return false;
+  const hasSlot = clause.dates.some(({ dueDate }) => dueDate) && hasClockTime(clause);
+  if (!hasSlot || hasOtherOccasion(clause)) return false;
+  if (isSharedDay(clause, task)) return true;
   const mention = listPrecedingClauses(clauses, clause).find(mentionsMeeting);
   const followsMeeting =
     mention !== undefined && (!task || getLastClause(task).index <= mention.index);
-  if (!hasClockTime(clause)) return followsMeeting && booksSlot(clause);
-  if (isSharedDay(clause, task)) return true;
   if (followsMeeting) return clause.side === 'user' || clause.contentWords.length <= 1;
-  return !(task && isTaskDeadline(clause, task)) && isAddressedToListener(clause);
+  return isAddressedToListener(clause);
 }
