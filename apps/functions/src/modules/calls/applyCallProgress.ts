@@ -36,7 +36,8 @@ function applyAnswer({ call, session }: CallState, { answeredAt, userId }: CallA
 
 function shouldReplaceEnd({ call, session }: CallState, end: CallEnd): boolean {
   if (call.endedAt === null) return true;
-  if (end.isEstimated) return false;
+  // An estimate is the last time at which the call is known to have been in progress.
+  if (end.isEstimated) return session.isEndEstimated && end.endedAt > call.endedAt;
   return session.isEndEstimated || end.endedAt < call.endedAt;
 }
 
@@ -94,7 +95,10 @@ function deriveCallFields(state: CallState): Call {
   return isUnanswered(call.status) ? markUnanswered(call) : unmarkUnanswered(call);
 }
 
-/** The earliest answer and end win, so repeated and reordered events give the same call. */
+/**
+ * The earliest answer wins, and the earliest reported end or else the latest estimated one, so
+ * repeated and reordered events give the same call.
+ */
 export function applyCallProgress(previous: CallState, progress: CallProgress): CallState {
   let state = previous;
   if (progress.hasRung) state = { ...state, session: { ...state.session, hasRung: true } };

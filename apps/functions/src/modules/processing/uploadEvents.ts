@@ -2,6 +2,7 @@ import type { CallKey, GatewayEventOf, GatewayResponses } from '@callega/core/ap
 
 import { listDocuments } from '../../platform/firestore';
 import type { Dependencies } from '../../services/Dependencies';
+import { endRecordedCall } from '../calls/endRecordedCall';
 import { purgeRecording } from './eraseRecording';
 import { createJob } from './jobs/jobDocuments';
 import { getSourceKey } from './objectKeys';
@@ -48,6 +49,8 @@ export async function handleRecordingUploaded(
   { orgId, callId, format, audioStartsAtMs }: GatewayEventOf<'recordingUploaded'>,
 ): Promise<void> {
   const source = audioStartsAtMs === undefined ? { format } : { format, audioStartsAtMs };
+  // This is first, because the uploader does not repeat the event once the upload is confirmed.
+  await endRecordedCall(dependencies, { orgId, callId }, { audioStartsAtMs });
   await applyUploadEvent(dependencies, { orgId, callId }, ({ call }, transaction) => {
     for (const type of JOB_TYPES[call.agent]) {
       createJob(dependencies, transaction, { orgId, callId, type, source });
@@ -65,6 +68,7 @@ export async function handleUploadFailed(
   dependencies: Dependencies,
   event: GatewayEventOf<'uploadFailed'>,
 ): Promise<void> {
+  await endRecordedCall(dependencies, event);
   await applyUploadEvent(dependencies, event, () => ({
     state: { uploadStatus: 'failed', deadlineAt: null },
   }));

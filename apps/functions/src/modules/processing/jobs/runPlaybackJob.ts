@@ -1,4 +1,5 @@
 import type { Dependencies } from '../../../services/Dependencies';
+import { endRecordedCall } from '../../calls/endRecordedCall';
 import { getPlaybackKey } from '../objectKeys';
 import { finishJob } from './finishJob';
 import type { Job } from './jobDocuments';
@@ -9,6 +10,10 @@ export async function runPlaybackJob(dependencies: Dependencies, job: Job): Prom
   // Imported on demand, so that the encoder does not slow the cold start of other functions.
   const { encodePlayback } = await import('../../../audio/playback/encodePlayback');
   const { m4aBytes, ...playback } = await encodePlayback(readRecording(dependencies, job));
+  await endRecordedCall(dependencies, job, {
+    audioStartsAtMs: job.source.audioStartsAtMs,
+    durationMs: playback.durationMs,
+  });
 
   const key = getPlaybackKey(job);
   await recordingStore.writeObject(key, m4aBytes, 'audio/mp4');
