@@ -94,8 +94,12 @@ test('rejects a notice that is not a WAV file', async () => {
 
 test.each([0, 11_000])('rejects a notice of %i ms', async (durationMs) => {
   await expect(configureGateway(encodeWav([createTone(durationMs, 440)]))).rejects.toThrow(
-    'must last from 500 to 10000 ms',
+    'must last from 1 to 10000 ms',
   );
+});
+
+test('accepts a short beep as a notice', async () => {
+  await expect(configureGateway(encodeWav([createTone(200, 1400)]))).resolves.toBeDefined();
 });
 
 test('rejects a notice that ends inside its header', async () => {

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { MAX_NOTICE_DURATION_MS } from './settings';
 
 /** The gateway ends every call whose notice has no audio. */
-const MIN_NOTICE_DURATION_MS = 500;
+const MIN_NOTICE_DURATION_MS = 1;
 
 const CHUNK_HEADER_SIZE = 8;
 /** The size of the shortest fmt chunk, and an offset in it. Both include its header. */
