@@ -69,3 +69,43 @@ test('drops the capital of a noun that opened a sentence', () => {
     'user 01-13 Send rota',
   ]);
 });
+
+test.each(
+  addRawVariants('nl', [
+    ['U: Ik ga vandaag voor je rondbellen.', 'user 01-13 Rondbellen voor Mila'],
+    ['R: Morgen laat ik het je weten.', 'remote 01-14 De recruiter het antwoord laten weten'],
+  ]),
+)('says who a bare verb concerns (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});
+
+test.each(
+  addRawVariants('nl', [
+    ['A: Dan belt Olaf je morgen.', 'user 01-14 Mila bellen'],
+    ['A: Je wordt morgen gebeld door een recruiter.', 'user 01-14 Mila bellen'],
+  ]),
+)(
+  'does not take the calling colleague for the person who is called (%s): %s',
+  (language, script, expected) => {
+    expect(listActionItems(script, language)).toEqual([expected]);
+  },
+);
+
+test.each(
+  addRawVariants('nl', [
+    [
+      'U: Ik breng je morgen met de planner in contact.',
+      'user 01-14 Mila met de planner in contact brengen',
+    ],
+  ]),
+)('keeps an idiom before its verb (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});
+
+test.each(
+  addRawVariants('nl', [
+    ['U: Ik vraag morgen of ze plek hebben.', 'user 01-14 Vragen of ze plek hebben'],
+  ]),
+)('keeps an embedded clause whole (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});

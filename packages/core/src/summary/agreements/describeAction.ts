@@ -9,24 +9,41 @@ import {
   POSTVERBAL_START,
   SPEAKER_PRONOUN,
   SUBJECT_LEAD_IN,
-  SUBORDINATOR,
   THING_PRONOUN,
 } from '../vocabulary/actionWords';
-import {
-  DETERMINER,
-  DUTCH_PARTICLE,
-  EMBEDDED_QUESTION_START,
-  PREPOSITION,
-  PURPOSE_START,
-} from '../vocabulary/grammar';
+import { DETERMINER, DUTCH_PARTICLE, PREPOSITION, PURPOSE_START } from '../vocabulary/grammar';
 import { DELIVERABLE } from '../vocabulary/nouns';
-import { IMPERSONAL_VERBS, PARTICLE_OBJECT, VERB_SPELLINGS } from '../vocabulary/todoWords';
+import { FOR_LISTENER, PRONOUN_PARTY } from '../vocabulary/parties';
+import {
+  IMPERSONAL_VERBS,
+  PARTICLE_OBJECT,
+  PREVERBAL_IDIOM,
+  VERB_SPELLINGS,
+} from '../vocabulary/todoWords';
 import { SENDING_VERBS } from '../vocabulary/verbIdioms';
 import { describeNoun } from './describeNoun';
-import { hasPronounObject } from './parseAction';
+import { getMainClause, hasPronounObject } from './parseAction';
 import { type DescriptionContext, hasThingObject, resolvePronouns } from './resolvePronouns';
 import { selectWords } from './selectWords';
 import { getAssignee, type SpeechAct } from './SpeechAct';
+
+function hasPersonObject(words: Segment): boolean {
+  return LISTENER_PRONOUN.occursIn(words) || SPEAKER_PRONOUN.occursIn(words);
+}
+
+/** Returns who is contacted when the speaker left that out, as in "I'll call tomorrow". */
+function describeOmittedPerson(
+  act: SpeechAct,
+  words: Segment,
+  { names }: DescriptionContext,
+): string {
+  const isBare =
+    words.tokens.length === 0 ||
+    act.verb.endsWith(' with') ||
+    (SUBJECT_LEAD_IN.matchAt(words, 0) !== null && !PREPOSITION.matchAt(words, 1));
+  if (hasPersonObject(words) || !isBare || IMPERSONAL_VERBS.has(act.verb)) return '';
+  return act.verb === 'terugkomen' ? 'erop' : names[getOtherSide(getAssignee(act))];
+}
 
 /** Returns the object that the speaker left out, as in "yes, I will send". */
 function describeOmittedObject(
@@ -34,31 +51,20 @@ function describeOmittedObject(
   words: Segment,
   context: DescriptionContext,
 ): string {
-  const { referent, names, style } = context;
-  const hasPerson = LISTENER_PRONOUN.occursIn(words) || SPEAKER_PRONOUN.occursIn(words);
+  const { referent, subject, style } = context;
   if (hasThingObject(words) || PARTICLE_OBJECT.occursIn(words)) return '';
+  if (act.verbClass === 'contact') return describeOmittedPerson(act, words, context);
+  const object = referent ? describeNoun(referent, style === 'sentence') : (subject ?? '');
   if (act.verbClass === 'inquiry') {
-    return referent && words.tokens.length === 0 && words.language === 'nl'
-      ? describeNoun(referent, style === 'sentence')
-      : '';
+    return words.tokens.length === 0 && words.language === 'nl' ? object : '';
   }
-  if (act.verbClass === 'contact') {
-    const isBare =
-      words.tokens.length === 0 ||
-      act.verb.endsWith(' with') ||
-      (SUBJECT_LEAD_IN.matchAt(words, 0) !== null && !PREPOSITION.matchAt(words, 1));
-    if (hasPerson || !isBare || IMPERSONAL_VERBS.has(act.verb)) return '';
-    return act.verb === 'terugkomen' ? 'erop' : names[getOtherSide(getAssignee(act))];
-  }
-  if (hasPerson && !SENDING_VERBS.has(act.verb)) return '';
+  if (hasPersonObject(words) && !SENDING_VERBS.has(act.verb)) return '';
+  const maxContentWordCount = act.verbClass === 'transfer' || MANNER_ADVERB.occursIn(words) ? 1 : 0;
   const isOmitted =
-    listContentWords(words).length <=
-      (act.verbClass === 'transfer' || MANNER_ADVERB.occursIn(words) ? 1 : 0) &&
+    listContentWords(words).length <= maxContentWordCount &&
     !DELIVERABLE.occursIn(words) &&
     !THING_PRONOUN.occursIn(words);
-  return referent && isOmitted && !BACK_REFERENCE.occursIn(act.complement)
-    ? describeNoun(referent, style === 'sentence')
-    : '';
+  return isOmitted && !BACK_REFERENCE.occursIn(act.complement) ? object : '';
 }
 
 function orderEnglishWords(
@@ -82,8 +88,8 @@ function orderEnglishWords(
 /** The verb goes last when its object follows a phrase: "voor de badge een foto sturen". */
 function findDutchVerbIndex(words: Segment): number {
   const start = POSTVERBAL_START.findFirst(words)?.start ?? words.tokens.length;
-  const embedded = EMBEDDED_QUESTION_START.findFirst(words) ?? SUBORDINATOR.findFirst(words);
-  const mainClause = sliceSegment(words, 0, embedded?.start);
+  const mainClause = getMainClause(words);
+  if (PREVERBAL_IDIOM.occursIn(mainClause)) return mainClause.tokens.length;
   const hasLateObject = DETERMINER.findAll(mainClause).some(
     (determiner) => determiner.start > start && !PREPOSITION.matchBefore(words, determiner.start),
   );
@@ -133,12 +139,27 @@ function describePrivateAction({ verbClass, clause }: SpeechAct): string {
   return verbClass === 'transfer' ? wording.sendPersonalDocument : wording.followUp;
 }
 
+/** Drops "with them" when the call does not show who they are. */
+function removeUnknownParty(words: Segment, { party }: DescriptionContext): Segment {
+  return party ? words : sliceSegment(words, 0, PRONOUN_PARTY.matchBefore(words)?.start);
+}
+
+/** Says who a verb without an object concerns: "rondbellen voor Mila". */
+function completeBareVerb(act: SpeechAct, verb: string, { names }: DescriptionContext): string {
+  const wording = WORDING[act.clause.language];
+  const name = names[getOtherSide(getAssignee(act))];
+  if (verb === 'laten weten') return `${name} ${wording.answer} ${verb}`;
+  return FOR_LISTENER.occursIn(act.complement) ? `${verb} ${wording.for} ${name}` : verb;
+}
+
 /** Returns an act as a verb phrase in lowercase: "send forklift certificate", "cv sturen". */
 export function describeAction(act: SpeechAct, context: DescriptionContext): string {
   const words = selectWords(act, context.conversation);
   if (!words) return describePrivateAction(act);
   const orderWords = words.language === 'en' ? orderEnglishWords : orderDutchWords;
-  return orderWords(act, words, context, VERB_SPELLINGS.get(act.verb) ?? act.verb)
+  const verb = VERB_SPELLINGS.get(act.verb) ?? act.verb;
+  const phrase = orderWords(act, removeUnknownParty(words, context), context, verb)
     .filter(Boolean)
     .join(' ');
+  return phrase === verb ? completeBareVerb(act, verb, context) : phrase;
 }

@@ -14,7 +14,9 @@ export function getDefiniteArticle(segment: Segment, nounStart: number): string 
 
 export function describeNoun(noun: Segment, hasArticle: boolean): string {
   if (isSensitive(noun)) return WORDING[noun.language].personalDocument;
-  const phrase = formatPhrase(noun);
+  const spelling = formatPhrase(noun);
+  // The ending is a verb in "the offer's too low", and a plural in "foto's".
+  const phrase = noun.language === 'en' ? spelling.replace(/'s$/, '') : spelling;
   // A common noun has a capital only because it opened a sentence. An acronym keeps its capitals.
   const isCommonNoun = DELIVERABLE.matchAt(noun, 0) !== null && /^[A-Z][a-z]+( |$)/.test(phrase);
   const text = isCommonNoun ? decapitalize(phrase) : phrase;

@@ -1,27 +1,24 @@
 import type { Conversation, Segment, Side } from '../conversation/Conversation';
-import { sliceSegment } from '../conversation/segments';
+import { getUtteranceDistance } from '../conversation/segments';
 import type { OpenQuestion } from '../questions/findOpenQuestions';
-import { formatPhrase } from '../text/formatting';
 import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
-import {
-  ELLIPTICAL_OBJECT,
-  FINAL_PARTICLE,
-  PERSON_PRONOUN,
-  SUBJECT_LEAD_IN,
-} from '../vocabulary/actionWords';
-import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
-import { DELIVERABLE, PARTY } from '../vocabulary/nouns';
-import { QUESTION_HANDOVER } from '../vocabulary/speechActs';
-import { SENDING_VERBS } from '../vocabulary/verbIdioms';
+import { ELLIPTICAL_OBJECT, PERSON_PRONOUN } from '../vocabulary/actionWords';
+import { DELIVERABLE } from '../vocabulary/nouns';
+import { PRONOUN_OWNER } from '../vocabulary/parties';
+import { TASK_SUBJECTS } from '../vocabulary/subjects';
+import { SENDING_VERBS, SUBJECT_VERBS } from '../vocabulary/verbIdioms';
 import type { Agreement } from './Agreement';
 import { describeAction } from './describeAction';
-import { hasPronounObject, takesThing } from './parseAction';
-import { findParty, listKeywords, listPrecedingClauses } from './references';
+import { describeNoun } from './describeNoun';
+import { describeParty, findPerson } from './describeParty';
+import { findAnsweredQuestion, handsOverQuestion } from './findAnsweredQuestion';
+import { hasPronounObject } from './parseAction';
+import { listKeywords, listPrecedingClauses } from './references';
 import type { DescriptionContext } from './resolvePronouns';
+import { selectActs } from './selectActs';
 import { selectWords } from './selectWords';
-import type { SpeechAct } from './SpeechAct';
-import { trimComplement } from './trimComplement';
+import { getAssignee, type SpeechAct } from './SpeechAct';
 
 export interface CallContext {
   conversation: Conversation;
@@ -29,72 +26,8 @@ export interface CallContext {
   openQuestions: OpenQuestion[];
 }
 
-/** A promise to find out follows its question within this many utterances. */
-const MAX_QUESTION_DISTANCE = 3;
-/** In characters. A longer question would be cut off in a to-do. */
-const MAX_QUOTED_LENGTH = 90;
-
-function isSpecific({ verbClass, kind }: SpeechAct): boolean {
-  return verbClass !== 'light' && kind !== 'need';
-}
-
-/** Returns the most informative way in which a task was put. */
-function findMainAct(acts: SpeechAct[], today: string): SpeechAct | undefined {
-  if (acts.length === 1) return acts[0];
-  return (
-    acts.find((act) => isSpecific(act) && listKeywords(trimComplement(act, today)).length > 0) ??
-    acts.find(({ complement }) => DELIVERABLE.occursIn(complement) || PARTY.occursIn(complement)) ??
-    acts.find(isSpecific) ??
-    acts[0]
-  );
-}
-
-/** Returns the main act of a task, and its second step if it has one. */
-function selectActs(acts: SpeechAct[], today: string): SpeechAct[] {
-  const main = findMainAct(acts, today);
-  if (!main) return [];
-  // "I need your form." "I'll fill it in." The promise says what is to be done with it.
-  const namedWork = acts.find((act) => act.verbClass === 'task' && hasPronounObject(act));
-  if (main.kind === 'need' && namedWork) {
-    const { tokens, language } = namedWork.complement;
-    const particles = tokens.filter(
-      (_, index) => index === 1 && FINAL_PARTICLE.matchAt(namedWork.complement, index),
-    );
-    return [
-      { ...namedWork, complement: { language, tokens: [...particles, ...main.complement.tokens] } },
-    ];
-  }
-  const step = acts.find((act) => {
-    if (act.verb === main.verb) return false;
-    const classes = [act.verbClass, main.verbClass];
-    return (
-      act.clause === main.clause || (classes.includes('inquiry') && classes.includes('contact'))
-    );
-  });
-  return acts.filter((act) => act === main || act === step);
-}
-
-function handsOverQuestion({ clause }: SpeechAct): boolean {
-  return QUESTION_HANDOVER.occursIn(clause);
-}
-
-function promisesAnswer(act: SpeechAct): boolean {
-  if (!takesThing(act) || handsOverQuestion(act)) return true;
-  return hasPronounObject(act) && ['do', 'doen', 'doorgeven'].includes(act.verb);
-}
-
-/** Returns the open question that a task such as "I'll find out" is meant to answer. */
-function findAnsweredQuestion(
-  { acts, assignee }: Agreement,
-  openQuestions: OpenQuestion[],
-): OpenQuestion | undefined {
-  const inquiry = acts.find(promisesAnswer);
-  if (!inquiry || assignee !== 'user') return undefined;
-  return openQuestions.findLast(({ clause }) => {
-    const distance = inquiry.clause.utterance.index - clause.utterance.index;
-    return distance >= 0 && distance <= MAX_QUESTION_DISTANCE;
-  });
-}
+/** The subject of a task is named at most this many utterances before it. */
+const MAX_SUBJECT_DISTANCE = 4;
 
 /** "I'll make a new one" does not say what it is about. */
 function hasUnnamedObject(
@@ -111,6 +44,20 @@ function hasUnnamedObject(
   );
 }
 
+/** Returns what a task such as "I'll correct it" is about, when no noun says so. */
+function findTaskSubject(act: SpeechAct, { clauses }: Conversation): string | null {
+  const isRemoteHandover = act.verbClass === 'transfer' && getAssignee(act) === 'remote';
+  if (!SUBJECT_VERBS.has(act.verb) || isRemoteHandover) return null;
+  const context = listPrecedingClauses(clauses, act.clause).filter(
+    (clause) => getUtteranceDistance(clause, act.clause) <= MAX_SUBJECT_DISTANCE,
+  );
+  for (const clause of context) {
+    const subject = TASK_SUBJECTS.find(({ cue }) => cue.occursIn(clause));
+    if (subject) return subject.label[clause.language];
+  }
+  return null;
+}
+
 function getFallbackObject(act: SpeechAct, question: OpenQuestion | undefined): string | null {
   const wording = WORDING[act.clause.language];
   if (question) return wording.question;
@@ -118,14 +65,16 @@ function getFallbackObject(act: SpeechAct, question: OpenQuestion | undefined): 
   return act.verbClass === 'inquiry' ? wording.matter : null;
 }
 
-/** Returns who "them", "him" or "her" stands for in `acts`. */
-function findTaskParty(
-  { clauses: [clause] }: Agreement,
-  acts: SpeechAct[],
-  { clauses }: Conversation,
+/** Returns the noun that explains "a new one" or "her number". */
+function findClarification(
+  act: SpeechAct,
+  task: Agreement,
+  conversation: Conversation,
 ): Segment | null {
-  const hasPronoun = acts.some(({ complement }) => PERSON_PRONOUN.occursIn(complement));
-  return hasPronoun ? findParty(listPrecedingClauses(clauses, clause), clause) : null;
+  if (PRONOUN_OWNER.occursIn(act.complement)) {
+    return findPerson(listPrecedingClauses(conversation.clauses, act.clause));
+  }
+  return hasUnnamedObject(act, task, conversation) ? task.referent : null;
 }
 
 /** Returns a task as a verb phrase in lowercase. */
@@ -140,47 +89,38 @@ export function describeTask(
   if (conversation.isAiCall && task.acts.some(handsOverQuestion)) {
     return WORDING[language].answerQuestion(names.remote);
   }
-  const acts = selectActs(task.acts, today);
+  const [first, ...laterActs] = selectActs(task.acts, today);
+  if (!first) return '';
   const question = findAnsweredQuestion(task, call.openQuestions);
-  const party = findTaskParty(task, acts, conversation);
-  const text = acts
-    .map((act, index) => {
-      const referent = index === 0 && !question ? task.referent : null;
-      // "I never asked. I'll do that on Thursday."
-      const verb =
-        question && act.verbClass === 'light' && hasPronounObject(act)
-          ? WORDING[language].ask
-          : act.verb;
-      const fallbackObject = index === 0 ? getFallbackObject(act, question) : null;
-      return describeAction(
-        { ...act, verb },
-        { conversation, names, referent, party, fallbackObject, style },
-      );
-    })
-    .join(` ${WORDING[language].and} `);
-  const { referent } = task;
-  return referent &&
-    acts[0] &&
-    hasUnnamedObject(acts[0], task, conversation) &&
-    !isSensitive(referent)
-    ? `${text} (${formatPhrase(referent)})`
+  const pronounAct = [first, ...laterActs].find(({ complement }) =>
+    PERSON_PRONOUN.occursIn(complement),
+  );
+  const party = pronounAct ? describeParty(pronounAct, conversation) : null;
+  const context = {
+    conversation,
+    names,
+    party,
+    style,
+    referent: null,
+    subject: null,
+    fallbackObject: null,
+  };
+  // "I never asked. I'll do that on Thursday."
+  const meansAsking = question && first.verbClass === 'light' && hasPronounObject(first);
+  const firstPhrase = describeAction(
+    meansAsking ? { ...first, verb: WORDING[language].ask } : first,
+    {
+      ...context,
+      referent: question ? null : task.referent,
+      subject: (question ?? task.referent) ? null : findTaskSubject(first, conversation),
+      fallbackObject: getFallbackObject(first, question),
+    },
+  );
+  const text = [firstPhrase, ...laterActs.map((act) => describeAction(act, context))].join(
+    ` ${WORDING[language].and} `,
+  );
+  const clarification = findClarification(first, task, conversation);
+  return clarification && !isSensitive(clarification)
+    ? `${text} (${describeNoun(clarification, false)})`
     : text;
-}
-
-function isQuotable({ text, clause }: OpenQuestion): boolean {
-  return text.length <= MAX_QUOTED_LENGTH && text !== WORDING[clause.language].personalQuestion;
-}
-
-/** Returns the question that a task answers, when the task's own words do not say what it is about. */
-export function findUnnamedQuestion(task: Agreement, call: CallContext): OpenQuestion | undefined {
-  const namesSubject = task.acts.some(({ complement, kind }) => {
-    const leadIn =
-      SUBJECT_LEAD_IN.findFirst(complement) ?? EMBEDDED_QUESTION_START.findFirst(complement);
-    return (
-      (kind === 'request' || leadIn) &&
-      listKeywords(sliceSegment(complement, leadIn?.end ?? 0)).length > 0
-    );
-  });
-  const question = namesSubject ? undefined : findAnsweredQuestion(task, call.openQuestions);
-  return question && isQuotable(question) ? question : undefined;
 }

@@ -3,6 +3,7 @@ import { isContentWord, listContentWords, sliceSegment } from '../conversation/s
 import {
   MANNER_ADVERB,
   NOUN_PHRASE_WORD,
+  OBJECT_CLAUSE_START,
   PERSON_OBJECT_START,
   PERSON_PRONOUN,
   SUBORDINATOR,
@@ -14,6 +15,7 @@ import { getDutchInfinitive } from '../vocabulary/dutchInflection';
 import {
   DETERMINER,
   DUTCH_PARTICLE,
+  EMBEDDED_QUESTION_START,
   OBJECT_START,
   PLURAL_NOUN_LEAD_IN,
   PREPOSITION,
@@ -104,7 +106,13 @@ function parseDutchAction(predicate: Segment, verbIndex: number): Action | null 
   }
   const getParticle = (word: string): string => word.replace(/^(er|daar)(?=achteraan)/, '');
   const particleIndex = tokens
-    .slice(0, PURPOSE_START.findFirst(predicate, verbIndex)?.start)
+    .slice(
+      0,
+      (
+        PURPOSE_START.findFirst(predicate, verbIndex) ??
+        OBJECT_CLAUSE_START.findFirst(predicate, verbIndex)
+      )?.start,
+    )
     .findLastIndex(
       ({ word }, index) =>
         VERB_CLASSES.nl.has(`${getParticle(word)}+${base}`) && isParticle(predicate, index),
@@ -188,4 +196,10 @@ export function hasPronounObject({ complement }: Action): boolean {
     DETERMINER.matchAt(complement, pronoun.start) && startsNounPhrase(complement, pronoun.end);
   if (isDeterminer || TIME_NOUN.matchAt(complement, pronoun.end)) return false;
   return listContentWords(sliceSegment(complement, 0, pronoun.start)).length === 0;
+}
+
+/** Returns the words before an embedded clause: "the planner | whether there is room". */
+export function getMainClause(words: Segment): Segment {
+  const embedded = EMBEDDED_QUESTION_START.findFirst(words) ?? SUBORDINATOR.findFirst(words);
+  return sliceSegment(words, 0, embedded?.start);
 }

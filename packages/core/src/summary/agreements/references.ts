@@ -1,7 +1,7 @@
 import type { TokenRange } from '../../language';
 import type { Clause, Segment } from '../conversation/Conversation';
 import { isContentWord, sliceSegment } from '../conversation/segments';
-import { NOUN_LEAD_IN, SINGULAR_PERSON_PRONOUN } from '../vocabulary/actionWords';
+import { NOUN_LEAD_IN } from '../vocabulary/actionWords';
 import { VERB_SUBJECT } from '../vocabulary/clauseCores';
 import { DETERMINER } from '../vocabulary/grammar';
 import {
@@ -9,8 +9,6 @@ import {
   DELIVERABLE,
   MODIFIER_WORD,
   NOUN_SUBSTITUTE,
-  PARTY,
-  PERSON,
   WORKED_HOURS,
 } from '../vocabulary/nouns';
 import { BASE_FORMS } from '../vocabulary/verbs';
@@ -93,16 +91,4 @@ export function findPhraseAfter(clause: Clause, leadIn: Vocabulary): Segment | n
   while (end - start < MAX_MODIFIER_COUNT && canBeNoun(clause, end)) end += 1;
   const isAdjective = NOUN_SUBSTITUTE.matchAt(clause, end) !== null;
   return end > start && !isAdjective ? sliceSegment(clause, start, end) : null;
-}
-
-/** Returns who "them" (an organization) or "him" and "her" (a person) stand for in `clause`. */
-export function findParty(context: Clause[], clause: Clause): Segment | null {
-  if (!SINGULAR_PERSON_PRONOUN.occursIn(clause)) return findNounPhrase(context, PARTY);
-  for (const earlier of context) {
-    const title = PERSON.findFirst(earlier);
-    if (!title) continue;
-    const hasName = /^[A-Z][a-z]/.test(earlier.tokens[title.end]?.text ?? '');
-    return sliceSegment(earlier, title.start, title.end + (hasName ? 1 : 0));
-  }
-  return null;
 }

@@ -10,14 +10,19 @@ import {
   POSSESSIVE,
   QUANTIFIER,
   SPEAKER_PRONOUN,
-  SUBORDINATOR,
   THING_PRONOUN,
 } from '../vocabulary/actionWords';
 import { DETERMINER, EMBEDDED_QUESTION_START, PREPOSITION } from '../vocabulary/grammar';
+import {
+  INTRANSITIVE_VERBS,
+  IT_DEPARTMENT,
+  PREVERBAL_IDIOM,
+  THIRD_PERSON_FORMS,
+} from '../vocabulary/todoWords';
 import { SENDING_VERBS } from '../vocabulary/verbIdioms';
 import { VERB_CLASSES } from '../vocabulary/verbs';
 import { describeNoun, getDefiniteArticle } from './describeNoun';
-import { startsNounPhrase, takesThing } from './parseAction';
+import { getMainClause, startsNounPhrase, takesThing } from './parseAction';
 import { getAssignee, type SpeechAct } from './SpeechAct';
 
 export interface DescriptionContext {
@@ -26,8 +31,10 @@ export interface DescriptionContext {
   names: Record<Side, string>;
   /** What "it" and "them" refer to, as a thing and as a person. */
   referent: Segment | null;
-  party: Segment | null;
-  /** What to write for "it" when `referent` is null. Null when an earlier verb names the object. */
+  party: string | null;
+  /** The subject under discussion when `referent` is null, such as "the hours". */
+  subject: string | null;
+  /** What to write for "it" when both are null. Null when an earlier verb names the object. */
   fallbackObject: string | null;
   /** A to-do drops the article that a sentence needs: "send CV", "send the CV". */
   style: 'todo' | 'sentence';
@@ -40,32 +47,19 @@ interface Position extends DescriptionContext {
   index: number;
 }
 
-/** Verb forms that change when "you" becomes a name. */
-const THIRD_PERSON_FORMS = new Map(
-  Object.entries({
-    are: 'is',
-    have: 'has',
-    need: 'needs',
-    get: 'gets',
-    want: 'wants',
-    kunt: 'kan',
-    bent: 'is',
-    hebt: 'heeft',
-    wilt: 'wil',
-  }),
-);
-
-/** English verbs that read well without "it". */
-const INTRANSITIVE_VERBS = new Set(['ask', 'check', 'find', 'doublecheck']);
-
 function getSpelling({ words, index }: Position): string {
   return formatPhrase(sliceSegment(words, index, index + 1));
+}
+
+function isItDepartment({ words, index }: Position): boolean {
+  return words.tokens[index]?.text === 'IT' || IT_DEPARTMENT.matchAt(words, index) !== null;
 }
 
 function isDirectObject({ words, index }: Position): boolean {
   return (
     listContentWords(sliceSegment(words, 0, index)).length === 0 &&
     !PREPOSITION.matchBefore(words, index) &&
+    !PREVERBAL_IDIOM.matchAt(words, index - 1) &&
     !PERSON_PRONOUN.matchAt(words, index - 1)
   );
 }
@@ -78,8 +72,7 @@ function needsArticle(position: Position): boolean {
 }
 
 function isEmbedded({ words, index }: Position): boolean {
-  const clauseStart = EMBEDDED_QUESTION_START.findFirst(words) ?? SUBORDINATOR.findFirst(words);
-  return clauseStart !== null && clauseStart.start <= index;
+  return index >= getMainClause(words).tokens.length;
 }
 
 function describeDeterminer(position: Position): string | null {
@@ -90,7 +83,13 @@ function describeDeterminer(position: Position): string | null {
     (isEmbedded(position) || words.tokens[index + 1]?.value !== undefined);
   if (isPerson || !startsNounPhrase(words, index + 1)) return null;
   const spelling = getSpelling(position);
-  if (spelling === 'your' && act.clause.side === 'user' && getAssignee(act) === 'user') {
+  const isOwnerNamed = act.verbClass === 'contact' && LISTENER_PRONOUN.matchAt(words, 0);
+  if (
+    spelling === 'your' &&
+    act.clause.side === 'user' &&
+    getAssignee(act) === 'user' &&
+    !isOwnerNamed
+  ) {
     return `${names.remote}'s`;
   }
   if (
@@ -128,9 +127,9 @@ function describePerson(position: Position): string | null {
 function describeThirdParty(position: Position): string | null {
   const { act, words, index, party } = position;
   if (!PERSON_PRONOUN.matchAt(words, index)) return null;
-  const precedesObject = DETERMINER.matchAt(words, index + 1) && startsNounPhrase(words, index + 2);
+  const precedesObject = DETERMINER.matchAt(words, index + 1) && index + 2 < words.tokens.length;
   if (takesThing(act) && !PARTY_LEAD_IN.matchBefore(words, index) && !precedesObject) return null;
-  return party ? describeNoun(party, true) : getSpelling(position).replace('ze', 'hen');
+  return party ?? getSpelling(position).replace('ze', 'hen');
 }
 
 /** Returns a general noun for an "it" that the call never names, or null to keep the pronoun. */
@@ -148,19 +147,21 @@ function describeThing(position: Position): string | null {
   const { words, index, referent } = position;
   const [, preposition] = FUSED_PRONOUN.exec(getSpelling(position)) ?? [];
   if (preposition) return referent ? `${preposition} ${describeNoun(referent, true)}` : '';
-  const isPronoun = THING_PRONOUN.matchAt(words, index) && words.tokens[index]?.text !== 'IT';
+  const isPronoun = THING_PRONOUN.matchAt(words, index) && !isItDepartment(position);
   if (!isPronoun || !(isDirectObject(position) || PREPOSITION.matchBefore(words, index))) {
     return null;
   }
-  if (referent) return describeNoun(referent, needsArticle(position));
-  return describeUnresolvedThing(position);
+  if (referent) {
+    return describeNoun(referent, needsArticle(position) && !DETERMINER.matchAt(words, index - 1));
+  }
+  return position.subject ?? describeUnresolvedThing(position);
 }
 
 function describeToken(position: Position): string {
   const { words, index } = position;
   const replacement = describeDeterminer(position) ?? describePerson(position);
   if (replacement !== null) return replacement;
-  const spelling = words.tokens[index]?.text === 'IT' ? 'IT' : getSpelling(position);
+  const spelling = isItDepartment(position) ? 'IT' : getSpelling(position);
   if (!isEmbedded(position)) {
     return describeThirdParty(position) ?? describeThing(position) ?? spelling;
   }
@@ -170,7 +171,10 @@ function describeToken(position: Position): string {
 
 /** Returns true when a noun or "it" comes before the first preposition. */
 export function hasThingObject(words: Segment): boolean {
-  const boundary = PREPOSITION.findFirst(words) ?? EMBEDDED_QUESTION_START.findFirst(words);
+  const boundary =
+    PREVERBAL_IDIOM.matchAt(words, 1) ??
+    PREPOSITION.findFirst(words) ??
+    EMBEDDED_QUESTION_START.findFirst(words);
   const object = sliceSegment(words, 0, boundary?.start);
   return (
     THING_PRONOUN.occursIn(object) ||

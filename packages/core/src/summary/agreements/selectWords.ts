@@ -1,10 +1,9 @@
 import type { Conversation, Segment } from '../conversation/Conversation';
 import { isContentWord, listContentWords, sliceSegment } from '../conversation/segments';
-import { BACK_REFERENCE, SUBORDINATOR } from '../vocabulary/actionWords';
-import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
+import { BACK_REFERENCE } from '../vocabulary/actionWords';
 import { BARE_RELATIVE_START, DANGLING_END, RUN_ON_START } from '../vocabulary/todoWords';
 import { CLAUSE_TAKING_VERBS } from '../vocabulary/verbIdioms';
-import type { Action } from './parseAction';
+import { type Action, getMainClause } from './parseAction';
 import { removePrivatePhrase } from './removePrivatePhrase';
 import type { SpeechAct } from './SpeechAct';
 import { trimComplement } from './trimComplement';
@@ -12,12 +11,10 @@ import { trimComplement } from './trimComplement';
 /** Cuts the speech that follows the object: "send two newsletters | I made". */
 function removeRunOn(words: Segment, { verb, verbClass }: Action): Segment {
   if (CLAUSE_TAKING_VERBS.has(verb)) return words;
-  const embedded = EMBEDDED_QUESTION_START.findFirst(words) ?? SUBORDINATOR.findFirst(words);
-  const mainClause = sliceSegment(words, 0, embedded?.start);
   const relativeClause = BARE_RELATIVE_START.findAll(words).find(
     ({ start }) => verbClass === 'transfer' && isContentWord(words, start - 1),
   );
-  const runOn = RUN_ON_START.findFirst(mainClause) ?? relativeClause;
+  const runOn = RUN_ON_START.findFirst(getMainClause(words)) ?? relativeClause;
   return runOn ? sliceSegment(words, 0, runOn.start) : words;
 }
 

@@ -1,6 +1,12 @@
 import { type DateMention, findClockTimes, findDates, type TokenRange } from '../../language';
 import type { Segment } from '../conversation/Conversation';
-import { overlapsRanges, removeRanges, replaceRange, sliceSegment } from '../conversation/segments';
+import {
+  isContentWord,
+  overlapsRanges,
+  removeRanges,
+  replaceRange,
+  sliceSegment,
+} from '../conversation/segments';
 import { formatDate } from '../text/formatting';
 import { WORDING } from '../text/wording';
 import {
@@ -12,11 +18,19 @@ import {
 } from '../vocabulary/actionWords';
 import { BEFORE_HOUR } from '../vocabulary/deadlines';
 import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
-import { INDEFINITE_QUANTITY, MAIN_CLAUSE_WORD, SENDING_PARTICLE } from '../vocabulary/todoWords';
+import {
+  DATE_ALTERNATIVE,
+  INDEFINITE_QUANTITY,
+  MAIN_CLAUSE_WORD,
+  POSTVERBAL_SUBJECT,
+  PREDICATE_WORD,
+  SENDING_PARTICLE,
+} from '../vocabulary/todoWords';
 import { isFinalDeadline, isSubjectDate } from './findDueDate';
-import { type Action, startsNounPhrase } from './parseAction';
+import { type Action, getMainClause, startsNounPhrase } from './parseAction';
 
 function includeLeadIn(segment: Segment, { start, end }: TokenRange): TokenRange {
+  if (DATE_ALTERNATIVE.matchBefore(segment, start)) return { start: start - 1, end };
   return { start: DEADLINE_LEAD_IN.skipBackward(segment, start), end };
 }
 
@@ -50,6 +64,14 @@ function removeIndefiniteQuantity(segment: Segment): Segment {
   );
 }
 
+function removeSubject({ complement, verbClass }: Action): Segment {
+  const hasSubject =
+    verbClass === 'contact' &&
+    POSTVERBAL_SUBJECT.occursIn(complement) &&
+    isContentWord(complement, 0);
+  return hasSubject ? sliceSegment(complement, 1) : complement;
+}
+
 /** Tells the possessive in "van je | werk" from the pronoun in "van mij | twee cv's". */
 function precedesNoun(segment: Segment, end: number): boolean {
   return startsNounPhrase(segment, end) && segment.tokens[end]?.value === undefined;
@@ -58,7 +80,7 @@ function precedesNoun(segment: Segment, end: number): boolean {
 /** Reduces the words around a verb to those that belong in a to-do. */
 export function trimComplement(action: Action, today: string): Segment {
   const { verb, verbClass } = action;
-  const complement = removeIndefiniteQuantity(action.complement);
+  const complement = removeIndefiniteQuantity(removeSubject(action));
   const { language } = complement;
   const dates = findDates(complement.tokens, language, today);
   const times = findClockTimes(complement.tokens, language).filter(
@@ -72,11 +94,14 @@ export function trimComplement(action: Action, today: string): Segment {
   const beneficiaries = BENEFICIARY.findAll(core).filter(({ end }) =>
     language === 'en' ? verbClass !== 'contact' : !precedesNoun(core, end),
   );
-  const mainClause = sliceSegment(core, 0, EMBEDDED_QUESTION_START.findFirst(core)?.start);
+  const mainClause = getMainClause(core);
+  const padding = PADDING.findAll(core).filter(
+    ({ start }) => start < mainClause.tokens.length || !PREDICATE_WORD.matchAt(core, start),
+  );
   return removeRanges(core, [
     ...beneficiaries,
     ...(verbClass === 'transfer' && verb !== 'hand' ? SENDING_PARTICLE.findAll(core) : []),
-    ...PADDING.findAll(core),
+    ...padding,
     ...BEFORE_HOUR.findAll(core),
     ...MAIN_CLAUSE_WORD.findAll(mainClause),
   ]);

@@ -90,3 +90,42 @@ test('says that a private question is open without quoting it', () => {
 
   expect(summary.text).toContain('A question about a personal matter is still open.');
 });
+
+test.each([
+  ['en', 'R: Is my payslip right? U: Yes, it is.', 'The call was about the pay.'],
+  ['en', 'U: How was your first day? R: Lovely.', 'The call was about how the work is going.'],
+  ['nl', 'R: Hoeveel vakantiedagen heb ik nog? U: Twaalf.', 'Het gesprek ging over het verlof.'],
+] as const)(
+  'names the subject of a call without results (%s): %s',
+  (language, script, expected) => {
+    expect(summarizeScript(script, language).summary.text).toContain(expected);
+  },
+);
+
+test('does not take the hours of a hobby for the subject', () => {
+  const { summary } = summarizeScript('U: How many hours a week did you train? R: A lot.');
+
+  expect(summary.text).not.toContain('The call was about');
+});
+
+test('says that the caller wanted another business', () => {
+  const { summary } = summarizeScript("R: Is this the garage? U: No, we're a staffing agency.");
+
+  expect(summary.text).toContain('The caller had the wrong number.');
+});
+
+test('writes a shared due date once', () => {
+  const { summary } = summarizeScript(
+    "U: I'll ring the planner today. And I'll order the boots today.",
+  );
+
+  expect(summary.text).toContain('will ring the planner and order the boots on 13 January.');
+});
+
+test('puts a Dutch pronoun before the date', () => {
+  const { summary } = summarizeScript('U: Ik vraag het morgen aan de planner.', 'nl');
+
+  expect(summary.text).toContain(
+    'De recruiter zal dit uiterlijk 14 januari vragen aan de planner.',
+  );
+});

@@ -1,10 +1,16 @@
-import { type CandidateFacts, type Summary, MAX_SUMMARY_TEXT_LENGTH } from '../../documents';
+import { type CandidateFacts, MAX_SUMMARY_TEXT_LENGTH, type Summary } from '../../documents';
 import { capitalize } from '../../language';
 import type { Agreement } from '../agreements/Agreement';
 import type { CallContext } from '../agreements/describeTask';
 import type { OpenQuestion } from '../questions/findOpenQuestions';
 import { writeAgreementSentence, writeTaskSentence } from './describeAgreements';
-import { findJob, findOutcome, findStaffingRequest } from './findSubject';
+import {
+  findCallSubject,
+  findJob,
+  findOutcome,
+  findStaffingRequest,
+  isMisdialled,
+} from './findSubject';
 import { decapitalize, joinList, truncateText } from './formatting';
 import { WORDING } from './wording';
 
@@ -15,8 +21,7 @@ interface SummaryContent extends CallContext {
 }
 
 interface TextParts {
-  statements: string[];
-  nextSteps: string[];
+  required: string[];
   optional: string[];
   /** The first sentence when there is no other. */
   opening: string;
@@ -29,6 +34,10 @@ const MAX_SENTENCE_COUNT = 4;
 /** An optional sentence is added only while the text stays within this length. */
 const TARGET_WORD_COUNT = 45;
 
+function formatSentence(statement: string): string {
+  return `${capitalize(statement)}.`;
+}
+
 function describeFacts({ conversation, facts, names }: SummaryContent): string[] {
   const wording = WORDING[conversation.language];
   const predicates = [
@@ -36,7 +45,9 @@ function describeFacts({ conversation, facts, names }: SummaryContent): string[]
     facts.hoursPerWeek === null ? [] : wording.wantsHours(facts.hoursPerWeek),
     facts.travelTimeMin === null ? [] : wording.travels(facts.travelTimeMin),
   ].flat();
-  return predicates.length > 0 ? [`${names.remote} ${joinList(predicates, wording.and)}`] : [];
+  return predicates.length > 0
+    ? [formatSentence(`${names.remote} ${joinList(predicates, wording.and)}`)]
+    : [];
 }
 
 /** Says that the call went to voicemail or ended a search, and what staff a client asked for. */
@@ -47,7 +58,9 @@ function describeOutcome({ conversation, names, isCandidate }: SummaryContent): 
   return [
     outcome ? wording[outcome](names.remote) : [],
     staff ? `${names.remote} ${wording.needsStaff(staff)}` : [],
-  ].flat();
+  ]
+    .flat()
+    .map(formatSentence);
 }
 
 function describeNextSteps(content: SummaryContent): string[] {
@@ -74,19 +87,31 @@ function describeOpenQuestion({ text, clause }: OpenQuestion): string {
   return text === wording.personalQuestion ? wording.personalStillOpen : wording.stillOpen(text);
 }
 
-function listOptionalSentences(
-  { conversation, openQuestions, isCandidate }: SummaryContent,
-  nextSteps: string[],
-): string[] {
+/** Returns what a call without facts, outcome or next steps was about, if its words show that. */
+function describeSubject({ conversation }: SummaryContent): string[] {
   const wording = WORDING[conversation.language];
-  const question = openQuestions.find(({ text }) => !nextSteps.some((step) => step.includes(text)));
+  if (isMisdialled(conversation)) return [wording.misdialled];
+  const subject = findCallSubject(conversation);
+  return subject ? [wording.wasAbout(subject)] : [];
+}
+
+function listOptionalSentences(content: SummaryContent, required: string[]): string[] {
+  const { conversation, openQuestions, isCandidate } = content;
+  const wording = WORDING[conversation.language];
+  const question = openQuestions.find(
+    ({ text }) => !required.some((sentence) => sentence.includes(text)),
+  );
+  const questionSentences = question ? [describeOpenQuestion(question)] : [];
   const job = isCandidate ? findJob(conversation) : null;
-  return [question ? describeOpenQuestion(question) : [], job ? wording.wasAbout(job) : []].flat();
+  if (job) return [...questionSentences, wording.wasAbout(wording.job(job))];
+  return required.length > 0
+    ? questionSentences
+    : [...describeSubject(content), ...questionSentences];
 }
 
 /** Joins two to four sentences. The first is the most informative, because lists show only that one. */
-function joinSentences({ statements, nextSteps, optional, opening, closing }: TextParts): string {
-  const sentences = [...statements.map((statement) => `${capitalize(statement)}.`), ...nextSteps];
+function joinSentences({ required, optional, opening, closing }: TextParts): string {
+  const sentences = [...required];
   for (const sentence of optional) {
     const wordCount = [...sentences, sentence].join(' ').split(' ').length;
     if (sentences.length < MIN_SENTENCE_COUNT || wordCount <= TARGET_WORD_COUNT) {
@@ -107,15 +132,15 @@ export function composeSummaryTexts(
   const wording = WORDING[conversation.language];
   const nextSteps = describeNextSteps(content);
   const facts = describeFacts(content);
+  const outcome = describeOutcome(content);
+  const required = [...outcome, ...facts, ...nextSteps];
   const parts = {
-    statements: describeOutcome(content),
-    nextSteps,
-    optional: listOptionalSentences(content, nextSteps),
+    optional: listOptionalSentences(content, required),
     opening: wording[facts.length > 0 ? 'wishesDiscussed' : 'nothingNew'](names.remote),
     closing: agreements.length === 0 ? wording.noFollowUp : wording.nothingElse,
   };
   return {
-    text: joinSentences({ ...parts, statements: [...parts.statements, ...facts] }),
-    textWithoutFacts: joinSentences(parts),
+    text: joinSentences({ ...parts, required }),
+    textWithoutFacts: joinSentences({ ...parts, required: [...outcome, ...nextSteps] }),
   };
 }

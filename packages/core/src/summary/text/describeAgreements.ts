@@ -1,7 +1,8 @@
 import { capitalize } from '../../language';
 import type { Agreement } from '../agreements/Agreement';
 import { describeAppointment } from '../agreements/describeAppointment';
-import { type CallContext, describeTask, findUnnamedQuestion } from '../agreements/describeTask';
+import { type CallContext, describeTask } from '../agreements/describeTask';
+import { findUnnamedQuestion } from '../agreements/findAnsweredQuestion';
 import type { Side } from '../conversation/Conversation';
 import { formatDate, joinList } from './formatting';
 import { WORDING } from './wording';
@@ -9,11 +10,15 @@ import { WORDING } from './wording';
 /** In the summary's text, the action items list the rest. */
 const MAX_LISTED_TASK_COUNT = 2;
 
-function describeDatedTask(task: Agreement, call: CallContext): string {
+/** Joins `tasks`, which share one due date, and adds that date. */
+function describeDatedTasks(tasks: Agreement[], call: CallContext): string {
   const { language, today } = call.conversation;
   const wording = WORDING[language];
-  const text = describeTask(task, call, 'sentence');
-  const dueDate = task.date?.dueDate;
+  const text = joinList(
+    tasks.map((task) => describeTask(task, call, 'sentence')),
+    wording.and,
+  );
+  const dueDate = tasks[0]?.date?.dueDate;
   if (!dueDate) return text;
   return wording.addDate(
     text,
@@ -24,14 +29,15 @@ function describeDatedTask(task: Agreement, call: CallContext): string {
 /** Writes one sentence for the tasks of one side: "Mila will send the CV by 9 January." */
 export function writeTaskSentence(side: Side, tasks: Agreement[], call: CallContext): string {
   const wording = WORDING[call.conversation.language];
-  const phrases = tasks
-    .slice(0, MAX_LISTED_TASK_COUNT)
-    .map((task) => describeDatedTask(task, call));
+  const listedTasks = tasks.slice(0, MAX_LISTED_TASK_COUNT);
+  const sharesDueDate = new Set(listedTasks.map(({ date }) => date?.dueDate)).size === 1;
+  const groups = sharesDueDate ? [listedTasks] : listedTasks.map((task) => [task]);
+  const phrases = groups.map((group) => describeDatedTasks(group, call));
   const sentence = capitalize(wording.willDo(call.names[side], joinList(phrases, wording.and)));
-  const omittedCount = tasks.length - phrases.length;
+  const omittedCount = tasks.length - listedTasks.length;
   if (omittedCount > 0) return `${sentence} ${wording.more(omittedCount)}.`;
   const lastTask = tasks.at(-1);
-  const question = lastTask && findUnnamedQuestion(lastTask, call);
+  const question = lastTask && findUnnamedQuestion(lastTask, call.openQuestions);
   return question ? `${sentence} (“${question.text}”).` : `${sentence}.`;
 }
 
@@ -58,6 +64,6 @@ export function writeTodo(agreement: Agreement, call: CallContext): string {
     return time ? `${title} ${WORDING[call.conversation.language].at} ${time}` : title;
   }
   const text = capitalize(describeTask(agreement, call, 'todo'));
-  const question = findUnnamedQuestion(agreement, call);
+  const question = findUnnamedQuestion(agreement, call.openQuestions);
   return question ? `${text}: “${question.text}”` : text;
 }

@@ -12,6 +12,7 @@ import {
   VACANCY_LEAD_IN,
 } from '../vocabulary/jobs';
 import { CALL_OUTCOMES } from '../vocabulary/outcomes';
+import { CALL_SUBJECTS, WRONG_BUSINESS } from '../vocabulary/subjects';
 import { GENERIC_JOB } from '../vocabulary/workTerms';
 import { formatDate, formatPhrase, joinList } from './formatting';
 import { isSensitive } from './sensitiveData';
@@ -19,6 +20,8 @@ import { WORDING } from './wording';
 
 /** The reason for a call comes up within this many clauses. */
 const OPENING_CLAUSE_COUNT = 60;
+/** A subject that comes up after this many utterances is an aside. */
+const SUBJECT_UTTERANCE_COUNT = 3;
 
 function findJobPhrase(clause: Clause): Segment | null {
   const jobWord = JOB_WORD.findFirst(clause);
@@ -77,4 +80,20 @@ export function findOutcome({ clauses, isAiCall }: Conversation): CallOutcome | 
   return outcomes.find((outcome) =>
     remoteClauses.some((clause) => CALL_OUTCOMES[outcome].occursIn(clause)),
   );
+}
+
+/** Returns the reason for a call, such as "the pay". */
+export function findCallSubject({ clauses, language }: Conversation): string | null {
+  const opening = clauses
+    .slice(0, OPENING_CLAUSE_COUNT)
+    .filter(({ utterance }) => utterance.index < SUBJECT_UTTERANCE_COUNT);
+  const subject = CALL_SUBJECTS.find(({ cue }) => opening.some((clause) => cue.occursIn(clause)));
+  return subject?.label[language] ?? null;
+}
+
+/** Returns true when the caller meant to reach another business. */
+export function isMisdialled({ clauses }: Conversation): boolean {
+  return clauses
+    .slice(0, OPENING_CLAUSE_COUNT)
+    .some((clause) => clause.side === 'user' && WRONG_BUSINESS.occursIn(clause));
 }

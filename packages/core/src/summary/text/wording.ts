@@ -6,6 +6,7 @@ const ENGLISH = {
   on: 'on',
   by: 'by',
   at: 'at',
+  for: 'for',
   from: 'from',
   after: 'after',
   notBefore: 'not before',
@@ -28,6 +29,7 @@ const ENGLISH = {
   candidate: 'the candidate',
   client: 'the client',
   contact: 'the contact',
+  worker: 'the temp',
   ask: 'ask',
   meeting: 'meeting',
   visit: 'site visit',
@@ -37,9 +39,12 @@ const ENGLISH = {
   followUp: 'follow up on the matter discussed',
   matter: 'the matter',
   question: 'the question',
+  answer: 'the answer',
   personalQuestion: 'A question about a personal matter',
 
-  wasAbout: (job: string): string => `The call was about the ${job} job.`,
+  job: (title: string): string => `the ${title} job`,
+  wasAbout: (subject: string): string => `The call was about ${subject}.`,
+  misdialled: 'The caller had the wrong number.',
   needsStaff: (staff: string): string => `is looking for ${staff}`,
   isAvailable: (availability: string): string => {
     if (availability.startsWith('not available')) return `is ${availability}`;
@@ -77,6 +82,7 @@ const DUTCH: typeof ENGLISH = {
   on: 'op',
   by: 'uiterlijk',
   at: 'om',
+  for: 'voor',
   from: 'vanaf',
   after: 'na',
   notBefore: 'niet voor',
@@ -100,6 +106,7 @@ const DUTCH: typeof ENGLISH = {
   candidate: 'de kandidaat',
   client: 'de klant',
   contact: 'de contactpersoon',
+  worker: 'de uitzendkracht',
   ask: 'navragen',
   meeting: 'afspraak',
   visit: 'bezoekafspraak',
@@ -109,9 +116,12 @@ const DUTCH: typeof ENGLISH = {
   followUp: 'het besproken punt opvolgen',
   matter: 'de kwestie',
   question: 'de vraag',
+  answer: 'het antwoord',
   personalQuestion: 'Een vraag over een persoonlijke kwestie',
 
-  wasAbout: (job) => `Het gesprek ging over werk als ${job}.`,
+  job: (title) => `werk als ${title}`,
+  wasAbout: (subject) => `Het gesprek ging over ${subject}.`,
+  misdialled: 'De beller had het verkeerde nummer.',
   needsStaff: (staff) => `zoekt ${staff}`,
   isAvailable: (availability) => {
     if (availability.includes('niet beschikbaar')) return `is ${availability}`;
@@ -130,7 +140,7 @@ const DUTCH: typeof ENGLISH = {
   wantsHours: (hours) => `wil ${String(hours).replace('.', ',')} uur per week werken`,
   travels: (minutes) => `kan ${minutes} minuten reizen (enkele reis)`,
   willDo: (name, tasks) => `${name} zal ${tasks}`,
-  addDate: (task, date) => `${date} ${task}`,
+  addDate: (task, date) => task.replace(/^(dit )?/, `$1${date} `),
   isPlanned: (appointment, when) => `Er staat een ${appointment} gepland ${when}`,
   more: (count) => `(en nog ${count})`,
   stillOpen: (question) => `Er staat nog een vraag open (“${question}”).`,

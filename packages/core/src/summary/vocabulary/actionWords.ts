@@ -24,7 +24,7 @@ export const PADDING = new Vocabulary({
   en: `just, please, also, too, as well, then, now, quickly, real quick, maybe, perhaps,
     definitely, actually, really, anyway, still, already, first $, first thing, later [on],
     shortly, soon, sometime, at some point, at the [very] latest, for sure, of course, myself,
-    yourself, personally, straight, directly, instead $, latest $, though, by then,
+    yourself, ourselves, personally, straight, directly, instead $, latest $, though, by then,
     in the (morning|afternoon|evening|meantime), (for|from) (you|me|us), that [same] day,
     (with|near) (you|me|us) [then] $, for now,
     ^ you have`,
@@ -182,3 +182,6 @@ export const THING_SUBJECT = new Vocabulary({
   en: 'it, that, this, they (will|are), those, these, both, everything',
   nl: 'het, t, dat, dit, die, deze, ze, alles',
 });
+
+/** Starts a Dutch clause whose prepositions are not particles of the main verb. */
+export const OBJECT_CLAUSE_START = new Vocabulary({ en: '', nl: 'wie, welke, hoe, waar, wanneer' });

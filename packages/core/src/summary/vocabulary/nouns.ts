@@ -112,9 +112,11 @@ export const REQUESTED_ITEM_LEAD_IN = new Vocabulary({
 
 export const PERSON = new Vocabulary({
   en: `manager, planner, supervisor, foreman, team (leader|lead), director, owner, chef, boss,
-    landlord, referee, colleague, teacher, cousin, friend, daughter, son, brother, sister`,
+    landlord, referee, contractor, farmer, specialist, adviser, roommate, flatmate, neighbour, nephew,
+    niece, colleague, teacher, cousin, friend, daughter, son, brother, sister`,
   nl: `*manager, planner, leidinggevende, voorman, *leider, uitvoerder, directeur, eigenaar, chef,
-    baas, referent, collega, meester, juf, neef, nicht, vriend, vriendin, dochter, zoon, broer,
+    *baas, eigenares*, referent, aannemer, notaris, boer, jurist, huisgenoot, buurman,
+    buurvrouw, collega, meester, juf, neef, nicht, vriend, vriendin, dochter, zoon, broer,
     zus`,
 });
 

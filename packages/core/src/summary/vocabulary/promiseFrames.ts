@@ -27,7 +27,7 @@ export const PROMISE_FRAMES: Frame[] = [
     marker: new Vocabulary({
       en: `(you will (get|have|receive)|expect) a [phone] call [back] [from (${EN.colleague}|_ [_]
         $|_)], you will be (called|phoned), (i|we) will try (you|again|to reach you)`,
-      nl: `((je|u) wordt|word je|wordt u) ... (gebeld|teruggebeld) [door _],
+      nl: `((je|u) wordt|word je|wordt u) ... (gebeld|teruggebeld) [door [een|de|onze] _],
         ((je|u) krijgt|krijg je) ... (belletje|telefoontje) [van _], (ik probeer|probeer ik
         |proberen we) (het|je|u) ... (nog eens|opnieuw|weer|nog een keer|te bereiken)`,
     }),

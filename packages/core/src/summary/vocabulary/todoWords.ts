@@ -1,9 +1,10 @@
+import { EN, NL } from './fragments';
 import { Vocabulary } from './Vocabulary';
 
 /** Starts the next statement, where the recognizer wrote no punctuation before it. */
 export const RUN_ON_START = new Vocabulary({
   en: `is, are, was, were, has, says, said, and (if|it|i|we|you|they|there) _, say $, you know,
-    any _ $`,
+    any _ $, everythings, saying`,
   nl: 'is, was, zit, staat, moet, heeft, wordt, en (de|het) _ [_] (is|moet|staat|wordt)',
 });
 
@@ -16,16 +17,15 @@ export const BARE_RELATIVE_START = new Vocabulary({
 /** Last words that need a continuation, or that only make sense in the conversation. */
 export const DANGLING_END = new Vocabulary({
   en: `and, or, of, about, near, for, with, to, at, from, the, a, an, to (say|see|hear), and ask,
-    (about|on) (it|that|this), (to|with|from|for) them, at all, all the same, regardless, for once,
+    (about|on) (it|that|this), at all, all the same, regardless, for once,
     specially, before, beforehand`,
-  nl: `en, of, over, van, met, naar, wat, wie, hebben, om [het] te (vragen|horen|zeggen), daarheen,
-    (aan|bij|met|naar) (ze|hen)`,
+  nl: `en, of, over, van, met, naar, wat, wie, om [het] te (vragen|horen|zeggen), daarheen`,
 });
 
 /** In Dutch, these words belong to the speaker's sentence, and are needed only in an embedded one. */
 export const MAIN_CLAUSE_WORD = new Vocabulary({
   en: '',
-  nl: `kunnen, willen, moeten, proberen, komen, gaan, krijgen, ontvangen, nodig, er, daar, al, nog,
+  nl: `hebben $, kunnen, willen, moeten, proberen, komen, gaan, krijgen, ontvangen, nodig, er, daar, al, nog,
     (je|u) (kunt|kan|mag), vooraf, (die|diezelfde) dag`,
 });
 
@@ -40,6 +40,8 @@ export const VERB_SPELLINGS = new Map(
     kopieren: 'kopiëren',
     verifieren: 'verifiëren',
     achteraangaan: 'navragen',
+    'laten bellen': 'bellen',
+    'laten terugbellen': 'terugbellen',
   }),
 );
 
@@ -60,6 +62,44 @@ export const SENDING_PARTICLE = new Vocabulary({
 
 /** An object that follows the particle of its verb: "pass | on the date". */
 export const PARTICLE_OBJECT = new Vocabulary({
-  en: '^ (on|up|out|off) (the|a|an|your|my)',
+  en: '^ (on|up|out|off) (the|a|an|your|my), ^ in my',
   nl: '',
+});
+
+/** Verb forms that change when "you" becomes a name. */
+export const THIRD_PERSON_FORMS = new Map(
+  Object.entries({
+    are: 'is',
+    have: 'has',
+    need: 'needs',
+    get: 'gets',
+    want: 'wants',
+    kunt: 'kan',
+    bent: 'is',
+    hebt: 'heeft',
+    wilt: 'wil',
+  }),
+);
+
+/** English verbs that read well without "it". */
+export const INTRANSITIVE_VERBS = new Set(['ask', 'check', 'find', 'doublecheck']);
+
+export const IT_DEPARTMENT = new Vocabulary({ en: 'it (desk|department|support|team)', nl: '' });
+
+/** Ends a Dutch idiom, which stays before its verb: "bij elkaar zoeken". */
+export const PREVERBAL_IDIOM = new Vocabulary({
+  en: '',
+  nl: 'bij elkaar, in contact, op tafel, onder de aandacht, ter sprake, om de tafel',
+});
+
+/** Padding in a main clause, and needed in an embedded one: "dat je later bent". */
+export const PREDICATE_WORD = new Vocabulary({ en: '', nl: 'later, alleen, eerst' });
+
+/** Precedes the second of two possible days. */
+export const DATE_ALTERNATIVE = new Vocabulary({ en: `${EN.day} or`, nl: `${NL.day} of` });
+
+/** In Dutch, the colleague who is to call can follow the verb: "dan belt | Olaf | je". */
+export const POSTVERBAL_SUBJECT = new Vocabulary({
+  en: '',
+  nl: '^ _ (je|jou|u|me|mij|contact)',
 });

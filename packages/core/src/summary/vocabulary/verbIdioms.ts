@@ -136,3 +136,10 @@ export const TELEPHONING_VERBS = new Set(
 
 /** Verbs whose object is a form or a contract. */
 export const FORM_VERBS = new Set('sign fill complete tekenen ondertekenen invullen'.split(' '));
+
+/** Verbs whose object can be a subject of the call, such as the pay or the hours. */
+export const SUBJECT_VERBS = new Set(
+  `correct fix sort arrange change adjust enter propose discuss raise pass get sign corrigeren
+  rechtzetten herstellen regelen aanpassen invoeren invullen verrekenen doorgeven bespreken
+  voorleggen aankaarten uitzoeken nakijken tekenen klaarleggen`.split(/\s+/),
+);
