@@ -4,6 +4,7 @@ import { isSensitive } from '../text/sensitiveData';
 import { ADDRESSEE } from '../vocabulary/actionWords';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { LACK } from '../vocabulary/speechActs';
+import { BASE_FORMS } from '../vocabulary/verbs';
 import { type Agreement, createAgreement } from './Agreement';
 import type { TaskMention } from './findContinuedTask';
 import { isAboutWork } from './isTask';
@@ -43,10 +44,19 @@ function namesObject({ act, date, keywords }: TaskMention): boolean {
   return hasPronounObject(act) ? date !== null : keywords.length > 0;
 }
 
+/** The user's "I'll subscribe you today" names its work, although no list holds the verb. */
+function isDatedUnlistedWork({ act: { clause, kind, verb }, date }: TaskMention): boolean {
+  const isUserPromise = clause.side === 'user' && kind === 'commitment';
+  const isDated = date !== null && date.kind !== 'immediate';
+  const isUnlisted = clause.language === 'en' && !BASE_FORMS.en.has(verb);
+  return isUserPromise && isDated && isUnlisted && !isSensitive(clause);
+}
+
 /** Returns true for "I'll do it" and "I need that", which name neither the work nor its object. */
 function needsReferent(mention: TaskMention): boolean {
   const { verbClass, kind, complement } = mention.act;
   const isVague = verbClass === 'light' || kind === 'need' || complement.tokens.length === 0;
+  if (isDatedUnlistedWork(mention)) return false;
   return isVague && takesThing(mention.act) && !namesObject(mention);
 }
 

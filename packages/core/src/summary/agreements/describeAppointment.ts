@@ -14,28 +14,23 @@ import {
   ON_SITE,
 } from '../vocabulary/meetings';
 import {
-  ATTENDEE_LEAD_IN,
-  MEETING_FORM,
+  MEETING_ACTIVITY,
+  MEETING_LOCATION,
   MEETING_NOUNS,
   MEETING_TITLES,
-  PURPOSE_LEAD_IN,
 } from '../vocabulary/meetingTitles';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { OWN_APPOINTMENT } from '../vocabulary/privateMatters';
 import { DIRECT_ANSWER } from '../vocabulary/questions';
 import type { Agreement } from './Agreement';
 import { mentionsMeeting } from './proposesSlot';
-import {
-  expandNounPhrase,
-  findNounPhrase,
-  findPhraseAfter,
-  listKeywords,
-  listPrecedingClauses,
-} from './references';
+import { expandNounPhrase, findNounPhrase, listKeywords, listPrecedingClauses } from './references';
 
 const MAX_PARTNER_WORD_COUNT = 2;
 /** The reason for a meeting is given at most this many clauses before its proposal. */
 const INTRODUCTION_CLAUSE_COUNT = 2;
+/** What can describe a meeting without a name, in order of precedence. */
+const PURPOSES = [MEETING_ACTIVITY, DELIVERABLE, MEETING_LOCATION];
 
 /** Returns the tokens of "with the planner" after the name of a meeting, if they are there. */
 function findPartner(clause: Clause, name: TokenRange): Segment {
@@ -75,12 +70,6 @@ function canIntroduceMeeting(clause: Clause, proposal: Clause): boolean {
   return utterance === proposal.utterance || isQuestion || MEETING_PROPOSAL.occursIn(clause);
 }
 
-function findUnlistedPurpose(clause: Clause): Segment | null {
-  const leadIn = PURPOSE_LEAD_IN.findFirst(clause);
-  if (!leadIn || ATTENDEE_LEAD_IN.matchBefore(clause, leadIn.end)) return null;
-  return findPhraseAfter(clause, PURPOSE_LEAD_IN);
-}
-
 /** Returns what an unnamed meeting is about: the nearest noun phrase of its introduction. */
 function findPurpose(proposal: Clause, conversation: Conversation): Segment | undefined {
   if (isNearPrivateRemark({ conversation, clause: proposal })) return undefined;
@@ -88,9 +77,8 @@ function findPurpose(proposal: Clause, conversation: Conversation): Segment | un
   const preceding = listPrecedingClauses(clauses, proposal).slice(0, INTRODUCTION_CLAUSE_COUNT);
   return [...proposal.sentence.clauses, ...preceding]
     .filter((clause) => canIntroduceMeeting(clause, proposal))
-    .flatMap((clause) => findNounPhrase([clause], DELIVERABLE) ?? findUnlistedPurpose(clause) ?? [])
-    .map((phrase) => sliceSegment(phrase, 0, MEETING_FORM.findFirst(phrase)?.start))
-    .find((phrase) => phrase.tokens.length > 0 && !AT_OFFICE.occursIn(phrase));
+    .flatMap((clause) => PURPOSES.flatMap((nouns) => findNounPhrase([clause], nouns) ?? []))
+    .at(0);
 }
 
 /** Returns the kind of appointment, such as "interview with the planner", without its time. */
@@ -116,6 +104,9 @@ export function describeAppointment({ clauses }: Agreement, conversation: Conver
   const title =
     described?.title[conversation.language] ?? (isVisit ? wording.visit : wording.meeting);
   const purpose = findPurpose(clauses[0], conversation);
+  if (purpose && !described && MEETING_ACTIVITY.matchBefore(purpose)) {
+    return `${decapitalize(formatPhrase(purpose))} ${location}`.trim();
+  }
   const isPurposeNew = purpose && !described?.cue.occursIn(purpose);
   return [title, location, isPurposeNew && `(${formatPhrase(purpose)})`].filter(Boolean).join(' ');
 }

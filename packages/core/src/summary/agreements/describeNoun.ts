@@ -12,13 +12,17 @@ export function getDefiniteArticle(segment: Segment, nounStart: number): string 
   return NEUTER_NOUN.matchAt(segment, head) ? 'het' : 'de';
 }
 
+/** A common noun has a capital only because it opened a sentence. An acronym keeps its capitals. */
+export function formatNoun(noun: Segment): string {
+  const phrase = formatPhrase(noun);
+  const isCommonNoun = DELIVERABLE.matchAt(noun, 0) !== null && /^[A-Z][a-z]+( |$)/.test(phrase);
+  return isCommonNoun ? decapitalize(phrase) : phrase;
+}
+
 export function describeNoun(noun: Segment, hasArticle: boolean): string {
   if (isSensitive(noun)) return WORDING[noun.language].personalDocument;
-  const spelling = formatPhrase(noun);
+  const phrase = formatNoun(noun);
   // The ending is a verb in "the offer's too low", and a plural in "foto's".
-  const phrase = noun.language === 'en' ? spelling.replace(/'s$/, '') : spelling;
-  // A common noun has a capital only because it opened a sentence. An acronym keeps its capitals.
-  const isCommonNoun = DELIVERABLE.matchAt(noun, 0) !== null && /^[A-Z][a-z]+( |$)/.test(phrase);
-  const text = isCommonNoun ? decapitalize(phrase) : phrase;
+  const text = noun.language === 'en' ? phrase.replace(/'s$/, '') : phrase;
   return hasArticle && !DEPARTMENT.occursIn(noun) ? `${getDefiniteArticle(noun, 0)} ${text}` : text;
 }

@@ -21,3 +21,28 @@ test.each([
     expect(listActionItems(script, language)).toEqual([expected]);
   },
 );
+
+test.each([
+  ...addRawVariants('en', [
+    [
+      "U: Do you have a diploma? R: Yes. I'll send a copy today.",
+      'remote 01-13 Send a copy (diploma)',
+    ],
+  ]),
+  ...addRawVariants('nl', [
+    [
+      'U: Heb je een rijbewijs? R: Ja. Ik stuur vandaag een kopie.',
+      'remote 01-13 Kopie sturen (rijbewijs)',
+    ],
+  ]),
+])('says which document is copied (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});
+
+test.each(
+  addRawVariants('en', [
+    ["R: I have a ganglion. I'll send a scan today.", 'remote 01-13 Send a scan'],
+  ]),
+)('does not name an unlisted subject of a scan (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});

@@ -1,12 +1,13 @@
 import type { Conversation, Segment, Side } from '../conversation/Conversation';
-import { getUtteranceDistance } from '../conversation/segments';
+import { getUtteranceDistance, sliceSegment } from '../conversation/segments';
 import type { OpenQuestion } from '../questions/findOpenQuestions';
 import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
 import { ELLIPTICAL_OBJECT, PERSON_PRONOUN } from '../vocabulary/actionWords';
-import { DELIVERABLE } from '../vocabulary/nouns';
+import { CARRIER, DELIVERABLE } from '../vocabulary/nouns';
 import { PRONOUN_OWNER } from '../vocabulary/parties';
 import { TASK_SUBJECTS } from '../vocabulary/subjects';
+import { BARE_COPY } from '../vocabulary/todoWords';
 import { SENDING_VERBS, SUBJECT_VERBS } from '../vocabulary/verbIdioms';
 import type { Agreement } from './Agreement';
 import { describeAction } from './describeAction';
@@ -30,17 +31,13 @@ export interface CallContext {
 const MAX_SUBJECT_DISTANCE = 4;
 
 /** "I'll make a new one" does not say what it is about. */
-function hasUnnamedObject(
-  act: SpeechAct,
-  { assignee }: Agreement,
-  conversation: Conversation,
-): boolean {
+function hasUnnamedObject(act: SpeechAct, words: Segment): boolean {
   if (hasPronounObject(act) || DELIVERABLE.occursIn(act.complement)) return false;
-  const words = selectWords(act, conversation);
-  if (!words) return false;
   if (ELLIPTICAL_OBJECT.occursIn(act.complement) || ELLIPTICAL_OBJECT.occursIn(words)) return true;
   return (
-    assignee === 'remote' && act.verbClass === 'light' && listKeywords(act.complement).length > 0
+    getAssignee(act) === 'remote' &&
+    act.verbClass === 'light' &&
+    listKeywords(act.complement).length > 0
   );
 }
 
@@ -65,7 +62,7 @@ function getFallbackObject(act: SpeechAct, question: OpenQuestion | undefined): 
   return act.verbClass === 'inquiry' ? wording.matter : null;
 }
 
-/** Returns the noun that explains "a new one" or "her number". */
+/** Returns the noun that explains "a new one", "a copy" or "her number". */
 function findClarification(
   act: SpeechAct,
   task: Agreement,
@@ -74,7 +71,13 @@ function findClarification(
   if (PRONOUN_OWNER.occursIn(act.complement)) {
     return findPerson(listPrecedingClauses(conversation.clauses, act.clause));
   }
-  return hasUnnamedObject(act, task, conversation) ? task.referent : null;
+  const { referent } = task;
+  const words = selectWords(act, conversation);
+  if (!referent || !words) return null;
+  if (!BARE_COPY.occursIn(words)) return hasUnnamedObject(act, words) ? referent : null;
+  // Only a listed document is named, because a scan or a photo can also be of a private matter.
+  const head = DELIVERABLE.findFirst(referent);
+  return head && !CARRIER.occursIn(referent) ? sliceSegment(referent, head.start, head.end) : null;
 }
 
 /** Returns a task as a verb phrase in lowercase. */

@@ -1,5 +1,6 @@
 import { isAsked } from '../conversation/topics';
 import { ADDRESSEE, SPEAKER_PRONOUN } from '../vocabulary/actionWords';
+import { COLLECTIVE_SUBJECT } from '../vocabulary/grammar';
 import { VISIT } from '../vocabulary/meetings';
 import { LEAVING_JOB, OBLIGATION_OR_WISH } from '../vocabulary/nonTasks';
 import { DELIVERABLE, PARTY, WORKED_HOURS } from '../vocabulary/nouns';
@@ -14,9 +15,12 @@ function namesDocument({ complement }: SpeechAct): boolean {
   return DELIVERABLE.occursIn(complement) || WORKED_HOURS.occursIn(complement);
 }
 
+/** Returns true for "I'll sort it", and for "we'll talk about the rest later". */
 function isVague(act: SpeechAct): boolean {
-  if ((act.verbClass !== 'task' && act.verbClass !== 'light') || ADDRESSEE.occursIn(act.clause)) {
-    return false;
+  if (act.verbClass === 'transfer' || act.verbClass === 'contact') return false;
+  if (ADDRESSEE.occursIn(act.complement)) return false;
+  if (act.verbClass === 'inquiry') {
+    return COLLECTIVE_SUBJECT.occursIn(act.clause) && !PARTY.occursIn(act.complement);
   }
   return hasPronounObject(act) || !hasThingObject(act.complement);
 }

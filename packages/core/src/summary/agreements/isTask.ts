@@ -1,5 +1,10 @@
 import type { Clause } from '../conversation/Conversation';
-import { isContentWord, listContentWords, listSiblingClauses } from '../conversation/segments';
+import {
+  isContentWord,
+  listContentWords,
+  listSiblingClauses,
+  sliceSegment,
+} from '../conversation/segments';
 import { isAsked } from '../conversation/topics';
 import {
   BACK_REFERENCE,
@@ -12,8 +17,8 @@ import {
 import { START_STATEMENT } from '../vocabulary/availability';
 import { BEFORE_HOUR, SHORTLY } from '../vocabulary/deadlines';
 import type { Frame } from '../vocabulary/Frame';
-import { COLLECTIVE_SUBJECT } from '../vocabulary/grammar';
-import { MEETING } from '../vocabulary/meetings';
+import { COLLECTIVE_SUBJECT, PREPOSITION } from '../vocabulary/grammar';
+import { MEETING, MEETING_NAME } from '../vocabulary/meetings';
 import { DELIVERABLE, PARTY, WORKED_HOURS } from '../vocabulary/nouns';
 import {
   BRINGING,
@@ -119,10 +124,17 @@ function hasDeliverableObject({ clause, complement }: SpeechAct): boolean {
   );
 }
 
+/** Returns true for "a video call with the owner", and false for "the intake form". */
+function hasMeetingObject({ complement }: SpeechAct): boolean {
+  const object = sliceSegment(complement, 0, PREPOSITION.findFirst(complement)?.start);
+  const meeting = MEETING_NAME.findFirst(object);
+  return meeting !== null && !isContentWord(object, meeting.end);
+}
+
 /** "You'll get" and "I need" are tasks when their object is something to hand over. */
 function isHandover(act: SpeechAct): boolean {
   const { clause, complement } = act;
-  if (OTHER_MAIN_VERB.occursIn(complement)) return false;
+  if (OTHER_MAIN_VERB.occursIn(complement) || hasMeetingObject(act)) return false;
   if (hasDeliverableObject(act)) return true;
   const hasDate = clause.dates.length > 0 || BEFORE_HOUR.occursIn(clause);
   const hasKeywords = listKeywords(complement).length > 0;

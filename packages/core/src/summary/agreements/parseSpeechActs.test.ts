@@ -40,3 +40,35 @@ test('does not take the preposition before a date for a particle', () => {
 test('does not take an irregular past form for a promise', () => {
   expect(listActionItems('U: Ik stond maandag voor een dichte deur.', 'nl')).toEqual([]);
 });
+
+test.each([
+  ...addRawVariants('en', [["U: I'll only note the Friday afternoons."]]),
+  ...addRawVariants('nl', [
+    ['A: Ik ben een AI en ik maak een opname.'],
+    ['U: Dat hou ik buiten je dossier.'],
+  ]),
+])('does not take note-taking for a task (%s): %s', (language, script) => {
+  expect(listActionItems(script, language)).toEqual([]);
+});
+
+test.each([
+  ...addRawVariants('en', [['U: I can offer you 20 hours a week. R: Great.']]),
+  ...addRawVariants('nl', [['U: De opdracht gaat in op 5 juli. R: Prima.']]),
+])('does not take a job offer for a task (%s): %s', (language, script) => {
+  expect(listActionItems(script, language)).toEqual([]);
+});
+
+test.each([
+  ...addRawVariants('en', [["R: I'll do the laundry tomorrow."]]),
+  ...addRawVariants('nl', [['R: Dan ga ik nu snoep kopen.']]),
+])('does not take a household chore for a task (%s): %s', (language, script) => {
+  expect(listActionItems(script, language)).toEqual([]);
+});
+
+test.each(
+  addRawVariants('en', [
+    ["U: I'll ask the planner, and tell you tomorrow.", 'user 01-14 Ask the planner and tell Mila'],
+  ]),
+)('reads "and tell you" as the speaker\'s promise (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});

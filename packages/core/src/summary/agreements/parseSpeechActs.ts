@@ -28,7 +28,9 @@ import { HABIT, HARMLESS_CONDITION, OPEN_CONDITION, UNCERTAINTY } from '../vocab
 import {
   CALL_MANAGEMENT,
   EXCLAMATION,
+  JOB_OFFER,
   NAME_LEAD_IN,
+  NOTE_TAKING,
   PLEASANTRY,
   PRIVATE_LIFE,
   STATIVE_IDIOM,
@@ -48,6 +50,8 @@ import { isTask } from './isTask';
 import { hasPronounObject } from './parseAction';
 import { parseFrame } from './parseFrame';
 import type { SpeechAct } from './SpeechAct';
+
+const NON_TASK_IDIOMS = [PLEASANTRY, PRIVATE_LIFE, STATIVE_IDIOM, NOTE_TAKING, JOB_OFFER];
 
 function isDenied(clause: Clause, marker: TokenRange): boolean {
   const embeddedStart = EMBEDDED_QUESTION_START.findFirst(clause, marker.end)?.start;
@@ -104,7 +108,7 @@ function isIdiom({ clause, start, end }: SpeechAct): boolean {
   );
   const isLater = isDated || BEFORE_HOUR.occursIn(clause);
   if (!isLater && CALL_MANAGEMENT.occursIn(removeRanges(clause, clause.dates))) return true;
-  return [PLEASANTRY, PRIVATE_LIFE, STATIVE_IDIOM].some((idiom) => idiom.occursIn(words));
+  return NON_TASK_IDIOMS.some((idiom) => idiom.occursIn(words));
 }
 
 /** Returns true when the clause is only a noun phrase from token `start`: "your ID". */

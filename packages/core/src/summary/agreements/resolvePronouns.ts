@@ -21,7 +21,7 @@ import {
 } from '../vocabulary/todoWords';
 import { SENDING_VERBS } from '../vocabulary/verbIdioms';
 import { VERB_CLASSES } from '../vocabulary/verbs';
-import { describeNoun, getDefiniteArticle } from './describeNoun';
+import { describeNoun, formatNoun, getDefiniteArticle } from './describeNoun';
 import { getMainClause, startsNounPhrase, takesThing } from './parseAction';
 import { getAssignee, type SpeechAct } from './SpeechAct';
 
@@ -48,7 +48,8 @@ interface Position extends DescriptionContext {
 }
 
 function getSpelling({ words, index }: Position): string {
-  return formatPhrase(sliceSegment(words, index, index + 1));
+  const word = sliceSegment(words, index, index + 1);
+  return index === 0 ? formatNoun(word) : formatPhrase(word);
 }
 
 function isItDepartment({ words, index }: Position): boolean {

@@ -90,3 +90,25 @@ test("does not title an appointment after the remote party's own", () => {
 
   expect(listActionItems(script, 'en')).toEqual(['both 01-15 Meeting at 10:00']);
 });
+
+test.each(
+  addRawVariants('en', [
+    ['U: Could we have a video call on Monday at ten? R: Yes.', 'both 01-18 Video call at 10:00'],
+  ]),
+)('reads "could we have" with a meeting as a proposal (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});
+
+test.each([
+  ...addRawVariants('en', [
+    [
+      'U: Can you come in on Monday at ten for the swimming test? R: Yes.',
+      'both 01-18 Swimming test at 10:00',
+    ],
+  ]),
+  ...addRawVariants('nl', [
+    ['U: Kom maandag om tien uur langs voor de tiltest. R: Prima.', 'both 01-18 Tiltest om 10:00'],
+  ]),
+])('names a meeting after its activity (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});

@@ -19,7 +19,7 @@ import {
   MAX_FOLLOW_UP_DISTANCE,
 } from './Agreement';
 import { applyDates } from './applyDates';
-import { createImpliedTask } from './createImpliedTask';
+import { createImpliedTask, createVerblessRequest } from './createImpliedTask';
 import { isPromised } from './findContinuedTask';
 import { hasDeadline, isSubjectDate } from './findDueDate';
 import { countSharedKeywords, listKeywords } from './references';
@@ -104,8 +104,8 @@ function addImpliedTask(
   clause: Clause,
 ): Agreement | null {
   const isBareDate = clause.contentWords.length === 0 && hasDeadline(clause);
-  if (!isBareDate || isAvailabilityAnswer(clause)) return null;
-  const task = createImpliedTask(conversation, clause);
+  if (isBareDate && isAvailabilityAnswer(clause)) return null;
+  const task = isBareDate ? createImpliedTask(conversation, clause) : createVerblessRequest(clause);
   if (!task) return null;
   const isKnown = listRecentAgreements(agreements, clause).some(
     ({ keywords }) => countSharedKeywords(task.keywords, keywords) > 0,

@@ -4,6 +4,7 @@ import { getStance, isNegative, isPositive, precedesOtherQuestion } from '../con
 import { DATE_INTERROGATIVE, DISCOURSE_MARKER, QUESTION_WORD } from '../vocabulary/grammar';
 import { BRINGING, INSTEAD } from '../vocabulary/speechActs';
 import { type Agreement, listRecentAgreements } from './Agreement';
+import { isCompliedWith } from './createImpliedTask';
 import { createTask } from './createTask';
 import { findContinuedTask, isPromised, type TaskMention } from './findContinuedTask';
 import { findDueDate } from './findDueDate';
@@ -28,6 +29,7 @@ function isAccepted({ kind, clause }: SpeechAct, isContinuation: boolean): boole
     if (asksForDate) return false;
     return reply !== undefined && (!isNegative(stance) || precedesOtherQuestion(clause));
   }
+  if (kind === 'need' && isCompliedWith(clause)) return true;
   return isPositive(stance) || (kind === 'offer' && isContinuation && !isNegative(stance));
 }
 

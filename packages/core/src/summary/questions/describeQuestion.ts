@@ -10,6 +10,7 @@ import {
   ALTERNATIVE_START,
   CONFIRMATION_QUESTION,
   NUMERIC_ANSWER,
+  QUESTION_AUXILIARY,
   QUESTION_PADDING,
   QUESTION_PREAMBLE,
 } from '../vocabulary/questions';
@@ -40,7 +41,7 @@ export function isAlternative(clause: Clause): boolean {
 function findQuestionStart(clause: Clause): number {
   const start = QUESTION_PREAMBLE.skipForward(clause, DISCOURSE_MARKER.skipForward(clause, 0));
   if (clause.isQuestion || !NUMERIC_ANSWER.matchAt(clause, start)) return start;
-  const openings = [QUESTION_WORD, QUESTION_START, VERB_SUBJECT].flatMap(
+  const openings = [QUESTION_WORD, QUESTION_START, VERB_SUBJECT, QUESTION_AUXILIARY].flatMap(
     (opening) => opening.findFirst(clause, start)?.start ?? [],
   );
   return openings.length > 0 ? Math.min(...openings) : start;

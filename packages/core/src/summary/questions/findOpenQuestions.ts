@@ -14,6 +14,7 @@ import {
   IGNORANCE,
   KNOWLEDGE,
   QUESTION_HINT,
+  QUESTION_PREAMBLE,
   SOCIAL_QUESTION,
   TERMS_OF_WORK,
 } from '../vocabulary/questions';
@@ -33,7 +34,9 @@ const REPLY_CLAUSE_COUNT = 5;
 function isSubstantive(clause: Clause): boolean {
   const { sentence } = clause;
   const isFragment =
-    sentence.tokens.length - CONNECTIVE.skipForward(sentence, 0) < MIN_QUESTION_LENGTH;
+    sentence.tokens.length -
+      QUESTION_PREAMBLE.skipForward(sentence, CONNECTIVE.skipForward(sentence, 0)) <
+    MIN_QUESTION_LENGTH;
   if (SOCIAL_QUESTION.occursIn(clause) || (isFragment && !CONFIRMATION_QUESTION.occursIn(clause))) {
     return false;
   }

@@ -174,7 +174,7 @@ export const NOUN_LEAD_IN = new Vocabulary({ en: 'the, a, an, another, my', nl: 
 
 /** After an unknown English word, shows that the word is a verb with a person as its object. */
 export const PERSON_OBJECT_START = new Vocabulary({
-  en: '[at] you, that with, [over] (to|with) (the|your|their|him|her), on your behalf',
+  en: '[at|for] you, that (with|to), [over] (to|with) (the|your|their|him|her), on your behalf',
   nl: '',
 });
 

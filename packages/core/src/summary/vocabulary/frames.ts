@@ -92,6 +92,13 @@ export const FRAMES: Frame[] = [
       nl: 'ik moet, (we|wij) moeten, moet je',
     }),
   },
+  // "I'll ask, | and tell you tomorrow."
+  {
+    kind: 'commitment',
+    verb: 'inside',
+    verbClasses: ['contact', 'transfer'],
+    marker: new Vocabulary({ en: `^ and [then] ${enBase} you`, nl: '' }),
+  },
   // "Please bring your passport."
   {
     kind: 'request',

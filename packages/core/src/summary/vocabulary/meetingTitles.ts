@@ -45,20 +45,19 @@ export const MEETING_NOUNS = new Map(
   }),
 );
 
-/** Precedes what a meeting is for. */
-export const PURPOSE_LEAD_IN = new Vocabulary({
-  en: '(a|an|the|that|our) [# minute|quick|short|little|proper|first], (us|we) (have|do)',
-  nl: 'een, de, het, dat, die, onze',
+/** An activity that is the title of a meeting without another name. */
+export const MEETING_ACTIVITY = new Vocabulary({
+  en: `test, assessment, exam, training, instruction, lesson, fitting, casting, tasting, session,
+    intake, visit, (practice|trial) (lesson|ride|run)`,
+  nl: `*test, *toets, *examen, *training, *instructie, proefles, *proef, interview, casting,
+    rollenspel, demonstratie, *bespreking, overdracht`,
 });
 
-/** Says how people meet, and not what for. */
-export const MEETING_FORM = new Vocabulary({
-  en: 'chat, coffee, face, talk, look, together, likes, wants, introductory $',
-  nl: 'kop, koffie, samen, praatje, bakje, bakkie, zien, drinken, langs, door, ene',
-});
-
-/** Precedes who attends a meeting, which is not its purpose. */
-export const ATTENDEE_LEAD_IN = new Vocabulary({
-  en: '(^ [and]|with) (the|our)',
-  nl: '(^ [en]|met) (de|onze)',
+/** A workplace, or the part of one that is visited. */
+export const MEETING_LOCATION = new Vocabulary({
+  en: `site, yard, depot, warehouse, factory, plant, mill, workshop, kitchen, shop, store, farm,
+    hotel, restaurant, campsite, studio, lab, gate, greenhouse, hall, school, showroom, line,
+    machine`,
+  nl: `werf, *werkplaats, bouwplaats, werkplek, depot, magazijn, fabriek, keuken, winkel, boerderij,
+    hotel, *restaurant, camping, studio, lab, poort, kas, *hal, school, *college, showroom`,
 });

@@ -51,6 +51,22 @@ export const CALL_MANAGEMENT = new Vocabulary({
     ik bel met [_] nieuws, ik kijk (meteen|gelijk|even) $`,
 });
 
+/** Says what is recorded or noted in the call itself, or corrects such a note. */
+export const NOTE_TAKING = new Vocabulary({
+  en: `(i am|we are) recording, read (your|the) (details|answers) back, only (note|write|pass on),
+    give me your [#] (hours|numbers) ($|hours|your), (lower|make) (it|that) (by #|(a|#) _ (later
+    |earlier|more|less)), i am writing (it|that) (in|down)`,
+  nl: `maak [ik] een opname, ik lees ... terug, buiten (je|uw|het) (dossier|systeem),
+    alleen ... schrijf ik op, (schrijf|noteer|geef) [ik] alleen, (iets|wat) ... (wijzigen
+    |veranderen) $, laat ik ... (open|leeg) $`,
+});
+
+/** Describes a job or its terms. */
+export const JOB_OFFER = new Vocabulary({
+  en: 'can [i] offer you (#|from|to clients), any chance of a [_] (contract|job|raise)',
+  nl: 'kan (je|u) # uur ... aanbieden, (je|u) wordt ... (ingezet|ingepland), gaat ... in (op|per)',
+});
+
 export const PLEASANTRY = new Vocabulary({
   en: `(speak|talk) (to you|soon|later|then), let you (go|get|finish), leave you to,
     keep (it|this) (short|brief|quick), keep (you|that|it) in mind, keep (my|an) (eye*|fingers),
@@ -70,10 +86,10 @@ export const PRIVATE_LIFE = new Vocabulary({
     (tell|ask|call) my (wife|husband|mum|mom|mother|father|dad|girlfriend|boyfriend|family),
     (move|moving) (house|flat|to|my (things|stuff)), the (dog|cat|match|game|kettle), coffee,
     biscuits, cake, groceries, shopping, birthday, (in|on) my (calendar|diary|agenda),
-    (i|we) move (on the|in|next)`,
+    (i|we) move (on the|in|next), sweets, do (my|the) (laundry|dishes), the lawn`,
   nl: `(de|mijn) kinderen, mijn (zoon|dochter) (op|naar|halen|ophalen), hond, boodschappen,
     koffie, koken, taart, koekjes, verjaardag, verhuis*, verhuizen, voetbal,
-    (op|in) (de|mijn) (kalender|agenda)`,
+    (op|in) (de|mijn) (kalender|agenda), snoep, de (was|afwas) doen, het gras`,
 });
 
 /** A task verb in a phrase that states, asks or supposes something and promises no work. */
@@ -97,12 +113,12 @@ export const STATIVE_IDIOM = new Vocabulary({
     i have ... since, hand in my (kit|uniform|keys|badge|laptop),
     ^ [_] i read (that|you|your|in|on), i (pass|drive past) (it|there) (on|every),
     i (want|need|have) to finish ... first, see what i can (find|do) $,
-    i am [just] (calling|ringing|phoning) (about|because|from|regarding), i can see,
+    i am [just] (calling|ringing|phoning) (about|because|from|regarding|to), i can see,
     when (do|would) you (want|like) to, drop in (on|at|for), would love (to|that) ($|but),
-    i have had, i hand (back|over) the keys, keep ... out of _ (notes|file|records|system),
+    (i|should) have had, i hand (back|over) the keys, keep ... out of _ (notes|file|records|system),
     (can|could|would) you tell me (whether|if|what|which|when|where|how|why), go over a few,
     leave the _ details, (lie|sit) down, we hand ... over, first (i|we) have heard,
-    if you could _ your own, i will pass ($|this year|this time), ^ my _ [_] comes,
+    if you could _ your own, (i|we) will pass ($|this year|this time), ^ my _ [_] comes,
     ^ tell (him|her|them), take it from there,
     do (my|our) best, what i do now, do not miss, i will go (with|by) the,
     ^ [then|so] i will leave (that|it|the)`,
@@ -135,7 +151,7 @@ export const STATIVE_VERB = new Vocabulary({
   en: 'know, need, want, hear, miss, stay, wait, hope, remember, await, owe',
   nl: `ben, heb, zit, sta, lig, werk, woon, blijf, kan, kun, wil, moet, mag, zou, zal, hoef, zie,
     weet, krijg, word, was, had, dacht, zei, verwacht, wens, wacht, hoop, snap, begrijp, denk,
-    vind, bedoel, zeg, red, kom, mis, noteer, ontvang, hoor`,
+    vind, bedoel, zeg, red, kom, mis, noteer, ontvang, hoor, vertrek, land, vlieg`,
 });
 
 /** What a candidate does to end their current job. */

@@ -80,13 +80,22 @@ export const NEUTER_NOUN = new Vocabulary({
     uittreksel, assessment, *boek, *pakket, *profiel, *overzicht, verslag, *rapport, *menu,
     *rooster, wachtwoord, account, *adres, *nummer, bericht, uniform, salaris, *loon, *verlof,
     *geld, *verzoek, *systeem, magazijn, kantoor, bedrijf, *team, *plan, *schema, *examen, *attest,
-    besluit, portaal, antwoord, *werk, vervoer, *tje, *pje, *sje, *fje, *kje`,
+    besluit, *onderzoek, portaal, antwoord, *werk, vervoer, *tje, *pje, *sje, *fje, *kje`,
 });
 
-/** Hours as something to approve or correct, rather than as a unit. */
-export const WORKED_HOURS = new Vocabulary({
+const WORKED_HOURS_PATTERNS = {
   en: '(the|my|your|his|her|those|weeks|missing) hours',
   nl: '(de|mijn|je|uw|zijn|haar|die) uren',
+};
+
+/** Hours as something to approve or correct, rather than as a unit. */
+export const WORKED_HOURS = new Vocabulary(WORKED_HOURS_PATTERNS);
+
+/** What "it" can refer to besides a deliverable. */
+export const OTHER_REFERENT = new Vocabulary({
+  en: `${WORKED_HOURS_PATTERNS.en}, scarf, umbrella, wallet, charger, hamper, parcel, harness`,
+  nl: `${WORKED_HOURS_PATTERNS.nl}, sjaal, paraplu, portemonnee, oplader, *shesje, *enboek, lesboek,
+    beschikking`,
 });
 
 /** A means of reaching a deliverable, which "it" skips: "the test, the link is in your mail". */
@@ -106,8 +115,8 @@ export const REQUESTED_ITEM_LEAD_IN = new Vocabulary({
   en: `(do you have|have you got|need|missing|not find|not received|waiting for|what about|(could
     |can) you _ [down|up|out]) [a|an|any|your|my|our|the], i have [got] (a|an),
     any chance of [a|some]`,
-  nl: `(heb je|heeft u|hebt u|mis) [al|ook|nog|toevallig] [een|je|uw|mijn|de|het],
-    ik heb [nog|wel] een`,
+  nl: `(heb je|heeft u|hebt u|mis) [al|ook|nog|toevallig] [een|zon|je|uw|mijn|de|het],
+    ik heb [nog|wel] een, er hoort [ook|nog|wel] een`,
 });
 
 export const PERSON = new Vocabulary({

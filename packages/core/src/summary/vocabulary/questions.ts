@@ -102,7 +102,8 @@ export const SOCIAL_QUESTION = new Vocabulary({
     |computer|real|human|person|machine)|an ai|real|human),
     (can|may|could) i ask [you] (something|a question|one), pardon,
     is (this|that) (okay|ok|all|it|alright) $, (have|got) a (second|minute|moment), you know $,
-    what can (you|i) do, (is that|are you) (so|sure|serious) $, how (*ing|awful|odd|silly) $`,
+    what can (you|i) do, (is that|are you) (so|sure|serious) $, how (*ing|awful|odd|silly) $,
+    ^ why (i|we) (am|are|was|were)`,
   nl: `hoe (gaat|is) het $, hoe (gaat|is) het (met|daar), en met (jou|u), met wie,
     wie (is dit|ben je|bent u), wat (zeg|zei|zegt|bedoel|bedoelt) (je|u),
     waar gaat (het|dit) over, (hoor|hoort|versta|verstaat) (je|u) (me|mij), herhalen, (ben je|ben
@@ -113,7 +114,8 @@ export const SOCIAL_QUESTION = new Vocabulary({
 
 /** Words that lead up to a question without being part of it. */
 export const QUESTION_PREAMBLE = new Vocabulary({
-  en: '[just] (one|a|another) [more|quick|last] (question|thing|doubt), quick question',
+  en: `[just] (one|a|another) [more|quick|last] (question|thing|doubt), quick question,
+    i was [just] wondering $`,
   nl: '[nog] (een|1) (vraag|vraagje|ding), vraagje',
 });
 
@@ -170,3 +172,5 @@ export const DEPENDENCE = new Vocabulary({
 export const ALTERNATIVE_START = new Vocabulary({ en: 'or', nl: 'of' });
 
 export const NUMERIC_ANSWER = new Vocabulary({ en: '[_] [_] #', nl: '[_] [_] #' });
+
+export const QUESTION_AUXILIARY = new Vocabulary({ en: '(do|does) _ _', nl: '' });

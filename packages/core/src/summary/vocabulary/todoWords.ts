@@ -18,7 +18,7 @@ export const BARE_RELATIVE_START = new Vocabulary({
 export const DANGLING_END = new Vocabulary({
   en: `and, or, of, about, near, for, with, to, at, from, the, a, an, to (say|see|hear), and ask,
     (about|on) (it|that|this), at all, all the same, regardless, for once,
-    specially, before, beforehand`,
+    specially, before, beforehand, ^ something`,
   nl: `en, of, over, van, met, naar, wat, wie, om [het] te (vragen|horen|zeggen), daarheen`,
 });
 
@@ -102,4 +102,10 @@ export const DATE_ALTERNATIVE = new Vocabulary({ en: `${EN.day} or`, nl: `${NL.d
 export const POSTVERBAL_SUBJECT = new Vocabulary({
   en: '',
   nl: '^ _ (je|jou|u|me|mij|contact)',
+});
+
+/** An object that does not say what it is a copy of. */
+export const BARE_COPY = new Vocabulary({
+  en: '^ [you|me] [a|the] (copy|copies|scan|photo|picture) $',
+  nl: '^ [je|u|me|mij] [een|de] (kopie|kopietje|scan|foto|fotootje) $',
 });
