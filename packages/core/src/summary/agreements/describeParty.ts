@@ -1,5 +1,5 @@
 import type { Clause, Conversation, Segment } from '../conversation/Conversation';
-import { isContentWord, sliceSegment } from '../conversation/segments';
+import { getUtteranceDistance, isContentWord, sliceSegment } from '../conversation/segments';
 import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
 import { ADDRESSEE, SINGULAR_PERSON_PRONOUN } from '../vocabulary/actionWords';
@@ -8,6 +8,9 @@ import { HIRING_CUE, NON_PARTY_PRONOUN, PLACED_WORKER } from '../vocabulary/part
 import { describeNoun } from './describeNoun';
 import { findNounPhrase, listPrecedingClauses } from './references';
 import { getAssignee, type SpeechAct } from './SpeechAct';
+
+/** "Them" refers to an organization that was named at most this many utterances ago. */
+const MAX_ORGANIZATION_DISTANCE = 2;
 
 /** Returns the nearest person in `context`, with their name if it follows: "planner Wendy". */
 export function findPerson(context: Clause[]): Segment | null {
@@ -31,8 +34,11 @@ function isAboutPlacement(clause: Clause): boolean {
 }
 
 /** "Them" is never the one person in "my boss lets me go". */
-function findOrganization(context: Clause[]): Segment | null {
-  const party = findNounPhrase(context, PARTY);
+function findOrganization(clause: Clause, context: Clause[]): Segment | null {
+  const party = findNounPhrase(
+    context.filter((earlier) => getUtteranceDistance(earlier, clause) <= MAX_ORGANIZATION_DISTANCE),
+    PARTY,
+  );
   return party && !PERSON.occursIn(party) ? party : null;
 }
 
@@ -54,7 +60,7 @@ export function describeParty(act: SpeechAct, conversation: Conversation): strin
   const context = listPrecedingClauses(conversation.clauses, clause);
   const party = SINGULAR_PERSON_PRONOUN.occursIn(clause)
     ? findPerson(context)
-    : findOrganization(context);
+    : findOrganization(clause, context);
   if (party && !isSensitive(party)) return describeNoun(party, true);
   if (conversation.isAiCall || clause.side !== 'user' || getAssignee(act) !== 'user') return null;
   const role = inferRole(clause, context);

@@ -4,10 +4,7 @@ import { addRawVariants, listActionItems } from '../../../../../tests/support/tr
 
 test.each([
   ...addRawVariants('en', [
-    [
-      "R: I was paid too little. U: I'll get that corrected today.",
-      'user 01-13 Get the pay corrected',
-    ],
+    ["R: I was paid too little. U: I'll correct it today.", 'user 01-13 Correct the pay'],
   ]),
   ...addRawVariants('nl', [
     [
@@ -44,5 +41,22 @@ test.each(
     ["R: I have a ganglion. I'll send a scan today.", 'remote 01-13 Send a scan'],
   ]),
 )('does not name an unlisted subject of a scan (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});
+
+test.each([
+  ...addRawVariants('en', [
+    [
+      "R: I can start on Monday. U: I'll confirm it with the owner today.",
+      'user 01-13 Confirm the start date with the owner',
+    ],
+  ]),
+  ...addRawVariants('nl', [
+    [
+      'R: Ik kan maandag beginnen. U: Ik geef het vandaag door aan de voorman.',
+      'user 01-13 De startdatum doorgeven aan de voorman',
+    ],
+  ]),
+])('names the start date that is passed on (%s): %s', (language, script, expected) => {
   expect(listActionItems(script, language)).toEqual([expected]);
 });

@@ -4,6 +4,7 @@ import type { OpenQuestion } from '../questions/findOpenQuestions';
 import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
 import { ELLIPTICAL_OBJECT, PERSON_PRONOUN } from '../vocabulary/actionWords';
+import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { CARRIER, DELIVERABLE } from '../vocabulary/nouns';
 import { PRONOUN_OWNER } from '../vocabulary/parties';
 import { TASK_SUBJECTS } from '../vocabulary/subjects';
@@ -43,8 +44,9 @@ function hasUnnamedObject(act: SpeechAct, words: Segment): boolean {
 
 /** Returns what a task such as "I'll correct it" is about, when no noun says so. */
 function findTaskSubject(act: SpeechAct, { clauses }: Conversation): string | null {
-  const isRemoteHandover = act.verbClass === 'transfer' && getAssignee(act) === 'remote';
-  if (!SUBJECT_VERBS.has(act.verb) || isRemoteHandover) return null;
+  if (!SUBJECT_VERBS.has(act.verb) || EMBEDDED_QUESTION_START.occursIn(act.complement)) return null;
+  // What the remote party passes on is seldom their own hours or pay.
+  if (act.verbClass === 'transfer' && getAssignee(act) === 'remote') return null;
   const context = listPrecedingClauses(clauses, act.clause).filter(
     (clause) => getUtteranceDistance(clause, act.clause) <= MAX_SUBJECT_DISTANCE,
   );

@@ -51,6 +51,7 @@ import { hasPronounObject } from './parseAction';
 import { parseFrame } from './parseFrame';
 import type { SpeechAct } from './SpeechAct';
 
+const MIN_SPEECH_ACT_LENGTH = 2;
 const NON_TASK_IDIOMS = [PLEASANTRY, PRIVATE_LIFE, STATIVE_IDIOM, NOTE_TAKING, JOB_OFFER];
 
 function isDenied(clause: Clause, marker: TokenRange): boolean {
@@ -154,6 +155,8 @@ function suppliesObject(act: SpeechAct, next: SpeechAct | undefined, frame: Fram
 }
 
 function parseClause(clause: Clause): SpeechAct[] {
+  // Many clauses are only "yes" or a name, and trying every frame on them is slow.
+  if (clause.tokens.length < MIN_SPEECH_ACT_LENGTH) return [];
   if (BACKGROUND_CLAUSE_START.matchAt(clause, 0) || isMeetingAgenda(clause)) return [];
   for (const frame of FRAMES) {
     const marker = frame.marker.findFirst(clause);

@@ -77,8 +77,7 @@ function precedesNoun(segment: Segment, end: number): boolean {
   return startsNounPhrase(segment, end) && segment.tokens[end]?.value === undefined;
 }
 
-/** Reduces the words around a verb to those that belong in a to-do. */
-export function trimComplement(action: Action, today: string): Segment {
+function removeAdjuncts(action: Action, today: string): Segment {
   const { verb, verbClass } = action;
   const complement = removeIndefiniteQuantity(removeSubject(action));
   const { language } = complement;
@@ -105,4 +104,14 @@ export function trimComplement(action: Action, today: string): Segment {
     ...BEFORE_HOUR.findAll(core),
     ...MAIN_CLAUSE_WORD.findAll(mainClause),
   ]);
+}
+
+/** A complement is trimmed to track its task, and again to describe it. */
+const wordsByComplement = new WeakMap<Segment, Segment>();
+
+/** Reduces the words around a verb to those that belong in a to-do. */
+export function trimComplement(action: Action, today: string): Segment {
+  const words = wordsByComplement.get(action.complement) ?? removeAdjuncts(action, today);
+  wordsByComplement.set(action.complement, words);
+  return words;
 }

@@ -34,7 +34,8 @@ export const PADDING = new Vocabulary({
     alsjeblieft, alstublieft, uiterlijk, binnenkort, een (keer|keertje), in (ieder|elk) geval,
     trouwens, weer, netjes, s (ochtends|middags|avonds), in de (ochtend|middag|avond),
     (ik heb|heb ik|we hebben|hebben we), ik, we, wij, ^ (daarvoor|daarom|verder|hierna),
-    ^ van ${NL.colleague}, enkel, intussen, ondertussen, ten laatste`,
+    ^ van ${NL.colleague}, ^ een van (onze|mijn) (recruiters|collegas),
+    enkel, intussen, ondertussen, ten laatste`,
 });
 
 /** Says who receives something. Dutch "je" is a possessive when a noun follows. */

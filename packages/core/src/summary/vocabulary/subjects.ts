@@ -71,12 +71,32 @@ const WORK_SUBJECTS: Subject[] = [
 /** What "it" can mean in "I'll correct it", in order of precedence. */
 export const TASK_SUBJECTS: Subject[] = [
   ...WORK_SUBJECTS,
-  // Any number of hours is about work once it leads to a task.
+  // These cues also occur in small talk, so they count only before a task.
   {
     label: HOURS_LABEL,
     cue: new Vocabulary({
-      en: 'how many hours, hours (a|per) week, (want|wants|do|did|typed|after|to) # hours',
-      nl: 'hoeveel (uur|uren), uur (per|in de) week, (wil|naar|deed|typ|iemand voor) # uur',
+      en: `(how many|the|same|more|fewer) hours, (#|hours) (a|per) week,
+        (^|want|wants|do|typed|after|to|on|for|be) # hours`,
+      nl: `hoeveel (uur|uren), (meer|minder|die|de) uren, uur (per|in de) week, uur (minder|meer),
+        (^|wil|naar|deed|typ|nu|op|die|dan|samen|iemand voor) # uur`,
+    }),
+  },
+  {
+    label: { en: 'the travel time', nl: 'de reistijd' },
+    cue: new Vocabulary({ en: 'travel time, commute, distance', nl: 'reistijd, afstand' }),
+  },
+  {
+    label: { en: 'the start date', nl: 'de startdatum' },
+    cue: new Vocabulary({
+      en: '(i|you) [can|could|will] (start|begin), start date, how soon',
+      nl: '(kan|kun|kunt) ... (beginnen|starten), startdatum, je begint',
+    }),
+  },
+  {
+    label: { en: 'the availability', nl: 'de beschikbaarheid' },
+    cue: new Vocabulary({
+      en: 'i (can|could) [not] work, i am (free|available)',
+      nl: '(kan ik|ik kan) ... werken, beschikbaar, wanneer (kun je|kunt u)',
     }),
   },
 ];

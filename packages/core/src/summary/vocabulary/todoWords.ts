@@ -18,8 +18,8 @@ export const BARE_RELATIVE_START = new Vocabulary({
 export const DANGLING_END = new Vocabulary({
   en: `and, or, of, about, near, for, with, to, at, from, the, a, an, to (say|see|hear), and ask,
     (about|on) (it|that|this), at all, all the same, regardless, for once,
-    specially, before, beforehand, ^ something`,
-  nl: `en, of, over, van, met, naar, wat, wie, om [het] te (vragen|horen|zeggen), daarheen`,
+    specially, before, beforehand, by the end, ^ something`,
+  nl: `en, of, voor, over, van, met, naar, wat, wie, om [het] te (vragen|horen|zeggen), daarheen`,
 });
 
 /** In Dutch, these words belong to the speaker's sentence, and are needed only in an embedded one. */

@@ -139,7 +139,9 @@ export const FORM_VERBS = new Set('sign fill complete tekenen ondertekenen invul
 
 /** Verbs whose object can be a subject of the call, such as the pay or the hours. */
 export const SUBJECT_VERBS = new Set(
-  `correct fix sort arrange change adjust enter propose discuss raise pass get sign corrigeren
-  rechtzetten herstellen regelen aanpassen invoeren invullen verrekenen doorgeven bespreken
-  voorleggen aankaarten uitzoeken nakijken tekenen klaarleggen`.split(/\s+/),
+  `correct fix sort arrange change adjust enter propose discuss raise pass confirm relay put take
+  corrigeren rechtzetten herstellen regelen aanpassen invoeren invullen verrekenen doorgeven
+  bespreken voorleggen neerleggen aankaarten melden bevestigen uitzoeken nakijken klaarleggen`.split(
+    /\s+/,
+  ),
 );
