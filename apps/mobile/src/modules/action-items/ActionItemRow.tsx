@@ -9,6 +9,7 @@ import { useLocale } from '../organization/LocaleContext';
 import { PendingSyncIcon } from '../organization/PendingSyncIcon';
 import { useOwnership } from '../organization/useOwnership';
 import { isActionItemOverdue } from './actionItemSelectors';
+import { showUndoToast } from './showUndoToast';
 
 interface ActionItemRowProps {
   item: ActionItem;
@@ -18,22 +19,25 @@ interface ActionItemRowProps {
   trailing?: ReactNode;
   trailingControl?: ReactNode;
   onPress?(): void;
-  onCompleted?(): void;
 }
 
 export function ActionItemRow({
   item,
   personText,
   trailing,
-  onCompleted,
   ...rowProps
 }: ActionItemRowProps): ReactElement {
   const { today } = useLocale();
   const { updateActionItem } = useEdits();
   const { canEdit } = useOwnership(item.ownerId);
 
+  function offerUndo(done: boolean): void {
+    const message = done ? 'Marked as done' : 'Marked as open';
+    showUndoToast(message, () => updateActionItem(item.id, { done: !done }));
+  }
+
   function saveDone(done: boolean): void {
-    updateActionItem(item.id, { done }).then(done ? onCompleted : undefined, showSaveError);
+    updateActionItem(item.id, { done }).then(() => offerUndo(done), showSaveError);
   }
 
   return (

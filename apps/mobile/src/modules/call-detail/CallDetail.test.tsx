@@ -7,7 +7,9 @@ import {
   fillField,
   findButton,
   pressButton,
+  pressControl,
   queryButton,
+  selectTab,
 } from '../../../../../tests/jest/userActions';
 import { buildActionItem, buildCall, buildSummary } from '../../../../../tests/support/documents';
 import { CallDetail } from './CallDetail';
@@ -78,6 +80,31 @@ test('a recording over the duration limit offers no retry', async () => {
 
   await expectText('Processing failed');
   expect(queryButton('Retry processing')).not.toBeOnTheScreen();
+});
+
+test('the summary is hidden while the Transcript tab is selected', async () => {
+  await renderMemberScreen(
+    <CallDetail call={buildCall({ status: 'completed', processing: 'failed' })} />,
+  );
+  await expectText('No action items');
+
+  await selectTab('Transcript');
+
+  await expectNoText('No action items');
+});
+
+test.each([
+  ['ticking', false, 'Marked as done', '1 open'],
+  ['unticking', true, 'Marked as open', '0 open'],
+])('Undo reverts %s an action item', async (_name, done, toastText, expectedCountText) => {
+  const actionItems = [buildActionItem({ text: 'Send CV', done })];
+  await renderMemberScreen(<CallDetail call={buildCall()} />, { actionItems });
+  await pressControl('checkbox', 'Send CV');
+  await expectText(toastText);
+
+  await pressButton('Undo');
+
+  await expectText(expectedCountText);
 });
 
 test('Undo removes an added action item', async () => {
