@@ -42,6 +42,40 @@ test('a search in a scrolled transcript starts at the first result', async ({ ap
   await expect(app.getByText('Topic 1.')).toBeInViewport();
 });
 
+test('the transcript keeps its scroll position across a tab switch', async ({ app, page }) => {
+  await openLongTranscript(app);
+  await app.getByText('Topic 1.').hover();
+  await page.mouse.wheel(0, 800);
+  await expect(app.getByText('Topic 15.')).toBeInViewport();
+
+  await app.selectTab('Summary');
+  await app.selectTab('Transcript');
+
+  await expect(app.getByText('Topic 15.')).toBeInViewport();
+});
+
+test('a search is kept across a tab switch', async ({ app }) => {
+  await openLongTranscript(app);
+  await app.fillField('Search transcript', 'topic 7');
+
+  await app.selectTab('Summary');
+  await app.selectTab('Transcript');
+
+  await expect(app.getByRole('searchbox', 'Search transcript')).toHaveValue('topic 7');
+});
+
+test('the summary keeps its scroll position across a tab switch', async ({ app, page }) => {
+  await openLongTranscript(app);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.selectTab('Summary');
+  await app.getByText('Delete recording').hover();
+
+  await app.selectTab('Transcript');
+  await app.selectTab('Summary');
+
+  await expect(app.getByText('Delete recording')).toBeInViewport();
+});
+
 test('a speed that is selected before the recording loads applies to it', async ({ app, page }) => {
   await signInWithCandidate(app);
   const urlRequest = new Promise((resolve) => page.route('**/getRecordingUrl', resolve));

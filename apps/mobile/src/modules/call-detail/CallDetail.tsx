@@ -1,8 +1,8 @@
 import { type AiTask, type Call, TASK_TYPE_LABELS } from '@callega/core/documents';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { BottomPanel, Screen, ScreenHeader, SegmentedControl } from '../../components';
+import { BottomPanel, layout, Screen, ScreenHeader, SegmentedControl } from '../../components';
 import { formatDayAndTime, formatRecentTime } from '../../formatting/dates';
 import { joinDetails } from '../../formatting/text';
 import { useIsCompact } from '../../hooks/useIsCompact';
@@ -19,6 +19,7 @@ import { PlayerBar } from './player/PlayerBar';
 import { PlayerProvider } from './player/PlayerContext';
 import { ShareSummaryButton } from './ShareSummaryButton';
 import { SummaryTab } from './summary/SummaryTab';
+import { TabPanel } from './TabPanel';
 import { TranscriptTab } from './transcript/TranscriptTab';
 
 const TAB_OPTIONS = [
@@ -63,6 +64,13 @@ export function CallDetail({ call }: { call: Call }): ReactElement {
   const hasTranscriptTab = call.status === 'completed' && call.recordingDeletedAt === null;
   const hasPlayer = hasTranscriptTab && call.recordingUrl !== null;
   const finishedTask = task && isTaskFinished(task) ? task : null;
+  const visibleTab = hasTranscriptTab ? selectedTab : 'summary';
+
+  function selectTab(tab: Tab): void {
+    // The search field of a hidden tab would keep its focus.
+    Keyboard.dismiss();
+    setSelectedTab(tab);
+  }
 
   return (
     <Screen>
@@ -76,16 +84,21 @@ export function CallDetail({ call }: { call: Call }): ReactElement {
             label="Call content"
             options={TAB_OPTIONS}
             value={selectedTab}
-            onChange={setSelectedTab}
+            onChange={selectTab}
           />
         </View>
       )}
       <PlayerProvider call={call}>
-        {hasTranscriptTab && selectedTab === 'transcript' ? (
-          <TranscriptTab call={call} transcript={transcript} />
-        ) : (
-          <SummaryTab call={call} task={task} />
-        )}
+        <View style={layout.fill}>
+          <TabPanel isSelected={visibleTab === 'summary'}>
+            <SummaryTab call={call} task={task} />
+          </TabPanel>
+          {hasTranscriptTab && (
+            <TabPanel isSelected={visibleTab === 'transcript'}>
+              <TranscriptTab call={call} transcript={transcript} />
+            </TabPanel>
+          )}
+        </View>
         {(hasPlayer || finishedTask) && (
           <BottomPanel>
             {hasPlayer && <PlayerBar callDurationSec={call.durationSec} />}
