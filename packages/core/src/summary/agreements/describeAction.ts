@@ -145,11 +145,13 @@ function removeUnknownParty(words: Segment, { party }: DescriptionContext): Segm
 }
 
 /** Says who a verb without an object concerns: "rondbellen voor Mila". */
-function completeBareVerb(act: SpeechAct, verb: string, { names }: DescriptionContext): string {
+function completeBareVerb(act: SpeechAct, phrase: string, { names }: DescriptionContext): string {
   const wording = WORDING[act.clause.language];
   const name = names[getOtherSide(getAssignee(act))];
-  if (verb === 'laten weten') return `${name} ${wording.answer} ${verb}`;
-  return FOR_LISTENER.occursIn(act.complement) ? `${verb} ${wording.for} ${name}` : verb;
+  if (phrase === 'laten weten') return `${name} ${wording.answer} ${phrase}`;
+  if (phrase === 'contact opnemen') return `${phrase} met ${name}`;
+  const isForListener = phrase === act.verb && FOR_LISTENER.occursIn(act.complement);
+  return isForListener ? `${phrase} ${wording.for} ${name}` : phrase;
 }
 
 /** Returns an act as a verb phrase in lowercase: "send forklift certificate", "cv sturen". */
@@ -161,5 +163,5 @@ export function describeAction(act: SpeechAct, context: DescriptionContext): str
   const phrase = orderWords(act, removeUnknownParty(words, context), context, verb)
     .filter(Boolean)
     .join(' ');
-  return phrase === verb ? completeBareVerb(act, verb, context) : phrase;
+  return completeBareVerb(act, phrase, context);
 }

@@ -60,3 +60,11 @@ test.each([
 ])('names the start date that is passed on (%s): %s', (language, script, expected) => {
   expect(listActionItems(script, language)).toEqual([expected]);
 });
+
+test('shortens a long question instead of leaving it out', () => {
+  const script =
+    'R: Do I get an allowance for warm meals in roadside restaurants on the long routes ' +
+    "through Germany, Austria and the north of Italy? U: I don't know. I'll find out today.";
+
+  expect(listActionItems(script, 'en')[0]).toMatch(/Find out: “Do I get .*…”$/);
+});

@@ -11,8 +11,6 @@ import type { SpeechAct } from './SpeechAct';
 
 /** A promise to find out follows its question within this many utterances. */
 const MAX_QUESTION_DISTANCE = 3;
-/** In characters. A longer question would be cut off in a to-do. */
-const MAX_QUOTED_LENGTH = 90;
 
 export function handsOverQuestion({ clause }: SpeechAct): boolean {
   return QUESTION_HANDOVER.occursIn(clause);
@@ -36,10 +34,6 @@ export function findAnsweredQuestion(
   });
 }
 
-function isQuotable({ text, clause }: OpenQuestion): boolean {
-  return text.length <= MAX_QUOTED_LENGTH && text !== WORDING[clause.language].personalQuestion;
-}
-
 /** Returns the question that a task answers, when the task's own words do not say what it is about. */
 export function findUnnamedQuestion(
   task: Agreement,
@@ -54,5 +48,6 @@ export function findUnnamedQuestion(
     );
   });
   const question = namesSubject ? undefined : findAnsweredQuestion(task, openQuestions);
-  return question && isQuotable(question) ? question : undefined;
+  const isPrivate = question?.text === WORDING[task.clauses[0].language].personalQuestion;
+  return isPrivate ? undefined : question;
 }

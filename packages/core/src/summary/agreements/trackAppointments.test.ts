@@ -112,3 +112,25 @@ test.each([
 ])('names a meeting after its activity (%s): %s', (language, script, expected) => {
   expect(listActionItems(script, language)).toEqual([expected]);
 });
+
+test.each(
+  addRawVariants('en', [
+    [
+      'U: Can you come for an intake on Friday at ten? R: Could it be the afternoon? U: Friday at half past two, then. R: That works.',
+      'both 01-15 Intake at 14:30',
+    ],
+  ]),
+)('moves a meeting to a time that is said in words (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});
+
+test.each(
+  addRawVariants('en', [
+    [
+      'U: Can you come for an intake on Friday at ten? R: Yes. Is it days only? U: Seven to half past three.',
+      'both 01-15 Intake at 10:00',
+    ],
+  ]),
+)('does not move a meeting to the hours of a shift (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});

@@ -1,4 +1,5 @@
 import type { Clause, Conversation, Segment } from '../conversation/Conversation';
+import { namesDay } from '../conversation/days';
 import { getUtteranceDistance, removeRanges, sliceSegment } from '../conversation/segments';
 import { isNegated } from '../conversation/stance';
 import { isAsked } from '../conversation/topics';
@@ -8,6 +9,7 @@ import {
   POSSESSIVE,
   SPEAKER_ABILITY,
 } from '../vocabulary/actionWords';
+import { TIME_RANGE } from '../vocabulary/deadlines';
 import { DATE_INTERROGATIVE } from '../vocabulary/grammar';
 import { MEETING, OCCUPIED } from '../vocabulary/meetings';
 import { CARRIER } from '../vocabulary/nouns';
@@ -75,12 +77,15 @@ function findAgreementByKeywords(
   const appointment = listDiscussedAgreements(agreements, clause).find(
     ({ assignee }) => assignee === 'both',
   );
-  return appointment?.isAgreed ? undefined : appointment;
+  const addsTime = appointment?.time === null && namesDay(clause, appointment.date);
+  return appointment?.isAgreed && !addsTime ? undefined : appointment;
 }
 
 function findDatedAgreement(agreements: Agreement[], clause: Clause): Agreement | undefined {
   const words = removeDateExplanation(clause);
-  const keywords = listKeywords(removeRanges(words, MEETING.findAll(words)));
+  const keywords = listKeywords(
+    removeRanges(words, [...MEETING.findAll(words), ...clause.clockTimes]),
+  );
   const isRejection = NEGATION.occursIn(clause) || OCCUPIED.occursIn(clause);
   if (keywords.length === 0 && namesSentMessage(words)) return undefined;
   if (keywords.length > 0 && !isRejection) {
@@ -129,6 +134,7 @@ function hasOtherDoer({ assignee }: Agreement, clause: Clause): boolean {
 
 function canChangeDate(agreement: Agreement, clause: Clause): boolean {
   const { assignee, isAgreed } = agreement;
+  if (clause.dates.length === 0 && TIME_RANGE.occursIn(clause)) return false;
   if (assignee === 'both') return !isAgreed || !isRemarkAboutToday(clause);
   if (hasOtherDoer(agreement, clause)) return false;
   return clause.dates.some((date) => !isSubjectDate(clause, date));

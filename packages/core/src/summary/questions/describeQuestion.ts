@@ -25,6 +25,14 @@ function describePremise(conversation: Conversation, clause: Clause): string {
   return `${formatPhrase(sliceSegment(premise, DISCOURSE_MARKER.skipForward(premise, 0)))},`;
 }
 
+/** Returns the first half of "slaap je aan boord | of ga je naar huis?" when given the second. */
+function findFirstAlternative(clause: Clause): Clause {
+  const previous = getSiblingClause(clause, -1);
+  const isSecondHalf =
+    clause.utterance.isPunctuated && ALTERNATIVE_START.matchAt(clause, 0) !== null;
+  return isSecondHalf && previous?.sentence === clause.sentence ? previous : clause;
+}
+
 function describeClause(clause: Clause, start: number): string {
   const words = sliceSegment(clause, start);
   const text = formatPhrase(removeRanges(words, QUESTION_PADDING.findAll(words)));
@@ -55,8 +63,9 @@ function listContinuations(clause: Clause): Clause[] {
   );
 }
 
-/** Returns the question that starts at `clause`, without its preamble or private details. */
-export function describeQuestion(conversation: Conversation, clause: Clause): string {
+/** Returns the text of `question`, without its preamble or private details. */
+export function describeQuestion(conversation: Conversation, question: Clause): string {
+  const clause = findFirstAlternative(question);
   if (isPrivateQuestion({ conversation, clause })) return WORDING[clause.language].personalQuestion;
   const continuations = listContinuations(clause).filter(
     (later) => !isPrivateQuestion({ conversation, clause: later }),

@@ -72,3 +72,11 @@ test('leaves out the answer before an unpunctuated question', () => {
 
   expect(summary.openQuestions).toMatchObject([{ text: 'Do the temps get tips?' }]);
 });
+
+test('quotes both halves of an either-or question', () => {
+  const script = 'R: Slaap je aan boord of ga je naar huis? U: Dat weet ik niet.';
+
+  const [question] = summarizeScript(script, 'nl').summary.openQuestions;
+
+  expect(question?.text).toBe('Slaap je aan boord of ga je naar huis?');
+});

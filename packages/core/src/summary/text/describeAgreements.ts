@@ -4,11 +4,13 @@ import { describeAppointment } from '../agreements/describeAppointment';
 import { type CallContext, describeTask } from '../agreements/describeTask';
 import { findUnnamedQuestion } from '../agreements/findAnsweredQuestion';
 import type { Side } from '../conversation/Conversation';
-import { formatDate, joinList } from './formatting';
+import { formatDate, joinList, truncateText } from './formatting';
 import { WORDING } from './wording';
 
 /** In the summary's text, the action items list the rest. */
 const MAX_LISTED_TASK_COUNT = 2;
+/** In characters, for a task and its question together. More would cut off the closing quote. */
+const MAX_QUOTING_TODO_LENGTH = 115;
 
 /** Joins `tasks`, which share one due date, and adds that date. */
 function describeDatedTasks(tasks: Agreement[], call: CallContext): string {
@@ -65,5 +67,6 @@ export function writeTodo(agreement: Agreement, call: CallContext): string {
   }
   const text = capitalize(describeTask(agreement, call, 'todo'));
   const question = findUnnamedQuestion(agreement, call.openQuestions);
-  return question ? `${text}: “${question.text}”` : text;
+  if (!question) return text;
+  return `${text}: “${truncateText(question.text, MAX_QUOTING_TODO_LENGTH - text.length)}”`;
 }

@@ -43,3 +43,9 @@ export const STRANDED_PREPOSITION = new Vocabulary({
 
 /** Shows that the Dutch "op" before it is no particle: "op | 3 mei starten". */
 export const DAY_START = new Vocabulary({ en: '', nl: `*dag, # ${NL.month}` });
+
+/** Working or opening hours, which are not the time of a meeting. */
+export const TIME_RANGE = new Vocabulary({
+  en: '# (to|till|until) (half|quarter|#)',
+  nl: '# [uur] tot (half|kwart|#)',
+});

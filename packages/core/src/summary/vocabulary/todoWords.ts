@@ -51,7 +51,8 @@ export const IMPERSONAL_VERBS = new Set(['reply', 'respond', 'report', 'reageren
 /** Starts with the Dutch "wat" that means "some", and not "what". */
 export const INDEFINITE_QUANTITY = new Vocabulary({
   en: '',
-  nl: 'wat (*os|*es|*ers|*ven|*den|*ten|*len|namen|info*) ($|van|voor|in|aan|over|op)',
+  nl: `wat (*os|*es|*ers|*ven|*den|*ten|*len|*ingen|*ussen|*vragen|namen|info*) ($|van|voor|in|aan
+    |over|op)`,
 });
 
 /** Adds nothing to "send", unlike to "put" or "think". */
