@@ -8,8 +8,8 @@ const MAX_BASE_PORT = 65_000;
 
 const basePortSchema = z.coerce.number().int().min(MIN_BASE_PORT).max(MAX_BASE_PORT);
 
-export function readBasePort(): number {
-  const input = process.env.CALLEGA_BASE_PORT || DEFAULT_BASE_PORT;
+export function readBasePort(defaultPort = DEFAULT_BASE_PORT): number {
+  const input = process.env.CALLEGA_BASE_PORT || defaultPort;
   const result = basePortSchema.safeParse(input);
   if (!result.success) {
     throw new StartupError(

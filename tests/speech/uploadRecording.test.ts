@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 
 import { synthesizeVoice } from '@callega/dev/fakes/functions/synthesizeVoice';
 import { AGENCY } from '@callega/dev/seed/organizations';
+import { readBasePort } from '@callega/dev/stack/readBasePort';
 import { startBackend } from '@callega/dev/stack/startBackend';
 import { getDurationMs } from '@callega/functions/src/audio/PcmAudio';
 import { resampleAudio } from '@callega/functions/src/audio/resample';
@@ -15,7 +16,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { createNoise, mixAudio } from '../support/audioSignals';
 import { startPocketsphinxServer } from '../support/pocketsphinxServer';
 
-const BASE_PORT = 24_000;
+const BASE_PORT = readBasePort(24_000);
 
 const CONVERSATION = [
   ['user', 'How many hours a week do you want to work?'],
