@@ -6,9 +6,9 @@ import { DELIVERABLE } from '../vocabulary/nouns';
 import { LACK } from '../vocabulary/speechActs';
 import { BASE_FORMS } from '../vocabulary/verbs';
 import { type Agreement, createAgreement } from './Agreement';
+import { hasPronounObject, takesThing } from './complements';
 import type { TaskMention } from './findContinuedTask';
 import { isAboutWork } from './isTask';
-import { hasPronounObject, takesThing } from './parseAction';
 import { listKeywords, listPrecedingClauses } from './references';
 import { getAssignee, type SpeechAct } from './SpeechAct';
 

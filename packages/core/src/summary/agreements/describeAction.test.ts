@@ -109,3 +109,11 @@ test.each(
 )('keeps an embedded clause whole (%s): %s', (language, script, expected) => {
   expect(listActionItems(script, language)).toEqual([expected]);
 });
+
+test.each(
+  addRawVariants('nl', [
+    ['U: Ik licht de planner vandaag in zonder details.', 'user 01-13 Planner inlichten'],
+  ]),
+)('joins a particle that precedes a side remark (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});

@@ -21,9 +21,9 @@ import {
   VERB_SPELLINGS,
 } from '../vocabulary/todoWords';
 import { SENDING_VERBS } from '../vocabulary/verbIdioms';
+import { getMainClause, hasPronounObject, hasThingObject } from './complements';
 import { describeNoun } from './describeNoun';
-import { getMainClause, hasPronounObject } from './parseAction';
-import { type DescriptionContext, hasThingObject, resolvePronouns } from './resolvePronouns';
+import { type DescriptionContext, resolvePronouns } from './resolvePronouns';
 import { selectWords } from './selectWords';
 import { getAssignee, type SpeechAct } from './SpeechAct';
 

@@ -18,13 +18,21 @@ import {
   MEETING_LOCATION,
   MEETING_NOUNS,
   MEETING_TITLES,
+  PURPOSE_END,
+  PURPOSE_LEAD_IN,
 } from '../vocabulary/meetingTitles';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { OWN_APPOINTMENT } from '../vocabulary/privateMatters';
 import { DIRECT_ANSWER } from '../vocabulary/questions';
 import type { Agreement } from './Agreement';
 import { mentionsMeeting } from './proposesSlot';
-import { expandNounPhrase, findNounPhrase, listKeywords, listPrecedingClauses } from './references';
+import {
+  expandNounPhrase,
+  findNounPhrase,
+  findPhraseAfter,
+  listKeywords,
+  listPrecedingClauses,
+} from './references';
 
 const MAX_PARTNER_WORD_COUNT = 2;
 /** The reason for a meeting is given at most this many clauses before its proposal. */
@@ -70,15 +78,21 @@ function canIntroduceMeeting(clause: Clause, proposal: Clause): boolean {
   return utterance === proposal.utterance || isQuestion || MEETING_PROPOSAL.occursIn(clause);
 }
 
+function findUnlistedPurpose(proposal: Clause): Segment | undefined {
+  const phrase = findPhraseAfter(proposal, PURPOSE_LEAD_IN);
+  if (!phrase || AT_OFFICE.occursIn(phrase)) return undefined;
+  return sliceSegment(phrase, 0, PURPOSE_END.findFirst(phrase, 1)?.start);
+}
+
 /** Returns what an unnamed meeting is about: the nearest noun phrase of its introduction. */
 function findPurpose(proposal: Clause, conversation: Conversation): Segment | undefined {
   if (isNearPrivateRemark({ conversation, clause: proposal })) return undefined;
   const { clauses } = conversation;
   const preceding = listPrecedingClauses(clauses, proposal).slice(0, INTRODUCTION_CLAUSE_COUNT);
-  return [...proposal.sentence.clauses, ...preceding]
+  const listed = [...proposal.sentence.clauses, ...preceding]
     .filter((clause) => canIntroduceMeeting(clause, proposal))
-    .flatMap((clause) => PURPOSES.flatMap((nouns) => findNounPhrase([clause], nouns) ?? []))
-    .at(0);
+    .flatMap((clause) => PURPOSES.flatMap((nouns) => findNounPhrase([clause], nouns) ?? []));
+  return listed[0] ?? findUnlistedPurpose(proposal);
 }
 
 /** Returns the kind of appointment, such as "interview with the planner", without its time. */

@@ -24,7 +24,7 @@ export function findPerson(context: Clause[]): Segment | null {
   return null;
 }
 
-/** Returns true for the user's question about the listener's hours, travel or start, and its answer. */
+/** Returns true for a question about the listener's hours, travel or start, and for its answer. */
 function isScreening({ utterance: { prompt } }: Clause): boolean {
   return prompt.topics.length > 0 && ADDRESSEE.occursIn(prompt.question);
 }

@@ -68,3 +68,14 @@ test('shortens a long question instead of leaving it out', () => {
 
   expect(listActionItems(script, 'en')[0]).toMatch(/Find out: “Do I get .*…”$/);
 });
+
+test.each(
+  addRawVariants('en', [
+    [
+      "R: I left my scarf there. U: It's here. R: I'll collect it tomorrow.",
+      'remote 01-14 Collect scarf',
+    ],
+  ]),
+)('resolves a pronoun to a belonging (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});

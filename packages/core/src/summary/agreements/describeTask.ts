@@ -1,6 +1,7 @@
 import type { Conversation, Segment, Side } from '../conversation/Conversation';
 import { getUtteranceDistance, sliceSegment } from '../conversation/segments';
 import type { OpenQuestion } from '../questions/findOpenQuestions';
+import { joinList } from '../text/formatting';
 import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
 import { ELLIPTICAL_OBJECT, PERSON_PRONOUN } from '../vocabulary/actionWords';
@@ -11,11 +12,11 @@ import { TASK_SUBJECTS } from '../vocabulary/subjects';
 import { BARE_COPY } from '../vocabulary/todoWords';
 import { SENDING_VERBS, SUBJECT_VERBS } from '../vocabulary/verbIdioms';
 import type { Agreement } from './Agreement';
+import { hasPronounObject } from './complements';
 import { describeAction } from './describeAction';
 import { describeNoun } from './describeNoun';
 import { describeParty, findPerson } from './describeParty';
 import { findAnsweredQuestion, handsOverQuestion } from './findAnsweredQuestion';
-import { hasPronounObject } from './parseAction';
 import { listKeywords, listPrecedingClauses } from './references';
 import type { DescriptionContext } from './resolvePronouns';
 import { selectActs } from './selectActs';
@@ -30,6 +31,7 @@ export interface CallContext {
 
 /** The subject of a task is named at most this many utterances before it. */
 const MAX_SUBJECT_DISTANCE = 4;
+const NO_OBJECT = { referent: null, subject: null, fallbackObject: null };
 
 /** "I'll make a new one" does not say what it is about. */
 function hasUnnamedObject(act: SpeechAct, words: Segment): boolean {
@@ -57,9 +59,8 @@ function findTaskSubject(act: SpeechAct, { clauses }: Conversation): string | nu
   return null;
 }
 
-function getFallbackObject(act: SpeechAct, question: OpenQuestion | undefined): string | null {
+function getFallbackObject(act: SpeechAct): string | null {
   const wording = WORDING[act.clause.language];
-  if (question) return wording.question;
   if (SENDING_VERBS.has(act.verb)) return wording.personalDocument;
   return act.verbClass === 'inquiry' ? wording.matter : null;
 }
@@ -82,6 +83,33 @@ function findClarification(
   return head && !CARRIER.occursIn(referent) ? sliceSegment(referent, head.start, head.end) : null;
 }
 
+function describeTaskParty(acts: SpeechAct[], conversation: Conversation): string | null {
+  const act = acts.find(({ complement }) => PERSON_PRONOUN.occursIn(complement));
+  return act ? describeParty(act, conversation) : null;
+}
+
+/** The first act of a task names the object that later acts call "it". */
+function describeFirstAct(
+  act: SpeechAct,
+  { referent }: Agreement,
+  question: OpenQuestion | undefined,
+  context: DescriptionContext,
+): string {
+  const wording = WORDING[act.clause.language];
+  if (question) {
+    // "I never asked. I'll do that on Thursday."
+    const verb = act.verbClass === 'light' && hasPronounObject(act) ? wording.ask : act.verb;
+    return describeAction({ ...act, verb }, { ...context, fallbackObject: wording.question });
+  }
+  const subject = referent ? null : findTaskSubject(act, context.conversation);
+  return describeAction(act, {
+    ...context,
+    referent,
+    subject,
+    fallbackObject: getFallbackObject(act),
+  });
+}
+
 /** Returns a task as a verb phrase in lowercase. */
 export function describeTask(
   task: Agreement,
@@ -96,34 +124,13 @@ export function describeTask(
   }
   const [first, ...laterActs] = selectActs(task.acts, today);
   if (!first) return '';
-  const question = findAnsweredQuestion(task, call.openQuestions);
-  const pronounAct = [first, ...laterActs].find(({ complement }) =>
-    PERSON_PRONOUN.occursIn(complement),
-  );
-  const party = pronounAct ? describeParty(pronounAct, conversation) : null;
-  const context = {
-    conversation,
-    names,
-    party,
-    style,
-    referent: null,
-    subject: null,
-    fallbackObject: null,
-  };
-  // "I never asked. I'll do that on Thursday."
-  const meansAsking = question && first.verbClass === 'light' && hasPronounObject(first);
-  const firstPhrase = describeAction(
-    meansAsking ? { ...first, verb: WORDING[language].ask } : first,
-    {
-      ...context,
-      referent: question ? null : task.referent,
-      subject: (question ?? task.referent) ? null : findTaskSubject(first, conversation),
-      fallbackObject: getFallbackObject(first, question),
-    },
-  );
-  const text = [firstPhrase, ...laterActs.map((act) => describeAction(act, context))].join(
-    ` ${WORDING[language].and} `,
-  );
+  const party = describeTaskParty([first, ...laterActs], conversation);
+  const context = { ...NO_OBJECT, conversation, names, party, style };
+  const phrases = [
+    describeFirstAct(first, task, findAnsweredQuestion(task, call.openQuestions), context),
+    ...laterActs.map((act) => describeAction(act, context)),
+  ];
+  const text = joinList(phrases, WORDING[language].and);
   const clarification = findClarification(first, task, conversation);
   return clarification && !isSensitive(clarification)
     ? `${text} (${describeNoun(clarification, false)})`

@@ -5,7 +5,7 @@ import { SUBJECT_LEAD_IN } from '../vocabulary/actionWords';
 import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { QUESTION_HANDOVER } from '../vocabulary/speechActs';
 import type { Agreement } from './Agreement';
-import { hasPronounObject, takesThing } from './parseAction';
+import { hasPronounObject, takesThing } from './complements';
 import { listKeywords } from './references';
 import type { SpeechAct } from './SpeechAct';
 

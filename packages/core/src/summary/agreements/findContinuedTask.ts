@@ -6,8 +6,8 @@ import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { DELIVERABLE, GENERIC_DELIVERABLE } from '../vocabulary/nouns';
 import { ADDITION } from '../vocabulary/speechActs';
 import { type Agreement, getLastClause } from './Agreement';
+import { hasPronounObject, takesThing } from './complements';
 import type { Referent } from './findReferent';
-import { hasPronounObject, takesThing } from './parseAction';
 import { countSharedKeywords, listKeywords } from './references';
 import type { SpeechAct } from './SpeechAct';
 

@@ -22,7 +22,7 @@ import { DISCOURSE_MARKER, EMBEDDED_QUESTION_START } from '../vocabulary/grammar
 import { MEETING_NAME } from '../vocabulary/meetings';
 import { NEGATION } from '../vocabulary/replies';
 import { LACK } from '../vocabulary/speechActs';
-import { hasPronounObject } from './parseAction';
+import { hasPronounObject } from './complements';
 import type { SpeechAct } from './SpeechAct';
 
 /** Subject, auxiliary and verb: "I will ask". */

@@ -9,6 +9,7 @@ import {
   DELIVERABLE,
   FORM,
   NON_REFERENT,
+  OTHER_REFERENT,
   REQUESTED_ITEM_LEAD_IN,
   TOPIC_LEAD_IN,
   WORKED_HOURS,
@@ -51,7 +52,7 @@ function listCandidates(clause: Clause, act: PronounUse): (Referent & { salience
     isOwnTopic || clause.isQuestion || LACK.occursIn(clause) || MISSING_ITEM.occursIn(clause);
   const baseSalience =
     (isAskedFor ? SALIENCE.isAskedFor : 0) - Math.abs(act.clause.index - clause.index);
-  const heads = [...DELIVERABLE.findAll(clause), ...WORKED_HOURS.findAll(clause)].filter(
+  const heads = [...DELIVERABLE.findAll(clause), ...OTHER_REFERENT.findAll(clause)].filter(
     ({ end }) => !NON_REFERENT.matchBefore(clause, end),
   );
   const candidates = heads.map((head) => {
@@ -71,7 +72,8 @@ function listCandidates(clause: Clause, act: PronounUse): (Referent & { salience
   const phrase =
     findPhraseAfter(clause, REQUESTED_ITEM_LEAD_IN) ??
     (isAdjacent ? findPhraseAfter(clause, TOPIC_LEAD_IN) : null);
-  return phrase ? [{ phrase, clause, salience: baseSalience + SALIENCE.isUnlisted }] : [];
+  if (!phrase || NON_REFERENT.occursIn(phrase)) return [];
+  return [{ phrase, clause, salience: baseSalience + SALIENCE.isUnlisted }];
 }
 
 /** Returns the noun in "I'll send it on Monday, | the contract". */

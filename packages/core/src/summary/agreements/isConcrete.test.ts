@@ -44,3 +44,14 @@ test('keeps a visit that has no time yet', () => {
     'both 01-18 Meeting',
   ]);
 });
+
+test.each(
+  addRawVariants('en', [
+    ["R: Do you need my passport? U: Yes. R: I'll text it.", 'remote Text passport'],
+  ]),
+)(
+  'keeps an undated promise to send a document that was just named (%s): %s',
+  (language, script, expected) => {
+    expect(listActionItems(script, language)).toEqual([expected]);
+  },
+);

@@ -6,9 +6,8 @@ import { LEAVING_JOB, OBLIGATION_OR_WISH } from '../vocabulary/nonTasks';
 import { DELIVERABLE, PARTY, WORKED_HOURS } from '../vocabulary/nouns';
 import { DO_VERBS, TELEPHONING_VERBS } from '../vocabulary/verbIdioms';
 import type { Agreement } from './Agreement';
+import { hasPronounObject, hasThingObject } from './complements';
 import { isPromised } from './findContinuedTask';
-import { hasPronounObject } from './parseAction';
-import { hasThingObject } from './resolvePronouns';
 import type { SpeechAct } from './SpeechAct';
 
 function namesDocument({ complement }: SpeechAct): boolean {
@@ -48,13 +47,21 @@ function hasResult(act: SpeechAct): boolean {
   }
 }
 
+/** "Do you need my passport?" "Yes." "I'll text it." */
+function promisesNamedDocument({ acts, referent }: Agreement): boolean {
+  const promisesHandover = acts.some(
+    (act) => act.kind === 'commitment' && act.verbClass === 'transfer' && hasPronounObject(act),
+  );
+  return promisesHandover && referent !== null && DELIVERABLE.occursIn(referent);
+}
+
 /** Only the user's own promise makes an undated task of any work. */
 function isConcreteWithoutDate(task: Agreement): boolean {
   const { acts, assignee } = task;
   const isRequested = acts.some(({ kind }) => kind === 'request');
   if (isPromised(task) && isRequested) return true;
   if (assignee === 'user' && !isRequested) return !acts.every(isVague);
-  return acts.some(hasResult);
+  return acts.some(hasResult) || promisesNamedDocument(task);
 }
 
 /** "I must return the truck first" explains a start date, and "I want to get a diploma" is a wish. */

@@ -32,8 +32,9 @@ import {
   SPOKEN_DETAIL,
 } from '../vocabulary/speechActs';
 import { DO_VERBS } from '../vocabulary/verbIdioms';
+import { hasPronounObject } from './complements';
 import { hasDeadline } from './findDueDate';
-import { type Action, hasPronounObject } from './parseAction';
+import type { Action } from './parseAction';
 import { listKeywords } from './references';
 import type { SpeechAct } from './SpeechAct';
 

@@ -1,21 +1,17 @@
 import type { Segment } from '../conversation/Conversation';
 import { isContentWord, listContentWords, sliceSegment } from '../conversation/segments';
 import {
-  MANNER_ADVERB,
-  NOUN_PHRASE_WORD,
   OBJECT_CLAUSE_START,
   PERSON_OBJECT_START,
   PERSON_PRONOUN,
   SUBORDINATOR,
-  THING_PRONOUN,
-  TIME_NOUN,
+  TRAILER,
 } from '../vocabulary/actionWords';
 import { BEFORE_HOUR, DAY_START } from '../vocabulary/deadlines';
 import { getDutchInfinitive } from '../vocabulary/dutchInflection';
 import {
   DETERMINER,
   DUTCH_PARTICLE,
-  EMBEDDED_QUESTION_START,
   OBJECT_START,
   PLURAL_NOUN_LEAD_IN,
   PREPOSITION,
@@ -66,7 +62,10 @@ function isParticle(predicate: Segment, index: number): boolean {
   const next = predicate.tokens[index + 1];
   if (!next) return true;
   const precedesInfinitive = BASE_FORMS.nl.get(next.word) === next.word;
-  if (precedesInfinitive || SUBORDINATOR.matchAt(predicate, index + 1)) return true;
+  const endsClause = [SUBORDINATOR, TRAILER].some((opening) =>
+    opening.matchAt(predicate, index + 1),
+  );
+  if (precedesInfinitive || endsClause) return true;
   return (
     !PERSON_PRONOUN.matchAt(predicate, index + 1) &&
     !DETERMINER.matchAt(predicate, index + 1) &&
@@ -176,30 +175,4 @@ export function parseAction(predicate: Segment, verbIndex: number): Action | nul
     isClosed ? sliceSegment(predicate, 0, verbIndex + 1) : predicate,
     verbIndex,
   );
-}
-
-/** Returns true when the verb's object is a thing rather than a person or a question. */
-export function takesThing({ verbClass }: Action): boolean {
-  return verbClass !== 'contact' && verbClass !== 'inquiry';
-}
-
-export function startsNounPhrase(segment: Segment, index: number): boolean {
-  if (PREPOSITION.matchAt(segment, index) ?? MANNER_ADVERB.matchAt(segment, index)) return false;
-  return isContentWord(segment, index) || NOUN_PHRASE_WORD.matchAt(segment, index) !== null;
-}
-
-/** Returns true for "send it to the client", and false for "send that form". */
-export function hasPronounObject({ complement }: Action): boolean {
-  const pronoun = THING_PRONOUN.findFirst(complement);
-  if (!pronoun) return false;
-  const isDeterminer =
-    DETERMINER.matchAt(complement, pronoun.start) && startsNounPhrase(complement, pronoun.end);
-  if (isDeterminer || TIME_NOUN.matchAt(complement, pronoun.end)) return false;
-  return listContentWords(sliceSegment(complement, 0, pronoun.start)).length === 0;
-}
-
-/** Returns the words before an embedded clause: "the planner | whether there is room". */
-export function getMainClause(words: Segment): Segment {
-  const embedded = EMBEDDED_QUESTION_START.findFirst(words) ?? SUBORDINATOR.findFirst(words);
-  return sliceSegment(words, 0, embedded?.start);
 }

@@ -72,3 +72,10 @@ test.each(
 )('reads "and tell you" as the speaker\'s promise (%s): %s', (language, script, expected) => {
   expect(listActionItems(script, language)).toEqual([expected]);
 });
+
+test.each(addRawVariants('en', [["U: Then I've mixed up my lists."]]))(
+  'does not take the present perfect for a promise (%s): %s',
+  (language, script) => {
+    expect(listActionItems(script, language)).toEqual([]);
+  },
+);

@@ -45,9 +45,9 @@ import {
   VERB_NEGATION,
 } from '../vocabulary/speechActs';
 import { IMPLIED_VERBS } from '../vocabulary/verbIdioms';
+import { hasPronounObject } from './complements';
 import { isSubjectDate } from './findDueDate';
 import { isTask } from './isTask';
-import { hasPronounObject } from './parseAction';
 import { parseFrame } from './parseFrame';
 import type { SpeechAct } from './SpeechAct';
 

@@ -15,7 +15,7 @@ import {
 import { HABIT } from '../vocabulary/modality';
 import { WORKING } from '../vocabulary/topics';
 import { type Agreement, getLastClause } from './Agreement';
-import { takesThing } from './parseAction';
+import { takesThing } from './complements';
 import { listPrecedingClauses } from './references';
 
 /** An invitation stands, whatever its reason. Any other meeting beside a sensitive term is private. */

@@ -12,7 +12,7 @@ import {
   SPEAKER_PRONOUN,
   THING_PRONOUN,
 } from '../vocabulary/actionWords';
-import { DETERMINER, EMBEDDED_QUESTION_START, PREPOSITION } from '../vocabulary/grammar';
+import { DETERMINER, PREPOSITION } from '../vocabulary/grammar';
 import {
   INTRANSITIVE_VERBS,
   IT_DEPARTMENT,
@@ -21,8 +21,8 @@ import {
 } from '../vocabulary/todoWords';
 import { SENDING_VERBS } from '../vocabulary/verbIdioms';
 import { VERB_CLASSES } from '../vocabulary/verbs';
+import { getMainClause, hasThingObject, startsNounPhrase, takesThing } from './complements';
 import { describeNoun, formatNoun, getDefiniteArticle } from './describeNoun';
-import { getMainClause, startsNounPhrase, takesThing } from './parseAction';
 import { getAssignee, type SpeechAct } from './SpeechAct';
 
 export interface DescriptionContext {
@@ -168,19 +168,6 @@ function describeToken(position: Position): string {
   }
   const hasNamedSubject = words.language === 'nl' || LISTENER_PRONOUN.matchBefore(words, index);
   return (hasNamedSubject && THIRD_PERSON_FORMS.get(spelling)) || spelling;
-}
-
-/** Returns true when a noun or "it" comes before the first preposition. */
-export function hasThingObject(words: Segment): boolean {
-  const boundary =
-    PREVERBAL_IDIOM.matchAt(words, 1) ??
-    PREPOSITION.findFirst(words) ??
-    EMBEDDED_QUESTION_START.findFirst(words);
-  const object = sliceSegment(words, 0, boundary?.start);
-  return (
-    THING_PRONOUN.occursIn(object) ||
-    object.tokens.some((_, index) => startsNounPhrase(object, index))
-  );
 }
 
 /** Returns what to write for each token of `words`, with pronouns resolved. An empty string drops it. */

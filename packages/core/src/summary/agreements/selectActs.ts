@@ -1,6 +1,6 @@
 import { FINAL_PARTICLE } from '../vocabulary/actionWords';
 import { DELIVERABLE, PARTY } from '../vocabulary/nouns';
-import { hasPronounObject } from './parseAction';
+import { hasPronounObject } from './complements';
 import { listKeywords } from './references';
 import type { SpeechAct } from './SpeechAct';
 import { trimComplement } from './trimComplement';

@@ -3,7 +3,8 @@ import { isContentWord, listContentWords, sliceSegment } from '../conversation/s
 import { BACK_REFERENCE } from '../vocabulary/actionWords';
 import { BARE_RELATIVE_START, DANGLING_END, RUN_ON_START } from '../vocabulary/todoWords';
 import { CLAUSE_TAKING_VERBS } from '../vocabulary/verbIdioms';
-import { type Action, getMainClause } from './parseAction';
+import { getMainClause } from './complements';
+import type { Action } from './parseAction';
 import { removePrivatePhrase } from './removePrivatePhrase';
 import type { SpeechAct } from './SpeechAct';
 import { trimComplement } from './trimComplement';

@@ -134,3 +134,14 @@ test.each(
 )('does not move a meeting to the hours of a shift (%s): %s', (language, script, expected) => {
   expect(listActionItems(script, language)).toEqual([expected]);
 });
+
+test.each(
+  addRawVariants('en', [
+    [
+      'U: Shall we meet at the brewery on Monday at ten? R: Yes.',
+      'both 01-18 Meeting (brewery) at 10:00',
+    ],
+  ]),
+)('says where an unnamed meeting is (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});

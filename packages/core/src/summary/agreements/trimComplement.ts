@@ -26,8 +26,9 @@ import {
   PREDICATE_WORD,
   SENDING_PARTICLE,
 } from '../vocabulary/todoWords';
+import { getMainClause, startsNounPhrase } from './complements';
 import { isFinalDeadline, isSubjectDate } from './findDueDate';
-import { type Action, getMainClause, startsNounPhrase } from './parseAction';
+import type { Action } from './parseAction';
 
 function includeLeadIn(segment: Segment, { start, end }: TokenRange): TokenRange {
   if (DATE_ALTERNATIVE.matchBefore(segment, start)) return { start: start - 1, end };

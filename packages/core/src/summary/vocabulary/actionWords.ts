@@ -16,7 +16,7 @@ export const TRAILER = new Vocabulary({
     (wat|die|dat|of) (ik|we), na (mijn|het (werk|eten)|de (lunch|pauze)|school|werktijd), dank,
     vanwege, wegens, gezien (je|uw|de|het|mijn), in verband met, aangezien, doordat, ondanks,
     in plaats van, bedankt, oke, ja, geen probleem, is (goed|geen|dat), voor de zekerheid, beloofd,
-    doei, nee`,
+    doei, nee, zonder (details|toelichting|uitleg|reden|de reden)`,
 });
 
 /** Words that add nothing to a to-do. */

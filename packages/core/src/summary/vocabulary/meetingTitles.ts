@@ -61,3 +61,15 @@ export const MEETING_LOCATION = new Vocabulary({
   nl: `werf, *werkplaats, bouwplaats, werkplek, depot, magazijn, fabriek, keuken, winkel, boerderij,
     hotel, *restaurant, camping, studio, lab, poort, kas, *hal, school, *college, showroom`,
 });
+
+/** In a proposal, precedes what the meeting is for or where it is. */
+export const PURPOSE_LEAD_IN = new Vocabulary({
+  en: '(at|to|for|round|around|see|walk|meet) (the|their)',
+  nl: '(bij|naar|voor) (de|het|hun)',
+});
+
+/** Follows a purpose without being part of it. */
+export const PURPOSE_END = new Vocabulary({
+  en: 'together, wants, likes',
+  nl: 'samen, langs, zien',
+});

@@ -58,7 +58,7 @@ export const NOTE_TAKING = new Vocabulary({
     |earlier|more|less)), i am writing (it|that) (in|down)`,
   nl: `maak [ik] een opname, ik lees ... terug, buiten (je|uw|het) (dossier|systeem),
     alleen ... schrijf ik op, (schrijf|noteer|geef) [ik] alleen, (iets|wat) ... (wijzigen
-    |veranderen) $, laat ik ... (open|leeg) $`,
+    |veranderen) $, schrijf [ik] mee $, laat ik ... (open|leeg) $`,
 });
 
 /** Describes a job or its terms. */
@@ -115,7 +115,8 @@ export const STATIVE_IDIOM = new Vocabulary({
     i (want|need|have) to finish ... first, see what i can (find|do) $,
     i am [just] (calling|ringing|phoning) (about|because|from|regarding|to), i can see,
     when (do|would) you (want|like) to, drop in (on|at|for), would love (to|that) ($|but),
-    (i|should) have had, i hand (back|over) the keys, keep ... out of _ (notes|file|records|system),
+    (i|should) have had, (i|we) have [just|already] *ed,
+    i hand (back|over) the keys, keep ... out of _ (notes|file|records|system),
     (can|could|would) you tell me (whether|if|what|which|when|where|how|why), go over a few,
     leave the _ details, (lie|sit) down, we hand ... over, first (i|we) have heard,
     if you could _ your own, (i|we) will pass ($|this year|this time), ^ my _ [_] comes,

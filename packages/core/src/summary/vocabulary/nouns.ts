@@ -80,7 +80,7 @@ export const NEUTER_NOUN = new Vocabulary({
     uittreksel, assessment, *boek, *pakket, *profiel, *overzicht, verslag, *rapport, *menu,
     *rooster, wachtwoord, account, *adres, *nummer, bericht, uniform, salaris, *loon, *verlof,
     *geld, *verzoek, *systeem, magazijn, kantoor, bedrijf, *team, *plan, *schema, *examen, *attest,
-    besluit, *onderzoek, portaal, antwoord, *werk, vervoer, *tje, *pje, *sje, *fje, *kje`,
+    besluit, *onderzoek, *project, portaal, antwoord, *werk, vervoer, *tje, *pje, *sje, *fje, *kje`,
 });
 
 const WORKED_HOURS_PATTERNS = {
@@ -93,7 +93,7 @@ export const WORKED_HOURS = new Vocabulary(WORKED_HOURS_PATTERNS);
 
 /** What "it" can refer to besides a deliverable. */
 export const OTHER_REFERENT = new Vocabulary({
-  en: `${WORKED_HOURS_PATTERNS.en}, scarf, umbrella, wallet, charger, hamper, parcel, harness`,
+  en: `${WORKED_HOURS_PATTERNS.en}, scarf, umbrella, wallet, charger, hamper, harness`,
   nl: `${WORKED_HOURS_PATTERNS.nl}, sjaal, paraplu, portemonnee, oplader, *shesje, *enboek, lesboek,
     beschikking`,
 });
@@ -121,8 +121,8 @@ export const REQUESTED_ITEM_LEAD_IN = new Vocabulary({
 
 export const PERSON = new Vocabulary({
   en: `manager, planner, supervisor, foreman, team (leader|lead), director, owner, chef, boss,
-    landlord, referee, contractor, farmer, specialist, adviser, roommate, flatmate, neighbour, nephew,
-    niece, colleague, teacher, cousin, friend, daughter, son, brother, sister`,
+    landlord, referee, contractor, farmer, specialist, adviser, roommate, flatmate, neighbour,
+    nephew, niece, colleague, teacher, cousin, friend, daughter, son, brother, sister`,
   nl: `*manager, planner, leidinggevende, voorman, *leider, uitvoerder, directeur, eigenaar, chef,
     *baas, eigenares*, referent, aannemer, notaris, boer, jurist, huisgenoot, buurman,
     buurvrouw, collega, meester, juf, neef, nicht, vriend, vriendin, dochter, zoon, broer,
@@ -150,10 +150,10 @@ export const MODIFIER_WORD = new Vocabulary({
 /** Stands for a noun that was named before: "an official one". */
 export const NOUN_SUBSTITUTE = new Vocabulary({ en: 'one, ones', nl: '' });
 
-/** Part of a document or a means to open it, which "it" never means: "it needs your signature". */
+/** What "it" never means in a task: "it needs your signature", "I have a question". */
 export const NON_REFERENT = new Vocabulary({
-  en: 'signature, own login, waiting list',
-  nl: 'handtekening, wachtlijst',
+  en: 'signature, own login, waiting list, feeling, question, idea, problem',
+  nl: 'handtekening, wachtlijst, gevoel, vraag, vraagje, idee, probleem',
 });
 
 /** A party whose name takes no article. */

@@ -58,7 +58,8 @@ const WORK_SUBJECTS: Subject[] = [
   {
     label: HOURS_LABEL,
     cue: new Vocabulary({
-      en: 'timesheet*, (my|your) [#] hours, how many hours ... you (want|like|need|thinking|looking)',
+      en: `timesheet*, (my|your) [#] hours,
+        how many hours ... you (want|like|need|thinking|looking)`,
       nl: 'urenbrief*, (mijn|je) uren, uren ... invullen, hoeveel uur ... (werken|maken)',
     }),
   },

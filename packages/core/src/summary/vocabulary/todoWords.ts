@@ -25,8 +25,8 @@ export const DANGLING_END = new Vocabulary({
 /** In Dutch, these words belong to the speaker's sentence, and are needed only in an embedded one. */
 export const MAIN_CLAUSE_WORD = new Vocabulary({
   en: '',
-  nl: `hebben $, kunnen, willen, moeten, proberen, komen, gaan, krijgen, ontvangen, nodig, er, daar, al, nog,
-    (je|u) (kunt|kan|mag), vooraf, (die|diezelfde) dag`,
+  nl: `hebben $, kunnen, willen, moeten, proberen, komen, gaan, krijgen, ontvangen, nodig, er,
+    daar, al, nog, (je|u) (kunt|kan|mag), vooraf, (die|diezelfde) dag`,
 });
 
 /** How a to-do writes a verb, where that differs from its normalized base form. */
