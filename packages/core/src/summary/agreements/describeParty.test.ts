@@ -51,3 +51,14 @@ test.each(
 )('says whose number is meant (%s): %s', (language, script, expected) => {
   expect(listActionItems(script, language)).toEqual([expected]);
 });
+
+test.each(
+  addRawVariants('en', [
+    [
+      "R: My specialist knows more. I'll text you his number today.",
+      'remote 01-13 Text his number',
+    ],
+  ]),
+)('does not name a party who can be a doctor (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});

@@ -115,14 +115,14 @@ export const REQUESTED_ITEM_LEAD_IN = new Vocabulary({
   en: `(do you have|have you got|need|missing|not find|not received|waiting for|what about|(could
     |can) you _ [down|up|out]) [a|an|any|your|my|our|the], i have [got] (a|an),
     any chance of [a|some]`,
-  nl: `(heb je|heeft u|hebt u|mis) [al|ook|nog|toevallig] [een|zon|je|uw|mijn|de|het],
+  nl: `(heb je|heeft u|hebt u|mis) [al|ook|nog|toevallig] [een|je|uw|mijn|de|het],
     ik heb [nog|wel] een, er hoort [ook|nog|wel] een`,
 });
 
 export const PERSON = new Vocabulary({
   en: `manager, planner, supervisor, foreman, team (leader|lead), director, owner, chef, boss,
-    landlord, referee, contractor, farmer, specialist, adviser, roommate, flatmate, neighbour,
-    nephew, niece, colleague, teacher, cousin, friend, daughter, son, brother, sister`,
+    landlord, referee, contractor, farmer, (payroll|tax) (specialist|adviser), roommate, flatmate,
+    neighbour, nephew, niece, colleague, teacher, cousin, friend, daughter, son, brother, sister`,
   nl: `*manager, planner, leidinggevende, voorman, *leider, uitvoerder, directeur, eigenaar, chef,
     *baas, eigenares*, referent, aannemer, notaris, boer, jurist, huisgenoot, buurman,
     buurvrouw, collega, meester, juf, neef, nicht, vriend, vriendin, dochter, zoon, broer,
