@@ -25,7 +25,7 @@ const ENGLISH_PHRASES = {
     |${EN_MONTH}), (#|a|a few) (day|days|week|weeks|month|months|year|years) ago,
     since (${EN_MONTH}|${EN_WEEKDAY})`,
   immediate: `(right|straight) (away|now), straightaway, immediately, [with] immediate [effect],
-    at once, this [very] (minute|instant)`,
+    at once, forthwith, this [very] (minute|instant)`,
   earliest: 'asap, as (soon|quickly|fast) as (possible|i can|you like|you want|you need [me])',
   today: `[later] today, tonight, [later] this (morning|afternoon|evening),
     end of [the] (day|afternoon|morning), close of (business|play), in (a|a few|a couple of|#)
@@ -36,7 +36,7 @@ const ENGLISH_PHRASES = {
   dayAfterTomorrow: '[the] [day] after tomorrow',
   calendarDay: `[${EN_WEEKDAY}|beginning] ([the] # [of] ${EN_MONTH}|${EN_MONTH} [the] #)`,
   dayOfNextMonth: '[the] # of (next|the) month',
-  dayOfMonth: `[${EN_WEEKDAY}] the #`,
+  dayOfMonth: `[${EN_WEEKDAY}] [the] #`,
   weekdayNextWeek: `${EN_WEEKDAY} [${EN_DAY_PART}] [of] next week,
     next week [on] [the] ${EN_WEEKDAY} [${EN_DAY_PART}]`,
   weekdayAfterNext: `a week (on|from) ${EN_WEEKDAY}, ${EN_WEEKDAY} week $,
@@ -60,7 +60,7 @@ const ENGLISH_PHRASES = {
   halfYearAhead: 'in half a year',
   fortnight: '[in] a fortnight [today|from (now|today)]',
   monthEnd: '[the] end of (the|this) month',
-  vague: `(mid|early|late|sometime in|in|around|[the] (middle|end|beginning|start|first half
+  vague: `(mid|early|late|(sometime|some time) [in]|in|around|[the] (middle|end|beginning|start|first half
     |second half) [of]) (${EN_MONTH}|next month), (after|in|before|until|around) [the|late|early]
     (summer|spring|autumn|winter|holidays|easter|christmas|new year|carnival),
     in a (few|couple of) (days|weeks|months), in (#|a) (month|months), next year,
@@ -91,9 +91,9 @@ const DUTCH_PHRASES: Record<DateKind, string> = {
     |weekend|${NL_WEEKDAY}), (#|een|een paar) (dag|dagen|week|weken|maand|maanden|jaar) geleden,
     sinds (${NL_MONTH}|${NL_WEEKDAY})`,
   immediate: `[per] (direct|meteen|onmiddellijk), nu (meteen|direct|gelijk),
-    per (omgaande|gelijk|nu), vanaf nu`,
+    per (omgaande|gelijk|nu), vanaf nu, met onmiddellijke ingang`,
   earliest: 'zo (snel|spoedig|gauw) (mogelijk|als het kan|als kan), zsm',
-  today: `[later] vandaag, vanmiddag, vanavond, vanochtend, vanmorgen,
+  today: `[later] vandaag, heden, vanmiddag, vanavond, vanochtend, vanmorgen,
     deze (middag|namiddag|voormiddag|avond|ochtend), straks, strakjes,
     zo (meteen|direct|dadelijk), zometeen, dadelijk, zodadelijk,
     [het] (eind|einde) van de (dag|middag|ochtend), binnen (een|het) [half] (uur|uurtje|kwartier),
@@ -125,7 +125,7 @@ const DUTCH_PHRASES: Record<DateKind, string> = {
   monthsAhead: 'over (#|een) (maand|maanden)',
   halfYearAhead: 'over een (half jaar|halfjaar)',
   monthEnd: '[het] (eind|einde) [van] (de|deze) maand',
-  vague: `(half|medio|midden|begin|eind|einde|ergens in|in|rond|halverwege|in de loop van|[de]
+  vague: `(half|medio|midden|begin|eind|einde|ergens [in]|in|rond|halverwege|in de loop van|[de]
     (eerste|tweede) helft van) (${NL_MONTH}|volgende maand), (na|in|voor|tot|rond) [de|het] (zomer
     |herfstvakantie|kerstvakantie|feestdagen|zomervakantie|meivakantie|voorjaarsvakantie|voorjaar
     |najaar|bouwvak|pasen|kerst|carnaval), over een paar (dagen|weken|maanden),

@@ -22,6 +22,7 @@ test.each([
   ['en', 'Monday the first of February', '2027-02-01'],
   ['en', 'March 22nd', '2027-03-22'],
   ['en', 'the 10th', '2027-02-10'],
+  ['en', 'from 21st', '2027-01-21'],
   ['en', 'in two weeks', '2027-01-27'],
   ['nl', 'overmorgen', '2027-01-15'],
   ['nl', 'vrijdagmiddag', '2027-01-15'],
@@ -53,9 +54,20 @@ test('reads a date early in the year as next year in December', () => {
   expect(parseDates('4 January', 'en', '2026-12-10')).toMatchObject([{ startDate: '2027-01-04' }]);
 });
 
-test.each(['the first profiles', 'you may call'])('finds no date in "%s"', (text) => {
-  expect(parseDates(text)).toEqual([]);
+test('reads "the 30th" in February as 30 March', () => {
+  expect(parseDates('the 30th', 'en', '2027-02-25')).toMatchObject([{ startDate: '2027-03-30' }]);
 });
+
+test('takes no day from the hours after a month', () => {
+  expect(parseDates('from september twenty hours')).toMatchObject([{ startDate: '2027-09-01' }]);
+});
+
+test.each(['the first profiles', 'my tenth job', 'you may call'])(
+  'finds no date in "%s"',
+  (text) => {
+    expect(parseDates(text)).toEqual([]);
+  },
+);
 
 test('resolves a weekday to that day within the next seven days', () => {
   const days = fc.date({

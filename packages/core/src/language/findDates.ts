@@ -14,7 +14,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import type { Language } from '../documents';
 import { compilePhrases, type PhraseSet } from './compilePhrases';
 import { DATE_PHRASES, type DateKind, MONTH_NAMES, WEEKDAY_NAMES } from './datePhrases';
-import { createRuleSet, matchLongestRule, scanTokens } from './findPhrases';
+import { createRuleSet, matchLongestRule, matchPhraseAt, scanTokens } from './findPhrases';
 import type { Token, TokenRange } from './Token';
 
 export interface DateMention extends TokenRange {
@@ -54,6 +54,8 @@ const WORDS_AFTER_DAY = new Set(
   om kan ben zou past lukt ik dan of en maar dus ja al pas beginnen starten`.split(/\s+/),
 );
 
+const DURATION = compilePhrases('# (hours|minutes)');
+
 function getDayPeriod(day: Date): Period {
   return { first: day, last: day };
 }
@@ -70,6 +72,13 @@ function getNextWeekday(today: Date, weekday: number): Date {
 function getDayInMonth(month: Date, dayOfMonth: number): Period {
   const day = setDate(month, dayOfMonth);
   return day.getDate() === dayOfMonth ? getDayPeriod(day) : {};
+}
+
+/** In February, "the 30th" is in March. */
+function getNextDayOfMonth({ today, number }: DateParts): Period {
+  const month = addMonths(today, number < today.getDate() ? 1 : 0);
+  const period = getDayInMonth(month, number);
+  return period.first ? period : getDayInMonth(addMonths(month, 1), number);
 }
 
 function getCalendarDay({ today, monthIndex, number }: DateParts): Period {
@@ -90,8 +99,7 @@ const RESOLVERS: Record<DateKind, (parts: DateParts) => Period> = {
   dayAfterTomorrow: ({ today }) => getDayPeriod(addDays(today, 2)),
   calendarDay: getCalendarDay,
   dayOfNextMonth: ({ today, number }) => getDayInMonth(addMonths(today, 1), number),
-  dayOfMonth: ({ today, number }) =>
-    getDayInMonth(addMonths(today, number < today.getDate() ? 1 : 0), number),
+  dayOfMonth: getNextDayOfMonth,
   weekday: ({ today, weekday }) => getDayPeriod(getNextWeekday(today, weekday)),
   weekdayNextWeek: ({ today, weekday }) => getDayPeriod(setISODay(addWeeks(today, 1), weekday)),
   weekdayAfterNext: ({ today, weekday }) =>
@@ -139,12 +147,26 @@ function findNameIndex(tokens: Token[], names: string[]): number {
   return names.findIndex((name) => tokens.some(({ word }) => word.startsWith(name)));
 }
 
-/** Returns true when the number that ends at token `end` names a day, as in "from the 15th". */
-function isDayOfMonth(tokens: readonly Token[], end: number): boolean {
+/** Returns true when the number at the end of the range names a day, as in "from the 15th". */
+function isDayOfMonth(tokens: readonly Token[], { start, end }: TokenRange): boolean {
   const [number, next] = tokens.slice(end - 1, end + 1);
   if (!number?.isOrdinal) return false;
-  if (!next || number.punctuation !== '') return true;
-  return (number.value ?? 0) > MAX_COUNTING_ORDINAL || WORDS_AFTER_DAY.has(next.word);
+  const isLarge = (number.value ?? 0) > MAX_COUNTING_ORDINAL;
+  const precedesNoNoun = !next || number.punctuation !== '' || WORDS_AFTER_DAY.has(next.word);
+  // Without "the" or a weekday, as in "from 21st", both signs are needed.
+  return end - start === 1 ? isLarge && precedesNoNoun : isLarge || precedesNoNoun;
+}
+
+function matchDateAt(
+  tokens: readonly Token[],
+  language: Language,
+  start: number,
+): (TokenRange & { rule: { kind: DateKind } }) | null {
+  const match = matchLongestRule(tokens, RULES_BY_LANGUAGE[language], start);
+  // In "from September 32 hours", the number belongs to the unit after it.
+  return match?.rule.kind === 'calendarDay' && matchPhraseAt(tokens, DURATION, match.end - 1)
+    ? matchLongestRule(tokens.slice(0, match.end - 1), RULES_BY_LANGUAGE[language], start)
+    : match;
 }
 
 function formatDay(day: Date | undefined): string | null {
@@ -158,10 +180,10 @@ export function findDates(
   today: string,
 ): DateMention[] {
   return scanTokens(tokens, (start) => {
-    const match = matchLongestRule(tokens, RULES_BY_LANGUAGE[language], start);
+    const match = matchDateAt(tokens, language, start);
     if (!match) return null;
     const { end, rule } = match;
-    if (rule.kind === 'dayOfMonth' && !isDayOfMonth(tokens, end)) return null;
+    if (rule.kind === 'dayOfMonth' && !isDayOfMonth(tokens, match)) return null;
     const phrase = tokens.slice(start, end);
     const number = phrase.find(({ value }) => value !== undefined)?.value ?? 1;
     if (number > MAX_DAY_COUNT) return null;

@@ -4,7 +4,7 @@ import { createRuleSet, matchLongestRule, scanTokens } from './findPhrases';
 import type { Token, TokenRange } from './Token';
 
 export interface Duration extends TokenRange {
-  /** The length; the upper bound of a range such as "30 to 40 minutes". */
+  /** The length; the end of a range such as "30 to 40 minutes". */
   minutes: number;
 }
 
@@ -17,24 +17,24 @@ const EN_MINUTES = '(minutes|minute|mins|min)';
 const EN_HOURS = '(hours|hour|hrs|hr|h)';
 const EN_RANGE = '[# [to|or|and|till|maybe|or maybe|max|maximum]]';
 const NL_MINUTES = '(minuten|minuut|minuutjes|minuutje|min)';
-const NL_HOURS = '(uur|uren|uurtje|uurtjes|urige|urig|u $)';
+const NL_HOURS = '(uur|uren|uurtje|uurtjes|urige|urig|urenweek|urencontract|u $)';
 const NL_RANGE = '[# [tot|a|of|en|en de|misschien|hooguit|max|maximaal]]';
 
 const RULES: (Record<Language, string> & Pick<DurationRule, 'getMinutes'>)[] = [
   {
     en: '[a] half [an|a|of an|of] (hour|hours)',
-    nl: '[een] (half (uur|uurtje)|halfuur|halfuurtje)',
+    nl: '[een] ((half|halve) uur*|halfuur*)',
     getMinutes: () => 30,
   },
   {
     en: '[a|#] (quarter|quarters) [of] [an] (hour|hours), three quarters',
-    nl: '[een|#] (kwartier|kwartiertje|kwartiertjes)',
+    nl: '[een|#] kwartier*',
     getMinutes: ([quarterCount = 1]) => quarterCount * 15,
   },
   { en: '', nl: 'driekwartier, (driekwart|drie kwart) uur', getMinutes: () => 45 },
   {
-    en: `[an|#] ${EN_HOURS} and [a] half, # and [a] half ${EN_HOURS}`,
-    nl: `anderhalf ${NL_HOURS}, # en een half ${NL_HOURS}`,
+    en: `[an|one|two|1|2] ${EN_HOURS} and [a] half, # and [a] half ${EN_HOURS}`,
+    nl: `anderhalf ${NL_HOURS}, # en een half ${NL_HOURS}, (een|1) uur en [een] half`,
     getMinutes: ([hours = 1]) => hours * 60 + 30,
   },
   {
@@ -43,20 +43,22 @@ const RULES: (Record<Language, string> & Pick<DurationRule, 'getMinutes'>)[] = [
     getMinutes: ([hours = 1]) => hours * 60 + 15,
   },
   {
-    en: `(an|one|1) hour [and] (# ${EN_MINUTES}|ten|fifteen|twenty|thirty|10|15|20|30)`,
+    en: `[an|one|1] hour and # ${EN_MINUTES}, (an|one|1) hour (# ${EN_MINUTES}|and (five|5)),
+      (an|one|1) hour [and] (ten|fifteen|twenty|thirty|10|15|20|30)`,
     nl: `(een|1) uur (en # ${NL_MINUTES}|[en] (tien|twintig|10|15|20) [${NL_MINUTES}])`,
     getMinutes: (numbers) => 60 + Math.max(...numbers),
   },
   {
     en: `${EN_RANGE} # [odd|or so|ish] ${EN_MINUTES}`,
     nl: `${NL_RANGE} # ${NL_MINUTES}, [een] (minuut|minuutje) of # [[a|tot] #]`,
-    getMinutes: (numbers) => Math.max(...numbers),
+    getMinutes: (numbers) => numbers.at(-1) ?? 0,
   },
   {
-    en: `${EN_RANGE} # [odd|or so|ish|plus|working|contract] ${EN_HOURS}, (an|a (good|full)) (hour|hours), the hour mark`,
-    nl: `${NL_RANGE} # ${NL_HOURS}, een [klein|heel] uur, [een] uurtje,
+    en: `${EN_RANGE} # [odd|or so|ish|plus|working|contract] ${EN_HOURS}, (an|a (good|full)) (hour|hours), the hour mark,
+      the hour $`,
+    nl: `${NL_RANGE} # ${NL_HOURS}, een [klein|heel|vol] uur, [een] (uurtje|uurke), het uur,
       [een] (uur|uurtje) of # [[a|tot] #]`,
-    getMinutes: (numbers) => (numbers.length > 0 ? Math.max(...numbers) : 1) * 60,
+    getMinutes: (numbers) => (numbers.at(-1) ?? 1) * 60,
   },
 ];
 

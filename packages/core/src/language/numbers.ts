@@ -39,6 +39,17 @@ function listNumberWords(words: string, isOrdinal: boolean): [string, NumberValu
     .map((word, index) => [word, { value: index < 20 ? index + 1 : (index - 17) * 10, isOrdinal }]);
 }
 
+/** Adds "twintigtal", which is about twenty, and "zevenendertigenhalf". */
+function addDutchDerivations(table: Map<string, NumberValue>): void {
+  for (const [word, number] of [...table].filter(([, { isOrdinal }]) => !isOrdinal)) {
+    const withHalf = { ...number, value: number.value + 0.5 };
+    table
+      .set(`${word}tal`, number)
+      .set(`${word}enhalf`, withHalf)
+      .set(`${word}eneenhalf`, withHalf);
+  }
+}
+
 function createNumberTable(language: Language): Map<string, NumberValue> {
   const cardinals = listNumberWords(NUMBER_WORDS[language].cardinals, false);
   const entries = [...cardinals, ...listNumberWords(NUMBER_WORDS[language].ordinals, true)];
@@ -49,6 +60,7 @@ function createNumberTable(language: Language): Map<string, NumberValue> {
       table.set(word, { ...tens, value: tens.value + unit.value });
     }
   }
+  if (language === 'nl') addDutchDerivations(table);
   return table.set(language === 'nl' ? 'dozijn' : 'dozen', { value: 12, isOrdinal: false });
 }
 
@@ -56,10 +68,7 @@ const NUMBER_TABLES = { en: createNumberTable('en'), nl: createNumberTable('nl')
 
 function parseNumber(word: string, language: Language): NumberValue | undefined {
   const digits = DIGITS.exec(word);
-  // "Een twintigtal" is about twenty.
-  if (!digits) {
-    return NUMBER_TABLES[language].get(word.endsWith('tal') ? word.slice(0, -3) : word);
-  }
+  if (!digits) return NUMBER_TABLES[language].get(word);
   const [, whole = '', fraction = '', ordinalSuffix] = digits;
   // Three digits follow a thousands separator; fewer follow a decimal separator.
   const value = Number(fraction.length === 3 ? whole + fraction : `${whole}.${fraction}`);

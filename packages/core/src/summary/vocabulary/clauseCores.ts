@@ -94,7 +94,7 @@ export const FRONTED_PHRASE = new Vocabulary({
     ${NL.month}|[(dagen|ochtenden|avonden|nachten|weekenden) (en|of)] (weekend*|doordeweeks
     |overdag|ochtend*|middagen|avond*|nacht*)|s (ochtends|morgens|middags|avonds|nachts)), [(meer
     |langer|verder|minder) dan|tot] ([# (tot|a|of)] # [uur|minuten] [(per|in de) week]|een uur en
-    # minuten|[een] half (uur|uurtje)|(een|anderhalf) (uur|uurtje)|(een|drie) kwartier)`,
+    (# minuten|een kwartier)|[een] half (uur|uurtje)|(een|anderhalf) (uur|uurtje)|(een|drie) kwartier)`,
 });
 
 /** A Dutch adverb or pronoun that takes the first position and causes inversion. */
