@@ -6,7 +6,7 @@ import { trackAgreements } from './agreements/trackAgreements';
 import type { CallInput, Conversation } from './conversation/Conversation';
 import { parseConversation } from './conversation/parseConversation';
 import { getSentenceSpan } from './conversation/segments';
-import { type ConfirmedFacts, extractFacts, overrideFacts } from './facts/extractFacts';
+import { type ConfirmedFacts, EMPTY_FACTS, extractFacts, overrideFacts } from './facts/extractFacts';
 import { findOpenQuestions } from './questions/findOpenQuestions';
 import { composeSummaryTexts } from './text/composeSummaryTexts';
 import { writeAgreementSentence, writeTodo } from './text/describeAgreements';
@@ -37,14 +37,6 @@ export interface SummaryResult {
 
 const MAX_ACTION_TEXT_LENGTH = 120;
 const MAX_AGREEMENT_LENGTH = 400;
-
-const EMPTY_FACTS: ConfirmedFacts = {
-  availability: null,
-  availableFrom: null,
-  hoursPerWeek: null,
-  travelTimeMin: null,
-  evidence: {},
-};
 
 /** An unknown number is a candidate's, unless the caller hires staff or sells something. */
 function isCandidateCall({ contactKind }: SummaryInput, { clauses }: Conversation): boolean {

@@ -13,16 +13,17 @@ function extractCorrections(state: DialogState, reply: Reply): Answers {
   // A bare number could correct any value, whereas the length of a duration tells which it is.
   const lastDuration = findDurations(tokenize(reply.text, language), language).at(-1);
   const durationTopic = lastDuration && lastDuration.minutes > MAX_COMMUTE_MIN ? 'hours' : 'travel';
-  const { availability, days, ...durations } = {
-    ...extractFacts(state, phrases.topicQuestions.availability, reply),
-    ...(lastDuration && extractFacts(state, phrases.topicQuestions[durationTopic], reply)),
-  };
+  const { hours, travel }: Answers = lastDuration
+    ? extractFacts(state, phrases.topicQuestions[durationTopic], reply)
+    : {};
+  const { availability, days } = extractFacts(state, phrases.topicQuestions.availability, reply);
   // "Saturday too" and "call me tomorrow" give neither a start date nor all working days.
   const parsedReply = parseReply(reply.text, language);
   const isPartial = hasCue(parsedReply, 'dayChange');
   const isStart = hasCue(parsedReply, 'availability') || !hasCue(parsedReply, 'days', 'contact');
   return {
-    ...durations,
+    ...(hours && { hours }),
+    ...(travel && { travel }),
     ...(availability && isStart && { availability }),
     ...(days && !isPartial && { days }),
   };

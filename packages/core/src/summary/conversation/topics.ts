@@ -1,4 +1,4 @@
-import { CONCLUSION } from '../vocabulary/availability';
+import { CONCLUSION, OTHER_START, START_STATEMENT } from '../vocabulary/availability';
 import { CONNECTIVE } from '../vocabulary/clauseBoundaries';
 import { SUBJECT_PRONOUN } from '../vocabulary/grammar';
 import { MEETING, UNRELATED_MEETING } from '../vocabulary/meetings';
@@ -38,6 +38,12 @@ export function isPastTense(segment: Segment): boolean {
 
 export function describesCurrentJob(segment: Segment): boolean {
   return CURRENT_SITUATION.occursIn(segment) || isPastTense(segment);
+}
+
+export function isStartStatement(segment: Segment): boolean {
+  return (
+    START_STATEMENT.occursIn(segment) && !OTHER_START.occursIn(segment) && !isPastTense(segment)
+  );
 }
 
 function listTopics(clauses: Segment[]): Topic[] {

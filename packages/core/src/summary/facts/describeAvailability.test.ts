@@ -44,6 +44,8 @@ test.each([
 test.each([
   ...addRawVariants('en', [
     [`${START_QUESTION.en} R: Mid February.`],
+    [`${START_QUESTION.en} R: Some time next month.`],
+    ['U: And how far from home? R: Within half an hour.'],
     [`${START_QUESTION.en} R: Some time after the 20th.`],
   ]),
   ...addRawVariants('nl', [[`${START_QUESTION.nl} R: Na de zomer.`]]),
@@ -94,6 +96,7 @@ test("a shop's opening date is no start date", () => {
 
 test.each([
   ['R: I am not available on 3 May.', 'Not available on 3 May'],
+  ['U: When can you start? R: Not on 8 February.', 'Not available on 8 February'],
   ["U: Can you start this week? R: I can't start right away.", 'Not right away'],
 ])('says when the candidate cannot work: %s', (script, expected) => {
   expect(summarizeScript(script).summary.availability).toBe(expected);

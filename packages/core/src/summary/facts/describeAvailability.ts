@@ -3,6 +3,7 @@ import { capitalize } from '../../language';
 import type { Clause } from '../conversation/Conversation';
 import { getSentenceSpan, sliceSegment } from '../conversation/segments';
 import { isNegated } from '../conversation/stance';
+import { isAsked, isStartStatement } from '../conversation/topics';
 import { decapitalize, formatDate, formatPhrase, joinList, truncateText } from '../text/formatting';
 import { isSensitive } from '../text/sensitiveData';
 import { WORDING } from '../text/wording';
@@ -20,12 +21,11 @@ import { PREPOSITION } from '../vocabulary/grammar';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { DIRECT_NEGATION } from '../vocabulary/schedule';
 import { extractSchedule, type ScheduleRule } from './extractSchedule';
-import type { StartClaim } from './rateStartDate';
+import type { StartMention } from './Mention';
 
 export interface Availability {
   /** A short display phrase, such as "From 1 February, no weekends". */
   text: string;
-  startDate: string | null;
   evidence: TranscriptSpan;
 }
 
@@ -34,7 +34,7 @@ interface AvailabilityPart {
   clause: Clause;
 }
 
-function describeStart({ clause, date, relation }: StartClaim, today: string): AvailabilityPart {
+function describeStart({ clause, date, relation }: StartMention, today: string): AvailabilityPart {
   const { language } = clause;
   const wording = WORDING[language];
   if (relation === 'from' && date.startDate === today) return { clause, text: wording.rightAway };
@@ -91,8 +91,19 @@ function describeEvent(clause: Clause): AvailabilityPart | null {
   };
 }
 
+/** "Can you start on Monday?" "Monday won't work." */
+function refusesStartDate(clause: Clause): boolean {
+  const isShortDenial =
+    clause.dates.length === 1 && clause.contentWords.length <= 1 && isNegated(clause);
+  return (
+    isShortDenial &&
+    (isAsked(clause, 'start') || isStartStatement(clause)) &&
+    !END_PREPOSITION.occursIn(clause)
+  );
+}
+
 function describeUnavailability(clause: Clause, rules: ScheduleRule[]): AvailabilityPart | null {
-  if (!UNAVAILABILITY.occursIn(clause)) return null;
+  if (!UNAVAILABILITY.occursIn(clause) && !refusesStartDate(clause)) return null;
   const wording = WORDING[clause.language];
   const [date] = clause.dates;
   if (date?.kind === 'immediate') return { clause, text: wording.notRightAway };
@@ -145,7 +156,7 @@ function describeUndatedStart(
 /** Returns when the candidate can or cannot work, or null when the call does not say. */
 export function describeAvailability(
   clauses: Clause[],
-  start: StartClaim | null,
+  start: StartMention | null,
   today: string,
 ): Availability | null {
   const rules = extractSchedule(clauses);
@@ -158,7 +169,6 @@ export function describeAvailability(
   const text = capitalize(parts.map((part) => part.text).join(', '));
   return {
     text: truncateText(text, MAX_AVAILABILITY_LENGTH),
-    startDate: start?.relation === 'from' ? start.date.startDate : null,
     evidence: getSentenceSpan(parts[0].clause, start?.date.start),
   };
 }

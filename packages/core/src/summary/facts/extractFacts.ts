@@ -4,86 +4,67 @@ import { trackAgreements } from '../agreements/trackAgreements';
 import type { CallInput, Conversation } from '../conversation/Conversation';
 import { parseConversation } from '../conversation/parseConversation';
 import { getSentenceSpan } from '../conversation/segments';
-import { CUSTOMER_SERVICE, EMPLOYMENT, VACANCY } from '../vocabulary/jobs';
-import type { AmountClaim } from './Amount';
-import { STRENGTH } from './claims';
 import { describeAvailability } from './describeAvailability';
-import { extractAmount } from './extractAmount';
-import { extractStart } from './extractStart';
-import { findAmounts } from './findAmounts';
-import { isStartStatement, type StartClaim } from './rateStartDate';
+import { describeMentions } from './features/describeMentions';
+import { describeSubject } from './features/describeSubject';
+import { findMentions } from './findMentions';
+import type { Mention } from './Mention';
+import { predictOptions } from './model/predictOptions';
+import { getSum } from './model/scoring';
+import { MIN_PROBABILITY, selectMention } from './model/selectMention';
 
 export type ConfirmedFacts = CandidateFacts & { evidence: Summary['evidence'] };
 
-interface Claims {
-  hours: AmountClaim | null;
-  travel: AmountClaim | null;
-  start: StartClaim | null;
+export const EMPTY_FACTS: ConfirmedFacts = {
+  availability: null,
+  availableFrom: null,
+  hoursPerWeek: null,
+  travelTimeMin: null,
+  evidence: {},
+};
+
+/** Returns a low value for a call with a shop or a neighbour, whose hours and dates are no facts. */
+function getWorkProbability(conversation: Conversation): number {
+  return getSum(predictOptions(describeSubject(conversation)));
 }
 
-const NO_CLAIMS: Claims = { hours: null, travel: null, start: null };
-const MAX_AMOUNT_TOKEN_COUNT = 5;
-
-/** Returns false for a call to a shop or a ferry company, whose dates and minutes are no facts. */
-function isAboutWork({ clauses }: Conversation): boolean {
-  return (
-    clauses.some((clause) => EMPLOYMENT.occursIn(clause)) ||
-    !clauses.some((clause) => CUSTOMER_SERVICE.occursIn(clause))
-  );
-}
-
-/** A turn such as "32 hours a week." answers a question that the recognizer may have missed. */
-function isWholeTurn(claim: AmountClaim | null): boolean {
-  return claim !== null && claim.amount.clause.utterance.tokens.length <= MAX_AMOUNT_TOKEN_COUNT;
-}
-
-/** Returns false when the call holds nothing but a passing mention of hours, minutes or a day. */
-function isAboutPlacement(conversation: Conversation, { hours, travel, start }: Claims): boolean {
-  if (hours?.strength !== STRENGTH.stated && !isAboutWork(conversation)) return false;
-  if (start && start.strength > STRENGTH.possible) return true;
-  const strengths = [hours, travel].map((claim) => claim?.strength ?? STRENGTH.possible);
-  if (strengths.some((strength) => strength > STRENGTH.mentioned)) return true;
-  const mentionCount = strengths.filter((strength) => strength === STRENGTH.mentioned).length;
-  if (mentionCount !== 1) return mentionCount > 1;
-  if (isWholeTurn(hours ?? travel)) return true;
-  return conversation.utterances.some(
-    (utterance) => utterance.side === 'user' && VACANCY.occursIn(utterance),
-  );
-}
-
-function getAmountSpan({ amount }: AmountClaim): TranscriptSpan {
-  return getSentenceSpan(amount.clause, amount.start);
+function getMentionSpan({ clause, start }: Mention): TranscriptSpan {
+  return getSentenceSpan(clause, start);
 }
 
 export function extractFacts(conversation: Conversation, agreements: Agreement[]): ConfirmedFacts {
-  // The date of a task or an appointment, agreed or not, says nothing about availability.
-  const agreementClauses = new Set(
-    agreements
-      .filter(({ acts, isAgreed }) => isAgreed || acts[0]?.kind !== 'mention')
-      .flatMap(({ clauses }) => clauses),
-  );
-  const clauses = conversation.clauses.filter(
-    (clause) =>
-      !agreementClauses.has(clause) || (clause.side === 'remote' && isStartStatement(clause)),
-  );
-  const amounts = findAmounts(conversation.utterances);
-  const claims = {
-    hours: extractAmount(amounts, 'hours'),
-    travel: extractAmount(amounts, 'travel'),
-    start: extractStart(clauses, conversation.today),
+  const workProbability = getWorkProbability(conversation);
+  if (workProbability < MIN_PROBABILITY) return EMPTY_FACTS;
+  const findFact = <Item extends Mention>(mentions: Item[]): Item | null => {
+    const options = describeMentions(mentions, conversation);
+    const probabilities = predictOptions(options);
+    return selectMention(
+      options.map(({ mention }, index) => ({
+        mention,
+        probability: workProbability * (probabilities[index] ?? 0),
+      })),
+    );
   };
-  const { hours, travel, start } = isAboutPlacement(conversation, claims) ? claims : NO_CLAIMS;
-  const availability = describeAvailability(clauses, start, conversation.today);
+
+  const mentions = findMentions(conversation, agreements);
+  const hours = findFact(mentions.hours);
+  const travel = findFact(mentions.travel);
+  const start = findFact(mentions.start);
+  const availability = describeAvailability(
+    mentions.availabilityClauses,
+    start,
+    conversation.today,
+  );
   return {
     availability: availability?.text ?? null,
-    availableFrom: availability?.startDate ?? null,
-    hoursPerWeek: hours?.amount.value ?? null,
-    travelTimeMin: travel?.amount.value ?? null,
+    availableFrom: start?.value ?? null,
+    hoursPerWeek: hours?.value ?? null,
+    travelTimeMin: travel?.value ?? null,
     // Firestore refuses undefined, so a field without evidence has no key.
     evidence: {
       ...(availability && { availability: availability.evidence }),
-      ...(hours && { hoursPerWeek: getAmountSpan(hours) }),
-      ...(travel && { travelTimeMin: getAmountSpan(travel) }),
+      ...(hours && { hoursPerWeek: getMentionSpan(hours) }),
+      ...(travel && { travelTimeMin: getMentionSpan(travel) }),
     },
   };
 }

@@ -1,13 +1,19 @@
 import { MAX_HOURS_PER_WEEK } from '../../documents';
-import { type Duration, findDurations, type TokenRange } from '../../language';
-import type { Clause, Utterance } from '../conversation/Conversation';
-import { listContentWords, overlapsRanges, sliceSegment } from '../conversation/segments';
+import { type Duration, findDurations } from '../../language';
+import type { Clause } from '../conversation/Conversation';
+import {
+  getUtteranceDistance,
+  listSiblingClauses,
+  overlapsRanges,
+  sliceSegment,
+} from '../conversation/segments';
 import { isAsked } from '../conversation/topics';
 import { addValueContexts, type ValueContext } from '../conversation/valueContexts';
 import {
   CLOCK_LEAD_IN,
   DAY_COUNT,
   DAY_LENGTH_LEAD_IN,
+  FIRST_OPTION,
   HOUR_UNIT,
   MONEY,
   ONE_WAY,
@@ -16,99 +22,149 @@ import {
   PER_WEEK,
   ROUND_TRIP,
 } from '../vocabulary/amounts';
-import { SUBJECT_PRONOUN } from '../vocabulary/grammar';
-import { WISH } from '../vocabulary/modality';
-import type { Amount, AmountTopic } from './Amount';
-import { findBareNumbers } from './findBareNumbers';
-import { MAX_SPOKEN_CLOCK_HOUR } from './findPeriods';
+import { HOURS_TOPIC } from '../vocabulary/topics';
+import { type BareNumber, findBareNumbers } from './findBareNumbers';
+import { findWorkingTimes, MAX_SPOKEN_CLOCK_HOUR } from './findPeriods';
 import { findLingeringTopic, inferAmountTopic } from './inferAmountTopic';
+import { type Amount, AMOUNT_TOPICS, type AmountTopic } from './Mention';
 
-type Reading = Pick<Amount, 'topic' | 'value'>;
+type Reading = Pick<Amount, 'topic' | 'value' | 'source'>;
 
 const PLAUSIBLE_RANGES: Record<AmountTopic, { min: number; max: number }> = {
   hours: { min: 3, max: MAX_HOURS_PER_WEEK },
-  travel: { min: 3, max: 180 },
+  travel: { min: 2, max: 180 },
 };
 
 const MAX_HOURS_PER_DAY = 13;
+const MAX_HOURLY_WAGE = 30;
 /** How many earlier amounts can lend their unit to a bare number. */
-const CONTEXT_AMOUNT_COUNT = 4;
+const CONTEXT_AMOUNT_COUNT = 8;
 
 function isPlausible({ topic, value }: Reading): boolean {
   return value >= PLAUSIBLE_RANGES[topic].min && value <= PLAUSIBLE_RANGES[topic].max;
 }
 
 /** "Four days of eight hours" gives 32; a day's length alone gives nothing. */
-function multiplyByDayCount({ sentence }: Clause, hoursPerDay: number): Reading | null {
-  const dayCount = sentence.tokens[DAY_COUNT.findFirst(sentence)?.start ?? -1]?.value;
-  return dayCount ? { topic: 'hours', value: dayCount * hoursPerDay } : null;
+function multiplyByDayCount(clause: Clause, hoursPerDay: number): Reading[] {
+  const dayCount = [clause.sentence, ...listSiblingClauses(clause, -1, -1)].flatMap(
+    (words) => words.tokens[DAY_COUNT.findFirst(words)?.start ?? -1]?.value ?? [],
+  )[0];
+  return dayCount ? [{ topic: 'hours', value: dayCount * hoursPerDay, source: 'calculation' }] : [];
 }
 
-function readDuration(clause: Clause, duration: Duration & ValueContext): Reading | null {
-  const { start, end, minutes, scope, before } = duration;
-  if (OTHER_UNIT.matchAt(clause, end) && !PER_DAY.matchAt(clause, end)) return null;
+function readTravelTime(
+  { sentence }: Clause,
+  { minutes, scope }: Duration & ValueContext,
+): Reading[] {
+  const whole: Reading = { topic: 'travel', value: Math.round(minutes), source: 'unit' };
+  const half: Reading = { topic: 'travel', value: Math.round(minutes / 2), source: 'calculation' };
+  if (ONE_WAY.occursIn(scope) || !ROUND_TRIP.occursIn(sentence)) return [whole];
+  return ROUND_TRIP.occursIn(scope) ? [half] : [whole, half];
+}
+
+function readDuration(clause: Clause, duration: Duration & ValueContext): Reading[] {
+  const { start, end, minutes, before } = duration;
+  if (OTHER_UNIT.matchAt(clause, end) && !PER_DAY.matchAt(clause, end)) return [];
   const isHourlyRate = minutes === 60 && MONEY.occursIn(before);
-  if (isHourlyRate) return null;
+  if (isHourlyRate) return [];
   const hours = minutes / 60;
+  const weeklyHours: Reading = { topic: 'hours', value: hours, source: 'unit' };
   const isInHours = HOUR_UNIT.occursIn(sliceSegment(clause, start, end));
-  if (isInHours && PER_WEEK.matchAt(clause, end)) return { topic: 'hours', value: hours };
+  if (isInHours && PER_WEEK.matchAt(clause, end)) return [weeklyHours];
   const isClockHour =
     isInHours && Number.isInteger(hours) && hours > 1 && hours <= MAX_SPOKEN_CLOCK_HOUR;
   const isDayLength = PER_DAY.matchAt(clause, end) ?? DAY_LENGTH_LEAD_IN.matchBefore(clause, start);
-  if (isClockHour && !isDayLength && CLOCK_LEAD_IN.matchBefore(clause, start)) return null;
-  if (minutes <= PLAUSIBLE_RANGES.travel.max) {
-    const isRoundTrip = ROUND_TRIP.occursIn(scope) && !ONE_WAY.occursIn(scope);
-    return { topic: 'travel', value: Math.round(isRoundTrip ? minutes / 2 : minutes) };
+  if (isClockHour && !isDayLength && CLOCK_LEAD_IN.matchBefore(clause, start)) return [];
+  if (isDayLength && hours >= PLAUSIBLE_RANGES.hours.min && hours <= MAX_HOURS_PER_DAY) {
+    return multiplyByDayCount(clause, hours);
   }
-  if (isDayLength && hours <= MAX_HOURS_PER_DAY) return multiplyByDayCount(clause, hours);
-  return isInHours && !PER_DAY.matchAt(clause, end) ? { topic: 'hours', value: hours } : null;
+  if (minutes <= PLAUSIBLE_RANGES.travel.max) return readTravelTime(clause, duration);
+  return isInHours ? [weeklyHours] : [];
 }
 
-/** Returns true for a number that makes up a reply: "Twenty-four", or "I think thirty" to a wish. */
-function standsAlone(clause: Clause, { before }: ValueContext): boolean {
-  if (listContentWords(before).length > 0) return false;
-  if (WISH.occursIn(clause.utterance.prompt.question)) return true;
-  return clause.contentWords.length === 0 && !SUBJECT_PRONOUN.occursIn(clause);
+function isUnderDiscussion(clause: Clause, topic: AmountTopic, earlier: Amount[]): boolean {
+  return (
+    isAsked(clause, topic) ||
+    earlier.some(
+      (amount) => amount.topic === topic && getUtteranceDistance(amount.clause, clause) <= 1,
+    )
+  );
+}
+
+/** "I earn 15 euros and I want 17." */
+function isWage(clause: Clause, { value, before, scope }: BareNumber & ValueContext): boolean {
+  if (value > MAX_HOURLY_WAGE || HOURS_TOPIC.occursIn(scope)) return false;
+  return [...listSiblingClauses(clause, -1, -1), before].some((words) => MONEY.occursIn(words));
 }
 
 function readBareNumber(
   clause: Clause,
-  number: TokenRange & ValueContext,
+  number: BareNumber & ValueContext,
   earlier: Amount[],
-): Reading | null {
-  const value = clause.tokens[number.start]?.value ?? 0;
-  const topic = inferAmountTopic(clause, { ...number, value }, earlier);
-  return topic && { topic, value };
+): Reading[] {
+  const { value, start } = number;
+  if (value <= MAX_HOURS_PER_DAY && DAY_LENGTH_LEAD_IN.matchBefore(clause, start)) {
+    return multiplyByDayCount(clause, value);
+  }
+  if (isWage(clause, number)) return [];
+  const likelyTopic = inferAmountTopic(clause, number, earlier);
+  return AMOUNT_TOPICS.flatMap((topic): Reading[] => {
+    if (topic === likelyTopic) return [{ topic, value, source: 'context' }];
+    const isPossible = likelyTopic === null || isUnderDiscussion(clause, topic, earlier);
+    return isPossible ? [{ topic, value, source: 'guess' }] : [];
+  });
 }
 
-function findClauseAmounts(clause: Clause, earlier: Amount[]): Amount[] {
-  const durations = findDurations(clause.tokens, clause.language).filter(
-    (duration) => !overlapsRanges(duration, clause.clockTimes),
+/** The user's "24 or 32 hours?" offers two amounts, so the first number is left out of the duration. */
+function detachFirstOption(clause: Clause, duration: Duration): Duration {
+  const firstOption = clause.side === 'user' && FIRST_OPTION.matchAt(clause, duration.start);
+  return firstOption && clause.tokens[firstOption.end]?.value
+    ? { ...duration, start: firstOption.end }
+    : duration;
+}
+
+function findQuantities(clause: Clause): ((Duration | BareNumber) & ValueContext)[] {
+  const durations = findDurations(clause.tokens, clause.language)
+    .filter(
+      (duration) => !overlapsRanges(duration, [...clause.clockTimes, ...findWorkingTimes(clause)]),
+    )
+    .map((duration) => detachFirstOption(clause, duration));
+  const quantities = [...durations, ...findBareNumbers(clause, durations)];
+  return addValueContexts(
+    clause,
+    quantities.sort((left, right) => left.start - right.start),
   );
-  const ranges = [...durations, ...findBareNumbers(clause, durations)].sort(
-    (left, right) => left.start - right.start,
-  );
-  const amounts: Amount[] = [];
-  for (const range of addValueContexts(clause, ranges)) {
-    const duration = durations.find(({ start }) => start === range.start);
-    const reading = duration
-      ? readDuration(clause, { ...range, ...duration })
-      : readBareNumber(clause, range, [...earlier, ...amounts]);
-    if (!reading || !isPlausible(reading)) continue;
-    const isPrompted =
-      isAsked(clause, reading.topic) ||
-      findLingeringTopic(clause, earlier) === reading.topic ||
-      (!duration && standsAlone(clause, range));
-    amounts.push({ ...range, ...reading, clause, isPrompted, hasUnit: duration !== undefined });
-  }
-  return amounts;
 }
 
 /** Finds every amount that either side mentions, in order. */
-export function findAmounts(utterances: Utterance[]): Amount[] {
+export function findAmounts(clauses: Clause[]): Amount[] {
   const amounts: Amount[] = [];
-  for (const clause of utterances.flatMap(({ clauses }) => clauses)) {
-    amounts.push(...findClauseAmounts(clause, amounts.slice(-CONTEXT_AMOUNT_COUNT)));
+  for (const clause of clauses) {
+    for (const quantity of findQuantities(clause)) {
+      const { start, end, before, after, scope } = quantity;
+      const earlier = amounts
+        .slice(-CONTEXT_AMOUNT_COUNT)
+        .filter(({ source }) => source !== 'guess');
+      const readings =
+        'minutes' in quantity
+          ? readDuration(clause, quantity)
+          : readBareNumber(clause, quantity, earlier);
+      for (const { topic, value, source } of readings.filter(isPlausible)) {
+        const isPrompted = isAsked(clause, topic) || findLingeringTopic(clause, earlier) === topic;
+        amounts.push({
+          topic,
+          clause,
+          start,
+          end,
+          before,
+          after,
+          scope,
+          value,
+          source,
+          isPrompted,
+        });
+      }
+    }
   }
   return amounts;
 }

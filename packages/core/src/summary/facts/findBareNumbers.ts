@@ -1,77 +1,73 @@
 import type { TokenRange } from '../../language';
 import type { Clause } from '../conversation/Conversation';
-import {
-  isContentWord,
-  isInRanges,
-  listContentWords,
-  sliceSegment,
-} from '../conversation/segments';
+import { isContentWord, isInRanges, overlapsRanges } from '../conversation/segments';
 import { isAsked } from '../conversation/topics';
 import {
+  AND_A_HALF,
   COUNTED_NOUN,
   LABEL_NOUN,
   NON_AMOUNT_LEAD_IN,
   NUMBER_ALTERNATIVE,
   OTHER_UNIT,
+  VERB_AFTER_AMOUNT,
 } from '../vocabulary/amounts';
-import { UPPER_LIMIT, WISH } from '../vocabulary/modality';
-import { HOURS_TOPIC, TRAVEL_TOPIC } from '../vocabulary/topics';
 import { findWorkingTimes } from './findPeriods';
 
-const MAX_DIGIT = 9;
-
-function opensReply(clause: Clause, index: number): boolean {
-  return (
-    clause === clause.utterance.clauses[0] &&
-    listContentWords(sliceSegment(clause, 0, index)).length === 0
-  );
+export interface BareNumber extends TokenRange {
+  value: number;
 }
 
-/** Returns true for "30 kilometres", and for the "six" in "six or seven kilometres". */
-function countsOtherUnit(clause: Clause, index: number): boolean {
-  const unitIndex = NUMBER_ALTERNATIVE.matchAt(clause, index + 1)?.end ?? index + 1;
+const MAX_DIGIT = 9;
+/** Up to this number, an answer about the working week counts days. */
+const MAX_WORKING_DAY_COUNT = 5;
+
+/** Returns true for "30 kilometres", and for the "six" in "six or seven colleagues". */
+function countsOtherUnit(clause: Clause, { end, value }: BareNumber): boolean {
+  const alternativeEnd = NUMBER_ALTERNATIVE.matchAt(clause, end)?.end ?? end;
+  const isRange = (clause.tokens[alternativeEnd - 1]?.value ?? 0) > value;
+  const unitIndex = isRange ? alternativeEnd : end;
   if (OTHER_UNIT.matchAt(clause, unitIndex)) return true;
-  if (!isContentWord(clause, unitIndex)) return false;
-  // Without punctuation, any word can follow the number that opens a reply.
-  const mayEndPhrase = opensReply(clause, index) || unitIndex > index + 1;
-  return !mayEndPhrase || COUNTED_NOUN.matchAt(clause, unitIndex) !== null;
+  if (!isContentWord(clause, unitIndex) || VERB_AFTER_AMOUNT.matchAt(clause, unitIndex)) {
+    return false;
+  }
+  return value <= MAX_DIGIT || COUNTED_NOUN.matchAt(clause, unitIndex) !== null;
 }
 
 /** Returns true for an age or an identifier: "I am 58", "bus 22". */
-function isLabel(clause: Clause, index: number): boolean {
-  if (NON_AMOUNT_LEAD_IN.matchBefore(clause, index)) return true;
-  if (!isContentWord(clause, index - 1)) return false;
-  const amountLeadIns = [WISH, UPPER_LIMIT, HOURS_TOPIC, TRAVEL_TOPIC];
-  if (amountLeadIns.some((leadIn) => leadIn.matchBefore(clause, index))) return false;
-  const isAnswer = isAsked(clause, 'hours') || isAsked(clause, 'travel');
-  return !isAnswer || LABEL_NOUN.matchAt(clause, index - 1) !== null;
+function isLabel(clause: Clause, { start }: BareNumber): boolean {
+  return [NON_AMOUNT_LEAD_IN, LABEL_NOUN].some((leadIn) => leadIn.matchBefore(clause, start));
 }
 
-/** A single digit is an amount only as a direct answer, and not in "thirty, three oh". */
-function isStrayDigit(clause: Clause, index: number, value: number): boolean {
+/** A single digit is an amount only in an answer, and not in "thirty-two, three two". */
+function isStrayDigit(clause: Clause, { start, end, value }: BareNumber): boolean {
   if (value > MAX_DIGIT) return false;
-  const isSpelledOut = (clause.tokens[index + 1]?.value ?? Infinity) <= MAX_DIGIT;
-  if (isSpelledOut) return true;
-  const isFirstNumber = clause.tokens.findIndex((token) => token.value !== undefined) === index;
-  return (
-    !isFirstNumber || !opensReply(clause, index) || clause.utterance.prompt.topics.length === 0
+  const isSpelledOut = [clause.tokens[start - 1], clause.tokens[end]].some(
+    (token) => token?.value !== undefined && token.value <= MAX_DIGIT && token.value !== value,
   );
+  const isHoursAnswer = isAsked(clause, 'hours') && value > MAX_WORKING_DAY_COUNT;
+  return isSpelledOut || !(isHoursAnswer || isAsked(clause, 'travel'));
 }
 
 /** Finds the numbers outside `durations` that no unit, noun, date or time claims. */
-export function findBareNumbers(clause: Clause, durations: TokenRange[]): TokenRange[] {
-  return clause.tokens.flatMap(({ value, isOrdinal }, index) => {
-    if (value === undefined || isOrdinal) return [];
-    const isClaimed =
-      isInRanges(index, [
-        ...durations,
-        ...clause.dates,
-        ...clause.clockTimes,
-        ...findWorkingTimes(clause),
-      ]) ||
-      countsOtherUnit(clause, index) ||
-      isLabel(clause, index) ||
-      isStrayDigit(clause, index, value);
-    return isClaimed ? [] : [{ start: index, end: index + 1 }];
-  });
+export function findBareNumbers(clause: Clause, durations: TokenRange[]): BareNumber[] {
+  const numbers = clause.tokens.flatMap(({ value, isOrdinal }, start) =>
+    value === undefined || isOrdinal ? [] : [{ start, end: start + 1, value }],
+  );
+  if (numbers.length === 0) return [];
+  const claimed = [
+    ...durations,
+    ...clause.dates,
+    ...clause.clockTimes,
+    ...findWorkingTimes(clause),
+  ];
+  return numbers
+    .filter(({ start }) => !isInRanges(start, claimed))
+    .map((number) => {
+      const half = AND_A_HALF.matchAt(clause, number.end);
+      const hasHalf = half && !overlapsRanges(half, claimed);
+      return hasHalf ? { ...number, end: half.end, value: number.value + 0.5 } : number;
+    })
+    .filter(
+      (number) => ![countsOtherUnit, isLabel, isStrayDigit].some((test) => test(clause, number)),
+    );
 }

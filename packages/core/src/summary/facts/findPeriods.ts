@@ -5,6 +5,7 @@ import { isNegated } from '../conversation/stance';
 import { isAsked } from '../conversation/topics';
 import { addValueContexts, type ValueContext } from '../conversation/valueContexts';
 import { WORDING } from '../text/wording';
+import { PER_WEEK } from '../vocabulary/amounts';
 import { CONCLUSION, START_PREPOSITION, START_STATEMENT } from '../vocabulary/availability';
 import { HABIT } from '../vocabulary/modality';
 import {
@@ -24,6 +25,7 @@ interface PeriodList extends TokenRange {
 }
 
 export const MAX_SPOKEN_CLOCK_HOUR = 12;
+const OFFICE_HOURS = { latestStart: 9, latestEnd: 18 };
 
 export function isScheduleAsked({ utterance }: Clause): boolean {
   return utterance.prompt.topics.includes('schedule') && !utterance.prompt.isAboutCurrentJob;
@@ -48,7 +50,7 @@ function isAboutStart(clause: Clause): boolean {
 /** Returns true when a weekday means every such day ("Monday to Friday") and not the next one. */
 export function isRecurringDay(clause: Clause, date: DateMention): boolean {
   if (date.kind !== 'weekday' || !NAMED_DAY.matchAt(clause, date.start)) return false;
-  if (isInPeriodList(clause, date)) return true;
+  if (isInPeriodList(clause, date) || HABIT.matchAt(clause, date.start - 1)) return true;
   if (START_PREPOSITION.matchBefore(clause, date.start)) return false;
   if (hasRecurrenceCue(clause, date) && !START_STATEMENT.occursIn(clause)) return true;
   return !isAboutStart(clause) || (isScheduleAsked(clause) && isNegated(clause));
@@ -95,10 +97,15 @@ export function findRecurringPeriods(clause: Clause): (PeriodList & ValueContext
   return addValueContexts(clause, lists);
 }
 
-/** Finds "from nine to two". A range that runs downward passes noon, so it is no amount. */
+/** Finds "from nine to two" and "van 9 tot 17 uur": a range that passes noon is no amount. */
 export function findWorkingTimes(clause: Clause): TokenRange[] {
   return TIME_LIMIT.findAll(clause).filter(({ start, end }) => {
     const [from, to] = clause.tokens.slice(start, end).flatMap(({ value }) => value ?? []);
-    return from !== undefined && to !== undefined && to < from && from <= MAX_SPOKEN_CLOCK_HOUR;
+    if (from === undefined || to === undefined || from > MAX_SPOKEN_CLOCK_HOUR) return false;
+    const isOfficeDay =
+      from <= OFFICE_HOURS.latestStart &&
+      to > MAX_SPOKEN_CLOCK_HOUR &&
+      to <= OFFICE_HOURS.latestEnd;
+    return to < from || (isOfficeDay && !PER_WEEK.occursIn(clause));
   });
 }

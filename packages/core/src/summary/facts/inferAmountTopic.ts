@@ -1,22 +1,22 @@
 import type { Clause, Utterance } from '../conversation/Conversation';
-import {
-  getSiblingClause,
-  listClosingClauses,
-  listContentWords,
-  listSiblingClauses,
-} from '../conversation/segments';
+import { listClosingClauses, listContentWords, listSiblingClauses } from '../conversation/segments';
 import { isAsked, isReadBack } from '../conversation/topics';
 import type { ValueContext } from '../conversation/valueContexts';
-import { MONEY, RETURN_TO_TOPIC } from '../vocabulary/amounts';
+import { RETURN_TO_TOPIC } from '../vocabulary/amounts';
 import { SUBJECT_PRONOUN } from '../vocabulary/grammar';
 import { WISH } from '../vocabulary/modality';
 import { HOURS_TOPIC, OTHER_AMOUNT_QUESTION, TRAVEL_TOPIC } from '../vocabulary/topics';
-import { type Amount, type AmountTopic, isTypicalValue } from './Amount';
+import { type Amount, AMOUNT_TOPICS, type AmountTopic } from './Mention';
 
 type BareNumber = ValueContext & { value: number };
 
 /** Hours or travel stay the subject for this many utterances after their last mention. */
 const MAX_TOPIC_DISTANCE = 3;
+const TYPICAL_HOURS = { min: 12, max: 48 };
+
+function isTypicalWeek(hours: number): boolean {
+  return Number.isInteger(hours) && hours >= TYPICAL_HOURS.min && hours <= TYPICAL_HOURS.max;
+}
 
 function listAmountTopics({ prompt }: Utterance): AmountTopic[] {
   return prompt.topics.filter((topic) => topic === 'hours' || topic === 'travel');
@@ -69,6 +69,19 @@ function findAskedTopic(
   return isAmbiguous && closest ? closest.topic : asked[0];
 }
 
+/** "Did I say 45?" repeats the other side's amount, unless it answers a new question. */
+function findRepeatedTopic(
+  { side, utterance }: Clause,
+  value: number,
+  earlier: Amount[],
+): AmountTopic | undefined {
+  const named = earlier.filter(({ clause }) => clause.utterance === utterance.previous);
+  const answersNewQuestion =
+    side === 'remote' &&
+    listAmountTopics(utterance).some((asked) => named.every(({ topic }) => topic !== asked));
+  return answersNewQuestion ? undefined : named.findLast((amount) => amount.value === value)?.topic;
+}
+
 /** "Twenty minutes. Oh, and about the hours, make that 34." */
 function findLatestTopic(clause: Clause, latest: Amount): AmountTopic {
   const otherTopic = latest.topic === 'hours' ? 'travel' : 'hours';
@@ -87,7 +100,7 @@ function asksForWishedHours(
 ): boolean {
   const canBeQuestion = isQuestion || !utterance.isPunctuated;
   if (side !== 'user' || !canBeQuestion || !WISH.occursIn(scope)) return false;
-  return isTypicalValue('hours', value) && !utterance.previous?.prompt.topics.includes('travel');
+  return isTypicalWeek(value) && !utterance.previous?.prompt.topics.includes('travel');
 }
 
 /** Returns what a number without a unit measures. `earlier` holds the latest amounts before it. */
@@ -101,10 +114,9 @@ export function inferAmountTopic(
   // A driver's "I drive 24 now" answers a question about hours.
   const isHoursAnswer = isAsked(clause, 'hours') && SUBJECT_PRONOUN.occursIn(before);
   if (TRAVEL_TOPIC.occursIn(before) && !isHoursAnswer) return 'travel';
-  if ([getSiblingClause(clause, -1), before].some((words) => words && MONEY.occursIn(words))) {
-    return null;
-  }
-  const readBackTopic = (['hours', 'travel'] as const).find((topic) => isReadBack(clause, topic));
+  const repeatedTopic = findRepeatedTopic(clause, value, earlier);
+  if (repeatedTopic) return repeatedTopic;
+  const readBackTopic = AMOUNT_TOPICS.find((topic) => isReadBack(clause, topic));
   if (readBackTopic) return readBackTopic;
   const latest = earlier.at(-1);
   if (latest?.clause.utterance === clause.utterance) {
@@ -116,5 +128,5 @@ export function inferAmountTopic(
   // People name a working week without its unit, and a travel time with it.
   const isOwnNumber =
     clause.side === 'remote' && !OTHER_AMOUNT_QUESTION.occursIn(clause.utterance.prompt.question);
-  return isOwnNumber && isTypicalValue('hours', value) ? 'hours' : null;
+  return isOwnNumber && isTypicalWeek(value) ? 'hours' : null;
 }

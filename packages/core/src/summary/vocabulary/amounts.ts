@@ -12,27 +12,29 @@ export const PER_DAY = new Vocabulary({
 });
 
 export const DAY_LENGTH_LEAD_IN = new Vocabulary({
-  en: '(days|shifts|nights|mornings) of, # times',
-  nl: '(dagen|diensten|nachten|ochtenden) van, # (keer|maal)',
+  en: '(days|shifts|nights|mornings|afternoons|evenings) of, # times',
+  nl: '(dagen|diensten|nachten|ochtenden|middagen|avonden) van, (#|elke) (keer|maal)',
 });
 
 export const DAY_COUNT = new Vocabulary({
-  en: '# (days|shifts|nights|mornings|times)',
-  nl: '# (dagen|diensten|nachten|ochtenden|keer|maal)',
+  en: '# [full|long|short|# (hour|hours)] (days|shifts|nights|mornings|afternoons|evenings|times)',
+  nl: '# [hele|volle|lange|korte] (dagen|diensten|nachten|ochtenden|middagen|avonden|keer|maal)',
 });
 
 export const HOUR_UNIT = new Vocabulary({
   en: 'hour, hours, hr, hrs, h',
-  nl: 'uur*, uren, urig*, u',
+  nl: 'uur*, uren*, urig*, u',
 });
 
 /** Directly after an amount, shows that it is not weekly hours or a travel time. */
 export const OTHER_UNIT = new Vocabulary({
-  en: `(a|per) (month|year), days, day, weeks, months, month, oclock, am, pm, an hour, per hour,
+  en: `euro, euros, percent, km, kilomet*, mile, miles, kilo, kilos, year, years, people, degrees,
+    hundred, thousand, (a|per) (month|year), days, day, weeks, months, month, oclock, am, pm, an hour, per hour,
     ago, late, later, earlier, early, of (them|us|those|the|my), more $, extra, less $, short,
     thing, things, time $, way $, quarters, (from|to) the (station|bus stop|motorway|highway),
     long $, straight $, in a row`,
-  nl: `(per|in de) (maand|jaar), dagen, dag, weken, maand, maanden, keer, per uur, geleden,
+  nl: `euro, procent, km, kilomet*, kilo, jaar, man, mensen, graden, honderd, duizend,
+    (per|in de) (maand|jaar), dagen, dag, weken, maand, maanden, keer, per uur, geleden,
     te (laat|vroeg|weinig uitbetaald), later, eerder, extra, erbij, minder $, [lopen|fietsen] (van
     |naar) (het station|de (bushalte|snelweg)), lang $, achter elkaar`,
 });
@@ -40,9 +42,11 @@ export const OTHER_UNIT = new Vocabulary({
 /** Directly before a number, shows that it is an age, a label or a time of day. */
 export const NON_AMOUNT_LEAD_IN = new Vocabulary({
   en: `i (am|was) [now|already|almost], (in|from|of|for) week, this, which, other, good, nice,
+    hundred [and],
     (till|since) [#], (in|until) #, (you are|he is|she is) [only]`,
-  nl: `ik (ben|was|word) [nu|al|bijna], ben ik, (in|vanaf|van|voor) week, om, sinds, (in|tot) #,
-    (kilometer|kilometertje|km|euro|jaar|jaartje|dag|week|maand|man|graad) of, (je|u) bent [pas]`,
+  nl: `ik (ben|was|word) [nu|al|bijna], ben ik, (in|vanaf|van|voor) week, sinds, (in|tot) #,
+    (kilometer|kilometertje|km|euro|jaar|jaartje|dag|week|maand|man|graad) of, (je|u) bent [pas],
+    honderd`,
 });
 
 /** Makes Dutch "tien uur" a time of day. */
@@ -75,7 +79,7 @@ export const OTHER_MINUTES_SUBJECT = new Vocabulary({
 });
 
 export const ROUND_TRIP = new Vocabulary({
-  en: 'there and back, round trip, both ways, return trip, (a|per) day',
+  en: 'there and back, going and coming, round trip, both ways, return trip, (a|per) day',
   nl: 'heen en (terug|weer), retour, per dag',
 });
 
@@ -86,12 +90,16 @@ export const ONE_WAY = new Vocabulary({
 
 export const COMPARATIVE_CHOICE = {
   larger: new Vocabulary({
-    en: 'the (bigger|larger|longer|biggest|higher|most|fulltime)',
-    nl: '(de|die|het) (grootste|grotere|grote|meeste|langste|hoogste)',
+    en: 'the (bigger|larger|longer|later|biggest|higher|most|fulltime), more hours',
+    nl: '(de|die|het) (grootste|grotere|grote|meeste|langste|hoogste|latere)',
   }),
   smaller: new Vocabulary({
-    en: 'the (smaller|shorter|smallest|lower|parttime)',
-    nl: '(de|die|het) (kleinste|kleinere|kleine|minste|kortste|laagste)',
+    en: 'the (smaller|shorter|earlier|earliest|smallest|lower|parttime), fewer hours',
+    nl: '(de|die|het) (kleinste|kleinere|kleine|minste|kortste|laagste|vroegste)',
+  }),
+  middle: new Vocabulary({
+    en: 'the middle',
+    nl: '(de|die|het) middelste, (in|ertussen) het midden',
   }),
   first: new Vocabulary({ en: 'the (first|former)', nl: '(de|die|het|dat) eerste' }),
   last: new Vocabulary({ en: 'the (second|latter|last)', nl: '(de|die|het|dat) (tweede|laatste)' }),
@@ -103,7 +111,7 @@ export const SAME_AMOUNT = new Vocabulary({
     stay (that way|like that), (want|like) that again,
     still (want|like|happy with) (that|those|it), (is|does) that still,
     (that|which) is (just|exactly) what i`,
-  nl: `hetzelfde, zo (houden|blijven|laten), aanhouden, (wil|zoek) ik [ook] weer,
+  nl: `hetzelfde, zo (houden|blijven|laten), aanhouden, (wil|zoek) ik ([ook] weer|ook $),
     blijven (doen|werken), evenveel, (wil|wilt) (je|u) (dat|die) nog, (is|klopt|geldt) dat nog,
     dat is (precies|juist) wat ik`,
 });
@@ -140,8 +148,14 @@ export const COUNTED_NOUN = new Vocabulary({
 });
 
 export const RANGE_END_LEAD_IN = new Vocabulary({
-  en: '^ (to|and) $',
-  nl: '^ (tot|naar|en) [de] $',
+  en: 'between ... and, from ... to',
+  nl: 'tussen ... en [de], van ... (tot|naar)',
+});
+
+/** Verbs that look like a COUNTED_NOUN: "thirty-two leaves my Fridays free". */
+export const VERB_AFTER_AMOUNT = new Vocabulary({
+  en: 'leaves, keeps, gives, means, feels, pays, covers, stays, stands, fits',
+  nl: 'ge*, uitge*, opge*, aange*, doorge*, draaien, brengen, krijgen, noteren, rekenen, zetten',
 });
 
 /** A noun that a number after it identifies: "bus 22". */
@@ -151,6 +165,10 @@ export const LABEL_NOUN = new Vocabulary({
   nl: `bus, tram, lijn, route, nummer, maat, kamer, code, niveau, schaal, groep, *straat, *weg,
     *laan, *hof, *plein, euro`,
 });
+
+export const AND_A_HALF = new Vocabulary({ en: 'and [a] half', nl: 'en [een] half' });
+
+export const FIRST_OPTION = new Vocabulary({ en: '# or', nl: '# of' });
 
 export const NUMBER_ALTERNATIVE = new Vocabulary({
   en: '[or|to] #',

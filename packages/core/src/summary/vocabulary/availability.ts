@@ -46,7 +46,7 @@ export const ENDING = new Vocabulary({
 });
 
 export const DAY_AFTER = new Vocabulary({
-  en: 'the (day after|next day|following day), (right|straight|directly|immediately) after',
+  en: 'the (day after|[very] next day|following day), (right|straight|directly|immediately) after',
   nl: `de dag (erna|daarna|erop), (meteen|direct|gelijk) (daarna|erna),
     daarna ... (meteen|direct|gelijk), aansluitend`,
 });
@@ -58,7 +58,7 @@ export const AFTERWARDS = new Vocabulary({
 
 /** In answer to "when can you start", means today. */
 export const NOW = new Vocabulary({
-  en: `(free|available|start|begin|ready|from) now,
+  en: `(free|available [for work]|start|begin|ready|from) now,
     ^ [oh|well|yes] now [already|actually|really|if you] $, whenever [you], any (time|day|moment),
     anytime, ^ [oh|well] yesterday, already (free|available), directly, as soon as, i can now,
     ^ now, as (of|from) now`,
@@ -80,8 +80,11 @@ export const UNAVAILABILITY = new Vocabulary({
     (until|before|for now|at the moment|anymore|any more),
     ^ not for (a while|now|the time being|some time), i can not take [any|more|other],
     i am [fully] booked (solid|until|till|for), ^ not (until|till|before) [the] [late|early|mid]
-    (spring|summer|autumn|winter|new year|christmas|easter), i am away (until|till)`,
-  nl: `(ik ben|ben ik) ... niet [meer] (beschikbaar|inzetbaar), (ik (kan|mag)|(kan|mag) ik) ...
+    (spring|summer|autumn|winter|new year|christmas|easter), i am away (until|till),
+    i can (no longer (work|start)|not come to work)`,
+  nl: `(ik ben|ben ik) ... niet [meer|per direct] (beschikbaar|inzetbaar),
+    ik kan geen diensten meer, ik kan de hele (week|maand|zomer|winter) niet,
+    (ik (kan|mag)|(kan|mag) ik) ...
     niet [meer] [komen] (werken|beginnen|starten|aan de slag), ^ [voorlopig] niet beschikbaar,
     ^ voorlopig [nog] [even] niet, werken zit er ... niet in, zit er voorlopig niet in,
     ik ... niet (kan werken|beschikbaar ben), ik (zit|ben) ... (vol|volgeboekt) $,
@@ -132,12 +135,6 @@ export const CONCLUSION = new Vocabulary({
   nl: '[en] (dus|dan|dat wordt)',
 });
 
-export const JOB_ENDING = new Vocabulary({
-  en: '(contract|job|project|assignment) ... (end*|finish*|runs|stops|expires), last (day|shift)',
-  nl: `(contract|klus|project|werk) ... (loopt|eindigt|stopt|afgelopen),
-    laatste (dag|werkdag|dienst)`,
-});
-
 /** Something that keeps the candidate from working on its date. */
 export const ABSENCE = new Vocabulary({
   en: `holiday*, vacation, away, abroad, exam*, wedding, married, moving, move, flight, fly, trip,
@@ -145,21 +142,6 @@ export const ABSENCE = new Vocabulary({
   nl: `*vakantie, (ben ik|ik ben|we zijn|zijn we) [nog] weg, buitenland, *examen*, tentamen*,
     bruiloft, trouw*, verhui*, vlieg*, (zit|ben) ik [nog] (in|op|bij),
     ik (zit|ben) [nog] (in|op|bij), bezet`,
-});
-
-/** Has a date that is not a start date. */
-export const OTHER_DATE_SUBJECT = new Vocabulary({
-  en: `expir*, valid, birth*, born, (is|was) on (it|the), says, party, off $, ill, sick, due,
-    exam, payslip, paid, invoice, (when|what day|which day) (was|did), dated,
-    when is (the|your) (wedding|holiday)`,
-  nl: `verloopt, geldig, geboorte*, geboren, jarig, staat (er|op), feest*, ziek, uitgerekend,
-    *examen, loonstrook*, betaald, factuur, (wanneer|welke dag) (was|heb), vrij (hebben|nemen),
-    vrije dag`,
-});
-
-export const CALENDAR_REMARK = new Vocabulary({
-  en: 'it is (only|already|nearly|almost), today is',
-  nl: 'het is (pas|al|alweer|bijna), vandaag is',
 });
 
 /** Accepts the day that was just named as the start. */

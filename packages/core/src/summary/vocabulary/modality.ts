@@ -101,13 +101,14 @@ export const UPPER_LIMIT = new Vocabulary({
 });
 
 export const LOWER_LIMIT = new Vocabulary({
-  en: 'at least, minimum, (less|fewer) than, not (under|below), no less',
+  en: 'at least, minimum, (less|fewer) than, not (under|below), no (less|fewer)',
   nl: 'minimaal, minstens, minimum, ten minste, tenminste, minder dan, niet onder, ondergrens',
 });
 
 /** With a negation, states an upper limit: "no more than", "anything over an hour is too far". */
 export const EXCEEDING = new Vocabulary({
-  en: '(more|longer|further) than, over, above, beyond, exceed, *er than',
+  en: `(more|longer|further) (than|as), over, above, beyond, (go|going) past, exceed,
+    (bigger|higher|larger|farther) than`,
   nl: '(meer|langer|verder) [...] dan, boven, *er [worden|zijn|duren] dan',
 });
 
@@ -154,18 +155,9 @@ export const PREFERENCE = new Vocabulary({
   nl: 'liefst, liever, voorkeur, ideaal, idealiter, beter, fijner, mooi, mooier, perfect',
 });
 
-/** A question that puts the speaker's own wish forward: "could I do 24?", "thirty, maybe?". */
-export const OWN_PROPOSAL = new Vocabulary({
-  en: `(can|could|may) i, possible, (shall|can) we say, (what|how) about, ^ [maybe|about|around
-    |like|say|from] [the] (#|half|an hour) ... (maybe|or so|i think|i guess),
-    ^ (maybe|about|around|like|say), ^ [and|so|but] i (would|want|can|could),
-    (would|will) (they|you) (consider|allow|accept|agree to),
-    (would|could|can) (they|you|it|we) (go|do|be|make|stretch),
-    (know|remember|realise) [that] i (am after|want|need|asked)`,
-  nl: `(kan|mag|zou) ik, mogelijk, (kan|mag) (dat|het), zullen we zeggen,
-    ^ (misschien|ongeveer|zeg|een uur of|een uurtje), of zo, ^ [en|dus|maar] ik (wil|zou|kan),
-    (zouden|staan) (ze|jullie) ... (open|akkoord|goed), (kunnen|willen|zouden) (ze|jullie) ook,
-    (weet|weten) ... dat ik`,
+export const REJECTED_ALTERNATIVE = new Vocabulary({
+  en: '(rather|sooner) ... (#|hour|hours|minutes|week) than',
+  nl: 'liever ... (#|uur|minuten|week) dan',
 });
 
 /** What the speaker would be forced to do, which is not what they accept. */
@@ -189,10 +181,4 @@ export const CONSEQUENCE_START = new Vocabulary({
 export const REPORTED_QUESTION = new Vocabulary({
   en: '^ (if|whether) i (want|would), ^ whether i (can|could)',
   nl: 'of ik ... (wil|wilde|kan|kon) [werken|gaan] $',
-});
-
-/** The user speaks of somebody other than the candidate. */
-export const OTHER_PERSON = new Vocabulary({
-  en: '(he|she) (is|does|works|has) [already|also] (doing|working|on|#)',
-  nl: '(hij|zij|die) (werkt|draait|doet|zit op|maakt)',
 });

@@ -44,7 +44,7 @@ export const ACKNOWLEDGEMENT = new Vocabulary({
 export const DENIAL = new Vocabulary({ en: 'no, nope, nah', nl: 'nee, neen, neuh' });
 
 export const REFUSAL = new Vocabulary({
-  en: `(can|could|will) not, (rather|prefer|afraid|better) not,
+  en: `(can|could|will) not, would not $, (rather|prefer|afraid|better) not,
     (do|would) not (want|like|think so|do|feel|give|share), (does|would) not (work|suit|fit), not
     (possible|going to|interested|for me|really|an option|comfortable|allowed|able|good|okay|yet
     |now), no (way|chance|thanks|thank you|good), impossible, out of the question, too (much|many
@@ -76,11 +76,12 @@ export const HESITATION = new Vocabulary({
 /** Phrases that contain a negative word and deny nothing. */
 export const FALSE_NEGATION = new Vocabulary({
   en: `no (problem|worries|bother|trouble|issue|rush|hurry), not [be] (a|an|any) (problem|issue),
-    why not, (do|would) not mind, does not (matter|bother), not (bad|too bad|far|too far), or not,
+    why not, (do|would) not mind, (does|would) not (matter|bother|say no), not (bad|too bad|far|too far), or not,
     (no|not) [any|much|a minute] (more|longer|further|later|earlier|sooner) [than that] $,
-    (no|not) later than, do not (forget|worry),
+    (no|not) (later than|(longer|further) than $), do not (forget|worry),
     (is|do|are|does|can|will|did) not (it|you|i|we|they) $, not before $, if not,
-    (more|longer) (is not possible|i can not), no hardship, week is out, not complain*,
+    (more|longer) (is not possible|i can not), no hardship, no more no less,
+    week is out, not complain*,
     no complaints`,
   nl: `geen [enkel] (probleem|punt|bezwaar|haast|moeite), waarom niet, [vind ik|is] niet [zo] erg,
     maakt [me|mij] niet [zoveel|veel] uit, of niet,
@@ -89,12 +90,14 @@ export const FALSE_NEGATION = new Vocabulary({
     niet (ver|verkeerd|gek), geeft (niet|niks), (meer|langer|verder) (kan|mag|gaat|lukt|hoeft|red
     |trek|wil|moet) [ik|het] [echt|ook] niet, niet veel (meer|langer|verder) $, meer hoef ik niet,
     (heb ik|ik heb) [nu] (niks|niets) (meer|omhanden|te doen|$), meer zoek ik niet, niet klagen,
-    klaag ik niet`,
+    klaag ik niet, geen (minuut|seconde|meter|stap) (meer|langer|verder), geen nee, niet probleem,
+    niet meer en niet minder, niet (verder|langer) dan $, (hou|houd) ... vol, vol gas`,
 });
 
 /** Rules out the date or the amount in its clause. */
 export const NEGATION = new Vocabulary({
-  en: `not, never, impossible, difficult, tricky, (is|be) hard, a problem,
+  en: `not, never, impossible, unable, unacceptable, no (earlier|sooner) than,
+    difficult, tricky, (is|be) hard, a problem,
     no (good|way|chance|longer), unavailable, except, apart from, instead of, rather than, too
     (much|many|far|long|little|few|early|late|soon|short|tight|heavy|busy),
     (is|are) (out|off|taken|full|bad), (i am|${EN.day} is) booked, booked (up|solid), busy,
@@ -111,7 +114,7 @@ export const CORRECTION = new Vocabulary({
     put [me] down, make (the|my), hold on, hang on, (oh|ah|or) no, my mistake, i lie, tell a lie,
     come to think, change (the|my) _ to, but let us, call it, seriously,
     (only|just) (joking|kidding)`,
-  nl: `^ nee, sorry, wacht, bedoel, bedoelde, maak (er|daar), (doe|zeg|zet) [dan|toch] maar, toch,
+  nl: `^ nee, sorry, pardon, wacht, bedoel, bedoelde, maak (er|daar), (doe|zeg|zet) [dan|toch] maar, toch,
     bij nader inzien, herstel, correctie, moet ... zijn, (het|dat) wordt, wordt het,
     laten we zeggen, maak van, (of|o|oh|ach|nou) nee, vergis, foutje, wat zeg ik, ik lieg,
     (verander|wijzig) (de|het|dat|mijn), pas (de|het|dat|mijn), zet (de|die), hou het [maar] op,
@@ -142,17 +145,6 @@ export const OBJECTION_QUESTION = new Vocabulary({
   en: `you mind, (a|an|any) (problem|issue|objection*), too (far|long|much|many|soon|early),
     bother you`,
   nl: '(het|dat) erg, probleem, bezwaar, moeite, te (ver|lang|veel|snel|vroeg)',
-});
-
-/** Greets a vacancy without accepting its terms. */
-export const MERE_INTEREST = new Vocabulary({
-  en: '[oh|ah|okay] (nice|lovely|cool|interesting|[that] sounds (nice|interesting))',
-  nl: '[o|oh|ah|oke] (leuk|interessant|[dat] klinkt (leuk|interessant))',
-});
-
-export const READ_BACK = new Vocabulary({
-  en: '^ so, then $, put you down, note, noted',
-  nl: 'dus, (zet|noteer|schrijf) ik, ik (zet|noteer|schrijf), genoteerd',
 });
 
 export const COMMENT_START = new Vocabulary({

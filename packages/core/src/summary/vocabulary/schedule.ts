@@ -8,12 +8,16 @@ export const WORK_STATEMENT = new Vocabulary({
     i (can|could) only, i prefer, (no|only|not) [more] [on|in|at] [the] (nights|weekends|evenings
     |mornings|weekdays|_ shifts|${EN.weekday} $), (nights|weekends|evenings|mornings|weekdays
     |shifts) (only|are (fine|okay|no problem|out)), i can (any|all|every|most) _,
-    school hours only, i can from #, (mondays|tuesdays|wednesdays|thursdays|fridays|saturdays
+    (morning|afternoon|evening|school hours) only, never on ${EN.weekday},
+    i can from #, (mondays|tuesdays|wednesdays|thursdays|fridays|saturdays
     |sundays|weekends|nights|evenings|mornings) (are|is) (impossible|out|no good|not|difficult
     |off)`,
   nl: `(kan|wil|ben|mag|zou) ... (werken|draaien|beschikbaar|inzetbaar),
     (werk|draai) ik (niet|liever|alleen|nooit|graag), ik (werk|draai|doe) (liever|alleen|geen
-    |nooit|niet|het liefst), ik (kan|wil) (alleen|geen|niet in|nooit), (geen|alleen) [in|op] [het
+    |nooit|niet|het liefst), ik (kan|wil) (alleen|geen|niet [meer] in|nooit),
+    (op|de) ${NL.weekday} [dan] kan ik (niet meer|nooit), (alleen|nooit) op ${NL.weekday},
+    alleen s (ochtends|morgens|middags|avonds|nachts), nooit ... werken, beschikbaar $,
+    (geen|alleen) [in|op] [het
     |de] (nacht*|weekend*|avond*|ochtend*|*diensten|overdag|doordeweeks), (weekend*|nachten
     |avonden|ochtenden|doordeweeks|overdag|*diensten|avonds|nachts) (kan|wil|doe) ik,
     niet [meer] werken, ik kan (alle|elke|iedere|de meeste|s|in het weekend|doordeweeks|overdag),
@@ -119,8 +123,9 @@ export const WORK_PERIODS = [
   {
     name: { en: 'evenings', nl: 'avonden' },
     words: new Vocabulary({
-      en: 'evenings, in the evening, (evening|late) shift*, lates',
-      nl: 'avonden, de avond, s avonds, avonddienst*, avondploeg, late dienst*, de late',
+      en: `evenings, in the evening, (evening|late|dinner) (shift*|work|rounds), lates,
+        ^ evening`,
+      nl: `avonden, de avond, s avonds, avonddienst*, avondploeg, avondwerk, late dienst*, de late`,
     }),
   },
   {

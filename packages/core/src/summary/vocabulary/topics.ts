@@ -202,8 +202,3 @@ export const WORKING = new Vocabulary({
   en: 'start*, begin, notice, (you|to|for) work, working, shift*, join',
   nl: 'start*, beginnen, opzeg*, werken, werk, *dienst*, aan de slag, draaien, (vanaf|per) wanneer',
 });
-
-export const DATE_QUESTION = new Vocabulary({
-  en: '^ [_] [and] [from] when $, from $, first [possible|free|working] day, as of $',
-  nl: '^ [_] [en] wanneer $, vanaf $, per $, wanneer (heb je|heeft u) tijd',
-});

@@ -2,10 +2,10 @@ import { Vocabulary } from './Vocabulary';
 
 /** Words between two values that belong to the second one. */
 export const VALUE_LEAD_IN = new Vocabulary({
-  en: `and, but, or, so, then, now, only, from, on, by, at, in, the, to, for, until, about,
+  en: `and, and (want|need|would like), but, or, so, then, now, only, from, on, by, at, in, the, to, for, until, about,
     around, maybe, ideally, preferably, rather, up to, at least, at most, (more|longer|less) than,
     no, sorry, actually, wait, say, make (it|that), i mean, instead of, rather than, except`,
-  nl: `en, maar, of, dus, dan, nu, alleen, vanaf, per, op, om, in, de, het, naar, voor, tot,
+  nl: `en, en (wil|zoek), maar, of, dus, dan, nu, alleen, vanaf, per, op, om, in, de, het, naar, voor, tot,
     ongeveer, misschien, [het] liefst, liever, pas, minimaal, minstens, hooguit, maximaal,
     (meer|langer|minder) dan, nee, sorry, eigenlijk, wacht, zeg, doe, geen, in plaats van, behalve`,
 });

@@ -1,0 +1,50 @@
+import type { Clause, Conversation, Side } from '../../conversation/Conversation';
+import type { Option } from '../model/scoring';
+import { type Features, getWord, listWords } from './Features';
+import { listCuesAndWords } from './segmentCues';
+
+/** The subject shows within this many clauses, which take about ten minutes. */
+const MAX_CLAUSE_COUNT = 300;
+/** A call is read in parts of at most this length, so that small talk cannot outweigh one part. */
+const MAX_PART_CLAUSE_COUNT = 50;
+/** A recruiter's call is about work until its words show otherwise. */
+const BASE_SCORE = 4;
+/** Many content words, none of which is known from calls about work, suggest another subject. */
+const CONTENT_WORD_COUNTS = [1, 2, 3, 5, 8, 12, 20, 30];
+
+function listWordPairs(clause: Clause): string[] {
+  return listWords(clause).map((word, index) => `${word} ${getWord(clause.tokens[index + 1])}`);
+}
+
+function listPhrases(clauses: Clause[], side: Side): string[] {
+  const ownClauses = clauses.filter((clause) => clause.side === side);
+  return [
+    ...new Set([...ownClauses.flatMap(listCuesAndWords), ...ownClauses.flatMap(listWordPairs)]),
+  ];
+}
+
+function describePart(clauses: Clause[]): Features {
+  const contentWords = clauses.flatMap((clause) =>
+    clause.contentWords.map((word) => `${clause.language}:${word}`),
+  );
+  return {
+    contentWords: [...new Set(contentWords)],
+    contentWordCount: CONTENT_WORD_COUNTS.filter((count) => contentWords.length >= count).map(
+      (count) => `at least ${count}`,
+    ),
+    userPhrases: listPhrases(clauses, 'user'),
+    remotePhrases: listPhrases(clauses, 'remote'),
+  };
+}
+
+/** Returns the parts of a call, each of which can show that it is about the candidate's work. */
+export function describeSubject(conversation: Conversation): Option[] {
+  const clauses = conversation.clauses.slice(0, MAX_CLAUSE_COUNT);
+  const partCount = Math.ceil(clauses.length / MAX_PART_CLAUSE_COUNT);
+  const partLength = Math.ceil(clauses.length / partCount);
+  return Array.from({ length: partCount }, (_, index) => ({
+    baseScore: BASE_SCORE,
+    tables: ['subject'],
+    features: describePart(clauses.slice(index * partLength, (index + 1) * partLength)),
+  }));
+}

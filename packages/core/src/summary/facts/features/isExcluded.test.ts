@@ -1,0 +1,49 @@
+import { expect, test } from 'vitest';
+
+import { createSummaryInput, parseScript } from '../../../../../../tests/support/transcripts';
+import { parseConversation } from '../../conversation/parseConversation';
+import { findMentions } from '../findMentions';
+import type { Mention } from '../Mention';
+import { describeMentions } from './describeMentions';
+
+function listOptionValues(script: string, topic: Mention['topic']) {
+  const conversation = parseConversation(createSummaryInput({ transcript: parseScript(script) }));
+  const options = describeMentions(findMentions(conversation, [])[topic], conversation);
+  return options.map(({ mention }) => mention.value);
+}
+
+test('excludes a date that the candidate denies', () => {
+  expect(listOptionValues("R: I can't start on 14 June.", 'start')).toEqual([]);
+});
+
+test('excludes an amount that the candidate takes back', () => {
+  expect(listOptionValues('R: I want 40 hours. No, 40 is too much.', 'hours')).toEqual([]);
+});
+
+test('excludes the alternative after "rather than"', () => {
+  expect(listOptionValues('R: I would rather work 30 hours than 38.', 'hours')).toEqual([30]);
+});
+
+test('excludes a proposal that the candidate refuses', () => {
+  expect(listOptionValues("U: Can you start on 8 March? R: No, I can't.", 'start')).toEqual([]);
+});
+
+test('keeps a proposal when "no" answers whether it is a problem', () => {
+  expect(listOptionValues('U: Is 45 minutes a problem? R: No.', 'travel')).toEqual([45]);
+});
+
+test('excludes the start of a range', () => {
+  const script = 'R: I could commute between 45 minutes and an hour.';
+
+  expect(listOptionValues(script, 'travel')).toEqual([60]);
+});
+
+test('excludes a minimum after the requested hours', () => {
+  expect(listOptionValues('R: I want 20 hours, but I need at least 16.', 'hours')).toEqual([20]);
+});
+
+test('excludes a preferred travel time below the maximum', () => {
+  const script = "R: I can travel up to an hour, although I'd prefer 30 minutes.";
+
+  expect(listOptionValues(script, 'travel')).toEqual([60]);
+});

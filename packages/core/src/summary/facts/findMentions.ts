@@ -1,0 +1,32 @@
+import type { Agreement } from '../agreements/Agreement';
+import type { Clause, Conversation } from '../conversation/Conversation';
+import { isStartStatement } from '../conversation/topics';
+import { findAmounts } from './findAmounts';
+import { findStartMentions } from './findStartMentions';
+import type { Amount, StartMention } from './Mention';
+
+export interface Mentions {
+  hours: Amount[];
+  travel: Amount[];
+  start: StartMention[];
+  /** The clauses that can describe the candidate's availability. */
+  availabilityClauses: Clause[];
+}
+
+/** Finds everything in a call that can give the candidate's hours, travel time or start. */
+export function findMentions(conversation: Conversation, agreements: Agreement[]): Mentions {
+  // The date of a task or an appointment, agreed or not, seldom says anything about availability.
+  const agreementClauses = new Set(
+    agreements
+      .filter(({ acts, isAgreed }) => isAgreed || acts[0]?.kind !== 'mention')
+      .flatMap(({ clauses }) => clauses)
+      .filter((clause) => !isStartStatement(clause)),
+  );
+  const amounts = findAmounts(conversation.clauses);
+  return {
+    hours: amounts.filter(({ topic }) => topic === 'hours'),
+    travel: amounts.filter(({ topic }) => topic === 'travel'),
+    start: findStartMentions(conversation, agreementClauses),
+    availabilityClauses: conversation.clauses.filter((clause) => !agreementClauses.has(clause)),
+  };
+}
