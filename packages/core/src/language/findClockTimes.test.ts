@@ -8,6 +8,7 @@ test.each([
   ['en', 'at two', '14:00'],
   ['en', 'at 6 a.m.', '06:00'],
   ['en', 'at 10.30', '10:30'],
+  ['en', 'at noon', '12:00'],
   ['en', 'ten thirty', '10:30'],
   ['en', 'half past nine', '09:30'],
   ['en', 'a quarter to four', '15:45'],

@@ -35,6 +35,7 @@ const RULES: (Record<Language, string> & Pick<ClockRule, 'getMinutes'>)[] = [
       ${NL_AT} *:* [uur], ${NL_AT} # uur s (ochtends|morgens|middags|avonds)`,
     getMinutes: (hour, minute) => hour * 60 + minute,
   },
+  { en: `${EN_AT} (noon|midday)`, nl: '', getMinutes: () => MINUTES_PER_HALF_DAY },
   { en: `${EN_AT} half [past] #`, nl: '', getMinutes: (hour) => hour * 60 + 30 },
   { en: '', nl: `${NL_AT} half (#|een)`, getMinutes: (hour) => hour * 60 - 30 },
   {

@@ -28,6 +28,7 @@ test.each([
   ['nl', 'vrijdagmiddag', '2027-01-15'],
   ['nl', 'volgende week donderdag', '2027-01-21'],
   ['nl', 'twee en twintig maart', '2027-03-22'],
+  ['nl', 'maandag de eerste diensten', '2027-01-18'],
   ['nl', 'na het weekend', '2027-01-18'],
 ] as const)('reads %s "%s" as %s', (language, text, date) => {
   expect(parseDates(text, language)).toMatchObject([{ startDate: date, dueDate: date }]);

@@ -163,10 +163,12 @@ function matchDateAt(
   start: number,
 ): (TokenRange & { rule: { kind: DateKind } }) | null {
   const match = matchLongestRule(tokens, RULES_BY_LANGUAGE[language], start);
-  // In "from September 32 hours", the number belongs to the unit after it.
-  return match?.rule.kind === 'calendarDay' && matchPhraseAt(tokens, DURATION, match.end - 1)
-    ? matchLongestRule(tokens.slice(0, match.end - 1), RULES_BY_LANGUAGE[language], start)
-    : match;
+  if (!match) return null;
+  // In "September 32 hours" and "Monday the first shifts", the number belongs to the next word.
+  const endsInCount =
+    (match.rule.kind === 'calendarDay' && matchPhraseAt(tokens, DURATION, match.end - 1)) ||
+    (match.rule.kind === 'dayOfMonth' && !isDayOfMonth(tokens, match));
+  return endsInCount ? matchDateAt(tokens.slice(0, match.end - 1), language, start) : match;
 }
 
 function formatDay(day: Date | undefined): string | null {
@@ -183,7 +185,6 @@ export function findDates(
     const match = matchDateAt(tokens, language, start);
     if (!match) return null;
     const { end, rule } = match;
-    if (rule.kind === 'dayOfMonth' && !isDayOfMonth(tokens, match)) return null;
     const phrase = tokens.slice(start, end);
     const number = phrase.find(({ value }) => value !== undefined)?.value ?? 1;
     if (number > MAX_DAY_COUNT) return null;
