@@ -58,8 +58,12 @@ export function addRawVariants<Rest extends unknown[]>(
 }
 
 /** Formats each item as "assignee MM-DD text". */
-export function listActionItems(script: string, language: Language) {
-  return summarizeScript(script, language).actionItems.map(({ assignee, dueDate, text }) =>
-    [assignee, dueDate?.slice(5) ?? [], text].flat().join(' '),
+export function listActionItems(
+  script: string,
+  language: Language,
+  overrides: Partial<SummaryInput> = {},
+) {
+  return summarizeScript(script, language, overrides).actionItems.map(
+    ({ assignee, dueDate, text }) => [assignee, dueDate?.slice(5) ?? [], text].flat().join(' '),
   );
 }

@@ -6,7 +6,12 @@ import { trackAgreements } from './agreements/trackAgreements';
 import type { CallInput, Conversation } from './conversation/Conversation';
 import { parseConversation } from './conversation/parseConversation';
 import { getSentenceSpan } from './conversation/segments';
-import { type ConfirmedFacts, EMPTY_FACTS, extractFacts, overrideFacts } from './facts/extractFacts';
+import {
+  type ConfirmedFacts,
+  EMPTY_FACTS,
+  extractFacts,
+  overrideFacts,
+} from './facts/extractFacts';
 import { findOpenQuestions } from './questions/findOpenQuestions';
 import { composeSummaryTexts } from './text/composeSummaryTexts';
 import { writeAgreementSentence, writeTodo } from './text/describeAgreements';
@@ -73,13 +78,14 @@ export function summarizeTranscript(input: SummaryInput): SummaryResult {
     getFirstName(input.contactName ?? '') || wording[input.contactKind ?? 'contact'];
   const call = {
     conversation,
+    isCandidate,
     openQuestions,
     names: { user: wording.recruiter, remote: remoteName },
   };
   const actionItems = agreements.map((agreement) => createActionItem(agreement, call));
   const summary = {
     ...facts,
-    ...composeSummaryTexts({ ...call, isCandidate, facts, agreements }),
+    ...composeSummaryTexts({ ...call, facts, agreements }),
     agreements: agreements.map((agreement) =>
       truncateText(writeAgreementSentence(agreement, call), MAX_AGREEMENT_LENGTH),
     ),

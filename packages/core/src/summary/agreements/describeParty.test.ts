@@ -30,7 +30,15 @@ test.each([
     ],
   ]),
 ])('calls a placed worker the temp (%s): %s', (language, script, expected) => {
-  expect(listActionItems(script, language)).toEqual([expected]);
+  expect(listActionItems(script, language, { contactKind: 'client' })).toEqual([expected]);
+});
+
+test('does not take "them" for the client in a call with a client', () => {
+  const script = "U: How many hours do you want? R: Thirty. U: I'll ring them today.";
+
+  expect(listActionItems(script, 'en', { contactKind: 'client' })).toEqual([
+    'user 01-13 Ring them',
+  ]);
 });
 
 test.each(

@@ -43,17 +43,26 @@ function findOrganization(clause: Clause, context: Clause[]): Segment | null {
 }
 
 /** Returns the role of a party that the user promises to contact without naming it. */
-function inferRole(clause: Clause, context: Clause[]): 'client' | 'worker' | null {
+function inferRole(
+  clause: Clause,
+  context: Clause[],
+  isCandidate: boolean,
+): 'client' | 'worker' | null {
   const isAboutWorker = context.some((earlier) => PLACED_WORKER.occursIn(earlier));
-  if (!SINGULAR_PERSON_PRONOUN.occursIn(clause)) {
-    return !isAboutWorker && [clause, ...context].some(isAboutPlacement) ? 'client' : null;
-  }
-  if (isAboutWorker) return 'worker';
-  return context.some(isScreening) ? 'client' : null;
+  const isOnePerson = SINGULAR_PERSON_PRONOUN.occursIn(clause);
+  if (!isCandidate) return isOnePerson && isAboutWorker ? 'worker' : null;
+  const isAboutClient = isOnePerson
+    ? context.some(isScreening)
+    : [clause, ...context].some(isAboutPlacement);
+  return isAboutClient && !isAboutWorker ? 'client' : null;
 }
 
 /** Returns who "them", "him" or "her" stands for in `act`, or null to keep the pronoun. */
-export function describeParty(act: SpeechAct, conversation: Conversation): string | null {
+export function describeParty(
+  act: SpeechAct,
+  conversation: Conversation,
+  isCandidate: boolean,
+): string | null {
   const { clause, complement } = act;
   const namesOwnParty = PERSON.occursIn(clause) || PARTY.occursIn(clause);
   if (namesOwnParty || NON_PARTY_PRONOUN.occursIn(complement)) return null;
@@ -63,6 +72,6 @@ export function describeParty(act: SpeechAct, conversation: Conversation): strin
     : findOrganization(clause, context);
   if (party && !isSensitive(party)) return describeNoun(party, true);
   if (conversation.isAiCall || clause.side !== 'user' || getAssignee(act) !== 'user') return null;
-  const role = inferRole(clause, context);
+  const role = inferRole(clause, context, isCandidate);
   return role && WORDING[clause.language][role];
 }

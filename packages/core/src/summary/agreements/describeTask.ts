@@ -25,6 +25,7 @@ import { getAssignee, type SpeechAct } from './SpeechAct';
 
 export interface CallContext {
   conversation: Conversation;
+  isCandidate: boolean;
   names: Record<Side, string>;
   openQuestions: OpenQuestion[];
 }
@@ -83,9 +84,9 @@ function findClarification(
   return head && !CARRIER.occursIn(referent) ? sliceSegment(referent, head.start, head.end) : null;
 }
 
-function describeTaskParty(acts: SpeechAct[], conversation: Conversation): string | null {
+function describeTaskParty(acts: SpeechAct[], call: CallContext): string | null {
   const act = acts.find(({ complement }) => PERSON_PRONOUN.occursIn(complement));
-  return act ? describeParty(act, conversation) : null;
+  return act ? describeParty(act, call.conversation, call.isCandidate) : null;
 }
 
 /** The first act of a task names the object that later acts call "it". */
@@ -124,7 +125,7 @@ export function describeTask(
   }
   const [first, ...laterActs] = selectActs(task.acts, today);
   if (!first) return '';
-  const party = describeTaskParty([first, ...laterActs], conversation);
+  const party = describeTaskParty([first, ...laterActs], call);
   const context = { ...NO_OBJECT, conversation, names, party, style };
   const phrases = [
     describeFirstAct(first, task, findAnsweredQuestion(task, call.openQuestions), context),

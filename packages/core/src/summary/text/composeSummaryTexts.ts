@@ -15,7 +15,6 @@ import { decapitalize, joinList, truncateText } from './formatting';
 import { WORDING } from './wording';
 
 interface SummaryContent extends CallContext {
-  isCandidate: boolean;
   facts: CandidateFacts;
   agreements: Agreement[];
 }
