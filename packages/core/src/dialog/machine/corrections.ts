@@ -1,3 +1,4 @@
+import type { Language } from '../../documents';
 import { findDurations, tokenize } from '../../language';
 import { TOPICS } from '../../script/Script';
 import { hasCue, parseReply } from '../replies/ParsedReply';
@@ -7,20 +8,28 @@ import { startNextItem } from './scriptItems';
 
 const MAX_COMMUTE_MIN = 180;
 
+/** A bare number could correct any value, whereas a duration's length or "the hours" tells which. */
+function findAmountTopic({ text }: Reply, language: Language): 'hours' | 'travel' | undefined {
+  const lastDuration = findDurations(tokenize(text, language), language).at(-1);
+  if (lastDuration) return lastDuration.minutes > MAX_COMMUTE_MIN ? 'hours' : 'travel';
+  const parsedReply = parseReply(text, language);
+  return (['hours', 'travel'] as const).find((topic) => hasCue(parsedReply, topic));
+}
+
 /** Returns the facts that `reply` states in response to the read-back. */
 function extractCorrections(state: DialogState, reply: Reply): Answers {
   const { language, phrases } = state.script;
-  // A bare number could correct any value, whereas the length of a duration tells which it is.
-  const lastDuration = findDurations(tokenize(reply.text, language), language).at(-1);
-  const durationTopic = lastDuration && lastDuration.minutes > MAX_COMMUTE_MIN ? 'hours' : 'travel';
-  const { hours, travel }: Answers = lastDuration
-    ? extractFacts(state, phrases.topicQuestions[durationTopic], reply)
+  const amountTopic = findAmountTopic(reply, language);
+  const { hours, travel }: Answers = amountTopic
+    ? extractFacts(state, phrases.topicQuestions[amountTopic], reply)
     : {};
   const { availability, days } = extractFacts(state, phrases.topicQuestions.availability, reply);
-  // "Saturday too" and "call me tomorrow" give neither a start date nor all working days.
+  // "Saturday too" and "yes, that is all for today" give neither a start nor all working days.
   const parsedReply = parseReply(reply.text, language);
   const isPartial = hasCue(parsedReply, 'dayChange');
-  const isStart = hasCue(parsedReply, 'availability') || !hasCue(parsedReply, 'days', 'contact');
+  const namesStart = hasCue(parsedReply, 'availability') || !hasCue(parsedReply, 'days', 'contact');
+  const isPlainYes = hasCue(parsedReply, 'affirmation') && !hasCue(parsedReply, 'contrast');
+  const isStart = namesStart && (!isPlainYes || Boolean(availability?.startDate));
   return {
     ...(hours && { hours }),
     ...(travel && { travel }),

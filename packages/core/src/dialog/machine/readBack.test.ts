@@ -32,7 +32,17 @@ test.each([
   expect(playSteps(createAnsweredDialog(), text).ending).toBe('completed');
 });
 
+test.each(['Ja, tot morgen.', 'Ja, dat was het voor vandaag.', 'Ja, ik werk nu 40 uur.'])(
+  'keeps its answers after %j',
+  (text) => {
+    const state = createAnsweredDialog({ language: 'nl' });
+
+    expect(getFacts(playSteps(state, text))).toEqual(getFacts(state));
+  },
+);
+
 test.each([
+  ['en', 'The hours should be 28', { hoursPerWeek: 28 }],
   ['en', 'No, 36 hours.', { hoursPerWeek: 36, travelTimeMin: 30 }],
   ['en', 'Yes, but make it 45 minutes', { hoursPerWeek: 32, travelTimeMin: 45 }],
   ['en', 'No, I can start on the first of April', { availableFrom: '2027-04-01' }],

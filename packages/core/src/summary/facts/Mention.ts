@@ -26,14 +26,11 @@ export interface StartMention extends BaseMention {
   /** The first working day as YYYY-MM-DD, or null for "mid February" and "after the 20th". */
   value: string | null;
   date: DateMention;
-  /** The candidate can start on the date, at an unnamed time after it, or not before it. */
-  relation: 'from' | 'after' | 'notBefore';
+  /** How the candidate's availability relates to the date. Only `from` gives a start date. */
+  relation: 'from' | 'after' | 'notBefore' | 'before' | 'until';
   /** The clause proposes a task or an appointment. */
   isInAgreement: boolean;
 }
 
 /** Words, spoken by either side, that can give the value of one of the candidate's facts. */
 export type Mention = Amount | StartMention;
-
-/** A mention with the name of what its speaker does with it, such as `isRuledOut`. */
-export type ClassifiedMention = Mention & { role: string };

@@ -26,11 +26,13 @@ test.each([
     [`${START_QUESTION.en} R: Right away, but I can't work weekends.`, 'Right away, no weekends'],
     [`${START_QUESTION.en} R: I have two months' notice.`, 'After a notice period of two months'],
     [`${START_QUESTION.en} R: After my exams.`, 'After exams'],
+    ['U: Which days can you work? R: All but Friday.', 'Not on Friday'],
     ['U: Which days can you work? R: Monday to Thursday.', 'Monday to Thursday'],
     ["U: Are there days when you can't work? R: Fridays.", 'Not on Fridays'],
   ]),
   ...addRawVariants('nl', [
     [`${START_QUESTION.nl} R: Per direct.`, 'Per direct'],
+    ['U: Welke dagen kun je werken? R: Maandag tot vrijdag.', 'Maandag t/m vrijdag'],
     [`${START_QUESTION.nl} R: Half februari.`, 'Vanaf half februari'],
     [
       `${START_QUESTION.nl} R: Vanaf 1 maart, alleen geen nachtdiensten.`,
@@ -96,10 +98,23 @@ test("a shop's opening date is no start date", () => {
 
 test.each([
   ['R: I am not available on 3 May.', 'Not available on 3 May'],
-  ['U: When can you start? R: Not on 8 February.', 'Not available on 8 February'],
+  ['U: Can you start on 8 February? R: Not on 8 February.', 'Not available on 8 February'],
   ["U: Can you start this week? R: I can't start right away.", 'Not right away'],
 ])('says when the candidate cannot work: %s', (script, expected) => {
   expect(summarizeScript(script).summary.availability).toBe(expected);
+});
+
+test.each([
+  ['R: I am not available until March.', 'Not before March'],
+  ["R: I'm available until June.", 'Until June'],
+  [`${START_QUESTION.en} R: Before the summer.`, 'Before the summer'],
+  [`${START_QUESTION.en} R: Next week.`, 'In the week of 18 January'],
+  [`${START_QUESTION.en} R: My contract ends on 31 January.`, 'After 31 January'],
+])('keeps the meaning of an answer without a start date: %s', (script, expected) => {
+  expect(summarizeScript(script).summary).toMatchObject({
+    availability: expected,
+    availableFrom: null,
+  });
 });
 
 test('a month in which the candidate is unavailable is no start date', () => {

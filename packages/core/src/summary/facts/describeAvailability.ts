@@ -1,7 +1,7 @@
 import { MAX_AVAILABILITY_LENGTH, type TranscriptSpan } from '../../documents';
 import { capitalize } from '../../language';
 import type { Clause } from '../conversation/Conversation';
-import { getSentenceSpan, sliceSegment } from '../conversation/segments';
+import { getSentenceSpan, listClosingClauses, sliceSegment } from '../conversation/segments';
 import { isNegated } from '../conversation/stance';
 import { isAsked, isStartStatement } from '../conversation/topics';
 import { decapitalize, formatDate, formatPhrase, joinList, truncateText } from '../text/formatting';
@@ -34,17 +34,25 @@ interface AvailabilityPart {
   clause: Clause;
 }
 
-function describeStart({ clause, date, relation }: StartMention, today: string): AvailabilityPart {
+function describeStart(
+  { clause, date, relation, value }: StartMention,
+  today: string,
+): AvailabilityPart {
   const { language } = clause;
   const wording = WORDING[language];
-  if (relation === 'from' && date.startDate === today) return { clause, text: wording.rightAway };
-  const day = relation === 'from' ? date.startDate : date.dueDate;
+  if (value === today) return { clause, text: wording.rightAway };
+  if (relation === 'from' && value === null && date.startDate) {
+    return { clause, text: `${wording.inWeekOf} ${formatDate(date.startDate, language)}` };
+  }
+  const day = relation === 'from' ? value : date.dueDate;
   const phrase = sliceSegment(clause, date.start, date.end);
   if (day) return { clause, text: `${wording[relation]} ${formatDate(day, language)}` };
   const hasPreposition =
     PREPOSITION.occursIn(sliceSegment(phrase, 0, 1)) || phrase.tokens[1]?.word === 'in';
   const text = decapitalize(formatPhrase(phrase));
-  if (END_PREPOSITION.matchAt(phrase, 0)) return { clause, text: wording.unavailable(text) };
+  const isUnavailable =
+    relation !== 'before' && relation !== 'until' && END_PREPOSITION.matchAt(phrase, 0);
+  if (isUnavailable) return { clause, text: wording.unavailable(text) };
   return { clause, text: hasPreposition ? text : `${wording[relation]} ${text}` };
 }
 
@@ -93,13 +101,13 @@ function describeEvent(clause: Clause): AvailabilityPart | null {
 
 /** "Can you start on Monday?" "Monday won't work." */
 function refusesStartDate(clause: Clause): boolean {
-  const isShortDenial =
-    clause.dates.length === 1 && clause.contentWords.length <= 1 && isNegated(clause);
-  return (
-    isShortDenial &&
-    (isAsked(clause, 'start') || isStartStatement(clause)) &&
-    !END_PREPOSITION.occursIn(clause)
-  );
+  const { dates, contentWords, utterance } = clause;
+  const isShortDenial = dates.length === 1 && contentWords.length <= 1 && isNegated(clause);
+  if (!isShortDenial || END_PREPOSITION.occursIn(clause)) return false;
+  const followsProposal =
+    isAsked(clause, 'start') &&
+    listClosingClauses(utterance.previous).some((other) => other.dates.length > 0);
+  return followsProposal || isStartStatement(clause);
 }
 
 function describeUnavailability(clause: Clause, rules: ScheduleRule[]): AvailabilityPart | null {
@@ -169,6 +177,6 @@ export function describeAvailability(
   const text = capitalize(parts.map((part) => part.text).join(', '));
   return {
     text: truncateText(text, MAX_AVAILABILITY_LENGTH),
-    evidence: getSentenceSpan(parts[0].clause, start?.date.start),
+    evidence: getSentenceSpan(parts[0].clause, start?.start),
   };
 }

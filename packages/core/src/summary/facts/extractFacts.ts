@@ -4,14 +4,15 @@ import { trackAgreements } from '../agreements/trackAgreements';
 import type { CallInput, Conversation } from '../conversation/Conversation';
 import { parseConversation } from '../conversation/parseConversation';
 import { getSentenceSpan } from '../conversation/segments';
+import { isNegated } from '../conversation/stance';
+import { isAsked, isStartStatement } from '../conversation/topics';
 import { describeAvailability } from './describeAvailability';
-import { describeMentions } from './features/describeMentions';
-import { describeSubject } from './features/describeSubject';
+import { createMentionOptions, type MentionOption } from './features/createMentionOptions';
 import { findMentions } from './findMentions';
-import type { Mention } from './Mention';
+import { getWorkProbability } from './getWorkProbability';
+import type { Mention, StartMention } from './Mention';
 import { predictOptions } from './model/predictOptions';
-import { getSum } from './model/scoring';
-import { MIN_PROBABILITY, selectMention } from './model/selectMention';
+import { selectMention } from './model/selectMention';
 
 export type ConfirmedFacts = CandidateFacts & { evidence: Summary['evidence'] };
 
@@ -23,9 +24,25 @@ export const EMPTY_FACTS: ConfirmedFacts = {
   evidence: {},
 };
 
-/** Returns a low value for a call with a shop or a neighbour, whose hours and dates are no facts. */
-function getWorkProbability(conversation: Conversation): number {
-  return getSum(predictOptions(describeSubject(conversation)));
+/** Below this probability of being about work, a call gives no working days either. */
+const MIN_WORK_PROBABILITY = 0.75;
+
+function selectFact<Item extends Mention>(
+  options: MentionOption<Item>[],
+  workProbability: number,
+): Item | null {
+  // The mentions are scored as if the call were about work, so both probabilities count.
+  const probabilities = predictOptions(options).map((probability) => probability * workProbability);
+  return selectMention(
+    options.map((option, index) => ({ ...option, probability: probabilities[index] ?? 0 })),
+  );
+}
+
+/** "My contract ends on the 30th" answers "when can you start?", although it gives no start date. */
+function isUndatedAnswer({ value, clause, relation, scope }: StartMention): boolean {
+  if (value !== null || clause.side === 'user' || clause.isQuestion) return false;
+  const isAsserted = relation === 'notBefore' || !isNegated(scope);
+  return isAsserted && (isAsked(clause, 'start') || isStartStatement(clause));
 }
 
 function getMentionSpan({ clause, start }: Mention): TranscriptSpan {
@@ -34,22 +51,15 @@ function getMentionSpan({ clause, start }: Mention): TranscriptSpan {
 
 export function extractFacts(conversation: Conversation, agreements: Agreement[]): ConfirmedFacts {
   const workProbability = getWorkProbability(conversation);
-  if (workProbability < MIN_PROBABILITY) return EMPTY_FACTS;
-  const findFact = <Item extends Mention>(mentions: Item[]): Item | null => {
-    const options = describeMentions(mentions, conversation);
-    const probabilities = predictOptions(options);
-    return selectMention(
-      options.map(({ mention }, index) => ({
-        mention,
-        probability: workProbability * (probabilities[index] ?? 0),
-      })),
-    );
-  };
-
+  if (workProbability < MIN_WORK_PROBABILITY) return EMPTY_FACTS;
   const mentions = findMentions(conversation, agreements);
-  const hours = findFact(mentions.hours);
-  const travel = findFact(mentions.travel);
-  const start = findFact(mentions.start);
+  const hours = selectFact(createMentionOptions(mentions.hours, conversation), workProbability);
+  const travel = selectFact(createMentionOptions(mentions.travel, conversation), workProbability);
+  const startOptions = createMentionOptions(mentions.start, conversation);
+  const start =
+    selectFact(startOptions, workProbability) ??
+    startOptions.map(({ mention }) => mention).findLast(isUndatedAnswer) ??
+    null;
   const availability = describeAvailability(
     mentions.availabilityClauses,
     start,

@@ -144,7 +144,9 @@ function readUnnamedRule(clause: Clause): ScheduleRule[] {
 function readRules(clause: Clause): ScheduleRule[] {
   const lists = findRecurringPeriods(clause);
   if (lists.length === 0) return readUnnamedRule(clause);
-  const isOffTopic = [MEETING, FAREWELL, THIRD_PARTY].some((subject) => subject.occursIn(clause));
+  // "Maandag tot vrijdag" has the form of a goodbye.
+  const isFarewell = FAREWELL.occursIn(clause) && !isScheduleAsked(clause);
+  const isOffTopic = isFarewell || MEETING.occursIn(clause) || THIRD_PARTY.occursIn(clause);
   const isCandidateQuestion = clause.side === 'remote' && clause.isQuestion;
   if (isOffTopic || isCandidateQuestion || describesCurrentJob(clause)) return [];
   return lists.flatMap((list) => {

@@ -25,7 +25,7 @@ import {
 import { HOURS_TOPIC } from '../vocabulary/topics';
 import { type BareNumber, findBareNumbers } from './findBareNumbers';
 import { findWorkingTimes, MAX_SPOKEN_CLOCK_HOUR } from './findPeriods';
-import { findLingeringTopic, inferAmountTopic } from './inferAmountTopic';
+import { findActiveTopic, inferAmountTopic } from './inferAmountTopic';
 import { type Amount, AMOUNT_TOPICS, type AmountTopic } from './Mention';
 
 type Reading = Pick<Amount, 'topic' | 'value' | 'source'>;
@@ -150,7 +150,7 @@ export function findAmounts(clauses: Clause[]): Amount[] {
           ? readDuration(clause, quantity)
           : readBareNumber(clause, quantity, earlier);
       for (const { topic, value, source } of readings.filter(isPlausible)) {
-        const isPrompted = isAsked(clause, topic) || findLingeringTopic(clause, earlier) === topic;
+        const isPrompted = isAsked(clause, topic) || findActiveTopic(clause, earlier) === topic;
         amounts.push({
           topic,
           clause,

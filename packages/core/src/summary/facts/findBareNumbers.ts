@@ -18,8 +18,9 @@ export interface BareNumber extends TokenRange {
 }
 
 const MAX_DIGIT = 9;
-/** Up to this number, an answer about the working week counts days. */
+/** Up to this number, a longer answer about the working week counts days. */
 const MAX_WORKING_DAY_COUNT = 5;
+const MAX_BARE_ANSWER_LENGTH = 2;
 
 /** Returns true for "30 kilometres", and for the "six" in "six or seven colleagues". */
 function countsOtherUnit(clause: Clause, { end, value }: BareNumber): boolean {
@@ -44,8 +45,16 @@ function isStrayDigit(clause: Clause, { start, end, value }: BareNumber): boolea
   const isSpelledOut = [clause.tokens[start - 1], clause.tokens[end]].some(
     (token) => token?.value !== undefined && token.value <= MAX_DIGIT && token.value !== value,
   );
-  const isHoursAnswer = isAsked(clause, 'hours') && value > MAX_WORKING_DAY_COUNT;
+  const isHoursAnswer =
+    isAsked(clause, 'hours') &&
+    (value > MAX_WORKING_DAY_COUNT || clause.utterance.tokens.length <= MAX_BARE_ANSWER_LENGTH);
   return isSpelledOut || !(isHoursAnswer || isAsked(clause, 'travel'));
+}
+
+/** "Twenty" after "when can you start?" is a day or a misunderstanding. */
+function answersStartQuestion({ utterance: { prompt, tokens } }: Clause): boolean {
+  const asksAmount = prompt.topics.includes('hours') || prompt.topics.includes('travel');
+  return prompt.topics.includes('start') && !asksAmount && tokens.length <= MAX_BARE_ANSWER_LENGTH;
 }
 
 /** Finds the numbers outside `durations` that no unit, noun, date or time claims. */
@@ -53,7 +62,7 @@ export function findBareNumbers(clause: Clause, durations: TokenRange[]): BareNu
   const numbers = clause.tokens.flatMap(({ value, isOrdinal }, start) =>
     value === undefined || isOrdinal ? [] : [{ start, end: start + 1, value }],
   );
-  if (numbers.length === 0) return [];
+  if (numbers.length === 0 || answersStartQuestion(clause)) return [];
   const claimed = [
     ...durations,
     ...clause.dates,

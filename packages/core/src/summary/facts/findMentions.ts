@@ -15,7 +15,7 @@ export interface Mentions {
 
 /** Finds everything in a call that can give the candidate's hours, travel time or start. */
 export function findMentions(conversation: Conversation, agreements: Agreement[]): Mentions {
-  // The date of a task or an appointment, agreed or not, seldom says anything about availability.
+  // The date of an agreed or a proposed task or appointment seldom says anything about availability.
   const agreementClauses = new Set(
     agreements
       .filter(({ acts, isAgreed }) => isAgreed || acts[0]?.kind !== 'mention')

@@ -4,11 +4,13 @@ import { createDayMention, getNextDay } from '../conversation/days';
 import { refineDate } from '../conversation/refineDate';
 import { getUtteranceDistance, overlapsRanges } from '../conversation/segments';
 import { isNegated } from '../conversation/stance';
+import { isStartStatement } from '../conversation/topics';
 import { addValueContexts, type ValueContext } from '../conversation/valueContexts';
 import {
   AFTER_PREPOSITION,
   AFTERWARDS,
   AVAILABLE_NOW_QUESTION,
+  BEFORE_PREPOSITION,
   DAY_AFTER,
   END_PREPOSITION,
   ENDING,
@@ -16,19 +18,21 @@ import {
   SAME_DAY_START,
   START_PREPOSITION,
 } from '../vocabulary/availability';
+import { FAREWELL } from '../vocabulary/replies';
 import type { StartMention } from './Mention';
 
 type ContextualDate = DateMention & ValueContext;
 
-/** A date stays under discussion for this many utterances and this many other dates. */
-const MAX_DATE_DISTANCE = 2;
+/** A date stays under discussion for this many utterances, and while it is among the last few. */
+const MAX_UTTERANCE_DISTANCE = 2;
+const RECENT_MENTION_COUNT = 3;
 
 /** Returns the date that "the 12th" or "the day after" in `clause` is relative to. */
 function findDiscussedDate(clause: Clause, earlier: StartMention[]): DateMention | null {
   const latest = earlier
-    .slice(-MAX_DATE_DISTANCE - 1)
+    .slice(-RECENT_MENTION_COUNT)
     .findLast(({ date }) => date.kind !== 'immediate' && (date.startDate ?? date.monthStart));
-  const isRecent = latest && getUtteranceDistance(latest.clause, clause) <= MAX_DATE_DISTANCE;
+  const isRecent = latest && getUtteranceDistance(latest.clause, clause) <= MAX_UTTERANCE_DISTANCE;
   return isRecent ? latest.date : null;
 }
 
@@ -57,6 +61,7 @@ function isDuration({ tokens, language }: Clause, date: DateMention): boolean {
 }
 
 function listNamedDates(clause: Clause): DateMention[] {
+  if (clause.dates.length === 0 || FAREWELL.occursIn(clause)) return [];
   const dates = clause.dates.filter((date) => date.kind !== 'past' && !isDuration(clause, date));
   const laterDates = dates.filter(({ kind }) => kind !== 'immediate');
   if (laterDates.length === dates.length) return dates;
@@ -69,10 +74,14 @@ function listNamedDates(clause: Clause): DateMention[] {
 function listRelations(clause: Clause, date: ContextualDate): StartMention['relation'][] {
   const { before, scope, start, dueDate } = date;
   if (AFTER_PREPOSITION.matchBefore(before)) return ['after'];
-  if (END_PREPOSITION.matchBefore(before) ?? END_PREPOSITION.matchAt(clause, start)) {
-    // "Not before 1 March" starts on that day; "I am away until 1 March" leaves the day open.
-    if (!isNegated(scope)) return ['after'];
-    return [dueDate ? 'from' : 'notBefore'];
+  const endPreposition =
+    END_PREPOSITION.matchBefore(clause, start) ?? END_PREPOSITION.matchAt(clause, start);
+  if (endPreposition) {
+    // "Not before 1 March" starts on that day.
+    if (isNegated(scope)) return [dueDate ? 'from' : 'notBefore'];
+    if (BEFORE_PREPOSITION.matchAt(clause, endPreposition.start)) return ['before'];
+    // "I am available until June", as opposed to "I am away until June".
+    return [isStartStatement(clause) ? 'until' : 'after'];
   }
   // "I am back on the 16th" names either the first working day or the day before it.
   return clause.side === 'remote' && ENDING.occursIn(scope) ? ['after', 'from'] : ['from'];
@@ -83,7 +92,7 @@ function isUserDeadline({ clause, isInAgreement, before }: StartMention): boolea
   return clause.side === 'user' && isInAgreement && !START_PREPOSITION.matchBefore(before);
 }
 
-/** Finds every future date that either side names or implies, in order. */
+/** Finds the future dates that either side names or implies, except the user's deadlines. */
 export function findStartMentions(
   { clauses, today }: Conversation,
   agreementClauses: Set<Clause>,
@@ -93,7 +102,9 @@ export function findStartMentions(
     const { start, end, before, after, scope } = date;
     const isInAgreement = agreementClauses.has(clause);
     for (const relation of listRelations(clause, date)) {
-      const value = relation === 'from' ? date.startDate : null;
+      // "Next week" names no day, whereas "from next week" means its Monday.
+      const namesDay = date.kind !== 'nextWeek' || START_PREPOSITION.matchBefore(before) !== null;
+      const value = relation === 'from' && namesDay ? date.startDate : null;
       mentions.push({
         topic: 'start',
         clause,

@@ -8,10 +8,12 @@ import { WISH } from '../vocabulary/modality';
 import { HOURS_TOPIC, OTHER_AMOUNT_QUESTION, TRAVEL_TOPIC } from '../vocabulary/topics';
 import { type Amount, AMOUNT_TOPICS, type AmountTopic } from './Mention';
 
-type BareNumber = ValueContext & { value: number };
+type ContextualNumber = ValueContext & { value: number };
 
 /** Hours or travel stay the subject for this many utterances after their last mention. */
 const MAX_TOPIC_DISTANCE = 3;
+/** "About the hours" precedes its number by at most this many clauses. */
+const MAX_CLAUSE_DISTANCE = 5;
 const TYPICAL_HOURS = { min: 12, max: 48 };
 
 function isTypicalWeek(hours: number): boolean {
@@ -27,7 +29,7 @@ function asksOtherAmount({ prompt: { question } }: Utterance): boolean {
 }
 
 /** Returns the topic that is still under discussion after a question that names none. */
-export function findLingeringTopic(
+export function findActiveTopic(
   { utterance, sentence }: Clause,
   earlier: Amount[],
 ): AmountTopic | null {
@@ -41,14 +43,14 @@ export function findLingeringTopic(
     utterance.previous?.clauses.at(-1)?.isQuestion &&
     listContentWords(question).length > 1;
   if (asksOtherSubject && !WISH.occursIn(question) && !WISH.occursIn(sentence)) return null;
-  let candidate = utterance.previous;
-  for (let distance = 1; candidate && distance <= MAX_TOPIC_DISTANCE; distance += 1) {
-    const { index } = candidate;
+  let recent = utterance.previous;
+  for (let distance = 1; recent && distance <= MAX_TOPIC_DISTANCE; distance += 1) {
+    const { index } = recent;
     const topic =
       earlier.findLast(({ clause }) => clause.utterance.index === index)?.topic ??
-      listAmountTopics(candidate)[0];
+      listAmountTopics(recent)[0];
     if (topic) return topic;
-    candidate = candidate.previous;
+    recent = recent.previous;
   }
   return null;
 }
@@ -87,16 +89,16 @@ function findLatestTopic(clause: Clause, latest: Amount): AmountTopic {
   const otherTopic = latest.topic === 'hours' ? 'travel' : 'hours';
   const returnsToOther = listSiblingClauses(
     clause,
-    latest.clause.index - clause.index + 1,
+    Math.max(latest.clause.index - clause.index + 1, -MAX_CLAUSE_DISTANCE),
     -1,
   ).some((sibling) => RETURN_TO_TOPIC[otherTopic].occursIn(sibling));
   return returnsToOther ? otherTopic : latest.topic;
 }
 
 /** "Do you want forty again?" opens the subject of hours, unless it follows a travel question. */
-function asksForWishedHours(
+function asksForRequestedHours(
   { side, isQuestion, utterance }: Clause,
-  { scope, value }: BareNumber,
+  { scope, value }: ContextualNumber,
 ): boolean {
   const canBeQuestion = isQuestion || !utterance.isPunctuated;
   if (side !== 'user' || !canBeQuestion || !WISH.occursIn(scope)) return false;
@@ -106,7 +108,7 @@ function asksForWishedHours(
 /** Returns what a number without a unit measures. `earlier` holds the latest amounts before it. */
 export function inferAmountTopic(
   clause: Clause,
-  number: BareNumber,
+  number: ContextualNumber,
   earlier: Amount[],
 ): AmountTopic | null {
   const { value, scope, before } = number;
@@ -122,8 +124,8 @@ export function inferAmountTopic(
   if (latest?.clause.utterance === clause.utterance) {
     return findLatestTopic(clause, latest);
   }
-  if (asksForWishedHours(clause, number)) return 'hours';
-  const topic = findAskedTopic(clause, value, earlier) ?? findLingeringTopic(clause, earlier);
+  if (asksForRequestedHours(clause, number)) return 'hours';
+  const topic = findAskedTopic(clause, value, earlier) ?? findActiveTopic(clause, earlier);
   if (topic) return topic;
   // People name a working week without its unit, and a travel time with it.
   const isOwnNumber =

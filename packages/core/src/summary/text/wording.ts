@@ -10,6 +10,9 @@ const ENGLISH = {
   from: 'from',
   after: 'after',
   notBefore: 'not before',
+  before: 'before',
+  until: 'until',
+  inWeekOf: 'in the week of',
   rangeSeparator: ' to ',
   weekOf: (day: string): string => `the week of ${day}`,
 
@@ -86,6 +89,9 @@ const DUTCH: typeof ENGLISH = {
   from: 'vanaf',
   after: 'na',
   notBefore: 'niet voor',
+  before: 'voor',
+  until: 'tot',
+  inWeekOf: 'in de week van',
   rangeSeparator: ' t/m ',
   weekOf: (day) => `de week van ${day}`,
 

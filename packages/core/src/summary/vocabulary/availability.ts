@@ -35,6 +35,8 @@ export const END_PREPOSITION = new Vocabulary({
   nl: '(tot [en met]|t m|voor|eerder dan) [ongeveer] [de]',
 });
 
+export const BEFORE_PREPOSITION = new Vocabulary({ en: 'before, _ than', nl: 'voor, eerder dan' });
+
 export const AFTER_PREPOSITION = new Vocabulary({ en: 'after [the]', nl: 'na [de]' });
 
 /** The date in the clause ends something, rather than starting the new job. */

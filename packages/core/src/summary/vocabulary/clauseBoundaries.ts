@@ -72,7 +72,7 @@ export const INCOMPLETE_ENDING = new Vocabulary({
     (at|the|a|an|of|my|your), not (before|until|till), from, from # to`,
   nl: `(zorg|zorgen|zorgt) [ik|je|jij|u|we] [er] [even|wel|dan] [voor|ervoor] [dat], (ik|we|wij),
     de, mijn, jouw, uw, een (uur|uurtje|minuut|minuutje|stuk) of, (ingang|helft|loop) van, vanaf,
-    per, van # naar`,
+    per, van # naar, ${NL.weekday} tot`,
 });
 
 /** Verbs that take a question as their object: "ask whether", "weet niet of". */

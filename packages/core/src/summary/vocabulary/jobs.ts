@@ -75,6 +75,23 @@ export const CUSTOMER_SERVICE = new Vocabulary({
     per (person|kilo|night), to (rent|hire), what it costs`,
   nl: `openingstijd*, (zijn|gaan) (we|wij|jullie) ... (open|dicht|gesloten|geopend),
     (we|wij) (zijn|gaan) ... (open|dicht|gesloten|geopend), wat (kost|kosten), (het|uw) tarief,
-    bestel*, pakketje, reserver*, kaartje*, op voorraad, bezorg*, bonnetje, verhuren,
+    bestel*, pakketje, reserver*, kaartje*, op voorraad, bezorg*, leveren, levertijd, bent u ... open,
+    bonnetje, verhuren,
     per (persoon|kilo|nacht|paar|stuk), wat (het|dat) kost`,
 });
+
+/** What each side says only when the remote party is a candidate. */
+export const SCREENING = {
+  user: new Vocabulary({
+    en: `hours ... (do|would|can|could) you [want to|like to] (work|want $|like $|do $),
+      hours ... are you (looking for|after), (far|long) ... (would|can|will|are) you ... (travel
+      |commute) [to work|for work] $, (when|soon) (can|could|would) you (start|begin) [work*] $`,
+    nl: `uur ... (wil|wilt|kun|kunt|kan|zou) (je|jij|u) ... werken, hoeveel uur (wil|zoek) je $,
+      (ver|lang|hoever|hoelang) (wil|wilt|kun|kunt|zou) (je|jij|u) ... reizen $,
+      (wanneer|snel) (kun|kunt|kan|zou) (je|jij|u) [kunnen] (beginnen|starten) $`,
+  }),
+  remote: new Vocabulary({
+    en: 'i (want|would like) to work, i am looking for (work|a job)',
+    nl: 'ik wil ... uur ... werken, ik zoek (werk|een (baan|bijbaan))',
+  }),
+};

@@ -67,10 +67,12 @@ export const REFUSAL = new Vocabulary({
 
 export const HESITATION = new Vocabulary({
   en: `maybe, perhaps, not sure, do not know, no idea, depends, think (about it|it over),
-    (i|we) will see, might, can not (promise|say|tell), no promises, who knows, hard to say`,
+    (i|we) will see, might, can not (promise|say|tell), no promises, (have|need) to check,
+    who knows, hard to say`,
   nl: `misschien, wellicht, weet (ik|het) [nog|echt|het] niet, ik weet [nog] niet, geen idee,
     hangt ... af, ligt eraan, (over|even) nadenken, (zie|zien|kijk) [ik|we] [nog] wel,
-    (niks|niets|niet) beloven, beloof (niks|niets), twijfel, wie weet`,
+    (niks|niets|niet) beloven, beloof (niks|niets), twijfel, wie weet,
+    moet ik ... overleggen`,
 });
 
 /** Phrases that contain a negative word and deny nothing. */
@@ -144,7 +146,7 @@ export const REMINDER = new Vocabulary({
 export const OBJECTION_QUESTION = new Vocabulary({
   en: `you mind, (a|an|any) (problem|issue|objection*), too (far|long|much|many|soon|early),
     bother you`,
-  nl: '(het|dat) erg, probleem, bezwaar, moeite, te (ver|lang|veel|snel|vroeg)',
+  nl: '(het|dat) erg, erg $, probleem, bezwaar, moeite, te (ver|lang|veel|snel|vroeg)',
 });
 
 export const COMMENT_START = new Vocabulary({
@@ -154,9 +156,9 @@ export const COMMENT_START = new Vocabulary({
 
 export const RESERVATION = new Vocabulary({
   en: `but, only, lot, bit, more, less, quite, rather, was, old, steep, heavy, depends, pity,
-    shame, afraid, wrong`,
+    shame, afraid, wrong, far, long`,
   nl: `maar, alleen, veel, weinig, meer, minder, nogal, wel, was, oud, pittig, fors, zwaar, krap,
-    hangt, jammer, fout`,
+    hangt, jammer, fout, ver, lang`,
 });
 
 export const ALREADY = new Vocabulary({

@@ -21,7 +21,8 @@ export const WORK_STATEMENT = new Vocabulary({
     |de] (nacht*|weekend*|avond*|ochtend*|*diensten|overdag|doordeweeks), (weekend*|nachten
     |avonden|ochtenden|doordeweeks|overdag|*diensten|avonds|nachts) (kan|wil|doe) ik,
     niet [meer] werken, ik kan (alle|elke|iedere|de meeste|s|in het weekend|doordeweeks|overdag),
-    alleen onder schooltijd, ik kan van #, (maandags|dinsdags|woensdags|donderdags|vrijdags
+    alleen onder schooltijd, ik kan van #, ik kan [van] ${NL.weekday} tot,
+    (maandags|dinsdags|woensdags|donderdags|vrijdags
     |zaterdags|zondags) (kan|lukt|gaat), ${NL.weekday} (en|tot en met) ${NL.weekday} kan ik,
     (door|in) de week (kan|wil) ik`,
 });
@@ -150,6 +151,6 @@ export const RECURRENCE_LEAD_IN = new Vocabulary({
 
 /** Rules out the period after it. */
 export const EXCEPTION = new Vocabulary({
-  en: '(except|apart from|other than) [for|on]',
+  en: '(except|apart from|other than|(all|anything|any day|every day) but) [for|on]',
   nl: '(behalve|uitgezonderd|met uitzondering van) [op|de|in]',
 });

@@ -10,7 +10,7 @@ export function listFlags(flags: Record<string, boolean>): string[] {
 }
 
 /** Names the first of the ascending `limits` that `value` stays below. */
-export function nameRange(value: number, limits: number[]): string {
+export function getBucketLabel(value: number, limits: number[]): string {
   return `below ${limits.find((limit) => value < limit) ?? Infinity}`;
 }
 

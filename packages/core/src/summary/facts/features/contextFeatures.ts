@@ -8,7 +8,7 @@ import type { Mention } from '../Mention';
 import { type Features, getWord, listWords } from './Features';
 import { listCuesAndWords, listSegmentCues } from './segmentCues';
 
-function describeClauses(clauses: Clause[]): string[] {
+function listClauseFeatures(clauses: Clause[]): string[] {
   const names = new Set<string>();
   for (const clause of clauses) listCuesAndWords(clause).forEach((name) => names.add(name));
   return clauses.length === 0 ? ['NOTHING'] : [...names];
@@ -40,17 +40,17 @@ export function listContextFeatures(mention: Mention): Features {
     before: listWords(before),
     after: listWords(after),
     scope: listSegmentCues(scope),
-    ownPreviousTurn: describeClauses(listClosingClauses(previous?.previous)),
-    beforeQuestion: describeClauses(closingClauses.filter((other) => !isInQuestion(other))),
-    question: describeClauses(closingClauses.filter(isInQuestion)),
-    earlierClauses: describeClauses(listSiblingClauses(clause, -4, -2)),
-    previousClause: describeClauses(listSiblingClauses(clause, -1, -1)),
-    nextClause: describeClauses(listSiblingClauses(clause, 1, 1)),
-    laterClauses: describeClauses(listSiblingClauses(clause, 2, 4)),
-    reply: describeClauses(listOpeningClauses(next)),
-    ownNextTurn: describeClauses(listOpeningClauses(next?.next)),
+    ownPreviousTurn: listClauseFeatures(listClosingClauses(previous?.previous)),
+    beforeQuestion: listClauseFeatures(closingClauses.filter((other) => !isInQuestion(other))),
+    question: listClauseFeatures(closingClauses.filter(isInQuestion)),
+    earlierClauses: listClauseFeatures(listSiblingClauses(clause, -4, -2)),
+    previousClause: listClauseFeatures(listSiblingClauses(clause, -1, -1)),
+    nextClause: listClauseFeatures(listSiblingClauses(clause, 1, 1)),
+    laterClauses: listClauseFeatures(listSiblingClauses(clause, 2, 4)),
+    reply: listClauseFeatures(listOpeningClauses(next)),
+    ownNextTurn: listClauseFeatures(listOpeningClauses(next?.next)),
     // A candidate often accepts a proposal only after a question of their own.
     secondReply:
-      clause.side === 'user' ? describeClauses(listOpeningClauses(next?.next?.next)) : [],
+      clause.side === 'user' ? listClauseFeatures(listOpeningClauses(next?.next?.next)) : [],
   };
 }

@@ -15,7 +15,7 @@ function opensUtterance({ clause, before }: Mention): boolean {
 }
 
 /** Names what the reply to the utterance of `clause` responds to. */
-function nameReplyTarget(clause: Clause): string {
+function getReplyTarget(clause: Clause): string {
   if (precedesOtherQuestion(clause)) return 'other question';
   return clause.utterance.clauses.at(-1)?.isQuestion ? 'question' : 'statement';
 }
@@ -30,7 +30,7 @@ export function listDialogCues(mention: Mention): string[] {
   return [
     `speaker ${getStance(utterance)}`,
     `listener ${replyStance}`,
-    `listener ${replyStance} ${nameReplyTarget(clause)}`,
+    `listener ${replyStance} ${getReplyTarget(clause)}`,
     ...topics.map((askedTopic) => `prompt ${askedTopic}`),
     ...listFlags({
       isAsked: isAsked(clause, topic),

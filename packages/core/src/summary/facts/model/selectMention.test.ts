@@ -5,11 +5,15 @@ import { parseConversation } from '../../conversation/parseConversation';
 import { findMentions } from '../findMentions';
 import { selectMention } from './selectMention';
 
-function selectHours(script: string, probabilities: number[]) {
+function selectHours(script: string, probabilities: number[], isExplicit = false) {
   const conversation = parseConversation(createSummaryInput({ transcript: parseScript(script) }));
   const { hours } = findMentions(conversation, []);
   return selectMention(
-    hours.map((mention, index) => ({ mention, probability: probabilities[index] ?? 0 })),
+    hours.map((mention, index) => ({
+      mention,
+      isExplicit,
+      probability: probabilities[index] ?? 0,
+    })),
   );
 }
 
@@ -19,6 +23,10 @@ test('selects a value that is probable enough', () => {
 
 test('selects nothing when two values compete', () => {
   expect(selectHours('R: 24 hours. 32 hours.', [0.6, 0.4])).toBeNull();
+});
+
+test('needs less for an explicit value that nothing competes with', () => {
+  expect(selectHours('R: 55 hours.', [0.3], true)?.value).toBe(55);
 });
 
 test('adds up the mentions of one value', () => {

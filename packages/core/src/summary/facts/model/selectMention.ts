@@ -1,16 +1,27 @@
 import type { Mention } from '../Mention';
-import { getSum } from './scoring';
 
 /** Below this probability a fact is null, because a wrong value is worse than a missing one. */
-export const MIN_PROBABILITY = 0.75;
+const MIN_PROBABILITY = 0.75;
+/** An explicit value that no other competes with counts unless its context speaks against it. */
+const MIN_EXPLICIT_PROBABILITY = 0.25;
 
-/** Returns the mention whose value, over all its mentions, reaches MIN_PROBABILITY, or null. */
+/**
+ * Returns a mention of the value whose mentions together are probable enough, or null.
+ * All starts without a day count as one value.
+ */
 export function selectMention<Item extends Mention>(
-  predictions: { mention: Item; probability: number }[],
+  predictions: { mention: Item; isExplicit: boolean; probability: number }[],
 ): Item | null {
-  const ranked = predictions.toSorted((left, right) => right.probability - left.probability);
-  const best = ranked.filter(({ mention }) => mention.value === ranked[0]?.mention.value);
-  if (getSum(best.map(({ probability }) => probability)) < MIN_PROBABILITY) return null;
+  const totals = new Map<Mention['value'], number>();
+  for (const { mention, probability } of predictions) {
+    totals.set(mention.value, (totals.get(mention.value) ?? 0) + probability);
+  }
+  const isUncontested = totals.size === 1 && predictions.some(({ isExplicit }) => isExplicit);
+  const minProbability = isUncontested ? MIN_EXPLICIT_PROBABILITY : MIN_PROBABILITY;
+  const mentions = predictions
+    .filter(({ mention }) => (totals.get(mention.value) ?? 0) >= minProbability)
+    .sort((left, right) => right.probability - left.probability)
+    .map(({ mention }) => mention);
   // The evidence stays with the candidate's own words when the user repeats their value.
-  return (best.find(({ mention }) => mention.clause.side === 'remote') ?? best[0])?.mention ?? null;
+  return mentions.find(({ clause }) => clause.side === 'remote') ?? mentions[0] ?? null;
 }

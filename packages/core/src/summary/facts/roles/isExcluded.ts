@@ -1,18 +1,46 @@
-import { listContentWords } from '../../conversation/segments';
-import { getStance } from '../../conversation/stance';
-import { DESCRIPTION, RANGE_END_LEAD_IN } from '../../vocabulary/amounts';
-import { PREFERENCE, REJECTED_ALTERNATIVE, UPPER_LIMIT } from '../../vocabulary/modality';
-import { CORRECTION } from '../../vocabulary/replies';
-import type { ClassifiedMention } from '../Mention';
+import type { Utterance } from '../../conversation/Conversation';
+import { listContentWords, listOpeningClauses } from '../../conversation/segments';
+import { getStance, isAgreement, isNegated } from '../../conversation/stance';
+import { isReadBack } from '../../conversation/topics';
+import {
+  COMPARATIVE_CHOICE,
+  DESCRIPTION,
+  RANGE_END_LEAD_IN,
+  SAME_AMOUNT,
+} from '../../vocabulary/amounts';
+import { PREFERENCE, REJECTED_ALTERNATIVE, UPPER_LIMIT, WISH } from '../../vocabulary/modality';
+import { AFFIRMATION, APPROVAL, CORRECTION } from '../../vocabulary/replies';
+import { isTerse } from './isExplicit';
+import type { ClassifiedMention, Role } from './Role';
+
+const FIRM_ROLES: Role[] = ['limit', 'wish', 'bareAnswer'];
+const ACCEPTANCE_CUES = [
+  AFFIRMATION,
+  APPROVAL,
+  WISH,
+  SAME_AMOUNT,
+  ...Object.values(COMPARATIVE_CHOICE),
+];
 
 /** "I can't start on 14 June." With more words, the negation can be about something else. */
 function isDenied({ role, scope, clause }: ClassifiedMention): boolean {
-  return role === 'isRuledOut' && !clause.isQuestion && listContentWords(scope).length <= 1;
+  return role === 'ruledOut' && !clause.isQuestion && listContentWords(scope).length <= 1;
 }
 
 /** "I can start on 1 November. On second thought, 1 November won't work." */
 function isWithdrawn({ value }: ClassifiedMention, next?: ClassifiedMention): boolean {
   return value !== null && next?.value === value && next.clause.side === 'remote' && isDenied(next);
+}
+
+/** "I work 40 hours now", without a word about wanting them. */
+function isOnlyCurrent({ role, topic, clause }: ClassifiedMention): boolean {
+  return (
+    role === 'current' &&
+    topic === 'hours' &&
+    clause.side === 'remote' &&
+    isTerse(clause.utterance) &&
+    !WISH.occursIn(clause.utterance)
+  );
 }
 
 /** The 38 in "I would rather work 30 hours than 38". */
@@ -27,6 +55,26 @@ function isRefusedProposal({ clause }: ClassifiedMention): boolean {
   return isFinalQuestion && getStance(utterance.next) === 'refused';
 }
 
+function showsAcceptance(reply: Utterance | undefined): boolean {
+  const stance = getStance(reply);
+  if (isAgreement(stance)) return true;
+  if (stance === 'undecided') return false;
+  return listOpeningClauses(reply).some(
+    (clause) =>
+      !clause.isQuestion &&
+      !isNegated(clause) &&
+      ACCEPTANCE_CUES.some((cue) => cue.occursIn(clause)),
+  );
+}
+
+/** The user's value is the candidate's only when it repeats an answer, or a later reply accepts. */
+function isUnacceptedProposal({ clause, topic }: ClassifiedMention): boolean {
+  if (clause.side === 'remote' || isReadBack(clause, topic)) return false;
+  const reply = clause.utterance.next;
+  const secondReply = reply?.next?.next;
+  return ![reply, secondReply].some(showsAcceptance);
+}
+
 /** The 40 in "from 40 to 32 hours", and the 45 in "between 45 minutes and an hour". */
 function startsRange({ topic, clause }: ClassifiedMention, next?: ClassifiedMention): boolean {
   return (
@@ -37,15 +85,15 @@ function startsRange({ topic, clause }: ClassifiedMention, next?: ClassifiedMent
 }
 
 function isFirmAnswer({ clause, role }: ClassifiedMention): boolean {
-  return clause.side === 'remote' && ['statesLimit', 'statesWish', 'isBareAnswer'].includes(role);
+  return clause.side === 'remote' && FIRM_ROLES.includes(role);
 }
 
 /** After "32", neither "at least 24" nor "40 if it is busy" is what the candidate wants. */
 function isConcessionAfterWish({ role }: ClassifiedMention, previous?: ClassifiedMention): boolean {
-  return role === 'isConcession' && previous !== undefined && isFirmAnswer(previous);
+  return role === 'concession' && previous !== undefined && isFirmAnswer(previous);
 }
 
-/** After "up to an hour", neither "I'd prefer 30 minutes" nor "this job is 20" is the maximum. */
+/** After the answer "an hour", neither "I'd prefer 30 minutes" nor "this job is 20" counts. */
 function isWithinTravelLimit(mention: ClassifiedMention, previous?: ClassifiedMention): boolean {
   if (mention.topic !== 'travel' || previous?.topic !== 'travel') return false;
   if (!isFirmAnswer(previous) || mention.value >= previous.value) return false;
@@ -66,8 +114,10 @@ export function isExcluded(
   return (
     isDenied(mention) ||
     isWithdrawn(mention, next) ||
+    isOnlyCurrent(mention) ||
     isRejectedAlternative(mention) ||
     isRefusedProposal(mention) ||
+    isUnacceptedProposal(mention) ||
     startsRange(mention, next) ||
     isConcessionAfterWish(mention, previous) ||
     isWithinTravelLimit(mention, previous)

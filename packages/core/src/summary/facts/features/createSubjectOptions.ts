@@ -5,7 +5,7 @@ import { listCuesAndWords } from './segmentCues';
 
 /** The subject shows within this many clauses, which take about ten minutes. */
 const MAX_CLAUSE_COUNT = 300;
-/** A call is read in parts of at most this length, so that small talk cannot outweigh one part. */
+/** A call is read in parts of at most this length. One part about work is enough. */
 const MAX_PART_CLAUSE_COUNT = 50;
 /** A recruiter's call is about work until its words show otherwise. */
 const BASE_SCORE = 4;
@@ -23,7 +23,7 @@ function listPhrases(clauses: Clause[], side: Side): string[] {
   ];
 }
 
-function describePart(clauses: Clause[]): Features {
+function listPartFeatures(clauses: Clause[]): Features {
   const contentWords = clauses.flatMap((clause) =>
     clause.contentWords.map((word) => `${clause.language}:${word}`),
   );
@@ -38,13 +38,13 @@ function describePart(clauses: Clause[]): Features {
 }
 
 /** Returns the parts of a call, each of which can show that it is about the candidate's work. */
-export function describeSubject(conversation: Conversation): Option[] {
+export function createSubjectOptions(conversation: Conversation): Option[] {
   const clauses = conversation.clauses.slice(0, MAX_CLAUSE_COUNT);
   const partCount = Math.ceil(clauses.length / MAX_PART_CLAUSE_COUNT);
   const partLength = Math.ceil(clauses.length / partCount);
   return Array.from({ length: partCount }, (_, index) => ({
     baseScore: BASE_SCORE,
     tables: ['subject'],
-    features: describePart(clauses.slice(index * partLength, (index + 1) * partLength)),
+    features: listPartFeatures(clauses.slice(index * partLength, (index + 1) * partLength)),
   }));
 }

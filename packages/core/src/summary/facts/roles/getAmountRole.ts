@@ -1,6 +1,5 @@
 import {
   getSiblingClause,
-  isContentWord,
   listClosingClauses,
   listContentWords,
   listSiblingClauses,
@@ -30,20 +29,12 @@ import {
 } from '../../vocabulary/modality';
 import { CORRECTION } from '../../vocabulary/replies';
 import { LOCATION, TOLERANCE, TOLERANCE_QUESTION, TRAVEL_TOPIC } from '../../vocabulary/topics';
-import type { Amount, AmountTopic } from '../Mention';
-import { listFlags, nameRange } from './Features';
+import type { Amount } from '../Mention';
+import type { Role } from './Role';
 
 const OTHER_SUBJECTS = { hours: OTHER_HOURS_SUBJECT, travel: OTHER_MINUTES_SUBJECT };
-const SIZE_LIMITS: Record<AmountTopic, number[]> = {
-  hours: [6, 8, 12, 16, 41, 49],
-  travel: [5, 10, 15, 30, 61, 91],
-};
 /** The reason for a correction puts at most this many clauses before the new value. */
 const MAX_CORRECTION_DISTANCE = 5;
-
-function isGuess({ source }: Amount): boolean {
-  return source === 'guess';
-}
 
 /** "No more than 30" and "over an hour is too far" state a limit; "not 40" rules a value out. */
 function isRuledOut({ scope, before, clause }: Amount): boolean {
@@ -125,49 +116,26 @@ function isBareAnswer({ scope, isPrompted }: Amount): boolean {
 function isKept(amount: Amount): boolean {
   if (!isCurrentAmount(amount) && !isFromOtherSource(amount)) return false;
   const { utterance } = amount.clause;
-  const mention = [utterance, utterance.next, utterance.next?.next]
+  const remark = [utterance, utterance.next, utterance.next?.next]
     .flatMap(listClosingClauses)
     .find((clause) => SAME_AMOUNT.occursIn(clause));
-  if (!mention) return false;
-  if (mention.side === 'user') return isAgreement(getStance(mention.utterance.next));
-  return !isNegated(mention) && !mention.isQuestion;
+  if (!remark) return false;
+  if (remark.side === 'user') return isAgreement(getStance(remark.utterance.next));
+  return !isNegated(remark) && !remark.isQuestion;
 }
 
-/** The first test that an amount passes names what the speaker does with it. */
-const ROLE_TESTS = Object.entries({
-  isGuess,
-  isRuledOut,
-  isKept,
-  isFromOtherSource,
-  isCorrection,
-  measuresOtherSubject,
-  isUnexplained,
-  isCurrentAmount,
-  isConcession,
-  statesLimit,
-  statesWish,
-  isBareAnswer,
-});
-
-export function getAmountRole(amount: Amount): string {
-  return (
-    ROLE_TESTS.find(([, test]) => test(amount))?.[0] ??
-    (amount.isPrompted ? 'isAnswer' : 'isMentioned')
-  );
-}
-
-export function listAmountCues(amount: Amount): string[] {
-  const { topic, value, source, isPrompted, clause, start, end } = amount;
-  return [
-    `value ${nameRange(value, SIZE_LIMITS[topic])}`,
-    `from ${source}`,
-    `from ${source}, ${isPrompted ? 'prompted' : 'unprompted'}`,
-    ...listFlags({
-      isPrompted,
-      followsContentWord: source !== 'unit' && isContentWord(clause, start - 1),
-      precedesContentWord: source !== 'unit' && isContentWord(clause, end),
-      isMultipleOfFour: value % 4 === 0,
-      isMultipleOfFive: value % 5 === 0,
-    }),
-  ];
+export function getAmountRole(amount: Amount): Role {
+  if (amount.source === 'guess') return 'guess';
+  if (isRuledOut(amount)) return 'ruledOut';
+  if (isKept(amount)) return 'kept';
+  if (isFromOtherSource(amount)) return 'otherSource';
+  if (isCorrection(amount)) return 'correction';
+  if (measuresOtherSubject(amount)) return 'otherSubject';
+  if (isUnexplained(amount)) return 'unexplained';
+  if (isCurrentAmount(amount)) return 'current';
+  if (isConcession(amount)) return 'concession';
+  if (statesLimit(amount)) return 'limit';
+  if (statesWish(amount)) return 'wish';
+  if (isBareAnswer(amount)) return 'bareAnswer';
+  return amount.isPrompted ? 'answer' : 'other';
 }

@@ -5,36 +5,37 @@ import {
 } from '../../conversation/segments';
 import { isNegated } from '../../conversation/stance';
 import { COMPARATIVE_CHOICE } from '../../vocabulary/amounts';
-import type { ClassifiedMention, Mention } from '../Mention';
+import type { Mention } from '../Mention';
+import type { ClassifiedMention, Role } from '../roles/Role';
 import type { Features } from './Features';
 
-/** How many mentions on each side of a mention count as its rivals. */
-const MAX_RIVAL_COUNT = 8;
+/** How many mentions on each side of a mention count as its neighbors. */
+const MAX_NEIGHBOR_COUNT = 8;
 /** A mention with one of these roles is too unlikely to say anything about the others. */
-const IGNORED_ROLES = ['isGuess', 'isInAgreement'];
-const DISTANCE_NAMES = ['in turn', 'one turn away', 'two turns away'];
+const IGNORED_ROLES: Role[] = ['guess', 'deadline'];
+const DISTANCE_LABELS = ['in turn', 'one turn away', 'two turns away'];
 
-function compareValues(mention: Mention, rival: Mention): string {
-  if (mention.value === null || rival.value === null) return 'undated';
-  if (rival.value === mention.value) return 'same';
-  return rival.value < mention.value ? 'lower' : 'higher';
+function compareValues(mention: Mention, neighbor: Mention): string {
+  if (mention.value === null || neighbor.value === null) return 'undated';
+  if (neighbor.value === mention.value) return 'same';
+  return neighbor.value < mention.value ? 'lower' : 'higher';
 }
 
-function nameDistance({ clause }: Mention, rival: Mention): string {
-  if (rival.clause === clause) return 'in clause';
-  return DISTANCE_NAMES[Math.abs(getUtteranceDistance(clause, rival.clause))] ?? 'far away';
+function getDistanceLabel({ clause }: Mention, neighbor: Mention): string {
+  if (neighbor.clause === clause) return 'in clause';
+  return DISTANCE_LABELS[Math.abs(getUtteranceDistance(clause, neighbor.clause))] ?? 'far away';
 }
 
-/** `rivals` starts with the nearest. */
-function describeRivals(mention: ClassifiedMention, rivals: ClassifiedMention[]): string[] {
-  const [nearest] = rivals;
+/** `neighbors` starts with the nearest. */
+function listNeighborCues(mention: ClassifiedMention, neighbors: ClassifiedMention[]): string[] {
+  const [nearest] = neighbors;
   if (!nearest) return ['none'];
-  const describeRival = ({ value, role }: ClassifiedMention): string =>
+  const getLabel = ({ value, role }: ClassifiedMention): string =>
     `${value === mention.value ? 'same' : 'other'} value ${role}`;
   return [
-    `nearest ${compareValues(mention, nearest)} ${nameDistance(mention, nearest)}`,
-    `${mention.role}, nearest ${describeRival(nearest)}`,
-    ...new Set(rivals.map((rival) => `${rival.clause.side} ${describeRival(rival)}`)),
+    `nearest ${compareValues(mention, nearest)} ${getDistanceLabel(mention, nearest)}`,
+    `${mention.role}, nearest ${getLabel(nearest)}`,
+    ...new Set(neighbors.map((neighbor) => `${neighbor.clause.side} ${getLabel(neighbor)}`)),
   ];
 }
 
@@ -62,7 +63,7 @@ function findChosenOption(options: Mention[]): Mention | undefined {
   return named.length === 1 ? named[0] : undefined;
 }
 
-function describeChoice(mention: Mention, neighbors: Mention[]): string[] {
+function listChoiceCues(mention: Mention, neighbors: Mention[]): string[] {
   const options = neighbors.filter(({ clause }) => clause.utterance === mention.clause.utterance);
   const chosen = options.length > 1 ? findChosenOption(options) : undefined;
   if (!chosen) return [];
@@ -70,18 +71,18 @@ function describeChoice(mention: Mention, neighbors: Mention[]): string[] {
 }
 
 /** Relates `mention`, which is `mentions[index]`, to the mentions of the same fact around it. */
-export function listRivalFeatures(
+export function listNeighborFeatures(
   mention: ClassifiedMention,
   index: number,
   mentions: ClassifiedMention[],
 ): Features {
-  const listRivals = (start: number, end: number): ClassifiedMention[] =>
+  const listNeighbors = (start: number, end: number): ClassifiedMention[] =>
     mentions.slice(Math.max(0, start), end).filter(({ role }) => !IGNORED_ROLES.includes(role));
-  const earlier = listRivals(index - MAX_RIVAL_COUNT, index);
-  const later = listRivals(index + 1, index + 1 + MAX_RIVAL_COUNT);
+  const earlier = listNeighbors(index - MAX_NEIGHBOR_COUNT, index);
+  const later = listNeighbors(index + 1, index + 1 + MAX_NEIGHBOR_COUNT);
   return {
-    earlierMentions: describeRivals(mention, earlier.toReversed()),
-    laterMentions: describeRivals(mention, later),
-    choice: describeChoice(mention, [...earlier, mention, ...later]),
+    earlierMentions: listNeighborCues(mention, earlier.toReversed()),
+    laterMentions: listNeighborCues(mention, later),
+    choice: listChoiceCues(mention, [...earlier, mention, ...later]),
   };
 }

@@ -4,12 +4,12 @@ import { createSummaryInput, parseScript } from '../../../../../../tests/support
 import { parseConversation } from '../../conversation/parseConversation';
 import { findMentions } from '../findMentions';
 import type { Mention } from '../Mention';
-import { describeMentions } from './describeMentions';
+import { classifyMentions } from './classifyMentions';
 
 function listOptionValues(script: string, topic: Mention['topic']) {
   const conversation = parseConversation(createSummaryInput({ transcript: parseScript(script) }));
-  const options = describeMentions(findMentions(conversation, [])[topic], conversation);
-  return options.map(({ mention }) => mention.value);
+  const mentions = classifyMentions(findMentions(conversation, [])[topic]);
+  return mentions.filter(({ role }) => role !== 'excluded').map(({ value }) => value);
 }
 
 test('excludes a date that the candidate denies', () => {
@@ -27,6 +27,13 @@ test('excludes the alternative after "rather than"', () => {
 test('excludes a proposal that the candidate refuses', () => {
   expect(listOptionValues("U: Can you start on 8 March? R: No, I can't.", 'start')).toEqual([]);
 });
+
+test.each(['', 'R: What does it pay?', 'R: Sorry, wrong number.', "R: I'll think about it."])(
+  'excludes a proposal that is followed by %j',
+  (reply) => {
+    expect(listOptionValues(`U: The job is 32 hours a week. ${reply}`, 'hours')).toEqual([]);
+  },
+);
 
 test('keeps a proposal when "no" answers whether it is a problem', () => {
   expect(listOptionValues('U: Is 45 minutes a problem? R: No.', 'travel')).toEqual([45]);
