@@ -5,7 +5,6 @@ import { addYears } from 'date-fns/addYears';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
-import { parseISO } from 'date-fns/parseISO';
 import { setDate } from 'date-fns/setDate';
 import { setISODay } from 'date-fns/setISODay';
 import { setISOWeek } from 'date-fns/setISOWeek';
@@ -189,7 +188,8 @@ export function findDates(
     const number = phrase.find(({ value }) => value !== undefined)?.value ?? 1;
     if (number > MAX_DAY_COUNT) return null;
     const parts = {
-      today: parseISO(today),
+      // Without an offset, this form is local midnight. It parses far faster than with parseISO.
+      today: new Date(`${today}T00:00:00`),
       number,
       weekday: findNameIndex(phrase, WEEKDAY_NAMES[language]) + 1,
       monthIndex: findNameIndex(phrase, MONTH_NAMES[language]),

@@ -29,7 +29,7 @@ function getMatchEnd(tokens: readonly Token[], state: State, index: number): num
 function mayStartPhrase(token: Token, index: number, phrases: PhraseSet): boolean {
   if (phrases.hasStartAnchor && index === 0) return true;
   if (phrases.startsWithNumber && token.value !== undefined) return true;
-  return mayContainWord(phrases.firstWordFilter, token.word);
+  return mayContainWord(phrases.firstWordFilter, token.filterKey);
 }
 
 /** Returns the longest phrase that starts at token `start`. */

@@ -1,6 +1,6 @@
 import type { PhraseSet } from './compilePhrases';
 import { matchPhraseAt } from './findPhrases';
-import type { Token } from './Token';
+import { replaceWord, type Token } from './Token';
 
 export const MASKED_WORD = '';
 
@@ -20,6 +20,6 @@ export function findPhraseTokens(tokens: Token[], phraseSets: PhraseSet[]): Toke
 export function maskTokens(tokens: Token[], selectedTokens: Token[]): Token[] {
   const selection = new Set(selectedTokens);
   return tokens.map((token) =>
-    selection.has(token) ? { ...token, word: MASKED_WORD, value: undefined } : token,
+    selection.has(token) ? { ...replaceWord(token, MASKED_WORD), value: undefined } : token,
   );
 }

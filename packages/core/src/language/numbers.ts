@@ -1,5 +1,5 @@
 import type { Language } from '../documents';
-import type { Token } from './Token';
+import { replaceWord, type Token } from './Token';
 
 type NumberValue = Required<Pick<Token, 'value' | 'isOrdinal'>>;
 
@@ -105,7 +105,7 @@ export function annotateNumbers(tokens: Token[], language: Language): Token[] {
       const { endOffset, punctuation } = parts.at(-1) ?? token;
       const text = parts.map((part) => part.text).join(' ');
       const word = parts.map((part) => part.word).join('');
-      result.push({ ...token, text, word, endOffset, punctuation, ...compound });
+      result.push({ ...replaceWord(token, word), text, endOffset, punctuation, ...compound });
       nextIndex = index + compoundLength;
     } else {
       // Without accents, Dutch "een" is the article.

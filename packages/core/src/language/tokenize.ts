@@ -1,6 +1,7 @@
 import type { Language } from '../documents';
 import { annotateNumbers } from './numbers';
 import type { Token } from './Token';
+import { getFilterKey } from './wordFilter';
 import { expandContraction, normalizeWord } from './words';
 
 const LETTER = 'a-zà-öø-žșț';
@@ -71,9 +72,11 @@ export function tokenize(text: string, language: Language): Token[] {
     const lexeme = normalizeWord(match[0]);
     if (!FILLERS[language].has(lexeme)) {
       for (const part of expandContraction(match[0], nextMatch?.[0])) {
+        const word = getMatchedForm(part);
         tokens.push({
           text: part,
-          word: getMatchedForm(part),
+          word,
+          filterKey: getFilterKey(word),
           startOffset,
           endOffset,
           punctuation: '',

@@ -1,5 +1,12 @@
 import type { Language } from '../../documents';
-import { findDates, findDurations, hasPhrase, type Token, tokenize } from '../../language';
+import {
+  findDates,
+  findDurations,
+  hasPhrase,
+  replaceWord,
+  type Token,
+  tokenize,
+} from '../../language';
 import { isName } from '../../language/isName';
 import { findPhraseTokens, MASKED_WORD, maskTokens } from '../../language/masking';
 import { type Cue, getCuePhrases, isParticle } from './vocabulary';
@@ -56,7 +63,7 @@ export function hasOnlyCues(reply: ParsedReply, ...cues: Cue[]): boolean {
 export function markNames({ language, tokens }: ParsedReply): ParsedReply {
   const markedTokens = tokens.map((token, index) => {
     const isInSentence = ['', ','].includes(tokens[index - 1]?.punctuation ?? '.');
-    return isInSentence && isName(token) ? { ...token, word: '<name>' } : token;
+    return isInSentence && isName(token) ? replaceWord(token, '<name>') : token;
   });
   return { language, tokens: markedTokens };
 }

@@ -12,6 +12,8 @@ export interface CallInput {
 export type Side = 'user' | 'remote';
 
 export interface SourceToken extends Token {
+  /** False for grammar, interjections, numbers and the other words in FUNCTION_WORD. */
+  isContentWord: boolean;
   turnIndex: number;
   turnStartMs: number;
 }

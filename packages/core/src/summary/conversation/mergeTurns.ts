@@ -1,6 +1,7 @@
 import type { Language, TranscriptTurn } from '../../documents';
 import { tokenize } from '../../language';
 import { BACK_CHANNEL, RESUMED_TURN, UNFINISHED_TURN } from '../vocabulary/clauseBoundaries';
+import { FUNCTION_WORD } from '../vocabulary/functionWords';
 import type { Segment, Side, SourceToken, Utterance } from './Conversation';
 
 /** Words that are doubled on purpose, as in "kun je je cv sturen". */
@@ -58,15 +59,21 @@ function tokenizeTurn(
   const tokens = tokenize(text, language).map((token) => ({
     text: token.text,
     word: token.word,
+    filterKey: token.filterKey,
     startOffset: token.startOffset,
     endOffset: token.endOffset,
     punctuation: token.punctuation,
     value: token.value,
     isOrdinal: token.isOrdinal,
+    isContentWord: false,
     turnIndex,
     turnStartMs: startMs,
   }));
-  return { side: speaker === 'remote' ? 'remote' : 'user', tokens, language };
+  const turn: Turn = { tokens, language, side: speaker === 'remote' ? 'remote' : 'user' };
+  tokens.forEach((token, index) => {
+    token.isContentWord = !FUNCTION_WORD.matchAt(turn, index);
+  });
+  return turn;
 }
 
 function endsSentence(token: SourceToken | undefined): boolean {

@@ -1,6 +1,5 @@
 import type { TranscriptSpan } from '../../documents';
-import type { TokenRange } from '../../language';
-import { FUNCTION_WORD } from '../vocabulary/functionWords';
+import { replaceWord, type TokenRange } from '../../language';
 import type { Clause, Segment, Side, Utterance } from './Conversation';
 
 const EDGE_CLAUSE_COUNT = 4;
@@ -29,7 +28,7 @@ export function removeRanges({ tokens, language }: Segment, ranges: TokenRange[]
 }
 
 export function isContentWord(segment: Segment, index: number): boolean {
-  return segment.tokens[index] !== undefined && !FUNCTION_WORD.matchAt(segment, index);
+  return index >= 0 && segment.tokens[index]?.isContentWord === true;
 }
 
 export function listContentWords(segment: Segment): string[] {
@@ -87,7 +86,7 @@ export function replaceRange(
 ): Segment {
   const replacement = tokens
     .slice(range.start, range.start + 1)
-    .map((token) => ({ ...token, text, word: '', value: undefined }));
+    .map((token) => ({ ...replaceWord(token, ''), text, value: undefined, isContentWord: true }));
   return {
     tokens: [...tokens.slice(0, range.start), ...replacement, ...tokens.slice(range.end)],
     language,

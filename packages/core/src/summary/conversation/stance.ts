@@ -78,10 +78,10 @@ function isUnreservedComment(reply: Utterance): boolean {
   );
 }
 
-export function getStance(reply: Utterance | undefined): Stance {
-  const stances = reply ? listOpeningStances(reply) : [];
+function readStance(reply: Utterance): Stance {
+  const stances = listOpeningStances(reply);
   const firstStance = stances.find((stance) => stance !== 'none' && stance !== 'acknowledged');
-  const question = reply?.previous?.clauses.at(-1);
+  const question = reply.previous?.clauses.at(-1);
   if (question && isNegativeQuestion(question)) {
     if (firstStance === 'denied') return 'approved';
     if (firstStance === 'affirmed' && question.isQuestion && !stances.includes('approved')) {
@@ -90,9 +90,17 @@ export function getStance(reply: Utterance | undefined): Stance {
   }
   if (firstStance === 'denied') return 'refused';
   const stance = STANCE_PRIORITY.find((candidate) => stances.includes(candidate));
-  return (
-    stance ?? (reply && question?.isQuestion && isUnreservedComment(reply) ? 'affirmed' : 'none')
-  );
+  return stance ?? (question?.isQuestion && isUnreservedComment(reply) ? 'affirmed' : 'none');
+}
+
+/** Every task and value in an utterance asks for the stance of the same reply. */
+const stancesByReply = new WeakMap<Utterance, Stance>();
+
+export function getStance(reply: Utterance | undefined): Stance {
+  if (!reply) return 'none';
+  const stance = stancesByReply.get(reply) ?? readStance(reply);
+  stancesByReply.set(reply, stance);
+  return stance;
 }
 
 export function isAgreement(stance: Stance): boolean {

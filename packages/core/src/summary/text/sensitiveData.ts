@@ -1,3 +1,4 @@
+import { replaceWord } from '../../language';
 import type { Segment } from '../conversation/Conversation';
 import { isInRanges } from '../conversation/segments';
 import { HARMLESS_TERM, SENSITIVE_TERM } from '../vocabulary/sensitiveTerms';
@@ -12,7 +13,7 @@ function removePeriods(segment: Segment): Segment {
   const { tokens, language } = segment;
   if (!tokens.some(({ word }) => word.includes('.'))) return segment;
   return {
-    tokens: tokens.map((token) => ({ ...token, word: token.word.replaceAll('.', '') })),
+    tokens: tokens.map((token) => replaceWord(token, token.word.replaceAll('.', ''))),
     language,
   };
 }

@@ -42,7 +42,7 @@ function listNeighborCues(mention: ClassifiedMention, neighbors: ClassifiedMenti
 /** Returns the option that a reply such as "the bigger one" or "the one in Soest" picks. */
 function findChosenOption(options: Mention[]): Mention | undefined {
   const reply = listOpeningClauses(options[0]?.clause.utterance.next).filter(
-    (clause) => clause.side === 'remote' && !isNegated(clause),
+    (clause) => !isNegated(clause),
   );
   const ascending = options.toSorted((left, right) =>
     compareValues(left, right) === 'higher' ? -1 : 1,
@@ -64,6 +64,7 @@ function findChosenOption(options: Mention[]): Mention | undefined {
 }
 
 function listChoiceCues(mention: Mention, neighbors: Mention[]): string[] {
+  if (mention.clause.side === 'remote') return [];
   const options = neighbors.filter(({ clause }) => clause.utterance === mention.clause.utterance);
   const chosen = options.length > 1 ? findChosenOption(options) : undefined;
   if (!chosen) return [];
