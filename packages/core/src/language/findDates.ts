@@ -53,6 +53,7 @@ const WORDS_AFTER_DAY = new Set(
   om kan ben zou past lukt ik dan of en maar dus ja al pas beginnen starten`.split(/\s+/),
 );
 
+const COUNTED_ORDINAL = compilePhrases('# (month|year|time|floor|maand|jaar|keer|verdieping)');
 const DURATION = compilePhrases('# (hours|minutes)');
 
 function getDayPeriod(day: Date): Period {
@@ -149,7 +150,7 @@ function findNameIndex(tokens: Token[], names: string[]): number {
 /** Returns true when the number at the end of the range names a day, as in "from the 15th". */
 function isDayOfMonth(tokens: readonly Token[], { start, end }: TokenRange): boolean {
   const [number, next] = tokens.slice(end - 1, end + 1);
-  if (!number?.isOrdinal) return false;
+  if (!number?.isOrdinal || matchPhraseAt(tokens, COUNTED_ORDINAL, end - 1)) return false;
   const isLarge = (number.value ?? 0) > MAX_COUNTING_ORDINAL;
   const precedesNoNoun = !next || number.punctuation !== '' || WORDS_AFTER_DAY.has(next.word);
   // Without "the" or a weekday, as in "from 21st", both signs are needed.

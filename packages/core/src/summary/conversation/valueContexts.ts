@@ -5,6 +5,7 @@ import {
   COMPLETE_REJECTION,
   CONTRAST,
   CONTRAST_START,
+  NEXT_ITEM,
   RESTART,
   VALUE_LEAD_IN,
 } from '../vocabulary/valueScopes';
@@ -20,7 +21,10 @@ export interface ValueContext {
 }
 
 function findSplitIndex(clause: Segment, left: TokenRange, right: TokenRange): number {
-  if (CONTRAST.occursIn(sliceSegment(clause, left.end, right.start))) return left.end;
+  const gap = sliceSegment(clause, left.end, right.start);
+  if (CONTRAST.occursIn(gap)) return left.end;
+  const nextItem = NEXT_ITEM.findAll(gap).at(-1);
+  if (nextItem) return left.end + nextItem.start;
   return VALUE_LEAD_IN.skipBackward(clause, right.start, left.end);
 }
 

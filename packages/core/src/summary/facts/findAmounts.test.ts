@@ -21,6 +21,7 @@ test.each([
 test.each([
   ...addRawVariants('en', [
     [`${HOURS_QUESTION.en} R: Between 24 and 32.`, 32],
+    [`${HOURS_QUESTION.en} R: 20, maybe 24.`, 24],
     ['R: I want to cut my hours from 40 to 32.', 32],
     ['R: I want to go from 40 to 32 hours.', 32],
   ]),
@@ -32,6 +33,7 @@ test.each([
 test.each([
   ...addRawVariants('en', [
     ['U: Can you do 24 hours? R: Yes, no problem.', 24],
+    ['U: There is a bakery for 40 hours and a library for 28. R: The library, please.', 28],
     ['U: Do you want 24 or 32 hours? R: The first one.', 24],
     ['U: One job is 24 hours and one is 36. R: The bigger one.', 36],
   ]),
@@ -48,6 +50,14 @@ test.each([
   ]),
 ])('lets the last correction win (%s): %s', (language, script, expected) => {
   expect(summarizeScript(script, language).summary.hoursPerWeek).toBe(expected);
+});
+
+test('applies a bare correction to the fact that was named before it', () => {
+  const { summary } = summarizeScript(
+    'U: Your form says 40 hours and 60 minutes of travel. Is that right? R: The hours, yes. The travel, no. Make that thirty.',
+  );
+
+  expect(summary.travelTimeMin).toBe(30);
 });
 
 test.each([
@@ -109,6 +119,7 @@ test.each([
   ]),
   ...addRawVariants('nl', [
     ['U: De dienst is van zeven tot vier uur. Lukt dat? R: Ja hoor.'],
+    ['U: Wanneer kun je beginnen? R: Binnen 24 uur.'],
     ['U: Het is 40 uur. R: Dat is me te veel.'],
   ]),
 ])('gives no hours (%s): %s', (language, script) => {
@@ -145,6 +156,10 @@ test.each([
 test.each([
   ...addRawVariants('en', [
     [`${TRAVEL_QUESTION.en} R: 20 km, no more.`],
+    [`${HOURS_QUESTION.en} R: Two hours.`],
+    [`${TRAVEL_QUESTION.en} R: Eight, ten kilometres.`],
+    [`${TRAVEL_QUESTION.en} R: Fifty. U: Minutes? R: No, kilometres.`],
+    ["R: I'll send my CV within the hour."],
     ['U: Do you have five minutes? R: Yes, I have ten minutes.'],
     ['R: Sorry, my train is 20 minutes late.'],
   ]),

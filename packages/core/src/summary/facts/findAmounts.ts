@@ -13,6 +13,7 @@ import {
   CLOCK_LEAD_IN,
   DAY_COUNT,
   DAY_LENGTH_LEAD_IN,
+  DELAY_LEAD_IN,
   FIRST_OPTION,
   HOUR_UNIT,
   MONEY,
@@ -23,6 +24,7 @@ import {
   ROUND_TRIP,
 } from '../vocabulary/amounts';
 import { HOURS_TOPIC } from '../vocabulary/topics';
+import { isDistance } from './distances';
 import { type BareNumber, findBareNumbers } from './findBareNumbers';
 import { findWorkingTimes, MAX_SPOKEN_CLOCK_HOUR } from './findPeriods';
 import { findActiveTopic, inferAmountTopic } from './inferAmountTopic';
@@ -78,8 +80,16 @@ function readDuration(clause: Clause, duration: Duration & ValueContext): Readin
   if (isDayLength && hours >= PLAUSIBLE_RANGES.hours.min && hours <= MAX_HOURS_PER_DAY) {
     return multiplyByDayCount(clause, hours);
   }
-  if (minutes <= PLAUSIBLE_RANGES.travel.max) return readTravelTime(clause, duration);
-  return isInHours ? [weeklyHours] : [];
+  // "Three hours" is a travel time, except as the whole answer to "how many hours?".
+  const isHoursAnswer =
+    isInHours &&
+    isAsked(clause, 'hours') &&
+    !isAsked(clause, 'travel') &&
+    clause.utterance.tokens.length === end - start;
+  if (minutes <= PLAUSIBLE_RANGES.travel.max && !isHoursAnswer) {
+    return readTravelTime(clause, duration);
+  }
+  return isInHours && !DELAY_LEAD_IN.matchBefore(clause, start) ? [weeklyHours] : [];
 }
 
 function isUnderDiscussion(clause: Clause, topic: AmountTopic, earlier: Amount[]): boolean {
@@ -106,7 +116,7 @@ function readBareNumber(
   if (value <= MAX_HOURS_PER_DAY && DAY_LENGTH_LEAD_IN.matchBefore(clause, start)) {
     return multiplyByDayCount(clause, value);
   }
-  if (isWage(clause, number)) return [];
+  if (isWage(clause, number) || isDistance(clause)) return [];
   const likelyTopic = inferAmountTopic(clause, number, earlier);
   return AMOUNT_TOPICS.flatMap((topic): Reading[] => {
     if (topic === likelyTopic) return [{ topic, value, source: 'context' }];

@@ -9,9 +9,10 @@ import {
   NON_AMOUNT_LEAD_IN,
   NUMBER_ALTERNATIVE,
   OTHER_UNIT,
+  TIME_LEAD_IN,
   VERB_AFTER_AMOUNT,
 } from '../vocabulary/amounts';
-import { findWorkingTimes } from './findPeriods';
+import { findWorkingTimes, MAX_SPOKEN_CLOCK_HOUR } from './findPeriods';
 
 export interface BareNumber extends TokenRange {
   value: number;
@@ -34,8 +35,9 @@ function countsOtherUnit(clause: Clause, { end, value }: BareNumber): boolean {
   return value <= MAX_DIGIT || COUNTED_NOUN.matchAt(clause, unitIndex) !== null;
 }
 
-/** Returns true for an age or an identifier: "I am 58", "bus 22". */
-function isLabel(clause: Clause, { start }: BareNumber): boolean {
+/** Returns true for an age, an identifier or a time: "I am 58", "bus 22", "after ten". */
+function isLabel(clause: Clause, { start, value }: BareNumber): boolean {
+  if (value <= MAX_SPOKEN_CLOCK_HOUR && TIME_LEAD_IN.matchBefore(clause, start)) return true;
   return [NON_AMOUNT_LEAD_IN, LABEL_NOUN].some((leadIn) => leadIn.matchBefore(clause, start));
 }
 

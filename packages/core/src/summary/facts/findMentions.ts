@@ -1,5 +1,6 @@
 import type { Agreement } from '../agreements/Agreement';
 import type { Clause, Conversation } from '../conversation/Conversation';
+import { overlapsRanges } from '../conversation/segments';
 import { isStartStatement } from '../conversation/topics';
 import { findAmounts } from './findAmounts';
 import { findStartMentions } from './findStartMentions';
@@ -22,7 +23,11 @@ export function findMentions(conversation: Conversation, agreements: Agreement[]
       .flatMap(({ clauses }) => clauses)
       .filter((clause) => !isStartStatement(clause)),
   );
-  const amounts = findAmounts(conversation.clauses);
+  // In a promise, "within the hour" is a deadline.
+  const amounts = findAmounts(conversation.clauses).filter(
+    (amount) =>
+      !agreementClauses.has(amount.clause) || !overlapsRanges(amount, amount.clause.dates),
+  );
   return {
     hours: amounts.filter(({ topic }) => topic === 'hours'),
     travel: amounts.filter(({ topic }) => topic === 'travel'),

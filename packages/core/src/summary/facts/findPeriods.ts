@@ -38,7 +38,8 @@ function isInPeriodList(clause: Clause, date: DateMention): boolean {
 }
 
 function hasRecurrenceCue(clause: Clause, date: DateMention): boolean {
-  if ([ONLY, EXCEPTION, PART_OF_DAY, HABIT].some((cue) => cue.occursIn(clause))) return true;
+  if (HABIT.occursIn(clause.sentence)) return true;
+  if ([ONLY, EXCEPTION, PART_OF_DAY].some((cue) => cue.occursIn(clause))) return true;
   return isScheduleAsked(clause) && RECURRENCE_LEAD_IN.matchBefore(clause, date.start) !== null;
 }
 

@@ -24,13 +24,15 @@ import type { StartMention } from './Mention';
 type ContextualDate = DateMention & ValueContext;
 
 /** A date stays under discussion for this many utterances, and while it is among the last few. */
-const MAX_UTTERANCE_DISTANCE = 2;
+const MAX_UTTERANCE_DISTANCE = 4;
 const RECENT_MENTION_COUNT = 3;
 
 /** Returns the date that "the 12th" or "the day after" in `clause` is relative to. */
 function findDiscussedDate(clause: Clause, earlier: StartMention[]): DateMention | null {
   const latest = earlier
     .slice(-RECENT_MENTION_COUNT)
+    // The day on which the job ends says nothing about the month in which it starts.
+    .filter((mention) => mention.clause.side === 'remote' || mention.relation === 'from')
     .findLast(({ date }) => date.kind !== 'immediate' && (date.startDate ?? date.monthStart));
   const isRecent = latest && getUtteranceDistance(latest.clause, clause) <= MAX_UTTERANCE_DISTANCE;
   return isRecent ? latest.date : null;

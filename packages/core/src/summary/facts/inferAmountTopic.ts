@@ -84,15 +84,12 @@ function findRepeatedTopic(
   return answersNewQuestion ? undefined : named.findLast((amount) => amount.value === value)?.topic;
 }
 
-/** "Twenty minutes. Oh, and about the hours, make that 34." */
-function findLatestTopic(clause: Clause, latest: Amount): AmountTopic {
-  const otherTopic = latest.topic === 'hours' ? 'travel' : 'hours';
-  const returnsToOther = listSiblingClauses(
-    clause,
-    Math.max(latest.clause.index - clause.index + 1, -MAX_CLAUSE_DISTANCE),
-    -1,
-  ).some((sibling) => RETURN_TO_TOPIC[otherTopic].occursIn(sibling));
-  return returnsToOther ? otherTopic : latest.topic;
+/** Returns the topic last named since `latest`: "Twenty minutes. Oh, and the hours, make that 34." */
+function findNamedTopic(clause: Clause, latest: Amount | undefined): AmountTopic | undefined {
+  return listSiblingClauses(clause, -MAX_CLAUSE_DISTANCE, -1)
+    .filter(({ index }) => index > (latest?.clause.index ?? -1))
+    .flatMap((sibling) => AMOUNT_TOPICS.filter((topic) => RETURN_TO_TOPIC[topic].occursIn(sibling)))
+    .at(-1);
 }
 
 /** "Do you want forty again?" opens the subject of hours, unless it follows a travel question. */
@@ -121,9 +118,9 @@ export function inferAmountTopic(
   const readBackTopic = AMOUNT_TOPICS.find((topic) => isReadBack(clause, topic));
   if (readBackTopic) return readBackTopic;
   const latest = earlier.at(-1);
-  if (latest?.clause.utterance === clause.utterance) {
-    return findLatestTopic(clause, latest);
-  }
+  const namedTopic = findNamedTopic(clause, latest);
+  if (namedTopic) return namedTopic;
+  if (latest?.clause.utterance === clause.utterance) return latest.topic;
   if (asksForRequestedHours(clause, number)) return 'hours';
   const topic = findAskedTopic(clause, value, earlier) ?? findActiveTopic(clause, earlier);
   if (topic) return topic;

@@ -26,6 +26,13 @@ export const HOUR_UNIT = new Vocabulary({
   nl: 'uur*, uren*, urig*, u',
 });
 
+export const MINUTE_UNIT = new Vocabulary({ en: 'minute*, mins', nl: 'minu*' });
+
+export const DISTANCE_UNIT = new Vocabulary({
+  en: 'km, kilomet*, mile, miles',
+  nl: 'km, kilomet*',
+});
+
 /** Directly after an amount, shows that it is not weekly hours or a travel time. */
 export const OTHER_UNIT = new Vocabulary({
   en: `euro, euros, percent, km, kilomet*, mile, miles, kilo, kilos, year, years, people, degrees,
@@ -43,11 +50,17 @@ export const OTHER_UNIT = new Vocabulary({
 export const NON_AMOUNT_LEAD_IN = new Vocabulary({
   en: `i (am|was) [now|already|almost], (in|from|of|for) week, this, which, other, good, nice,
     hundred [and],
-    (till|since) [#], (in|until) #, (you are|he is|she is) [only]`,
+    (till|since) [#], (come|am|be) back, (in|until) #, (you are|he is|she is) [only]`,
   nl: `ik (ben|was|word) [nu|al|bijna], ben ik, (in|vanaf|van|voor) week, sinds, (in|tot) #,
     (kilometer|kilometertje|km|euro|jaar|jaartje|dag|week|maand|man|graad) of, (je|u) bent [pas],
     honderd`,
 });
+
+/** Makes a number of hours a delay: "within 24 hours". */
+export const DELAY_LEAD_IN = new Vocabulary({ en: 'within, ^ in', nl: 'binnen, ^ over' });
+
+/** Makes a small number without a unit a time of day: "after ten". */
+export const TIME_LEAD_IN = new Vocabulary({ en: '^ [not|only] (after|before)', nl: 'na' });
 
 /** Makes Dutch "tien uur" a time of day. */
 export const CLOCK_LEAD_IN = new Vocabulary({
@@ -105,6 +118,12 @@ export const COMPARATIVE_CHOICE = {
   last: new Vocabulary({ en: 'the (second|latter|last)', nl: '(de|die|het|dat) (tweede|laatste)' }),
 };
 
+/** Function words that can still tell two vacancies apart. */
+export const OPTION_NAME = new Vocabulary({
+  en: 'weekend*, days, morning*, afternoon*, evening*, night*',
+  nl: 'weekend*, ochtend*, middag*, avond*, nacht*',
+});
+
 /** Wants to keep the amount that was just called the current one. */
 export const SAME_AMOUNT = new Vocabulary({
   en: `the same, same again, keep (it|that|those), stay (at|on|with) that,
@@ -137,8 +156,8 @@ export const DISMISSAL = new Vocabulary({
 
 /** After talk of money, a bare number is money too. */
 export const MONEY = new Vocabulary({
-  en: 'euro, euros, earn, wage, salary, rate, cents, cent',
-  nl: 'euro, verdien, verdienen, uurloon, salaris, tarief, cent',
+  en: 'euro, euros, earn, wage, salary, rate, cents, cent, # (an|per) hour',
+  nl: 'euro, verdien, verdienen, uurloon, salaris, tarief, cent, # per uur',
 });
 
 export const COUNTED_NOUN = new Vocabulary({
@@ -148,8 +167,8 @@ export const COUNTED_NOUN = new Vocabulary({
 });
 
 export const RANGE_END_LEAD_IN = new Vocabulary({
-  en: 'between ... and, from ... to',
-  nl: 'tussen ... en [de], van ... (tot|naar)',
+  en: 'between ... and, from ... to, # maybe',
+  nl: 'tussen ... en [de], van ... (tot|naar), # misschien',
 });
 
 /** Verbs that look like a COUNTED_NOUN: "thirty-two leaves my Fridays free". */

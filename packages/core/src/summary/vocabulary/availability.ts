@@ -25,6 +25,12 @@ export const OTHER_START = new Vocabulary({
     gesprek, intake, afspraak, bellen, eraan, ermee`,
 });
 
+/** The date in the clause is that of another phone call. */
+export const NEXT_CALL = new Vocabulary({
+  en: '(call|ring|phone|try) (me|you)',
+  nl: 'bel, belt, bellen, terugbellen, probe* ... opnieuw',
+});
+
 export const START_PREPOSITION = new Vocabulary({
   en: '(from|as of|as from|starting|since) [on] [about|around] [the], with effect from [the], as',
   nl: '(vanaf|per|met ingang van) [ongeveer] [de], ^ van',
@@ -65,8 +71,9 @@ export const NOW = new Vocabulary({
     anytime, ^ [oh|well] yesterday, already (free|available), directly, as soon as, i can now,
     ^ now, as (of|from) now`,
   nl: `nu [al] (beschikbaar|vrij|beginnen|starten), ^ [o|nou|ja|eigenlijk] nu [al|eigenlijk] $,
-    wanneer ${NL.you} [maar] (wilt|wil|willen), (elk|ieder) moment, [het] liefst gisteren, gelijk,
-    al (vrij|beschikbaar), ik kan nu, (vanaf|per) nu`,
+    wanneer ${NL.you} [maar] (wilt|wil|willen), (elk|ieder) moment, [het] liefst gisteren,
+    ^ [_] gelijk $, gelijk (beginnen|starten|aan de slag), kan gelijk,
+    al (vrij|beschikbaar), ik kan (nu|nou al), (vanaf|per) nu`,
 });
 
 export const NOTICE_PERIOD = new Vocabulary({ en: 'notice', nl: `opzegtermijn, opzeggen, opzeg` });

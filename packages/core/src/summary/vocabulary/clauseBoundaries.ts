@@ -86,8 +86,9 @@ export const EMBEDDING_VERB = new Vocabulary({
 /** The words around a comma that does not separate clauses: "Monday, 15 March". */
 export const PHRASE_WITH_COMMA = new Vocabulary({
   en: `${EN.weekday} (${EN.weekday}|the #|# [of] ${EN.month}|${EN.month}|next week),
-    week ${EN.weekday}`,
-  nl: `${NL.weekday} (${NL.weekday}|de #|# ${NL.month}), week ${NL.weekday}`,
+    week ${EN.weekday}, # maybe #`,
+  nl: `${NL.weekday} (${NL.weekday}|de #|# ${NL.month}), week ${NL.weekday},
+    # misschien #`,
 });
 
 /** The middle item of a list. */

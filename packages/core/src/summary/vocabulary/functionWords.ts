@@ -70,5 +70,5 @@ export const FUNCTION_WORD = new Vocabulary({
     verdeeld, vooruit, gemiddeld, gauw, dik, dikke, absolute, altijd, nachts, morgens, slimmer,
     verstandiger, blijft, blijven, ietsje, ietsjes, echte, mooier, merci, daarmee, ermee, daarvan,
     daarop, erop, daarvoor, ervoor, daarin, erbij, daarbij, orde, dachten, dagje, verander,
-    wijzig, allee, awel, ten, hoogste, enkel, intussen, geworden`,
+    wijzig, allee, awel, ten, hoogste, enkel, intussen, geworden, welletjes`,
 });

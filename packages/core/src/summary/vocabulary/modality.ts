@@ -49,10 +49,10 @@ export const PAST_TENSE = new Vocabulary({
 export const POLITE_PAST = new Vocabulary({
   en: `(was|were|had been) (thinking|hoping|wondering|looking for|aiming), had ... in mind,
     had hoped, if it (was|were) up to me, (had|would) thought, did you say,
-    had (said|asked|told|put), would have, told you,
+    had (said|asked|told|put), would have, told you, ^ was (that|it) #,
     we (had|said) ... (down|booked|planned|for the), i did (say|ask|tell), did we (agree|say)`,
   nl: `(zat|had) ... (denken|gedacht|gedachten|gehoopt|hoofd), had [ik] graag, zei (je|u), had ...
-    (gezegd|aangegeven|gevraagd|opgegeven|willen|kunnen), hadden ... (staan|gepland|afgesproken),
+    (gezegd|aangegeven|gevraagd|opgegeven|gewild|willen|kunnen), hadden ... (staan|gepland|afgesproken),
     (is|zijn) [wel|echt|meer dan] zat, # [uur] zat $, hadden we ... afgesproken`,
 });
 
@@ -114,10 +114,11 @@ export const EXCEEDING = new Vocabulary({
 
 /** Marks what the speaker would put up with, as opposed to what they ask for. */
 export const CONCESSION = new Vocabulary({
-  en: `if (needed|necessary|need be|i (must|have to)|it is busy), occasionally, now and then,
+  en: `if (needed|necessary|need be|i (must|have to)|it is busy|they (prefer|insist)),
+    occasionally, now and then,
     sometimes, once in a while, busy (weeks|periods), in the (summer|holidays), peak`,
   nl: `desnoods, als het [echt] (moet|nodig|druk), af en toe, soms, incidenteel, een keer,
-    in de (zomer|vakantie*), drukke, in geval van nood`,
+    in de (zomer|vakantie*), drukke, in geval van nood, # [uur] (mag|kan) ook $`,
 });
 
 export const CURRENT_SITUATION = new Vocabulary({
@@ -153,6 +154,12 @@ export const THIRD_PARTY = new Vocabulary({
 export const PREFERENCE = new Vocabulary({
   en: 'prefer*, ideal*, rather, better, nicer, nice, best, perfect',
   nl: 'liefst, liever, voorkeur, ideaal, idealiter, beter, fijner, mooi, mooier, perfect',
+});
+
+/** Denies the value directly after it. */
+export const INABILITY = new Vocabulary({
+  en: 'i (can|will|do) not [want to] (work|start|begin|do|want|travel) [from|on]',
+  nl: '(ik (kan|wil)|(kan|wil) ik) (geen|niet (op|per|vanaf))',
 });
 
 export const REJECTED_ALTERNATIVE = new Vocabulary({

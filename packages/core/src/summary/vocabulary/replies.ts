@@ -79,7 +79,7 @@ export const HESITATION = new Vocabulary({
 export const FALSE_NEGATION = new Vocabulary({
   en: `no (problem|worries|bother|trouble|issue|rush|hurry), not [be] (a|an|any) (problem|issue),
     why not, (do|would) not mind, (does|would) not (matter|bother|say no), not (bad|too bad|far|too far), or not,
-    (no|not) [any|much|a minute] (more|longer|further|later|earlier|sooner) [than that] $,
+    (no|not) [any|much|a minute] (more|over|longer|further|later|earlier|sooner) [than that] $,
     (no|not) (later than|(longer|further) than $), do not (forget|worry),
     (is|do|are|does|can|will|did) not (it|you|i|we|they) $, not before $, if not,
     (more|longer) (is not possible|i can not), no hardship, no more no less,
@@ -98,7 +98,7 @@ export const FALSE_NEGATION = new Vocabulary({
 
 /** Rules out the date or the amount in its clause. */
 export const NEGATION = new Vocabulary({
-  en: `not, never, impossible, unable, unacceptable, no (earlier|sooner) than,
+  en: `not, never, impossible, unable, unacceptable, no more # hours, no (earlier|sooner) than,
     difficult, tricky, (is|be) hard, a problem,
     no (good|way|chance|longer), unavailable, except, apart from, instead of, rather than, too
     (much|many|far|long|little|few|early|late|soon|short|tight|heavy|busy),

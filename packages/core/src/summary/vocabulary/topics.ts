@@ -62,7 +62,8 @@ export const START_TOPIC = new Vocabulary({
     (allowed|able|cleared|free) to (start|begin), first possible (day|date), day ... your first $,
     (someone|somebody) (on|by) the #, when (can|could|may) (they|we) expect you`,
   nl: `(wanneer|snel|datum|vroegst|dag) ... (beginnen|starten|beschikbaar|aan de slag|aan het werk
-    |inzetbaar|vrij), (vanaf|per) wanneer, (vanaf|per) welke, startdatum, ingangsdatum,
+    |inzetbaar), (wanneer|snel|datum|vroegst) ... vrij,
+    (vanaf|per) wanneer, (vanaf|per) welke, startdatum, ingangsdatum,
     begindatum, (kun|kan|kunt|zou|wil|wilt) ${NL.you} ... (beginnen|starten|aan de slag),
     opzegtermijn, beschikbaarheid, beschikbaar, eerste werkdag, wanneer (kun|kan|kunt|zou)
     ${NL.you} [weer] [kunnen] [werken] $, wanneer (loopt|eindigt|stopt) ... contract,

@@ -10,6 +10,12 @@ export const VALUE_LEAD_IN = new Vocabulary({
     (meer|langer|minder) dan, nee, sorry, eigenlijk, wacht, zeg, doe, geen, in plaats van, behalve`,
 });
 
+/** Between two values, opens the thing that the second belongs to: "and a library job for 28". */
+export const NEXT_ITEM = new Vocabulary({
+  en: '(and|or) (a|an|the|one) _',
+  nl: '(en|of) (een|de|het|eentje) _',
+});
+
 /** The whole text between two values, when it denies the second: "32, not 40". */
 export const CONTRAST = new Vocabulary({
   en: `^ [(a|per) week|only] [and|but|so] [definitely|certainly|just] (not|never) [on|in|at|from]

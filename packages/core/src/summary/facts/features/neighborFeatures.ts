@@ -1,10 +1,4 @@
-import {
-  getUtteranceDistance,
-  listContentWords,
-  listOpeningClauses,
-} from '../../conversation/segments';
-import { isNegated } from '../../conversation/stance';
-import { COMPARATIVE_CHOICE } from '../../vocabulary/amounts';
+import { getUtteranceDistance } from '../../conversation/segments';
 import type { Mention } from '../Mention';
 import type { ClassifiedMention, Role } from '../roles/Role';
 import type { Features } from './Features';
@@ -39,38 +33,6 @@ function listNeighborCues(mention: ClassifiedMention, neighbors: ClassifiedMenti
   ];
 }
 
-/** Returns the option that a reply such as "the bigger one" or "the one in Soest" picks. */
-function findChosenOption(options: Mention[]): Mention | undefined {
-  const reply = listOpeningClauses(options[0]?.clause.utterance.next).filter(
-    (clause) => !isNegated(clause),
-  );
-  const ascending = options.toSorted((left, right) =>
-    compareValues(left, right) === 'higher' ? -1 : 1,
-  );
-  const choices = [
-    { words: COMPARATIVE_CHOICE.larger, option: ascending.at(-1) },
-    { words: COMPARATIVE_CHOICE.smaller, option: ascending[0] },
-    { words: COMPARATIVE_CHOICE.middle, option: ascending.slice(1, -1)[0] },
-    { words: COMPARATIVE_CHOICE.first, option: options[0] },
-    { words: COMPARATIVE_CHOICE.last, option: options.at(-1) },
-  ];
-  const choice = choices.find(({ words }) => reply.some((clause) => words.occursIn(clause)));
-  if (choice) return choice.option;
-  const replyWords = reply.flatMap(({ contentWords }) => contentWords);
-  const named = options.filter(({ scope }) =>
-    listContentWords(scope).some((word) => replyWords.includes(word)),
-  );
-  return named.length === 1 ? named[0] : undefined;
-}
-
-function listChoiceCues(mention: Mention, neighbors: Mention[]): string[] {
-  if (mention.clause.side === 'remote') return [];
-  const options = neighbors.filter(({ clause }) => clause.utterance === mention.clause.utterance);
-  const chosen = options.length > 1 ? findChosenOption(options) : undefined;
-  if (!chosen) return [];
-  return [chosen === mention ? 'isChosen' : 'isNotChosen'];
-}
-
 /** Relates `mention`, which is `mentions[index]`, to the mentions of the same fact around it. */
 export function listNeighborFeatures(
   mention: ClassifiedMention,
@@ -84,6 +46,5 @@ export function listNeighborFeatures(
   return {
     earlierMentions: listNeighborCues(mention, earlier.toReversed()),
     laterMentions: listNeighborCues(mention, later),
-    choice: listChoiceCues(mention, [...earlier, mention, ...later]),
   };
 }

@@ -38,7 +38,13 @@ function listAmountCues({
 }
 
 function listStartCues({ clause, value, date }: StartMention, today: string): string[] {
-  const cues = [`kind ${date.kind}`, ...listFlags({ hasClockTime: clause.clockTimes.length > 0 })];
+  const cues = [
+    `kind ${date.kind}`,
+    ...listFlags({
+      hasClockTime: clause.clockTimes.length > 0,
+      hasContentWord: clause.contentWords.length > 0,
+    }),
+  ];
   if (value === null) return [...cues, 'hasNoDay'];
   const day = parseISO(value);
   const dayCount = differenceInCalendarDays(day, parseISO(today));

@@ -7,6 +7,7 @@ export type Role =
   | 'answer'
   | 'bare'
   | 'bareAnswer'
+  | 'chosen'
   | 'concession'
   | 'conclusion'
   | 'correction'

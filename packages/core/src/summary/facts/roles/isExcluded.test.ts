@@ -39,6 +39,18 @@ test('keeps a proposal when "no" answers whether it is a problem', () => {
   expect(listOptionValues('U: Is 45 minutes a problem? R: No.', 'travel')).toEqual([45]);
 });
 
+test('excludes a vague date beside the exact day', () => {
+  const script = 'U: When can you start? R: After Easter, the 31st of March.';
+
+  expect(listOptionValues(script, 'start')).toEqual(['2027-03-31']);
+});
+
+test('excludes the day of another phone call', () => {
+  const script = 'U: When can you start? R: Can a person call me on Monday?';
+
+  expect(listOptionValues(script, 'start')).toEqual([]);
+});
+
 test('excludes the start of a range', () => {
   const script = 'R: I could commute between 45 minutes and an hour.';
 

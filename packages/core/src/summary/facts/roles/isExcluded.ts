@@ -1,30 +1,25 @@
-import type { Utterance } from '../../conversation/Conversation';
-import { listContentWords, listOpeningClauses } from '../../conversation/segments';
-import { getStance, isAgreement, isNegated } from '../../conversation/stance';
-import { isReadBack } from '../../conversation/topics';
+import { listContentWords } from '../../conversation/segments';
+import { isAsked } from '../../conversation/topics';
+import { DESCRIPTION, RANGE_END_LEAD_IN } from '../../vocabulary/amounts';
+import { NEXT_CALL } from '../../vocabulary/availability';
 import {
-  COMPARATIVE_CHOICE,
-  DESCRIPTION,
-  RANGE_END_LEAD_IN,
-  SAME_AMOUNT,
-} from '../../vocabulary/amounts';
-import { PREFERENCE, REJECTED_ALTERNATIVE, UPPER_LIMIT, WISH } from '../../vocabulary/modality';
-import { AFFIRMATION, APPROVAL, CORRECTION } from '../../vocabulary/replies';
+  INABILITY,
+  PREFERENCE,
+  REJECTED_ALTERNATIVE,
+  UPPER_LIMIT,
+  WISH,
+} from '../../vocabulary/modality';
+import { CORRECTION } from '../../vocabulary/replies';
 import { isTerse } from './isExplicit';
+import { isUnacceptedProposal } from './isUnacceptedProposal';
 import type { ClassifiedMention, Role } from './Role';
 
-const FIRM_ROLES: Role[] = ['limit', 'wish', 'bareAnswer'];
-const ACCEPTANCE_CUES = [
-  AFFIRMATION,
-  APPROVAL,
-  WISH,
-  SAME_AMOUNT,
-  ...Object.values(COMPARATIVE_CHOICE),
-];
+const FIRM_ROLES: Role[] = ['limit', 'wish', 'bareAnswer', 'startPhrase', 'startStatement'];
 
-/** "I can't start on 14 June." With more words, the negation can be about something else. */
-function isDenied({ role, scope, clause }: ClassifiedMention): boolean {
-  return role === 'ruledOut' && !clause.isQuestion && listContentWords(scope).length <= 1;
+/** "I can't start on 14 June." Among more words, a negation can be about something else. */
+function isDenied({ role, scope, before, clause }: ClassifiedMention): boolean {
+  if (role !== 'ruledOut' || clause.isQuestion) return false;
+  return listContentWords(scope).length <= 1 || INABILITY.matchBefore(before) !== null;
 }
 
 /** "I can start on 1 November. On second thought, 1 November won't work." */
@@ -48,31 +43,16 @@ function isRejectedAlternative({ clause, start }: ClassifiedMention): boolean {
   return REJECTED_ALTERNATIVE.matchBefore(clause, start) !== null;
 }
 
-/** "Can you start on 8 November?" "No, I can't." */
-function isRefusedProposal({ clause }: ClassifiedMention): boolean {
-  const { side, isQuestion, utterance } = clause;
-  const isFinalQuestion = side === 'user' && isQuestion && clause === utterance.clauses.at(-1);
-  return isFinalQuestion && getStance(utterance.next) === 'refused';
+/** The "after Easter" in "after Easter, the 31st of March". */
+function isVagueBesideDay(mention: ClassifiedMention, other?: ClassifiedMention): boolean {
+  if (mention.value !== null || mention.role === 'correction' || !other?.value) return false;
+  return other.clause.sentence === mention.clause.sentence && isFirmAnswer(other);
 }
 
-function showsAcceptance(reply: Utterance | undefined): boolean {
-  const stance = getStance(reply);
-  if (isAgreement(stance)) return true;
-  if (stance === 'undecided') return false;
-  return listOpeningClauses(reply).some(
-    (clause) =>
-      !clause.isQuestion &&
-      !isNegated(clause) &&
-      ACCEPTANCE_CUES.some((cue) => cue.occursIn(clause)),
-  );
-}
-
-/** The user's value is the candidate's only when it repeats an answer, or a later reply accepts. */
-function isUnacceptedProposal({ clause, topic }: ClassifiedMention): boolean {
-  if (clause.side === 'remote' || isReadBack(clause, topic)) return false;
-  const reply = clause.utterance.next;
-  const secondReply = reply?.next?.next;
-  return ![reply, secondReply].some(showsAcceptance);
+/** "Sunday" among the candidate's working days, or in "can you call me on Sunday?". */
+function isOtherDay({ topic, role, clause, scope }: ClassifiedMention): boolean {
+  if (topic !== 'start' || FIRM_ROLES.includes(role)) return false;
+  return (role === 'recurring' && isAsked(clause, 'schedule')) || NEXT_CALL.occursIn(scope);
 }
 
 /** The 40 in "from 40 to 32 hours", and the 45 in "between 45 minutes and an hour". */
@@ -116,8 +96,9 @@ export function isExcluded(
     isWithdrawn(mention, next) ||
     isOnlyCurrent(mention) ||
     isRejectedAlternative(mention) ||
-    isRefusedProposal(mention) ||
     isUnacceptedProposal(mention) ||
+    [previous, next].some((other) => isVagueBesideDay(mention, other)) ||
+    isOtherDay(mention) ||
     startsRange(mention, next) ||
     isConcessionAfterWish(mention, previous) ||
     isWithinTravelLimit(mention, previous)

@@ -6,9 +6,12 @@ import { TRAVEL_TOPIC, WORKING } from '../../vocabulary/topics';
 import type { ClassifiedMention, Role } from './Role';
 
 const MAX_TERSE_TOKEN_COUNT = 25;
+/** "I will take the bigger one." */
+const MAX_CHOICE_TOKEN_COUNT = 6;
 const ASSERTING_ROLES: Role[] = [
   'answer',
   'bareAnswer',
+  'concession',
   'correction',
   'earliestDay',
   'limit',
@@ -33,10 +36,14 @@ export function isTerse(utterance: Utterance | undefined): boolean {
 export function isExplicit(mention: ClassifiedMention): boolean {
   const { clause, topic, role } = mention;
   const { utterance, isQuestion } = clause;
+  if (role === 'chosen') return (utterance.next?.tokens.length ?? 0) <= MAX_CHOICE_TOKEN_COUNT;
   if (!ASSERTING_ROLES.includes(role) || !isTerse(utterance)) return false;
   if (clause.side === 'user') {
     return isQuestion && isTerse(utterance.next) && isAgreement(getStance(utterance.next));
   }
-  const needsQuestion = mention.topic !== 'start' && mention.source === 'context';
-  return !isQuestion && (isAsked(clause, topic) || (!utterance.previous && !needsQuestion));
+  if (isQuestion) return false;
+  if (isAsked(clause, topic)) return true;
+  const lacksUnit = mention.topic !== 'start' && mention.source === 'context';
+  const isInScreening = !utterance.previous || utterance.prompt.topics.length > 0;
+  return isInScreening && !lacksUnit;
 }
