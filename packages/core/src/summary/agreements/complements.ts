@@ -12,7 +12,7 @@ import { PREVERBAL_IDIOM } from '../vocabulary/todoWords';
 import type { Action } from './parseAction';
 
 /** Returns true when the verb's object is a thing rather than a person or a question. */
-export function takesThing({ verbClass }: Action): boolean {
+export function takesInanimateObject({ verbClass }: Action): boolean {
   return verbClass !== 'contact' && verbClass !== 'inquiry';
 }
 
@@ -38,7 +38,7 @@ export function getMainClause(words: Segment): Segment {
 }
 
 /** Returns true when a noun or "it" comes before the first preposition. */
-export function hasThingObject(words: Segment): boolean {
+export function hasInanimateObject(words: Segment): boolean {
   const boundary =
     PREVERBAL_IDIOM.matchAt(words, 1) ??
     PREPOSITION.findFirst(words) ??

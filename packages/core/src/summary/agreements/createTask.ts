@@ -6,7 +6,7 @@ import { DELIVERABLE } from '../vocabulary/nouns';
 import { LACK } from '../vocabulary/speechActs';
 import { BASE_FORMS } from '../vocabulary/verbs';
 import { type Agreement, createAgreement } from './Agreement';
-import { hasPronounObject, takesThing } from './complements';
+import { hasPronounObject, takesInanimateObject } from './complements';
 import type { TaskMention } from './findContinuedTask';
 import { isAboutWork } from './isTask';
 import { listKeywords, listPrecedingClauses } from './references';
@@ -57,7 +57,7 @@ function needsReferent(mention: TaskMention): boolean {
   const { verbClass, kind, complement } = mention.act;
   const isVague = verbClass === 'light' || kind === 'need' || complement.tokens.length === 0;
   if (isDatedUnlistedWork(mention)) return false;
-  return isVague && takesThing(mention.act) && !namesObject(mention);
+  return isVague && takesInanimateObject(mention.act) && !namesObject(mention);
 }
 
 /** Starts a task, or returns null when the act has no subject of its own and refers to none. */
@@ -66,7 +66,8 @@ export function createTask(mention: TaskMention, conversation: Conversation): Ag
   if (isPrivatePlan(mention)) return null;
   if (needsReferent(mention) && !isGrounded(mention, conversation)) return null;
   const usesReferent =
-    takesThing(act) && (keywords.length === 0 || hasPronounObject(act) || !namesObject(mention));
+    takesInanimateObject(act) &&
+    (keywords.length === 0 || hasPronounObject(act) || !namesObject(mention));
   return {
     ...createAgreement(getAssignee(act), act.clause),
     referent: referent?.phrase ?? null,

@@ -21,7 +21,7 @@ import {
   VERB_SPELLINGS,
 } from '../vocabulary/todoWords';
 import { SENDING_VERBS } from '../vocabulary/verbIdioms';
-import { getMainClause, hasPronounObject, hasThingObject } from './complements';
+import { getMainClause, hasPronounObject, hasInanimateObject } from './complements';
 import { describeNoun } from './describeNoun';
 import { type DescriptionContext, resolvePronouns } from './resolvePronouns';
 import { selectWords } from './selectWords';
@@ -52,7 +52,7 @@ function describeOmittedObject(
   context: DescriptionContext,
 ): string {
   const { referent, subject, style } = context;
-  if (hasThingObject(words) || PARTICLE_OBJECT.occursIn(words)) return '';
+  if (hasInanimateObject(words) || PARTICLE_OBJECT.occursIn(words)) return '';
   if (act.verbClass === 'contact') return describeOmittedPerson(act, words, context);
   const object = referent ? describeNoun(referent, style === 'sentence') : (subject ?? '');
   if (act.verbClass === 'inquiry') {
@@ -93,7 +93,7 @@ function findDutchVerbIndex(words: Segment): number {
   const hasLateObject = DETERMINER.findAll(mainClause).some(
     (determiner) => determiner.start > start && !PREPOSITION.matchBefore(words, determiner.start),
   );
-  if (!hasLateObject || hasThingObject(words)) return start;
+  if (!hasLateObject || hasInanimateObject(words)) return start;
   const startsWithAdjunct = PREPOSITION.matchAt(words, start) && !PURPOSE_START.occursIn(words);
   return startsWithAdjunct ? words.tokens.length : start;
 }

@@ -79,3 +79,15 @@ test.each(
 )('resolves a pronoun to a belonging (%s): %s', (language, script, expected) => {
   expect(listActionItems(script, language)).toEqual([expected]);
 });
+
+test('omits the question when the task text leaves too few characters for it', () => {
+  const script =
+    "R: Is there parking near the site for temps? U: I don't know. I'll ask the regional " +
+    'logistics planning department team leader and the assistant warehouse operations ' +
+    'supervisor tomorrow.';
+
+  expect(listActionItems(script, 'en')).toEqual([
+    'user 01-14 Ask the regional logistics planning department team leader and the assistant ' +
+      'warehouse operations supervisor',
+  ]);
+});

@@ -5,7 +5,7 @@ import { SUBJECT_LEAD_IN } from '../vocabulary/actionWords';
 import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { QUESTION_HANDOVER } from '../vocabulary/speechActs';
 import type { Agreement } from './Agreement';
-import { hasPronounObject, takesThing } from './complements';
+import { hasPronounObject, takesInanimateObject } from './complements';
 import { listKeywords } from './references';
 import type { SpeechAct } from './SpeechAct';
 
@@ -17,7 +17,7 @@ export function handsOverQuestion({ clause }: SpeechAct): boolean {
 }
 
 function promisesAnswer(act: SpeechAct): boolean {
-  if (!takesThing(act) || handsOverQuestion(act)) return true;
+  if (!takesInanimateObject(act) || handsOverQuestion(act)) return true;
   return hasPronounObject(act) && ['do', 'doen', 'doorgeven'].includes(act.verb);
 }
 

@@ -6,7 +6,7 @@ import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { DELIVERABLE, GENERIC_DELIVERABLE } from '../vocabulary/nouns';
 import { ADDITION } from '../vocabulary/speechActs';
 import { type Agreement, getLastClause } from './Agreement';
-import { hasPronounObject, takesThing } from './complements';
+import { hasPronounObject, takesInanimateObject } from './complements';
 import type { Referent } from './findReferent';
 import { countSharedKeywords, listKeywords } from './references';
 import type { SpeechAct } from './SpeechAct';
@@ -76,7 +76,7 @@ function confirmsOffer(task: Agreement, mention: TaskMention): boolean {
   const isOpenOffer = task.isAgreed && !task.date && task.acts.every((act) => act.kind === 'offer');
   const isNextPromise = kind === 'commitment' && getDistance(task, mention) === 2;
   if (!isOpenOffer || !isNextPromise || !mention.date || ADDITION.occursIn(clause)) return false;
-  return takesThing(mention.act) && isSameWork(task, mention);
+  return takesInanimateObject(mention.act) && isSameWork(task, mention);
 }
 
 /** "I'll ask the client" and "I'll call you back" are one task, unless each has its own day. */
@@ -106,7 +106,7 @@ function completesPreparation({ acts, date }: Agreement, { act }: TaskMention): 
   const isPurpose = [PERSON_PRONOUN, EMBEDDED_QUESTION_START].some((cue) =>
     cue.matchAt(act.complement, 0),
   );
-  if (!takesThing(act) && isPurpose) return true;
+  if (!takesInanimateObject(act) && isPurpose) return true;
   return date === null && first.verbClass !== 'transfer' && first.verbClass !== 'contact';
 }
 
@@ -154,7 +154,7 @@ function isPronounTarget(task: Agreement, mention: TaskMention): boolean {
   const { verbClass } = mention.act;
   const distance = getDistance(task, mention);
   const isCompatible = isSameWork(task, mention) && !isOtherDay(task, mention);
-  if (verbClass === 'contact') return isCompatible && !task.acts.every(takesThing);
+  if (verbClass === 'contact') return isCompatible && !task.acts.every(takesInanimateObject);
   if (hasListenerObject(mention.act)) {
     return task.acts.some(({ verb }) => verb === mention.act.verb);
   }
@@ -165,7 +165,7 @@ function isPronounTarget(task: Agreement, mention: TaskMention): boolean {
   if (isOnlyMentioned && distance > 1 && !isSameWork(task, mention)) return false;
   const isRefused = !task.isAgreed && getStance(task.clauses[0].utterance.next) === 'refused';
   if (isRefused && distance > 1 && mention.date === null) return false;
-  if (verbClass === 'inquiry') return !task.acts.every(takesThing) || distance === 0;
+  if (verbClass === 'inquiry') return !task.acts.every(takesInanimateObject) || distance === 0;
   return !refersToNewerSubject(task, mention);
 }
 

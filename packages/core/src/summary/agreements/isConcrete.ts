@@ -6,7 +6,7 @@ import { LEAVING_JOB, OBLIGATION_OR_WISH } from '../vocabulary/nonTasks';
 import { DELIVERABLE, PARTY, WORKED_HOURS } from '../vocabulary/nouns';
 import { DO_VERBS, TELEPHONING_VERBS } from '../vocabulary/verbIdioms';
 import type { Agreement } from './Agreement';
-import { hasPronounObject, hasThingObject } from './complements';
+import { hasPronounObject, hasInanimateObject } from './complements';
 import { isPromised } from './findContinuedTask';
 import type { SpeechAct } from './SpeechAct';
 
@@ -21,7 +21,7 @@ function isVague(act: SpeechAct): boolean {
   if (act.verbClass === 'inquiry') {
     return COLLECTIVE_SUBJECT.occursIn(act.clause) && !PARTY.occursIn(act.complement);
   }
-  return hasPronounObject(act) || !hasThingObject(act.complement);
+  return hasPronounObject(act) || !hasInanimateObject(act.complement);
 }
 
 /** Returns true when the other side waits for a result: a document, a call or an answer. */
@@ -65,7 +65,7 @@ function isConcreteWithoutDate(task: Agreement): boolean {
 }
 
 /** "I must return the truck first" explains a start date, and "I want to get a diploma" is a wish. */
-function isOwnAffair(act: SpeechAct): boolean {
+function isPersonalTask(act: SpeechAct): boolean {
   const { clause, kind, verbClass } = act;
   if (ADDRESSEE.occursIn(act.complement)) return false;
   const explainsStart = clause.side === 'remote' && (kind === 'offer' || isAsked(clause, 'start'));
@@ -82,7 +82,7 @@ function isConcreteAppointment({ time, keywords, clauses }: Agreement): boolean 
 export function isConcrete(agreement: Agreement): boolean {
   const { assignee, acts, date, isAgreed } = agreement;
   if (assignee === 'both') return !isAgreed || isConcreteAppointment(agreement);
-  if (acts.every(isOwnAffair)) return false;
+  if (acts.every(isPersonalTask)) return false;
   if (assignee === 'user' && acts.every(({ kind }) => kind === 'mention')) return false;
   return date !== null || isConcreteWithoutDate(agreement);
 }

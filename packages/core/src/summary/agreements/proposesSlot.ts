@@ -15,7 +15,7 @@ import {
 import { HABIT } from '../vocabulary/modality';
 import { WORKING } from '../vocabulary/topics';
 import { type Agreement, getLastClause } from './Agreement';
-import { takesThing } from './complements';
+import { takesInanimateObject } from './complements';
 import { listPrecedingClauses } from './references';
 
 /** An invitation stands, whatever its reason. Any other meeting beside a sensitive term is private. */
@@ -50,7 +50,10 @@ function hasOtherOccasion(clause: Clause): boolean {
 /** Returns true when the other side names the same day, and it is not the due date of `task`. */
 function isSharedDay(clause: Clause, task: Agreement | undefined): boolean {
   const { previous, next } = clause.utterance;
-  if (task && (!task.date || namesDay(clause, task.date) || !task.acts.every(takesThing))) {
+  if (
+    task &&
+    (!task.date || namesDay(clause, task.date) || !task.acts.every(takesInanimateObject))
+  ) {
     return false;
   }
   return [previous, next]

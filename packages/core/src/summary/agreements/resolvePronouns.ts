@@ -21,7 +21,12 @@ import {
 } from '../vocabulary/todoWords';
 import { SENDING_VERBS } from '../vocabulary/verbIdioms';
 import { VERB_CLASSES } from '../vocabulary/verbs';
-import { getMainClause, hasThingObject, startsNounPhrase, takesThing } from './complements';
+import {
+  getMainClause,
+  hasInanimateObject,
+  startsNounPhrase,
+  takesInanimateObject,
+} from './complements';
 import { describeNoun, formatNoun, getDefiniteArticle } from './describeNoun';
 import { getAssignee, type SpeechAct } from './SpeechAct';
 
@@ -117,11 +122,11 @@ function describePerson(position: Position): string | null {
   if (isEmbedded(position) || PREPOSITION.matchBefore(words, index)) return names[person];
   const isDitransitive =
     act.verbClass === 'transfer' ||
-    (takesThing(act) && !['give', 'get', 'have', 'set'].includes(act.verb)) ||
+    (takesInanimateObject(act) && !['give', 'get', 'have', 'set'].includes(act.verb)) ||
     words.language === 'nl';
   const isRecipient =
     isDitransitive &&
-    (hasThingObject(words) || (SENDING_VERBS.has(act.verb) && position.referent !== null));
+    (hasInanimateObject(words) || (SENDING_VERBS.has(act.verb) && position.referent !== null));
   return person === getAssignee(act) || isRecipient ? '' : names[person];
 }
 
@@ -129,12 +134,14 @@ function describeThirdParty(position: Position): string | null {
   const { act, words, index, party } = position;
   if (!PERSON_PRONOUN.matchAt(words, index)) return null;
   const precedesObject = DETERMINER.matchAt(words, index + 1) && index + 2 < words.tokens.length;
-  if (takesThing(act) && !PARTY_LEAD_IN.matchBefore(words, index) && !precedesObject) return null;
+  if (takesInanimateObject(act) && !PARTY_LEAD_IN.matchBefore(words, index) && !precedesObject) {
+    return null;
+  }
   return party ?? getSpelling(position).replace('ze', 'hen');
 }
 
 /** Returns a general noun for an "it" that the call never names, or null to keep the pronoun. */
-function describeUnresolvedThing(position: Position): string | null {
+function describeUnresolvedObject(position: Position): string | null {
   const { act, words, style, fallbackObject } = position;
   if (words.language === 'nl') {
     if (fallbackObject && SENDING_VERBS.has(act.verb)) return fallbackObject;
@@ -155,7 +162,7 @@ function describeThing(position: Position): string | null {
   if (referent) {
     return describeNoun(referent, needsArticle(position) && !DETERMINER.matchAt(words, index - 1));
   }
-  return position.subject ?? describeUnresolvedThing(position);
+  return position.subject ?? describeUnresolvedObject(position);
 }
 
 function describeToken(position: Position): string {

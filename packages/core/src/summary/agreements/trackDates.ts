@@ -127,16 +127,16 @@ function isRemarkAboutToday(clause: Clause): boolean {
 }
 
 /** After "I'll send it today", the other side's "I can do the 13th" is not about that task. */
-function hasOtherDoer({ assignee }: Agreement, clause: Clause): boolean {
-  const otherDoer = clause.side === assignee ? LISTENER_ABILITY : SPEAKER_ABILITY;
-  return otherDoer.occursIn(clause);
+function hasOtherAgent({ assignee }: Agreement, clause: Clause): boolean {
+  const otherAgentCue = clause.side === assignee ? LISTENER_ABILITY : SPEAKER_ABILITY;
+  return otherAgentCue.occursIn(clause);
 }
 
 function canChangeDate(agreement: Agreement, clause: Clause): boolean {
   const { assignee, isAgreed } = agreement;
   if (clause.dates.length === 0 && TIME_RANGE.occursIn(clause)) return false;
   if (assignee === 'both') return !isAgreed || !isRemarkAboutToday(clause);
-  if (hasOtherDoer(agreement, clause)) return false;
+  if (hasOtherAgent(agreement, clause)) return false;
   return clause.dates.some((date) => !isSubjectDate(clause, date));
 }
 

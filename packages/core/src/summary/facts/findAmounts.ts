@@ -151,7 +151,6 @@ export function findAmounts(clauses: Clause[]): Amount[] {
   const amounts: Amount[] = [];
   for (const clause of clauses) {
     for (const quantity of findQuantities(clause)) {
-      const { start, end, before, after, scope } = quantity;
       const earlier = amounts
         .slice(-CONTEXT_AMOUNT_COUNT)
         .filter(({ source }) => source !== 'guess');
@@ -159,20 +158,10 @@ export function findAmounts(clauses: Clause[]): Amount[] {
         'minutes' in quantity
           ? readDuration(clause, quantity)
           : readBareNumber(clause, quantity, earlier);
-      for (const { topic, value, source } of readings.filter(isPlausible)) {
+      for (const reading of readings.filter(isPlausible)) {
+        const { topic } = reading;
         const isPrompted = isAsked(clause, topic) || findActiveTopic(clause, earlier) === topic;
-        amounts.push({
-          topic,
-          clause,
-          start,
-          end,
-          before,
-          after,
-          scope,
-          value,
-          source,
-          isPrompted,
-        });
+        amounts.push({ ...quantity, ...reading, clause, isPrompted });
       }
     }
   }

@@ -42,7 +42,7 @@ function isLabel(clause: Clause, { start, value }: BareNumber): boolean {
 }
 
 /** A single digit is an amount only in an answer, and not in "thirty-two, three two". */
-function isStrayDigit(clause: Clause, { start, end, value }: BareNumber): boolean {
+function isNonAmountDigit(clause: Clause, { start, end, value }: BareNumber): boolean {
   if (value > MAX_DIGIT) return false;
   const isSpelledOut = [clause.tokens[start - 1], clause.tokens[end]].some(
     (token) => token?.value !== undefined && token.value <= MAX_DIGIT && token.value !== value,
@@ -79,6 +79,7 @@ export function findBareNumbers(clause: Clause, durations: TokenRange[]): BareNu
       return hasHalf ? { ...number, end: half.end, value: number.value + 0.5 } : number;
     })
     .filter(
-      (number) => ![countsOtherUnit, isLabel, isStrayDigit].some((test) => test(clause, number)),
+      (number) =>
+        ![countsOtherUnit, isLabel, isNonAmountDigit].some((test) => test(clause, number)),
     );
 }

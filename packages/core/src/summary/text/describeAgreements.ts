@@ -10,7 +10,9 @@ import { WORDING } from './wording';
 /** In the summary's text, the action items list the rest. */
 const MAX_LISTED_TASK_COUNT = 2;
 /** In characters, for a task and its question together. More would cut off the closing quote. */
-const MAX_QUOTING_TODO_LENGTH = 115;
+const MAX_TASK_AND_QUESTION_LENGTH = 115;
+/** In characters. A question truncated to fewer no longer shows its subject. */
+const MIN_QUESTION_LENGTH = 20;
 
 /** Joins `tasks`, which share one due date, and adds that date. */
 function describeDatedTasks(tasks: Agreement[], call: CallContext): string {
@@ -67,6 +69,7 @@ export function writeTodo(agreement: Agreement, call: CallContext): string {
   }
   const text = capitalize(describeTask(agreement, call, 'todo'));
   const question = findUnnamedQuestion(agreement, call.openQuestions);
-  if (!question) return text;
-  return `${text}: “${truncateText(question.text, MAX_QUOTING_TODO_LENGTH - text.length)}”`;
+  const remainingLength = MAX_TASK_AND_QUESTION_LENGTH - text.length;
+  if (!question || remainingLength < MIN_QUESTION_LENGTH) return text;
+  return `${text}: “${truncateText(question.text, remainingLength)}”`;
 }

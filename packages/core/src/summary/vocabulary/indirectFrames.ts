@@ -7,7 +7,7 @@ import { Vocabulary } from './Vocabulary';
 const { enBase, enThirdPerson, enGerund, enParticiple, nlThirdPerson, nlParticiple } =
   VERB_PATTERNS;
 
-/** Speech acts that name no doer, or whose marker is weak evidence. */
+/** Speech acts that name no agent, or whose marker is weak evidence. */
 export const INDIRECT_FRAMES: Frame[] = [
   // "When will I hear?"
   {
