@@ -90,6 +90,10 @@ test('a call that ends while Functions is unreachable is completed afterwards', 
 
   outage.end();
 
-  const call = await scenario.waitForDocument('calls', { status: 'completed' });
+  // The recording can arrive first, and completes the call with an estimate until the event does.
+  const call = await scenario.waitForDocument('calls', {
+    status: 'completed',
+    endReason: 'hangUp',
+  });
   expect(call.endedAt.getTime()).toBeLessThan(outageEndMs);
 });

@@ -45,7 +45,7 @@ test('the recording starts where the notice ended', async ({ scenario }) => {
   await phone.hangUp();
 
   const recordingUrl = `${scenario.admin.orgId}/${callId}.m4a`;
-  const call = await scenario.waitForDocument('calls', { status: 'completed', recordingUrl });
+  const call = await scenario.waitForDocument('calls', { endReason: 'hangUp', recordingUrl });
   const { durationMs } = await scenario.admin.callFunction('getRecordingUrl', { callId });
 
   const callDurationMs = call.endedAt.getTime() - call.answeredAt.getTime();

@@ -30,6 +30,7 @@ function buildEndedEvent(durationSec: number) {
 async function createRingingCallBackend() {
   const backend = await createProcessingBackend({ status: 'ringing', direction: 'in' });
   backend.objects.set(SOURCE_KEY, FOUR_SECOND_WAV);
+  backend.setTime(addMinutes(TEST_TIME, 1));
 
   async function sendEvents(...events) {
     for (const event of events) {
@@ -49,6 +50,16 @@ test('an upload ends an active call', async () => {
     status: 'completed',
     processing: 'transcribing',
   });
+});
+
+test('an audioStartsAtMs in the future ends the call at the current time', async () => {
+  const backend = await createRingingCallBackend();
+  const now = new Date(ANSWERED_AT_MS + 1000);
+  backend.setTime(now);
+
+  await backend.sendEvents(UPLOADED);
+
+  expect(await backend.readCall()).toMatchObject({ answeredAt: now, endedAt: now });
 });
 
 test('a failed upload ends an active call', async () => {

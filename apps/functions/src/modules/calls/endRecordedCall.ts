@@ -1,6 +1,7 @@
 import type { CallKey } from '@callega/core/api';
 import type { Call } from '@callega/core/documents';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { min } from 'date-fns/min';
 
 import type { Dependencies } from '../../services/Dependencies';
 import type { CallProgress } from './applyCallProgress';
@@ -17,17 +18,17 @@ interface RecordingTiming {
 function getRecordedProgress(
   call: Call,
   { audioStartsAtMs, durationMs = 0 }: RecordingTiming,
+  now: Date,
 ): CallProgress {
   const audioStartsAt = audioStartsAtMs === undefined ? call.answeredAt : new Date(audioStartsAtMs);
   if (audioStartsAt === null) return {};
+  // For a call that ended during the notice, `audioStartsAtMs` can be in the future.
+  const answeredAt = min([audioStartsAt, now]);
+  const endedAt = min([addMilliseconds(audioStartsAt, durationMs), now]);
   return {
     // Only answered calls are recorded, and the `answered` event can be lost too.
-    answer: { answeredAt: audioStartsAt },
-    end: {
-      endedAt: addMilliseconds(audioStartsAt, durationMs),
-      endReason: call.endReason ?? 'failed',
-      isEstimated: true,
-    },
+    answer: { answeredAt },
+    end: { endedAt, endReason: call.endReason ?? 'failed', isEstimated: true },
   };
 }
 
@@ -37,7 +38,7 @@ export async function endRecordedCall(
   callKey: CallKey,
   timing: RecordingTiming = {},
 ): Promise<void> {
-  const { firestore } = dependencies;
+  const { clock, firestore } = dependencies;
   // Nearly every call has ended already. A read-only check takes no lock that delays its summary.
   const stored = await firestore.runTransaction(
     (transaction) => loadCallState(firestore, transaction, callKey),
@@ -45,5 +46,7 @@ export async function endRecordedCall(
   );
   const isDurationReported = stored.call.durationSec > 0 && !stored.session.isEndEstimated;
   if (isDurationReported) return;
-  await recordCallProgress(dependencies, callKey, ({ call }) => getRecordedProgress(call, timing));
+  await recordCallProgress(dependencies, callKey, ({ call }) =>
+    getRecordedProgress(call, timing, clock.now()),
+  );
 }
