@@ -1,3 +1,5 @@
+import { createWordFilter, getFilterKey, type WordFilter } from './wordFilter';
+
 /**
  * What a transition reads: a whole word, a word with a stem, any number or any token.
  * `start` and `end` read no token, and are allowed only at the first or past the last one.
@@ -23,11 +25,13 @@ export interface State {
 /** A state's transitions, indexed for lookup. Those that read the same input lead to one state. */
 interface TransitionTable {
   statesByWord: Map<string, State>;
+  /** The `columnBit` of each word. Most states have few words, so this saves most lookups. */
+  wordColumnBits: number;
   prefixesByFirstCode: Map<number, Transition[]>;
   suffixesByLastCode: Map<number, Transition[]>;
   infixes: Transition[];
-  /** Infinity when the state has no stem. */
-  minStemLength: number;
+  /** Undefined when the state has no stem. */
+  stemFilter: WordFilter | undefined;
   numberState: State | undefined;
   anyState: State | undefined;
   startState: State | undefined;
@@ -76,18 +80,20 @@ function createTransitionTable(transitions: Transition[]): TransitionTable {
   const prefixes = byKind.get('prefix') ?? [];
   const suffixes = byKind.get('suffix') ?? [];
   const infixes = byKind.get('infix') ?? [];
+  const stems = [...prefixes, ...suffixes, ...infixes];
   const statesByWord = new Map<string, State>();
-  groupTransitions(byKind.get('word') ?? [], ({ text }) => text).forEach((group, word) =>
-    statesByWord.set(word, mergeTargets(group)),
-  );
+  let wordColumnBits = 0;
+  groupTransitions(byKind.get('word') ?? [], ({ text }) => text).forEach((group, word) => {
+    statesByWord.set(word, mergeTargets(group));
+    wordColumnBits |= getFilterKey(word).columnBit;
+  });
   return {
     statesByWord,
+    wordColumnBits,
     prefixesByFirstCode: groupTransitions(prefixes, ({ text }) => text.charCodeAt(0)),
     suffixesByLastCode: groupTransitions(suffixes, ({ text }) => text.charCodeAt(text.length - 1)),
     infixes,
-    minStemLength: Math.min(
-      ...[...prefixes, ...suffixes, ...infixes].map(({ text }) => text.length),
-    ),
+    stemFilter: stems.length > 0 ? createWordFilter(stems) : undefined,
     numberState: mergeOptionalTargets(byKind.get('number')),
     anyState: mergeOptionalTargets(byKind.get('any')),
     startState: mergeOptionalTargets(byKind.get('start')),

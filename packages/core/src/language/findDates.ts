@@ -10,6 +10,7 @@ import { setISODay } from 'date-fns/setISODay';
 import { setISOWeek } from 'date-fns/setISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
+import { parseLocalDate } from '../dates';
 import type { Language } from '../documents';
 import { compilePhrases, type PhraseSet } from './compilePhrases';
 import { DATE_PHRASES, type DateKind, MONTH_NAMES, WEEKDAY_NAMES } from './datePhrases';
@@ -189,8 +190,7 @@ export function findDates(
     const number = phrase.find(({ value }) => value !== undefined)?.value ?? 1;
     if (number > MAX_DAY_COUNT) return null;
     const parts = {
-      // Without an offset, this form is local midnight. It parses far faster than with parseISO.
-      today: new Date(`${today}T00:00:00`),
+      today: parseLocalDate(today),
       number,
       weekday: findNameIndex(phrase, WEEKDAY_NAMES[language]) + 1,
       monthIndex: findNameIndex(phrase, MONTH_NAMES[language]),

@@ -5,20 +5,21 @@ import { mayContainWord } from './wordFilter';
 
 /** Returns the end index of the longest match from `state` at `index`, or -1. */
 function getMatchEnd(tokens: readonly Token[], state: State, index: number): number {
-  const { statesByWord, minStemLength, numberState, anyState, startState, endState } =
+  const { statesByWord, wordColumnBits, stemFilter, numberState, anyState, startState, endState } =
     getTransitionTable(state);
   let end = state.isFinal ? index : -1;
   if (startState && index === 0) end = Math.max(end, getMatchEnd(tokens, startState, index));
   const token = index < tokens.length ? tokens[index] : undefined;
   if (!token) return endState ? Math.max(end, getMatchEnd(tokens, endState, index)) : end;
 
-  const wordState = statesByWord.get(token.word);
+  const mayHaveWord = (wordColumnBits & token.filterKey.columnBit) !== 0;
+  const wordState = mayHaveWord && statesByWord.get(token.word);
   if (wordState) end = Math.max(end, getMatchEnd(tokens, wordState, index + 1));
   if (anyState) end = Math.max(end, getMatchEnd(tokens, anyState, index + 1));
   if (numberState && token.value !== undefined) {
     end = Math.max(end, getMatchEnd(tokens, numberState, index + 1));
   }
-  if (token.word.length < minStemLength) return end;
+  if (!stemFilter || !mayContainWord(stemFilter, token.filterKey)) return end;
   for (const stemState of listStemStates(state, token.word)) {
     end = Math.max(end, getMatchEnd(tokens, stemState, index + 1));
   }

@@ -30,7 +30,6 @@ const FILLERS = {
 const ABBREVIATIONS = new Set(['mr', 'mrs', 'ms', 'dr', 'dhr', 'mevr', 'st', 'ca', 'approx']);
 
 function parsePunctuation(separator: string): Token['punctuation'] {
-  if (separator === ' ') return '';
   if (separator.includes('?')) return '?';
   if (/\.\.|…/.test(separator)) return ',';
   if (/[.!;\n]/.test(separator)) return '.';
@@ -72,7 +71,7 @@ export function tokenize(text: string, language: Language): Token[] {
     const lexeme = normalizeWord(match[0]);
     if (!FILLERS[language].has(lexeme)) {
       for (const part of expandContraction(match[0], nextMatch?.[0])) {
-        const word = getMatchedForm(part);
+        const word = part === lexeme && !isMeridiem(lexeme) ? lexeme : getMatchedForm(part);
         tokens.push({
           text: part,
           word,
@@ -80,10 +79,13 @@ export function tokenize(text: string, language: Language): Token[] {
           startOffset,
           endOffset,
           punctuation: '',
+          value: undefined,
+          isOrdinal: undefined,
         });
       }
     }
     const separator = text.slice(endOffset, nextMatch?.index);
+    if (separator === ' ') return;
     const ignoresPeriod =
       isAbbreviation(lexeme, nextMatch?.[0] ?? '') || isDigitSeparator(text, endOffset);
     const punctuation = parsePunctuation(ignoresPeriod ? separator.replace('.', '') : separator);

@@ -1,61 +1,87 @@
 import type { Transition } from './automaton';
 
 /**
- * A set of words by their length and their first and last letter. It has false positives and no
- * false negatives, so one array read rules out most tokens before any phrase is tried.
+ * A set of words, as a table of bits. A word's length and first letters select a row, and its last
+ * letters a column. The set has false positives and no false negatives, so one array read rules out
+ * most tokens before any phrase is tried.
  */
-export interface WordFilter {
-  /** The first letter and the length select an element, and the last letter a bit of it. */
-  elements: Int32Array;
-  /** A word of at least this length passes whatever its letters, because it can hold an infix. */
-  minUnfilteredLength: number;
-}
+export type WordFilter = Int32Array;
 
 /** The position of a word in every WordFilter. A token is tested against hundreds of filters. */
 export interface FilterKey {
-  elementIndex: number;
-  bitIndex: number;
-  length: number;
+  rowIndex: number;
+  columnBit: number;
 }
 
-const LETTER_CODE_COUNT = 32;
-const LENGTH_CODE_COUNT = 4;
-const ALL_BITS = ~0;
+/** How many letters at each end of a word are hashed. */
+const HASHED_LETTER_COUNT = 3;
+const HASH_MULTIPLIER = 37;
+/** Each group of rows holds the words up to one of these lengths. */
+const MAX_GROUP_LENGTHS = [3, 5, 7, Infinity];
+const ROWS_PER_GROUP = 61;
+const ROW_COUNT = MAX_GROUP_LENGTHS.length * ROWS_PER_GROUP;
+const COLUMN_COUNT = 29;
+const ALL_COLUMNS = ~0;
 
-function getLetterCode(text: string, index: number): number {
-  return text.length === 0 ? 0 : text.charCodeAt(index) % LETTER_CODE_COUNT;
+function hashLetters(word: string, start: number, end: number): number {
+  let hash = 0;
+  for (let index = start; index < end; index += 1) {
+    hash = hash * HASH_MULTIPLIER + word.charCodeAt(index);
+  }
+  return hash;
+}
+
+function getGroupStart({ length }: string): number {
+  return MAX_GROUP_LENGTHS.findIndex((maxLength) => length <= maxLength) * ROWS_PER_GROUP;
 }
 
 export function getFilterKey(word: string): FilterKey {
+  const letterCount = Math.min(word.length, HASHED_LETTER_COUNT);
+  const prefixHash = hashLetters(word, 0, letterCount);
+  const suffixHash = hashLetters(word, word.length - letterCount, word.length);
   return {
-    elementIndex: getLetterCode(word, 0) * LENGTH_CODE_COUNT + (word.length % LENGTH_CODE_COUNT),
-    bitIndex: getLetterCode(word, word.length - 1),
-    length: word.length,
+    rowIndex: getGroupStart(word) + (prefixHash % ROWS_PER_GROUP),
+    columnBit: 1 << (suffixHash % COLUMN_COUNT),
   };
+}
+
+function addColumn(filter: WordFilter, rowIndex: number, columnBit: number): void {
+  filter[rowIndex] = (filter[rowIndex] ?? 0) | columnBit;
+}
+
+/** Adds the words with the stem `text`. They are in its group of rows or in a later one. */
+function addStem(filter: WordFilter, { kind, text }: Transition): void {
+  const { rowIndex, columnBit } = getFilterKey(text);
+  if (kind === 'infix' || text.length < HASHED_LETTER_COUNT) {
+    filter.fill(ALL_COLUMNS, getGroupStart(text));
+  } else if (kind === 'prefix') {
+    for (let index = rowIndex; index < ROW_COUNT; index += ROWS_PER_GROUP) {
+      filter[index] = ALL_COLUMNS;
+    }
+  } else {
+    for (let index = getGroupStart(text); index < ROW_COUNT; index += 1) {
+      addColumn(filter, index, columnBit);
+    }
+  }
 }
 
 /** Returns the filter of the words that `transitions` read, numbers excepted. */
 export function createWordFilter(transitions: Transition[]): WordFilter {
-  const elements = new Int32Array(LETTER_CODE_COUNT * LENGTH_CODE_COUNT);
-  let suffixBits = 0;
-  let minUnfilteredLength = Infinity;
-  for (const { kind, text } of transitions) {
-    const { elementIndex, bitIndex } = getFilterKey(text);
+  const filter = new Int32Array(ROW_COUNT);
+  for (const transition of transitions) {
+    const { kind, text } = transition;
     if (kind === 'word') {
-      elements[elementIndex] = (elements[elementIndex] ?? 0) | (1 << bitIndex);
-    } else if (kind === 'prefix') {
-      const firstIndex = getLetterCode(text, 0) * LENGTH_CODE_COUNT;
-      elements.fill(ALL_BITS, firstIndex, firstIndex + LENGTH_CODE_COUNT);
-    } else if (kind === 'suffix') {
-      suffixBits |= 1 << bitIndex;
-    } else if (kind === 'infix' || kind === 'any') {
-      minUnfilteredLength = Math.min(minUnfilteredLength, text.length);
+      const { rowIndex, columnBit } = getFilterKey(text);
+      addColumn(filter, rowIndex, columnBit);
+    } else if (kind === 'any') {
+      filter.fill(ALL_COLUMNS);
+    } else if (kind === 'prefix' || kind === 'suffix' || kind === 'infix') {
+      addStem(filter, transition);
     }
   }
-  return { elements: elements.map((bits) => bits | suffixBits), minUnfilteredLength };
+  return filter;
 }
 
-export function mayContainWord(filter: WordFilter, key: FilterKey): boolean {
-  if (key.length >= filter.minUnfilteredLength) return true;
-  return ((filter.elements[key.elementIndex] ?? 0) & (1 << key.bitIndex)) !== 0;
+export function mayContainWord(filter: WordFilter, { rowIndex, columnBit }: FilterKey): boolean {
+  return ((filter[rowIndex] ?? 0) & columnBit) !== 0;
 }

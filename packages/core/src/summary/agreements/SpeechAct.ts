@@ -10,6 +10,15 @@ export interface SpeechAct extends Action, TokenRange {
   clause: Clause;
 }
 
+export function createSpeechAct(
+  { verb, verbClass, complement }: Action,
+  { start, end }: TokenRange,
+  kind: SpeechActKind,
+  clause: Clause,
+): SpeechAct {
+  return { kind, verb, verbClass, complement, clause, start, end };
+}
+
 export function getAssignee({ kind, clause }: SpeechAct): Side {
   return kind === 'request' || kind === 'need' ? getOtherSide(clause.side) : clause.side;
 }

@@ -1,3 +1,4 @@
+import type { TokenRange } from '../../language';
 import type { Clause, Conversation, Segment } from '../conversation/Conversation';
 import { getSiblingClause } from '../conversation/segments';
 import { SUBJECT_VERB } from '../vocabulary/clauseCores';
@@ -43,6 +44,19 @@ const SALIENCE = {
 
 const MIN_SALIENCE = -12;
 
+/** Every task searches the clauses before it, so each clause is searched several times. */
+const headsByClause = new WeakMap<Clause, TokenRange[]>();
+
+function listNounHeads(clause: Clause): TokenRange[] {
+  const heads =
+    headsByClause.get(clause) ??
+    [...DELIVERABLE.findAll(clause), ...OTHER_REFERENT.findAll(clause)].filter(
+      ({ end }) => !NON_REFERENT.matchBefore(clause, end),
+    );
+  headsByClause.set(clause, heads);
+  return heads;
+}
+
 function listCandidates(clause: Clause, act: PronounUse): (Referent & { salience: number })[] {
   const sendsAccess = act.verbClass === 'transfer';
   // What the speaker has just named themselves is as salient as what they were asked for.
@@ -52,9 +66,7 @@ function listCandidates(clause: Clause, act: PronounUse): (Referent & { salience
     isOwnTopic || clause.isQuestion || LACK.occursIn(clause) || MISSING_ITEM.occursIn(clause);
   const baseSalience =
     (isAskedFor ? SALIENCE.isAskedFor : 0) - Math.abs(act.clause.index - clause.index);
-  const heads = [...DELIVERABLE.findAll(clause), ...OTHER_REFERENT.findAll(clause)].filter(
-    ({ end }) => !NON_REFERENT.matchBefore(clause, end),
-  );
+  const heads = listNounHeads(clause);
   const candidates = heads.map((head) => {
     const phrase = expandNounPhrase(clause, head);
     const start = clause.tokens.findIndex((token) => token === phrase.tokens[0]);

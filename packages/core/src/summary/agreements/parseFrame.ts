@@ -17,7 +17,7 @@ import { BASE_FORMS, VERB_CLASSES } from '../vocabulary/verbs';
 import { isFalseMarker } from './isFalseMarker';
 import { type Action, findFollowingVerb, parseAction } from './parseAction';
 import { parseUnlistedVerb } from './parseUnlistedVerb';
-import type { SpeechAct } from './SpeechAct';
+import { createSpeechAct, type SpeechAct } from './SpeechAct';
 
 function isFrontedObject(clause: Clause, marker: TokenRange, phrase: Segment): boolean {
   if (listContentWords(phrase).length === 0) return clause.language === 'nl';
@@ -95,15 +95,15 @@ export function parseFrame(clause: Clause, frame: Frame, marker: TokenRange): Sp
     const second = parseConjunct(clause, secondRange, first);
     // "I'll sleep on it | and ring you tomorrow."
     if (!first && second && overlapsRanges(secondRange, clause.dates)) {
-      return [{ ...second, ...secondRange, kind, clause }];
+      return [createSpeechAct(second, secondRange, kind, clause)];
     }
     if (first && second) {
       return [
-        { ...first, start: 0, end: coordinator.start, kind, clause },
-        { ...second, ...secondRange, kind, clause },
+        createSpeechAct(first, { start: 0, end: coordinator.start }, kind, clause),
+        createSpeechAct(second, secondRange, kind, clause),
       ];
     }
   }
   const action = parseFramedAction(clause, frame, marker, length);
-  return action ? [{ ...action, start: 0, end: length, kind, clause }] : [];
+  return action ? [createSpeechAct(action, { start: 0, end: length }, kind, clause)] : [];
 }

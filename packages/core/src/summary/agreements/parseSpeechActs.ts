@@ -45,6 +45,7 @@ import {
   VERB_NEGATION,
 } from '../vocabulary/speechActs';
 import { IMPLIED_VERBS } from '../vocabulary/verbIdioms';
+import { VocabularyGroup } from '../vocabulary/VocabularyGroup';
 import { hasPronounObject } from './complements';
 import { isSubjectDate } from './findDueDate';
 import { isTask } from './isTask';
@@ -52,6 +53,7 @@ import { parseFrame } from './parseFrame';
 import type { SpeechAct } from './SpeechAct';
 
 const MIN_SPEECH_ACT_LENGTH = 2;
+const FRAME_GROUP = new VocabularyGroup(FRAMES, ({ marker }) => marker);
 const NON_TASK_IDIOMS = [PLEASANTRY, PRIVATE_LIFE, STATIVE_IDIOM, NOTE_TAKING, JOB_OFFER];
 
 function isDenied(clause: Clause, marker: TokenRange): boolean {
@@ -155,12 +157,9 @@ function suppliesObject(act: SpeechAct, next: SpeechAct | undefined, frame: Fram
 }
 
 function parseClause(clause: Clause): SpeechAct[] {
-  // Many clauses are only "yes" or a name, and trying every frame on them is slow.
   if (clause.tokens.length < MIN_SPEECH_ACT_LENGTH) return [];
   if (BACKGROUND_CLAUSE_START.matchAt(clause, 0) || isMeetingAgenda(clause)) return [];
-  for (const frame of FRAMES) {
-    const marker = frame.marker.findFirst(clause);
-    if (!marker) continue;
+  for (const { item: frame, range: marker } of FRAME_GROUP.findFirstMatches(clause)) {
     const acts = parseFrame(clause, frame, marker).filter(
       (act, index, allActs) => isTask(act, frame) || suppliesObject(act, allActs[index + 1], frame),
     );

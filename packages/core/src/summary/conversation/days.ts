@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 
+import { parseLocalDate } from '../../dates';
 import type { DateMention } from '../../language';
 import type { Clause } from './Conversation';
 
@@ -11,7 +11,7 @@ export function createDayMention(kind: DateMention['kind'], day: string): DateMe
 }
 
 export function getNextDay(day: string): string {
-  return formatISO(addDays(parseISO(day), 1), { representation: 'date' });
+  return formatISO(addDays(parseLocalDate(day), 1), { representation: 'date' });
 }
 
 /** Returns true when `clause` names the day of `date`. */

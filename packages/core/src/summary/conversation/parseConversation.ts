@@ -8,22 +8,6 @@ import { groupSentences, listQuestionFlags } from './sentences';
 import { splitClauses } from './splitClauses';
 import { readPrompt } from './topics';
 
-function annotateClause(
-  segment: Segment,
-  today: string,
-): Pick<Clause, 'dates' | 'clockTimes' | 'contentWords'> {
-  const { tokens, language } = segment;
-  const dates = findDates(tokens, language, today);
-  const clockTimes = findClockTimes(tokens, language).filter(
-    (time) => !overlapsRanges(time, dates),
-  );
-  return {
-    dates,
-    clockTimes,
-    contentWords: listContentWords(removeRanges(segment, [...dates, ...clockTimes])),
-  };
-}
-
 /** Structures a transcript as utterances, sentences and clauses. */
 export function parseConversation(input: CallInput): Conversation {
   const { transcript, language } = input;
@@ -32,23 +16,31 @@ export function parseConversation(input: CallInput): Conversation {
   const clauses: Clause[] = [];
   for (const utterance of utterances) {
     const { side, isPunctuated } = utterance;
-    const parts = splitClauses(utterance, isPunctuated).flatMap((part) =>
-      isPunctuated ? part : detachValues(part, today),
-    );
-    for (const segments of groupSentences(parts, isPunctuated)) {
-      const tokens = segments.flatMap((segment) => segment.tokens);
-      const sentence: Sentence = { tokens, language, clauses: [] };
+    const parts = splitClauses(utterance, isPunctuated);
+    const detachedParts = isPunctuated ? parts : parts.flatMap((part) => detachValues(part, today));
+    for (const segments of groupSentences(detachedParts, isPunctuated)) {
+      const sentence: Sentence = { tokens: [], language, clauses: [] };
       const questionFlags = listQuestionFlags(segments);
-      sentence.clauses = segments.map((segment, offset) => ({
-        tokens: segment.tokens,
-        language,
-        index: clauses.length + offset,
-        side,
-        sentence,
-        utterance,
-        isQuestion: questionFlags[offset] ?? false,
-        ...annotateClause(segment, today),
-      }));
+      segments.forEach((segment, offset) => {
+        const { tokens } = segment;
+        const dates = findDates(tokens, language, today);
+        const clockTimes = findClockTimes(tokens, language).filter(
+          (time) => !overlapsRanges(time, dates),
+        );
+        sentence.tokens.push(...tokens);
+        sentence.clauses.push({
+          tokens,
+          language,
+          index: clauses.length + offset,
+          side,
+          sentence,
+          utterance,
+          isQuestion: questionFlags[offset] ?? false,
+          dates,
+          clockTimes,
+          contentWords: listContentWords(removeRanges(segment, [...dates, ...clockTimes])),
+        });
+      });
       utterance.clauses.push(...sentence.clauses);
       clauses.push(...sentence.clauses);
     }

@@ -4,10 +4,10 @@ import { formatISO } from 'date-fns/formatISO';
 import { getDate } from 'date-fns/getDate';
 import { getISODay } from 'date-fns/getISODay';
 import { nextDay } from 'date-fns/nextDay';
-import { parseISO } from 'date-fns/parseISO';
 import { setDate } from 'date-fns/setDate';
 import { setISODay } from 'date-fns/setISODay';
 
+import { parseLocalDate } from '../../dates';
 import type { DateKind, DateMention } from '../../language';
 
 const WEEK_KINDS: DateKind[] = ['nextWeek', 'weekdayNextWeek', 'weekAfterNext', 'weekNumber'];
@@ -21,8 +21,8 @@ export function refineDate(previous: DateMention | null, mention: DateMention): 
   const previousDate =
     previous?.startDate ?? (mention.kind === 'dayOfMonth' ? previous?.monthStart : null);
   if (!previous || !previousDate || !mention.startDate) return mention;
-  const previousDay = parseISO(previousDate);
-  const day = parseISO(mention.startDate);
+  const previousDay = parseLocalDate(previousDate);
+  const day = parseLocalDate(mention.startDate);
   const moveMention = (kind: DateKind, target: Date): DateMention => {
     const date = formatISO(target, { representation: 'date' });
     return { ...mention, kind, startDate: date, dueDate: date };

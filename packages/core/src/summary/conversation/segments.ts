@@ -24,6 +24,7 @@ export function overlapsRanges(range: TokenRange, ranges: TokenRange[]): boolean
 }
 
 export function removeRanges({ tokens, language }: Segment, ranges: TokenRange[]): Segment {
+  if (ranges.length === 0) return { tokens, language };
   return { tokens: tokens.filter((_, index) => !isInRanges(index, ranges)), language };
 }
 

@@ -53,7 +53,7 @@ function matchCoreAt(utterance: Segment, start: number): ClauseCore | null {
   if (inverted) {
     return CERTAIN_SUBJECT_VERB.matchAt(utterance, start + 1)
       ? null
-      : { ...inverted, isInverted: true };
+      : { start, end: inverted.end, isInverted: true };
   }
   const hasUnlistedVerb =
     SUBJECT_PRONOUN.matchAt(utterance, start) &&

@@ -19,6 +19,7 @@ import {
 import { BASE_FORMS, VERB_CLASSES } from '../vocabulary/verbs';
 import { Vocabulary } from '../vocabulary/Vocabulary';
 import type { Clause, Prompt, Segment, Topic, Utterance } from './Conversation';
+import { concatSegments } from './segments';
 import { precedesOtherQuestion } from './stance';
 
 const TOPIC_VOCABULARIES: Record<Topic, Vocabulary> = {
@@ -125,7 +126,7 @@ export function readPrompt(utterance: Utterance): Prompt {
   if (side === 'remote') return (previous ?? utterance).prompt;
   const finalSentence = clauses.at(-1)?.sentence;
   const asked = clauses.filter((clause) => clause.isQuestion || clause.sentence === finalSentence);
-  const question = { language, tokens: asked.flatMap((clause) => clause.tokens) };
+  const question = concatSegments({ tokens: [], language }, ...asked);
   const isStatement =
     question.tokens.at(-1)?.punctuation === '.' && !asked.some(({ isQuestion }) => isQuestion);
   const prompt = {

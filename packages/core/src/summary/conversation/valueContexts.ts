@@ -51,12 +51,13 @@ export function addValueContexts<Value extends TokenRange>(
       scopeEnd,
       COMPLETE_APPROVAL.findFirst(clause, value.end)?.end ?? scopeEnd,
     );
-    const context = {
+    const valueWithContext = {
       before: sliceSegment(clause, scopeStart, value.start),
       after: sliceSegment(clause, value.end, verdictEnd),
       scope: sliceSegment(clause, scopeStart, verdictEnd),
+      ...value,
     };
     scopeStart = scopeEnd;
-    return { ...value, ...context };
+    return valueWithContext;
   });
 }

@@ -158,10 +158,21 @@ export function findAmounts(clauses: Clause[]): Amount[] {
         'minutes' in quantity
           ? readDuration(clause, quantity)
           : readBareNumber(clause, quantity, earlier);
-      for (const reading of readings.filter(isPlausible)) {
-        const { topic } = reading;
+      const { start, end, before, after, scope } = quantity;
+      for (const { topic, value, source } of readings.filter(isPlausible)) {
         const isPrompted = isAsked(clause, topic) || findActiveTopic(clause, earlier) === topic;
-        amounts.push({ ...quantity, ...reading, clause, isPrompted });
+        amounts.push({
+          topic,
+          clause,
+          start,
+          end,
+          before,
+          after,
+          scope,
+          value,
+          source,
+          isPrompted,
+        });
       }
     }
   }

@@ -61,9 +61,10 @@ function answersStartQuestion({ utterance: { prompt, tokens } }: Clause): boolea
 
 /** Finds the numbers outside `durations` that no unit, noun, date or time claims. */
 export function findBareNumbers(clause: Clause, durations: TokenRange[]): BareNumber[] {
-  const numbers = clause.tokens.flatMap(({ value, isOrdinal }, start) =>
-    value === undefined || isOrdinal ? [] : [{ start, end: start + 1, value }],
-  );
+  const numbers: BareNumber[] = [];
+  clause.tokens.forEach(({ value, isOrdinal }, start) => {
+    if (value !== undefined && !isOrdinal) numbers.push({ start, end: start + 1, value });
+  });
   if (numbers.length === 0 || answersStartQuestion(clause)) return [];
   const claimed = [
     ...durations,

@@ -19,6 +19,7 @@ import {
   TIME_LIMIT,
   WORK_PERIODS,
 } from '../vocabulary/schedule';
+import { VocabularyGroup } from '../vocabulary/VocabularyGroup';
 
 interface PeriodList extends TokenRange {
   periods: string[];
@@ -26,6 +27,7 @@ interface PeriodList extends TokenRange {
 
 export const MAX_SPOKEN_CLOCK_HOUR = 12;
 const OFFICE_HOURS = { latestStart: 9, latestEnd: 18 };
+const WORK_PERIOD_GROUP = new VocabularyGroup(WORK_PERIODS, ({ words }) => words);
 
 export function isScheduleAsked({ utterance }: Clause): boolean {
   return utterance.prompt.topics.includes('schedule') && !utterance.prompt.isAboutCurrentJob;
@@ -62,13 +64,10 @@ function matchPeriodAt(clause: Clause, start: number): PeriodList | null {
   const day = NAMED_DAY.matchAt(clause, start);
   if (day) {
     const name = joinTokens(sliceSegment(clause, start, day.end)).toLowerCase();
-    return { ...day, periods: [language === 'en' ? capitalize(name) : name] };
+    return { start, end: day.end, periods: [language === 'en' ? capitalize(name) : name] };
   }
-  for (const { name, words } of WORK_PERIODS) {
-    const match = words.matchAt(clause, start);
-    if (match) return { ...match, periods: [name[language]] };
-  }
-  return null;
+  const period = WORK_PERIOD_GROUP.matchAt(clause, start);
+  return period && { start, end: period.range.end, periods: [period.item.name[language]] };
 }
 
 /** Finds the periods in a clause, and joins those that form a list or a range. */

@@ -101,13 +101,25 @@ export function findStartMentions(
 ): StartMention[] {
   const mentions: StartMention[] = [];
   const addMentions = (clause: Clause, date: ContextualDate): void => {
+    const { start, end, before, after, scope } = date;
     const isInAgreement = agreementClauses.has(clause);
     for (const relation of listRelations(clause, date)) {
       // "Next week" names no day, whereas "from next week" means its Monday.
-      const namesDay =
-        date.kind !== 'nextWeek' || START_PREPOSITION.matchBefore(date.before) !== null;
+      const namesDay = date.kind !== 'nextWeek' || START_PREPOSITION.matchBefore(before) !== null;
       const value = relation === 'from' && namesDay ? date.startDate : null;
-      mentions.push({ ...date, topic: 'start', clause, date, relation, value, isInAgreement });
+      mentions.push({
+        topic: 'start',
+        clause,
+        start,
+        end,
+        before,
+        after,
+        scope,
+        date,
+        relation,
+        value,
+        isInAgreement,
+      });
     }
   };
   for (const clause of clauses) {

@@ -70,7 +70,7 @@ export class Vocabulary {
     return index;
   }
 
-  private getPhrases(language: Language): PhraseSet {
+  getPhrases(language: Language): PhraseSet {
     switch (language) {
       case 'en':
         return (this.englishPhrases ??= compilePhrases(this.patterns.en));

@@ -6,7 +6,7 @@ import {
 } from '../../conversation/segments';
 import type { Mention } from '../Mention';
 import { type Features, getWord, listWords } from './Features';
-import { listCuesAndWords, listSegmentCues } from './segmentCues';
+import { listClauseCues, listCuesAndWords, listSegmentCues } from './segmentCues';
 
 function listClauseFeatures(clauses: Clause[]): string[] {
   const names = new Set<string>();
@@ -39,7 +39,10 @@ export function listContextFeatures(mention: Mention): Features {
     adjacent: listAdjacentPhrases(mention),
     before: listWords(before),
     after: listWords(after),
-    scope: listSegmentCues(scope),
+    scope:
+      scope.tokens.length === clause.tokens.length
+        ? listClauseCues(clause)
+        : listSegmentCues(scope),
     ownPreviousTurn: listClauseFeatures(listClosingClauses(previous?.previous)),
     beforeQuestion: listClauseFeatures(closingClauses.filter((other) => !isInQuestion(other))),
     question: listClauseFeatures(closingClauses.filter(isInQuestion)),

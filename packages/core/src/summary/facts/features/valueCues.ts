@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isMonday } from 'date-fns/isMonday';
-import { parseISO } from 'date-fns/parseISO';
 
+import { parseLocalDate } from '../../../dates';
 import { isContentWord } from '../../conversation/segments';
 import type { Amount, AmountTopic, Mention, StartMention } from '../Mention';
 import { getBucketLabel, listFlags } from './Features';
@@ -46,8 +46,8 @@ function listStartCues({ clause, value, date }: StartMention, today: string): st
     }),
   ];
   if (value === null) return [...cues, 'hasNoDay'];
-  const day = parseISO(value);
-  const dayCount = differenceInCalendarDays(day, parseISO(today));
+  const day = parseLocalDate(value);
+  const dayCount = differenceInCalendarDays(day, parseLocalDate(today));
   return [
     ...cues,
     `days ahead ${getBucketLabel(dayCount, DAYS_AHEAD_LIMITS)}`,

@@ -10,7 +10,7 @@ const MAX_OTHER_OPTION_COUNT = 3;
 
 function addRole(mention: Mention): ClassifiedMention {
   const role = mention.topic === 'start' ? getStartRole(mention) : getAmountRole(mention);
-  return { ...mention, role };
+  return { role, ...mention };
 }
 
 /** Returns the role of one of several values that the user offers, when the reply picks one. */
