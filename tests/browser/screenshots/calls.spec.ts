@@ -99,4 +99,22 @@ test('processing', async ({ app, captureScreen }) => {
   await app.openPath(`/call/${call.id}`);
   await app.waitForText('Writing the summary');
   await captureScreen('call-processing');
+
+  await writeDocument('calls', {
+    ...call,
+    processing: 'failed',
+    processingError: 'recordingTooLong',
+  });
+  await app.waitForText(/longer than 3 hours/);
+  await captureScreen('call-recording-too-long');
+});
+
+test('player', async ({ app, page, captureScreen }) => {
+  await signInWithCandidate(app);
+  // The handler never answers, so the request stays pending.
+  await page.route('**/getRecordingUrl', () => undefined);
+  await app.completeCall('Mila Test');
+  await app.waitForText('Agreements');
+  await app.pressButton('Play recording');
+  await captureScreen('call-player-loading');
 });
