@@ -3,8 +3,9 @@ import type { Clause, Conversation, Segment } from '../conversation/Conversation
 import { sliceSegment } from '../conversation/segments';
 import { isPastTense } from '../conversation/topics';
 import { decapitalize, formatPhrase } from '../text/formatting';
-import { isNearPrivateRemark } from '../text/privateWords';
+import { isNearPrivateRemark, isPrivateNoun } from '../text/privateWords';
 import { isSensitive } from '../text/sensitiveData';
+import { listUnsafeIndexes, removeUnsafeModifiers } from '../text/unsafeWords';
 import { WORDING } from '../text/wording';
 import {
   AT_OFFICE,
@@ -53,14 +54,20 @@ function findPartner(clause: Clause, name: TokenRange): Segment {
   return sliceSegment(clause, name.end, end > start ? end : name.end);
 }
 
+/** An unknown party that only the remote party names can be a clinic. */
+function describePartner(clause: Clause, name: TokenRange): string {
+  const partner = findPartner(clause, name);
+  const isPrivate = isSensitive(clause) || (clause.side === 'remote' && isPrivateNoun(partner));
+  return isPrivate ? '' : formatPhrase(partner);
+}
+
 function describeNamedMeeting(clause: Clause, name: TokenRange, location: string): string {
   const modifiers = expandNounPhrase(sliceSegment(clause, 0, name.end), name);
-  const title = decapitalize(formatPhrase(modifiers)).replace(
+  const title = decapitalize(formatPhrase(removeUnsafeModifiers(modifiers))).replace(
     /^\w+/,
     (word) => MEETING_NOUNS.get(word) ?? word,
   );
-  const partner = isSensitive(clause) ? '' : formatPhrase(findPartner(clause, name));
-  return `${title} ${partner || location}`.trim();
+  return `${title} ${describePartner(clause, name) || location}`.trim();
 }
 
 /** "My vasectomy appointment" is the reason to move a meeting, and not its name. */
@@ -92,7 +99,8 @@ function findPurpose(proposal: Clause, conversation: Conversation): Segment | un
   const listed = [...proposal.sentence.clauses, ...preceding]
     .filter((clause) => canIntroduceMeeting(clause, proposal))
     .flatMap((clause) => PURPOSES.flatMap((nouns) => findNounPhrase([clause], nouns) ?? []));
-  return listed[0] ?? findUnlistedPurpose(proposal);
+  const purpose = listed[0] ?? findUnlistedPurpose(proposal);
+  return purpose && listUnsafeIndexes(purpose).length === 0 ? purpose : undefined;
 }
 
 /** Returns the kind of appointment, such as "interview with the planner", without its time. */

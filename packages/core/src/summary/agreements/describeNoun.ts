@@ -1,7 +1,8 @@
 import type { Segment } from '../conversation/Conversation';
 import { isContentWord } from '../conversation/segments';
 import { decapitalize, formatPhrase } from '../text/formatting';
-import { isSensitive } from '../text/sensitiveData';
+import { isPrivateNoun } from '../text/privateWords';
+import { removeUnsafeModifiers } from '../text/unsafeWords';
 import { WORDING } from '../text/wording';
 import { DELIVERABLE, DEPARTMENT, NEUTER_NOUN } from '../vocabulary/nouns';
 
@@ -20,8 +21,8 @@ export function formatNoun(noun: Segment): string {
 }
 
 export function describeNoun(noun: Segment, hasArticle: boolean): string {
-  if (isSensitive(noun)) return WORDING[noun.language].personalDocument;
-  const phrase = formatNoun(noun);
+  if (isPrivateNoun(noun)) return WORDING[noun.language].personalDocument;
+  const phrase = formatNoun(removeUnsafeModifiers(noun));
   // The ending is a verb in "the offer's too low", and a plural in "foto's".
   const text = noun.language === 'en' ? phrase.replace(/'s$/, '') : phrase;
   return hasArticle && !DEPARTMENT.occursIn(noun) ? `${getDefiniteArticle(noun, 0)} ${text}` : text;

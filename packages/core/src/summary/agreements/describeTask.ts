@@ -2,7 +2,7 @@ import type { Conversation, Segment, Side } from '../conversation/Conversation';
 import { getUtteranceDistance, sliceSegment } from '../conversation/segments';
 import type { OpenQuestion } from '../questions/findOpenQuestions';
 import { joinList } from '../text/formatting';
-import { isSensitive } from '../text/sensitiveData';
+import { isPrivateNoun } from '../text/privateWords';
 import { WORDING } from '../text/wording';
 import { ELLIPTICAL_OBJECT, PERSON_PRONOUN } from '../vocabulary/actionWords';
 import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
@@ -133,7 +133,7 @@ export function describeTask(
   ];
   const text = joinList(phrases, WORDING[language].and);
   const clarification = findClarification(first, task, conversation);
-  return clarification && !isSensitive(clarification)
+  return clarification && !isPrivateNoun(clarification)
     ? `${text} (${describeNoun(clarification, false)})`
     : text;
 }

@@ -46,7 +46,7 @@ test('leaves out an unknown subject next to a private remark', () => {
   expect(listActionItems(script, 'en')).toEqual(['user 01-13 Call the client']);
 });
 
-test('keeps an unknown subject when nothing suggests a private matter', () => {
+test('keeps an ordinary subject when nothing suggests a private matter', () => {
   const script = "U: I'll call the client about the lockers today.";
 
   expect(listActionItems(script, 'en')).toEqual(['user 01-13 Call the client about the lockers']);
@@ -80,4 +80,45 @@ test('leaves out what is reported about somebody else', () => {
   const script = "U: I'll tell the client today that Marek felt woozy.";
 
   expect(listActionItems(script, 'en')).toEqual(['user 01-13 Tell the client']);
+});
+
+test.each([
+  ...addRawVariants('en', [
+    ["U: I'll call the client about the kirpan today.", 'user 01-13 Call the client'],
+  ]),
+  ...addRawVariants('nl', [
+    ['U: Ik bel vandaag de klant over de vernevelaar.', 'user 01-13 Klant bellen'],
+  ]),
+])('leaves out a subject that is not in the lexicon (%s): %s', (language, script, expected) => {
+  expect(listActionItems(script, language)).toEqual([expected]);
+});
+
+test('leaves out an ambiguous subject', () => {
+  const script = "U: I'll call the client about the twins today.";
+
+  expect(listActionItems(script, 'en')).toEqual(['user 01-13 Call the client']);
+});
+
+test('leaves out a subject that repeats a remark about a person', () => {
+  const script = "R: He hears voices. U: I'll call the client about the voices today.";
+
+  expect(listActionItems(script, 'en')).toEqual(['user 01-13 Call the client']);
+});
+
+test('leaves out a subject next to a self-description with an unknown word', () => {
+  const script = "R: I'm on Humira. U: I'll call the client about the fridge today.";
+
+  expect(listActionItems(script, 'en')).toEqual(['user 01-13 Call the client']);
+});
+
+test("leaves out the unknown object of the remote party's own errand", () => {
+  const script = "R: I'll collect the Antabuse today.";
+
+  expect(listActionItems(script, 'en')).toEqual(['remote 01-13 Follow up on the matter discussed']);
+});
+
+test('keeps the unknown name of a party that the user contacts', () => {
+  const script = "U: I'll send the contract to Zwartendijk today.";
+
+  expect(listActionItems(script, 'en')).toEqual(['user 01-13 Send the contract to Zwartendijk']);
 });

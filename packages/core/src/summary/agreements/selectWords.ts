@@ -33,10 +33,7 @@ function hasObject({ verbClass }: Action, words: Segment): boolean {
 
 function reduceComplement(act: SpeechAct, conversation: Conversation): Segment | null {
   const spokenWords = removeRunOn(trimComplement(act, conversation.today), act);
-  const safeWords = removePrivatePhrase(spokenWords, act.verb, {
-    conversation,
-    clause: act.clause,
-  });
+  const safeWords = removePrivatePhrase(spokenWords, act, conversation);
   const isObjectPrivate = safeWords !== spokenWords && !hasObject(act, safeWords);
   return isObjectPrivate ? null : removeDanglingEnd(safeWords, act);
 }

@@ -2,7 +2,7 @@ import { capitalize } from '../../language';
 import type { Clause, Conversation } from '../conversation/Conversation';
 import { getSiblingClause, removeRanges, sliceSegment } from '../conversation/segments';
 import { isCondition } from '../conversation/sentences';
-import { formatPhrase, truncateText } from '../text/formatting';
+import { truncateText } from '../text/formatting';
 import { WORDING } from '../text/wording';
 import { VERB_SUBJECT } from '../vocabulary/clauseCores';
 import { DISCOURSE_MARKER, QUESTION_START, QUESTION_WORD } from '../vocabulary/grammar';
@@ -15,6 +15,7 @@ import {
   QUESTION_PREAMBLE,
 } from '../vocabulary/questions';
 import { isPrivateQuestion } from './isPrivateQuestion';
+import { quoteSafeWords } from './quoteSafeWords';
 
 const MAX_QUESTION_LENGTH = 200;
 
@@ -22,7 +23,8 @@ const MAX_QUESTION_LENGTH = 200;
 function describePremise(conversation: Conversation, clause: Clause): string {
   const premise = CONFIRMATION_QUESTION.matchBefore(clause) && getSiblingClause(clause, -1);
   if (!premise || isPrivateQuestion({ conversation, clause: premise })) return '';
-  return `${formatPhrase(sliceSegment(premise, DISCOURSE_MARKER.skipForward(premise, 0)))},`;
+  const words = sliceSegment(premise, DISCOURSE_MARKER.skipForward(premise, 0));
+  return `${quoteSafeWords(words)},`;
 }
 
 /** Returns the first half of "slaap je aan boord | of ga je naar huis?" when given the second. */
@@ -35,7 +37,7 @@ function findFirstAlternative(clause: Clause): Clause {
 
 function describeClause(clause: Clause, start: number): string {
   const words = sliceSegment(clause, start);
-  const text = formatPhrase(removeRanges(words, QUESTION_PADDING.findAll(words)));
+  const text = quoteSafeWords(removeRanges(words, QUESTION_PADDING.findAll(words)));
   return text && clause.tokens.at(-1)?.punctuation === ',' ? `${text},` : text;
 }
 

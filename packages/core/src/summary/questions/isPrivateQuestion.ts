@@ -1,9 +1,5 @@
-import {
-  findSensitiveTerm,
-  isNearPrivateRemark,
-  listUnknownPhrases,
-  type Source,
-} from '../text/privateWords';
+import { findSensitiveTerm, isNearPrivateRemark, type Source } from '../text/privateWords';
+import { listNonWorkPhrases } from '../text/workWords';
 import {
   DISCLOSURE_QUESTION,
   PERSONAL_REASON_LEAD_IN,
@@ -16,7 +12,7 @@ const PERSONAL_LEAD_INS = [SELF_DESCRIPTION_LEAD_IN, PERSONAL_REASON_LEAD_IN];
 export function isPrivateQuestion(source: Source): boolean {
   const { clause } = source;
   if (findSensitiveTerm(clause, source) !== undefined) return true;
-  const unknownStarts = listUnknownPhrases(clause);
+  const unknownStarts = listNonWorkPhrases(clause);
   if (unknownStarts.length === 0) return false;
   return (
     DISCLOSURE_QUESTION.occursIn(clause) ||

@@ -1,32 +1,22 @@
 import type { Clause, Conversation, Segment } from '../conversation/Conversation';
-import { getUtteranceDistance, isContentWord, sliceSegment } from '../conversation/segments';
-import { JOB_TITLE, JOB_WORD } from '../vocabulary/jobs';
-import { MEETING_NAME } from '../vocabulary/meetings';
-import { CARRIER, DELIVERABLE, PARTY, PERSON } from '../vocabulary/nouns';
-import { CARE_WORK, CLIENT_LEAD_IN, CONFIDENCE_CUE } from '../vocabulary/privateMatters';
-import { TERMS_OF_WORK } from '../vocabulary/questions';
+import { getUtteranceDistance } from '../conversation/segments';
+import {
+  CARE_WORK,
+  CLIENT_LEAD_IN,
+  CONFIDENCE_CUE,
+  DISCLOSURE_LEAD_IN,
+  PERSONAL_PRONOUN,
+} from '../vocabulary/privateMatters';
 import { CARE_WORKPLACE } from '../vocabulary/sensitiveTerms';
-import { BASE_FORMS } from '../vocabulary/verbs';
-import { WORK_TERM } from '../vocabulary/workTerms';
-import { listSensitiveIndexes } from './sensitiveData';
+import { isSensitive, listSensitiveIndexes } from './sensitiveData';
+import { listUnsafeIndexes } from './unsafeWords';
+import { hasWorkWord } from './workWords';
 
 /** Where the words that are copied to a summary were said. */
 export interface Source {
   conversation: Conversation;
   clause: Clause;
 }
-
-const WORK_VOCABULARIES = [
-  WORK_TERM,
-  DELIVERABLE,
-  CARRIER,
-  PARTY,
-  PERSON,
-  TERMS_OF_WORK,
-  JOB_TITLE,
-  JOB_WORD,
-  MEETING_NAME,
-];
 
 /** A private matter stays the subject for at most this many clauses and utterances. */
 const MAX_CLAUSE_DISTANCE = 6;
@@ -52,37 +42,40 @@ export function findSensitiveTerm(words: Segment, source: Source): number | unde
   return listSensitiveIndexes(words).find((index) => !isWorkplace(words, index, source));
 }
 
-/** Returns true when a clause around `source`, itself included, is about a private matter. */
-export function isNearPrivateRemark(source: Source): boolean {
-  const { conversation, clause } = source;
+function isRemoteStatement({ side, isQuestion }: Clause): boolean {
+  return side === 'remote' && !isQuestion;
+}
+
+/** Returns true for "they put me on Humira": an unsafe word in what is told about a person. */
+function isDisclosure(clause: Clause): boolean {
+  if (!isRemoteStatement(clause)) return false;
+  return listUnsafeIndexes(clause).some((index) => DISCLOSURE_LEAD_IN.matchBefore(clause, index));
+}
+
+function listNearbyClauses({ conversation, clause }: Source): Clause[] {
   return conversation.clauses
     .slice(Math.max(0, clause.index - MAX_CLAUSE_DISTANCE), clause.index + MAX_CLAUSE_DISTANCE + 1)
-    .filter((other) => Math.abs(getUtteranceDistance(other, clause)) <= MAX_UTTERANCE_DISTANCE)
-    .some(
-      (other) => findSensitiveTerm(other, source) !== undefined || CONFIDENCE_CUE.occursIn(other),
-    );
+    .filter((other) => Math.abs(getUtteranceDistance(other, clause)) <= MAX_UTTERANCE_DISTANCE);
 }
 
-function isWorkPhrase(phrase: Segment): boolean {
-  const firstWord = phrase.tokens[0]?.word ?? '';
-  // A date that the summarizer spelled out has an empty `word`.
-  if (firstWord === '' || BASE_FORMS[phrase.language].has(firstWord)) return true;
-  return WORK_VOCABULARIES.some((vocabulary) => vocabulary.occursIn(phrase));
+/** Returns true when `word` repeats what the remote party has just told about a person. */
+export function repeatsPersonalRemark(word: string, source: Source): boolean {
+  return listNearbyClauses(source)
+    .filter((clause) => clause.utterance !== source.clause.utterance && isRemoteStatement(clause))
+    .some((clause) => clause.contentWords.includes(word) && PERSONAL_PRONOUN.occursIn(clause));
 }
 
-/**
- * Returns the start index of each run of content words without a known word of work: "sciatica",
- * and not "forklift certificate". No list of sensitive terms is complete, so such a phrase is left
- * out wherever its position or its context suggests a private matter.
- */
-export function listUnknownPhrases(words: Segment): number[] {
-  const starts: number[] = [];
-  let start = 0;
-  while (start < words.tokens.length) {
-    let end = start;
-    while (isContentWord(words, end)) end += 1;
-    if (end > start && !isWorkPhrase(sliceSegment(words, start, end))) starts.push(start);
-    start = end + 1;
-  }
-  return starts;
+/** Returns true when a clause around `source`, itself included, is about a private matter. */
+export function isNearPrivateRemark(source: Source): boolean {
+  return listNearbyClauses(source).some(
+    (other) =>
+      findSensitiveTerm(other, source) !== undefined ||
+      CONFIDENCE_CUE.occursIn(other) ||
+      isDisclosure(other),
+  );
+}
+
+/** Returns true when `noun` is sensitive, or is unsafe and names nothing of work. */
+export function isPrivateNoun(noun: Segment): boolean {
+  return isSensitive(noun) || (listUnsafeIndexes(noun).length > 0 && !hasWorkWord(noun));
 }

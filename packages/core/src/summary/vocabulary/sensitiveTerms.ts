@@ -1,3 +1,9 @@
+import {
+  AMBIGUOUS_FAMILY,
+  AMBIGUOUS_HEALTH,
+  AMBIGUOUS_IDENTITY,
+  AMBIGUOUS_LAW_AND_MONEY,
+} from './sensitive/ambiguousTerms';
 import { CRIMINAL_RECORD, DEBTS, FAMILY_MATTERS } from './sensitive/circumstances';
 import {
   CARE_WORKPLACES,
@@ -50,6 +56,14 @@ export const SENSITIVE_TERM = mergeTermLists([
   CRIMINAL_RECORD,
   DEBTS,
   FAMILY_MATTERS,
+]);
+
+/** Never copied, but too common in other senses to make the words around it private. */
+export const AMBIGUOUS_TERM = mergeTermLists([
+  AMBIGUOUS_HEALTH,
+  AMBIGUOUS_FAMILY,
+  AMBIGUOUS_LAW_AND_MONEY,
+  AMBIGUOUS_IDENTITY,
 ]);
 
 export const CARE_WORKPLACE = mergeTermLists([CARE_WORKPLACES]);

@@ -12,7 +12,8 @@ export const WORK_TERM = new Vocabulary({
     laptop, system, website, linkedin, enrolment, seniority, raise, tips, supplement, surcharge,
     fee*, money, permanent, temporary, parttime, fulltime, student, freelance*, english, dutch,
     german, language, husband, wife, partner, mother, father, parents, family, kids, children,
-    roommate, old, last, current, previous, final, own, extra, side, place, spot, keen, interested`,
+    roommate, old, last, current, previous, final, own, extra, side, place, spot, keen, interested,
+    interpreter, chair, equipment, earn*, quit, stop, switch, fail, late, clearance`,
   nl: `naam, datum, afwezigheid, instagram, wachten, vraag, antwoord, *team, *ploeg*, kantoor,
     afdeling, vestiging, *bureau, magazijn, fabriek, keuken, kantine, winkel, hotel, school,
     project*, buurt, regio, huis, mensen, personeel, collega*, compagnon, recruiter, stage*,
@@ -23,7 +24,8 @@ export const WORK_TERM = new Vocabulary({
     *pas, *papier, *brevet, *verslag, abonnement, tijdelijk*, parttime, fulltime, student, zzp*,
     engels*, nederlands*, duits*, taal, man, vrouw, partner, moeder, vader, ouders, gezin, kinderen,
     oud, oude, nieuw, laatste, huidige, vorige, opgebouwde, lopende, eigen, extra, vrije, kant,
-    interesse`,
+    interesse, werkplek, stoel, tolk, beschikking, *verdien*, stop, stoppen, zak, opgebouwd,
+    toilet, seizoen, techniek, cabine, balie, pool, klus, klussen, banen, inwerk*`,
 });
 
 /** A job title that says nothing about the work. */
@@ -31,3 +33,17 @@ export const GENERIC_JOB = new Vocabulary({
   en: '',
   nl: '^ (medewerker|medewerkster|uitzendkrachten) $',
 });
+
+/** Each trade has its own, so an unknown word before one of these is a trade's term. */
+export const QUALIFICATION = new Vocabulary({
+  en: 'certificate*, certification*, cert, certs, diploma*, degree, qualification*, licence*, exam',
+  nl: '*certifica*, *diploma*, *brevet, *licentie*, *bevoegdheid, *opleiding*, *examen*',
+});
+
+/** Words of work that count only as a part of a Dutch compound: "looneis", "meeloopdag". */
+export const COMPOUND_PARTS = new Set(
+  `app bar bel bon bus dag eis job kok las les map pak pas rit uur vak ict vca vog werk
+  werken werkplaats bouw bedrijfs bedrijven personeels productie verkoop inkoop omzet proef oefen
+  meeloop afstudeer veiligheids toegangs identiteits integriteits bekwaamheids adviseur coordinator
+  maker chef hoofd programma kalender`.split(/\s+/),
+);

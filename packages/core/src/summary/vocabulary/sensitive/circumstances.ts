@@ -15,7 +15,7 @@ export const CRIMINAL_RECORD: TermList = {
     vast (gezeten|zat), vastzat, (heb|hebt|heeft) gezeten, (jaar|maanden) gezeten, in de (bak|cel),
     *arrest, gearresteerd, aanhouding, reclassering*, enkelband*, tbs, rechtbank, rechtszaak,
     rechter, politierechter, (mijn|je|de) zitting, justitie*, *delict*, *diefstal, inbraak,
-    mishandel*, onder invloed, *ontzegging, ingevorderd`,
+    mishandel*, onder invloed, *ontzegging, ingevorderd, vonnis*`,
 };
 
 export const DEBTS: TermList = {
@@ -25,14 +25,16 @@ export const DEBTS: TermList = {
   nl: `schuld, *schulden, gokschuld, schuldsanering*, schuldhulp*, schuldeiser*, schuldregeling,
     deurwaarder*, *beslag, beslaglegging, bewind*, budgetbeheer*, failliet, faillissement,
     flitskrediet, huurachterstand, betalingsachterstand, incassobureau, voedselbank, dakloos,
-    daklozen*`,
+    daklozen*, leefgeld*, budgetcoach, dwangbevel, dwangsom, kredietbank, stadsbank`,
 };
 
 export const FAMILY_MATTERS: TermList = {
   shared: 'stalk*',
   en: `divorc*, alimony, domestic (violence|abuse), abusive, restraining order,
-    (womens|a|the) shelter, funeral, cremation, bereave*, passed away, died, death of`,
+    (womens|a|the) shelter, funeral, cremation, bereave*, passed away, died, death of,
+    (child|pay) (maintenance|support|protection), safe house`,
   nl: `scheiding, echtscheiding*, vechtscheiding, alimentatie, voogdij, omgangsregeling,
     huiselijk geweld, blijfvan*, blijf van mijn lijf*, contactverbod, begrafenis, uitvaart,
-    crematie, overleden, overlijden*, rouw`,
+    crematie, overleden, overlijden*, rouw, kinderbescherming, jeugdbescherming, veilig thuis,
+    vrouwenopvang, *voogd`,
 };

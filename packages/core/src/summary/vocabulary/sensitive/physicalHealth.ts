@@ -62,12 +62,16 @@ export const BODY_PARTS: TermList = {
 };
 
 export const DISABILITIES: TermList = {
-  shared: 'handicap*, dyslex*, dyslect*, dyscalcul*, dysprax*, tourette*, wia, wajong, wao',
+  shared: `handicap*, dyslex*, dyslect*, dyscalcul*, dysprax*, tourette*, wia, wajong, wao,
+    braille*, screen reader, screenreader`,
   en: `disab*, impair*, wheelchair*, hearing (aid*|loss|test), my hearing, hard of hearing, deaf*,
     blind, blindness, colourblind, partially sighted, one (eye|arm|leg), guide dog, paralys*,
-    stutter*, stammer*, illitera*, learning difficult*, incapacity, unfit`,
+    stutter*, stammer*, illitera*, learning difficult*, incapacity, unfit, reasonable adjustment*,
+    (assistance|service|support) (dog|animal), sign language, lip read*,
+    walking (stick|frame|aid), blue badge`,
   nl: `*beperking, gehandicapt, invalid*, rolstoel*, scootmobiel, rollator, gehoor, gehoorapparaat,
     gehoorschade, gehoorverlies, gehoortest, hoortoestel*, doof, doofheid, slechthorend*,
     slechtziend*, blind, *blindheid, kleurenblind, *geleidehond, hulphond, verlam*, stotter*,
-    laaggeletterd*, analfabe*, arbeidsongeschikt*, afgekeurd, doelgroepregister, reintegrat*`,
+    laaggeletterd*, analfabe*, arbeidsongeschikt*, afgekeurd, doelgroepregister, reintegrat*,
+    gebaren*, gehoorapp*, rollators, bijziend*`,
 };
