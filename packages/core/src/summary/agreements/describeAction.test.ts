@@ -117,3 +117,15 @@ test.each(
 )('joins a particle that precedes a side remark (%s): %s', (language, script, expected) => {
   expect(listActionItems(script, language)).toEqual([expected]);
 });
+
+test('keeps a messaging verb whose object is private', () => {
+  const script = "R: I'll upload my prescription today.";
+
+  expect(listActionItems(script, 'en')).toEqual(['remote 01-13 Upload the requested information']);
+});
+
+test('names the person after "check in"', () => {
+  const script = "U: I'll check in with you today.";
+
+  expect(listActionItems(script, 'en')).toEqual(['user 01-13 Check in with Mila']);
+});

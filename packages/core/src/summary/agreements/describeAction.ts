@@ -11,6 +11,7 @@ import {
   SUBJECT_LEAD_IN,
   THING_PRONOUN,
 } from '../vocabulary/actionWords';
+import { MESSAGING_VERBS } from '../vocabulary/generalObjects';
 import { DETERMINER, DUTCH_PARTICLE, PREPOSITION, PURPOSE_START } from '../vocabulary/grammar';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { FOR_LISTENER, PRONOUN_PARTY } from '../vocabulary/parties';
@@ -19,8 +20,9 @@ import {
   PARTICLE_OBJECT,
   PREVERBAL_IDIOM,
   VERB_SPELLINGS,
+  VERBS_WITH_PARTNER,
 } from '../vocabulary/todoWords';
-import { SENDING_VERBS } from '../vocabulary/verbIdioms';
+import { IMPLIED_VERBS, SENDING_VERBS } from '../vocabulary/verbIdioms';
 import { getMainClause, hasPronounObject, hasInanimateObject } from './complements';
 import { describeNoun } from './describeNoun';
 import { type DescriptionContext, resolvePronouns } from './resolvePronouns';
@@ -58,6 +60,7 @@ function describeOmittedObject(
   if (act.verbClass === 'inquiry') {
     return words.tokens.length === 0 && words.language === 'nl' ? object : '';
   }
+  if (words.tokens.length === 0 && !object) return context.fallbackObject ?? '';
   if (hasPersonObject(words) && !SENDING_VERBS.has(act.verb)) return '';
   const maxContentWordCount = act.verbClass === 'transfer' || MANNER_ADVERB.occursIn(words) ? 1 : 0;
   const isOmitted =
@@ -134,9 +137,14 @@ function orderDutchWords(
 }
 
 /** Returns neutral wording for an act whose object is private. */
-function describePrivateAction({ verbClass, clause }: SpeechAct): string {
+function describePrivateAction({ verb, verbClass, clause }: SpeechAct): string {
   const wording = WORDING[clause.language];
-  return verbClass === 'transfer' ? wording.sendPersonalDocument : wording.followUp;
+  if (verbClass !== 'transfer') return wording.followUp;
+  const neutralVerb = MESSAGING_VERBS.has(verb) ? verb : IMPLIED_VERBS.send[clause.language];
+  return wording.addObject(
+    VERB_SPELLINGS.get(neutralVerb) ?? neutralVerb,
+    wording.personalDocument,
+  );
 }
 
 /** Drops "with them" when the call does not show who they are. */
@@ -149,7 +157,7 @@ function completeBareVerb(act: SpeechAct, phrase: string, { names }: Description
   const wording = WORDING[act.clause.language];
   const name = names[getOtherSide(getAssignee(act))];
   if (phrase === 'laten weten') return `${name} ${wording.answer} ${phrase}`;
-  if (phrase === 'contact opnemen') return `${phrase} met ${name}`;
+  if (VERBS_WITH_PARTNER.has(phrase)) return `${phrase} ${wording.with} ${name}`;
   const isForListener = phrase === act.verb && FOR_LISTENER.occursIn(act.complement);
   return isForListener ? `${phrase} ${wording.for} ${name}` : phrase;
 }

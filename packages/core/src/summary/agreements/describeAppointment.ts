@@ -26,6 +26,7 @@ import { DELIVERABLE } from '../vocabulary/nouns';
 import { OWN_APPOINTMENT } from '../vocabulary/privateMatters';
 import { DIRECT_ANSWER } from '../vocabulary/questions';
 import type { Agreement } from './Agreement';
+import { describeNoun } from './describeNoun';
 import { mentionsMeeting } from './proposesSlot';
 import {
   expandNounPhrase,
@@ -130,5 +131,7 @@ export function describeAppointment({ clauses }: Agreement, conversation: Conver
     return `${decapitalize(formatPhrase(purpose))} ${location}`.trim();
   }
   const isPurposeNew = purpose && !described?.cue.occursIn(purpose);
-  return [title, location, isPurposeNew && `(${formatPhrase(purpose)})`].filter(Boolean).join(' ');
+  return [title, location, isPurposeNew && `(${describeNoun(purpose, false)})`]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -1,16 +1,30 @@
 import type { Segment } from '../conversation/Conversation';
-import { isContentWord } from '../conversation/segments';
+import { isContentWord, sliceSegment } from '../conversation/segments';
 import { decapitalize, formatPhrase } from '../text/formatting';
 import { isPrivateNoun } from '../text/privateWords';
 import { removeUnsafeModifiers } from '../text/unsafeWords';
 import { WORDING } from '../text/wording';
 import { DELIVERABLE, DEPARTMENT, NEUTER_NOUN } from '../vocabulary/nouns';
+import { NEUTER_DETERMINER, PERIOD_POSSESSIVE } from '../vocabulary/todoWords';
 
-export function getDefiniteArticle(segment: Segment, nounStart: number): string {
+function getDefiniteArticle(segment: Segment, nounStart: number): string {
   if (segment.language === 'en') return 'the';
   let head = nounStart;
   while (isContentWord(segment, head + 1) && !DELIVERABLE.matchAt(segment, head)) head += 1;
   return NEUTER_NOUN.matchAt(segment, head) ? 'het' : 'de';
+}
+
+/** Returns the definite article that replaces the determiner at token `index`. */
+export function replaceDeterminer(words: Segment, index: number): string {
+  return NEUTER_DETERMINER.matchAt(words, index) ? 'het' : getDefiniteArticle(words, index + 1);
+}
+
+/** Without the determiner at token `index`, "het nieuwe contract" would need "nieuw". */
+export function governsAdjective(words: Segment, index: number): boolean {
+  const isInflected = words.tokens[index + 1]?.word.endsWith('e') ?? false;
+  return (
+    isInflected && isContentWord(words, index + 2) && replaceDeterminer(words, index) === 'het'
+  );
 }
 
 /** A common noun has a capital only because it opened a sentence. An acronym keeps its capitals. */
@@ -22,7 +36,8 @@ export function formatNoun(noun: Segment): string {
 
 export function describeNoun(noun: Segment, hasArticle: boolean): string {
   if (isPrivateNoun(noun)) return WORDING[noun.language].personalDocument;
-  const phrase = formatNoun(removeUnsafeModifiers(noun));
+  const words = sliceSegment(noun, PERIOD_POSSESSIVE.skipForward(noun, 0));
+  const phrase = formatNoun(removeUnsafeModifiers(words));
   // The ending is a verb in "the offer's too low", and a plural in "foto's".
   const text = noun.language === 'en' ? phrase.replace(/'s$/, '') : phrase;
   return hasArticle && !DEPARTMENT.occursIn(noun) ? `${getDefiniteArticle(noun, 0)} ${text}` : text;

@@ -5,12 +5,13 @@ import { joinList } from '../text/formatting';
 import { isPrivateNoun } from '../text/privateWords';
 import { WORDING } from '../text/wording';
 import { ELLIPTICAL_OBJECT, PERSON_PRONOUN } from '../vocabulary/actionWords';
+import { GENERAL_OBJECTS, MESSAGING_VERBS } from '../vocabulary/generalObjects';
 import { EMBEDDED_QUESTION_START } from '../vocabulary/grammar';
 import { CARRIER, DELIVERABLE } from '../vocabulary/nouns';
 import { PRONOUN_OWNER } from '../vocabulary/parties';
 import { TASK_SUBJECTS } from '../vocabulary/subjects';
 import { BARE_COPY } from '../vocabulary/todoWords';
-import { SENDING_VERBS, SUBJECT_VERBS } from '../vocabulary/verbIdioms';
+import { SUBJECT_VERBS } from '../vocabulary/verbIdioms';
 import type { Agreement } from './Agreement';
 import { hasPronounObject } from './complements';
 import { describeAction } from './describeAction';
@@ -62,8 +63,8 @@ function findTaskSubject(act: SpeechAct, { clauses }: Conversation): string | nu
 
 function getFallbackObject(act: SpeechAct): string | null {
   const wording = WORDING[act.clause.language];
-  if (SENDING_VERBS.has(act.verb)) return wording.personalDocument;
-  return act.verbClass === 'inquiry' ? wording.matter : null;
+  if (MESSAGING_VERBS.has(act.verb)) return wording.personalDocument;
+  return act.verbClass === 'inquiry' ? wording.matter : (GENERAL_OBJECTS.get(act.verb) ?? null);
 }
 
 /** Returns the noun that explains "a new one", "a copy" or "her number". */

@@ -17,6 +17,7 @@ import {
   INTRANSITIVE_VERBS,
   IT_DEPARTMENT,
   PREVERBAL_IDIOM,
+  SPEAKER_SUBJECT,
   THIRD_PERSON_FORMS,
 } from '../vocabulary/todoWords';
 import { SENDING_VERBS } from '../vocabulary/verbIdioms';
@@ -27,7 +28,7 @@ import {
   startsNounPhrase,
   takesInanimateObject,
 } from './complements';
-import { describeNoun, formatNoun, getDefiniteArticle } from './describeNoun';
+import { describeNoun, formatNoun, governsAdjective, replaceDeterminer } from './describeNoun';
 import { getAssignee, type SpeechAct } from './SpeechAct';
 
 export interface DescriptionContext {
@@ -71,10 +72,15 @@ function isDirectObject({ words, index }: Position): boolean {
 }
 
 function needsArticle(position: Position): boolean {
-  const { act, style, words } = position;
+  const { act, style, words, index } = position;
   // "Send CV" reads well, and "do test" does not.
   const isLightVerb = words.language === 'en' && VERB_CLASSES.en.get(act.verb) === 'light';
-  return style === 'sentence' || isLightVerb || !isDirectObject(position);
+  return (
+    style === 'sentence' ||
+    isLightVerb ||
+    !isDirectObject(position) ||
+    governsAdjective(words, index)
+  );
 }
 
 function isEmbedded({ words, index }: Position): boolean {
@@ -102,7 +108,7 @@ function describeDeterminer(position: Position): string | null {
     POSSESSIVE.matchAt(words, index) ??
     (!isEmbedded(position) && DEMONSTRATIVE.matchAt(words, index))
   ) {
-    return needsArticle(position) ? getDefiniteArticle(words, index + 1) : '';
+    return needsArticle(position) ? replaceDeterminer(words, index) : '';
   }
   if (!DETERMINER.matchAt(words, index)) return null;
   return words.language === 'en' ||
@@ -144,7 +150,9 @@ function describeThirdParty(position: Position): string | null {
 function describeUnresolvedObject(position: Position): string | null {
   const { act, words, style, fallbackObject } = position;
   if (words.language === 'nl') {
-    if (fallbackObject && SENDING_VERBS.has(act.verb)) return fallbackObject;
+    if (fallbackObject && takesInanimateObject(act) && isDirectObject(position)) {
+      return fallbackObject;
+    }
     return style === 'sentence' ? 'dit' : '';
   }
   if (!isDirectObject(position)) return null;
@@ -173,7 +181,10 @@ function describeToken(position: Position): string {
   if (!isEmbedded(position)) {
     return describeThirdParty(position) ?? describeThing(position) ?? spelling;
   }
-  const hasNamedSubject = words.language === 'nl' || LISTENER_PRONOUN.matchBefore(words, index);
+  if (SPEAKER_SUBJECT.matchAt(words, index)) return position.names[position.act.clause.side];
+  const hasNamedSubject =
+    words.language === 'nl' ||
+    [LISTENER_PRONOUN, SPEAKER_SUBJECT].some((subject) => subject.matchBefore(words, index));
   return (hasNamedSubject && THIRD_PERSON_FORMS.get(spelling)) || spelling;
 }
 

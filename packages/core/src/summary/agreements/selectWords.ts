@@ -1,9 +1,16 @@
 import type { Conversation, Segment } from '../conversation/Conversation';
 import { isContentWord, listContentWords, sliceSegment } from '../conversation/segments';
 import { BACK_REFERENCE } from '../vocabulary/actionWords';
-import { BARE_RELATIVE_START, DANGLING_END, RUN_ON_START } from '../vocabulary/todoWords';
+import { PREPOSITION } from '../vocabulary/grammar';
+import {
+  BARE_RELATIVE_START,
+  DANGLING_END,
+  EMPTY_CLAUSE,
+  RESULT_PARTICIPLE,
+  RUN_ON_START,
+} from '../vocabulary/todoWords';
 import { CLAUSE_TAKING_VERBS } from '../vocabulary/verbIdioms';
-import { getMainClause } from './complements';
+import { getMainClause, takesInanimateObject } from './complements';
 import type { Action } from './parseAction';
 import { removePrivatePhrase } from './removePrivatePhrase';
 import type { SpeechAct } from './SpeechAct';
@@ -19,11 +26,21 @@ function removeRunOn(words: Segment, { verb, verbClass }: Action): Segment {
   return runOn ? sliceSegment(words, 0, runOn.start) : words;
 }
 
+/** Returns the start of a final participle or conjunction that adds nothing to the verb. */
+function findRedundantEnd(words: Segment, action: Action): number | undefined {
+  if (action.verbClass === 'transfer') return RESULT_PARTICIPLE.findFirst(words, 1)?.start;
+  const clause = takesInanimateObject(action)
+    ? null
+    : EMPTY_CLAUSE.findFirst(getMainClause(words), 1);
+  return clause && !PREPOSITION.matchBefore(words, clause.start) ? clause.start : undefined;
+}
+
 /** Drops last words that lead nowhere: "mail two vacancies | near". */
-function removeDanglingEnd(words: Segment, { complement }: Action): Segment {
+function removeDanglingEnd(words: Segment, action: Action): Segment {
   // The preposition in "ik stuur er een foto van" gets its object from the referent.
-  if (BACK_REFERENCE.occursIn(complement)) return words;
-  return sliceSegment(words, 0, DANGLING_END.skipBackward(words, words.tokens.length));
+  if (BACK_REFERENCE.occursIn(action.complement)) return words;
+  const end = findRedundantEnd(words, action) ?? words.tokens.length;
+  return sliceSegment(words, 0, DANGLING_END.skipBackward(words, end));
 }
 
 function hasObject({ verbClass }: Action, words: Segment): boolean {

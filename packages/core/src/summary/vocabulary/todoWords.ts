@@ -18,8 +18,10 @@ export const BARE_RELATIVE_START = new Vocabulary({
 export const DANGLING_END = new Vocabulary({
   en: `and, or, of, about, near, for, with, to, at, from, the, a, an, to (say|see|hear), and ask,
     (about|on) (it|that|this), at all, all the same, regardless, for once,
-    specially, before, beforehand, by the end, ^ something`,
-  nl: `en, of, voor, over, van, met, naar, wat, wie, om [het] te (vragen|horen|zeggen), daarheen`,
+    specially, before, beforehand, by the end, ^ something, my, your, this after, to look,
+    for a look, (until|whenever) it, either way, maximum, (by|before) #, that it is [a bit]`,
+  nl: `en, of, voor, over, van, met, naar, wat, wie, om [het] te (vragen|horen|zeggen), daarheen,
+    wanneer, per, een, heen, hier`,
 });
 
 /** In Dutch, these words belong to the speaker's sentence, and are needed only in an embedded one. */
@@ -70,7 +72,9 @@ export const PARTICLE_OBJECT = new Vocabulary({
 /** Verb forms that change when "you" becomes a name. */
 export const THIRD_PERSON_FORMS = new Map(
   Object.entries({
+    am: 'is',
     are: 'is',
+    do: 'does',
     have: 'has',
     need: 'needs',
     get: 'gets',
@@ -79,6 +83,9 @@ export const THIRD_PERSON_FORMS = new Map(
     bent: 'is',
     hebt: 'heeft',
     wilt: 'wil',
+    ben: 'is',
+    heb: 'heeft',
+    ie: 'hij',
   }),
 );
 
@@ -90,7 +97,7 @@ export const IT_DEPARTMENT = new Vocabulary({ en: 'it (desk|department|support|t
 /** Ends a Dutch idiom, which stays before its verb: "bij elkaar zoeken". */
 export const PREVERBAL_IDIOM = new Vocabulary({
   en: '',
-  nl: 'bij elkaar, in contact, op tafel, onder de aandacht, ter sprake, om de tafel',
+  nl: 'bij elkaar, in contact, op tafel, onder de aandacht, ter sprake, om [de] tafel',
 });
 
 /** Padding in a main clause, and needed in an embedded one: "dat je later bent". */
@@ -110,3 +117,23 @@ export const BARE_COPY = new Vocabulary({
   en: '^ [you|me] [a|the] (copy|copies|scan|photo|picture) $',
   nl: '^ [je|u|me|mij] [een|de] (kopie|kopietje|scan|foto|fotootje) $',
 });
+
+export const NEUTER_DETERMINER = new Vocabulary({ en: '', nl: 'het, dat, dit, ons' });
+
+/** Means nothing once "this" or "last" is left out before it: "year's certificate". */
+export const PERIOD_POSSESSIVE = new Vocabulary({ en: 'years, months, weeks', nl: '' });
+
+/** The speaker as the subject of an embedded clause. */
+export const SPEAKER_SUBJECT = new Vocabulary({ en: 'i', nl: 'ik' });
+
+/** Repeats the to-do's verb after its object: "I need your cards | uploaded". */
+export const RESULT_PARTICIPLE = new Vocabulary({
+  en: '(sent|uploaded|emailed|mailed|posted) [over|out] $',
+  nl: '',
+});
+
+/** Opens a clause that the recognizer cut off: "tell the yard | that". */
+export const EMPTY_CLAUSE = new Vocabulary({ en: '[exactly] that $', nl: '(dat|die) $' });
+
+/** Incomplete without the person with whom it is done. */
+export const VERBS_WITH_PARTNER = new Set(['check in', 'contact opnemen']);
