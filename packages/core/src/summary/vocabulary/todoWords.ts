@@ -18,7 +18,7 @@ export const BARE_RELATIVE_START = new Vocabulary({
 export const DANGLING_END = new Vocabulary({
   en: `and, or, of, about, near, for, with, to, at, from, the, a, an, to (say|see|hear), and ask,
     (about|on) (it|that|this), at all, all the same, regardless, for once,
-    specially, before, beforehand, by the end, ^ something, my, your, this after, to look,
+    specially, before, beforehand, by the end, ^ something, my, your, [this] after, to look,
     for a look, (until|whenever) it, either way, maximum, (by|before) #, that it is [a bit]`,
   nl: `en, of, voor, over, van, met, naar, wat, wie, om [het] te (vragen|horen|zeggen), daarheen,
     wanneer, per, een, heen, hier`,

@@ -13,7 +13,8 @@ export const WORK_TERM = new Vocabulary({
     fee*, money, permanent, temporary, parttime, fulltime, student, freelance*, english, dutch,
     german, language, husband, wife, partner, mother, father, parents, family, kids, children,
     roommate, old, last, current, previous, final, own, extra, side, place, spot, keen, interested,
-    interpreter, chair, equipment, earn*, quit, stop, switch, fail, late, clearance`,
+    interpreter, chair, equipment, earn*, quit, stop, switch, fail, late, clearance, addresses,
+    towns, choice, preference*, meal, meals, status, absence, carpool*`,
   nl: `naam, datum, afwezigheid, instagram, wachten, vraag, antwoord, *team, *ploeg*, kantoor,
     afdeling, vestiging, *bureau, magazijn, fabriek, keuken, kantine, winkel, hotel, school,
     project*, buurt, regio, huis, mensen, personeel, collega*, compagnon, recruiter, stage*,
@@ -25,7 +26,8 @@ export const WORK_TERM = new Vocabulary({
     engels*, nederlands*, duits*, taal, man, vrouw, partner, moeder, vader, ouders, gezin, kinderen,
     oud, oude, nieuw, laatste, huidige, vorige, opgebouwde, lopende, eigen, extra, vrije, kant,
     interesse, werkplek, stoel, tolk, beschikking, *verdien*, stop, stoppen, zak, opgebouwd,
-    toilet, seizoen, techniek, cabine, balie, pool, klus, klussen, banen, inwerk*`,
+    toilet, seizoen, techniek, cabine, balie, pool, klus, klussen, banen, inwerk*, *shoofd,
+    protocol, flyer, kilometer*, labjas, inactief, kalender, overplaatsing`,
 });
 
 /** A job title that says nothing about the work. */
@@ -45,5 +47,5 @@ export const COMPOUND_PARTS = new Set(
   `app bar bel bon bus dag eis job kok las les map pak pas rit uur vak ict vca vog werk
   werken werkplaats bouw bedrijfs bedrijven personeels productie verkoop inkoop omzet proef oefen
   meeloop afstudeer veiligheids toegangs identiteits integriteits bekwaamheids adviseur coordinator
-  maker chef hoofd programma kalender`.split(/\s+/),
+  maker chef hoofd programma opgave`.split(/\s+/),
 );

@@ -8,7 +8,7 @@ export const AMBIGUOUS_HEALTH: TermList = {
   en: `accident, (the|his|her|my|your|those|having) fits, stockings, compression, diet, diets,
     sugar*, nuts, nut, wig, lens*, (my|your|his|her|reading) glasses, (the|a|my|your) hearing,
     eye, eyes, ear, ears, feet, leg, legs, toe, toes, nose, mouth, gut, muscle*, bone, bones,
-    nerves, breath*, snor*, lice, queasy, discharge, screening (unit|van|letter), referral,
+    nerves, breath*, snor*, lice, queasy, screening (unit|van|letter), referral,
     occupational, chemist, optician*, optometrist, pathology, donor*, specimen, valve, the nurse,
     lab result*, light duties, pip, special needs, (quiet|rest) room,
     sleep (test|lab|centre|machine), grief, (anger|weight) (management|loss),
@@ -21,13 +21,13 @@ export const AMBIGUOUS_HEALTH: TermList = {
     maatschoenen, afwijkingen, overgang, apotheek, opticien, audiciens, verwijs*, verwijzing,
     arbodienst, praktijkondersteuner, dagbesteding, (mijn|je|de) indicatie, *waardes,
     (na|voor) de (scan|controle), aangepast werk, rustruimte, verzuimmelding, spanningen,
-    behandel*, hersteld*, herstelmelding, de opname, opnamedat*, prikken, prikkel*, drempelvrij*,
+    behandel*, hersteld*, de opname, opnamedat*, prikken, prikkel*, drempelvrij*,
     jobcoach, somber, strompel*, consultatiebureau, mondhygienist*`,
 };
 
 export const AMBIGUOUS_FAMILY: TermList = {
   shared: 'ex, adopt*, crematorium, mediat*',
-  en: `twins, twin, triplets, quadruplets, babies, pram, cot, foster*, marriage,
+  en: `twins, twin, triplets, quadruplets, babies, pram, foster*, marriage,
     contact (centre|order|visit*), (care|nursing) home, social (work*|services),
     (key|case|youth|family) worker, grave, cemetery, hearse, undertaker, condolences, dying, dead,
     (his|her) (husband|wife|boyfriend|girlfriend), separated, separation, (my|your) sponsor,
