@@ -1,6 +1,6 @@
 import { getLocalDate } from '../../dates';
 import { findClockTimes, findDates } from '../../language';
-import type { CallInput, Clause, Conversation, Segment, Sentence } from './Conversation';
+import type { CallInput, Clause, Conversation, Sentence } from './Conversation';
 import { detachValues } from './detachValues';
 import { mergeTurns } from './mergeTurns';
 import { listContentWords, overlapsRanges, removeRanges } from './segments';

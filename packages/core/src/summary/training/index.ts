@@ -8,3 +8,4 @@ export { createSubjectOptions } from '../facts/features/createSubjectOptions';
 export { findMentions, type Mentions } from '../facts/findMentions';
 export type { Mention } from '../facts/Mention';
 export * from '../facts/model/scoring';
+export { collectOrdinaryWords } from './collectOrdinaryWords';
