@@ -15,6 +15,8 @@ test.each([
   ]),
   ...addRawVariants('nl', [
     ['U: Ik geef vandaag aan de planner door dat je zwanger bent.', 'zwanger'],
+    ['R: Mag ik dan op de lijst van D66 staan? U: Dat weet ik niet.', 'd66'],
+    ['R: Ik mail morgen het nummer van mijn referent bij het COC.', 'coc'],
     ['R: Ik mail morgen mijn BSN.', 'bsn'],
     ['R: Ik mail morgen mijn B.S.N. naar je.', 'b.s.n'],
     ['R: Ik stuur morgen mijn nummer 9999.93.653 door.', '9999'],

@@ -19,6 +19,7 @@ import {
   RELIGION,
   SEXUAL_ORIENTATION,
 } from './sensitive/identity';
+import { INSTITUTIONS } from './sensitive/institutions';
 import { ADDICTION, MENTAL_HEALTH } from './sensitive/mentalHealth';
 import {
   BODY_PARTS,
@@ -56,6 +57,7 @@ export const SENSITIVE_TERM = mergeTermLists([
   CRIMINAL_RECORD,
   DEBTS,
   FAMILY_MATTERS,
+  INSTITUTIONS,
 ]);
 
 /** Never copied, but too common in other senses to make the words around it private. */

@@ -21,7 +21,8 @@ export const CRIMINAL_RECORD: TermList = {
 export const DEBTS: TermList = {
   shared: 'wsnp, bkr',
   en: `debt*, bailiff*, garnish*, bankrupt*, insolven*, arrears, creditors, evict*, food bank,
-    homeless*, collection agency, payday loan*, repossess*`,
+    homeless*, collection agency, payday loan*, repossess*,
+    sleeping (rough|in (the|my|your) car)`,
   nl: `schuld, *schulden, gokschuld, schuldsanering*, schuldhulp*, schuldeiser*, schuldregeling,
     deurwaarder*, *beslag, beslaglegging, bewind*, budgetbeheer*, failliet, faillissement,
     flitskrediet, huurachterstand, betalingsachterstand, incassobureau, voedselbank, dakloos,

@@ -7,7 +7,7 @@ export const RELIGION: TermList = {
     (rosh|rosj) has*, sukkot, soekot, purim, poerim, (bar|bat) mit*, rabbi, rabbijn, torah, thora,
     jehov*, protestant*, orthodox*, evangelic*, evangelis*, adventist*, baptist, mormo*, hindu*,
     sikh*, diwali, divali, holi, navratri, puja, vaisakhi, gurdwara, mandir, vesak, rastafa*, shul,
-    sjoel, nowruz, noroez, quaker*, bahai`,
+    sjoel, nowruz, noroez, quaker*, bahai, laylat*`,
   en: `muslim*, sunni, shia, mosque, pray*, fasting, headscarf, head covering, ablution*, veil,
     burqa, turban, kippah, yarmulke, christian*, catholic*, church*, chapel, parish, congregation,
     kingdom hall, mass, sermon, worship*, sunday service, (during|for|in) lent, bible, priest,
@@ -36,7 +36,7 @@ export const ETHNIC_ORIGIN: TermList = {
   nl: `afkomst, komaf, huidskleur, migratieachtergrond, vluchteling*, gevlucht, asiel*, uitzetting,
     ongedocumenteerd*, statushouder*, allochto*, zigeuner*, woonwagen*, koerd*, oeigoer*, marokka*,
     turks*, turken, surina*, antillia*, somali*, eritre*, syrisch*, syrier*, moluk*, afrikaan*,
-    aziat*, (zwarte|donkere|witte|blanke) (mensen|man|vrouw|huid),
+    aziat*, kampers, (zwarte|donkere|witte|blanke) (mensen|man|vrouw|huid),
     (afghaan*|irakees|iraans|palestijn*|ghanees|nigeriaan*|ethiopisch|soedanees|pakistaan*|chinees
     |indisch|buitenlander) (ben|bent|is)`,
 };
@@ -50,10 +50,11 @@ export const SEXUAL_ORIENTATION: TermList = {
 };
 
 export const AFFILIATION: TermList = {
-  shared: 'fnv, cnv',
+  shared: `fnv, cnv, abvv, acv, vvd, d66, cda, pvv, pvda, pvdd, groenlinks*, sgp, bbb, fvd, ja21,
+    nsc, snp, ukip`,
   en: `(trade|the|my|a) union, union (member*|rep*), shop steward, political*, party member*,
-    opposition party`,
-  nl: 'vakbond*, de bond, kaderlid, politiek*, partijlid',
+    opposition party, tory, tories, lib dem*, liberal democrat*, the conservatives`,
+  nl: 'vakbond*, de bond, kaderlid, politiek*, partijlid, christenunie, de sp',
 };
 
 /** Three numbers in a row are a dictated citizen service number. */
