@@ -67,7 +67,9 @@ export function summarizeTranscript(input: SummaryInput): SummaryResult {
   const isCandidate = isCandidateCall(input, conversation);
   const proposals = trackAgreements(conversation);
   const facts = overrideFacts(
-    isCandidate ? extractFacts(conversation, proposals) : EMPTY_FACTS,
+    isCandidate
+      ? extractFacts(conversation, proposals, input.contactKind === 'candidate')
+      : EMPTY_FACTS,
     input.confirmedFacts ?? EMPTY_FACTS,
   );
   const agreements = proposals.filter(({ isAgreed }) => isAgreed);

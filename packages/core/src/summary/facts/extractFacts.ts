@@ -49,8 +49,12 @@ function getMentionSpan({ clause, start }: Mention): TranscriptSpan {
   return getSentenceSpan(clause, start);
 }
 
-export function extractFacts(conversation: Conversation, agreements: Agreement[]): ConfirmedFacts {
-  const workProbability = getWorkProbability(conversation);
+export function extractFacts(
+  conversation: Conversation,
+  agreements: Agreement[],
+  isKnownCandidate: boolean,
+): ConfirmedFacts {
+  const workProbability = getWorkProbability(conversation, isKnownCandidate);
   if (workProbability < MIN_WORK_PROBABILITY) return EMPTY_FACTS;
   const mentions = findMentions(conversation, agreements);
   const hours = selectFact(createMentionOptions(mentions.hours, conversation), workProbability);
@@ -82,7 +86,7 @@ export function extractFacts(conversation: Conversation, agreements: Agreement[]
 /** Returns what the remote party, a candidate, says about their start, hours and travel time. */
 export function extractCandidateFacts(input: CallInput): ConfirmedFacts {
   const conversation = parseConversation(input);
-  return extractFacts(conversation, trackAgreements(conversation));
+  return extractFacts(conversation, trackAgreements(conversation), true);
 }
 
 /** Returns `extracted`, with each non-null field of `confirmed` and its evidence in place. */

@@ -31,6 +31,12 @@ export const NEXT_CALL = new Vocabulary({
   nl: 'bel, belt, bellen, terugbellen, probe* ... opnieuw',
 });
 
+/** The date in the clause is a day on which the speaker does not want to work. */
+export const DAY_OFF = new Vocabulary({
+  en: '(can|could|may) i (have|get|take) ... off, i (need|want|would like) ... off $',
+  nl: 'vrij (krijgen|nemen|vragen|hebben), vrijnemen, snipperdag, (mag|krijg) ik ... vrij',
+});
+
 export const START_PREPOSITION = new Vocabulary({
   en: '(from|as of|as from|starting|since) [on] [about|around] [the], with effect from [the], as',
   nl: '(vanaf|per|met ingang van) [ongeveer] [de], ^ van',
@@ -45,12 +51,18 @@ export const BEFORE_PREPOSITION = new Vocabulary({ en: 'before, _ than', nl: 'vo
 
 export const AFTER_PREPOSITION = new Vocabulary({ en: 'after [the]', nl: 'na [de]' });
 
+const EN_LAST_DAY = 'ends, ending, expires, runs (out|until|to), stops, last (day|shift|working)';
+const NL_LAST_DAY = 'eindigt, loopt, afgelopen, stopt, verloopt, laatste (dag|werkdag|dienst)';
+
+/** The date is the last day of something else, so it is never the first working day. */
+export const LAST_DAY = new Vocabulary({ en: EN_LAST_DAY, nl: NL_LAST_DAY });
+
 /** The date in the clause ends something, rather than starting the new job. */
 export const ENDING = new Vocabulary({
-  en: `ends, ending, finish*, expires, runs (out|until|to), stops, last (day|shift|working),
-    (am|come|get|be|fly) back, arrive, graduat*, closes, last (trip|night|week), stopped, ended`,
-  nl: `eindigt, loopt, afgelopen, stopt, stop, laatste (dag|werkdag|dienst),
-    (ben|bent|is|zijn) ... klaar, terug, verloopt, afstuderen, sluit, gestopt, geeindigd`,
+  en: `${EN_LAST_DAY}, finish*, (am|come|get|be|fly) back, arrive, graduat*, closes,
+    last (trip|night|week), stopped, ended`,
+  nl: `${NL_LAST_DAY}, stop, (ben|bent|is|zijn) ... klaar, terug, afstuderen, sluit, gestopt,
+    geeindigd`,
 });
 
 export const DAY_AFTER = new Vocabulary({

@@ -85,13 +85,18 @@ export const SCREENING = {
   user: new Vocabulary({
     en: `hours ... (do|would|can|could) you [want to|like to] (work|want $|like $|do $),
       hours ... are you (looking for|after), (far|long) ... (would|can|will|are) you ... (travel
-      |commute) [to work|for work] $, (when|soon) (can|could|would) you (start|begin) [work*] $`,
+      |commute) [to work|for work] $`,
     nl: `uur ... (wil|wilt|kun|kunt|kan|zou) (je|jij|u) ... werken, hoeveel uur (wil|zoek) je $,
-      (ver|lang|hoever|hoelang) (wil|wilt|kun|kunt|zou) (je|jij|u) ... reizen $,
-      (wanneer|snel) (kun|kunt|kan|zou) (je|jij|u) [kunnen] (beginnen|starten) $`,
+      (ver|lang|hoever|hoelang) (wil|wilt|kun|kunt|zou) (je|jij|u) ... reizen $`,
   }),
   remote: new Vocabulary({
     en: 'i (want|would like) to work, i am looking for (work|a job)',
     nl: 'ik wil ... uur ... werken, ik zoek (werk|een (baan|bijbaan))',
   }),
 };
+
+/** The user asks this of a candidate, and also of a painter or a garage. */
+export const START_QUESTION = new Vocabulary({
+  en: '(when|soon) (can|could|would) you (start|begin) [work*] $',
+  nl: '(wanneer|snel) (kun|kunt|kan|zou) (je|jij|u) [kunnen] (beginnen|starten) $',
+});

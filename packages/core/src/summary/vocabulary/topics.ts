@@ -117,12 +117,13 @@ export const NON_CANDIDATE_SPEECH = new Vocabulary({
     |extra|more|people|staff), i need (#|some|extra|more) [_] [_] (people|staff|temps|*ers|*ors),
     i need (someone|somebody), we (are [only] (open|closed)|open|close|deliver),
     (our|the) opening (hours|times), your (order|parcel|package|delivery|reservation|booking|car
-    is), delivery (time|takes|is), in stock, how (can|may) i help`,
+    is), delivery (time|takes|is), in stock, how (can|may) i help, my (quote|quotation) (is|for),
+    i will (send|email|give) [you] (a|the|my) (quote|quotation)`,
   nl: `(we|wij) (zoeken|hebben ... nodig), ik (heb|zoek) ... (mensen|iemand|man|*krachten|*ers
     |*eurs|*eur) ... nodig, ik zoek [nog] iemand, (we|wij) (zijn ... (open|geopend|gesloten|dicht)
     |sluiten|bezorgen|leveren), openingstijden,
     (uw|je) (bestelling|pakket|pakketje|levering|reservering), levertijd, bezorgtijd, op voorraad,
-    waarmee kan ik`,
+    waarmee kan ik, mijn offerte, ik (stuur|mail|maak) ... offerte, voorrijkosten`,
 });
 
 /** Hours and dates of something other than the job that the candidate wants. */

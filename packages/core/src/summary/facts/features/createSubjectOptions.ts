@@ -7,6 +7,7 @@ import { listCuesAndWords } from './segmentCues';
 const MAX_CLAUSE_COUNT = 300;
 /** A call is read in parts of at most this length. One part about work is enough. */
 const MAX_PART_CLAUSE_COUNT = 50;
+const MAX_BRIEF_UTTERANCE_COUNT = 4;
 /** A recruiter's call is about work until its words show otherwise. */
 const BASE_SCORE = 4;
 /** Many content words, none of which is known from calls about work, suggest another subject. */
@@ -37,14 +38,25 @@ function listPartFeatures(clauses: Clause[]): Features {
   };
 }
 
+export function isBriefCall({ utterances }: Conversation): boolean {
+  return utterances.length <= MAX_BRIEF_UTTERANCE_COUNT;
+}
+
 /** Returns the parts of a call, each of which can show that it is about the candidate's work. */
-export function createSubjectOptions(conversation: Conversation): Option[] {
+export function createSubjectOptions(
+  conversation: Conversation,
+  isKnownCandidate: boolean,
+): Option[] {
   const clauses = conversation.clauses.slice(0, MAX_CLAUSE_COUNT);
   const partCount = Math.ceil(clauses.length / MAX_PART_CLAUSE_COUNT);
   const partLength = Math.ceil(clauses.length / partCount);
   return Array.from({ length: partCount }, (_, index) => ({
     baseScore: BASE_SCORE,
-    tables: ['subject'],
-    features: listPartFeatures(clauses.slice(index * partLength, (index + 1) * partLength)),
+    // In a brief call, one word about another subject weighs more than in a long one.
+    tables: isBriefCall(conversation) ? ['subject', 'briefSubject'] : ['subject'],
+    features: {
+      contact: [isKnownCandidate ? 'candidate' : 'unknown'],
+      ...listPartFeatures(clauses.slice(index * partLength, (index + 1) * partLength)),
+    },
   }));
 }

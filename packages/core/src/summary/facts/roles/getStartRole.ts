@@ -6,6 +6,7 @@ import {
   CONCLUSION,
   END_PREPOSITION,
   ENDING,
+  LAST_DAY,
   OWN_ABILITY,
   START_PREPOSITION,
 } from '../../vocabulary/availability';
@@ -58,6 +59,7 @@ export function getStartRole(mention: StartMention): Role {
   if (isRecurringDay(clause, mention.date)) return 'recurring';
   if (START_PREPOSITION.matchBefore(before) && !ABSENCE.occursIn(scope)) return 'startPhrase';
   if (isStartStatement(clause)) return 'startStatement';
+  if (LAST_DAY.occursIn(scope)) return 'excluded';
   if (isEnding(mention)) return 'ending';
   if (isBare(mention)) return getBareRole(mention);
   if (OWN_ABILITY.occursIn(scope)) return 'ability';

@@ -51,6 +51,18 @@ test('excludes the day of another phone call', () => {
   expect(listOptionValues(script, 'start')).toEqual([]);
 });
 
+test('excludes a requested day off', () => {
+  expect(listOptionValues('R: Can I have the 17th of March off?', 'start')).toEqual([]);
+});
+
+test('excludes the date in a question about something else', () => {
+  expect(listOptionValues('R: Is the tax portal open from 1 March?', 'start')).toEqual([]);
+});
+
+test('excludes the last day of a contract as a start date', () => {
+  expect(listOptionValues('R: My contract ends on 31 January.', 'start')).toEqual([null]);
+});
+
 test('excludes the start of a range', () => {
   const script = 'R: I could commute between 45 minutes and an hour.';
 

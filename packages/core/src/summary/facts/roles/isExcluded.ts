@@ -1,7 +1,7 @@
 import { listContentWords } from '../../conversation/segments';
-import { isAsked } from '../../conversation/topics';
+import { isAsked, isStartStatement } from '../../conversation/topics';
 import { DESCRIPTION, RANGE_END_LEAD_IN } from '../../vocabulary/amounts';
-import { NEXT_CALL } from '../../vocabulary/availability';
+import { DAY_OFF, NEXT_CALL, OWN_ABILITY } from '../../vocabulary/availability';
 import {
   INABILITY,
   PREFERENCE,
@@ -55,6 +55,18 @@ function isOtherDay({ topic, role, clause, scope }: ClassifiedMention): boolean 
   return (role === 'recurring' && isAsked(clause, 'schedule')) || NEXT_CALL.occursIn(scope);
 }
 
+/** "Can I have the 17th off?" */
+function isDayOff({ topic, scope }: ClassifiedMention): boolean {
+  return topic === 'start' && DAY_OFF.occursIn(scope);
+}
+
+/** "Does the tax return open from 1 March?" asks about something other than the speaker. */
+function isImpersonalQuestion({ topic, clause }: ClassifiedMention): boolean {
+  if (topic !== 'start' || clause.side === 'user' || !clause.isQuestion) return false;
+  if (isAsked(clause, 'start') || clause.contentWords.length === 0) return false;
+  return !isStartStatement(clause) && !OWN_ABILITY.occursIn(clause);
+}
+
 /** The 40 in "from 40 to 32 hours", and the 45 in "between 45 minutes and an hour". */
 function startsRange({ topic, clause }: ClassifiedMention, next?: ClassifiedMention): boolean {
   return (
@@ -99,6 +111,8 @@ export function isExcluded(
     isUnacceptedProposal(mention) ||
     [previous, next].some((other) => isVagueBesideDay(mention, other)) ||
     isOtherDay(mention) ||
+    isDayOff(mention) ||
+    isImpersonalQuestion(mention) ||
     startsRange(mention, next) ||
     isConcessionAfterWish(mention, previous) ||
     isWithinTravelLimit(mention, previous)
