@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import { PHONE_ADDRESS } from './support/addresses';
 import { measureTone, NOTICE_DURATION_MS, waitForTone } from './support/audio';
 import { test } from './support/fixtures';
+import { sendSessionProgress } from './support/sendSessionProgress';
 import { startRingback } from './support/startRingback';
 
 /** A receiver's jitter buffer discards a little audio when the source changes. */
@@ -62,6 +63,19 @@ test('early media reaches the phone, and the notice still plays at the answer', 
   expect(measureTone(remoteAudio, 'englishNotice').durationMs).toBeGreaterThan(
     MIN_AUDIBLE_NOTICE_MS,
   );
+});
+
+test('a 183 that is handled after the answer does not redirect the audio', async ({
+  scenario,
+  stack,
+}) => {
+  const { phone, remoteParty } = await scenario.placeOutgoingCall();
+  await phone.waitForEvent('active');
+  const messages = stack.carrier.listMessages(remoteParty.phoneNumber);
+
+  await sendSessionProgress(messages.findLast((message) => message.startsWith('INVITE')));
+
+  await waitForTone(remoteParty, 'member', 1000);
 });
 
 test('a busy number is logged as busy', async ({ scenario }) => {
