@@ -25,8 +25,11 @@ describeCallServiceContract('SipCallService through the gateway', async () => {
     dispose: resources.stop,
 
     async prepareOutgoingCall(behavior) {
-      const answerMode = behavior === 'answers' ? 'auto' : 'manual';
-      remoteParty = await scenario.startRemoteParty({ answerMode });
+      remoteParty = await scenario.startRemoteParty({ answerMode: 'manual' });
+      if (behavior === 'answers') {
+        // An immediate 200 can overtake the 180 in the gateway, and the phone would skip `ringing`.
+        void phone.waitForEvent('ringing').then(remoteParty.answer);
+      }
       if (behavior === 'busy') {
         void remoteParty.waitForEvent('CALL_INCOMING').then(remoteParty.hangUp);
       }
