@@ -153,11 +153,11 @@ test('discards a caller ID that the phone supplies', async ({ scenario, stack })
 test('ignores an incoming call that bypasses the trunk', async ({ scenario }) => {
   const directCaller = await scenario.startRemoteParty();
   directCaller.dial(scenario.businessNumber, `${GATEWAY_ADDRESS}:${GATEWAY_PORTS.SIP_PORT}`);
+  await expect.poll(directCaller.readLog).toContain(`INVITE sip:${scenario.businessNumber}`);
 
   const trunkCaller = await scenario.placeIncomingCall();
   await trunkCaller.waitForEvent('CALL_RINGING');
 
-  expect(directCaller.readLog()).toContain(`INVITE sip:${scenario.businessNumber}`);
   expect(directCaller.readLog()).not.toMatch(/^SIP\/2.0 \d+/m);
 });
 
