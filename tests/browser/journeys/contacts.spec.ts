@@ -13,7 +13,7 @@ test('a contact added offline survives a restart and reaches a colleague', async
   await app.waitForText('Offline · 1 change waiting to sync');
 
   await app.setDeviceSettings({ isOnline: true });
-  await app.waitUntilSynced();
+  await app.waitUntilContactSynced('Zoë Özdemir');
   await app.openPath('/settings');
   await app.pressButton('Sign out');
   await app.requestCode(recruiters[0].email);

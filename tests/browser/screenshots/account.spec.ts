@@ -121,8 +121,7 @@ test('offline and read-only', async ({ app, captureScreen }) => {
 
   await app.setDeviceSettings({ isOnline: true });
   await app.openPath('/contacts');
-  await app.waitForText('Daan Visser');
-  await app.waitUntilSynced();
+  await app.waitUntilContactSynced('Daan Visser');
   await app.openTaskForm('Mila Test');
   await app.getByRole('radio', 'Later').click();
   await app.pressButton('Save task');

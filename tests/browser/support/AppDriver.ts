@@ -78,7 +78,9 @@ export class AppDriver {
     await this.getByText('Contact added').click();
   }
 
-  async waitUntilSynced() {
+  /** The icon is part of the contact's row, so it is also absent until the list has rendered. */
+  async waitUntilContactSynced(name: string) {
+    await this.getByRole('button', `Call ${name}`).waitFor();
     await expect(this.page.getByLabel('Waiting to sync')).toHaveCount(0);
   }
 

@@ -36,6 +36,6 @@ export async function signInWithCandidate(app: AppDriver) {
   const organization = await createOrganization();
   await app.signIn(organization.admin.email);
   await app.addContact('Mila Test', '0612345678');
-  await app.waitUntilSynced();
+  await app.waitUntilContactSynced('Mila Test');
   return organization;
 }
