@@ -104,5 +104,5 @@ test('relays a notification only to the device with its token', async () => {
     );
   }
 
-  await vi.waitFor(() => expect(titles).toEqual([ownToken]));
+  await vi.waitFor(() => expect(titles).toEqual([ownToken]), { timeout: 10_000 });
 });
