@@ -48,3 +48,15 @@ test('leaves out the unsafe purpose of a meeting', () => {
 
   expect(listActionItems(script, 'nl')).toEqual(['both 01-18 Afspraak om 10:00']);
 });
+
+test.each(['apotheekbrief', 'uitkeringsbrief'])('leaves out the ambiguous part of %s', (noun) => {
+  const script = `R: Ik mail vandaag de ${noun}.`;
+
+  expect(listActionItems(script, 'nl')).toEqual(['remote 01-13 Brief mailen']);
+});
+
+test('keeps no letters of the modifier in the head of a compound', () => {
+  const script = 'U: Ik stuur vandaag de spiraaltijden.';
+
+  expect(listActionItems(script, 'nl')).toEqual(['user 01-13 Tijden sturen']);
+});

@@ -27,11 +27,19 @@ function respellToken(token: SourceToken, text: string): SourceToken {
   return { ...replaceWord(token, text), text };
 }
 
-/** Two harmless words can form a private one, such as "moedermelk", unless one is a word of work. */
+/**
+ * Returns true for a compound with a word of work and no ambiguous part. Two ordinary parts are not
+ * enough, because they can form a private word, such as "bankslapen".
+ */
 function isWorkCompound(token: SourceToken, language: Language): boolean {
-  return listCompoundParts(token.word, language).some(
-    (part) =>
-      COMPOUND_PARTS.has(part) || hasWorkWord({ tokens: [respellToken(token, part)], language }),
+  const parts = listCompoundParts(token.word, language);
+  const createSegment = (part: string) => ({ tokens: [respellToken(token, part)], language });
+  return (
+    parts.some((part) => COMPOUND_PARTS.has(part) || hasWorkWord(createSegment(part))) &&
+    !parts
+      // An "s" can link the parts: "uitkering|s|brief".
+      .flatMap((part) => [part, part.replace(/s$/, '')])
+      .some((part) => AMBIGUOUS_TERM.occursIn(createSegment(part)))
   );
 }
 
@@ -69,9 +77,10 @@ function findSafeHead(phrase: Segment): Segment | undefined {
     language,
   } = phrase;
   if (!first) return undefined;
+  // A longer head can start inside the modifier: "spira|altijden".
   const compoundHead = listCompoundHeads(first.word, language)
     .map((head) => ({ tokens: [respellToken(first, head), ...rest], language }))
-    .find((head) => startsWithSafeNoun(head, COMPOUND_HEADS));
+    .findLast((head) => startsWithSafeNoun(head, COMPOUND_HEADS));
   return (
     compoundHead ??
     rest
