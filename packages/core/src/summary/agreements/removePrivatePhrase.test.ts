@@ -122,3 +122,17 @@ test('keeps the unknown name of a party that the user contacts', () => {
 
   expect(listActionItems(script, 'en')).toEqual(['user 01-13 Send the contract to Zwartendijk']);
 });
+
+test('keeps a company name that ends in a noun of work', () => {
+  const script = "U: I'll send the contract to Brogan Access today.";
+
+  expect(listActionItems(script, 'en')).toEqual(['user 01-13 Send the contract to Brogan Access']);
+});
+
+test("keeps the unknown company after a contact's name", () => {
+  const script = "U: I'll ask Tomasz from Eddisons about the rate today.";
+
+  expect(listActionItems(script, 'en')).toEqual([
+    'user 01-13 Ask Tomasz from Eddisons about the rate',
+  ]);
+});

@@ -14,6 +14,7 @@ import { EMBEDDED_QUESTION_START, PREPOSITION } from '../vocabulary/grammar';
 import {
   DETAIL_START,
   HARMLESS_LEAD_IN,
+  NAME_CONNECTOR,
   NAME_LEAD_IN,
   PERSONAL_CLAUSE_START,
   PERSONAL_POSSESSIVE,
@@ -72,8 +73,9 @@ function isContactName(words: Segment, index: number, act: SpeechAct): boolean {
   const { side, utterance } = act.clause;
   if (!token || side !== 'user' || (utterance.isPunctuated && !isName(token))) return false;
   if (index === 0) return !takesInanimateObject(act);
-  const isSurname = isName(token) && isContactName(words, index - 1, act);
-  return isSurname || NAME_LEAD_IN.matchBefore(words, index) !== null;
+  const previousIndex = (NAME_CONNECTOR.matchBefore(words, index)?.start ?? index) - 1;
+  const continuesName = isName(token) && isContactName(words, previousIndex, act);
+  return continuesName || NAME_LEAD_IN.matchBefore(words, index) !== null;
 }
 
 /** Returns the first sensitive term, or the first non-work phrase that tells something personal. */
@@ -95,7 +97,7 @@ function isOwnErrand({ clause, kind, verbClass }: SpeechAct): boolean {
   return clause.side === 'remote' && kind === 'commitment' && verbClass !== 'transfer';
 }
 
-/** An unsafe word needs only one of the two signs that a non-work phrase needs. */
+/** Returns the first unsafe word that is part of an errand, is information or is personal. */
 function findUnsafeIndex(words: Segment, act: SpeechAct, source: Source): number | undefined {
   return listUnsafeIndexes(words)
     .filter((index) => !isContactName(words, index, act))
@@ -118,8 +120,12 @@ export function removePrivatePhrase(
   conversation: Conversation,
 ): Segment {
   const source = { conversation, clause: act.clause };
+  const nameTokens = words.tokens.filter(
+    (token, index) => isName(token) && isContactName(words, index, act),
+  );
   const remainingWords = removeUnsafeModifiers(
     cutBeforePhrase(words, findPrivateIndex(words, act, source)),
+    nameTokens,
   );
   return cutBeforePhrase(remainingWords, findUnsafeIndex(remainingWords, act, source));
 }

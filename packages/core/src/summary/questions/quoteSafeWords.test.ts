@@ -20,6 +20,17 @@ test.each([
   expect(listQuestions(script, language)).toEqual([expected]);
 });
 
+test.each([
+  ...addRawVariants('en', [
+    ["R: Is the depot in Wellingborough? U: I don't know.", /in wellingborough\?$/i],
+  ]),
+  ...addRawVariants('nl', [
+    ['R: Is het project in Zwartsluis? U: Dat weet ik niet.', /in zwartsluis\?$/i],
+  ]),
+])('keeps the unknown town of a workplace (%s): %s', (language, script, expected) => {
+  expect(listQuestions(script, language)).toEqual([expect.stringMatching(expected)]);
+});
+
 test('masks consecutive unsafe words once', () => {
   const script = "R: Is the site closed on Shemini Atzeret? U: I don't know.";
 

@@ -60,3 +60,9 @@ test('keeps no letters of the modifier in the head of a compound', () => {
 
   expect(listActionItems(script, 'nl')).toEqual(['user 01-13 Tijden sturen']);
 });
+
+test('keeps the unknown name of a trade', () => {
+  const script = "U: I'll send the millwright vacancy today.";
+
+  expect(listActionItems(script, 'en')).toEqual(['user 01-13 Send the millwright vacancy']);
+});

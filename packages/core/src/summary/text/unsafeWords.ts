@@ -1,12 +1,13 @@
 import type { Language } from '../../documents';
 import { replaceWord, type TokenRange } from '../../language';
+import { isName } from '../../language/isName';
 import type { Segment, SourceToken } from '../conversation/Conversation';
 import { isContentWord, isInRanges, sliceSegment } from '../conversation/segments';
 import { MEETING_NAME } from '../vocabulary/meetings';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { AMBIGUOUS_TERM, SENSITIVE_TERM } from '../vocabulary/sensitiveTerms';
 import type { Vocabulary } from '../vocabulary/Vocabulary';
-import { COMPOUND_PARTS, QUALIFICATION, WORK_TERM } from '../vocabulary/workTerms';
+import { COMPOUND_PARTS, TRADE_NOUN, WORK_TERM, WORKPLACE_LEAD_IN } from '../vocabulary/workTerms';
 import { isOrdinaryWord, listCompoundHeads, listCompoundParts } from './lexicon';
 import { hasWorkWord } from './workWords';
 
@@ -50,7 +51,10 @@ function isUnknownWord(words: Segment, index: number): boolean {
   if (isOrdinaryWord(token.word, language) || isWorkCompound(token, language)) return false;
   // A sensitive term has its own rules, which keep a hospital that is a workplace.
   if (SENSITIVE_TERM.matchAt(words, index)) return false;
-  return !QUALIFICATION.occursIn(sliceSegment(words, index, expandToPhrase(words, index).end));
+  const phrase = expandToPhrase(words, index);
+  // Without capitals, nothing shows where a name of several words ends.
+  if (WORKPLACE_LEAD_IN.matchBefore(words, isName(token) ? phrase.start : index)) return false;
+  return !TRADE_NOUN.occursIn(sliceSegment(words, index, phrase.end));
 }
 
 /**
@@ -97,18 +101,18 @@ function adjustArticle(tokens: SourceToken[], head: Segment): SourceToken[] {
   return [...tokens.slice(0, -1), respellToken(article, startsWithVowel ? 'an' : 'a')];
 }
 
-/** Reduces "Moorfields letter" to "letter", and "dotterschema" to "schema". */
-export function removeUnsafeModifiers(words: Segment): Segment {
+/** Reduces "Optegra letter" to "letter", and "dotterschema" to "schema". Skips `safeTokens`. */
+export function removeUnsafeModifiers(words: Segment, safeTokens: SourceToken[] = []): Segment {
   const { tokens, language } = words;
-  for (const index of listUnsafeIndexes(words).filter((unsafe) => isContentWord(words, unsafe))) {
+  for (const index of listUnsafeIndexes(words)) {
+    const token = tokens[index];
+    if (!token?.isContentWord || safeTokens.includes(token)) continue;
     const { start, end } = expandToPhrase(words, index);
     const head = findSafeHead(sliceSegment(words, index, end));
     if (!head) continue;
     const leadIn = adjustArticle(tokens.slice(0, start), head);
-    return removeUnsafeModifiers({
-      tokens: [...leadIn, ...head.tokens, ...tokens.slice(end)],
-      language,
-    });
+    const remainingTokens = [...leadIn, ...head.tokens, ...tokens.slice(end)];
+    return removeUnsafeModifiers({ tokens: remainingTokens, language }, safeTokens);
   }
   return words;
 }

@@ -116,6 +116,9 @@ export const NAME_LEAD_IN = new Vocabulary({
   nl: 'aan, naar, met, bij, in',
 });
 
+/** Joins a name to a surname or a company: "Piet van Dijk", "Tomasz from Eddisons". */
+export const NAME_CONNECTOR = new Vocabulary({ en: 'from', nl: 'van [de|den|der], ten, ter' });
+
 /** In a statement, precedes what the speaker, a relative or a worker is, has or undergoes. */
 export const DISCLOSURE_LEAD_IN = new Vocabulary({
   en: `my, his, her, (i|he|she) (am|is|was|have|has|had|get|gets|got|take|takes|use|wear|keep)

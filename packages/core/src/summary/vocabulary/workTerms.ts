@@ -14,7 +14,7 @@ export const WORK_TERM = new Vocabulary({
     german, language, husband, wife, partner, mother, father, parents, family, kids, children,
     roommate, old, last, current, previous, final, own, extra, side, place, spot, keen, interested,
     interpreter, chair, equipment, earn*, quit, stop, switch, fail, late, clearance, addresses,
-    towns, choice, preference*, meal, meals, status, absence, carpool*`,
+    towns, choice, preference*, meal, meals, status, absence, carpool*, tram, metro, ferry`,
   nl: `naam, datum, afwezigheid, instagram, wachten, vraag, antwoord, *team, *ploeg*, kantoor,
     afdeling, vestiging, *bureau, magazijn, fabriek, keuken, kantine, winkel, hotel, school,
     project*, buurt, regio, huis, mensen, personeel, collega*, compagnon, recruiter, stage*,
@@ -27,7 +27,7 @@ export const WORK_TERM = new Vocabulary({
     oud, oude, nieuw, laatste, huidige, vorige, opgebouwde, lopende, eigen, extra, vrije, kant,
     interesse, werkplek, stoel, tolk, beschikking, *verdien*, stop, stoppen, zak, opgebouwd,
     toilet, seizoen, techniek, cabine, balie, pool, klus, klussen, banen, inwerk*, *shoofd,
-    protocol, flyer, kilometer*, labjas, inactief, kalender, overplaatsing`,
+    protocol, flyer, kilometer*, labjas, inactief, kalender, overplaatsing, tram, metro, pont`,
 });
 
 /** A job title that says nothing about the work. */
@@ -36,10 +36,20 @@ export const GENERIC_JOB = new Vocabulary({
   nl: '^ (medewerker|medewerkster|uitzendkrachten) $',
 });
 
-/** Each trade has its own, so an unknown word before one of these is a trade's term. */
-export const QUALIFICATION = new Vocabulary({
-  en: 'certificate*, certification*, cert, certs, diploma*, degree, qualification*, licence*, exam',
-  nl: '*certifica*, *diploma*, *brevet, *licentie*, *bevoegdheid, *opleiding*, *examen*',
+/** An unknown word before one of these names a trade, a qualification or an employer. */
+export const TRADE_NOUN = new Vocabulary({
+  en: `certificate*, certification*, cert, certs, diploma*, degree, qualification*, licence*, exam,
+    vacanc*, job, jobs, role, roles, apprenticeship, depot, warehouse, factory`,
+  nl: `*certifica*, *diploma*, *brevet, *licentie*, *bevoegdheid, *opleiding*, *examen*, *vacature,
+    *vacatures`,
+});
+
+/** An unknown word after one of these names an employer or a town. */
+export const WORKPLACE_LEAD_IN = new Vocabulary({
+  en: `(job|jobs|vacanc*|role|position|placement|depot|warehouse|factory|site|branch|project|client)
+    (at|in|near), (reference|references|bus|train) from`,
+  nl: `(baan|vacature*|functie|klus|magazijn|fabriek|vestiging|filiaal|project|klant) (bij|in),
+    (vacature*|referentie*) van, (bus|trein) (uit|vanuit|vanaf)`,
 });
 
 /** Words of work that count only as a part of a Dutch compound: "looneis", "meeloopdag". */
