@@ -124,6 +124,12 @@ test('keeps a messaging verb whose object is private', () => {
   expect(listActionItems(script, 'en')).toEqual(['remote 01-13 Upload the requested information']);
 });
 
+test('keeps a delivery verb whose object is private', () => {
+  const script = "R: I'll bring my inhaler today.";
+
+  expect(listActionItems(script, 'en')).toEqual(['remote 01-13 Bring the item']);
+});
+
 test('names the person after "check in"', () => {
   const script = "U: I'll check in with you today.";
 

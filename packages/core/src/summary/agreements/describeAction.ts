@@ -11,7 +11,7 @@ import {
   SUBJECT_LEAD_IN,
   THING_PRONOUN,
 } from '../vocabulary/actionWords';
-import { MESSAGING_VERBS } from '../vocabulary/generalObjects';
+import { DELIVERY_VERBS, GENERAL_OBJECTS, MESSAGING_VERBS } from '../vocabulary/generalObjects';
 import { DETERMINER, DUTCH_PARTICLE, PREPOSITION, PURPOSE_START } from '../vocabulary/grammar';
 import { DELIVERABLE } from '../vocabulary/nouns';
 import { FOR_LISTENER, PRONOUN_PARTY } from '../vocabulary/parties';
@@ -140,6 +140,8 @@ function orderDutchWords(
 function describePrivateAction({ verb, verbClass, clause }: SpeechAct): string {
   const wording = WORDING[clause.language];
   if (verbClass !== 'transfer') return wording.followUp;
+  const object = DELIVERY_VERBS.has(verb) && GENERAL_OBJECTS.get(verb);
+  if (object) return wording.addObject(verb, object);
   const neutralVerb = MESSAGING_VERBS.has(verb) ? verb : IMPLIED_VERBS.send[clause.language];
   return wording.addObject(
     VERB_SPELLINGS.get(neutralVerb) ?? neutralVerb,

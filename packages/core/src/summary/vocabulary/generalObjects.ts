@@ -4,6 +4,11 @@ export const MESSAGING_VERBS = new Set(
   doorsturen bezorgen mailen doormailen appen uploaden`.split(/\s+/),
 );
 
+/** Verbs that hand over a thing, and need no particle. */
+export const DELIVERY_VERBS = new Set(
+  'bring deliver return brengen terugbrengen meenemen inleveren'.split(' '),
+);
+
 const VERBS_BY_OBJECT = {
   'the document': 'sign countersign scan print photograph',
   'the item': 'bring collect fetch pick drop deliver return hand post order',
