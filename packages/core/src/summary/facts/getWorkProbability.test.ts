@@ -65,3 +65,10 @@ test('a call of the digital colleague about something else gives no facts', () =
 
   expect(summarizeScript(script).summary).toMatchObject(NULL_FACTS);
 });
+
+test.each([
+  ['en', "R: It's Dan, I've got a new number. I can do 28 hours from next Monday. U: Thanks Dan."],
+  ['nl', 'R: Met Daan, ik heb een nieuw nummer. Ik kan vanaf maandag 28 uur. U: Dank je.'],
+] as const)("a saved candidate's offer of hours is about work (%s): %s", (language, script) => {
+  expect(summarizeScript(script, language).summary.hoursPerWeek).toBe(28);
+});

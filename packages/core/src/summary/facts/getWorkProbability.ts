@@ -1,8 +1,24 @@
-import type { Conversation } from '../conversation/Conversation';
-import { CUSTOMER_SERVICE, EMPLOYMENT, SCREENING, START_QUESTION } from '../vocabulary/jobs';
+import type { Clause, Conversation } from '../conversation/Conversation';
+import {
+  CUSTOMER_SERVICE,
+  EMPLOYMENT,
+  HOURS_OFFER,
+  SCREENING,
+  START_QUESTION,
+} from '../vocabulary/jobs';
 import { createSubjectOptions, isBriefCall } from './features/createSubjectOptions';
 import { predictOptions } from './model/predictOptions';
 import { getSum } from './model/scoring';
+
+/** An offer of fewer hours can be about a hobby or a favour. */
+const MIN_JOB_HOURS = 16;
+
+/** Returns true for words that are about work when the remote party is a saved candidate. */
+function isCandidateScreening(clause: Clause): boolean {
+  if (clause.side === 'user') return START_QUESTION.occursIn(clause);
+  const offer = HOURS_OFFER.findFirst(clause);
+  return offer !== null && (clause.tokens[offer.end - 2]?.value ?? 0) >= MIN_JOB_HOURS;
+}
 
 function isScreening(
   { clauses, utterances, isAiCall }: Conversation,
@@ -11,8 +27,7 @@ function isScreening(
   if (isAiCall && utterances.some(({ prompt }) => prompt.topics.length > 0)) return true;
   return clauses.some(
     (clause) =>
-      SCREENING[clause.side].occursIn(clause) ||
-      (isKnownCandidate && clause.side === 'user' && START_QUESTION.occursIn(clause)),
+      SCREENING[clause.side].occursIn(clause) || (isKnownCandidate && isCandidateScreening(clause)),
   );
 }
 

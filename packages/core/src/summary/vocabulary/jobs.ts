@@ -85,9 +85,9 @@ export const SCREENING = {
   user: new Vocabulary({
     en: `hours ... (do|would|can|could) you [want to|like to] (work|want $|like $|do $),
       hours ... are you (looking for|after), (far|long) ... (would|can|will|are) you ... (travel
-      |commute) [to work|for work] $`,
+      |commute) [to work|for work] $, your cv, put you forward`,
     nl: `uur ... (wil|wilt|kun|kunt|kan|zou) (je|jij|u) ... werken, hoeveel uur (wil|zoek) je $,
-      (ver|lang|hoever|hoelang) (wil|wilt|kun|kunt|zou) (je|jij|u) ... reizen $`,
+      (ver|lang|hoever|hoelang) (wil|wilt|kun|kunt|zou) (je|jij|u) ... reizen $, (je|uw) cv`,
   }),
   remote: new Vocabulary({
     en: 'i (want|would like) to work, i am looking for (work|a job)',
@@ -99,4 +99,10 @@ export const SCREENING = {
 export const START_QUESTION = new Vocabulary({
   en: '(when|soon) (can|could|would) you (start|begin) [work*] $',
   nl: '(wanneer|snel) (kun|kunt|kan|zou) (je|jij|u) [kunnen] (beginnen|starten) $',
+});
+
+/** Ends in the hours that the speaker offers, for work or for a hobby. */
+export const HOURS_OFFER = new Vocabulary({
+  en: 'i (can|could) [only|now] (do|work) [about|up to] # hours',
+  nl: 'ik kan [nu|wel|nog|maar|maximaal|voortaan|(vanaf|per) _ [_]] # uur',
 });
