@@ -39,7 +39,7 @@ export const GENERIC_JOB = new Vocabulary({
 /** An unknown word before one of these names a trade, a qualification or an employer. */
 export const TRADE_NOUN = new Vocabulary({
   en: `certificate*, certification*, cert, certs, diploma*, degree, qualification*, licence*, exam,
-    vacanc*, job, jobs, role, roles, apprenticeship, depot, warehouse, factory`,
+    vacanc*, role, roles, apprenticeship, depot, warehouse, factory`,
   nl: `*certifica*, *diploma*, *brevet, *licentie*, *bevoegdheid, *opleiding*, *examen*, *vacature,
     *vacatures`,
 });
@@ -47,9 +47,9 @@ export const TRADE_NOUN = new Vocabulary({
 /** An unknown word after one of these names an employer or a town. */
 export const WORKPLACE_LEAD_IN = new Vocabulary({
   en: `(job|jobs|vacanc*|role|position|placement|depot|warehouse|factory|site|branch|project|client)
-    (at|in|near), (reference|references|bus|train) from`,
-  nl: `(baan|vacature*|functie|klus|magazijn|fabriek|vestiging|filiaal|project|klant) (bij|in),
-    (vacature*|referentie*) van, (bus|trein) (uit|vanuit|vanaf)`,
+    (at|in|near) [_ or [at|in]], (reference|references|bus|train) from`,
+  nl: `(baan|vacature*|functie|klus|magazijn|fabriek|vestiging|filiaal|project|klant) (bij|in)
+    [_ of [bij|in]], (vacature*|referentie*) van, (bus|trein) (uit|vanuit|vanaf)`,
 });
 
 /** Words of work that count only as a part of a Dutch compound: "looneis", "meeloopdag". */
