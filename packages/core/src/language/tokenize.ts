@@ -71,6 +71,7 @@ export function tokenize(text: string, language: Language): Token[] {
     const lexeme = normalizeWord(match[0]);
     if (!FILLERS[language].has(lexeme)) {
       for (const part of expandContraction(match[0], nextMatch?.[0])) {
+        // Most parts are already normalized, and skip a second normalization.
         const word = part === lexeme && !isMeridiem(lexeme) ? lexeme : getMatchedForm(part);
         tokens.push({
           text: part,
@@ -79,6 +80,7 @@ export function tokenize(text: string, language: Language): Token[] {
           startOffset,
           endOffset,
           punctuation: '',
+          // Tokens with the same keys share one object shape, which keeps property reads fast.
           value: undefined,
           isOrdinal: undefined,
         });

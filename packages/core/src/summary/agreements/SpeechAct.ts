@@ -10,6 +10,7 @@ export interface SpeechAct extends Action, TokenRange {
   clause: Clause;
 }
 
+/** Lists the fields, because object spread is slower and this runs for every clause with an act. */
 export function createSpeechAct(
   { verb, verbClass, complement }: Action,
   { start, end }: TokenRange,

@@ -145,7 +145,7 @@ function describePrivateAction({ verb, verbClass, clause }: SpeechAct): string {
   const neutralVerb = MESSAGING_VERBS.has(verb) ? verb : IMPLIED_VERBS.send[clause.language];
   return wording.addObject(
     VERB_SPELLINGS.get(neutralVerb) ?? neutralVerb,
-    wording.personalDocument,
+    wording.requestedInformation,
   );
 }
 

@@ -15,7 +15,7 @@ function getDefiniteArticle(segment: Segment, nounStart: number): string {
 }
 
 /** Returns the definite article that replaces the determiner at token `index`. */
-export function replaceDeterminer(words: Segment, index: number): string {
+export function getReplacementArticle(words: Segment, index: number): string {
   return NEUTER_DETERMINER.matchAt(words, index) ? 'het' : getDefiniteArticle(words, index + 1);
 }
 
@@ -23,7 +23,7 @@ export function replaceDeterminer(words: Segment, index: number): string {
 export function governsAdjective(words: Segment, index: number): boolean {
   const isInflected = words.tokens[index + 1]?.word.endsWith('e') ?? false;
   return (
-    isInflected && isContentWord(words, index + 2) && replaceDeterminer(words, index) === 'het'
+    isInflected && isContentWord(words, index + 2) && getReplacementArticle(words, index) === 'het'
   );
 }
 
@@ -35,7 +35,7 @@ export function formatNoun(noun: Segment): string {
 }
 
 export function describeNoun(noun: Segment, hasArticle: boolean): string {
-  if (isPrivateNoun(noun)) return WORDING[noun.language].personalDocument;
+  if (isPrivateNoun(noun)) return WORDING[noun.language].requestedInformation;
   const words = sliceSegment(noun, PERIOD_POSSESSIVE.skipForward(noun, 0));
   const phrase = formatNoun(removeUnsafeModifiers(words));
   // The ending is a verb in "the offer's too low", and a plural in "foto's".

@@ -63,7 +63,7 @@ function findTaskSubject(act: SpeechAct, { clauses }: Conversation): string | nu
 
 function getFallbackObject(act: SpeechAct): string | null {
   const wording = WORDING[act.clause.language];
-  if (MESSAGING_VERBS.has(act.verb)) return wording.personalDocument;
+  if (MESSAGING_VERBS.has(act.verb)) return wording.requestedInformation;
   return act.verbClass === 'inquiry' ? wording.matter : (GENERAL_OBJECTS.get(act.verb) ?? null);
 }
 

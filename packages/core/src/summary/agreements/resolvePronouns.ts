@@ -28,7 +28,7 @@ import {
   startsNounPhrase,
   takesInanimateObject,
 } from './complements';
-import { describeNoun, formatNoun, governsAdjective, replaceDeterminer } from './describeNoun';
+import { describeNoun, formatNoun, governsAdjective, getReplacementArticle } from './describeNoun';
 import { getAssignee, type SpeechAct } from './SpeechAct';
 
 export interface DescriptionContext {
@@ -108,7 +108,7 @@ function describeDeterminer(position: Position): string | null {
     POSSESSIVE.matchAt(words, index) ??
     (!isEmbedded(position) && DEMONSTRATIVE.matchAt(words, index))
   ) {
-    return needsArticle(position) ? replaceDeterminer(words, index) : '';
+    return needsArticle(position) ? getReplacementArticle(words, index) : '';
   }
   if (!DETERMINER.matchAt(words, index)) return null;
   return words.language === 'en' ||

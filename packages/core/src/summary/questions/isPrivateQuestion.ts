@@ -12,11 +12,11 @@ const PERSONAL_LEAD_INS = [SELF_DESCRIPTION_LEAD_IN, PERSONAL_REASON_LEAD_IN];
 export function isPrivateQuestion(source: Source): boolean {
   const { clause } = source;
   if (findSensitiveTerm(clause, source) !== undefined) return true;
-  const unknownStarts = listNonWorkPhrases(clause);
-  if (unknownStarts.length === 0) return false;
+  const nonWorkStarts = listNonWorkPhrases(clause);
+  if (nonWorkStarts.length === 0) return false;
   return (
     DISCLOSURE_QUESTION.occursIn(clause) ||
-    unknownStarts.some((start) =>
+    nonWorkStarts.some((start) =>
       PERSONAL_LEAD_INS.some((leadIn) => leadIn.matchBefore(clause, start)),
     ) ||
     isNearPrivateRemark(source)

@@ -20,7 +20,7 @@ function listStems(word: string, language: Language): string[] {
     .map((suffix) => word.slice(0, word.length - suffix.length));
 }
 
-/** Returns true for a word in `ordinaryWords.json`, and for another form of one. */
+/** Returns true for a word in `ordinaryWords.json`, another form of one, or a listed verb. */
 export function isOrdinaryWord(word: string, language: Language): boolean {
   const words = ORDINARY_WORDS[language];
   // Dutch borrows many terms of work from English.

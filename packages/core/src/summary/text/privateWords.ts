@@ -46,7 +46,7 @@ function isRemoteStatement({ side, isQuestion }: Clause): boolean {
   return side === 'remote' && !isQuestion;
 }
 
-/** Returns true for "they put me on Humira": an unsafe word in what is told about a person. */
+/** Returns true for "they put me on Humira": an unsafe word in a statement about a person. */
 function isDisclosure(clause: Clause): boolean {
   if (!isRemoteStatement(clause)) return false;
   return listUnsafeIndexes(clause).some((index) => DISCLOSURE_LEAD_IN.matchBefore(clause, index));
@@ -58,7 +58,7 @@ function listNearbyClauses({ conversation, clause }: Source): Clause[] {
     .filter((other) => Math.abs(getUtteranceDistance(other, clause)) <= MAX_UTTERANCE_DISTANCE);
 }
 
-/** Returns true when `word` repeats what the remote party has just told about a person. */
+/** Returns true when `word` repeats a nearby remark of the remote party about a person. */
 export function repeatsPersonalRemark(word: string, source: Source): boolean {
   return listNearbyClauses(source)
     .filter((clause) => clause.utterance !== source.clause.utterance && isRemoteStatement(clause))

@@ -34,7 +34,10 @@ function respellToken(token: SourceToken, text: string): SourceToken {
  */
 function isWorkCompound(token: SourceToken, language: Language): boolean {
   const parts = listCompoundParts(token.word, language);
-  const createSegment = (part: string) => ({ tokens: [respellToken(token, part)], language });
+  const createSegment = (part: string): Segment => ({
+    tokens: [respellToken(token, part)],
+    language,
+  });
   return (
     parts.some((part) => COMPOUND_PARTS.has(part) || hasWorkWord(createSegment(part))) &&
     !parts

@@ -60,7 +60,7 @@ export const SENSITIVE_TERM = mergeTermLists([
   INSTITUTIONS,
 ]);
 
-/** Never copied, but too common in other senses to make the words around it private. */
+/** Treated as a word outside the lexicon, because it is too often harmless to be sensitive. */
 export const AMBIGUOUS_TERM = mergeTermLists([
   AMBIGUOUS_HEALTH,
   AMBIGUOUS_FAMILY,
