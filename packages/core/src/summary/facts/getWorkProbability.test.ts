@@ -51,6 +51,18 @@ describe.each(['candidate', null] as const)('with contactKind %s', (contactKind)
     expect(summary.hoursPerWeek).toBe(32);
   });
 
+  test('a screening between long stretches of small talk keeps its facts', () => {
+    const smallTalk = `U: How was the wedding? R: Lovely, the cake was huge and the band played late.
+      U: Did your dog come? R: No, my neighbour walked him. U: I need a restaurant for a birthday.
+      R: Try the Italian one, their pizza is great. U: I have tickets for the concert too. R: Lucky you. `;
+    const screening = `U: I have a vacancy in a warehouse. R: I'm interested in that job.
+      U: What contract are you after? R: I want 32 hours a week. U: The client has day shifts. R: Good. `;
+
+    const script = smallTalk.repeat(2) + screening + smallTalk.repeat(2);
+
+    expect(summarizeScript(script, 'en', { contactKind }).summary.hoursPerWeek).toBe(32);
+  });
+
   test('a screening that opens with an aside keeps its facts', () => {
     const script =
       'R: Sorry, there is a delivery at the door. U: How many hours do you want to work? R: 32.';

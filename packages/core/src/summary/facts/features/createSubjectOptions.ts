@@ -5,8 +5,9 @@ import { listCuesAndWords } from './segmentCues';
 
 /** The subject shows within this many clauses, which take about ten minutes. */
 const MAX_CLAUSE_COUNT = 300;
-/** A call is read in parts of at most this length. One part about work is enough. */
-const MAX_PART_CLAUSE_COUNT = 50;
+/** A longer call is read in parts, so that its small talk does not outweigh one part about work. */
+const MAX_UNDIVIDED_CLAUSE_COUNT = 24;
+const MAX_PART_CLAUSE_COUNT = 12;
 const MAX_BRIEF_UTTERANCE_COUNT = 4;
 /** A recruiter's call is about work until its words show otherwise. */
 const BASE_SCORE = 4;
@@ -48,7 +49,10 @@ export function createSubjectOptions(
   isKnownCandidate: boolean,
 ): Option[] {
   const clauses = conversation.clauses.slice(0, MAX_CLAUSE_COUNT);
-  const partCount = Math.ceil(clauses.length / MAX_PART_CLAUSE_COUNT);
+  const partCount =
+    clauses.length > MAX_UNDIVIDED_CLAUSE_COUNT
+      ? Math.ceil(clauses.length / MAX_PART_CLAUSE_COUNT)
+      : 1;
   const partLength = Math.ceil(clauses.length / partCount);
   return Array.from({ length: partCount }, (_, index) => ({
     baseScore: BASE_SCORE,
