@@ -12,6 +12,7 @@ import {
   extractFacts,
   overrideFacts,
 } from './facts/extractFacts';
+import { getWorkProbability } from './facts/getWorkProbability';
 import { findOpenQuestions } from './questions/findOpenQuestions';
 import { composeSummaryTexts } from './text/composeSummaryTexts';
 import { writeAgreementSentence, writeTodo } from './text/describeAgreements';
@@ -68,7 +69,11 @@ export function summarizeTranscript(input: SummaryInput): SummaryResult {
   const proposals = trackAgreements(conversation);
   const facts = overrideFacts(
     isCandidate
-      ? extractFacts(conversation, proposals, input.contactKind === 'candidate')
+      ? extractFacts(
+          conversation,
+          proposals,
+          getWorkProbability(conversation, input.contactKind === 'candidate'),
+        )
       : EMPTY_FACTS,
     input.confirmedFacts ?? EMPTY_FACTS,
   );

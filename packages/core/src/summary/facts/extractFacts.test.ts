@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { extractCandidateFacts } from './extractFacts';
+import { summarizeScript } from '../../../../../tests/support/transcripts';
 
 test.each([
   ['en', '32 hours a week.', { hoursPerWeek: 32 }],
@@ -10,12 +10,5 @@ test.each([
   ['en', 'Open 24 hours.', { hoursPerWeek: null }],
   ['en', 'Delivery takes 40 minutes.', { travelTimeMin: null }],
 ])('the only turn of a call in %s, %j, gives %j', (language, text, expectedFacts) => {
-  const facts = extractCandidateFacts({
-    transcript: [{ speaker: 'remote', startMs: 0, text }],
-    language,
-    startedAt: new Date('2027-01-12T10:00:00+01:00'),
-    timeZone: 'Europe/Amsterdam',
-  });
-
-  expect(facts).toMatchObject(expectedFacts);
+  expect(summarizeScript(`R: ${text}`, language).summary).toMatchObject(expectedFacts);
 });

@@ -9,7 +9,6 @@ import { isAsked, isStartStatement } from '../conversation/topics';
 import { describeAvailability } from './describeAvailability';
 import { createMentionOptions, type MentionOption } from './features/createMentionOptions';
 import { findMentions } from './findMentions';
-import { getWorkProbability } from './getWorkProbability';
 import type { Mention, StartMention } from './Mention';
 import { predictOptions } from './model/predictOptions';
 import { selectMention } from './model/selectMention';
@@ -52,9 +51,8 @@ function getMentionSpan({ clause, start }: Mention): TranscriptSpan {
 export function extractFacts(
   conversation: Conversation,
   agreements: Agreement[],
-  isKnownCandidate: boolean,
+  workProbability: number,
 ): ConfirmedFacts {
-  const workProbability = getWorkProbability(conversation, isKnownCandidate);
   if (workProbability < MIN_WORK_PROBABILITY) return EMPTY_FACTS;
   const mentions = findMentions(conversation, agreements);
   const hours = selectFact(createMentionOptions(mentions.hours, conversation), workProbability);
@@ -83,10 +81,10 @@ export function extractFacts(
   };
 }
 
-/** Returns what the remote party, a candidate, says about their start, hours and travel time. */
+/** Returns a candidate's start, hours and travel time from an exchange that is known to be about work. */
 export function extractCandidateFacts(input: CallInput): ConfirmedFacts {
   const conversation = parseConversation(input);
-  return extractFacts(conversation, trackAgreements(conversation), true);
+  return extractFacts(conversation, trackAgreements(conversation), 1);
 }
 
 /** Returns `extracted`, with each non-null field of `confirmed` and its evidence in place. */

@@ -84,3 +84,10 @@ test.each([
 ] as const)("a saved candidate's offer of hours is about work (%s): %s", (language, script) => {
   expect(summarizeScript(script, language).summary.hoursPerWeek).toBe(28);
 });
+
+test('a phone menu that follows a screening question gives no facts', () => {
+  const script = `A: How long are you willing to travel? R: We are twenty minutes from Utrecht by car.
+    For directions, press one.`;
+
+  expect(summarizeScript(script).summary).toMatchObject(NULL_FACTS);
+});

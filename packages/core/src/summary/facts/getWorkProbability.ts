@@ -3,6 +3,7 @@ import {
   CUSTOMER_SERVICE,
   EMPLOYMENT,
   HOURS_OFFER,
+  RECORDED_MESSAGE,
   SCREENING,
   START_QUESTION,
 } from '../vocabulary/jobs';
@@ -12,6 +13,8 @@ import { getSum } from './model/scoring';
 
 /** An offer of fewer hours can be about a hobby or a favour. */
 const MIN_JOB_HOURS = 16;
+/** In a longer call, a person has answered after the phone menu. */
+const MAX_RECORDED_UTTERANCE_COUNT = 6;
 
 /** Returns true for words that are about work when the remote party is a saved candidate. */
 function isCandidateScreening(clause: Clause): boolean {
@@ -20,14 +23,20 @@ function isCandidateScreening(clause: Clause): boolean {
   return offer !== null && (clause.tokens[offer.end - 2]?.value ?? 0) >= MIN_JOB_HOURS;
 }
 
-function isScreening(
-  { clauses, utterances, isAiCall }: Conversation,
-  isKnownCandidate: boolean,
-): boolean {
-  if (isAiCall && utterances.some(({ prompt }) => prompt.topics.length > 0)) return true;
+function isScreening({ clauses }: Conversation, isKnownCandidate: boolean): boolean {
   return clauses.some(
     (clause) =>
       SCREENING[clause.side].occursIn(clause) || (isKnownCandidate && isCandidateScreening(clause)),
+  );
+}
+
+/** The digital colleague can put its questions to a phone menu before it notices. */
+function isRecordedLine({ utterances }: Conversation): boolean {
+  return (
+    utterances.length <= MAX_RECORDED_UTTERANCE_COUNT &&
+    utterances.some(
+      (utterance) => utterance.side === 'remote' && RECORDED_MESSAGE.occursIn(utterance),
+    )
   );
 }
 
@@ -43,6 +52,7 @@ function isBriefCustomerCall(conversation: Conversation): boolean {
 
 /** Returns a low value for a call with a shop or a neighbour, whose hours and dates are no facts. */
 export function getWorkProbability(conversation: Conversation, isKnownCandidate: boolean): number {
+  if (isRecordedLine(conversation)) return 0;
   if (isScreening(conversation, isKnownCandidate)) return 1;
   if (isBriefCustomerCall(conversation)) return 0;
   return getSum(predictOptions(createSubjectOptions(conversation, isKnownCandidate)));

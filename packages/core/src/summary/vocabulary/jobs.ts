@@ -80,6 +80,20 @@ export const CUSTOMER_SERVICE = new Vocabulary({
     per (persoon|kilo|nacht|paar|stuk), wat (het|dat) kost`,
 });
 
+/** What a company's phone menu or answering machine says. */
+export const RECORDED_MESSAGE = new Vocabulary({
+  en: `for ... press #, press # (for|to), you have reached (the|our), your call is important,
+    all (our|of our) lines`,
+  nl: `voor ... (toets|druk op) #, (toets|druk op) # (voor|om), dit is het antwoordapparaat,
+    u bent verbonden met, al onze (medewerkers|lijnen) zijn`,
+});
+
+/** The hours and dates in the clause are those on which a business is open. */
+export const OPENING_HOURS = new Vocabulary({
+  en: '(we|they) (are|will be) [only|now] (open|closed) (#|from|on|until), our opening (hours|times)',
+  nl: '((we|wij) zijn|zijn (we|wij)) ... (open|geopend|gesloten|dicht) $, onze openingstijden',
+});
+
 /** What each side says only when the remote party is a candidate. */
 export const SCREENING = {
   user: new Vocabulary({

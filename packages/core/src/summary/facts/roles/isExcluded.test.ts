@@ -63,6 +63,12 @@ test('excludes the last day of a contract as a start date', () => {
   expect(listOptionValues('R: My contract ends on 31 January.', 'start')).toEqual([null]);
 });
 
+test('excludes opening hours, also in answer to the question for hours', () => {
+  const script = 'U: How many hours do you want to work? R: We are open 30 hours a week.';
+
+  expect(listOptionValues(script, 'hours')).toEqual([]);
+});
+
 test('excludes the start of a range', () => {
   const script = 'R: I could commute between 45 minutes and an hour.';
 

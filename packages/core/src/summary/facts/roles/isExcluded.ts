@@ -2,6 +2,7 @@ import { listContentWords } from '../../conversation/segments';
 import { isAsked, isStartStatement } from '../../conversation/topics';
 import { DESCRIPTION, RANGE_END_LEAD_IN } from '../../vocabulary/amounts';
 import { DAY_OFF, NEXT_CALL, OWN_ABILITY } from '../../vocabulary/availability';
+import { OPENING_HOURS } from '../../vocabulary/jobs';
 import {
   INABILITY,
   PREFERENCE,
@@ -112,6 +113,7 @@ export function isExcluded(
     [previous, next].some((other) => isVagueBesideDay(mention, other)) ||
     isOtherDay(mention) ||
     isDayOff(mention) ||
+    OPENING_HOURS.occursIn(mention.clause) ||
     isImpersonalQuestion(mention) ||
     startsRange(mention, next) ||
     isConcessionAfterWish(mention, previous) ||
