@@ -67,3 +67,10 @@ export function listActionItems(
     ({ assignee, dueDate, text }) => [assignee, dueDate?.slice(5) ?? [], text].flat().join(' '),
   );
 }
+
+export const NULL_FACTS = {
+  availability: null,
+  availableFrom: null,
+  hoursPerWeek: null,
+  travelTimeMin: null,
+};

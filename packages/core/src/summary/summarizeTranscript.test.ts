@@ -4,19 +4,13 @@ import { expect, test } from 'vitest';
 import { readSummaryCorpus } from '../../../../benchmarks/accuracy/corpusFiles';
 import {
   createSummaryInput,
+  NULL_FACTS,
   parseScript,
   summarizeScript,
 } from '../../../../tests/support/transcripts';
 import { summarySchema } from '../documents';
 import { extractCandidateFacts } from './facts/extractFacts';
 import { summarizeTranscript } from './summarizeTranscript';
-
-const NULL_FACTS = {
-  availability: null,
-  availableFrom: null,
-  hoursPerWeek: null,
-  travelTimeMin: null,
-};
 
 test('reads hours and travel time from one unprompted turn', () => {
   const { summary } = summarizeScript('R: 32 hours, 40 minutes travel');

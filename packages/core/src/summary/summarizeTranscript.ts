@@ -67,14 +67,11 @@ export function summarizeTranscript(input: SummaryInput): SummaryResult {
   const conversation = parseConversation(input);
   const isCandidate = isCandidateCall(input, conversation);
   const proposals = trackAgreements(conversation);
+  const workProbability = isCandidate
+    ? getWorkProbability(conversation, input.contactKind === 'candidate')
+    : 0;
   const facts = overrideFacts(
-    isCandidate
-      ? extractFacts(
-          conversation,
-          proposals,
-          getWorkProbability(conversation, input.contactKind === 'candidate'),
-        )
-      : EMPTY_FACTS,
+    extractFacts(conversation, proposals, workProbability),
     input.confirmedFacts ?? EMPTY_FACTS,
   );
   const agreements = proposals.filter(({ isAgreed }) => isAgreed);

@@ -111,7 +111,7 @@ test('leaves out a subject next to a self-description with an unknown word', () 
   expect(listActionItems(script, 'en')).toEqual(['user 01-13 Call the client']);
 });
 
-test("leaves out the unknown object of the remote party's own errand", () => {
+test("leaves out the unknown object of the remote party's personal commitment", () => {
   const script = "R: I'll collect the Antabuse today.";
 
   expect(listActionItems(script, 'en')).toEqual(['remote 01-13 Follow up on the matter discussed']);

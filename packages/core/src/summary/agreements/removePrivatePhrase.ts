@@ -15,7 +15,7 @@ import {
   DETAIL_START,
   HARMLESS_LEAD_IN,
   NAME_CONNECTOR,
-  NAME_LEAD_IN,
+  PARTY_NAME_LEAD_IN,
   PERSONAL_CLAUSE_START,
   PERSONAL_POSSESSIVE,
   PERSONAL_REASON_LEAD_IN,
@@ -75,7 +75,7 @@ function isContactName(words: Segment, index: number, act: SpeechAct): boolean {
   if (index === 0) return !takesInanimateObject(act);
   const previousIndex = (NAME_CONNECTOR.matchBefore(words, index)?.start ?? index) - 1;
   const continuesName = isName(token) && isContactName(words, previousIndex, act);
-  return continuesName || NAME_LEAD_IN.matchBefore(words, index) !== null;
+  return continuesName || PARTY_NAME_LEAD_IN.matchBefore(words, index) !== null;
 }
 
 /** Returns the first sensitive term, or the first non-work phrase that tells something personal. */
@@ -92,24 +92,24 @@ function findPrivateIndex(words: Segment, act: SpeechAct, source: Source): numbe
   return indexes.length > 0 ? Math.min(...indexes) : undefined;
 }
 
-/** What the remote party does besides sending something is often an errand of their own. */
-function isOwnErrand({ clause, kind, verbClass }: SpeechAct): boolean {
+/** What the remote party does besides sending something is often personal. */
+function isPersonalCommitment({ clause, kind, verbClass }: SpeechAct): boolean {
   return clause.side === 'remote' && kind === 'commitment' && verbClass !== 'transfer';
 }
 
-/** Returns the first unsafe word that is part of an errand, is information or is personal. */
+/** Returns the first unsafe word that is in a personal commitment, is information or is personal. */
 function findUnsafeIndex(words: Segment, act: SpeechAct, source: Source): number | undefined {
   return listUnsafeIndexes(words)
     .filter((index) => !isContactName(words, index, act))
     .find(
       (index) =>
-        isOwnErrand(act) ||
+        isPersonalCommitment(act) ||
         isInformation(words, index, act.verb) ||
         isPersonal(words, index, source),
     );
 }
 
-function cutBeforePhrase(words: Segment, index: number | undefined): Segment {
+function truncateBeforePhrase(words: Segment, index: number | undefined): Segment {
   return index === undefined ? words : sliceSegment(words, 0, findPhraseStart(words, index));
 }
 
@@ -124,8 +124,8 @@ export function removePrivatePhrase(
     (token, index) => isName(token) && isContactName(words, index, act),
   );
   const remainingWords = removeUnsafeModifiers(
-    cutBeforePhrase(words, findPrivateIndex(words, act, source)),
+    truncateBeforePhrase(words, findPrivateIndex(words, act, source)),
     nameTokens,
   );
-  return cutBeforePhrase(remainingWords, findUnsafeIndex(remainingWords, act, source));
+  return truncateBeforePhrase(remainingWords, findUnsafeIndex(remainingWords, act, source));
 }

@@ -1,12 +1,25 @@
 import { getLocalDate } from '../../dates';
 import { findClockTimes, findDates } from '../../language';
-import type { CallInput, Clause, Conversation, Sentence } from './Conversation';
+import type { CallInput, Clause, Conversation, Segment, Sentence } from './Conversation';
 import { detachValues } from './detachValues';
 import { mergeTurns } from './mergeTurns';
 import { listContentWords, overlapsRanges, removeRanges } from './segments';
 import { groupSentences, listQuestionFlags } from './sentences';
 import { splitClauses } from './splitClauses';
 import { readPrompt } from './topics';
+
+function annotateClause(
+  segment: Segment,
+  today: string,
+): Pick<Clause, 'dates' | 'clockTimes' | 'contentWords'> {
+  const { tokens, language } = segment;
+  const dates = findDates(tokens, language, today);
+  const clockTimes = findClockTimes(tokens, language).filter(
+    (time) => !overlapsRanges(time, dates),
+  );
+  const contentWords = listContentWords(removeRanges(segment, [...dates, ...clockTimes]));
+  return { dates, clockTimes, contentWords };
+}
 
 /** Structures a transcript as utterances, sentences and clauses. */
 export function parseConversation(input: CallInput): Conversation {
@@ -23,10 +36,7 @@ export function parseConversation(input: CallInput): Conversation {
       const questionFlags = listQuestionFlags(segments);
       segments.forEach((segment, offset) => {
         const { tokens } = segment;
-        const dates = findDates(tokens, language, today);
-        const clockTimes = findClockTimes(tokens, language).filter(
-          (time) => !overlapsRanges(time, dates),
-        );
+        const { dates, clockTimes, contentWords } = annotateClause(segment, today);
         sentence.tokens.push(...tokens);
         sentence.clauses.push({
           tokens,
@@ -38,7 +48,7 @@ export function parseConversation(input: CallInput): Conversation {
           isQuestion: questionFlags[offset] ?? false,
           dates,
           clockTimes,
-          contentWords: listContentWords(removeRanges(segment, [...dates, ...clockTimes])),
+          contentWords,
         });
       });
       utterance.clauses.push(...sentence.clauses);

@@ -55,6 +55,7 @@ export function addValueContexts<Value extends TokenRange>(
       before: sliceSegment(clause, scopeStart, value.start),
       after: sliceSegment(clause, value.end, verdictEnd),
       scope: sliceSegment(clause, scopeStart, verdictEnd),
+      // The spread is last, because V8 is slow to add properties after one.
       ...value,
     };
     scopeStart = scopeEnd;

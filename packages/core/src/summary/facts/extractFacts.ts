@@ -84,7 +84,8 @@ export function extractFacts(
 /** Returns a candidate's start, hours and travel time from an exchange that is known to be about work. */
 export function extractCandidateFacts(input: CallInput): ConfirmedFacts {
   const conversation = parseConversation(input);
-  return extractFacts(conversation, trackAgreements(conversation), 1);
+  const workProbability = 1;
+  return extractFacts(conversation, trackAgreements(conversation), workProbability);
 }
 
 /** Returns `extracted`, with each non-null field of `confirmed` and its evidence in place. */

@@ -1,8 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { summarizeScript } from '../../../../../tests/support/transcripts';
-
-const NULL_FACTS = { hoursPerWeek: null, travelTimeMin: null, availability: null };
+import { NULL_FACTS, summarizeScript } from '../../../../../tests/support/transcripts';
 
 test.each([
   ['en', 'R: We need three packers. U: For how many hours? R: Forty.'],

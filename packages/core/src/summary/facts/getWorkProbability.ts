@@ -20,18 +20,20 @@ const MAX_RECORDED_UTTERANCE_COUNT = 6;
 function isCandidateScreening(clause: Clause): boolean {
   if (clause.side === 'user') return START_QUESTION.occursIn(clause);
   const offer = HOURS_OFFER.findFirst(clause);
-  return offer !== null && (clause.tokens[offer.end - 2]?.value ?? 0) >= MIN_JOB_HOURS;
+  // An offer ends in a number and its unit.
+  const offeredHours = offer && clause.tokens[offer.end - 2]?.value;
+  return (offeredHours ?? 0) >= MIN_JOB_HOURS;
 }
 
-function isScreening({ clauses }: Conversation, isKnownCandidate: boolean): boolean {
+function isScreening({ clauses }: Conversation, isSavedCandidate: boolean): boolean {
   return clauses.some(
     (clause) =>
-      SCREENING[clause.side].occursIn(clause) || (isKnownCandidate && isCandidateScreening(clause)),
+      SCREENING[clause.side].occursIn(clause) || (isSavedCandidate && isCandidateScreening(clause)),
   );
 }
 
 /** The digital colleague can put its questions to a phone menu before it notices. */
-function isRecordedLine({ utterances }: Conversation): boolean {
+function isRecordedMessage({ utterances }: Conversation): boolean {
   return (
     utterances.length <= MAX_RECORDED_UTTERANCE_COUNT &&
     utterances.some(
@@ -51,9 +53,9 @@ function isBriefCustomerCall(conversation: Conversation): boolean {
 }
 
 /** Returns a low value for a call with a shop or a neighbour, whose hours and dates are no facts. */
-export function getWorkProbability(conversation: Conversation, isKnownCandidate: boolean): number {
-  if (isRecordedLine(conversation)) return 0;
-  if (isScreening(conversation, isKnownCandidate)) return 1;
+export function getWorkProbability(conversation: Conversation, isSavedCandidate: boolean): number {
+  if (isRecordedMessage(conversation)) return 0;
+  if (isScreening(conversation, isSavedCandidate)) return 1;
   if (isBriefCustomerCall(conversation)) return 0;
-  return getSum(predictOptions(createSubjectOptions(conversation, isKnownCandidate)));
+  return getSum(predictOptions(createSubjectOptions(conversation, isSavedCandidate)));
 }

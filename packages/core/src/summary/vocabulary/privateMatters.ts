@@ -111,7 +111,7 @@ export const OWN_APPOINTMENT = new Vocabulary({
 });
 
 /** Precedes the name of a person, a company or a town. */
-export const NAME_LEAD_IN = new Vocabulary({
+export const PARTY_NAME_LEAD_IN = new Vocabulary({
   en: 'to, with, at, in, near',
   nl: 'aan, naar, met, bij, in',
 });

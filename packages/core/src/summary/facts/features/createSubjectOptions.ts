@@ -46,7 +46,7 @@ export function isBriefCall({ utterances }: Conversation): boolean {
 /** Returns the parts of a call, each of which can show that it is about the candidate's work. */
 export function createSubjectOptions(
   conversation: Conversation,
-  isKnownCandidate: boolean,
+  isSavedCandidate: boolean,
 ): Option[] {
   const clauses = conversation.clauses.slice(0, MAX_CLAUSE_COUNT);
   const partCount =
@@ -59,7 +59,7 @@ export function createSubjectOptions(
     // In a brief call, one word about another subject weighs more than in a long one.
     tables: isBriefCall(conversation) ? ['subject', 'briefSubject'] : ['subject'],
     features: {
-      contact: [isKnownCandidate ? 'candidate' : 'unknown'],
+      contact: [isSavedCandidate ? 'candidate' : 'unknown'],
       ...listPartFeatures(clauses.slice(index * partLength, (index + 1) * partLength)),
     },
   }));

@@ -10,6 +10,7 @@ const MAX_OTHER_OPTION_COUNT = 3;
 
 function addRole(mention: Mention): ClassifiedMention {
   const role = mention.topic === 'start' ? getStartRole(mention) : getAmountRole(mention);
+  // The spread is last, because V8 is slow to add properties after one.
   return { role, ...mention };
 }
 

@@ -61,7 +61,7 @@ function isDayOff({ topic, scope }: ClassifiedMention): boolean {
   return topic === 'start' && DAY_OFF.occursIn(scope);
 }
 
-/** "Does the tax return open from 1 March?" asks about something other than the speaker. */
+/** "Is the tax portal open from 1 March?" asks about something other than the speaker. */
 function isImpersonalQuestion({ topic, clause }: ClassifiedMention): boolean {
   if (topic !== 'start' || clause.side === 'user' || !clause.isQuestion) return false;
   if (isAsked(clause, 'start') || clause.contentWords.length === 0) return false;
